@@ -1,0 +1,7 @@
+import which from 'which';
+
+/** Playwright's launch options: the Chromium in CHROMIUM_PATH or on PATH, or else Playwright's own. */
+export const launchOptions = {
+  executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium', { nothrow: true }) ?? undefined,
+  args: ['--use-fake-device-for-media-stream', '--disable-quic'],
+};
