@@ -1,0 +1,41 @@
+import { notFound } from '../../../rules/refusal.js';
+import { codeAnswer, codeRequest, companyChoice } from '../../../rules/schemas/account.js';
+import { route } from '../middleware/route.js';
+import { Page } from '../models/paging.js';
+import { describeAccount, openCompany, signIn } from '../services/account.js';
+import { endSession, membershipsOf } from '../services/sessions.js';
+import { redeemCode, sendCode } from '../services/signInCodes.js';
+
+export default [
+  route('POST /auth/code', { who: 'anyone', body: codeRequest, replay: 'never', summary: 'Email a sign-in code' }, async ({ body, request }) => {
+    await sendCode(body.email, request.ip);
+    return { sent: true };
+  }),
+
+  route('POST /auth/verify', { who: 'anyone', body: codeAnswer, replay: 'never', summary: 'Sign in' }, async ({ body }) => {
+    await redeemCode(body.email, body.code);
+    return signIn(body.email);
+  }),
+
+  route('POST /auth/sign-out', { who: 'signed-in', leavers: true, replay: 'never', summary: 'End this session' }, async ({ session }) => {
+    await endSession(session);
+  }),
+
+  route(
+    'GET /auth/companies',
+    { who: 'signed-in', leavers: true, summary: 'The companies that this email belongs to' },
+    async ({ session }) => new Page(await membershipsOf(session.email)),
+  ),
+
+  route(
+    'POST /auth/switch',
+    { who: 'signed-in', leavers: true, body: companyChoice, replay: 'never', summary: 'Get a token for another company, or with null for a new one' },
+    async ({ session, body }) => {
+      const membership = (await membershipsOf(session.email)).find((each) => each.company_id === body.company_id);
+      if (body.company_id && !membership) throw notFound('company');
+      return openCompany(session.email, membership);
+    },
+  ),
+
+  route('GET /me', { who: 'signed-in', summary: 'The signed-in person' }, ({ session }) => describeAccount(session)),
+];

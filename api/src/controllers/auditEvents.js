@@ -1,0 +1,13 @@
+import * as z from 'zod';
+import { EVERYONE } from '../../../rules/roles.js';
+import { id, paging } from '../../../rules/schemas/fields.js';
+import { route } from '../middleware/route.js';
+import { listAuditEvents } from '../services/audit.js';
+
+export default [
+  route(
+    'GET /audit-events',
+    { who: EVERYONE, query: z.object({ ...paging, entity_id: id }), summary: 'A record’s history, oldest first' },
+    ({ store, query }) => listAuditEvents(store, query),
+  ),
+];

@@ -1,0 +1,18 @@
+import * as z from 'zod';
+import { APPROVERS, OFFICE } from '../../../rules/roles.js';
+import { paging } from '../../../rules/schemas/fields.js';
+import { gangChange, newGang } from '../../../rules/schemas/workforce.js';
+import { route } from '../middleware/route.js';
+import { addGang, changeGang, listGangs } from '../services/gangs.js';
+
+export default [
+  route('GET /gangs', { who: APPROVERS, query: z.object(paging), summary: 'List gangs with their members' }, ({ store, query }) =>
+    listGangs(store, query),
+  ),
+  route('POST /gangs', { who: OFFICE, body: newGang, summary: 'Form a gang' }, ({ store, body }) => addGang(store, body)),
+  route(
+    'PATCH /gangs/:id',
+    { who: OFFICE, body: gangChange, summary: 'Change a gang; joins and leaves date from today' },
+    ({ store, params, body }) => changeGang(store, params.id, body),
+  ),
+];

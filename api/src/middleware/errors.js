@@ -1,0 +1,41 @@
+import { ConnectionError } from 'sequelize';
+import { invalid, notFound, Refusal, tooLarge, unavailable } from '../../../rules/refusal.js';
+import { constraintRefusals } from '../models/define.js';
+import { reportFault } from '../services/faults.js';
+
+const fromDatabase = ({ code, constraint }) => {
+  if (constraintRefusals.has(constraint)) return constraintRefusals.get(constraint)();
+  if (code === '23503') return notFound();
+  if (code === '23505' && constraint.endsWith('_pkey')) return invalid('That id is already in use.', 'id');
+  if (/^22...$/.test(code)) return invalid('One of the values is out of range or in the wrong form.');
+  if (code === '40P01') return unavailable('Someone else was changing the same thing. Try again.');
+  return null;
+};
+
+const fromRequest = ({ type, status }) => {
+  if (type === 'entity.too.large') return tooLarge('That request is larger than 256 kB.');
+  if (status >= 400 && status < 500) return invalid('The request could not be read. Send valid JSON in UTF-8.');
+  return null;
+};
+
+const fromOutage = (error, { code }) => {
+  if (code === 'ENOSPC' || code === '53100') return unavailable('The server’s disk is full, so nothing was saved. Try again when space is freed.');
+  if (error instanceof ConnectionError || /^(08...|57P0.|ECONNRESET|EPIPE)$/.test(code))
+    return unavailable('The database cannot be reached. Try again shortly.');
+  return new Refusal(500, 'fault', 'Something went wrong on the server. Try again.');
+};
+
+export const unknownRoute = () => {
+  throw notFound('address');
+};
+
+export const replyWithError = (error, request, response, next) => {
+  const cause = error.parent ?? error;
+  let refusal = error instanceof Refusal ? error : (fromDatabase(cause) ?? fromRequest(error));
+  if (!refusal) {
+    reportFault(error, `${request.method} ${request.route?.path ?? ''}`);
+    refusal = fromOutage(error, cause);
+  }
+  if (response.headersSent) return next(error);
+  return response.status(refusal.status).json({ ok: false, code: refusal.code, error: refusal.message, fields: refusal.fields });
+};

@@ -1,0 +1,24 @@
+import { isOffice } from '../../../rules/roles.js';
+
+const OWN_PAY = new Set(['hourly_rate_pence', 'rate_pence', 'cost_pence', 'pay_pence']);
+const PERSONAL = new Set(['utr', 'cis_status', 'payroll_number', 'rates']);
+
+const isMoney = (key) => key.endsWith('_pence') || key === 'margin_pct';
+
+const strip = (value, myId, inherited) => {
+  if (Array.isArray(value)) return value.map((item) => strip(item, myId, inherited));
+  if (value === null || typeof value !== 'object' || value instanceof Date) return value;
+  const mine = value.user_id ? value.user_id === myId : value.id === myId || inherited;
+  const kept = {};
+  for (const key in value) {
+    const hidden = (isMoney(key) && !(mine && OWN_PAY.has(key))) || (PERSONAL.has(key) && !mine);
+    if (!hidden) kept[key] = strip(value[key], myId, mine);
+  }
+  return kept;
+};
+
+/**
+ * Every reply passes through here. Outside the office, it loses all money but the caller's own pay, and other people's tax details.
+ * An object is the caller's own when its `id` or `user_id`, or that of the nearest object around it, is theirs.
+ */
+export const redact = (data, me) => (!me || isOffice(me) ? data : strip(data, me.id, false));

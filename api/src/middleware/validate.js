@@ -1,0 +1,9 @@
+import { Refusal } from '../../../rules/refusal.js';
+import { problemsIn } from '../../../rules/schemas/fields.js';
+
+export const validate = (schema, input) => {
+  const parsed = schema.safeParse(input);
+  if (parsed.success) return parsed.data;
+  const [{ path, message }] = parsed.error.issues;
+  throw new Refusal(422, 'invalid', path.length ? `Check ${path.join('.')}. ${message}` : message, problemsIn(parsed.error));
+};

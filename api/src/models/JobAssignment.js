@@ -1,0 +1,10 @@
+import { DATEONLY, defineModel, INTEGER, TEXT, UUID } from './define.js';
+
+export const JobAssignment = defineModel('job_assignments', 'assignment', {
+  job_id: UUID,
+  gang_id: UUID,
+  from: DATEONLY,
+  to: DATEONLY,
+  stop_order: INTEGER,
+  start_time: TEXT,
+});

@@ -1,0 +1,10 @@
+import { BIGINT, DATEONLY, defineModel, INSTANT, JSON_TEXT, UUID } from './define.js';
+
+export const PayRun = defineModel('pay_runs', 'pay run', {
+  to: DATEONLY,
+  made_by: UUID,
+  minutes: BIGINT,
+  pay_pence: BIGINT,
+  rows: JSON_TEXT,
+  created_at: INSTANT,
+});

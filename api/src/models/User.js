@@ -1,0 +1,22 @@
+import { invalid } from '../../../rules/refusal.js';
+import { BOOLEAN, defineModel, INSTANT, TEXT } from './define.js';
+
+export const User = defineModel(
+  'users',
+  'person',
+  {
+    name: TEXT,
+    email: TEXT,
+    auth_subject: TEXT,
+    phone: TEXT,
+    role: TEXT,
+    cis_status: TEXT,
+    utr: TEXT,
+    payroll_number: TEXT,
+    active: BOOLEAN,
+    left_at: INSTANT,
+    signed_in_at: INSTANT,
+    created_at: INSTANT,
+  },
+  { one_person_per_email: () => invalid('Someone in your company already has that email.', 'email') },
+);

@@ -1,0 +1,92 @@
+import { randomUUID } from 'node:crypto';
+import { literal, Op } from 'sequelize';
+import { pick } from '../../../rules/collections.js';
+import { notFound } from '../../../rules/refusal.js';
+import { nowInstant } from '../../../rules/time.js';
+import { sequelize, sql } from '../db/connection.js';
+import { pageOf, readCursor } from './paging.js';
+
+const RECORD_AUDIT = `
+  INSERT INTO audit_events (company_id, entity, entity_id, actor_id, action, reason, before, after) VALUES ($1, $2, $3, $4, $5, $6, $7, $8)`;
+
+/** A `where` for rows with `search` anywhere in one of `columns`, in any case. */
+export const matching = (search, columns) =>
+  search ? { [Op.or]: columns.map((column) => ({ [column]: { [Op.iLike]: `%${search.replace(/[\\%_]/g, '\\$&')}%` } })) } : {};
+
+/** One table, as one company sees it. Rows are plain objects, and every write leaves an audit event. */
+class CompanyTable {
+  constructor(Model, actor) {
+    this.Model = Model;
+    this.actor = actor;
+  }
+
+  scoped(...wheres) {
+    return { company_id: this.actor.company_id, [Op.and]: wheres };
+  }
+
+  all(where = {}, options = {}) {
+    return this.Model.findAll({ ...options, where: this.scoped(where), raw: true });
+  }
+
+  count(where = {}) {
+    return this.Model.count({ where: this.scoped(where) });
+  }
+
+  /** The row, or a 404. `lock` holds it until the transaction ends. */
+  async get(id, { lock } = {}) {
+    const [row] = await this.all({ id }, { lock: lock && 'NO KEY UPDATE' });
+    if (!row) throw notFound(this.Model.noun);
+    return row;
+  }
+
+  /** `by` are columns that are never null. */
+  async page(where, { limit, cursor }, { by, descending = false }) {
+    const keys = [...by, 'id'];
+    const values = cursor && readCursor(cursor, keys).map((value) => sequelize.escape(value));
+    const after = values ? literal(`("${keys.join('", "')}") ${descending ? '<' : '>'} (${values.join(', ')})`) : {};
+    const rows = await this.all({ [Op.and]: [where, after] }, { order: keys.map((key) => [key, descending ? 'DESC' : 'ASC']), limit: limit + 1 });
+    return pageOf(rows, limit, keys);
+  }
+
+  async create(values) {
+    const row = (await this.Model.create({ ...values, id: values.id ?? randomUUID(), company_id: this.actor.company_id })).get({ plain: true });
+    await this.audit(row.id, 'created', { after: row });
+    return row;
+  }
+
+  /** Writes and audits only the values that differ from `row`. */
+  async update(row, values, { action = 'changed', reason } = {}) {
+    const fields = Object.keys(values).filter((field) => values[field] !== undefined && JSON.stringify(values[field]) !== JSON.stringify(row[field]));
+    if (!fields.length) return row;
+    const stamp = 'updated_at' in row && { updated_at: nowInstant() };
+    const [, [updated]] = await this.Model.update({ ...pick(values, fields), ...stamp }, { where: this.scoped({ id: row.id }), returning: true });
+    if (!updated) throw notFound(this.Model.noun);
+    await this.audit(row.id, action, { before: pick(row, fields), after: pick(values, fields), reason });
+    return updated.get({ plain: true });
+  }
+
+  async remove(row) {
+    await this.Model.destroy({ where: this.scoped({ id: row.id }) });
+    await this.audit(row.id, 'deleted', { before: row });
+  }
+
+  audit(id, action, { before = null, after = null, reason = null }) {
+    return sql(RECORD_AUDIT, [this.actor.company_id, this.Model.noun.replaceAll(' ', '_'), id, this.actor.id, action, reason, before, after]);
+  }
+}
+
+/**
+ * The only way to company data: `store(Job).get(id)`, or `store.sql(text, values)`.
+ * In SQL, $1 is always the company and `values` start at $2. A statement that leaves $1 out does not run.
+ */
+export const storeFor = (actor) =>
+  Object.assign((Model) => new CompanyTable(Model, actor), {
+    actor,
+    sql: (statement, values = []) => sql(statement, [actor.company_id, ...values]),
+  });
+
+/** Collects the values of a statement that is put together in parts: `bind(value)` returns its placeholder. */
+export const binder = () => {
+  const values = [];
+  return { values, bind: (value) => `$${values.push(value) + 1}` };
+};

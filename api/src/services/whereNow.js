@@ -1,0 +1,83 @@
+import { byId, groupBy, pick, unique } from '../../../rules/collections.js';
+import { maySee } from '../../../rules/decisions.js';
+import { forbidden } from '../../../rules/refusal.js';
+import { isOffice } from '../../../rules/roles.js';
+import { gangIdsOn, stopsOn } from '../../../rules/rota.js';
+import { addDays, endOfDay, nowInstant, startOfDay } from '../../../rules/time.js';
+import { placeEveryone } from '../../../rules/whereNow.js';
+import { takeTurn } from '../db/connection.js';
+import { DayOff } from '../models/DayOff.js';
+import { User } from '../models/User.js';
+import { getCompany } from './companies.js';
+import { crewAround, crewLedBy } from './crews.js';
+import { BRIEF } from './entries.js';
+import { announce } from './live.js';
+import { daysOffBetween, jobsOf, loadRota } from './rota.js';
+
+// Started that day, or running into it from the day before, or still open from any earlier day.
+const entriesTouching = (store, date) =>
+  store.sql(
+    `SELECT ${BRIEF} FROM clock_entries e WHERE company_id = $1 AND in_at >= $2 AND in_at < $4 AND (in_at >= $3 OR out_at > $3) AND status <> 'open'
+     UNION ALL SELECT ${BRIEF} FROM clock_entries e WHERE company_id = $1 AND status = 'open' AND in_at < $5`,
+    [startOfDay(addDays(date, -1)), startOfDay(date), endOfDay(date), endOfDay(date) > nowInstant() ? 'infinity' : endOfDay(date)],
+  );
+
+const loadRoll = async (store, date) => {
+  const me = store.actor;
+  const [rota, touching, daysOff, company] = await Promise.all([
+    loadRota(store, { from: date, to: date, wholeCompany: true }),
+    entriesTouching(store, date),
+    daysOffBetween(store, date, date),
+    getCompany(store),
+  ]);
+  const entries = touching.filter((entry) => maySee(me, entry));
+  const elsewhere = new Set(touching.filter((entry) => entry.status === 'open' && !maySee(me, entry)).map((entry) => entry.user_id));
+  const clocked = new Set(entries.map((entry) => entry.user_id));
+  const off = new Set(daysOff.map((day) => day.user_id));
+
+  // Leavers, and people since moved to another gang, still appear with their hours.
+  const listed = byId(rota.people);
+  const others = [...clocked].filter((id) => !listed.has(id));
+  const visitors = others.length ? await store(User).all({ id: others }, { attributes: ['id', 'name', 'phone', 'role'] }) : [];
+  const membershipsOf = groupBy(rota.memberships, (membership) => membership.user_id);
+  const people = [...rota.people, ...visitors]
+    .map((person) => ({ ...person, gang_ids: unique(gangIdsOn(membershipsOf.get(person.id) ?? [], person.id, date)) }))
+    .filter((person) => person.gang_ids.length || clocked.has(person.id) || (!isOffice(person) && (isOffice(me) || person.id === me.id)))
+    .map((person) => ({ ...pick(person, ['id', 'name', 'phone', 'gang_ids']), off: off.has(person.id), elsewhere: elsewhere.has(person.id) }));
+
+  const assignmentsOf = groupBy(rota.assignments, (assignment) => assignment.gang_id);
+  return {
+    date,
+    company: pick(company, ['working_days', 'start_time']),
+    people,
+    gangs: rota.gangs.map((gang) => ({
+      ...gang,
+      stops: stopsOn(assignmentsOf.get(gang.id) ?? [], date).map((stop) => pick(stop, ['job_id', 'start_time'])),
+    })),
+    jobs: await jobsOf(store, [...rota.assignments, ...entries]),
+    entries,
+  };
+};
+
+/** The app draws from `roll`, to which it adds its own unsent taps. `sites` is the same picture, ready made. */
+export const whereNow = async (store, date) => {
+  const now = nowInstant();
+  const roll = await loadRoll(store, date);
+  const sites = placeEveryone(roll, now).sites.map((site) => ({
+    job_id: site.job_id,
+    people: site.people.map((person) => pick(person, ['user_id', 'state', 'in_at'])),
+  }));
+  return { as_of: now, sites, roll };
+};
+
+export const setDayOff = async (store, userId, { date, off }) => {
+  const me = store.actor;
+  await store(User).get(userId);
+  if (!isOffice(me) && !(await crewLedBy(store, me)).includes(userId)) throw forbidden('You can mark off only the people in a gang that you lead.');
+  await takeTurn(`days off of ${userId}`);
+  const [marked] = await store(DayOff).all({ user_id: userId, date });
+  if (off && !marked) await store(DayOff).create({ user_id: userId, date });
+  if (!off && marked) await store(DayOff).remove(marked);
+  announce(me.company_id, 'days_off', await crewAround(store, userId));
+  return { user_id: userId, date, off };
+};
