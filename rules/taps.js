@@ -62,12 +62,16 @@ const withNote = (note, addition) => (!addition || note?.includes(addition) ? no
 // Equal times go to the shorter break, so that the order of arrival never decides.
 const beats = (finish, entry) => (toMs(finish.out_at) - toMs(entry.out_at) || finish.break_minutes - entry.break_minutes) < 0;
 
+const agrees = (finish, entry) =>
+  Boolean(entry.out_at) && minuteOf(finish.out_at) === minuteOf(entry.out_at) && finish.break_minutes === entry.break_minutes;
+
 /** Returns a step for `changesFrom`, or null when this very tap has been taken already. */
 export const finishEntry = (entry, tap, { actor, now }) => {
-  const finish = { out_at: tap.out_at, break_minutes: tap.break_minutes ?? 0 };
-  const tapKey = `${actor.id} ${finish.out_at} ${finish.break_minutes}`;
+  const tapKey = `${actor.id} ${tap.out_at} ${tap.break_minutes ?? 0}`;
   if (entry.finish_taps.includes(tapKey)) return null;
 
+  // An unfinished entry has a break only if an approver gave it one, and that stands.
+  const finish = { out_at: tap.out_at, break_minutes: (!entry.out_at && entry.break_minutes) || (tap.break_minutes ?? 0) };
   const frozen = entry.dismissed || (entry.checked && Boolean(entry.out_at));
   if (!frozen) checkTimes({ ...entry, ...finish });
   const stands = !frozen && (!entry.out_at || beats(finish, entry));
@@ -87,7 +91,7 @@ export const finishEntry = (entry, tap, { actor, now }) => {
       note: withNote(entry.note, tap.note),
       finish_taps: [...entry.finish_taps, tapKey],
       flags: setFlags([...entry.flags, ...raised.filter(Boolean)], {}),
-      late_tap: entry.late_tap || (frozen && (!entry.out_at || minuteOf(entry.out_at) !== minuteOf(finish.out_at))),
+      late_tap: entry.late_tap || (frozen && !agrees(finish, entry)),
     },
   };
 };
