@@ -40,6 +40,8 @@ export default [
     },
   },
   { files: ['app/**/*.web.js', 'e2e/**', 'bench/**', 'scripts/**'], languageOptions: { globals: globals.browser } },
+  // Playwright reads a fixture's needs from its first parameter, even when there are none.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   { files: ['app/test/**'], languageOptions: { globals: globals.jest } },
   { rules: { eqeqeq: 'error', 'prefer-const': 'error', 'no-unused-vars': ['error', { ignoreRestSiblings: true }] } },
   {

@@ -1,0 +1,9 @@
+import '@fontsource/figtree/500.css';
+import '@fontsource/figtree/700.css';
+import '@fontsource/figtree/800.css';
+import { AppRegistry } from 'react-native';
+import { name } from './app.json';
+import { App } from './src/App';
+
+AppRegistry.registerComponent(name, () => App);
+AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });

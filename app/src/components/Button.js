@@ -1,0 +1,41 @@
+import { ActivityIndicator } from 'react-native';
+import styled from 'styled-components/native';
+import { colours, sizes } from '../utils/theme';
+import { Tap } from './Tap';
+import { Strong } from './Type';
+import { useAction } from './useAction';
+
+const LOOKS = {
+  primary: { fill: colours.brand, edge: colours.brand, tone: 'onBrand' },
+  secondary: { fill: colours.sheet, edge: colours.outline, tone: 'good' },
+  danger: { fill: colours.sheet, edge: colours.danger, tone: 'danger' },
+  quiet: { fill: 'transparent', edge: 'transparent', tone: 'good' },
+  header: { fill: 'transparent', edge: 'transparent', tone: 'onBrand' },
+};
+
+/** `onPress` may be async: the button spins meanwhile and shows any failure. `grow` shares a wrapping row with its neighbours. */
+export const Button = ({ label, onPress, look = 'primary', Icon, grow, ...props }) => {
+  const [run, busy] = useAction(onPress);
+  const { fill, edge, tone } = LOOKS[look];
+  return (
+    <Frame onPress={run} aria-label={label} aria-busy={busy} $fill={fill} $edge={edge} $grow={grow} {...props}>
+      {busy ? <ActivityIndicator aria-hidden color={colours[tone]} /> : Icon && <Icon size={20} color={colours[tone]} />}
+      <Strong tone={tone} centred>
+        {label}
+      </Strong>
+    </Frame>
+  );
+};
+
+const Frame = styled(Tap)`
+  min-height: ${sizes.target + 4}px;
+  padding: 6px 12px;
+  flex-direction: row;
+  align-items: center;
+  justify-content: center;
+  gap: 8px;
+  border-radius: ${sizes.radius}px;
+  border: 1px solid ${({ $edge }) => $edge};
+  background-color: ${({ $fill }) => $fill};
+  ${({ $grow }) => ($grow ? 'flex-grow: 1; flex-basis: 140px;' : '')}
+`;

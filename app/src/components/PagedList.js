@@ -1,0 +1,41 @@
+import { FlashList } from '@shopify/flash-list';
+import styled from 'styled-components/native';
+import { sizes } from '../utils/theme';
+import { Banner } from './Banner';
+import { EmptyState } from './EmptyState';
+import { Column } from './Layout';
+import { Loaded } from './Loaded';
+
+const PADDING = { padding: sizes.gutter, paddingBottom: 96 };
+const STAY_AT_TOP = { disabled: true };
+
+/** A list from `useList`, in a `<Screen list>`. It draws only what is visible and fetches more near the end. `empty` is EmptyState's props. */
+export const PagedList = ({ list, rows = list.rows, renderRow, header, empty, ...props }) => (
+  <FlashList
+    data={rows}
+    keyExtractor={(row) => row.id}
+    renderItem={({ item }) => <Spaced>{renderRow(item)}</Spaced>}
+    onEndReached={() => list.hasNextPage && !list.isFetching && list.fetchNextPage()}
+    onEndReachedThreshold={1}
+    ListHeaderComponent={
+      <>
+        {Boolean(list.error && list.data) && (
+          <Spaced>
+            <Banner title="Showing what was last loaded" message={list.error.message} action="Retry" onPress={() => list.refetch()} />
+          </Spaced>
+        )}
+        {Boolean(header) && <Spaced>{header}</Spaced>}
+      </>
+    }
+    ListEmptyComponent={<Loaded query={list}>{() => <EmptyState {...empty} />}</Loaded>}
+    contentContainerStyle={PADDING}
+    maintainVisibleContentPosition={STAY_AT_TOP}
+    keyboardShouldPersistTaps="handled"
+    tabIndex={0}
+    {...props}
+  />
+);
+
+const Spaced = styled(Column)`
+  padding-bottom: 10px;
+`;

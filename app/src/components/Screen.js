@@ -1,0 +1,55 @@
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
+import { colours, sizes } from '../utils/theme';
+import { AddButton } from './AddButton';
+import { PillTabs } from './PillTabs';
+import { ScreenHeader } from './ScreenHeader';
+
+/**
+ * The green header and the white sheet.
+ * action  { label, onPress }, top right          tabs  { options, value, onChange }
+ * add     { label, onPress }, the floating button   pinned  stays above what scrolls
+ * list    the children scroll by themselves       wide  use the whole width of a large screen
+ */
+export const Screen = ({ title, action, note, tabs, add, pinned, list, wide, children }) => {
+  const insets = useSafeAreaInsets();
+  const width = wide ? styles.full : styles.column;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}>
+      <View style={width}>
+        <ScreenHeader title={title} action={action} note={note} />
+        {tabs && <PillTabs {...tabs} />}
+      </View>
+      <Sheet>
+        {Boolean(pinned) && <View style={[width, styles.pinned]}>{pinned}</View>}
+        {list ? (
+          <View style={[width, styles.list]}>{children}</View>
+        ) : (
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={[width, styles.content, add && styles.clearOfButton]}>
+            {children}
+          </ScrollView>
+        )}
+        {Boolean(add) && <AddButton {...add} />}
+      </Sheet>
+    </KeyboardAvoidingView>
+  );
+};
+
+const Sheet = styled.View`
+  flex: 1;
+  overflow: hidden;
+  border-top-left-radius: ${sizes.radius}px;
+  border-top-right-radius: ${sizes.radius}px;
+  background-color: ${colours.sheet};
+`;
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colours.brand },
+  column: { width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
+  full: { width: '100%' },
+  pinned: { paddingHorizontal: sizes.gutter, paddingTop: sizes.gutter, gap: 8 },
+  list: { flex: 1 },
+  content: { padding: sizes.gutter, paddingTop: 16, paddingBottom: 40, gap: 14 },
+  clearOfButton: { paddingBottom: 96 },
+});

@@ -1,0 +1,12 @@
+import { Choices } from '../Choices';
+import { useBinding } from './context';
+import { Labelled } from './Labelled';
+
+export const ChoiceField = ({ name, label, hint, options }) => {
+  const { value, error, change } = useBinding(name, label);
+  return (
+    <Labelled label={label} hint={hint} error={error}>
+      <Choices label={label} options={options} value={value} onChange={change} />
+    </Labelled>
+  );
+};

@@ -1,0 +1,50 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useConnection } from '../queries/connection';
+import { useMe } from '../queries/core';
+import { useNotices } from '../scenes/Notices/useNotices';
+import { SCREENS } from '../scenes/screens';
+import { Leaver } from '../scenes/SignIn/Leaver';
+import { useWide } from '../utils/useWide';
+import { Stack, STACK_OPTIONS } from './stack';
+import { TabBar } from './TabBar';
+import { TABS } from './tabs';
+
+const Tabs = createBottomTabNavigator();
+
+// Every tab can open every screen, so the tab bar stays and the clock is always one tap away.
+const STACKS = TABS.map(({ name, component }) => ({
+  name: `${name}Tab`,
+  component: () => (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name={name} component={component} />
+      {Object.entries(SCREENS).map(([screenName, screen]) => (
+        <Stack.Screen key={screenName} name={screenName} component={screen.component} />
+      ))}
+    </Stack.Navigator>
+  ),
+}));
+
+export const SignedIn = () => {
+  const me = useMe();
+  const wide = useWide();
+  useConnection(me.id);
+  useNotices();
+
+  if (!me.active) {
+    return (
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        <Stack.Screen name="Leaver" component={Leaver} />
+      </Stack.Navigator>
+    );
+  }
+  return (
+    <Tabs.Navigator
+      tabBar={(props) => <TabBar {...props} wide={wide} />}
+      screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
+    >
+      {STACKS.map((stack) => (
+        <Tabs.Screen key={stack.name} {...stack} />
+      ))}
+    </Tabs.Navigator>
+  );
+};

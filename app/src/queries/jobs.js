@@ -1,0 +1,27 @@
+import { useList, useRead, useWrite } from './core';
+
+const TOPICS = ['jobs', 'assignments', 'gangs'];
+
+export const useJobs = (filters = {}) => useList('/jobs', { query: filters, topics: TOPICS, keep: !filters.search });
+
+export const useJob = (id) => useRead(`/jobs/${id}`, { topics: TOPICS, keep: true, enabled: Boolean(id) });
+
+export const useSaveJob = (id) => {
+  const write = useWrite('jobs');
+  return (values) => (id ? write('PATCH', `/jobs/${id}`, values) : write('POST', '/jobs', values));
+};
+
+export const useSetSitePin = (id) => {
+  const write = useWrite('jobs');
+  return (pin) => write('PUT', `/jobs/${id}/pin`, { site_lat: pin?.lat ?? null, site_lng: pin?.lng ?? null });
+};
+
+export const useAssignments = (jobId) => useList(`/jobs/${jobId}/assignments`, { topics: ['assignments', 'gangs'], whole: true });
+
+export const useAssignmentActions = (jobId) => {
+  const write = useWrite('assignments');
+  return {
+    save: (id, values) => (id ? write('PUT', `/assignments/${id}`, values) : write('POST', `/jobs/${jobId}/assignments`, values)),
+    remove: (id) => write('DELETE', `/assignments/${id}`),
+  };
+};

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { isOffice } from '../../../../rules/roles.js';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ListRow } from '../../components/ListRow';
+import { Loaded } from '../../components/Loaded';
+import { useMe } from '../../queries/core';
+import { useAssignments } from '../../queries/jobs';
+import { dotted, fullDate } from '../../utils/format';
+
+const describe = ({ from, to, stop_order: stop, start_time: time }) =>
+  dotted(to ? `${fullDate(from)} to ${fullDate(to)}` : `From ${fullDate(from)}`, `stop ${stop}`, time && `starts ${time}`);
+
+export const GangTab = ({ job }) => {
+  const navigation = useNavigation();
+  const office = isOffice(useMe());
+  const assignments = useAssignments(job.id);
+  const open = (id) => navigation.navigate('AssignmentForm', { jobId: job.id, ...(id && { id }) });
+  return (
+    <>
+      <Loaded query={assignments}>
+        {() =>
+          assignments.rows.length ? (
+            assignments.rows.map((row) => (
+              <ListRow key={row.id} title={row.gang_name} detail={describe(row)} onPress={office ? () => open(row.id) : undefined} />
+            ))
+          ) : (
+            <EmptyState title="No gang on this job" message="People can clock in here once their gang is assigned." />
+          )
+        }
+      </Loaded>
+      {office && <Button label="Assign a gang" onPress={() => open()} />}
+    </>
+  );
+};

@@ -1,0 +1,12 @@
+import { useState } from 'react';
+import { PickerField } from '../../components/form/PickerField';
+import { useJobs } from '../../queries/jobs';
+import { dotted } from '../../utils/format';
+
+/** Picks from the jobs that the user may see. */
+export const JobField = (props) => {
+  const [search, setSearch] = useState('');
+  const jobs = useJobs({ search });
+  const options = jobs.rows.map((job) => ({ id: job.id, title: job.site_address, detail: dotted(job.ref, job.client_name) }));
+  return <PickerField list={jobs} options={options} onSearch={setSearch} {...props} />;
+};

@@ -1,0 +1,23 @@
+import { Banner } from '../../components/Banner';
+import { Screen } from '../../components/Screen';
+import { Body } from '../../components/Type';
+import { useMe } from '../../queries/core';
+import { useOutbox } from '../../queries/outbox';
+import { counted } from '../../utils/format';
+import { SignOutButton } from './SignOutButton';
+
+export const Leaver = () => {
+  const { company } = useMe();
+  const { items } = useOutbox();
+  const waiting = items.filter((item) => item.state !== 'refused').length;
+  const refused = items.length - waiting;
+  return (
+    <Screen title="Putlog">
+      <Body>You no longer work for {company.name}. For 14 days, this phone can still send hours that you clocked before you left.</Body>
+      {waiting > 0 && <Banner message={`${counted(waiting, 'tap')} still to send. Keep the app open where there is signal.`} />}
+      {refused > 0 && <Banner tone="danger" message={`${counted(refused, 'tap')} not accepted. Tell the office about those hours.`} />}
+      {!items.length && <Banner tone="good" message="The office has everything from this phone." />}
+      <SignOutButton />
+    </Screen>
+  );
+};

@@ -1,0 +1,42 @@
+import { pounds } from '../../../../rules/money.js';
+import { Button } from '../../components/Button';
+import { Detail } from '../../components/Detail';
+import { Loaded } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
+import { usePerson } from '../../queries/workforce';
+import { fullDate, inWords } from '../../utils/format';
+import { CIS_OPTIONS } from './cisOptions';
+
+const rateHistory = (rates) =>
+  [...rates]
+    .reverse()
+    .map((rate) => `${pounds(rate.rate_pence)} an hour from ${rate.from ? fullDate(rate.from) : 'the start'}`)
+    .join('\n');
+
+const signInState = (person) => {
+  if (!person.email) return 'None. Their supervisor clocks for them.';
+  return person.signed_in_at ? person.email : `${person.email} (invited, not signed in yet)`;
+};
+
+export const Person = ({ navigation, route }) => {
+  const { id } = route.params;
+  const query = usePerson(id);
+  return (
+    <Screen title={query.data?.name ?? 'Person'} action={query.data && { label: 'Edit', onPress: () => navigation.navigate('PersonForm', { id }) }}>
+      <Loaded query={query}>
+        {(person) => (
+          <>
+            <Detail label="Role" value={inWords(person.role) + (person.active ? '' : ' (has left)')} />
+            <Detail label="Email" value={signInState(person)} />
+            <Detail label="Phone" value={person.phone} />
+            <Detail label="Rate" value={rateHistory(person.rates) || 'None yet. Their hours are flagged until one is set.'} />
+            <Detail label="Paid as" value={CIS_OPTIONS.find((option) => option.value === person.cis_status).label} />
+            <Detail label="UTR" value={person.utr} />
+            <Detail label="Payroll number" value={person.payroll_number} />
+            <Button label="See their hours" look="secondary" onPress={() => navigation.navigate('Week', { userId: id, name: person.name })} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+};

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { pounds } from '../../../../rules/money.js';
+import { isAdmin } from '../../../../rules/roles.js';
+import { Chip } from '../../components/Chip';
+import { ListRow } from '../../components/ListRow';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { useMe } from '../../queries/core';
+import { useGangs, usePeople } from '../../queries/workforce';
+import { dotted, inWords, optionsFrom } from '../../utils/format';
+
+const TABS = optionsFrom(['people', 'gangs']);
+
+const rateOf = (person) => (person.hourly_rate_pence === null ? 'no rate' : `${pounds(person.hourly_rate_pence)} an hour`);
+
+export const Workforce = ({ navigation }) => {
+  const me = useMe();
+  const [tab, setTab] = useState('people');
+  const [search, setSearch] = useState('');
+  const people = usePeople(search);
+  const gangs = useGangs();
+  const addPerson = isAdmin(me) && { label: 'Add a person', onPress: () => navigation.navigate('PersonForm') };
+  const addGang = { label: 'Form a gang', onPress: () => navigation.navigate('GangForm') };
+
+  return (
+    <Screen
+      list
+      title="Workforce"
+      tabs={{ options: TABS, value: tab, onChange: setTab }}
+      action={{ label: 'Where now', onPress: () => navigation.navigate('WhereNow') }}
+      add={tab === 'people' ? addPerson : addGang}
+      pinned={tab === 'people' && <SearchField label="Search people" value={search} onChange={setSearch} />}
+    >
+      {tab === 'people' ? (
+        <PagedList
+          key="people"
+          list={people}
+          empty={{ title: 'Nobody by that name' }}
+          renderRow={(person) => (
+            <ListRow
+              title={person.name}
+              detail={dotted(inWords(person.role), rateOf(person), person.cis_status !== 'none' && 'CIS')}
+              end={person.active ? undefined : <Chip label="Left" tone="warn" />}
+              onPress={() => navigation.navigate('Person', { id: person.id })}
+            />
+          )}
+        />
+      ) : (
+        <PagedList
+          key="gangs"
+          list={gangs}
+          empty={{ title: 'No gangs yet', message: 'A gang is a supervisor and the people who work with them.' }}
+          renderRow={(gang) => (
+            <ListRow
+              title={gang.name}
+              detail={dotted(gang.supervisor_name ? `Led by ${gang.supervisor_name}` : 'Its supervisor has left', gang.member_names.join(', '))}
+              onPress={() => navigation.navigate('GangForm', { id: gang.id })}
+            />
+          )}
+        />
+      )}
+    </Screen>
+  );
+};

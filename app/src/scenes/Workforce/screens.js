@@ -1,0 +1,13 @@
+import { Users } from 'lucide-react-native';
+import { OFFICE } from '../../../../rules/roles.js';
+import { GangForm } from './GangForm';
+import { Person } from './Person';
+import { PersonForm } from './PersonForm';
+import { Workforce } from './Workforce';
+
+export default {
+  Workforce: { component: Workforce, menu: { label: 'Workforce', Icon: Users, who: OFFICE } },
+  Person: { component: Person },
+  PersonForm: { component: PersonForm },
+  GangForm: { component: GangForm },
+};

@@ -1,0 +1,28 @@
+import cis from './Cis/screens';
+import clock from './Clock/screens';
+import equipment from './Equipment/screens';
+import jobs from './Jobs/screens';
+import outbox from './Outbox/screens';
+import payroll from './Payroll/screens';
+import settings from './Settings/screens';
+import siteLogs from './SiteLogs/screens';
+import timesheets from './Timesheets/screens';
+import vehicles from './Vehicles/screens';
+import whereNow from './WhereNow/screens';
+import workforce from './Workforce/screens';
+
+/** Every screen but the five tabs, by name: { component, menu?: { label, Icon, who } }. The Menu lists them in this order. */
+export const SCREENS = {
+  ...whereNow,
+  ...workforce,
+  ...clock,
+  ...timesheets,
+  ...payroll,
+  ...jobs,
+  ...siteLogs,
+  ...vehicles,
+  ...equipment,
+  ...cis,
+  ...outbox,
+  ...settings,
+};

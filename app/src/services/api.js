@@ -1,0 +1,48 @@
+import { v4 as uuid } from 'uuid';
+import { create } from 'zustand';
+import { Refusal, signedOut } from '../../../rules/refusal.js';
+import { callApi, isFinal, NoSignal } from './http.js';
+import { ownerOf, tokenOf, updateSession, useSession } from './session';
+
+/** Whether the last request reached the server. */
+export const useOnline = create(() => true);
+
+const currentOwner = () => {
+  const { user, expired } = useSession.getState();
+  return user && !expired ? ownerOf(user) : null;
+};
+
+/** Runs `call({ server, token })` as `owner`. A 401 returns them to sign-in, if that token is still the one in use. */
+export const asSignedIn = async (call, owner = currentOwner()) => {
+  const token = owner && (await tokenOf(owner));
+  try {
+    if (!token) throw signedOut();
+    const result = await call({ server: useSession.getState().server, token });
+    useOnline.setState(true, true);
+    return result;
+  } catch (error) {
+    if (error instanceof NoSignal || error instanceof Refusal) useOnline.setState(error instanceof Refusal, true);
+    if (error.status === 401 && owner && owner === currentOwner() && token === (await tokenOf(owner))) updateSession({ expired: true });
+    throw error;
+  }
+};
+
+export const request = (path, { owner, ...options } = {}) => asSignedIn(({ server, token }) => callApi(server + path, { ...options, token }), owner);
+
+export const requestSignedOut = async (path, body) => (await callApi(useSession.getState().server + path, { method: 'POST', body })).data;
+
+const unanswered = new Map();
+
+/** A write that needs the server now. If its reply is lost, saving the same thing again reuses the key, so it still acts once. */
+export const write = async (method, path, body) => {
+  const signature = JSON.stringify([method, path, body]);
+  if (!unanswered.has(signature)) unanswered.set(signature, uuid());
+  try {
+    const { data } = await request(path, { method, body, key: unanswered.get(signature) });
+    unanswered.clear();
+    return data;
+  } catch (error) {
+    if (isFinal(error)) unanswered.delete(signature);
+    throw error;
+  }
+};

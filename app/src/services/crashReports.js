@@ -1,0 +1,3 @@
+export const startCrashReports = () => {};
+
+export const reportFailedSync = () => {};

@@ -1,0 +1,1 @@
+export const readPosition = (options) => new Promise((resolve, reject) => navigator.geolocation.getCurrentPosition(resolve, reject, options));

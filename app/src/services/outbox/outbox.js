@@ -1,0 +1,108 @@
+import { isFinal, NoSignal } from '../http.js';
+import { openQueue } from './queue.js';
+
+const ATTEMPTS = 5;
+const OFFLINE_RETRY_MS = 3000;
+const FAILED_RETRY_MS = 60_000;
+
+/**
+ * Sends stored writes. Each lane goes one item at a time, in order, and no lane waits for another.
+ * `send(item, onProgress)` resolves with a receipt, if it has one, or throws what `callApi` throws.
+ */
+export const createOutbox = ({ storage, key, send, onFailed, onGone }) => {
+  const listeners = new Set();
+  const held = new Set();
+  const retryAt = new Map();
+  const busyLanes = new Map();
+  let progress = {};
+  let snapshot;
+
+  const refresh = () => {
+    snapshot = { ...queue.read(), progress };
+    for (const listener of listeners) listener();
+  };
+  const queue = openQueue(storage, key, refresh);
+  refresh();
+
+  const nextIn = (lane) => {
+    const { items } = queue.read();
+    const waiting = items.filter((item) => item.lane === lane && item.state !== 'refused');
+    const isReady = (item) => !held.has(item.id) && !(retryAt.get(item.id) > performance.now()) && !items.some((other) => other.id === item.needs);
+    return (waiting[0]?.unordered ? waiting : waiting.slice(0, 1)).find(isReady);
+  };
+
+  const noteFailure = (item, error) => {
+    if (isFinal(error)) return queue.update(item.id, () => ({ state: 'refused', error: error.message }));
+    // Neither being offline nor being signed out uses up an attempt.
+    if (error instanceof NoSignal || error.status === 401) return retryAt.set(item.id, performance.now() + OFFLINE_RETRY_MS);
+    const attempts = item.attempts + 1;
+    retryAt.set(item.id, performance.now() + (attempts < ATTEMPTS ? 500 * 2 ** attempts : FAILED_RETRY_MS));
+    if (attempts === ATTEMPTS) onFailed?.(item, error);
+    return queue.update(item.id, () => ({ attempts, state: attempts < ATTEMPTS ? 'pending' : 'failed', error: error.message }));
+  };
+
+  const attempt = async (item) => {
+    const showProgress = (fraction) => {
+      progress = { ...progress, [item.id]: fraction };
+      refresh();
+    };
+    try {
+      queue.complete(item.id, await send(item, showProgress));
+      retryAt.delete(item.id);
+      onGone?.(item);
+    } catch (error) {
+      noteFailure(item, error);
+    }
+    if (item.id in progress) showProgress(undefined);
+  };
+
+  const drain = async (lane) => {
+    for (let item = nextIn(lane); item; item = nextIn(lane)) await attempt(item);
+  };
+
+  /** Sends whatever is due, and resolves when nothing more is. */
+  const flush = async () => {
+    for (const lane of new Set(queue.read().items.map((item) => item.lane))) {
+      if (busyLanes.has(lane)) continue;
+      const draining = drain(lane).finally(() => busyLanes.delete(lane));
+      busyLanes.set(lane, draining);
+    }
+    await Promise.allSettled(busyLanes.values());
+  };
+
+  const replace = (oldIds, items) => {
+    const before = queue.read().items;
+    queue.swap(oldIds, items);
+    for (const item of before) if (!queue.read().items.some((kept) => kept.id === item.id)) onGone?.(item);
+    flush();
+  };
+
+  return {
+    subscribe: (listener) => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    getSnapshot: () => snapshot,
+    refresh,
+    flush,
+    replace,
+    discard: (ids) => replace(ids, []),
+
+    /** Stores the items in one write, or throws. `extra` may promise more of each one's body, such as a fix; a restart goes without it. */
+    add: (items, extra) => {
+      queue.swap([], items);
+      if (!extra) return flush();
+      for (const item of items) held.add(item.id);
+      return extra
+        .then((moreFor) => items.forEach((item) => queue.update(item.id, ({ body }) => ({ body: { ...body, ...moreFor(item) } }))))
+        .finally(() => items.forEach((item) => held.delete(item.id)))
+        .then(flush, flush);
+    },
+
+    /** Tries everything now, failed items too. */
+    retry: () => {
+      retryAt.clear();
+      return flush();
+    },
+  };
+};

@@ -1,0 +1,64 @@
+// The stored half of the outbox: one JSON document, read afresh before every change because a browser's tabs share it.
+//
+// An item is { id, kind, lane, path, body, label, needs?, unordered?, file?, state, attempts, error }.
+// `state` is 'pending', 'failed' or 'refused'. `needs` names an item that must be accepted first.
+// A receipt is the server's copy of an entry just sent. It stands in for the item until the screens' own data catches up.
+
+export const FORMAT = 1;
+const RECEIPTS_KEPT = 150;
+const EMPTY = JSON.stringify({ format: FORMAT, sent: 0, items: [], receipts: [] });
+
+const withDependants = (items, ids) => {
+  const found = new Set(ids);
+  for (const item of items) if (found.has(item.needs)) found.add(item.id);
+  return found;
+};
+
+// What needs a refused item cannot be accepted either, and stays beside it.
+const spreadRefusals = (items) => {
+  const errors = new Map();
+  return items.map((item) => {
+    const spread = errors.has(item.needs) ? { ...item, state: 'refused', error: errors.get(item.needs) } : item;
+    if (spread.state === 'refused') errors.set(spread.id, spread.error);
+    return spread;
+  });
+};
+
+export const openQueue = (storage, key, onChange) => {
+  let text;
+  let document;
+  const read = () => {
+    const latest = storage.read(key) ?? EMPTY;
+    if (latest !== text) [text, document] = [latest, JSON.parse(latest)];
+    return document;
+  };
+  const change = (changesTo) => {
+    const next = { ...read(), ...changesTo(read()) };
+    const nextText = JSON.stringify(next);
+    storage.write(key, nextText);
+    [text, document] = [nextText, next];
+    onChange();
+  };
+
+  return {
+    read,
+
+    /** Removes some items and adds others in one write. */
+    swap: (oldIds, newItems) =>
+      change(({ items }) => {
+        const gone = withDependants(items, oldIds);
+        const added = newItems.map((item) => ({ ...item, state: 'pending', attempts: 0, error: null }));
+        return { items: spreadRefusals([...items.filter((item) => !gone.has(item.id)), ...added]) };
+      }),
+
+    update: (id, changesTo) =>
+      change(({ items }) => ({ items: spreadRefusals(items.map((item) => (item.id === id ? { ...item, ...changesTo(item) } : item))) })),
+
+    complete: (id, entry) =>
+      change(({ items, receipts, sent }) => ({
+        sent: sent + 1,
+        items: items.filter((item) => item.id !== id),
+        receipts: entry ? [...receipts.filter((old) => old.entry.id !== entry.id), { number: sent + 1, entry }].slice(-RECEIPTS_KEPT) : receipts,
+      })),
+  };
+};

@@ -1,0 +1,3 @@
+export const sendUpload = async () => {};
+
+export const dropUpload = () => {};

@@ -1,0 +1,46 @@
+import { test as base, expect } from '@playwright/test';
+import { emptyStorage } from '../../api/test/support/database.js';
+import { smallFirm } from '../../api/test/support/firm.js';
+import { spawnServer } from '../../api/test/support/process.js';
+import { signInAs } from './app.js';
+
+export { expect };
+
+export const test = base.extend({
+  /** The real server, in another time zone. Tests share it, each with a company of its own. */
+  server: [
+    async ({}, use) => {
+      const storage = await emptyStorage();
+      const server = await spawnServer({ ...storage.env, TZ: 'Asia/Tokyo' });
+      await use(server);
+      await server.stop();
+      await storage.remove();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+
+  /** A server of its own with the demo firm. */
+  demo: async ({}, use) => {
+    const server = await spawnServer({ PORT: '0' }, { args: ['demo'] });
+    await use(server);
+    await server.stop();
+  },
+
+  firm: async ({ server }, use) => use(await smallFirm(server)),
+
+  /** `open(who)` gives a page on a phone of its own, signed in as one of the API clients. An uncaught error fails the test. */
+  open: async ({ browser }, use) => {
+    const contexts = [];
+    const errors = [];
+    await use(async (who, { path = '', ...options } = {}) => {
+      const context = await browser.newContext(options);
+      contexts.push(context);
+      context.on('weberror', (error) => errors.push(error.error().stack));
+      const page = await context.newPage();
+      await signInAs(page, who, path);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(errors).toEqual([]);
+  },
+});

@@ -1,0 +1,12 @@
+import { defineConfig } from '@playwright/test';
+import { launchOptions } from './scripts/browser.js';
+
+export default defineConfig({
+  testDir: 'e2e',
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  // The browser is far from London on purpose: no screen may depend on the phone's zone.
+  use: { viewport: { width: 390, height: 844 }, locale: 'en-GB', timezoneId: 'America/Los_Angeles', actionTimeout: 20_000, launchOptions },
+});
