@@ -1,6 +1,6 @@
 import pg from 'pg';
 import { config } from '../config.js';
-import { isEmbedded, sql } from './connection.js';
+import { isEmbedded, NETWORK, sql } from './connection.js';
 
 const CHANNEL = 'putlog';
 
@@ -11,7 +11,7 @@ const throughPostgres = async (onMessage, onGap) => {
   let retry;
   let closed = false;
   const connect = async () => {
-    client = new pg.Client({ connectionString: config.DATABASE_URL, keepAlive: true });
+    client = new pg.Client({ connectionString: config.DATABASE_URL, ...NETWORK });
     client.on('notification', ({ payload }) => onMessage(payload));
     client.on('error', () => client.end());
     client.once('end', () => {

@@ -25,6 +25,9 @@ Sequelize.useCLS({
 
 export const isEmbedded = !config.DATABASE_URL;
 
+/** Without these, a PostgreSQL host that vanishes would be waited on for ever. */
+export const NETWORK = { keepAlive: true, connectionTimeoutMillis: 10_000 };
+
 const common = {
   dialect: 'postgres',
   logging: false,
@@ -41,7 +44,7 @@ export const sequelize = isEmbedded
       dialectModule: { ...pg, Client: EmbeddedClient },
       pool: { min: 1, max: 1 },
     })
-  : new Sequelize(config.DATABASE_URL, { ...common, dialectModule: pg, pool: { max: 12, idle: 60_000, acquire: 20_000 } });
+  : new Sequelize(config.DATABASE_URL, { ...common, dialectModule: pg, dialectOptions: NETWORK, pool: { max: 12, idle: 60_000, acquire: 20_000 } });
 
 const openTransaction = () => context.getStore()?.get('transaction');
 

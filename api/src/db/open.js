@@ -1,22 +1,33 @@
 import { mkdir } from 'node:fs/promises';
-import { ConnectionError } from 'sequelize';
 import { config } from '../config.js';
 import { StartupError } from '../startupError.js';
-import { isEmbedded, sequelize } from './connection.js';
-import { startEmbedded, stopEmbedded } from './embedded/client.js';
+import { isEmbedded, sequelize, sql } from './connection.js';
+import { startEmbedded, stopEmbedded } from './embedded/engine.js';
 import { migrate } from './migrate.js';
 
-export const openDatabase = async () => {
+const checkPostgres = async () => {
+  const [found] = await sql(`
+    SELECT current_setting('server_version_num')::int / 10000 AS version, current_setting('server_encoding') AS encoding,
+      has_schema_privilege(current_schema(), 'CREATE') AS may_create`).catch((error) => {
+    throw new StartupError(`Cannot reach the database at DATABASE_URL: ${error.message || error.parent.code}.`);
+  });
+  if (found.version < 15) throw new StartupError(`DATABASE_URL names PostgreSQL ${found.version}. Putlog needs 15 or later.`);
+  if (found.encoding !== 'UTF8') throw new StartupError(`The database at DATABASE_URL uses ${found.encoding}. Create it with the UTF8 encoding.`);
+  if (!found.may_create) throw new StartupError('The user in DATABASE_URL may not create tables. Make that user the database’s owner.');
+};
+
+/** Connects, and leaves the tables as they are. */
+export const connectDatabase = async () => {
   process.umask(0o077);
   await mkdir(config.DATA_DIR, { recursive: true }).catch((error) => {
     throw new StartupError(`Cannot use DATA_DIR ${config.DATA_DIR}: ${error.message}.`);
   });
-  if (isEmbedded) await startEmbedded(config.DATA_DIR);
-  await migrate().catch((error) => {
-    throw error instanceof ConnectionError
-      ? new StartupError(`Cannot reach the database at DATABASE_URL: ${error.message || error.parent.code}.`)
-      : error;
-  });
+  await (isEmbedded ? startEmbedded() : checkPostgres());
+};
+
+export const openDatabase = async () => {
+  await connectDatabase();
+  await migrate();
 };
 
 export const closeDatabase = async () => {

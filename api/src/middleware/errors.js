@@ -1,5 +1,5 @@
-import { ConnectionError } from 'sequelize';
 import { invalid, notFound, Refusal, tooLarge, unavailable } from '../../../rules/refusal.js';
+import { isDiskFull, isUnreachable } from '../db/outage.js';
 import { constraintRefusals } from '../models/define.js';
 import { reportFault } from '../services/faults.js';
 
@@ -18,10 +18,9 @@ const fromRequest = ({ type, status }) => {
   return null;
 };
 
-const fromOutage = (error, { code }) => {
-  if (code === 'ENOSPC' || code === '53100') return unavailable('The server’s disk is full, so nothing was saved. Try again when space is freed.');
-  if (error instanceof ConnectionError || /^(08...|57P0.|ECONNRESET|EPIPE)$/.test(code))
-    return unavailable('The database cannot be reached. Try again shortly.');
+const fromOutage = (error) => {
+  if (isDiskFull(error)) return unavailable('The server’s disk is full. Try again when space has been freed.');
+  if (isUnreachable(error)) return unavailable('The database cannot be reached. Try again shortly.');
   return new Refusal(500, 'fault', 'Something went wrong on the server. Try again.');
 };
 
@@ -30,11 +29,10 @@ export const unknownRoute = () => {
 };
 
 export const replyWithError = (error, request, response, next) => {
-  const cause = error.parent ?? error;
-  let refusal = error instanceof Refusal ? error : (fromDatabase(cause) ?? fromRequest(error));
+  let refusal = error instanceof Refusal ? error : (fromDatabase(error.parent ?? error) ?? fromRequest(error));
   if (!refusal) {
     reportFault(error, `${request.method} ${request.route?.path ?? ''}`);
-    refusal = fromOutage(error, cause);
+    refusal = fromOutage(error);
   }
   if (response.headersSent) return next(error);
   return response.status(refusal.status).json({ ok: false, code: refusal.code, error: refusal.message, fields: refusal.fields });

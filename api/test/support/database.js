@@ -7,11 +7,17 @@ import pg from 'pg';
 /** Set to a PostgreSQL server's address to test on it; each test file then gets a database of its own. */
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
-const onServer = async (statement) => {
-  const client = new pg.Client(POSTGRES_URL);
+/** Test options for a test that needs PostgreSQL, and for one that has nothing to do with it and so need not run twice. */
+export const NEEDS_POSTGRES = { skip: !POSTGRES_URL && 'needs TEST_DATABASE_URL' };
+export const EMBEDDED_ONLY = { skip: POSTGRES_URL ? 'runs without TEST_DATABASE_URL' : false };
+
+export const queryPostgres = async (url, statement) => {
+  const client = new pg.Client(url);
   await client.connect();
-  await client.query(statement).finally(() => client.end());
+  return (await client.query(statement).finally(() => client.end())).rows;
 };
+
+const onServer = (statement) => queryPostgres(POSTGRES_URL, statement);
 
 /** The settings for a server with nothing in it, and a way to remove what it stores. */
 export const emptyStorage = async ({ embedded = !POSTGRES_URL } = {}) => {

@@ -1,28 +1,46 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { clientFor } from './client.js';
+import { emptyStorage } from './database.js';
 
 const COMMAND = fileURLToPath(new URL('../../src/index.js', import.meta.url));
 
-/** Runs the `putlog` command as its own process, and resolves once it serves. Rejects with what it printed if it stops first. */
-export const spawnServer = async (env, { args = [], command = COMMAND } = {}) => {
-  const child = spawn(process.execPath, [command, ...args], { env: { ...process.env, ...env } });
+/** Starts the `putlog` command as its own process. */
+export const spawnCommand = (env, { args = [], command = COMMAND, cwd } = {}) => {
+  const child = spawn(process.execPath, [command, ...args], { env: { ...process.env, ...env }, cwd });
   const closed = once(child, 'close');
   let output = '';
-  for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
+  for (const stream of [child.stdout, child.stderr]) stream.setEncoding('utf8').on('data', (text) => (output += text));
+  const stop = async (signal = 'SIGTERM') => {
+    child.kill(signal);
+    return (await closed)[0];
+  };
+  return { child, closed, stop, output: () => output };
+};
+
+/** Runs the `putlog` command to its end. */
+export const runCommand = async (env, args, options) => {
+  const { closed, output } = spawnCommand(env, { args, ...options });
+  return { status: (await closed)[0], output: output() };
+};
+
+/** Runs the `putlog` command, and resolves once it serves. Rejects with what it printed if it stops first. */
+export const spawnServer = async (env, options) => {
+  const { child, closed, stop, output } = spawnCommand(env, options);
 
   const printed = async (pattern, from = 0) => {
-    while (!pattern.test(output.slice(from))) {
-      if (await Promise.race([once(child.stdout, 'data').then(() => false), closed.then(() => true)])) throw new Error(output);
+    while (!pattern.test(output().slice(from))) {
+      if (await Promise.race([once(child.stdout, 'data').then(() => false), closed.then(() => true)])) throw new Error(output());
     }
-    return pattern.exec(output.slice(from));
+    return pattern.exec(output().slice(from));
   };
   const [, url] = await printed(/running at (\S+)\/app\//);
 
   /** The code that is printed for `email` as a result of `ask`. */
   const codeFor = async (email, ask) => {
-    const from = output.length;
+    const from = output().length;
     await ask();
     return (await printed(new RegExp(`Sign-in code for ${email.replace(/[.+]/g, '\\$&')}: (\\d{6})`), from))[1];
   };
@@ -31,9 +49,20 @@ export const spawnServer = async (env, { args = [], command = COMMAND } = {}) =>
     const { token, user } = await clientFor(url).post('/auth/verify', { email, code });
     return Object.assign(clientFor(url, token), { id: user.id, email });
   };
-  const stop = async (signal = 'SIGTERM') => {
-    child.kill(signal);
-    return (await closed)[0];
+  return { url, pid: child.pid, printed, output, codeFor, signIn, stop };
+};
+
+/** Empty storage for one test, and a way to start servers on it. All of it is cleared away when the test ends. */
+export const freshInstall = async (t, options) => {
+  const { env, remove } = await emptyStorage(options);
+  const starts = [];
+  t.after(async () => {
+    for (const { value: server } of await Promise.allSettled(starts)) await server?.stop('SIGKILL');
+    await remove();
+  });
+  const start = (settings, more) => {
+    starts.push(spawnServer({ ...env, ...settings }, more));
+    return starts.at(-1);
   };
-  return { url, pid: child.pid, printed, output: () => output, codeFor, signIn, stop };
+  return { env, start, run: (...args) => runCommand(env, args), pathOf: (...parts) => path.join(env.DATA_DIR, ...parts) };
 };

@@ -1,18 +1,15 @@
-import { once } from 'node:events';
 import { Duplex } from 'node:stream';
-import { Worker } from 'node:worker_threads';
 import pg from 'pg';
-import { lockFolder } from './lock.js';
-
-let worker;
-let unlock;
-let connected;
+import { openSession } from './engine.js';
 
 /** Stands where pg expects a socket, and passes the wire protocol to the worker. No port is opened. */
 class WorkerSocket extends Duplex {
   connect() {
-    connected = this;
-    queueMicrotask(() => this.emit('connect'));
+    const fail = (error) => this.destroy(error);
+    openSession(fail).then((session) => {
+      this.session = session.on('message', (bytes) => this.push(Buffer.from(bytes.buffer)));
+      this.emit('connect');
+    }, fail);
   }
 
   setNoDelay() {}
@@ -21,13 +18,18 @@ class WorkerSocket extends Duplex {
 
   _writev(chunks, done) {
     const bytes = new Uint8Array(Buffer.concat(chunks.map(({ chunk }) => chunk)));
-    worker.postMessage(bytes, [bytes.buffer]);
+    this.session.postMessage(bytes, [bytes.buffer]);
     done();
   }
 
   _final(done) {
     this.push(null);
     done();
+  }
+
+  _destroy(error, done) {
+    this.session?.close();
+    done(error);
   }
 }
 
@@ -36,16 +38,3 @@ export class EmbeddedClient extends pg.Client {
     super({ ...options, ssl: false, stream: () => new WorkerSocket() });
   }
 }
-
-export const startEmbedded = async (dataDir) => {
-  unlock = lockFolder(dataDir);
-  worker = new Worker(new URL('./worker.js', import.meta.url), { workerData: { dataDir }, execArgv: [] });
-  await once(worker, 'message');
-  worker.on('message', (bytes) => connected.push(Buffer.from(bytes.buffer)));
-};
-
-export const stopEmbedded = async () => {
-  worker.postMessage('close');
-  await once(worker, 'exit');
-  unlock();
-};

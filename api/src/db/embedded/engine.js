@@ -1,0 +1,66 @@
+// Runs the embedded database in a worker thread, and starts it again when it has failed.
+import { once } from 'node:events';
+import path from 'node:path';
+import { Worker } from 'node:worker_threads';
+import { config } from '../../config.js';
+import { StartupError } from '../../startupError.js';
+import { lockFolder } from './lock.js';
+
+export const EMBEDDED_FOLDER = path.join(config.DATA_DIR, 'database');
+
+const REST_MS = 1000;
+
+let unlock;
+let running;
+let onFailure;
+
+const failureFrom = (reason) =>
+  Object.assign(new Error(`The embedded database stopped: ${reason}`), { code: /no space left/i.test(reason) ? 'ENOSPC' : 'ECONNRESET' });
+
+const launch = () =>
+  new Promise((resolve, reject) => {
+    const worker = new Worker(new URL('./worker.js', import.meta.url), { workerData: { folder: EMBEDDED_FOLDER }, execArgv: [] });
+    let ready = false;
+    let reason;
+    worker.on('error', (error) => (reason = error.message));
+    worker.on('message', (message) => {
+      if (message !== 'ready') return (reason = message);
+      ready = true;
+      return resolve(worker);
+    });
+    worker.once('exit', () => {
+      if (ready) {
+        running = null;
+        onFailure?.(failureFrom(reason));
+      } else {
+        // Requests that arrive meanwhile share this failure, rather than each waiting for a start of its own.
+        setTimeout(() => (running = null), REST_MS).unref();
+        reject(failureFrom(reason));
+      }
+    });
+  });
+
+/** A port that carries the wire protocol. It replaces any earlier one, as the database has one session. */
+export const openSession = async (whenLost) => {
+  const worker = await (running ??= launch());
+  const { port1, port2 } = new MessageChannel();
+  worker.postMessage(port2, [port2]);
+  onFailure = whenLost;
+  return port1;
+};
+
+export const startEmbedded = async () => {
+  unlock = lockFolder(config.DATA_DIR);
+  await (running = launch()).catch((error) => {
+    throw new StartupError(`Cannot open the database in ${config.DATA_DIR}. ${error.message}.`);
+  });
+};
+
+export const stopEmbedded = async () => {
+  const worker = await running?.catch(() => null);
+  if (worker) {
+    worker.postMessage('close');
+    await once(worker, 'exit');
+  }
+  unlock();
+};

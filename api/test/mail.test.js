@@ -1,0 +1,74 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { text } from 'node:stream/consumers';
+import { after, test } from 'node:test';
+import { SMTPServer } from 'smtp-server';
+import { LIMITS } from '../../rules/limits.js';
+import { startApi } from './support/api.js';
+import { eventually } from './support/eventually.js';
+import { anEmail, emptyFirm } from './support/firm.js';
+
+const inbox = [];
+
+const startMailServer = async (port) => {
+  const server = new SMTPServer({
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    onAuth: ({ username, password }, session, done) =>
+      username === 'firm' && password === 'p@ss/word' ? done(null, { user: username }) : done(new Error('Wrong password')),
+    onData: async (stream, { envelope }, done) => {
+      inbox.push({ from: envelope.mailFrom.address, to: envelope.rcptTo.map((each) => each.address), source: await text(stream) });
+      done();
+    },
+  });
+  await once(server.listen(port, '127.0.0.1'), 'listening');
+  return { port: server.server.address().port, stop: () => new Promise((resolve) => server.close(resolve)) };
+};
+
+let mailServer = await startMailServer(0);
+after(() => mailServer.stop());
+const api = await startApi({
+  SMTP_URL: `smtp://firm:p%40ss%2Fword@127.0.0.1:${mailServer.port}`,
+  MAIL_FROM: 'Northgate <hours@northgate.example>',
+  PUBLIC_URL: 'https://putlog.northgate.example',
+});
+
+const mailTo = (email) => inbox.findLast((mail) => mail.to.includes(email));
+
+const signInByMail = async (email) => {
+  await api.anonymous.post('/auth/code', { email });
+  const [, code] = /Your Putlog sign-in code is (\d{6})/.exec(mailTo(email).source);
+  return api.anonymous.post('/auth/verify', { email, code });
+};
+
+test('a sign-in code is delivered over SMTP, is not printed, and signs the person in', async (t) => {
+  const print = t.mock.method(console, 'log');
+  const email = anEmail();
+  assert.equal((await signInByMail(email)).user.email, email);
+  assert.deepEqual([mailTo(email).from, mailTo(email).to], ['hours@northgate.example', [email]]);
+  assert.equal(print.mock.callCount(), 0);
+});
+
+test('an invite is delivered, with the address to sign in at', async () => {
+  const email = anEmail();
+  await (await emptyFirm(api)).admin.post('/users', { name: 'Will Work', role: 'worker', email });
+  const { source } = await eventually(() => mailTo(email));
+  assert.match(source, /^Subject: Northgate Scaffolding has added you to Putlog/m);
+  assert.match(source.replaceAll('=\r\n', ''), /https:\/\/putlog\.northgate\.example\/app\//);
+});
+
+test('a dead mail server gives a clear 503 that uses up no codes, and mail flows again when it is back', async (t) => {
+  t.mock.method(console, 'error', () => {});
+  const { admin } = await emptyFirm(api);
+  const email = anEmail();
+  await mailServer.stop();
+
+  const person = await admin.post('/users', { name: 'Will Work', role: 'worker', email });
+  for (let attempt = 0; attempt <= LIMITS.codesPerEmail; attempt += 1) {
+    const reply = await api.anonymous.try.post('/auth/code', { email });
+    assert.deepEqual([reply.status, reply.error], [503, 'The email could not be sent. Try again in a minute.']);
+  }
+
+  mailServer = await startMailServer(mailServer.port);
+  assert.equal((await signInByMail(email)).user.id, person.id);
+});
