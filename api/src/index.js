@@ -1,13 +1,30 @@
 #!/usr/bin/env node
+import { readFileSync } from 'node:fs';
 import { Command } from 'commander';
 import { StartupError } from './startupError.js';
 
+const SETTINGS = `
+Settings, read from the environment:
+  PORT, HOST           where to listen (3000, 127.0.0.1)
+  DATA_DIR             the folder for the embedded database and uploaded files
+  DATABASE_URL         a PostgreSQL 15+ database, in place of the embedded one
+  SMTP_URL, MAIL_FROM  how to send mail; without them, sign-in codes are printed
+  PUBLIC_URL           the address that people use, such as https://putlog.example.com
+  TRUST_PROXY          how many proxies stand in front of the server, or their addresses
+  SENTRY_DSN           where to send crash reports`;
+
+const { version } = JSON.parse(readFileSync(new URL('../../package.json', import.meta.url)));
+
 // Commands import their code when they run, because settings are read on import and the demo changes them first.
-const program = new Command('putlog').description('Clocking, timesheets, jobs and CIS for scaffolding firms.');
+const program = new Command('putlog')
+  .description('Clocking, timesheets, jobs and CIS for scaffolding firms.')
+  .version(version)
+  .showHelpAfterError('Run putlog --help for the commands.')
+  .addHelpText('after', SETTINGS);
 
 program
   .command('serve', { isDefault: true })
-  .description('serve the API and the browser app')
+  .description('serve the API and the browser app (the default)')
   .action(async () => (await import('./server.js')).serve());
 
 program
@@ -15,9 +32,21 @@ program
   .description('serve a sample firm from a throwaway folder')
   .action(async () => (await import('./demo/index.js')).serveDemo());
 
+program
+  .command('backup <file>')
+  .description('write the database and uploads to one file; the server may be running')
+  .action(async (file) => (await import('./backup/backUp.js')).backUp(file));
+
+program
+  .command('restore <file>')
+  .description('load a backup into an empty database, embedded or PostgreSQL')
+  .action(async (file) => (await import('./backup/restore.js')).restore(file));
+
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error(error instanceof StartupError ? error.message : error);
+  // Errors from the system (no such file, no space) and from the database name their cause too.
+  const { syscall, severity } = error.parent ?? error;
+  console.error(error instanceof StartupError || syscall || severity ? error.message : error);
   process.exit(1);
 }

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createApp } from './app.js';
+import { offerBackups } from './backup/socket.js';
 import { config } from './config.js';
 import { closeDatabase, openDatabase } from './db/open.js';
 import { startLiveUpdates } from './services/live.js';
@@ -23,11 +24,12 @@ export const startServer = async ({ prepare } = {}) => {
   const server = await listen(createApp());
   const url = `http://${config.HOST.includes(':') ? `[${config.HOST}]` : config.HOST}:${server.address().port}`;
   config.PUBLIC_URL ??= url;
+  const stopBackups = await offerBackups();
   const stopSchedule = await startSchedule();
 
   const stop = async () => {
     const closed = new Promise((resolve) => server.close(resolve));
-    await Promise.all([stopLiveUpdates(), stopSchedule()]);
+    await Promise.all([stopLiveUpdates(), stopSchedule(), stopBackups()]);
     const sweep = setInterval(() => server.closeIdleConnections(), 50);
     const deadline = setTimeout(() => server.closeAllConnections(), 5000);
     await closed;

@@ -1,0 +1,26 @@
+import { existsSync } from 'node:fs';
+import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { config } from '../config.js';
+import { replaceFile } from './replaceFile.js';
+
+const FOLDER = path.join(config.DATA_DIR, 'files');
+
+/** Call it after the database is dumped: a file is stored before its row, so each row then has its file. */
+export const dumpUploads = async (write) => {
+  const entries = existsSync(FOLDER) ? await readdir(FOLDER, { recursive: true, withFileTypes: true }) : [];
+  for (const entry of entries.filter((each) => each.isFile())) {
+    const file = path.join(entry.parentPath, entry.name);
+    // An upload that was under way may have been renamed or dropped since it was listed.
+    const content = await readFile(file, 'base64').catch((error) => (error.code === 'ENOENT' ? null : Promise.reject(error)));
+    if (content !== null) await write({ type: 'file', name: path.relative(FOLDER, file).replaceAll(path.sep, '/'), content });
+  }
+};
+
+export const staysInside = (name) => path.resolve(FOLDER, name).startsWith(FOLDER + path.sep);
+
+export const loadUpload = async ({ name, content }) => {
+  const file = path.resolve(FOLDER, name);
+  await mkdir(path.dirname(file), { recursive: true });
+  await replaceFile(file, (draft) => writeFile(draft, content, { encoding: 'base64', flush: true }));
+};

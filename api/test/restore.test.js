@@ -1,0 +1,92 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { readdirSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { test } from 'node:test';
+import { fileURLToPath } from 'node:url';
+import { gzipSync } from 'node:zlib';
+import { EMBEDDED_ONLY, NEEDS_POSTGRES, queryPostgres } from './support/database.js';
+import { freshInstall } from './support/process.js';
+import { readStored } from './support/stored.js';
+
+const RELEASES = fileURLToPath(new URL('./fixtures/backups/', import.meta.url));
+const MIGRATIONS = readdirSync(new URL('../src/db/migrations', import.meta.url)).map((file) => path.parse(file).name);
+
+const header = { type: 'putlog-backup', format: 1, migrations: ['001-core'] };
+const company = { type: 'rows', table: 'companies', columns: ['id', 'name'], rows: [[randomUUID(), 'Old Firm']] };
+const end = { type: 'end' };
+const pack = (...records) => gzipSync(records.map((record) => `${JSON.stringify(record)}\n`).join(''));
+
+const restore = (install, bytes) => {
+  writeFileSync(install.pathOf('given'), bytes);
+  return install.run('restore', install.pathOf('given'));
+};
+
+const refuses = async (install, bytes, message) => {
+  const { status, output } = await restore(install, bytes);
+  assert.equal(status, 1, output);
+  assert.match(output, message);
+  assert.doesNotMatch(output, /^ +at /m);
+};
+
+// Made by scripts/make-backup-fixture.js. Once released, a file here is never remade.
+for (const release of readdirSync(RELEASES))
+  test(`the stored ${release} restores, and its firm can sign in and work`, async (t) => {
+    const install = await freshInstall(t);
+    const { status, output } = await install.run('restore', path.join(RELEASES, release));
+    assert.equal(status, 0, output);
+    const owner = await (await install.start()).signIn('owner@example.com');
+    const [entry] = await owner.get('/clock-entries');
+    assert.deepEqual([entry.status, entry.minutes, entry.cost_pence, entry.note], ['approved', 510, 17_000, 'Łukasz on the top lift']);
+    assert.deepEqual((await owner.post('/pay-runs', { id: randomUUID(), to: entry.work_date })).rows, []);
+  });
+
+test('a backup from before the later migrations is brought forward, and is not restored twice', async (t) => {
+  const install = await freshInstall(t);
+  assert.equal((await restore(install, pack(header, company, end))).status, 0);
+  await refuses(install, pack(header, { ...company, rows: [[randomUUID(), 'Another Firm']] }, end), /The database already holds data/);
+  await readStored(install.env, async (query) => {
+    assert.deepEqual(await query('SELECT name FROM companies'), [{ name: 'Old Firm' }]);
+    assert.deepEqual(
+      (await query('SELECT name FROM migrations ORDER BY name')).map(({ name }) => name),
+      MIGRATIONS,
+    );
+  });
+});
+
+test('a damaged, foreign or newer file is refused before anything is made', EMBEDDED_ONLY, async (t) => {
+  const install = await freshInstall(t);
+  const whole = pack(header, company, end);
+  const withBadChecksum = whole.map((byte, index) => (index === whole.length - 6 ? byte ^ 1 : byte));
+  for (const bytes of [
+    '',
+    whole.subarray(0, -1),
+    withBadChecksum,
+    pack(header, company),
+    pack(company, end),
+    pack(header, { type: 'file', name: '../outside', content: '' }, end),
+  ])
+    await refuses(install, bytes, /is damaged, or is not a Putlog backup/);
+  for (const newer of [{ format: 2 }, { migrations: ['001-core', '999-future'] }])
+    await refuses(install, pack({ ...header, ...newer }, end), /was made by a newer Putlog/);
+  assert.deepEqual(readdirSync(install.pathOf()), ['given']);
+});
+
+test('a restore that fails part-way leaves the database empty', async (t) => {
+  const install = await freshInstall(t);
+  const orphan = {
+    type: 'rows',
+    table: 'users',
+    columns: ['id', 'company_id', 'name', 'role'],
+    rows: [[randomUUID(), randomUUID(), 'Nobody', 'worker']],
+  };
+  await refuses(install, pack(header, company, orphan, end), /violates foreign key constraint/);
+  assert.deepEqual(await readStored(install.env, (query) => query(`SELECT tablename FROM pg_tables WHERE schemaname = 'public'`)), []);
+});
+
+test('another program’s database is left alone', NEEDS_POSTGRES, async (t) => {
+  const install = await freshInstall(t);
+  await queryPostgres(install.env.DATABASE_URL, 'CREATE TABLE theirs AS SELECT 1 AS number');
+  await refuses(install, pack(header, company, end), /The database already holds data/);
+  assert.deepEqual(await queryPostgres(install.env.DATABASE_URL, 'SELECT * FROM theirs'), [{ number: 1 }]);
+});
