@@ -1,11 +1,17 @@
 // Readers for what people type into fields. Each returns the clean value or refuses with the cause.
 import { invalid } from './refusal.js';
-import { addDays, londonDate, londonInstant, londonTime, today, instantsAt, isSummerTime } from './time.js';
+import { addDays, instantsAt, isSummerTime, londonDate, londonInstant, londonTime, today, toMs } from './time.js';
 
 const pad = (number) => String(number).padStart(2, '0');
 
+// A space may stand between thousands, but "12 50" could be 12.50 or 1,250.
+const withoutSpaces = (text) => {
+  if (/\d\s+(?!\d{3}(?!\d))\d/.test(text)) throw invalid('A space between the digits is unclear. Take it out, or use a full stop.');
+  return text.replace(/\s/g, '');
+};
+
 export const readMoney = (text) => {
-  const bare = text.replace(/£|gbp|\s/gi, '');
+  const bare = withoutSpaces(text.replace(/£|gbp/gi, ''));
   if (/^[-−(]/.test(bare)) throw invalid('The amount cannot be negative.');
   if (/,\d{1,2}$/.test(bare)) throw invalid('A comma before the pence is unclear. Use a full stop, as in 1,250.50.');
   if (/\.\d{3,}$/.test(bare)) throw invalid('That has more than two digits after the full stop. Type pounds and pence, as in 12.35 or 12,345.');
@@ -15,15 +21,17 @@ export const readMoney = (text) => {
 };
 
 export const readNumber = (text) => {
-  const bare = text.replace(/\s/g, '').replace('−', '-');
+  const bare = withoutSpaces(text).replace('−', '-');
   if (/^-?(\d{1,3}(,\d{3})+|\d+)(\.\d*)?$|^-?\.\d+$/.test(bare)) return Number(bare.replace(/,/g, ''));
   throw invalid(/^-?[\d.]+,\d+$/.test(bare) ? 'A comma before the decimals is unclear. Use a full stop, as in 2.5.' : 'Type a number.');
 };
 
 export const readTime = (text) => {
-  const match = /^(\d{1,2}?)(?:[:.,h ]?(\d{2}))?\s*(?:([ap])\.?m?\.?|hrs)?$/i.exec(text.trim());
+  if (/^\s*\d\d?[:.,]\d(?!\d)/.test(text)) throw invalid('Use two digits for the minutes, as in 7.05 or 7.30.');
+  const match = /^(\d{1,2}?)(?:[:.,h ]?(\d{2})(?::00)?)?\s*(?:([ap])\.?m?\.?|hrs)?$/i.exec(text.trim());
   const [hours, minutes, half] = [Number(match?.[1]), Number(match?.[2] ?? 0), match?.[3]?.toLowerCase()];
-  if (!match || minutes > 59 || hours > (half ? 12 : 24) || (hours === 24 && minutes)) throw invalid('Type a time such as 07:30, 730 or 4.30pm.');
+  const contradicts = (half === 'a' && hours > 12) || (half === 'p' && hours % 24 === 0);
+  if (!match || minutes > 59 || hours * 60 + minutes > 24 * 60 || contradicts) throw invalid('Type a time such as 07:30, 730 or 4.30pm.');
   return `${pad(half ? (hours % 12) + (half === 'p' ? 12 : 0) : hours % 24)}:${pad(minutes)}`;
 };
 
@@ -57,7 +65,9 @@ export const readInstant = (date, text) => londonInstant(date, ...splitZone(text
 /** A finish typed as a time of day: one earlier than the start is taken as the next day. */
 export const readFinish = (start, text) => {
   const [time, zone] = splitZone(text);
-  return londonInstant(addDays(londonDate(start), time < londonTime(start) ? 1 : 0), time, zone);
+  const date = londonDate(start);
+  const sameDay = time >= londonTime(start) || instantsAt(date, time).some((instant) => toMs(instant) > toMs(start));
+  return londonInstant(sameDay ? date : addDays(date, 1), time, zone);
 };
 
 /** The text that `readInstant` reads back as this instant's minute. */

@@ -36,7 +36,7 @@ export const text = (max) =>
     .trim()
     .min(1)
     .max(max)
-    .refine((value) => !UNSTORABLE.test(value), 'Remove the hidden character from this text.');
+    .refine((value) => !UNSTORABLE.test(value), { error: 'Remove the hidden character from this text.', abort: true });
 
 /** Left out, null or blank. Blank becomes null. */
 export const optional = (schema) => z.preprocess((value) => (typeof value === 'string' && !value.trim() ? null : value), schema.nullish()).optional();

@@ -34,6 +34,8 @@ export const listGangs = async (store, query) => {
 const checkCrew = async (store, supervisorId, crew) => {
   const people = await store(User).all({ id: crew });
   if (people.length < crew.length) throw notFound('person');
+  const leaver = people.find((person) => !person.active);
+  if (leaver) throw invalid(`${leaver.name} has left the company.`, leaver.id === supervisorId ? 'supervisor_id' : 'member_ids');
   const supervisor = people.find((person) => person.id === supervisorId);
   if (!isApprover(supervisor)) throw invalid(`${supervisor.name} is a worker. An admin can make them a supervisor first.`, 'supervisor_id');
 };

@@ -73,7 +73,8 @@ export const changePerson = async (store, id, change) => {
   const after = await store(User).update(before, values);
   await checkAnAdminRemains(store);
   if (changes('email')) await Promise.all([endSessionsOf(store, id), invite(store, after)]);
-  if (typeof rate === 'number' && (changes('hourly_rate_pence') || rateFrom)) await setRate(store, before, rate, rateFrom ?? today());
+  const newRate = rate ?? before.hourly_rate_pence;
+  if (newRate !== null && (changes('hourly_rate_pence') || rateFrom)) await setRate(store, before, newRate, rateFrom ?? today());
   announce(before.company_id, 'people', await crewAround(store, id));
   return getPerson(store, id);
 };
