@@ -5,6 +5,13 @@ import { StartupError } from './startupError.js';
 
 const address = (protocol, example) => z.url({ protocol, error: `must be an address such as ${example}` }).optional();
 
+const FINGERPRINT = /^([0-9A-F]{2}:){31}[0-9A-F]{2}$/;
+
+const fingerprints = z
+  .string()
+  .transform((list) => list.toUpperCase().match(/[^\s,]+/g) ?? [])
+  .pipe(z.array(z.string().regex(FINGERPRINT, 'must be SHA-256 fingerprints as keytool prints them, with commas between')));
+
 const settings = z.object({
   PORT: z.coerce.number({ error: 'must be a number from 0 to 65535' }).int().min(0).max(65535).default(3000),
   HOST: z.string().default('127.0.0.1'),
@@ -15,6 +22,12 @@ const settings = z.object({
   PUBLIC_URL: address(/^https?$/, 'https://putlog.example.com'),
   TRUST_PROXY: z.string().optional(),
   SENTRY_DSN: address(/^https?$/, 'https://key@sentry.example.com/1'),
+  PHONE_APP_ID: z.string().default('uk.putlog.app'),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}$/, 'must be ten capitals and digits')
+    .optional(),
+  ANDROID_CERT_SHA256: fingerprints.default([]),
 });
 
 const parsed = settings.safeParse(Object.fromEntries(Object.entries(process.env).filter(([, value]) => value)));

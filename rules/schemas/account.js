@@ -10,6 +10,23 @@ export const codeAnswer = z.object({
     .regex(/^\d{6}$/, 'Type the six digits from the email.'),
 });
 
+const base64url = z
+  .string()
+  .max(20_000)
+  .regex(/^[\w-]+=*$/);
+
+/** What a device answers to a challenge. The WebAuthn library checks the content. */
+const passkeyAnswer = (response) =>
+  z.object({ id: base64url, rawId: base64url, type: z.literal('public-key'), response: z.object({ clientDataJSON: base64url, ...response }) });
+
+export const newPasskey = z.object({ name, passkey: passkeyAnswer({ attestationObject: base64url }) });
+
+export const signInProof = codeAnswer
+  .partial()
+  .extend({ passkey: passkeyAnswer({ authenticatorData: base64url, signature: base64url }).optional() })
+  .refine((proof) => proof.passkey || proof.email, { path: ['email'], error: 'Fill this in.' })
+  .refine((proof) => proof.passkey || proof.code, { path: ['code'], error: 'Fill this in.' });
+
 export const companyChoice = z.object({ company_id: id.nullable() });
 
 export const newCompany = z.object({ name, utr: optional(utr), owner_name: optional(name) });

@@ -1,8 +1,9 @@
 import { notFound } from '../../../rules/refusal.js';
-import { codeAnswer, codeRequest, companyChoice } from '../../../rules/schemas/account.js';
+import { codeRequest, companyChoice, signInProof } from '../../../rules/schemas/account.js';
 import { route } from '../middleware/route.js';
 import { Page } from '../models/paging.js';
 import { describeAccount, openCompany, signIn } from '../services/account.js';
+import { redeemPasskey } from '../services/passkeys/index.js';
 import { endSession, membershipsOf } from '../services/sessions.js';
 import { redeemCode, sendCode } from '../services/signInCodes.js';
 
@@ -12,7 +13,8 @@ export default [
     return { sent: true };
   }),
 
-  route('POST /auth/verify', { who: 'anyone', body: codeAnswer, replay: 'never', summary: 'Sign in' }, async ({ body }) => {
+  route('POST /auth/verify', { who: 'anyone', body: signInProof, replay: 'never', summary: 'Sign in by code or passkey' }, async ({ body }) => {
+    if (body.passkey) return signIn(await redeemPasskey(body.passkey));
     await redeemCode(body.email, body.code);
     return signIn(body.email);
   }),

@@ -1,0 +1,43 @@
+import { forReturn, taxMonthOf } from '../../../../rules/cis.js';
+import { sum } from '../../../../rules/collections.js';
+import { twoPlaces } from '../../../../rules/money.js';
+import { getCompany } from '../companies.js';
+import { csvDownload, figure } from '../download.js';
+
+const AMOUNTS = {
+  gross_pence: 'Gross',
+  materials_pence: 'Materials',
+  deduction_pence: 'Deduction',
+  net_pence: 'Net',
+  return_gross_pence: 'Gross for the return',
+  return_materials_pence: 'Materials for the return',
+};
+
+const BY_SUBCONTRACTOR = `
+  SELECT p.user_id, u.name, array_agg(DISTINCT p.rate_pct ORDER BY p.rate_pct) AS rates_pct,
+    (array_agg(p.utr ORDER BY p.utr IS NULL, p.paid_on DESC, p.created_at DESC))[1] AS utr,
+    sum(p.gross_pence) AS gross_pence, sum(p.materials_pence) AS materials_pence,
+    sum(p.deduction_pence) AS deduction_pence, sum(p.net_pence) AS net_pence
+  FROM cis_payments p JOIN users u ON u.id = p.user_id
+  WHERE p.company_id = $1 AND p.paid_on BETWEEN $2 AND $3 AND p.void_reason IS NULL
+  GROUP BY p.user_id, u.name ORDER BY lower(u.name), p.user_id`;
+
+/** One line for each subcontractor paid in the tax month that holds `date`. A month with no lines is nil. */
+export const summariseMonth = async (store, date) => {
+  const month = taxMonthOf(date);
+  const { name, utr } = await getCompany(store);
+  const rows = (await store.sql(BY_SUBCONTRACTOR, [month.from, month.to])).map((row) => ({
+    ...row,
+    return_gross_pence: forReturn(row.gross_pence),
+    return_materials_pence: forReturn(row.materials_pence),
+  }));
+  const totals = Object.fromEntries(Object.keys(AMOUNTS).map((amount) => [amount, sum(rows, (row) => row[amount])]));
+  return { ...month, contractor: { name, utr }, rows, totals };
+};
+
+export const summaryAsCsv = ({ from, to, rows }) =>
+  csvDownload(
+    `cis-${from}-to-${to}.csv`,
+    ['Tax month ending', 'Subcontractor', 'UTR', 'Rate %', ...Object.values(AMOUNTS)],
+    rows.map((row) => [to, row.name, row.utr, row.rates_pct.join(' and '), ...Object.keys(AMOUNTS).map((amount) => figure(twoPlaces(row[amount])))]),
+  );
