@@ -16,6 +16,9 @@ export const ATTACHMENT_TYPES = {
   document: { noun: 'document', maxBytes: LIMITS.documentBytes, formats: ['pdf', 'heic', ...PICTURES], described: 'a PDF or a picture' },
 };
 
+/** The longest side of a photo once it has been shrunk for sending. */
+export const PHOTO_PIXELS = 1920;
+
 export const megabytes = (bytes) => `${bytes / 1024 / 1024} MB`;
 
 export const checkFileSize = (type, bytes) => {
