@@ -1,6 +1,7 @@
 import { createMMKV } from 'react-native-mmkv';
 
-const mmkv = createMMKV();
+// Left alone, MMKV answers a damaged file by discarding all of it, outbox included.
+const mmkv = createMMKV({ id: 'putlog', recoveryStrategy: 'recover-on-error' });
 
 /** Text by key. A write is stored when it returns, or it throws. */
 export const storage = {
@@ -8,5 +9,6 @@ export const storage = {
   write: (key, text) => mmkv.set(key, text),
   remove: (key) => mmkv.remove(key),
   keys: () => mmkv.getAllKeys(),
-  watch: (listener) => mmkv.addOnValueChangedListener(listener).remove,
+  // Tells of writes made by another copy of the app, and a phone runs only one.
+  watch: () => () => {},
 };

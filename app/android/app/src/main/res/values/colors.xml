@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand">#226854</color>
+</resources>
