@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { date, datesInOrder, id, latitude, longitude, name, optional, pence, text, time } from './fields.js';
+import { STAGES } from '../jobs.js';
+import { date, datesInOrder, id, latitude, longitude, name, note, optional, pence, text, time } from './fields.js';
 
 const pin = { site_lat: optional(latitude), site_lng: optional(longitude) };
 
@@ -20,6 +21,8 @@ const jobFields = z.object({
 export const newJob = jobFields.extend({ id: id.optional() }).refine(...wholePin);
 
 export const jobChange = jobFields.partial().refine(...wholePin);
+
+export const stageMove = z.object({ stage: z.enum(STAGES), from: z.enum(STAGES).optional(), reason: optional(note) });
 
 export const sitePin = z.object({ site_lat: latitude.nullable(), site_lng: longitude.nullable() }).refine(...wholePin);
 

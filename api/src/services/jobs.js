@@ -1,7 +1,9 @@
-import { Op } from 'sequelize';
-import { forbidden } from '../../../rules/refusal.js';
+import { ForeignKeyConstraintError, Op } from 'sequelize';
+import { forbidden, stale } from '../../../rules/refusal.js';
 import { isOffice } from '../../../rules/roles.js';
+import { directionOf, isDeletable } from '../../../rules/stages.js';
 import { today } from '../../../rules/time.js';
+import { sql } from '../db/connection.js';
 import { Job } from '../models/Job.js';
 import { matching } from '../models/store.js';
 import { crewOfJob } from './crews.js';
@@ -51,3 +53,32 @@ export const changeJob = async (store, job, values, options) => {
   await announceForJob(store, job.id);
   return store(Job).update(job, { ...values, ref: values.ref ?? job.ref }, options);
 };
+
+/** `from` is the stage that was on screen. Without it, a step forward from an old screen could turn out to be a step back. */
+export const moveJob = (store, job, { stage, from = job.stage, reason }) => {
+  if (stage === job.stage) return job;
+  if (from !== job.stage) throw stale('Someone else has just moved this job. Check its stage and try again.');
+  return changeJob(store, job, { stage }, { action: `moved_${directionOf(job.stage, stage)}`, reason });
+};
+
+// The foreign keys know what holds on to a job, also against a record that is being added at this moment.
+const deleteUnlessHeld = async (store, job) => {
+  await sql('SAVEPOINT before_deleting');
+  try {
+    await store(Job).remove(job);
+    return true;
+  } catch (error) {
+    if (!(error instanceof ForeignKeyConstraintError)) throw error;
+    await sql('ROLLBACK TO before_deleting');
+    return false;
+  }
+};
+
+export const removeJob = async (store, job) => {
+  await announceForJob(store, job.id);
+  const deleted = isDeletable(job.stage) && (await deleteUnlessHeld(store, job));
+  if (!deleted) await store(Job).update(job, { archived: true }, { action: 'archived' });
+  return { id: job.id, deleted, archived: !deleted };
+};
+
+export const restoreJob = (store, job) => changeJob(store, job, { archived: false }, { action: 'restored' });

@@ -1,0 +1,67 @@
+import { notFound } from '../../../rules/refusal.js';
+import { COST_KINDS } from '../../../rules/schemas/costs.js';
+import { endOfDay, startOfDay } from '../../../rules/time.js';
+import { pageOf, readCursor } from '../models/paging.js';
+import { binder } from '../models/store.js';
+
+// Labour is read from job_totals, so the work grows with the number of jobs and not with the hours behind them.
+const figuresOf = (wanted) => `
+  SELECT *, round(profit_pence * 100.0 / nullif(agreed_value_pence, 0), 1) AS margin_pct FROM (
+    SELECT *, agreed_value_pence - labour_pence - hire_pence - accommodation_pence - other_pence AS profit_pence FROM (
+      SELECT j.id, j.ref, j.client_name, j.site_address, j.stage, j.archived, j.agreed_value_pence,
+        coalesce(t.approved_minutes, 0) AS approved_minutes, coalesce(t.labour_pence, 0) AS labour_pence,
+        ${COST_KINDS.map((kind) => `coalesce(c.${kind}, 0) AS ${kind}_pence`)}
+      FROM jobs j
+      LEFT JOIN job_totals t ON t.job_id = j.id
+      LEFT JOIN (
+        SELECT job_id, ${COST_KINDS.map((kind) => `sum(amount_pence) FILTER (WHERE kind = '${kind}')::bigint AS ${kind}`)}
+        FROM cost_entries WHERE company_id = $1 GROUP BY job_id
+      ) c ON c.job_id = j.id
+      WHERE j.company_id = $1 AND ${wanted}
+    ) costs
+  ) profits`;
+
+const withUnapproved = async (store, jobs) => {
+  const waiting = await store.sql(
+    `SELECT job_id, sum(minutes) AS minutes, coalesce(sum(cost_pence), 0) AS pence FROM clock_entries
+     WHERE company_id = $1 AND status = 'submitted' GROUP BY job_id`,
+  );
+  const byJob = new Map(waiting.map((row) => [row.job_id, row]));
+  return jobs.map((job) => ({ ...job, unapproved_minutes: byJob.get(job.id)?.minutes ?? 0, unapproved_pence: byJob.get(job.id)?.pence ?? 0 }));
+};
+
+/** With no agreed value there is no profit or margin: both are null. */
+export const profitOfJob = async (store, id) => {
+  const jobs = await store.sql(figuresOf('j.id = $2'), [id]);
+  if (!jobs.length) throw notFound('job');
+  return (await withUnapproved(store, jobs))[0];
+};
+
+// Written as one-row subqueries: an EXISTS may be planned as a scan of every entry in the range, where this is one index probe a job.
+const activeBetween = (from, to, bind) => `
+  coalesce(
+    (SELECT true FROM clock_entries WHERE job_id = j.id AND in_at >= ${bind(startOfDay(from))} AND in_at < ${bind(endOfDay(to))}
+       AND status <> 'rejected' ORDER BY in_at LIMIT 1),
+    (SELECT true FROM cost_entries WHERE company_id = $1 AND job_id = j.id AND date BETWEEN ${bind(from)} AND ${bind(to)} LIMIT 1)
+  )`;
+
+const ORDER = ['place', 'ref'];
+
+/** Best margin first, and jobs with none last. The dates choose the jobs; the figures are always for the whole job. */
+export const profitReport = async (store, { from, to, limit, cursor }) => {
+  const { bind, values } = binder();
+  const wanted = from || to ? activeBetween(from ?? '2000-01-01', to ?? '2099-12-31', bind) : 'true';
+  const after = cursor ? `(${ORDER}) > (${readCursor(cursor, ORDER).map(bind)})` : 'true';
+  const rows = await store.sql(
+    `SELECT * FROM (SELECT *, coalesce(-margin_pct, 'Infinity') AS place FROM (${figuresOf(wanted)}) figures) ranked
+     WHERE ${after} ORDER BY ${ORDER} LIMIT ${bind(limit + 1)}`,
+    values,
+  );
+  const page = pageOf(rows, limit, ORDER);
+  return page.withRows(
+    await withUnapproved(
+      store,
+      page.rows.map(({ place, ...job }) => job),
+    ),
+  );
+};

@@ -1,0 +1,107 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { startApi } from './support/api.js';
+import { approve, emptyFirm, smallFirm, workShift } from './support/firm.js';
+import {
+  approvedDay,
+  assertHas,
+  assertRefused,
+  edit,
+  FRIDAY,
+  historyOf,
+  MONDAY,
+  reject,
+  THURSDAY,
+  TUESDAY,
+  WEDNESDAY,
+  workDay,
+} from './support/hours.js';
+
+const server = await startApi();
+
+const bill = (kind, pence, date = MONDAY) => ({ kind, description: 'Invoice 42', amount_pence: pence, date });
+const addCost = (who, job, ...cost) => who.post(`/jobs/${job.id}/costs`, bill(...cost));
+const profitOf = (who, job) => who.get(`/jobs/${job.id}/profitability`);
+const reportOf = async (who, query = '') => (await who.get(`/reports/profitability?${query}`)).map((job) => job.site_address);
+
+test('profit is the agreed value less labour and every kind of cost', async () => {
+  const firm = await smallFirm(server);
+  const { office, job } = firm;
+  await office.patch(`/jobs/${job.id}`, { agreed_value_pence: 1_000_000 });
+  for (const date of [MONDAY, TUESDAY, WEDNESDAY, THURSDAY, FRIDAY]) await approvedDay(firm, date);
+  await addCost(office, job, 'hire', 100_000);
+  assertHas(await profitOf(office, job), { labour_pence: 80_000, hire_pence: 100_000, profit_pence: 820_000, margin_pct: 82 });
+
+  await addCost(office, job, 'accommodation', 45_050);
+  await addCost(office, job, 'other', 900_000);
+  const loss = await profitOf(office, job);
+  assertHas(loss, { accommodation_pence: 45_050, other_pence: 900_000, profit_pence: -125_050, margin_pct: -12.5 });
+  assert.deepEqual(await office.get('/reports/profitability'), [loss]);
+});
+
+test('only approved hours are labour; submitted ones are shown beside it', async () => {
+  const firm = await smallFirm(server);
+  const { admin, worker, job } = firm;
+  const approved = await approvedDay(firm, MONDAY);
+  await reject(admin, await workDay(worker, job, TUESDAY));
+  await workDay(worker, job, WEDNESDAY);
+  assertHas(await profitOf(admin, job), { labour_pence: 16_000, approved_minutes: 480, unapproved_minutes: 480, unapproved_pence: 16_000 });
+
+  const other = await firm.addJob('Quay Street', firm.gang);
+  await edit(admin, approved, { job_id: other.id });
+  assert.deepEqual([(await profitOf(admin, job)).labour_pence, (await profitOf(admin, other)).labour_pence], [0, 16_000]);
+});
+
+test('there is no margin on an empty or zero value, and totals may pass 32 bits', async () => {
+  const { admin, addJob } = await emptyFirm(server);
+  assertHas(await profitOf(admin, await addJob('Unpriced')), { labour_pence: 0, profit_pence: null, margin_pct: null });
+  const free = await addJob('Free', null, { agreed_value_pence: 0 });
+  await Promise.all([1, 2, 3].map(() => addCost(admin, free, 'hire', 2_000_000_000)));
+  assertHas(await profitOf(admin, free), { profit_pence: -6_000_000_000, margin_pct: null });
+});
+
+test('a cost can be corrected and removed, and both are audited', async () => {
+  const { office, job } = await smallFirm(server);
+  await assertRefused(office.try.post(`/jobs/${job.id}/costs`, bill('hire', -1)), 422, /negative/);
+  const cost = await addCost(office, job, 'hire', 5000);
+  await office.put(`/costs/${cost.id}`, bill('accommodation', 500));
+  assertHas(await profitOf(office, job), { hire_pence: 0, accommodation_pence: 500 });
+  await office.delete(`/costs/${cost.id}`);
+  assert.deepEqual(await office.get(`/jobs/${job.id}/costs`), []);
+  assert.deepEqual(
+    (await historyOf(office, cost)).map((event) => event.before?.amount_pence),
+    [undefined, 5000, 500],
+  );
+});
+
+test('the report runs from best margin to worst and then none, across pages, with archived jobs', async () => {
+  const { admin, addJob } = await emptyFirm(server);
+  const jobs = { Unpriced: [null, 1], Loss: [100, 300], Best: [100, 5], Free: [0, 1], Level: [300, 200], 'Level too': [600, 400] };
+  for (const [site, [value, cost]] of Object.entries(jobs)) {
+    const job = await addJob(site, null, { agreed_value_pence: value });
+    await addCost(admin, job, 'hire', cost);
+    if (site === 'Best') await admin.delete(`/jobs/${job.id}`);
+  }
+  const paged = [];
+  let cursor = '';
+  while (cursor !== null) {
+    const page = await admin.try.get(`/reports/profitability?limit=1&cursor=${cursor}`);
+    paged.push(...page.data.map((job) => job.site_address));
+    cursor = page.next_cursor;
+  }
+  assert.deepEqual(paged, ['Best', 'Level', 'Level too', 'Loss', 'Unpriced', 'Free']);
+});
+
+test('dates choose jobs by London work date or cost date, and figures stay whole', async () => {
+  const { admin, worker, job, addJob } = await smallFirm(server);
+  await approve(admin, await workShift(worker, job, '2026-05-31T23:30:00Z', '2026-06-01T07:30:00Z'));
+  await reject(admin, await workDay(worker, job, '2026-07-10'));
+  await addCost(admin, job, 'hire', 700, '2026-03-01');
+  await addCost(admin, await addJob('Quay Street'), 'hire', 100, '2026-06-30');
+  assert.deepEqual(await reportOf(admin, 'from=2026-05-01&to=2026-05-31'), []);
+  assert.deepEqual(await reportOf(admin, 'from=2026-06-01&to=2026-06-30'), [job.site_address, 'Quay Street']);
+  assert.deepEqual(await reportOf(admin, 'from=2026-06-02'), ['Quay Street']);
+  const [march] = await admin.get('/reports/profitability?to=2026-03-01');
+  assertHas(march, { id: job.id, labour_pence: 16_000, hire_pence: 700 });
+  await assertRefused(admin.try.get('/reports/profitability?from=2026-06-02&to=2026-06-01'), 422, /cannot be before/);
+});
