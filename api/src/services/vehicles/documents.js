@@ -1,0 +1,33 @@
+import { pick } from '../../../../rules/collections.js';
+import { invalid } from '../../../../rules/refusal.js';
+import { REQUIRED_DOCUMENTS } from '../../../../rules/vehicles.js';
+import { afterCommit } from '../../db/connection.js';
+import { Attachment } from '../../models/Attachment.js';
+import { Vehicle } from '../../models/Vehicle.js';
+import { VehicleDocument } from '../../models/VehicleDocument.js';
+import { reportFault } from '../faults.js';
+import { removeFile } from '../fileStore.js';
+import { expiriesChanged } from './fleet.js';
+
+export const listDocuments = async (store, vehicleId, query) => {
+  await store(Vehicle).get(vehicleId);
+  return store(VehicleDocument).page({ vehicle_id: vehicleId }, query, { by: ['created_at'], descending: true });
+};
+
+export const addDocument = async (store, vehicleId, values) => {
+  await store(Vehicle).get(vehicleId);
+  const file = await store(Attachment).get(values.id);
+  if (file.vehicle_id !== vehicleId) throw invalid('That file was not uploaded for this vehicle.', 'id');
+  const name = REQUIRED_DOCUMENTS[values.kind] ?? values.name;
+  const document = await store(VehicleDocument).create({ ...values, name, vehicle_id: vehicleId, ...pick(file, ['object_key', 'content_type']) });
+  await expiriesChanged(store);
+  return document;
+};
+
+export const removeDocument = async (store, id) => {
+  const document = await store(VehicleDocument).get(id, { lock: true });
+  await store(VehicleDocument).remove(document);
+  await store(Attachment).remove(await store(Attachment).get(id));
+  afterCommit(() => removeFile(document.object_key).catch((error) => reportFault(error, 'Removing a vehicle document’s file')));
+  await expiriesChanged(store);
+};
