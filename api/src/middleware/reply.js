@@ -1,18 +1,46 @@
 import { pipeline } from 'node:stream/promises';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
 import { Page } from '../models/paging.js';
+import { Shared } from '../services/batches.js';
 import { Download } from '../services/download.js';
 import { redact } from './redact.js';
 
+const BLOCK_BYTES = 64 * 1024;
+
+// A CSV comes a row at a time, and each write would be a trip to the compressor's thread.
+async function* inBlocks(source) {
+  let [parts, size] = [[], 0];
+  for await (const part of source) {
+    parts.push(Buffer.from(part));
+    size += part.length;
+    if (size < BLOCK_BYTES) continue;
+    yield Buffer.concat(parts);
+    [parts, size] = [[], 0];
+  }
+  yield Buffer.concat(parts);
+}
+
 const sendFile = async (response, { name, type, streams }) => {
   response.attachment(name).type(type);
-  await pipeline(...streams, response).catch((error) => {
+  await pipeline(...streams, inBlocks, response).catch((error) => {
     if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
   });
+};
+
+const packed = new WeakMap();
+
+const sendShared = async (response, data) => {
+  if (!packed.has(data)) packed.set(data, promisify(gzip)(JSON.stringify({ ok: true, data }), { level: 1 }));
+  const bytes = await packed.get(data);
+  response.type('json').set('Content-Encoding', 'gzip').send(bytes);
 };
 
 export const reply = (response, result, me) => {
   response.setHeader('Cache-Control', 'no-store');
   if (result instanceof Download) return sendFile(response, result);
   if (result instanceof Page) return response.json({ ok: true, data: redact(result.rows, me), next_cursor: result.nextCursor });
-  return response.json({ ok: true, data: redact(result ?? null, me) });
+  const data = redact(result ?? null, me);
+  if (data instanceof Shared && response.req.acceptsEncodings('gzip')) return sendShared(response, data);
+  return response.json({ ok: true, data });
 };

@@ -19,7 +19,7 @@ export const NAMED = `${BRIEF}, e.rejected_reason, e.edited, e.cost_pence, ${NAM
 const WHOLE = `e.*, ${NAMES}, (SELECT ref FROM jobs WHERE id = e.job_id) AS job_ref, (SELECT name FROM gangs WHERE id = e.gang_id) AS gang_name,
   (SELECT name FROM users WHERE id = e.clocked_by) AS clocked_by_name`;
 
-export const present = ({ finish_taps: _taps, checked: _checked, paid_minutes: _minutes, paid_pence: _pence, ...entry }) => {
+export const present = ({ finish_taps: _taps, checked: _checked, paid_minutes: _minutes, paid_pence: _pence, unpaid: _unpaid, ...entry }) => {
   entry.flags = flagsAt(entry, Date.now());
   return entry;
 };

@@ -2,20 +2,26 @@ import { randomBytes } from 'node:crypto';
 import { LIMITS } from '../../../rules/limits.js';
 import { DAY, HOUR, toMs } from '../../../rules/time.js';
 import { prepared, sql, transaction } from '../db/connection.js';
+import { inBatches } from './batches.js';
 import { digest } from './digest.js';
 
+// `LIMIT 1` holds the plan to one index probe for each token, however many the planner expects.
 const FIND = prepared(`
   SELECT s.email, s.last_used_at, u.id, u.company_id, u.name, u.role, u.active, u.left_at,
     ARRAY(SELECT g.id FROM gangs g WHERE g.supervisor_id = u.id) AS led_gang_ids
-  FROM sessions s LEFT JOIN users u ON u.id = s.user_id WHERE s.token_hash = $1`);
+  FROM json_array_elements_text($1) WITH ORDINALITY asked (token_hash, place)
+  LEFT JOIN LATERAL (SELECT * FROM sessions WHERE token_hash = asked.token_hash LIMIT 1) s ON true
+  LEFT JOIN LATERAL (SELECT * FROM users WHERE id = s.user_id LIMIT 1) u ON true ORDER BY place`);
+
+const lookUp = inBatches((tokenHashes) => sql(FIND, [JSON.stringify(tokenHashes)]));
 
 const age = (instant) => Date.now() - toMs(instant);
 
 /** { tokenHash, email, user }, with no user until the person has a company; or null. */
 export const findSession = async (token) => {
   const tokenHash = digest(token);
-  const [row] = await sql(FIND, [tokenHash]);
-  if (!row || age(row.last_used_at) > LIMITS.sessionDays * DAY) return null;
+  const row = await lookUp('sessions', tokenHash);
+  if (!row.email || age(row.last_used_at) > LIMITS.sessionDays * DAY) return null;
   if (row.id && !row.active && age(row.left_at) > LIMITS.leaverDays * DAY) return null;
   if (age(row.last_used_at) > HOUR) await sql('UPDATE sessions SET last_used_at = now() WHERE token_hash = $1', [tokenHash]);
   return { tokenHash, email: row.email, user: row.id ? row : null };

@@ -7,7 +7,9 @@ import { addDays, endOfDay, nowInstant, startOfDay } from '../../../rules/time.j
 import { placeEveryone } from '../../../rules/whereNow.js';
 import { takeTurn } from '../db/connection.js';
 import { DayOff } from '../models/DayOff.js';
+import { binder } from '../models/store.js';
 import { User } from '../models/User.js';
+import { inBatches, Shared } from './batches.js';
 import { getCompany } from './companies.js';
 import { crewAround, crewLedBy } from './crews.js';
 import { BRIEF } from './entries.js';
@@ -15,21 +17,28 @@ import { announce } from './live.js';
 import { daysOffBetween, jobsOf, loadRota } from './rota.js';
 
 // Started that day, or running into it from the day before, or still open from any earlier day.
-const entriesTouching = (store, date) =>
-  store.sql(
-    `SELECT ${BRIEF} FROM clock_entries e WHERE company_id = $1 AND in_at >= $2 AND in_at < $4 AND (in_at >= $3 OR out_at > $3) AND status <> 'open'
-     UNION ALL SELECT ${BRIEF} FROM clock_entries e WHERE company_id = $1 AND status = 'open' AND in_at < $5`,
-    [startOfDay(addDays(date, -1)), startOfDay(date), endOfDay(date), endOfDay(date) > nowInstant() ? 'infinity' : endOfDay(date)],
+// Outside the office that is the entries of the caller's gangs, and those of their people wherever they are.
+const entriesTouching = (store, date, people) => {
+  const me = store.actor;
+  const { bind, values } = binder();
+  const [start, end] = [bind(startOfDay(date)), endOfDay(date)];
+  const ours = isOffice(me) ? 'true' : `user_id = ANY (${bind(people.map((person) => person.id))}) OR gang_id = ANY (${bind(me.led_gang_ids)})`;
+  const select = `SELECT ${BRIEF} FROM clock_entries e WHERE company_id = $1 AND (${ours})`;
+  return store.sql(
+    `${select} AND status <> 'open' AND in_at >= ${bind(startOfDay(addDays(date, -1)))} AND in_at < ${bind(end)} AND (in_at >= ${start} OR out_at > ${start})
+     UNION ALL ${select} AND status = 'open' AND in_at < ${bind(end > nowInstant() ? 'infinity' : end)}`,
+    values,
   );
+};
 
 const loadRoll = async (store, date) => {
   const me = store.actor;
-  const [rota, touching, daysOff, company] = await Promise.all([
+  const [rota, daysOff, company] = await Promise.all([
     loadRota(store, { from: date, to: date, wholeCompany: true }),
-    entriesTouching(store, date),
     daysOffBetween(store, date, date),
     getCompany(store),
   ]);
+  const touching = await entriesTouching(store, date, rota.people);
   const entries = touching.filter((entry) => maySee(me, entry));
   const elsewhere = new Set(touching.filter((entry) => entry.status === 'open' && !maySee(me, entry)).map((entry) => entry.user_id));
   const clocked = new Set(entries.map((entry) => entry.user_id));
@@ -59,8 +68,7 @@ const loadRoll = async (store, date) => {
   };
 };
 
-/** The app draws from `roll`, to which it adds its own unsent taps. `sites` is the same picture, ready made. */
-export const whereNow = async (store, date) => {
+const describeDay = async (store, date) => {
   const now = nowInstant();
   const roll = await loadRoll(store, date);
   const sites = placeEveryone(roll, now).sites.map((site) => ({
@@ -69,6 +77,13 @@ export const whereNow = async (store, date) => {
   }));
   return { as_of: now, sites, roll };
 };
+
+// The whole office sees one picture, and asks for it together after every tap.
+const describeForOffice = inBatches(async (asks) => Array(asks.length).fill(new Shared(await describeDay(asks[0].store, asks[0].date))));
+
+/** The app draws from `roll`, to which it adds its own unsent taps. `sites` is the same picture, ready made. */
+export const whereNow = (store, date) =>
+  isOffice(store.actor) ? describeForOffice(`${store.actor.company_id} ${date}`, { store, date }) : describeDay(store, date);
 
 export const setDayOff = async (store, userId, { date, off }) => {
   const me = store.actor;

@@ -181,6 +181,8 @@ CREATE TABLE clock_entries (
   received_at timestamptz(3) NOT NULL,
   paid_minutes int NOT NULL DEFAULT 0,
   paid_pence bigint NOT NULL DEFAULT 0,
+  -- A column of its own, so that the planner knows how few these are.
+  unpaid boolean GENERATED ALWAYS AS (status = 'approved' AND (minutes <> paid_minutes OR coalesce(cost_pence, 0) <> paid_pence)) STORED,
   FOREIGN KEY (company_id, user_id) REFERENCES users (company_id, id),
   FOREIGN KEY (company_id, job_id) REFERENCES jobs (company_id, id),
   FOREIGN KEY (company_id, gang_id) REFERENCES gangs (company_id, id),
@@ -198,8 +200,7 @@ CREATE INDEX entries_by_gang ON clock_entries (gang_id, in_at);
 CREATE INDEX entries_unapproved ON clock_entries (company_id, status, in_at) WHERE status <> 'approved';
 CREATE INDEX entries_overlapping ON clock_entries (user_id) WHERE 'overlap' = ANY (flags);
 CREATE INDEX entries_tapped_late ON clock_entries (company_id) WHERE late_tap;
-CREATE INDEX entries_unpaid ON clock_entries (company_id, work_date)
-  WHERE status = 'approved' AND (minutes <> paid_minutes OR coalesce(cost_pence, 0) <> paid_pence);
+CREATE INDEX entries_unpaid ON clock_entries (company_id, work_date) WHERE unpaid;
 CREATE TRIGGER never_deleted BEFORE DELETE OR TRUNCATE ON clock_entries EXECUTE FUNCTION refuse_change();
 
 -- Approved hours only, kept in step by the statement that changes an entry.

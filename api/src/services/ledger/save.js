@@ -23,17 +23,28 @@ const jobTotalChanges = (changes) => {
   return [...totals.values()].filter((total) => total.approved_minutes || total.labour_pence);
 };
 
+// A prepared statement is planned afresh each time if the planner can see how long its list is.
+const idsIn = (placeholder) => `(SELECT ${placeholder}::uuid[])::uuid[]`;
+
+// Skipping locked people means that a batch never waits for one of them while it holds the others.
+const takeTurns = (versions, count) => `
+  unmoved AS (
+    UPDATE users SET ledger_version = ledger_version + 1 WHERE id = ANY (ARRAY(
+      SELECT id FROM users WHERE id = ANY (ARRAY(SELECT jsonb_object_keys(${versions})::uuid)) AND ledger_version = (${versions} ->> id::text)::bigint
+      FOR NO KEY UPDATE SKIP LOCKED
+    )) RETURNING 1
+  ),
+  turn AS (SELECT FROM unmoved HAVING count(*) = ${count})`;
+
 /**
  * Stores entries, their audit events and their jobs' totals in one statement. Each change also has `actor_id` and `at`.
- * With `unlockedPerson`, it stores nothing and returns false if that person's ledger has moved on.
+ * With `unlockedPeople`, it stores nothing and returns false if the ledger of any of them has moved on or is locked.
  */
-export const saveChanges = async (store, changes, unlockedPerson) => {
+export const saveChanges = async (store, changes, unlockedPeople) => {
   const { bind, values } = binder();
   const rowsOf = (table, rows) => `json_populate_recordset(NULL::${table}, ${bind(JSON.stringify(rows))}) given`;
-  const turn = unlockedPerson
-    ? `UPDATE users SET ledger_version = ledger_version + 1
-       WHERE id = ${bind(unlockedPerson.id)} AND ledger_version = ${bind(unlockedPerson.ledger_version)} RETURNING 1`
-    : 'SELECT 1';
+  const readVersions = unlockedPeople && Object.fromEntries(unlockedPeople.map((person) => [person.id, person.ledger_version]));
+  const turn = readVersions ? takeTurns(bind(readVersions), bind(unlockedPeople.length)) : 'turn AS (SELECT)';
   const ourTurn = 'EXISTS (SELECT FROM turn)';
 
   const added = changes.filter((change) => !change.before).map((change) => change.after);
@@ -46,11 +57,12 @@ export const saveChanges = async (store, changes, unlockedPerson) => {
     after: auditedValues(change.after),
   }));
 
+  // `IS TRUE` keeps the update on the primary key: a plan made before there are statistics would read the company's index instead.
   const writes = [
     added.length && `INSERT INTO clock_entries (company_id, ${ALL}) SELECT $1, ${ALL} FROM ${rowsOf('clock_entries', added)} WHERE ${ourTurn}`,
     changed.length &&
       `UPDATE clock_entries e SET ${CHANGING.map((column) => `${column} = given.${column}`)} FROM ${rowsOf('clock_entries', changed)}
-       WHERE e.id = ANY (${bind(changed.map((entry) => entry.id))}) AND e.id = given.id AND e.company_id = $1 AND ${ourTurn}`,
+       WHERE e.id = ANY (${idsIn(bind(changed.map((entry) => entry.id)))}) AND e.id = given.id AND (e.company_id = $1) IS TRUE AND ${ourTurn}`,
     totals.length &&
       `INSERT INTO job_totals AS total (company_id, job_id, approved_minutes, labour_pence)
        SELECT $1, job_id, approved_minutes, labour_pence FROM ${rowsOf('job_totals', totals)} WHERE ${ourTurn} ORDER BY job_id
@@ -59,6 +71,6 @@ export const saveChanges = async (store, changes, unlockedPerson) => {
     `INSERT INTO audit_events (company_id, entity, ${EVENT}) SELECT $1, 'clock_entry', ${EVENT} FROM ${rowsOf('audit_events', events)} WHERE ${ourTurn}`,
   ].filter(Boolean);
 
-  const statement = `WITH turn AS (${turn}), ${writes.map((write, index) => `write_${index} AS (${write})`)} SELECT FROM turn`;
-  return (await store.sql(unlockedPerson ? prepared(statement) : statement, values)).length > 0;
+  const statement = `WITH ${turn}, ${writes.map((write, index) => `write_${index} AS (${write})`)} SELECT FROM turn`;
+  return (await store.sql(unlockedPeople ? prepared(statement) : statement, values)).length > 0;
 };

@@ -21,7 +21,9 @@ const DETAIL = [
   'Note',
 ];
 
-const amount = (pence) => (typeof pence === 'number' ? figure(twoPlaces(pence)) : null);
+// Only a minus sign could be taken for a formula, and marking every cell doubles the time that a long export takes.
+const number = (value) => (value < 0 ? figure(String(value)) : value);
+const amount = (pence) => (typeof pence === 'number' ? number(twoPlaces(pence)) : null);
 const personCells = (person) => [person.name, person.payroll_number, person.cis_status && (person.cis_status === 'none' ? 'Employee' : 'CIS')];
 
 /** `people` are rows of { name, payroll_number, cis_status, minutes, rates_pence, pay_pence }. What a caller may not see is left out of them. */
@@ -31,7 +33,7 @@ export const summaryCsv = (name, people) =>
     SUMMARY,
     people.map((person) => [
       ...personCells(person),
-      figure(decimalHours(person.minutes)),
+      number(decimalHours(person.minutes)),
       person.rates_pence?.map(twoPlaces).join(' and '),
       amount(person.pay_pence),
     ]),
@@ -47,9 +49,9 @@ async function* detailRows(people, linesOf) {
         ACTIVITIES[line.activity] ?? line.site_address,
         londonTime(line.in_at),
         londonTime(line.out_at),
-        figure(String(line.break_minutes)),
-        figure(String(line.minutes)),
-        figure(decimalHours(line.minutes)),
+        line.break_minutes,
+        number(line.minutes),
+        number(decimalHours(line.minutes)),
         amount(line.rate_pence),
         amount(line.pay_pence),
         line.correction ? 'Correction' : 'Shift',

@@ -5,7 +5,7 @@ import { daysBetween } from '../../../../rules/time.js';
 import { binder } from '../../models/store.js';
 import { entryConditions } from '../entries.js';
 import { detailCsv, summaryCsv } from './csv.js';
-import { FROM_ENTRY, inPages, totalByPerson } from './lines.js';
+import { FROM_ENTRY, givingWay, inPages, totalByPerson } from './lines.js';
 
 const PERSON_DAYS_PER_QUERY = 2000;
 
@@ -21,7 +21,7 @@ export const exportHours = async (store, range) => {
   const everyone = (await store.sql('SELECT id FROM users WHERE company_id = $1 ORDER BY name, id')).map((user) => user.id);
   const people = [];
   for (const userIds of chunks(everyone, Math.ceil(PERSON_DAYS_PER_QUERY / (daysBetween(range.from, range.to) + 1)))) {
-    const totals = await totalByPerson(store, ...approvedLines(me, range, userIds));
+    const totals = await givingWay(() => totalByPerson(store, ...approvedLines(me, range, userIds)));
     people.push(...totals.map((person) => (maySeePay(person) ? person : pick(person, ['user_id', 'name', 'minutes']))));
   }
 

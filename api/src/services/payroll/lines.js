@@ -1,5 +1,7 @@
 // A line is one entry's hours and pay. Pay runs and the plain export are both made of lines.
-const PAGE = 500;
+import { setTimeout as sleep } from 'node:timers/promises';
+
+const PAGE = 300;
 
 /** The columns of a line that come straight from its entry `e`. */
 export const FROM_ENTRY = `e.id AS entry_id, e.user_id, (SELECT ref FROM jobs WHERE id = e.job_id) AS job_ref,
@@ -16,15 +18,22 @@ export const totalByPerson = (store, lines, values) =>
     values,
   );
 
+/** Runs one of an export's many queries, then rests for as long as it took: the busier the server, the more the export gives way. */
+export const givingWay = async (query) => {
+  const start = performance.now();
+  const rows = await query();
+  await sleep(performance.now() - start);
+  return rows;
+};
+
 /** Yields every row of the query `lines` in start order, a page at a time: a long query would hold up the embedded database. */
 export async function* inPages(store, lines, values) {
   const next = values.length + 2;
+  const pageAfter = `SELECT * FROM (${lines}) lines
+    WHERE in_at >= $${next} AND (in_at, entry_id) > ($${next}, $${next + 1}) ORDER BY in_at, entry_id LIMIT ${PAGE}`;
   let last = { in_at: '-infinity', entry_id: '00000000-0000-0000-0000-000000000000' };
   while (last) {
-    const page = await store.sql(
-      `SELECT * FROM (${lines}) lines WHERE in_at >= $${next} AND (in_at, entry_id) > ($${next}, $${next + 1}) ORDER BY in_at, entry_id LIMIT ${PAGE}`,
-      [...values, last.in_at, last.entry_id],
-    );
+    const page = await givingWay(() => store.sql(pageAfter, [...values, last.in_at, last.entry_id]));
     yield* page;
     last = page[PAGE - 1];
   }

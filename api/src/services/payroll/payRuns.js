@@ -10,7 +10,7 @@ const UNPAID = `
   SELECT ${FROM_ENTRY}, e.minutes - e.paid_minutes AS minutes, coalesce(e.cost_pence, 0) - e.paid_pence AS pay_pence,
     e.paid_minutes <> 0 OR e.paid_pence <> 0 AS correction
   FROM clock_entries e
-  WHERE e.company_id = $1 AND e.work_date <= $2 AND e.status = 'approved' AND (e.minutes <> e.paid_minutes OR coalesce(e.cost_pence, 0) <> e.paid_pence)`;
+  WHERE e.company_id = $1 AND e.work_date <= $2 AND e.unpaid`;
 
 const LINE = 'entry_id, user_id, job_ref, site_address, activity, in_at, out_at, break_minutes, rate_pence, note, minutes, pay_pence, correction';
 
