@@ -6,8 +6,10 @@ import { binder } from '../models/store.js';
 
 // Labour is read from job_totals, so the work grows with the number of jobs and not with the hours behind them.
 const figuresOf = (wanted) => `
-  SELECT *, round(profit_pence * 100.0 / nullif(agreed_value_pence, 0), 1) AS margin_pct FROM (
-    SELECT *, agreed_value_pence - labour_pence - hire_pence - accommodation_pence - other_pence AS profit_pence FROM (
+  SELECT *, agreed_value_pence - cost_pence AS profit_pence,
+    round((agreed_value_pence - cost_pence) * 100.0 / nullif(agreed_value_pence, 0), 1) AS margin_pct
+  FROM (
+    SELECT *, labour_pence + hire_pence + accommodation_pence + other_pence AS cost_pence FROM (
       SELECT j.id, j.ref, j.client_name, j.site_address, j.stage, j.archived, j.agreed_value_pence,
         coalesce(t.approved_minutes, 0) AS approved_minutes, coalesce(t.labour_pence, 0) AS labour_pence,
         ${COST_KINDS.map((kind) => `coalesce(c.${kind}, 0) AS ${kind}_pence`)}
@@ -18,8 +20,8 @@ const figuresOf = (wanted) => `
         FROM cost_entries WHERE company_id = $1 GROUP BY job_id
       ) c ON c.job_id = j.id
       WHERE j.company_id = $1 AND ${wanted}
-    ) costs
-  ) profits`;
+    ) kinds
+  ) totals`;
 
 const withUnapproved = async (store, jobs) => {
   const waiting = await store.sql(

@@ -11,6 +11,17 @@ export const useSaveJob = (id) => {
   return (values) => (id ? write('PATCH', `/jobs/${id}`, values) : write('POST', '/jobs', values));
 };
 
+export const useJobActions = (job) => {
+  const write = useWrite('jobs');
+  return {
+    move: (stage, reason) => write('POST', `/jobs/${job.id}/stage`, { stage, from: job.stage, reason }),
+    remove: () => write('DELETE', `/jobs/${job.id}`),
+    restore: () => write('POST', `/jobs/${job.id}/restore`),
+  };
+};
+
+export const useJobHistory = (id) => useList('/audit-events', { query: { entity_id: id }, topics: ['jobs'], whole: true });
+
 export const useSetSitePin = (id) => {
   const write = useWrite('jobs');
   return (pin) => write('PUT', `/jobs/${id}/pin`, { site_lat: pin?.lat ?? null, site_lng: pin?.lng ?? null });

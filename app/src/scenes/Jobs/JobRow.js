@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { Chip } from '../../components/Chip';
 import { ListRow } from '../../components/ListRow';
-import { dotted, inWords } from '../../utils/format';
+import { dotted } from '../../utils/format';
+import { StageChip } from './StageChip';
 
 export const JobRow = ({ job }) => {
   const navigation = useNavigation();
@@ -9,7 +9,7 @@ export const JobRow = ({ job }) => {
     <ListRow
       title={job.site_address}
       detail={dotted(job.ref, job.client_name)}
-      end={<Chip label={inWords(job.stage)} tone={job.stage === 'in_progress' ? 'good' : 'plain'} />}
+      end={<StageChip stage={job.stage} />}
       onPress={() => navigation.navigate('Job', { id: job.id })}
     />
   );

@@ -1,16 +1,28 @@
-import { pounds } from '../../../../rules/money.js';
+import { isOffice } from '../../../../rules/roles.js';
+import { Banner } from '../../components/Banner';
 import { Detail } from '../../components/Detail';
-import { fullDate, inWords } from '../../utils/format';
+import { useMe } from '../../queries/core';
+import { fullDate } from '../../utils/format';
+import { JobStanding } from './JobStanding';
+import { RemoveOrRestore } from './RemoveOrRestore';
 import { SitePin } from './SitePin';
+import { StageButtons } from './StageButtons';
+import { StageHistory } from './StageHistory';
 
-export const OverviewTab = ({ job }) => (
-  <>
-    <Detail label="Stage" value={inWords(job.stage)} />
-    <Detail label="Reference" value={job.ref} />
-    <Detail label="Client" value={job.client_name} />
-    <Detail label="Site address" value={job.site_address} />
-    <Detail label="Start date" value={job.start_date && fullDate(job.start_date)} />
-    <Detail label="Agreed value" value={typeof job.agreed_value_pence === 'number' && pounds(job.agreed_value_pence)} />
-    <SitePin job={job} />
-  </>
-);
+export const OverviewTab = ({ job }) => {
+  const office = isOffice(useMe());
+  return (
+    <>
+      {job.archived && <Banner title="Archived" message="It is off the jobs list and the rota. Its hours and costs still count." />}
+      <JobStanding job={job} />
+      {office && !job.archived && <StageButtons job={job} />}
+      <Detail label="Reference" value={job.ref} />
+      <Detail label="Client" value={job.client_name} />
+      <Detail label="Site address" value={job.site_address} />
+      <Detail label="Start date" value={job.start_date && fullDate(job.start_date)} />
+      <SitePin job={job} />
+      {office && <StageHistory job={job} />}
+      {office && <RemoveOrRestore job={job} />}
+    </>
+  );
+};

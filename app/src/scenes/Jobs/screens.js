@@ -1,9 +1,17 @@
+import { ChartColumn } from 'lucide-react-native';
+import { OFFICE } from '../../../../rules/roles.js';
 import { AssignmentForm } from './AssignmentForm';
+import { CostForm } from './CostForm';
 import { Job } from './Job';
 import { JobForm } from './JobForm';
+import { QuoteForm } from './QuoteForm';
+import { Reports } from './Reports';
 
 export default {
   Job: { component: Job },
   JobForm: { component: JobForm },
   AssignmentForm: { component: AssignmentForm },
+  QuoteForm: { component: QuoteForm },
+  CostForm: { component: CostForm },
+  Reports: { component: Reports, menu: { label: 'Reports', Icon: ChartColumn, who: OFFICE } },
 };

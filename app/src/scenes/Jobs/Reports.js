@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { siteName } from '../../../../rules/jobs.js';
+import { pounds } from '../../../../rules/money.js';
+import { hoursAndMinutes } from '../../../../rules/time.js';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { Body, Small } from '../../components/Type';
+import { useProfitReport } from '../../queries/costs';
+import { dotted, fullDate, inWords } from '../../utils/format';
+import { useWide } from '../../utils/useWide';
+import { marginText, poundsOrDash, profitTone } from './profitText';
+import { ReportDates } from './ReportDates';
+import { ReportLine } from './ReportLine';
+
+const RESULTS = [
+  { label: 'Profit', width: 84, text: (job) => poundsOrDash(job.profit_pence) },
+  { label: 'Margin', width: 52, text: marginText, tone: profitTone },
+];
+
+const WORKINGS = [
+  { label: 'Agreed value', width: 110, text: (job) => poundsOrDash(job.agreed_value_pence) },
+  { label: 'Labour', width: 110, text: (job) => pounds(job.labour_pence) },
+  { label: 'Other costs', width: 110, text: (job) => pounds(job.cost_pence - job.labour_pence) },
+];
+
+const WIDE_COLUMNS = [...WORKINGS, ...RESULTS.map((column) => ({ ...column, width: column.width + 26 }))];
+
+const scopeOf = ({ from, to }) =>
+  ['Jobs with hours or costs', from && `from ${fullDate(from)}`, to && `to ${fullDate(to)}`].filter(Boolean).join(' ');
+
+export const Reports = ({ navigation }) => {
+  const [dates, setDates] = useState({});
+  const report = useProfitReport(dates);
+  const columns = useWide() ? WIDE_COLUMNS : RESULTS;
+  const isFiltered = Boolean(dates.from || dates.to);
+
+  const header = (
+    <>
+      <ReportDates dates={dates} onChange={setDates} />
+      {isFiltered && <Small>{scopeOf(dates)}. Figures are for the whole job.</Small>}
+      <ReportLine columns={columns} renderCell={(column) => <Small bold>{column.label}</Small>}>
+        <Small bold>Job</Small>
+      </ReportLine>
+    </>
+  );
+
+  const renderRow = (job) => (
+    <ReportLine
+      columns={columns}
+      onPress={() => navigation.navigate('Job', { id: job.id, tab: 'costs' })}
+      renderCell={({ text, tone }) => (
+        <Small bold={Boolean(tone)} tone={tone?.(job) ?? 'text'}>
+          {text(job)}
+        </Small>
+      )}
+    >
+      <Body bold>{siteName(job.site_address)}</Body>
+      <Small>{dotted(job.ref, inWords(job.stage), job.archived && 'archived')}</Small>
+      {job.unapproved_minutes > 0 && <Small tone="warn">{hoursAndMinutes(job.unapproved_minutes)} hours unapproved</Small>}
+    </ReportLine>
+  );
+
+  return (
+    <Screen list wide title="Reports">
+      <PagedList
+        list={report}
+        header={header}
+        renderRow={renderRow}
+        empty={isFiltered ? { title: 'No job had hours or costs on those dates' } : { title: 'No jobs yet', message: 'Add one in Jobs.' }}
+      />
+    </Screen>
+  );
+};
