@@ -20,7 +20,7 @@ export default defineConfig({
     // The service worker is what lets the app open with no signal.
     VitePWA({
       injectRegister: 'script-defer',
-      workbox: { globPatterns: ['**/*.{js,css,html,svg,woff2}'], clientsClaim: true, skipWaiting: true },
+      workbox: { globPatterns: ['**/*.{js,css,html,svg,woff2}'], globIgnores: ['**/sentrySdk*'], clientsClaim: true, skipWaiting: true },
       manifest: {
         name: 'Putlog',
         short_name: 'Putlog',

@@ -1,9 +1,11 @@
+import { useQuery } from '@tanstack/react-query';
 import { invalid } from '../../../rules/refusal.js';
 import { asSignedIn, request, requestSignedOut, write } from '../services/api';
 import { goToServer, requiresHttps } from '../services/device/host';
 import { callApi } from '../services/http.js';
 import { beginSession, forgetSession, ownerOf, tokenOf, updateSession, useSession } from '../services/session';
-import { useRead } from './core';
+import { cacheOf } from '../services/stored';
+import { useRead, useWrite } from './core';
 
 export const askForCode = (email) => requestSignedOut('/auth/code', { email });
 
@@ -15,12 +17,32 @@ export const createCompany = async (values) => {
   await beginSession({ token: await asSignedIn(({ token }) => token), user: (await request('/me')).data });
 };
 
-/** Signs out here at once. With no signal the server's session lapses by itself, and its token is gone from this phone. */
-export const signOut = async () => {
+/** Ends the present session once `leave` has. With no signal the server's side lapses by itself, and its token is gone from this phone. */
+const endSessionAfter = async (leave) => {
   const { server, user } = useSession.getState();
   const token = await tokenOf(ownerOf(user));
-  await forgetSession();
+  await leave(user);
   callApi(`${server}/auth/sign-out`, { method: 'POST', token }).catch(() => {});
+};
+
+export const signOut = () => endSessionAfter(forgetSession);
+
+/** With null, to no company, from where another can be created. */
+export const switchCompany = (companyId) =>
+  endSessionAfter(async (user) => {
+    await beginSession(await write('POST', '/auth/switch', { company_id: companyId }));
+    if (user.id) cacheOf(user.id).clear();
+  });
+
+// Not `useRead`, which needs a company. No live update tells of another company's invite, so this is never taken as fresh.
+export const useMyCompanies = () =>
+  useQuery({ queryKey: ['/auth/companies'], queryFn: async () => (await request('/auth/companies')).data, staleTime: 0 });
+
+export const useCompany = () => useRead('/company', { topics: ['company'] });
+
+export const useSaveCompany = () => {
+  const save = useWrite('company');
+  return (values) => save('PATCH', '/company', values);
 };
 
 export const chooseServer = async (typed) => {

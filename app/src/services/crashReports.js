@@ -1,3 +1,25 @@
-export const startCrashReports = () => {};
+import { PRIVATE_REPORTING } from '../../../rules/crashReports.js';
+import { loadSentry } from './device/sentry';
 
-export const reportFailedSync = () => {};
+// Sentry's native halves would send these by themselves, past the filter.
+const NATIVE_REPORTS_OFF = {
+  enableNativeCrashHandling: false,
+  enableNdk: false,
+  enableAppHangTracking: false,
+  enableWatchdogTerminationTracking: false,
+  enableAutoSessionTracking: false,
+};
+
+let started;
+
+const start = async () => {
+  const sentry = await loadSentry();
+  sentry?.sdk.init({ dsn: sentry.dsn, ...PRIVATE_REPORTING, ...NATIVE_REPORTS_OFF });
+  return sentry?.sdk;
+};
+
+/** A browser that opens with no signal cannot load Sentry. The app carries on, and tries again when it has something to report. */
+export const startCrashReports = () => (started ??= start().catch(() => (started = null)));
+
+export const reportFailedSync = async (item, error) =>
+  (await startCrashReports())?.captureException(error, { tags: { where: `Syncing ${item.kind}`, code: error.code ?? 'bad_reply' } });

@@ -6,6 +6,7 @@ import { Screen } from '../../components/Screen';
 import { Body } from '../../components/Type';
 import { createCompany, signOut } from '../../queries/account';
 import { useMe } from '../../queries/core';
+import { CompanySwitcher } from '../Settings/CompanySwitcher';
 
 export const CreateCompany = () => (
   <Screen title="Create company">
@@ -15,6 +16,7 @@ export const CreateCompany = () => (
       <Field name="owner_name" label="Your name" kind="name" />
       <Field name="utr" label="Company UTR (optional)" kind="capitals" />
     </InlineForm>
+    <CompanySwitcher />
     <Button label="Sign out" look="quiet" onPress={signOut} />
   </Screen>
 );

@@ -4,6 +4,7 @@ import { Body } from '../../components/Type';
 import { useMe } from '../../queries/core';
 import { useOutbox } from '../../queries/outbox';
 import { counted } from '../../utils/format';
+import { CompanySwitcher } from '../Settings/CompanySwitcher';
 import { SignOutButton } from './SignOutButton';
 
 export const Leaver = () => {
@@ -17,6 +18,7 @@ export const Leaver = () => {
       {waiting > 0 && <Banner message={`${counted(waiting, 'tap')} still to send. Keep the app open where there is signal.`} />}
       {refused > 0 && <Banner tone="danger" message={`${counted(refused, 'tap')} not accepted. Tell the office about those hours.`} />}
       {!items.length && <Banner tone="good" message="The office has everything from this phone." />}
+      <CompanySwitcher />
       <SignOutButton />
     </Screen>
   );

@@ -1,17 +1,14 @@
 import { Button } from '../../components/Button';
-import { ask } from '../../components/prompts';
 import { signOut } from '../../queries/account';
-import { useOutbox } from '../../queries/outbox';
-import { counted } from '../../utils/format';
+import { useUnsentWarning } from './useUnsentWarning';
+
+const WARNING = {
+  message: 'What is unsent stays on this phone. It reaches the office only after you sign in here again.',
+  yes: 'Sign out anyway',
+  no: 'Stay signed in',
+};
 
 export const SignOutButton = () => {
-  const { items } = useOutbox();
-  const warning = {
-    title: `${counted(items.length, 'thing')} not sent yet`,
-    message: 'What is unsent stays on this phone. It reaches the office only after you sign in here again.',
-    yes: 'Sign out anyway',
-    no: 'Stay signed in',
-    danger: true,
-  };
-  return <Button label="Sign out" look="danger" onPress={async () => (!items.length || (await ask(warning))) && signOut()} />;
+  const mayLeave = useUnsentWarning();
+  return <Button label="Sign out" look="danger" onPress={async () => (await mayLeave(WARNING)) && signOut()} />;
 };

@@ -1,0 +1,29 @@
+import { useState } from 'react';
+import { taxMonthOf } from '../../../../rules/cis.js';
+import { date } from '../../../../rules/schemas/fields.js';
+import { addDays, today } from '../../../../rules/time.js';
+import { Screen } from '../../components/Screen';
+import { Stepper } from '../../components/Stepper';
+import { optionsFrom } from '../../utils/format';
+import { PaymentsTab } from './PaymentsTab';
+import { SummaryTab } from './SummaryTab';
+import { monthName } from './wording';
+
+const TABS = optionsFrom(['summary', 'payments']);
+
+export const Cis = ({ navigation, route }) => {
+  const [tab, setTab] = useState('summary');
+  const month = taxMonthOf(date.safeParse(route.params?.date).data ?? today());
+  const step = (direction) => navigation.setParams({ date: addDays(direction < 0 ? month.from : month.to, direction) });
+  return (
+    <Screen
+      title="CIS & Finance"
+      list={tab === 'payments'}
+      tabs={{ options: TABS, value: tab, onChange: setTab }}
+      pinned={<Stepper label={monthName(month)} unit="tax month" onStep={step} />}
+      add={{ label: 'Record a payment', onPress: () => navigation.navigate('CisPaymentForm') }}
+    >
+      {tab === 'summary' ? <SummaryTab date={month.from} /> : <PaymentsTab date={month.from} />}
+    </Screen>
+  );
+};

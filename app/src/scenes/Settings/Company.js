@@ -1,0 +1,30 @@
+import { isAdmin } from '../../../../rules/roles.js';
+import { Detail } from '../../components/Detail';
+import { Loaded } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
+import { Small } from '../../components/Type';
+import { useCompany } from '../../queries/account';
+import { useMe } from '../../queries/core';
+import { WEEKDAYS } from './weekdays';
+
+const dayNames = (days) => WEEKDAYS.filter(({ day }) => days.includes(day)).map(({ name }) => name);
+
+export const Company = ({ navigation }) => {
+  const admin = isAdmin(useMe());
+  return (
+    <Screen title="Company details" action={admin && { label: 'Edit', onPress: () => navigation.navigate('CompanyForm') }}>
+      <Loaded query={useCompany()}>
+        {(company) => (
+          <>
+            <Detail label="Name" value={company.name} />
+            <Detail label="UTR" value={company.utr ?? 'None yet'} />
+            <Detail label="Working days" value={dayNames(company.working_days).join(', ') || 'None'} />
+            <Detail label="Start time" value={company.start_time} />
+            <Detail label="Yard and Travel time" value={company.activities_enabled ? 'On' : 'Off'} />
+            {!admin && <Small>Only an admin can change these.</Small>}
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+};

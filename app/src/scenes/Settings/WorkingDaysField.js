@@ -1,0 +1,16 @@
+import { useBinding } from '../../components/form/context';
+import { Labelled } from '../../components/form/Labelled';
+import { TickRow } from '../../components/TickRow';
+import { WEEKDAYS } from './weekdays';
+
+export const WorkingDaysField = ({ name, label, hint }) => {
+  const { value: days, error, change } = useBinding(name, label);
+  const set = (day, on) => change(on ? [...days, day].sort() : days.filter((other) => other !== day));
+  return (
+    <Labelled label={label} hint={hint} error={error}>
+      {WEEKDAYS.map(({ day, name: title }) => (
+        <TickRow key={day} title={title} ticked={days.includes(day)} onChange={(on) => set(day, on)} />
+      ))}
+    </Labelled>
+  );
+};
