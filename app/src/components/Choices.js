@@ -6,10 +6,12 @@ import { Across } from './Layout';
 import { Tap } from './Tap';
 import { Body } from './Type';
 
+const CENTRED = { justifyContent: 'center' };
+
 /** One of a few options ({ value, label }), each a single tap. `scrolls` keeps them on one line. */
-export const Choices = ({ label, options, value, onChange, scrolls }) => {
+export const Choices = ({ label, options, value, onChange, scrolls, centred }) => {
   const group = (
-    <Across role="radiogroup" aria-label={label} $wrap={!scrolls} $gap={8}>
+    <Across role="radiogroup" aria-label={label} $wrap={!scrolls} $gap={8} style={centred && CENTRED}>
       {options.map((option) => {
         const chosen = option.value === value;
         return (

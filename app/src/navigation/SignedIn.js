@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useClockPlanInHand } from '../queries/clockPlan';
 import { useConnection } from '../queries/connection';
 import { useMe } from '../queries/core';
 import { useNotices } from '../scenes/Notices/useNotices';
@@ -28,6 +29,7 @@ export const SignedIn = () => {
   const me = useMe();
   const wide = useWide();
   useConnection(me.id);
+  useClockPlanInHand();
   useNotices();
 
   if (!me.active) {

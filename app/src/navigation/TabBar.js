@@ -2,7 +2,7 @@ import { StackActions } from '@react-navigation/native';
 import styled from 'styled-components/native';
 import { Tap } from '../components/Tap';
 import { PageTitle, Strong, Tiny } from '../components/Type';
-import { colours } from '../utils/theme';
+import { colours, sizes } from '../utils/theme';
 import { TABS } from './tabs';
 
 /** Along the bottom of a phone, and down the side of a wide screen. */
@@ -59,7 +59,7 @@ const BottomItem = styled(Tap)`
 `;
 
 const SideBar = styled.View`
-  width: 184px;
+  width: ${sizes.sideBar}px;
   padding: 12px;
   gap: 4px;
   background-color: ${colours.card};

@@ -40,6 +40,7 @@ export const colours = {
   brandDark: '#0d5b54',
   red: '#ae1d20',
   onBrand: '#ffffff',
+  rust: '#92400e',
   amber: '#d97706',
   hiVis: '#f5c518',
   timber: '#c8973f',
@@ -66,4 +67,4 @@ const face = (name, weight) =>
 
 export const fonts = { medium: face('Medium', '500'), bold: face('Bold', '700'), heavy: face('ExtraBold', '800') };
 
-export const sizes = { target: 48, radius: 16, gutter: 12, column: 720, wideFrom: 900 };
+export const sizes = { target: 48, radius: 16, gutter: 12, column: 720, wideFrom: 900, sideBar: 184 };

@@ -10,11 +10,15 @@ import { KINDS } from './kinds';
 import { Labelled } from './Labelled';
 
 /** A typed field. `kind` is a name in KINDS, or an object like those. It keeps the text as typed and gives the form the clean value. */
-export const Field = ({ name, label, hint, kind = 'text', ...inputProps }) => {
+export const Field = ({ name, label, hint, kind = 'text', onValue, ...inputProps }) => {
   const { read = String, show = String, step, input } = KINDS[kind] ?? kind;
   const { submit } = useFormState();
   const [typed, setTyped] = useState(null);
-  const { value = null, error, change } = useBinding(name, label, typed?.problem);
+  const { value = null, error, change: store } = useBinding(name, label, typed?.problem);
+  const change = (next) => {
+    store(next);
+    onValue?.(next);
+  };
   // A value set from outside, by an arrow or a one-tap choice, replaces what was typed.
   if (typed && typed.value !== value) setTyped(null);
 
@@ -40,8 +44,12 @@ export const Field = ({ name, label, hint, kind = 'text', ...inputProps }) => {
           {...input}
           {...inputProps}
         />
-        {step && <IconButton Icon={Minus} label={`${label}: a ${step.unit} earlier`} onPress={() => change(step.by(value, -1))} />}
-        {step && <IconButton Icon={Plus} label={`${label}: a ${step.unit} later`} onPress={() => change(step.by(value, 1))} />}
+        {step && (
+          <IconButton Icon={Minus} label={`${label}: a ${step.unit} ${step.words?.[0] ?? 'earlier'}`} onPress={() => change(step.by(value, -1))} />
+        )}
+        {step && (
+          <IconButton Icon={Plus} label={`${label}: a ${step.unit} ${step.words?.[1] ?? 'later'}`} onPress={() => change(step.by(value, 1))} />
+        )}
       </Box>
     </Labelled>
   );

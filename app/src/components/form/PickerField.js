@@ -18,7 +18,7 @@ import { Labelled } from './Labelled';
  * Chooses from a long list. `options` are { id, title, detail? }, and `list` is the query that they came from.
  * With `onSearch` the server does the searching. `many` makes the value an array; `optional` lets a second tap clear it.
  */
-export const PickerField = ({ name, label, hint, list, options, onSearch, many, optional, initialTitle, emptyMessage }) => {
+export const PickerField = ({ name, label, hint, list, options, onSearch, onPick, many, optional, initialTitle, emptyMessage }) => {
   const { value, error, change } = useBinding(name, label);
   const [search, setSearch] = useState(null);
   const [lastTitle, setLastTitle] = useState(initialTitle);
@@ -33,6 +33,7 @@ export const PickerField = ({ name, label, hint, list, options, onSearch, many, 
   const choose = (option, ticked) => {
     if (many) return change(ticked ? [...chosen, option.id] : chosen.filter((id) => id !== option.id));
     setLastTitle(option.title);
+    onPick?.(option.id);
     change(ticked || !optional ? option.id : null);
     return searchFor(null);
   };

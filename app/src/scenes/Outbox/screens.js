@@ -1,1 +1,5 @@
-export default {};
+import { Send } from 'lucide-react-native';
+import { EVERYONE } from '../../../../rules/roles.js';
+import { Outbox } from './Outbox';
+
+export default { Outbox: { component: Outbox, menu: { label: 'Outbox', Icon: Send, who: EVERYONE } } };

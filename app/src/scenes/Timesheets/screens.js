@@ -1,1 +1,11 @@
-export default {};
+import { CalendarCheck } from 'lucide-react-native';
+import { APPROVERS } from '../../../../rules/roles.js';
+import { Entry } from './Entry';
+import { EntryForm } from './EntryForm';
+import { Week } from './Week';
+
+export default {
+  Week: { component: Week, menu: { label: 'My hours', Icon: CalendarCheck, who: APPROVERS } },
+  Entry: { component: Entry },
+  EntryForm: { component: EntryForm },
+};

@@ -1,1 +1,5 @@
-export default {};
+import { MapPinned } from 'lucide-react-native';
+import { APPROVERS } from '../../../../rules/roles.js';
+import { WhereNow } from './WhereNow';
+
+export default { WhereNow: { component: WhereNow, menu: { label: 'Where now', Icon: MapPinned, who: APPROVERS } } };

@@ -1,0 +1,68 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
+import { byId, sortBy } from '../../../rules/collections.js';
+import { flagsAt } from '../../../rules/flags.js';
+import { isOffice } from '../../../rules/roles.js';
+import { gangIdsOn, stopsOn } from '../../../rules/rota.js';
+import { ACTIVITIES } from '../../../rules/shifts.js';
+import { londonDate, MINUTE } from '../../../rules/time.js';
+import { withLocalTaps } from '../services/outbox/localEntries.js';
+import { useNow } from '../utils/useNow';
+import { readOptions, useMe, useRead } from './core';
+import { useOutbox } from './outbox';
+
+const OPTIONS = { topics: ['entries', 'assignments', 'gangs', 'jobs', 'people'], keep: true };
+const WHOLE_COMPANY = '/clock-plan?whole_company=true';
+const NO_PLAN = { people: [], gangs: [], memberships: [], assignments: [], jobs: [], entries: [], sent_before: 0 };
+
+/** A kept reply's entries with this phone's taps on top. */
+export const useWithLocalTaps = (entries, sentBefore) => {
+  const { items, receipts } = useOutbox();
+  return useMemo(() => withLocalTaps(entries, sentBefore, { items, receipts }), [entries, sentBefore, items, receipts]);
+};
+
+/**
+ * What clocking works from, with or without signal. A place is somewhere to clock in: { id, gang_id } with a job or an activity.
+ * For office, `wholeCompany` covers every gang.
+ */
+export const useClockPlan = ({ wholeCompany } = {}) => {
+  const me = useMe();
+  const query = useRead(wholeCompany && isOffice(me) ? WHOLE_COMPANY : '/clock-plan', OPTIONS);
+  const plan = query.data ?? NO_PLAN;
+  const known = useWithLocalTaps(plan.entries, plan.sent_before);
+  const now = useNow(MINUTE);
+
+  const derived = useMemo(() => {
+    const date = londonDate(now);
+    const jobs = byId(plan.jobs);
+    const entries = sortBy(known, (entry) => entry.in_at).map((entry) => ({
+      site_address: jobs.get(entry.job_id)?.site_address,
+      ...entry,
+      job_ref: jobs.get(entry.job_id)?.ref,
+      flags: flagsAt(entry, now),
+    }));
+    const placesOf = (gangIds) => {
+      const assignments = plan.assignments.filter((assignment) => gangIds.includes(assignment.gang_id));
+      const stops = stopsOn(assignments, date).map((stop) => ({ ...stop, ...jobs.get(stop.job_id) }));
+      const activities = me.company.activities_enabled ? Object.keys(ACTIVITIES) : [];
+      return [...stops, ...activities.map((activity) => ({ id: activity, activity, gang_id: gangIds[0] ?? null }))];
+    };
+    const openEntryOf = (userId) => {
+      const open = entries.filter((entry) => entry.user_id === userId && entry.status === 'open');
+      return open.find((entry) => !entry.not_accepted) ?? open[0];
+    };
+    return { ...plan, date, entries, placesOf, openEntryOf, gangIdsOf: (userId) => gangIdsOn(plan.memberships, userId, date) };
+  }, [plan, known, now, me.company.activities_enabled]);
+
+  return { ...derived, query, now };
+};
+
+/** Stores the plan as soon as someone signs in, whichever screen they open, so that it is there when the signal is not. */
+export const useClockPlanInHand = () => {
+  const client = useQueryClient();
+  const me = useMe();
+  const office = isOffice(me);
+  useEffect(() => {
+    for (const url of office ? ['/clock-plan', WHOLE_COMPANY] : ['/clock-plan']) client.prefetchQuery(readOptions(me.id, url, OPTIONS));
+  }, [client, me.id, office]);
+};

@@ -1,0 +1,31 @@
+import { useMemo } from 'react';
+import { byId } from '../../../rules/collections.js';
+import { endOfDay, MINUTE, startOfDay } from '../../../rules/time.js';
+import { placeEveryone } from '../../../rules/whereNow.js';
+import { useWithLocalTaps } from './clockPlan';
+import { useOnline } from './connection';
+import { useRead } from './core';
+
+const TOPICS = ['entries', 'assignments', 'gangs', 'jobs', 'people', 'days_off', 'company'];
+const NONE = [];
+
+const draw = ({ roll, as_of: asOf }, known) => {
+  const [start, end] = [startOfDay(roll.date), endOfDay(roll.date)];
+  const onRoll = new Set(roll.entries.map((entry) => entry.id));
+  const local = known.filter((entry) => !onRoll.has(entry.id) && entry.site_address);
+  const jobs = byId([...local.map((entry) => ({ id: entry.job_id, site_address: entry.site_address })), ...roll.jobs]);
+  const entries = known
+    .filter((entry) => onRoll.has(entry.id) || (!entry.not_accepted && entry.in_at < end && (entry.out_at ?? end) > start))
+    .map((entry) => ({ ...entry, site_address: jobs.get(entry.job_id)?.site_address }));
+  return { ...placeEveryone({ ...roll, jobs: [...jobs.values()], entries }, asOf), jobs, date: roll.date, company: roll.company, asOf };
+};
+
+/** Who is where on `date`, or now. `view` includes this phone's unsent taps; `stale` means that the server cannot be heard. */
+export const useWhereNow = (date) => {
+  // Time alone makes people late, so it is also refetched each minute.
+  const query = useRead('/where-now', { query: { date }, topics: TOPICS, keep: !date, refetchInterval: !date && MINUTE });
+  const { data } = query;
+  const known = useWithLocalTaps(data?.roll.entries ?? NONE, data?.sent_before ?? Infinity);
+  const view = useMemo(() => data && draw(data, known), [data, known]);
+  return { query, view, stale: !useOnline() || Boolean(query.error) };
+};

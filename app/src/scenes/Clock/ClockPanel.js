@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { LogIn } from 'lucide-react-native';
+import styled from 'styled-components/native';
+import { placeOf } from '../../../../rules/shifts.js';
+import { Choices } from '../../components/Choices';
+import { EmptyState } from '../../components/EmptyState';
+import { Column } from '../../components/Layout';
+import { Loaded } from '../../components/Loaded';
+import { Heading, Small } from '../../components/Type';
+import { dotted, recently } from '../../utils/format';
+import { colours } from '../../utils/theme';
+import { BigButton } from './BigButton';
+import { Elapsed } from './Elapsed';
+import { placeOptions } from './shiftState';
+import { SyncStatus } from './SyncStatus';
+
+const buttonFor = (clock, navigation) => {
+  const { open } = clock;
+  if (clock.forgotten)
+    return { label: 'When did you finish?', fill: colours.rust, onPress: () => navigation.navigate('FinishForm', { id: open.id }) };
+  if (open) return { label: 'Clock out', fill: colours.red, onPress: () => clock.clockOut(), children: <Elapsed since={open.in_at} /> };
+  return { label: 'Clock in', fill: colours.brand, onPress: clock.clockIn, children: <LogIn size={44} color={colours.onBrand} /> };
+};
+
+/** The job, the big button and where the taps have got to. `clock` is from `useMyClock`. */
+export const ClockPanel = ({ clock }) => {
+  const navigation = useNavigation();
+  const { plan, open, place, places } = clock;
+  const here = open ?? place;
+  if (!here) {
+    return (
+      <>
+        <Loaded query={plan.query}>
+          {() => (
+            <EmptyState
+              title="No job for you today"
+              message="If you are working, ask the office to assign your gang, or add a missed shift afterwards."
+            />
+          )}
+        </Loaded>
+        <SyncStatus />
+      </>
+    );
+  }
+
+  const gang = plan.gangs.find((each) => each.id === here.gang_id);
+  const lastOut = clock.entries.filter((entry) => entry.out_at >= plan.date).pop()?.out_at;
+  const when = open ? `in since ${recently(open.in_at)}` : lastOut && `out at ${recently(lastOut)}`;
+  return (
+    <Centred $gap={6}>
+      <Centred $gap={0}>
+        <SiteName centred>{placeOf(here)}</SiteName>
+        <Small centred>{dotted(here.job_ref ?? here.ref, gang?.name, when)}</Small>
+      </Centred>
+      <BigButton {...buttonFor(clock, navigation)} />
+      <SyncStatus whenSent={when && !clock.forgotten && 'Sent · the office has it'} />
+      {!open && places.length > 1 && (
+        <Choices centred label="Where are you?" options={placeOptions(places)} value={place.id} onChange={clock.choose} />
+      )}
+      {!open && <Small centred>Your location is read only when you tap, to show you were on site.</Small>}
+    </Centred>
+  );
+};
+
+const Centred = styled(Column)`
+  align-items: center;
+`;
+
+const SiteName = styled(Heading)`
+  font-size: 23px;
+  line-height: 29px;
+`;

@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { inChargeOf } from '../../../../rules/roles.js';
+import { Choices } from '../../components/Choices';
+import { EmptyState } from '../../components/EmptyState';
+import { Loaded } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
+import { useClockPlan } from '../../queries/clockPlan';
+import { useMe } from '../../queries/core';
+import { CrewList } from './CrewList';
+
+const MODES = [
+  { value: 'in', label: 'In' },
+  { value: 'move', label: 'Move' },
+  { value: 'out', label: 'Out' },
+];
+
+export const GangClock = () => {
+  const me = useMe();
+  const plan = useClockPlan({ wholeCompany: true });
+  const [chosenId, chooseGang] = useState(null);
+  const [mode, setMode] = useState('in');
+  const gangs = plan.gangs.filter((gang) => inChargeOf(me, gang.id));
+  const gang = gangs.find((each) => each.id === chosenId) ?? gangs.find((each) => each.supervisor_id === me.id) ?? gangs[0];
+  const options = gangs.map((each) => ({ value: each.id, label: each.name }));
+
+  return (
+    <Screen
+      title="Clock my gang"
+      tabs={{ options: MODES, value: mode, onChange: setMode }}
+      pinned={gangs.length > 1 && <Choices scrolls label="Gang" options={options} value={gang.id} onChange={chooseGang} />}
+    >
+      <Loaded query={plan.query}>
+        {() =>
+          gang ? (
+            <CrewList key={`${gang.id} ${mode}`} plan={plan} gang={gang} mode={mode} />
+          ) : (
+            <EmptyState title="No gang to clock" message="The office forms gangs in Workforce." />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+};

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { v4 as uuid } from 'uuid';
+import { stopsOn } from '../../../../rules/rota.js';
+import { clockInTap } from '../../../../rules/schemas/entries.js';
+import { placeOf } from '../../../../rules/shifts.js';
+import { EditOrCreate } from '../../components/form/EditOrCreate';
+import { FormScreen } from '../../components/form/FormScreen';
+import { toast } from '../../components/prompts';
+import { useClocking } from '../../queries/clocking';
+import { useClockPlan } from '../../queries/clockPlan';
+import { useMe } from '../../queries/core';
+import { ReasonField } from '../Timesheets/ReasonField';
+import { ShiftFields } from '../Timesheets/ShiftFields';
+import { readShift, shiftAsTyped } from '../Timesheets/shiftTimes';
+import { PlaceField } from './PlaceField';
+import { placeIdOf } from './shiftState';
+import { WhoField } from './WhoField';
+
+const REASONS = ['Forgot to clock in', 'Phone was flat', 'No phone on site'];
+
+const likelyPlace = (plan, userId, date) => {
+  const gangIds = plan.gangIdsOf(userId);
+  const [stop] = stopsOn(
+    plan.assignments.filter((assignment) => gangIds.includes(assignment.gang_id)),
+    date,
+  );
+  return stop && { job_id: stop.job_id, site_address: plan.jobs.find((job) => job.id === stop.job_id).site_address };
+};
+
+/** Params: `userId` and `date` to start from, or `entryId` of a clock-in that was not accepted. */
+export const MissedShift = ({ route }) => {
+  const me = useMe();
+  const plan = useClockPlan({ wholeCompany: true });
+  const { claimShift } = useClocking();
+  const { userId = me.id, date = plan.date, entryId } = route.params ?? {};
+  const [id] = useState(entryId ?? uuid);
+  const [picked, setPicked] = useState(null);
+  const refused = plan.entries.find((entry) => entry.id === entryId);
+  const place = picked ?? refused ?? likelyPlace(plan, userId, date);
+  const where = { job_id: place?.job_id, activity: place?.activity };
+
+  const save = (tap) => {
+    const person = plan.people.find((each) => each.id === tap.user_id) ?? { id: tap.user_id, name: refused?.user_name };
+    claimShift(person, { ...where, site_address: place.site_address }, tap);
+    toast('Saved on this phone. It goes for approval once it is sent.');
+  };
+
+  return (
+    <EditOrCreate id query={plan.query}>
+      {() => (
+        <FormScreen
+          title="Missed shift"
+          schema={clockInTap}
+          initial={{
+            user_id: refused?.user_id ?? userId,
+            job_id: placeIdOf(place),
+            ...(refused ? shiftAsTyped(refused) : { date, break_minutes: 0 }),
+          }}
+          toRequest={(values) => ({ id, user_id: values.user_id, reason: values.reason, note: refused?.note, ...where, ...readShift(values) })}
+          onSave={save}
+          submitLabel="Send for approval"
+        >
+          <WhoField plan={plan} />
+          <PlaceField plan={plan} onPlace={setPicked} initialTitle={place && placeOf(place)} />
+          <ShiftFields />
+          <ReasonField label="Why was it not clocked?" common={REASONS} />
+        </FormScreen>
+      )}
+    </EditOrCreate>
+  );
+};

@@ -1,0 +1,26 @@
+import { sum } from '../../../../rules/collections.js';
+import { totalMinutes } from '../../../../rules/shifts.js';
+import { hoursAndMinutes, minuteOf, weekStart } from '../../../../rules/time.js';
+import { Across, Column } from '../../components/Layout';
+import { Heading, Small, Strong } from '../../components/Type';
+import { EntryRow } from '../Timesheets/EntryRow';
+import { looksForgotten } from './shiftState';
+
+export const WeekSoFar = ({ entries, date, now }) => {
+  const week = entries.filter((entry) => entry.work_date >= weekStart(date) && !entry.dismissed).reverse();
+  const counted = week.filter((entry) => !entry.not_accepted);
+  const running = counted.filter((entry) => entry.status === 'open' && !looksForgotten(entry, now));
+  const minutes = totalMinutes(counted) + sum(running, (entry) => Math.max(0, minuteOf(now) - minuteOf(entry.in_at)));
+  return (
+    <Column $gap={8}>
+      <Across $spread>
+        <Heading>This week</Heading>
+        <Strong>{hoursAndMinutes(minutes)}</Strong>
+      </Across>
+      {!week.length && <Small>Your shifts appear here as you clock them.</Small>}
+      {week.map((entry) => (
+        <EntryRow key={entry.id} entry={entry} />
+      ))}
+    </Column>
+  );
+};

@@ -1,0 +1,17 @@
+import { pounds } from '../../../../rules/money.js';
+import { hoursAndMinutes } from '../../../../rules/time.js';
+import { ListRow } from '../../components/ListRow';
+import { Strong } from '../../components/Type';
+import { dotted } from '../../utils/format';
+
+export const PayRow = ({ row }) => (
+  <ListRow
+    title={row.name}
+    detail={dotted(
+      `${hoursAndMinutes(row.minutes)} hours`,
+      row.rates_pence.map(pounds).join(' and ') || 'no rate',
+      row.cis_status !== 'none' && 'CIS',
+    )}
+    end={<Strong>{pounds(row.pay_pence)}</Strong>}
+  />
+);

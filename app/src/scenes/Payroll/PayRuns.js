@@ -1,0 +1,24 @@
+import { pounds } from '../../../../rules/money.js';
+import { hoursAndMinutes } from '../../../../rules/time.js';
+import { ListRow } from '../../components/ListRow';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { usePayRuns } from '../../queries/payroll';
+import { counted, dotted, fullDate } from '../../utils/format';
+
+export const PayRuns = ({ navigation }) => (
+  <Screen list title="Pay runs" add={{ label: 'New pay run', onPress: () => navigation.navigate('NewPayRun') }}>
+    <PagedList
+      list={usePayRuns()}
+      empty={{ title: 'No pay runs yet', message: 'A pay run takes every approved hour that payroll has not had yet.' }}
+      renderRow={(run) => (
+        <ListRow
+          date={run.to}
+          title={pounds(run.pay_pence)}
+          detail={dotted(`Up to ${fullDate(run.to)}`, counted(run.people, 'person', 'people'), `${hoursAndMinutes(run.minutes)} hours`)}
+          onPress={() => navigation.navigate('PayRun', { id: run.id })}
+        />
+      )}
+    />
+  </Screen>
+);

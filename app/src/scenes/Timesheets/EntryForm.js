@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { entryEdit } from '../../../../rules/schemas/entries.js';
+import { placeOf } from '../../../../rules/shifts.js';
+import { Banner } from '../../components/Banner';
+import { EditOrCreate } from '../../components/form/EditOrCreate';
+import { FormScreen } from '../../components/form/FormScreen';
+import { useDecisions, useEntry } from '../../queries/entries';
+import { statusOf, timesAndHours } from '../../utils/entryWords';
+import { dotted } from '../../utils/format';
+import { JobField } from '../Jobs/JobField';
+import { ReasonField } from './ReasonField';
+import { ShiftFields } from './ShiftFields';
+import { readShift, shiftAsTyped } from './shiftTimes';
+
+const REASONS = ['Forgot to clock out', 'Clocked in late', 'Break not taken off', 'Wrong job'];
+
+export const EntryForm = ({ route }) => {
+  const query = useEntry(route.params.id);
+  const { edit } = useDecisions();
+  // The version that the user has seen. If the entry changes while they type, they are shown it before they can save over it.
+  const [seen, setSeen] = useState(null);
+  if (query.data && !seen) setSeen(query.data);
+
+  const toRequest = (values) => ({
+    version: seen.version,
+    reason: values.reason,
+    job_id: values.job_id ?? undefined,
+    ...readShift(values, seen, { mayStayOpen: seen.status === 'open' }),
+  });
+
+  return (
+    <EditOrCreate id query={query}>
+      {(entry) => (
+        <FormScreen
+          title="Edit hours"
+          schema={entryEdit}
+          initial={{ ...shiftAsTyped(entry), job_id: entry.job_id }}
+          toRequest={toRequest}
+          onSave={(change) => edit(entry, change)}
+        >
+          {({ isSubmitting }) => (
+            <>
+              {entry.version > seen?.version && !isSubmitting && (
+                <Banner
+                  title="This entry has just changed"
+                  message={dotted(timesAndHours(entry), statusOf(entry).label)}
+                  action="Edit anyway"
+                  onPress={() => setSeen(entry)}
+                />
+              )}
+              {entry.status === 'rejected' && (
+                <Banner tone="danger" title="Rejected" message={`${entry.rejected_reason}\nSaving sends it for approval again.`} />
+              )}
+              {entry.status === 'approved' && (
+                <Banner message="These hours stay approved. If they have been paid, the next pay run takes the difference." />
+              )}
+              <ShiftFields entry={seen} />
+              <JobField
+                name="job_id"
+                label="Job"
+                initialTitle={placeOf(entry)}
+                hint={entry.activity && `Leave it empty to keep this as ${placeOf(entry)}.`}
+              />
+              <ReasonField label="Reason for the change" common={REASONS} />
+            </>
+          )}
+        </FormScreen>
+      )}
+    </EditOrCreate>
+  );
+};

@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import { placeOf } from '../../../../rules/shifts.js';
+import { Chip } from '../../components/Chip';
+import { ListRow } from '../../components/ListRow';
+import { Small } from '../../components/Type';
+import { statusOf, timesAndHours, warningWords } from '../../utils/entryWords';
+import { dotted } from '../../utils/format';
+
+/** `named` leads with whose it is; `undated` is for rows under a day's heading. */
+export const EntryRow = ({ entry, named, undated }) => {
+  const navigation = useNavigation();
+  const problem = entry.status === 'rejected' ? entry.rejected_reason : entry.status !== 'approved' && warningWords(entry);
+  return (
+    <ListRow
+      date={!undated && entry.work_date}
+      title={dotted(named && entry.user_name, placeOf(entry))}
+      end={<Chip {...statusOf(entry)} />}
+      onPress={() => (entry.pending || entry.not_accepted ? navigation.navigate('Outbox') : navigation.navigate('Entry', { id: entry.id }))}
+    >
+      <Small tone="good">{dotted(timesAndHours(entry), entry.edited && 'changed')}</Small>
+      {Boolean(problem) && <Small tone={entry.status === 'rejected' ? 'danger' : 'warn'}>{problem}</Small>}
+    </ListRow>
+  );
+};

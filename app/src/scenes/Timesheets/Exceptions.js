@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import styled from 'styled-components/native';
+import { placeOf } from '../../../../rules/shifts.js';
+import { Banner } from '../../components/Banner';
+import { BottomSheet } from '../../components/BottomSheet';
+import { Button } from '../../components/Button';
+import { Across } from '../../components/Layout';
+import { useExceptions } from '../../queries/entries';
+import { useSetDayOff } from '../../queries/workforce';
+import { warningWords } from '../../utils/entryWords';
+import { dayName, dotted } from '../../utils/format';
+
+const AT_FIRST = 6;
+
+/** What needs a person's eye before the clean entries are approved in bulk. */
+export const Exceptions = ({ week }) => {
+  const navigation = useNavigation();
+  const setDayOff = useSetDayOff();
+  const { data, error, refetch } = useExceptions(week);
+  const [showAll, setShowAll] = useState(false);
+  const [missing, setMissing] = useState(null);
+  if (!data)
+    return Boolean(error) && <Banner title="Exceptions could not be loaded" message={error.message} action="Retry" onPress={() => refetch()} />;
+
+  const banners = [
+    ...data.entries.map((entry) => ({
+      id: entry.id,
+      title: dotted(entry.user_name, placeOf(entry), dayName(entry.work_date)),
+      message: warningWords(entry),
+      onPress: () => navigation.navigate('Entry', { id: entry.id }),
+    })),
+    ...data.missing.map((day) => ({
+      id: day.id,
+      title: dotted(day.user_name, dayName(day.date)),
+      message: 'Assigned, but no hours',
+      onPress: () => setMissing(day),
+    })),
+  ];
+  const addShift = () => {
+    setMissing(null);
+    navigation.navigate('MissedShift', { userId: missing.user_id, date: missing.date });
+  };
+
+  return (
+    <>
+      {banners.length > 0 && (
+        <Across $wrap $top $gap={8}>
+          {banners.slice(0, showAll ? undefined : AT_FIRST).map(({ id, ...banner }) => (
+            <Tile key={id} action="Review" {...banner} />
+          ))}
+        </Across>
+      )}
+      {!showAll && banners.length > AT_FIRST && (
+        <Button look="secondary" label={`Show all ${banners.length} to review`} onPress={() => setShowAll(true)} />
+      )}
+      {missing && (
+        <BottomSheet title={dotted(missing.user_name, dayName(missing.date))} onClose={() => setMissing(null)}>
+          <Button label="They worked: add the shift" onPress={addShift} />
+          <Button
+            look="secondary"
+            label="They were off"
+            onPress={() => setDayOff(missing.user_id, missing.date, true).then(() => setMissing(null))}
+          />
+        </BottomSheet>
+      )}
+    </>
+  );
+};
+
+const Tile = styled(Banner)`
+  flex-grow: 1;
+  flex-shrink: 1;
+  flex-basis: 340px;
+`;

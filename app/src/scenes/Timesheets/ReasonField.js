@@ -1,0 +1,15 @@
+import { Choices } from '../../components/Choices';
+import { useFormState } from '../../components/form/context';
+import { Field } from '../../components/form/Field';
+
+/** A reason to type, with the common ones a tap away. */
+export const ReasonField = ({ label, common }) => {
+  const { values, change } = useFormState();
+  const options = common.map((reason) => ({ value: reason, label: reason }));
+  return (
+    <>
+      <Field name="reason" label={label} />
+      <Choices label="Common reasons" options={options} value={values.reason} onChange={(reason) => change('reason', reason)} />
+    </>
+  );
+};

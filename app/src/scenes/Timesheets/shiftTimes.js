@@ -1,0 +1,36 @@
+// A shift as people type it: a date, then times of day. The form's `in_at` and `out_at` hold that text until it is read here.
+import { invalid, refusalOf } from '../../../../rules/refusal.js';
+import { checkTimes } from '../../../../rules/shifts.js';
+import { DAY, londonDate, toMs } from '../../../../rules/time.js';
+import { readFinish, readInstant, timeAsTyped } from '../../../../rules/typed.js';
+
+export const shiftAsTyped = (entry) => ({
+  date: londonDate(entry.in_at),
+  in_at: timeAsTyped(entry.in_at),
+  out_at: entry.out_at && timeAsTyped(entry.out_at),
+  finish_date: entry.out_at && toMs(entry.out_at) - toMs(entry.in_at) >= DAY ? londonDate(entry.out_at) : null,
+  break_minutes: entry.break_minutes,
+});
+
+const reading = (field, text, read) => {
+  if (!text) throw invalid('Fill this in.', field);
+  let instant;
+  const refusal = refusalOf(() => (instant = read()));
+  if (refusal) throw invalid(refusal.message, field);
+  return instant;
+};
+
+/** The instants. An end of `entry` that was not touched keeps its exact time. */
+export const readShift = (values, entry, { mayStayOpen } = {}) => {
+  const before = entry && shiftAsTyped(entry);
+  const untouched = (...fields) => Boolean(before) && fields.every((field) => (values[field] ?? null) === (before[field] ?? null));
+  if (!values.date) throw invalid('Fill this in.', 'date');
+  const start = untouched('date', 'in_at') ? entry.in_at : reading('in_at', values.in_at, () => readInstant(values.date, values.in_at));
+  const shift = { in_at: start, break_minutes: values.break_minutes ?? 0 };
+  if (mayStayOpen && !values.out_at) return shift;
+
+  const readTypedFinish = () => (values.finish_date ? readInstant(values.finish_date, values.out_at) : readFinish(start, values.out_at));
+  shift.out_at = entry?.out_at && untouched('date', 'out_at', 'finish_date') ? entry.out_at : reading('out_at', values.out_at, readTypedFinish);
+  checkTimes(shift);
+  return shift;
+};

@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { Phone } from 'lucide-react-native';
+import { Linking } from 'react-native';
+import { may } from '../../../../rules/decisions.js';
+import { FLAG_WORDS } from '../../../../rules/flags.js';
+import { inChargeOf, isOffice } from '../../../../rules/roles.js';
+import { placeOf } from '../../../../rules/shifts.js';
+import { today } from '../../../../rules/time.js';
+import { Banner } from '../../components/Banner';
+import { BottomSheet } from '../../components/BottomSheet';
+import { Button } from '../../components/Button';
+import { Across, Grow } from '../../components/Layout';
+import { ListRow } from '../../components/ListRow';
+import { Body, Small } from '../../components/Type';
+import { useClocking } from '../../queries/clocking';
+import { useMe } from '../../queries/core';
+import { useSetDayOff } from '../../queries/workforce';
+import { distanceInWords, statusOf, timesAndHours } from '../../utils/entryWords';
+import { dotted, firstName } from '../../utils/format';
+import { gangColour } from '../../utils/theme';
+import { looksForgotten } from '../Clock/shiftState';
+import { Figure } from './drawing/Figure';
+import { stateOf } from './words';
+
+const whereClocked = (entry) =>
+  typeof entry.distance_m === 'number'
+    ? `${distanceInWords(entry.distance_m)} from the site`
+    : entry.flags.includes('no_location') && FLAG_WORDS.no_location;
+
+export const PersonSheet = ({ person, view, onClose }) => {
+  const navigation = useNavigation();
+  const me = useMe();
+  const { clockIn, clockOut } = useClocking();
+  const setDayOff = useSetDayOff();
+  const { user_id: userId, name, entry, state } = person;
+  const gang = view.gangs.get(person.gang_id);
+  const inCharge = inChargeOf(me, person.gang_id);
+  const mayClock = view.date === today() && (inCharge || userId === me.id);
+  const isOut = state !== 'in' && state !== 'elsewhere';
+  const stop = gang?.stop && { job_id: gang.stop.job_id, gang_id: gang.id, site_address: view.jobs.get(gang.stop.job_id).site_address };
+  const forgotten = state === 'in' && looksForgotten(entry, Date.now());
+
+  const closing = (action) => async () => {
+    await action();
+    onClose();
+  };
+  const going = (...to) => closing(() => navigation.navigate(...to));
+
+  return (
+    <BottomSheet title={name} onClose={onClose}>
+      <Across>
+        <Figure person={person} colour={gangColour(gang)} height={56} />
+        <Grow>
+          <Body bold>{stateOf(person)}</Body>
+          <Small>
+            {dotted(gang?.name, person.leads && 'supervisor', state === 'not_seen' && 'A phone with no signal may be holding a clock-in.')}
+          </Small>
+        </Grow>
+      </Across>
+      {person.warnings.length > 0 && <Banner message={dotted(...person.warnings)} />}
+      {person.entries.map((each) => (
+        <ListRow
+          key={each.id}
+          title={placeOf(each)}
+          detail={dotted(timesAndHours(each), statusOf(each).label, whereClocked(each))}
+          onPress={each.pending ? going('Outbox') : going('Entry', { id: each.id })}
+        />
+      ))}
+      {mayClock && isOut && stop && <Button label={`Clock in at ${placeOf(stop)}`} onPress={closing(() => clockIn([{ id: userId, name }], stop))} />}
+      {mayClock && isOut && !stop && isOffice(me) && <Button label="Clock in on any job" onPress={going('OverrideForm', { userId })} />}
+      {mayClock && state === 'in' && !forgotten && <Button label="Clock out" onPress={closing(() => clockOut([{ ...entry, user_name: name }]))} />}
+      {mayClock && forgotten && (
+        <Button label="Enter the finish" onPress={going(may('edit', me, entry) ? 'EntryForm' : 'FinishForm', { id: entry.id })} />
+      )}
+      <Across $wrap>
+        {Boolean(person.phone) && (
+          <Button
+            grow
+            look="secondary"
+            Icon={Phone}
+            label={`Call ${firstName(name)}`}
+            onPress={() => Linking.openURL(`tel:${person.phone.replace(/\(0\)|[^\d+]/g, '')}`)}
+          />
+        )}
+        {inCharge && !entry && isOut && (
+          <Button
+            grow
+            look="secondary"
+            label={state === 'off' ? 'Not off after all' : `Off ${view.date === today() ? 'today' : 'that day'}`}
+            onPress={closing(() => setDayOff(userId, view.date, state !== 'off'))}
+          />
+        )}
+      </Across>
+    </BottomSheet>
+  );
+};

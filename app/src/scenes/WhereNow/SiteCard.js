@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import styled from 'styled-components/native';
+import { chunks } from '../../../../rules/collections.js';
+import { Across, Grow } from '../../components/Layout';
+import { Tap } from '../../components/Tap';
+import { Body, Tiny } from '../../components/Type';
+import { dotted } from '../../utils/format';
+import { colours, gangColour, sizes } from '../../utils/theme';
+import { LIFT, Scenery, sceneryHeight, SIDE, TOP } from './drawing/Scenery';
+import { Standing } from './Standing';
+import { useComingsAndGoings } from './useComingsAndGoings';
+
+export const GAP = 4;
+const BORDER = 2;
+const NARROWEST_PLACE = 49;
+const WIDEST_PLACE = 76;
+
+// Evenly, so that a gang of four on lifts of three stands two and two.
+const intoLifts = (crew, perLift) => chunks(crew, Math.ceil(crew.length / Math.ceil(crew.length / perLift)));
+
+export const SiteCard = ({ card, width, view, stale, shorten, onSelect }) => {
+  const navigation = useNavigation();
+  const crews = useComingsAndGoings(card.crews);
+  const drawingWidth = width - 2 * BORDER;
+  const deck = drawingWidth - 2 * SIDE;
+  const lifts = crews.flatMap((crew) => intoLifts(crew, Math.max(1, Math.floor(deck / NARROWEST_PLACE))));
+  const tone = (stale && 'muted') || (card.troubled ? 'warn' : 'good');
+  const top = TOP[card.scenery];
+  const link = card.jobId && {
+    'aria-label': dotted(card.title, `${card.tally} in`, card.detail),
+    onPress: () => navigation.navigate('Job', { id: card.jobId }),
+  };
+
+  return (
+    <Frame $edge={card.troubled && !stale ? colours.amber : colours.card}>
+      <Head as={link ? Tap : View} {...link}>
+        <Across $top $gap={4}>
+          <Grow>
+            <Title bold>{card.title}</Title>
+          </Grow>
+          <Tally bold tone={tone}>
+            {card.tally}
+          </Tally>
+        </Across>
+        {Boolean(card.detail) && <Tiny tone={card.troubled ? tone : 'muted'}>{card.detail}</Tiny>}
+      </Head>
+      <View style={{ height: sceneryHeight(card.scenery, lifts.length) }}>
+        <Scenery kind={card.scenery} width={drawingWidth} lifts={lifts.length} />
+        {lifts.flatMap((lift, level) => {
+          const place = Math.min(WIDEST_PLACE, deck / lift.length);
+          return lift.map((person, index) => (
+            <Standing
+              key={person.user_id}
+              person={person}
+              name={shorten(person.name)}
+              date={view.date}
+              colour={stale ? colours.slate : gangColour(view.gangs.get(person.gang_id))}
+              box={{ left: drawingWidth / 2 + (index - lift.length / 2) * place, top: top + level * LIFT, width: place, height: LIFT }}
+              onPress={() => onSelect(person.user_id)}
+            />
+          ));
+        })}
+      </View>
+    </Frame>
+  );
+};
+
+const Frame = styled.View`
+  margin: ${GAP}px;
+  overflow: hidden;
+  border-radius: ${sizes.radius}px;
+  border: ${BORDER}px solid ${({ $edge }) => $edge};
+  background-color: ${colours.card};
+`;
+
+const Head = styled.View`
+  padding: 8px 9px 4px;
+`;
+
+const Title = styled(Body)`
+  font-size: 15px;
+`;
+
+const Tally = styled(Title)`
+  flex-shrink: 0;
+`;

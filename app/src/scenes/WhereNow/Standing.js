@@ -1,0 +1,41 @@
+import { useLayoutEffect, useState } from 'react';
+import { Animated, Platform, StyleSheet } from 'react-native';
+import { Tap } from '../../components/Tap';
+import { Tiny } from '../../components/Type';
+import { Figure } from './drawing/Figure';
+import { BOARD, FIGURE_HEIGHT } from './drawing/Scenery';
+import { MOTION_MS } from './useComingsAndGoings';
+import { captionOf, spokenLabel } from './words';
+
+/** A figure on the boards, with their name and time below. `box` is their place in the drawing. */
+export const Standing = ({ person, name, date, colour, box, onPress }) => {
+  const { motion } = person;
+  const [presence] = useState(() => new Animated.Value(1));
+  useLayoutEffect(() => {
+    presence.setValue(motion === 'arriving' ? 0 : 1);
+    if (!motion) return;
+    Animated.timing(presence, { toValue: motion === 'arriving' ? 1 : 0, duration: MOTION_MS, useNativeDriver: Platform.OS !== 'web' }).start();
+  }, [motion, presence]);
+  const walk = presence.interpolate({ inputRange: [0, 1], outputRange: [motion === 'leaving' ? 18 : -18, 0] });
+  const warned = person.late || person.warnings.length > 0;
+
+  return (
+    <Tap aria-label={spokenLabel(person)} onPress={onPress} style={[styles.place, box]}>
+      <Animated.View style={[styles.figure, { opacity: presence, transform: [{ translateX: walk }] }]}>
+        <Figure person={person} colour={colour} height={FIGURE_HEIGHT} />
+      </Animated.View>
+      <Tiny centred tone="text" numberOfLines={1} maxFontSizeMultiplier={1}>
+        {name}
+      </Tiny>
+      <Tiny centred tone={warned ? 'warn' : 'muted'} numberOfLines={1} maxFontSizeMultiplier={1} style={styles.caption}>
+        {captionOf(person, date)}
+      </Tiny>
+    </Tap>
+  );
+};
+
+const styles = StyleSheet.create({
+  place: { position: 'absolute' },
+  figure: { alignItems: 'center', marginBottom: BOARD + 3 },
+  caption: { fontSize: 10.5, lineHeight: 13, letterSpacing: -0.2 },
+});

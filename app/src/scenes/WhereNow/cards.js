@@ -1,0 +1,45 @@
+import { groupBy, sortBy, unique } from '../../../../rules/collections.js';
+import { siteName } from '../../../../rules/jobs.js';
+import { dotted } from '../../utils/format';
+
+const OFF_SITE = [
+  { id: 'yard', title: 'Yard', scenery: 'shed', holds: (person) => person.state === 'in' && person.activity === 'yard' },
+  { id: 'travel', title: 'Travelling', scenery: 'lorry', holds: (person) => person.state === 'in' && person.activity === 'travel' },
+  { id: 'elsewhere', title: 'With another gang', scenery: 'ground', holds: (person) => person.state === 'elsewhere' },
+  { id: 'finished', title: 'Finished', scenery: 'ground', holds: (person) => person.state === 'finished' },
+  { id: 'off', title: 'Off today', scenery: 'ground', holds: (person) => person.state === 'off' },
+  { id: 'unassigned', title: 'No job today', scenery: 'ground', holds: (person) => person.state === 'unassigned' },
+];
+
+const siteCard = (site, people, gangs) => {
+  const gangNames = unique(people.map((person) => gangs.get(person.gang_id)?.name).filter(Boolean)).sort();
+  return {
+    id: site.job_id,
+    jobId: site.job_id,
+    title: siteName(site.job.site_address),
+    tally: `${site.clocked_in}/${site.expected}`,
+    detail: dotted(
+      site.deserted && 'Nobody here',
+      gangNames.join(', '),
+      site.to_check && `${site.to_check} to check`,
+      site.next.length && `next:\u00a0${site.next.map((job) => siteName(job.site_address)).join(', ')}`,
+    ),
+    troubled: Boolean(site.late || site.to_check),
+    scenery: 'scaffold',
+    crews: sortBy([...groupBy(people, (person) => person.gang_id).values()], ([first]) => gangs.get(first.gang_id)?.name ?? ''),
+  };
+};
+
+/** A card for each site and each other place that holds any of `people`. A card's `crews` each get lifts of their own. */
+export const cardsFor = (view, people) => {
+  const bySite = groupBy(
+    people.filter((person) => person.job_id && person.state !== 'finished'),
+    (person) => person.job_id,
+  );
+  return [
+    ...view.sites.filter((site) => bySite.has(site.job_id)).map((site) => siteCard(site, bySite.get(site.job_id), view.gangs)),
+    ...OFF_SITE.map(({ holds, ...card }) => ({ ...card, crews: [people.filter(holds)] }))
+      .filter((card) => card.crews[0].length)
+      .map((card) => ({ ...card, tally: String(card.crews[0].length) })),
+  ];
+};

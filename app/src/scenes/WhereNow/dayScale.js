@@ -1,0 +1,26 @@
+import { endOfDay, HOUR, londonInstant, startOfDay, toMs } from '../../../../rules/time.js';
+
+const NARROWEST_TICK = 34;
+
+/** The stretch of the day to draw, in `width` pixels: the usual working day, widened to take in every entry and the present. */
+export const dayScale = (view, width) => {
+  const [midnight, nextMidnight, now] = [startOfDay(view.date), endOfDay(view.date), view.asOf].map(toMs);
+  const clamp = (ms) => Math.min(Math.max(ms, midnight), nextMidnight);
+  const endOf = (entry) => (entry.out_at ? toMs(entry.out_at) : Math.max(toMs(entry.in_at), entry.status === 'open' ? now : 0));
+  const isToday = now < nextMidnight;
+  // A clock-in left open from another day runs off the edge; it does not stretch everyone else's scale.
+  const stretching = view.people.flatMap((person) => person.entries).filter((entry) => entry.out_at || toMs(entry.in_at) >= midnight);
+  const moments = [
+    ...['06:00', '17:00'].map((time) => toMs(londonInstant(view.date, time))),
+    ...stretching.flatMap((entry) => [toMs(entry.in_at), toMs(entry.out_at ?? entry.in_at)]),
+    ...(isToday ? [now] : []),
+  ].map(clamp);
+  const start = Math.floor(Math.min(...moments) / HOUR) * HOUR;
+  const end = Math.ceil(Math.max(...moments) / HOUR) * HOUR;
+  const xOf = (ms) => ((Math.min(Math.max(ms, start), end) - start) / (end - start)) * width;
+
+  const hours = (end - start) / HOUR;
+  const every = [1, 2, 3, 4, 6].find((step) => (width / hours) * step >= NARROWEST_TICK) ?? 6;
+  const ticks = Array.from({ length: Math.floor(hours / every) + 1 }, (_, index) => start + index * every * HOUR);
+  return { xOf, endOf, ticks, midnight, now: isToday ? now : null, end };
+};
