@@ -20,5 +20,5 @@ await import('./build-browser-app.js');
 if (wasSwapped) {
   rmSync(path.join(installed, 'node_modules'), { recursive: true, force: true });
   copyFileSync('package.json', path.join(installed, 'package.json'));
-  npm('install --omit=dev --no-package-lock --no-save', installed);
+  npm('install --include=prod --omit=dev --no-package-lock --no-save', installed);
 }

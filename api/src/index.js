@@ -11,7 +11,9 @@ Settings, read from the environment:
   SMTP_URL, MAIL_FROM  how to send mail; without them, sign-in codes are printed
   PUBLIC_URL           the address that people use, such as https://putlog.example.com
   TRUST_PROXY          how many proxies stand in front of the server, or their addresses
-  SENTRY_DSN           where to send crash reports`;
+  SENTRY_DSN           where to send crash reports
+  PHONE_APP_ID, APPLE_TEAM_ID, ANDROID_CERT_SHA256
+                       the phone builds that may use this server’s passkeys`;
 
 const { version } = JSON.parse(readFileSync(new URL('../../package.json', import.meta.url)));
 

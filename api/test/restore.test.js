@@ -39,6 +39,8 @@ for (const release of readdirSync(RELEASES))
     const [entry] = await owner.get('/clock-entries');
     assert.deepEqual([entry.status, entry.minutes, entry.cost_pence, entry.note], ['approved', 510, 17_000, 'Łukasz on the top lift']);
     assert.deepEqual((await owner.post('/pay-runs', { id: randomUUID(), to: entry.work_date })).rows, []);
+    const [log] = await owner.get(`/site-logs?job_id=${entry.job_id}`);
+    assert.equal((await owner.get(`/attachments/${log.attachments[0].id}`)).length, 200);
   });
 
 test('a backup from before the later migrations is brought forward, and is not restored twice', async (t) => {
@@ -70,6 +72,12 @@ test('a damaged, foreign or newer file is refused before anything is made', EMBE
   for (const newer of [{ format: 2 }, { migrations: ['001-core', '999-future'] }])
     await refuses(install, pack({ ...header, ...newer }, end), /was made by a newer Putlog/);
   assert.deepEqual(readdirSync(install.pathOf()), ['given']);
+});
+
+test('an older backup is refused by a database that already has newer tables', NEEDS_POSTGRES, async (t) => {
+  const install = await freshInstall(t);
+  await (await install.start()).stop();
+  await refuses(install, pack(header, company, end), /already has newer tables/);
 });
 
 test('a restore that fails part-way leaves the database empty', async (t) => {

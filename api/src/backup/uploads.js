@@ -11,7 +11,7 @@ export const dumpUploads = async (write) => {
   const entries = existsSync(FOLDER) ? await readdir(FOLDER, { recursive: true, withFileTypes: true }) : [];
   for (const entry of entries.filter((each) => each.isFile())) {
     const file = path.join(entry.parentPath, entry.name);
-    // An upload that was under way may have been renamed or dropped since it was listed.
+    // It may have been removed since it was listed.
     const content = await readFile(file, 'base64').catch((error) => (error.code === 'ENOENT' ? null : Promise.reject(error)));
     if (content !== null) await write({ type: 'file', name: path.relative(FOLDER, file).replaceAll(path.sep, '/'), content });
   }

@@ -26,7 +26,8 @@ const throughPostgres = async (onMessage, onGap) => {
     close: async () => {
       closed = true;
       clearTimeout(retry);
-      await client.end();
+      // Not awaited: an app that began waiting for changes meanwhile would hold up the server's stop.
+      client.end();
     },
   };
 };
