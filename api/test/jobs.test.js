@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { startApi } from './support/api.js';
 import { emptyFirm, smallFirm } from './support/firm.js';
@@ -69,6 +70,11 @@ test('a lead is deleted with its quotes and assignments, and a late shift for it
 });
 
 const REASONS_TO_KEEP = {
+  'has a site log': ({ worker, job }) => worker.post('/site-logs', { id: randomUUID(), job_id: job.id, date: MONDAY, progress: 'Based out' }),
+  'has a CIS payment': async ({ office, addPerson, job }) => {
+    const { id } = await addPerson('Sid Sub', 'worker', { cis_status: 'unregistered' });
+    await office.post('/cis/payments', { user_id: id, job_id: job.id, paid_on: MONDAY, gross_pence: 100, materials_pence: 0 });
+  },
   'is past lead': ({ office, job }) => moveThrough(office, job, ['quoted']),
   'has hours': ({ worker, job }) => workDay(worker, job),
   'has a cost': ({ office, job }) => office.post(`/jobs/${job.id}/costs`, { kind: 'hire', description: 'Hoist', amount_pence: 1, date: MONDAY }),

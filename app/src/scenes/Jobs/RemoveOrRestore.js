@@ -6,7 +6,7 @@ import { useJobActions } from '../../queries/jobs';
 
 const DELETE = {
   title: 'Delete this job?',
-  message: 'Its quotes go with it, for good. If it holds hours, logs, costs, bookings or payments, it is archived instead.',
+  message: 'Its quotes go with it, for good. If it holds hours, logs, costs or payments, it is archived instead.',
   yes: 'Delete',
   danger: true,
 };

@@ -38,14 +38,13 @@ export const Reports = ({ navigation }) => {
     <>
       <ReportDates dates={dates} onChange={setDates} />
       {isFiltered && <Small>{scopeOf(dates)}. Figures are for the whole job.</Small>}
-      <ReportLine columns={columns} renderCell={(column) => <Small bold>{column.label}</Small>}>
-        <Small bold>Job</Small>
-      </ReportLine>
+      <ReportLine title={<Small bold>Job</Small>} columns={columns} renderCell={(column) => <Small bold>{column.label}</Small>} />
     </>
   );
 
   const renderRow = (job) => (
     <ReportLine
+      title={<Body bold>{siteName(job.site_address)}</Body>}
       columns={columns}
       onPress={() => navigation.navigate('Job', { id: job.id, tab: 'costs' })}
       renderCell={({ text, tone }) => (
@@ -54,7 +53,6 @@ export const Reports = ({ navigation }) => {
         </Small>
       )}
     >
-      <Body bold>{siteName(job.site_address)}</Body>
       <Small>{dotted(job.ref, inWords(job.stage), job.archived && 'archived')}</Small>
       {job.unapproved_minutes > 0 && <Small tone="warn">{hoursAndMinutes(job.unapproved_minutes)} hours unapproved</Small>}
     </ReportLine>

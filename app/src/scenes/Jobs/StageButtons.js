@@ -26,7 +26,7 @@ export const StageButtons = ({ job }) => {
 
   return (
     <>
-      <Across $wrap>
+      <Across $wrap $gap={8}>
         {forward.map((stage) => (
           <Button
             key={stage}
