@@ -62,6 +62,16 @@ test('a tap that a rule or the database refuses costs the taps beside it nothing
   }
 });
 
+test('Where now reads the same however it is packed', async () => {
+  const { office, worker, job } = await smallFirm(server);
+  await clockIn(worker, job, minutesFromNow(0));
+  for (const encoding of ['br', 'gzip', 'identity']) {
+    const { headers, data } = await office.try.get('/where-now', undefined, { 'accept-encoding': encoding });
+    assert.equal(headers.get('content-encoding') ?? 'identity', encoding);
+    assert.equal(data.roll.entries[0].user_id, worker.id);
+  }
+});
+
 test('Where now shows the office every clock-in made before it asked, and none of another company', async () => {
   const [ours, theirs] = [await firmWithCrew(8), await smallFirm(server)];
   const clockedIn = async (who) => (await who.get('/where-now')).roll.entries.map((entry) => entry.user_id);

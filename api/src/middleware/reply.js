@@ -1,9 +1,8 @@
 import { pipeline } from 'node:stream/promises';
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
 import { Page } from '../models/paging.js';
 import { Shared } from '../services/batches.js';
 import { Download } from '../services/download.js';
+import { PACKERS } from './compress.js';
 import { redact } from './redact.js';
 
 const BLOCK_BYTES = 64 * 1024;
@@ -30,10 +29,10 @@ const sendFile = async (response, { name, type, streams }) => {
 
 const packed = new WeakMap();
 
-const sendShared = async (response, data) => {
-  if (!packed.has(data)) packed.set(data, promisify(gzip)(JSON.stringify({ ok: true, data }), { level: 1 }));
-  const bytes = await packed.get(data);
-  response.type('json').set('Content-Encoding', 'gzip').send(bytes);
+const sendShared = async (response, data, encoding) => {
+  if (!packed.has(data)) packed.set(data, {});
+  const bytes = await (packed.get(data)[encoding] ??= PACKERS[encoding](JSON.stringify({ ok: true, data })));
+  response.type('json').set('Content-Encoding', encoding).send(bytes);
 };
 
 export const reply = (response, result, me) => {
@@ -41,6 +40,7 @@ export const reply = (response, result, me) => {
   if (result instanceof Download) return sendFile(response, result);
   if (result instanceof Page) return response.json({ ok: true, data: redact(result.rows, me), next_cursor: result.nextCursor });
   const data = redact(result ?? null, me);
-  if (data instanceof Shared && response.req.acceptsEncodings('gzip')) return sendShared(response, data);
+  const encoding = data instanceof Shared && Object.keys(PACKERS).find((each) => response.req.acceptsEncodings(each));
+  if (encoding) return sendShared(response, data, encoding);
   return response.json({ ok: true, data });
 };

@@ -1,10 +1,10 @@
-import compression from 'compression';
 import { notFound } from '../../../rules/refusal.js';
 import { id } from '../../../rules/schemas/fields.js';
 import { transaction } from '../db/connection.js';
 import { storeFor } from '../models/store.js';
 import { announce } from '../services/live.js';
 import { admit } from './access.js';
+import { compress } from './compress.js';
 import { actOnce, replayKeyOf } from './replay.js';
 import { reply } from './reply.js';
 import { validate } from './validate.js';
@@ -51,7 +51,7 @@ const carryOut = (definition, call) => {
 };
 
 export const mount = (app, definition) =>
-  app[definition.method](definition.path, ...(definition.method === 'get' ? [compression({ level: 1 })] : []), async (request, response) => {
+  app[definition.method](definition.path, ...(definition.method === 'get' ? [compress] : []), async (request, response) => {
     const session = await admit(definition, request);
     const me = session?.user;
     const params = readParams(request.params);

@@ -32,6 +32,16 @@ export const loadRota = async (store, { from, to, wholeCompany }) => {
   return rota;
 };
 
+/**
+ * SQL for the entries `e` that bear on the caller's crew: those worked in their gangs, and those of their people in any gang.
+ * That is more than they may see, so it narrows a read and is not a permission.
+ */
+export const ofMyCrew = (me, bind) => {
+  if (isOffice(me)) return 'true';
+  const led = bind(me.led_gang_ids);
+  return `(e.gang_id = ANY (${led}) OR e.user_id = ANY (ARRAY(SELECT user_id FROM gang_members WHERE company_id = $1 AND gang_id = ANY (${led})) || ${bind(me.id)}::uuid))`;
+};
+
 /** The jobs that these assignments or entries are on. */
 export const jobsOf = (store, rows) =>
   store.sql('SELECT id, ref, site_address FROM jobs WHERE company_id = $1 AND id = ANY ($2)', [unique(rows.map((row) => row.job_id))]);

@@ -3,14 +3,14 @@ import { isException, LONG_SHIFT, WARNING_FLAGS } from '../../../rules/flags.js'
 import { forbidden } from '../../../rules/refusal.js';
 import { inChargeOf, isAdmin, isOffice } from '../../../rules/roles.js';
 import { totalMinutes, totalPay } from '../../../rules/shifts.js';
-import { addDays, endOfDay, nowInstant, startOfDay, today, toInstant, weekStart } from '../../../rules/time.js';
+import { addDays, daysFrom, endOfDay, nowInstant, startOfDay, today, toInstant, weekStart } from '../../../rules/time.js';
 import { missingDays } from '../../../rules/timesheets.js';
 import { pageOf, readCursor } from '../models/paging.js';
 import { binder } from '../models/store.js';
 import { User } from '../models/User.js';
 import { getCompany } from './companies.js';
 import { entryConditions, findEntries, NAMED } from './entries.js';
-import { daysOffBetween, loadRota } from './rota.js';
+import { daysOffBetween, loadRota, ofMyCrew } from './rota.js';
 
 const MOST_EXCEPTIONS = 200;
 
@@ -71,21 +71,26 @@ export const loadBoard = async (store, { week, tab, limit, cursor }) => {
   return page.withRows(page.rows.map((gang) => ({ ...gang, entries: entriesOf.get(gang.id) ?? [] })));
 };
 
+/** "user_id date" for each day of the week on which someone has an entry. The database sends a person's days as seven bits. */
+const daysWorked = async (store, { from, to }) => {
+  const { bind, values } = binder();
+  const people = await store.sql(
+    `SELECT user_id, bit_or(1 << (work_date - ${bind(from)})) AS days FROM clock_entries e
+     WHERE company_id = $1 AND in_at >= ${bind(startOfDay(from))} AND in_at < ${bind(endOfDay(to))} AND NOT dismissed AND ${ofMyCrew(store.actor, bind)}
+     GROUP BY user_id`,
+    values,
+  );
+  return daysFrom(from, 7).flatMap((date, day) => people.filter(({ days }) => days & (1 << day)).map((person) => `${person.user_id} ${date}`));
+};
+
 const findMissingDays = async (store, { from, to }) => {
   const [rota, company, daysOff, worked] = await Promise.all([
     loadRota(store, { from, to, wholeCompany: true }),
     getCompany(store),
     daysOffBetween(store, from, to),
-    store.sql(
-      `SELECT user_id, array_agg(work_date::text) AS dates FROM clock_entries
-       WHERE company_id = $1 AND in_at >= $2 AND in_at < $3 AND NOT dismissed GROUP BY user_id`,
-      [startOfDay(from), endOfDay(to)],
-    ),
+    daysWorked(store, { from, to }),
   ]);
-  const accountedFor = new Set([
-    ...daysOff.map((day) => `${day.user_id} ${day.date}`),
-    ...worked.flatMap((person) => person.dates.map((date) => `${person.user_id} ${date}`)),
-  ]);
+  const accountedFor = new Set([...daysOff.map((day) => `${day.user_id} ${day.date}`), ...worked]);
   const people = byId(rota.people);
   const [membershipsOf, assignmentsOf] = [rota.memberships, rota.assignments].map((rows) => groupBy(rows, (row) => row.gang_id));
   const period = { company, accountedFor, monday: from, today: today(), now: nowInstant() };

@@ -14,16 +14,13 @@ import { getCompany } from './companies.js';
 import { crewAround, crewLedBy } from './crews.js';
 import { BRIEF } from './entries.js';
 import { announce } from './live.js';
-import { daysOffBetween, jobsOf, loadRota } from './rota.js';
+import { daysOffBetween, jobsOf, loadRota, ofMyCrew } from './rota.js';
 
 // Started that day, or running into it from the day before, or still open from any earlier day.
-// Outside the office that is the entries of the caller's gangs, and those of their people wherever they are.
-const entriesTouching = (store, date, people) => {
-  const me = store.actor;
+const entriesTouching = (store, date) => {
   const { bind, values } = binder();
   const [start, end] = [bind(startOfDay(date)), endOfDay(date)];
-  const ours = isOffice(me) ? 'true' : `user_id = ANY (${bind(people.map((person) => person.id))}) OR gang_id = ANY (${bind(me.led_gang_ids)})`;
-  const select = `SELECT ${BRIEF} FROM clock_entries e WHERE company_id = $1 AND (${ours})`;
+  const select = `SELECT ${BRIEF} FROM clock_entries e WHERE company_id = $1 AND ${ofMyCrew(store.actor, bind)}`;
   return store.sql(
     `${select} AND status <> 'open' AND in_at >= ${bind(startOfDay(addDays(date, -1)))} AND in_at < ${bind(end)} AND (in_at >= ${start} OR out_at > ${start})
      UNION ALL ${select} AND status = 'open' AND in_at < ${bind(end > nowInstant() ? 'infinity' : end)}`,
@@ -33,12 +30,12 @@ const entriesTouching = (store, date, people) => {
 
 const loadRoll = async (store, date) => {
   const me = store.actor;
-  const [rota, daysOff, company] = await Promise.all([
+  const [rota, touching, daysOff, company] = await Promise.all([
     loadRota(store, { from: date, to: date, wholeCompany: true }),
+    entriesTouching(store, date),
     daysOffBetween(store, date, date),
     getCompany(store),
   ]);
-  const touching = await entriesTouching(store, date, rota.people);
   const entries = touching.filter((entry) => maySee(me, entry));
   const elsewhere = new Set(touching.filter((entry) => entry.status === 'open' && !maySee(me, entry)).map((entry) => entry.user_id));
   const clocked = new Set(entries.map((entry) => entry.user_id));
@@ -49,10 +46,12 @@ const loadRoll = async (store, date) => {
   const others = [...clocked].filter((id) => !listed.has(id));
   const visitors = others.length ? await store(User).all({ id: others }, { attributes: ['id', 'name', 'phone', 'role'] }) : [];
   const membershipsOf = groupBy(rota.memberships, (membership) => membership.user_id);
-  const people = [...rota.people, ...visitors]
-    .map((person) => ({ ...person, gang_ids: unique(gangIdsOn(membershipsOf.get(person.id) ?? [], person.id, date)) }))
-    .filter((person) => person.gang_ids.length || clocked.has(person.id) || (!isOffice(person) && (isOffice(me) || person.id === me.id)))
-    .map((person) => ({ ...pick(person, ['id', 'name', 'phone', 'gang_ids']), off: off.has(person.id), elsewhere: elsewhere.has(person.id) }));
+  const people = [...rota.people, ...visitors].flatMap((person) => {
+    const { id, name, phone } = person;
+    const gangIds = unique(gangIdsOn(membershipsOf.get(id) ?? [], id, date));
+    const shown = gangIds.length || clocked.has(id) || (!isOffice(person) && (isOffice(me) || id === me.id));
+    return shown ? { id, name, phone, gang_ids: gangIds, off: off.has(id), elsewhere: elsewhere.has(id) } : [];
+  });
 
   const assignmentsOf = groupBy(rota.assignments, (assignment) => assignment.gang_id);
   return {
