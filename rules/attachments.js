@@ -19,6 +19,9 @@ export const ATTACHMENT_TYPES = {
 /** The longest side of a photo once it has been shrunk for sending. */
 export const PHOTO_PIXELS = 1920;
 
+/** Five minutes at this rate is 2.4 MB. */
+export const VOICE_BITS_PER_SECOND = 64_000;
+
 export const megabytes = (bytes) => `${bytes / 1024 / 1024} MB`;
 
 export const checkFileSize = (type, bytes) => {

@@ -5,7 +5,12 @@ import { date, id, name, optional, text } from './fields.js';
 
 export const newSiteLog = z.object({ id, job_id: id, date, progress: text(LIMITS.progress) });
 
-export const SIGNER_NEEDED = 'A signature needs the name of the person who signed.';
+const SIGNER_NEEDED = { path: ['signer_name'], error: 'A signature needs the name of the person who signed.' };
+
+/** The editor's form: the log, and the signature that will follow it as an attachment. */
+export const signedSiteLog = newSiteLog
+  .extend({ signature: z.string().nullable(), signer_name: optional(name) })
+  .refine((log) => !log.signature || log.signer_name, SIGNER_NEEDED);
 
 // Multipart fields are all text.
 const seconds = z.coerce.number().min(0).max(LIMITS.voiceSeconds, 'A voice note can last at most 5 minutes.').overwrite(Math.round);
@@ -23,4 +28,4 @@ export const newAttachment = z
     file: z.instanceof(Uint8Array, { error: 'Send one file, in the field named file.' }).meta({ type: 'string', format: 'binary' }),
   })
   .refine(hasOneParent, 'A document belongs to one vehicle, and any other file to one site log.')
-  .refine((attachment) => attachment.type !== 'signature' || attachment.signer_name, { path: ['signer_name'], error: SIGNER_NEEDED });
+  .refine((attachment) => attachment.type !== 'signature' || attachment.signer_name, SIGNER_NEEDED);

@@ -1,1 +1,29 @@
-export const LogsTab = () => null;
+import { useNavigation } from '@react-navigation/native';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Loaded } from '../../components/Loaded';
+import { useSiteLogs } from '../../queries/siteLogs';
+import { LogCard } from './LogCard';
+
+export const LogsTab = ({ job }) => {
+  const navigation = useNavigation();
+  const logs = useSiteLogs(job.id);
+  return (
+    <>
+      <Button label="Add a site log" onPress={() => navigation.navigate('SiteLogEditor', { jobId: job.id })} />
+      {Boolean(logs.error && logs.data) && (
+        <Banner title="Showing what was last loaded" message={logs.error.message} action="Retry" onPress={() => logs.refetch()} />
+      )}
+      {logs.rows.map((log) => (
+        <LogCard key={log.id} log={log} />
+      ))}
+      <Loaded query={logs}>
+        {() =>
+          !logs.rows.length && <EmptyState title="No site logs yet" message="Record the day’s progress, with photos, a voice note or a signature." />
+        }
+      </Loaded>
+      {logs.hasNextPage && <Button look="secondary" label="Show older logs" onPress={logs.fetchNextPage} />}
+    </>
+  );
+};

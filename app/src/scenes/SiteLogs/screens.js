@@ -1,1 +1,3 @@
-export default {};
+import { SiteLogEditor } from './SiteLogEditor';
+
+export default { SiteLogEditor: { component: SiteLogEditor } };

@@ -1,37 +1,25 @@
-// The library has its own browser half, which the browser build swaps in.
-import Sound from 'react-native-nitro-sound';
+import { createSound } from 'react-native-nitro-sound';
+import { VOICE_BITS_PER_SECOND } from '../../../../rules/attachments.js';
 import { keepFile } from './files';
 
-// Five minutes at this rate is 2.4 MB.
-const SPEECH = { AudioChannels: 1, AudioSamplingRate: 44_100, AudioEncodingBitRate: 64_000 };
+const SPEECH = { AudioChannels: 1, AudioSamplingRate: 44_100, AudioEncodingBitRate: VOICE_BITS_PER_SECOND };
 
-let onPlayerStopped = null;
-
-export const stopPlaying = async () => {
-  const notify = onPlayerStopped;
-  onPlayerStopped = null;
-  notify?.();
-  await Sound.stopPlayer();
+/** Returns the way to stop it. */
+export const play = (uri, { onEnd, onFailure }) => {
+  const player = createSound();
+  player.addPlaybackEndListener(onEnd);
+  const started = player.startPlayer(uri).catch(onFailure);
+  return () => started.then(() => player.stopPlayer());
 };
 
-/** One note plays at a time. `onStopped` is called when this one ends or gives way. */
-export const play = async (uri, onStopped) => {
-  await stopPlaying();
-  Sound.addPlaybackEndListener(stopPlaying);
-  await Sound.startPlayer(uri);
-  onPlayerStopped = onStopped;
-};
-
-/** `onSeconds` gets the length so far, a few times a second. */
-export const startRecording = async (onSeconds) => {
-  await stopPlaying();
-  Sound.setSubscriptionDuration(0.25);
-  Sound.addRecordBackListener(({ currentPosition }) => onSeconds(currentPosition / 1000));
-  await Sound.startRecorder(undefined, SPEECH);
-};
-
-/** Resolves with the recording as a kept file. */
-export const stopRecording = async () => {
-  Sound.removeRecordBackListener();
-  return keepFile(await Sound.stopRecorder(), 'm4a');
+/** Resolves with the way to stop, which in turn resolves with the kept file. `onSeconds` gets the length so far. */
+export const record = async (onSeconds) => {
+  const recorder = createSound();
+  recorder.setSubscriptionDuration(0.25);
+  recorder.addRecordBackListener(({ currentPosition }) => onSeconds(currentPosition / 1000));
+  await recorder.startRecorder(undefined, SPEECH);
+  return async () => {
+    recorder.removeRecordBackListener();
+    return keepFile(await recorder.stopRecorder(), 'm4a');
+  };
 };

@@ -1,0 +1,56 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { fetchAttachment } from '../services/attachments';
+import { keepText, readText, uriOfKept } from '../services/device/files';
+import { outboxOf } from '../services/outbox';
+import { logItems, withUnsent } from '../services/outbox/logItems';
+import { dropUpload } from '../services/outbox/uploads';
+import { useList, useMe } from './core';
+import { useOutbox } from './outbox';
+
+// Few at a time, since each log brings its photos with it.
+const PAGE = 10;
+
+export const useSiteLogs = (jobId) => {
+  const list = useList('/site-logs', { query: { job_id: jobId, limit: PAGE }, topics: ['site_logs'], keep: true, placeholderData: undefined });
+  return { ...list, rows: withUnsent(list.rows, useOutbox().items, { jobId, author: useMe() }) };
+};
+
+/** A local URI for an attachment, whether it is still on this phone or on the server. */
+export const uriOfAttachment = (attachment) => (attachment.file ? uriOfKept(attachment.file) : fetchAttachment(attachment));
+
+const isDrawing = ({ file, object_key: key }) => (file?.name ?? key).endsWith('.svg');
+
+/** A photo as { uri }, or a drawn signature as { svg }. */
+export const usePicture = (attachment) =>
+  useQuery({
+    queryKey: ['picture', attachment.file?.name ?? attachment.id],
+    staleTime: Infinity,
+    queryFn: async () => {
+      const uri = await uriOfAttachment(attachment);
+      if (!uri) throw new Error('That file is no longer on this phone.');
+      return isDrawing(attachment) ? { svg: await readText(uri) } : { uri };
+    },
+  });
+
+/** The files gathered while a log is written. `hold` each as it is kept; those that `save` has not queued go when the editor closes. */
+export const useLogDraft = () => {
+  const outbox = outboxOf(useMe().id);
+  const [held] = useState(() => new Set());
+  useEffect(() => () => held.forEach((file) => dropUpload({ file })), [held]);
+
+  const hold = (file) => {
+    held.add(file);
+    return file;
+  };
+  const save = async (log, { photos, voice, signature, signerName }, site) => {
+    const files = [
+      ...photos.map((file) => ({ type: 'photo', file })),
+      ...(signature ? [{ type: 'signature', signer_name: signerName, file: hold(await keepText(signature, 'svg')) }] : []),
+      ...(voice ? [{ type: 'voice', ...voice }] : []),
+    ];
+    outbox.add(logItems(log, files, site));
+    for (const { file } of files) held.delete(file);
+  };
+  return { hold, save };
+};

@@ -1,0 +1,60 @@
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+import styled from 'styled-components/native';
+import { BottomSheet } from '../../components/BottomSheet';
+import { Button } from '../../components/Button';
+import { Across, Column } from '../../components/Layout';
+import { Small } from '../../components/Type';
+import { colours, sizes } from '../../utils/theme';
+import { Paper } from './Paper';
+
+const [WIDTH, HEIGHT] = [600, 400];
+const PEN = `fill="none" stroke="${colours.brandDark}" stroke-width="5" stroke-linecap="round" stroke-linejoin="round"`;
+
+const svgOf = (path) => `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${WIDTH} ${HEIGHT}"><path d="${path}" ${PEN}/></svg>`;
+
+const yes = () => true;
+const no = () => false;
+
+/** In a sheet of its own, so that drawing cannot scroll the form or swipe back from it. `onDone` gets the SVG's text. */
+export const SignaturePad = ({ onDone, onClose }) => {
+  const [path, setPath] = useState('');
+  const scale = useRef(1);
+  const pointOf = ({ nativeEvent }) => `${Math.round(nativeEvent.locationX * scale.current)} ${Math.round(nativeEvent.locationY * scale.current)}`;
+  const draw = (step) => setPath((before) => before + step);
+
+  return (
+    <BottomSheet list title="Signature" onClose={onClose}>
+      <Room>
+        <Paper
+          role="img"
+          aria-label="Signature pad"
+          style={styles.pad}
+          onLayout={({ nativeEvent }) => (scale.current = WIDTH / nativeEvent.layout.width)}
+          onStartShouldSetResponder={yes}
+          onResponderTerminationRequest={no}
+          onResponderGrant={(touch) => draw(`M${pointOf(touch)}l0 1`)}
+          onResponderMove={(touch) => draw(`L${pointOf(touch)}`)}
+        >
+          <View style={styles.ink}>{Boolean(path) && <SvgXml xml={svgOf(path)} width="100%" height="100%" />}</View>
+        </Paper>
+        <Small centred>Sign in the box with a finger.</Small>
+        <Across $wrap>
+          <Button grow look="secondary" label="Clear" disabled={!path} onPress={() => setPath('')} />
+          <Button grow label="Done" disabled={!path} onPress={() => onDone(svgOf(path))} />
+        </Across>
+      </Room>
+    </BottomSheet>
+  );
+};
+
+const Room = styled(Column)`
+  padding: 0px ${sizes.gutter}px;
+`;
+
+const styles = StyleSheet.create({
+  pad: { touchAction: 'none', userSelect: 'none' },
+  // Touches must land on the pad itself, whose coordinates they then carry.
+  ink: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+});

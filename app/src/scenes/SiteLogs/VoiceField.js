@@ -1,0 +1,43 @@
+import { Mic, Square, Trash2 } from 'lucide-react-native';
+import { useState } from 'react';
+import { checkFileSize } from '../../../../rules/attachments.js';
+import { Button } from '../../components/Button';
+import { useBinding } from '../../components/form/context';
+import { Labelled } from '../../components/form/Labelled';
+import { IconButton } from '../../components/IconButton';
+import { Across } from '../../components/Layout';
+import { mayUse } from '../../services/device/permissions';
+import { minutesAndSeconds } from './minutesAndSeconds';
+import { PermissionNotice } from './PermissionNotice';
+import { useRecorder } from './useRecorder';
+import { VoiceNote } from './VoiceNote';
+
+export const VoiceField = ({ hold }) => {
+  const [denied, setDenied] = useState(false);
+  const { seconds, start, finish } = useRecorder((file, duration) => {
+    checkFileSize('voice', hold(file).size);
+    change({ file, duration_s: duration });
+  });
+  const recording = seconds !== null;
+  const { value: note, error, change } = useBinding('voice', 'Voice note', recording && 'Stop the recording, then save.');
+
+  const begin = async () => {
+    const allowed = await mayUse('microphone');
+    setDenied(!allowed);
+    if (allowed) await start();
+  };
+
+  return (
+    <Labelled label="Voice note" hint={!note && 'Up to 5 minutes.'} error={error}>
+      {recording && <Button look="danger" Icon={Square} label={`Stop recording · ${minutesAndSeconds(seconds)}`} onPress={finish} />}
+      {!recording && !note && <Button look="secondary" Icon={Mic} label="Record voice note" onPress={begin} />}
+      {note && (
+        <Across>
+          <VoiceNote grow note={note} />
+          <IconButton Icon={Trash2} tone="danger" label="Remove voice note" onPress={() => change(null)} />
+        </Across>
+      )}
+      {denied && <PermissionNotice device="microphone" />}
+    </Labelled>
+  );
+};

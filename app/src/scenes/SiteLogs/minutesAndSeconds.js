@@ -1,0 +1,4 @@
+import { hoursAndMinutes } from '../../../../rules/time.js';
+
+/** Seconds make minutes just as minutes make hours. */
+export const minutesAndSeconds = hoursAndMinutes;

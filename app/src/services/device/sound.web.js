@@ -1,0 +1,27 @@
+import { VOICE_BITS_PER_SECOND } from '../../../../rules/attachments.js';
+import { keepFile } from './files';
+
+// AAC first, since every phone can play it.
+const FORMATS = ['audio/mp4;codecs=mp4a.40.2', 'audio/webm'];
+
+export const play = (uri, { onEnd, onFailure }) => {
+  const player = Object.assign(new Audio(uri), { onended: onEnd });
+  const started = player.play().catch(onFailure);
+  return () => started.then(() => player.pause());
+};
+
+export const record = async (onSeconds) => {
+  const stream = await navigator.mediaDevices.getUserMedia({ audio: { channelCount: 1 } });
+  const mimeType = FORMATS.find((format) => MediaRecorder.isTypeSupported(format));
+  const recorder = new MediaRecorder(stream, { mimeType, audioBitsPerSecond: VOICE_BITS_PER_SECOND });
+  const recording = new Promise((resolve) => (recorder.ondataavailable = ({ data }) => resolve(data)));
+  recorder.start();
+  const startedAt = performance.now();
+  const timer = setInterval(() => onSeconds((performance.now() - startedAt) / 1000), 250);
+  return async () => {
+    clearInterval(timer);
+    recorder.stop();
+    for (const track of stream.getTracks()) track.stop();
+    return keepFile(URL.createObjectURL(await recording), 'audio');
+  };
+};
