@@ -193,7 +193,8 @@ CREATE TABLE clock_entries (
   ) WHERE (status = 'approved')
 );
 CREATE INDEX entries_by_company ON clock_entries (company_id, in_at, id);
-CREATE INDEX entries_by_person ON clock_entries (user_id, in_at);
+-- Led by the company so that, before there are statistics, a tap is not planned on this in place of entries_by_finish.
+CREATE INDEX entries_by_person ON clock_entries (company_id, user_id, in_at);
 CREATE INDEX entries_by_finish ON clock_entries (user_id, out_at);
 CREATE INDEX entries_by_job ON clock_entries (job_id, in_at);
 CREATE INDEX entries_by_gang ON clock_entries (gang_id, in_at);
