@@ -1,0 +1,20 @@
+import { useQuery } from '@tanstack/react-query';
+import { isOffice } from '../../../rules/roles.js';
+import { request } from '../services/api';
+import { readOptions, useMe, useRead, useWrite } from './core';
+
+/** Follows the person's notices whichever screen is in front. */
+export const useMyNotices = () => {
+  const me = useMe();
+  return useQuery({ ...readOptions(me.id, '/notices', { topics: ['notices', 'vehicles'] }), enabled: isOffice(me) && me.active });
+};
+
+export const confirmDelivery = (notices, device) =>
+  request('/notices/delivered', { method: 'POST', body: { ids: notices.map((notice) => notice.id), device } });
+
+export const useNoticeSettings = () => useRead('/notice-settings', { topics: ['notices'] });
+
+export const useSaveNoticeSettings = () => {
+  const write = useWrite('notices');
+  return (days) => write('PUT', '/notice-settings', { days_before: days });
+};

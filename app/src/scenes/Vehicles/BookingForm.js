@@ -1,0 +1,50 @@
+import { bookingChange } from '../../../../rules/schemas/vehicles.js';
+import { Button } from '../../components/Button';
+import { EditOrCreate } from '../../components/form/EditOrCreate';
+import { Field } from '../../components/form/Field';
+import { FormScreen } from '../../components/form/FormScreen';
+import { KINDS } from '../../components/form/kinds';
+import { ask } from '../../components/prompts';
+import { useBooking, useBookingActions } from '../../queries/vehicles';
+import { JobField } from '../Jobs/JobField';
+import { PersonField } from '../Workforce/PersonField';
+import { timesAsTyped, withInstants } from './bookingTimes';
+
+const CANCEL = {
+  title: 'Cancel this booking?',
+  message: 'The vehicle will be free at that time.',
+  yes: 'Yes, cancel it',
+  no: 'Keep it',
+  danger: true,
+};
+
+// Read on saving, together with its day.
+const TYPED_TIME = { input: KINDS.time.input };
+
+/** Opens with a booking's `id`, a dragged `starts_at` and `ends_at`, or just a `date`. */
+export const BookingForm = ({ navigation, route }) => {
+  const { vehicleId, id, date, ...dragged } = route.params;
+  const { save, remove } = useBookingActions(vehicleId);
+  const confirmCancel = async () => (await ask(CANCEL)) && remove(id).then(navigation.goBack);
+  return (
+    <EditOrCreate query={useBooking(id)} id={id}>
+      {(booking) => (
+        <FormScreen
+          title={booking ? 'Edit booking' : 'New booking'}
+          schema={bookingChange}
+          initial={date ? { first_day: date } : { ...booking, ...timesAsTyped(booking ?? dragged) }}
+          toRequest={withInstants}
+          onSave={(values) => save(id, values)}
+          footer={booking && <Button label="Cancel booking" look="danger" onPress={confirmCancel} />}
+        >
+          <PersonField name="driver_id" label="Driver" initialTitle={booking?.driver_name} />
+          <Field name="first_day" label="Day" kind="date" />
+          <Field name="starts_at" label="From" kind={TYPED_TIME} />
+          <Field name="ends_at" label="Until" kind={TYPED_TIME} />
+          <Field name="last_day" label="Back on (optional)" kind="date" hint="The same day if empty." />
+          <JobField name="job_id" label="Job (optional)" optional initialTitle={booking?.site_address} />
+        </FormScreen>
+      )}
+    </EditOrCreate>
+  );
+};

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { londonDate } from '../../../../rules/time.js';
+import { Button } from '../../components/Button';
+import { Across, Card } from '../../components/Layout';
+import { ask } from '../../components/prompts';
+import { Small, Strong } from '../../components/Type';
+import { useDocumentActions, useDocuments, viewDocument } from '../../queries/vehicleDocuments';
+import { dotted, fullDate } from '../../utils/format';
+import { Records } from './Records';
+
+const NONE = { title: 'No documents yet', message: 'Upload the MOT and insurance certificates to keep them with the vehicle.' };
+const REMOVE = { title: 'Remove this document?', message: 'Its file is deleted, and its expiry no longer counts.', yes: 'Remove', danger: true };
+
+export const DocumentsTab = ({ vehicle }) => {
+  const navigation = useNavigation();
+  const { remove } = useDocumentActions(vehicle.id);
+  return (
+    <>
+      <Button label="Add a document" onPress={() => navigation.navigate('DocumentForm', { vehicleId: vehicle.id })} />
+      <Records list={useDocuments(vehicle.id)} empty={NONE}>
+        {(document) => (
+          <Card key={document.id} $gap={6}>
+            <Strong>{document.name}</Strong>
+            <Small>
+              {dotted(document.expiry ? `Valid to ${fullDate(document.expiry)}` : 'No expiry', `added ${fullDate(londonDate(document.created_at))}`)}
+            </Small>
+            <Across>
+              <Button grow look="secondary" label="Open" aria-label={`Open ${document.name}`} onPress={() => viewDocument(vehicle, document)} />
+              <Button
+                look="danger"
+                label="Remove"
+                aria-label={`Remove ${document.name}`}
+                onPress={async () => (await ask(REMOVE)) && remove(document.id)}
+              />
+            </Across>
+          </Card>
+        )}
+      </Records>
+    </>
+  );
+};

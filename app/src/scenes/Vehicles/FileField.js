@@ -1,0 +1,28 @@
+import { Paperclip } from 'lucide-react-native';
+import { v4 as uuid } from 'uuid';
+import { ATTACHMENT_TYPES, checkFileSize, megabytes } from '../../../../rules/attachments.js';
+import { refusalOf } from '../../../../rules/refusal.js';
+import { Button } from '../../components/Button';
+import { useBinding, useFormState } from '../../components/form/context';
+import { Labelled } from '../../components/form/Labelled';
+import { pickDocument } from '../../services/device/documents';
+
+const { described, maxBytes } = ATTACHMENT_TYPES.document;
+
+/** Its value is { id, uri, name }. The id stays with the file, so that sending it again stores it once. */
+export const FileField = ({ name, label }) => {
+  const { setFieldError } = useFormState();
+  const { value, error, change } = useBinding(name, label);
+  const choose = async () => {
+    const file = await pickDocument();
+    if (!file) return;
+    const refusal = refusalOf(() => checkFileSize('document', file.size));
+    change(refusal ? null : { ...file, id: uuid() });
+    setFieldError(name, refusal?.message);
+  };
+  return (
+    <Labelled label={label} hint={`Choose ${described}, up to ${megabytes(maxBytes)}.`} error={error}>
+      <Button label={value?.name ?? 'Choose a file'} Icon={Paperclip} look="secondary" onPress={choose} />
+    </Labelled>
+  );
+};

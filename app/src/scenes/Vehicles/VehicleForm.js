@@ -1,0 +1,29 @@
+import { newVehicle, vehicleChange } from '../../../../rules/schemas/vehicles.js';
+import { EditOrCreate } from '../../components/form/EditOrCreate';
+import { Field } from '../../components/form/Field';
+import { FormScreen } from '../../components/form/FormScreen';
+import { TickField } from '../../components/form/TickField';
+import { useSaveVehicle, useVehicle } from '../../queries/vehicles';
+
+export const VehicleForm = ({ route }) => {
+  const id = route.params?.id;
+  const save = useSaveVehicle(id);
+  return (
+    <EditOrCreate query={useVehicle(id)} id={id}>
+      {(vehicle) => (
+        <FormScreen
+          title={vehicle ? 'Edit vehicle' : 'New vehicle'}
+          schema={vehicle ? vehicleChange : newVehicle}
+          initial={vehicle ?? {}}
+          onSave={save}
+        >
+          <Field name="reg" label="Registration" kind="capitals" />
+          <Field name="make_model" label="Make and model" kind="name" />
+          <Field name="mot_expiry" label="MOT expiry (optional)" kind="date" />
+          <Field name="insurance_expiry" label="Insurance expiry (optional)" kind="date" />
+          {vehicle && <TickField name="retired" label="No longer in use" hint="Stops its warnings and new bookings. Its records are kept." />}
+        </FormScreen>
+      )}
+    </EditOrCreate>
+  );
+};
