@@ -74,7 +74,7 @@ test('a notice arrives live or when the app next opens, once, and only if its to
   await addVan(firm.admin, { mot_expiry: inDays(20), insurance_expiry: inDays(5) });
   await expect(notice(page)).toHaveText('A vehicle document needs renewing AB12 CDE: Insurance expires in 5 days');
   await expect.poll(async () => (await firm.office.get('/notices'))[0].delivered_to).not.toBeNull();
-  await page.reload();
+  await page.goto(`${firm.office.url}/app/menu/notification-settings`);
   await expect(button(page, /^AB12 CDE: Insurance expires in 5 days/)).toBeVisible();
   expect(await notice(page).count()).toBe(0);
 

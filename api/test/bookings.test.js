@@ -92,3 +92,14 @@ test('supervisors read the calendar without its sites, and only the company’s 
   assert.equal((await office.try.post(path, free({ driver_id: other.worker.id }))).status, 404);
   assert.equal((await office.try.post(path, free({ job_id: other.job.id }))).status, 404);
 });
+
+test('deleting a lead keeps the van booked', async () => {
+  const { office, addJob, monday, path } = await setUp();
+  const lead = await addJob('Birch Close');
+  await office.post(path, monday('09:00', '17:00', { job_id: lead.id }));
+  await office.delete(`/jobs/${lead.id}`);
+  assert.deepEqual(
+    (await office.get(path)).map((booking) => booking.job_id),
+    [null],
+  );
+});

@@ -33,7 +33,7 @@ export const rangeBetween = (from, to, frame) => {
 export const overlaps = (a, b) => a.starts_at < b.ends_at && b.starts_at < a.ends_at;
 
 // What falls outside the hours shown still gets a sliver at the edge.
-const SLIVER = 0.02;
+const SLIVER = 1 / 32;
 
 const across = (instant, date) => {
   if (londonDate(instant) !== date) return Number(londonDate(instant) > date);
