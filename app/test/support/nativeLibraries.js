@@ -45,3 +45,8 @@ jest.mock('react-native-nitro-modules', () => {
 });
 
 jest.spyOn(PermissionsAndroid, 'requestMultiple').mockImplementation(async (names) => Object.fromEntries(names.map((name) => [name, 'granted'])));
+
+// React Navigation's stack reads this deprecated module as it loads, which would print a warning in every test file.
+Object.defineProperty(require('react-native'), 'InteractionManager', {
+  value: require('react-native/Libraries/Interaction/InteractionManager').default,
+});
