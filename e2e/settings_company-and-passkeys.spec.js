@@ -1,5 +1,5 @@
 import { emptyFirm } from '../api/test/support/firm.js';
-import { button, fill, openFromMenu, signInAs, tap, text } from './support/app.js';
+import { button, fill, goTo, openFromMenu, signInAs, tap, text } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 
 const tick = (page, name) => page.getByRole('checkbox', { name }).click();
@@ -42,6 +42,23 @@ test('someone switches company, which ends the old session, and starts another',
   await tap(page, 'Create company');
   await expect(text(page, 'Admin · Work & Sons')).toBeVisible();
   await expect(button(page, /^Switch to/)).toHaveCount(2);
+});
+
+test('switching warns of an unsent clock-in, which is sent on switching back', async ({ firm, open }) => {
+  const page = await open(firm.worker, { path: 'menu/settings', serviceWorkers: 'block' });
+  await page.route('**/clock-entries', (route) => route.abort());
+  await goTo(page, 'Clock');
+  await tap(page, /^Clock in/);
+  await expect(button(page, /Clock out/)).toBeVisible();
+  await goTo(page, 'Menu');
+  await tap(page, 'Start another company');
+  await expect(text(page, '1 thing not sent yet')).toBeVisible();
+  await tap(page, 'Switch anyway');
+  await expect(button(page, 'Create company')).toBeVisible();
+
+  await page.unrouteAll();
+  await tap(page, 'Switch to Northgate Scaffolding');
+  await expect.poll(async () => (await firm.admin.get('/clock-entries')).map((entry) => entry.user_id)).toEqual([firm.worker.id]);
 });
 
 test('a leaver can go on to another company', async ({ server, firm, open }) => {

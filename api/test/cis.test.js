@@ -65,6 +65,19 @@ test('a payment keeps the rate and UTR of its day, and the summary still has one
   assert.deepEqual([rows[0].return_gross_pence, rows[0].return_materials_pence], [20_100, 2_100]);
 });
 
+test('lines are in alphabetical order, and a UTR that arrives after the payment is shown', async () => {
+  const { admin } = await emptyFirm(api);
+  for (const name of ['Zak', 'Łukasz', 'ana']) {
+    const person = await hire(admin, 'unregistered', { name });
+    await pay(admin, person);
+    await admin.patch(`/users/${person.id}`, { utr: '2234567890' });
+  }
+  assert.deepEqual(
+    (await summary(admin)).rows.map((row) => `${row.name} ${row.utr}`),
+    ['ana 2234567890', 'Łukasz 2234567890', 'Zak 2234567890'],
+  );
+});
+
 test('a broken rule is refused beside its field, and nothing is recorded', async () => {
   const { admin } = await emptyFirm(api);
   const [employee, person] = [await hire(admin, 'none'), await hire(admin, 'registered')];

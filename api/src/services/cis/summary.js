@@ -15,12 +15,12 @@ const AMOUNTS = {
 
 const BY_SUBCONTRACTOR = `
   SELECT p.user_id, u.name, array_agg(DISTINCT p.rate_pct ORDER BY p.rate_pct) AS rates_pct,
-    (array_agg(p.utr ORDER BY p.utr IS NULL, p.paid_on DESC, p.created_at DESC))[1] AS utr,
+    coalesce((array_agg(p.utr ORDER BY p.utr IS NULL, p.paid_on DESC, p.created_at DESC))[1], u.utr) AS utr,
     sum(p.gross_pence) AS gross_pence, sum(p.materials_pence) AS materials_pence,
     sum(p.deduction_pence) AS deduction_pence, sum(p.net_pence) AS net_pence
   FROM cis_payments p JOIN users u ON u.id = p.user_id
   WHERE p.company_id = $1 AND p.paid_on BETWEEN $2 AND $3 AND p.void_reason IS NULL
-  GROUP BY p.user_id, u.name ORDER BY lower(u.name), p.user_id`;
+  GROUP BY p.user_id, u.id ORDER BY p.user_id`;
 
 /** One line for each subcontractor paid in the tax month that holds `date`. A month with no lines is nil. */
 export const summariseMonth = async (store, date) => {
@@ -31,6 +31,8 @@ export const summariseMonth = async (store, date) => {
     return_gross_pence: forReturn(row.gross_pence),
     return_materials_pence: forReturn(row.materials_pence),
   }));
+  // The embedded database would put Łukasz after Z.
+  rows.sort((a, b) => a.name.localeCompare(b.name, 'en-GB'));
   const totals = Object.fromEntries(Object.keys(AMOUNTS).map((amount) => [amount, sum(rows, (row) => row[amount])]));
   return { ...month, contractor: { name, utr }, rows, totals };
 };

@@ -2,7 +2,7 @@
 import { pounds } from '../../../../rules/money.js';
 import { dayName, fullDate } from '../../utils/format';
 
-export const monthName = ({ from, to }) => `${dayName(from, 'D MMM')} to ${fullDate(to)}`;
+export const monthName = ({ from, to }) => `${from.endsWith('-12-06') ? fullDate(from) : dayName(from, 'D MMM')} to ${fullDate(to)}`;
 
 export const fileName = ({ from, to }) => `cis-${from}-to-${to}`;
 

@@ -12,7 +12,7 @@ const dayNames = (days) => WEEKDAYS.filter(({ day }) => days.includes(day)).map(
 export const Company = ({ navigation }) => {
   const admin = isAdmin(useMe());
   return (
-    <Screen title="Company details" action={admin && { label: 'Edit', onPress: () => navigation.navigate('CompanyForm') }}>
+    <Screen title="Company" action={admin && { label: 'Edit', onPress: () => navigation.navigate('CompanyForm') }}>
       <Loaded query={useCompany()}>
         {(company) => (
           <>
