@@ -155,3 +155,12 @@ test('the CSV has the summary’s figures, and names stay text', async () => {
     ['2026-07-05', "'=Łukasz Ó Sé", '2234567890', '20', '1000.99', '200.00', '160.20', '840.79', '1000.00', '200.00'],
   ]);
 });
+
+test('a payment stays out of its job’s profit, and has the job archived instead of deleted', async () => {
+  const { admin, addJob } = await emptyFirm(api);
+  const job = await addJob('Mill Lane', null, { agreed_value_pence: 500_000 });
+  const paid = await pay(admin, await hire(admin, 'registered'), { job_id: job.id });
+  assert.equal((await admin.get(`/jobs/${job.id}/profitability`)).profit_pence, 500_000);
+  assert.equal((await admin.delete(`/jobs/${job.id}`)).archived, true);
+  assert.equal((await admin.get(`/cis/payments/${paid.id}`)).site_address, 'Mill Lane');
+});
