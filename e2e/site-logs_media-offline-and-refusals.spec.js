@@ -1,4 +1,4 @@
-import { button, fill, readyForOffline, tap, text } from './support/app.js';
+import { button, fill, goTo, openFromMenu, readyForOffline, tap, text } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 import { addPhotos, cameraPhoto, recordFor, sign } from './support/siteLogs.js';
 
@@ -60,11 +60,14 @@ test('Acceptance check 11: Site log with media', async ({ firm, open }) => {
 
 test('Acceptance check 11, starting offline on a job never opened, with a reload before sync', async ({ firm, open }) => {
   const phone = await open(firm.worker, ALLOWED);
+  await expect(button(phone, 'Add a site log')).toBeVisible();
   await readyForOffline(phone);
   await phone.context().setOffline(true);
-  await phone.goto(`${firm.worker.url}/app/home/site-log-editor?jobId=${firm.job.id}`);
+  await tap(phone, 'Add a site log');
   await writeFullLog(phone, 2);
   await phone.reload();
+  await openFromMenu(phone, /^Outbox/);
+  await expect(text(phone, 'Pending')).toHaveCount(5);
   expect(await keptFiles(phone)).toBe(4);
   expect(await logsOf(firm)).toEqual([]);
 
@@ -138,12 +141,13 @@ test('a refused log keeps its text and photo until it is sent again, and an unse
   const [assignment] = await office.get(`/jobs/${job.id}/assignments`);
   await office.delete(`/assignments/${assignment.id}`);
   await phone.context().setOffline(false);
-  await expect(text(phone, 'Not accepted').first()).toBeVisible();
-  await phone.reload();
-  await expect(text(phone, 'Your gang is not assigned to that job.').first()).toBeVisible();
+  await openFromMenu(phone, /^Outbox/);
+  await expect(text(phone, 'Not accepted')).toBeVisible();
+  await expect(text(phone, 'Your gang is not assigned to that job.')).toBeVisible();
   await expect(text(phone, PROGRESS)).toBeVisible();
 
   await office.post(`/jobs/${job.id}/assignments`, { gang_id: gang.id, from: '2020-01-01' });
+  await goTo(phone, 'Jobs');
   await tap(phone, 'Send again');
   await expect.poll(() => logsOf(firm)).toMatchObject([{ progress: PROGRESS, attachments: [{ type: 'photo' }] }]);
 });

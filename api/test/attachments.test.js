@@ -17,10 +17,7 @@ const firm = await smallFirm(api);
 const { worker, supervisor, office, job } = firm;
 const { admin: stranger } = await emptyFirm(api);
 
-const addVan = async (who) => {
-  const values = [randomUUID(), (await who.get('/me')).company_id];
-  return (await api.sql("INSERT INTO vehicles (id, company_id, reg, make_model) VALUES ($1, $2, 'AB12CDE', 'Transit') RETURNING id", values))[0];
-};
+const addVan = (who) => who.post('/vehicles', { reg: 'AB12 CDE', make_model: 'Transit' });
 
 const newLog = async () => {
   const log = await worker.post('/site-logs', { id: randomUUID(), job_id: job.id, date: MONDAY, progress: 'Handed over' });

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import styled from 'styled-components/native';
 import { BottomSheet } from '../../components/BottomSheet';
@@ -54,7 +54,7 @@ const Room = styled(Column)`
 `;
 
 const styles = StyleSheet.create({
-  pad: { touchAction: 'none', userSelect: 'none' },
+  pad: Platform.select({ web: { touchAction: 'none', userSelect: 'none' }, default: {} }),
   // Touches must land on the pad itself, whose coordinates they then carry.
   ink: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
 });
