@@ -15,7 +15,10 @@ export const button = (page, name) => page.getByRole('button', { name, exact: ty
 
 export const tap = (page, name) => button(page, name).click();
 
-export const fill = (page, label, value) => page.getByRole('textbox', { name: label, exact: true }).fill(value);
+export const fill = (page, label, value) => {
+  const named = { name: label, exact: true };
+  return page.getByRole('textbox', named).or(page.getByRole('searchbox', named)).fill(value);
+};
 
 /** Text on the screen in front. Screens behind it stay in the page. */
 export const text = (page, content) => page.getByText(content).and(page.locator(':not([aria-hidden="true"] *)')).filter({ visible: true });

@@ -10,22 +10,32 @@ import { SignedIn } from './SignedIn';
 import { SignedOut } from './SignedOut';
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colours.sheet } };
+const AT_HOME = { routes: [{ name: 'HomeTab' }] };
 const TITLE = { formatter: () => 'Putlog' };
 
-const Visit = ({ user, expired }) => {
+const Visit = ({ user, expired, isFirst }) => {
   const [client] = useState(createQueryClient);
   const signedIn = Boolean(user?.id) && !expired;
   return (
     <QueryClientProvider client={client}>
-      <NavigationContainer theme={THEME} documentTitle={TITLE} linking={signedIn ? linking : undefined} onReady={hideSplash}>
+      <NavigationContainer
+        theme={THEME}
+        documentTitle={TITLE}
+        linking={signedIn ? linking : undefined}
+        initialState={signedIn && !isFirst ? AT_HOME : undefined}
+        onReady={hideSplash}
+      >
         {signedIn ? <SignedIn /> : <SignedOut needsCompany={Boolean(user) && !expired} mayClock={Boolean(user?.id)} />}
       </NavigationContainer>
     </QueryClientProvider>
   );
 };
 
-/** Each person starts with empty screens and an empty cache, so nothing of the last one shows. */
+/** Each person starts at Home with an empty cache, so nothing of the last one shows. */
 export const Root = () => {
   const { user, expired } = useSession();
-  return <Visit key={`${user?.id} ${expired}`} user={user} expired={expired} />;
+  const visit = `${user?.id} ${expired}`;
+  const [firstVisit, setFirstVisit] = useState(visit);
+  if (firstVisit && visit !== firstVisit) setFirstVisit(null);
+  return <Visit key={visit} user={user} expired={expired} isFirst={visit === firstVisit} />;
 };

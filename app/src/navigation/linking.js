@@ -1,4 +1,3 @@
-import { getPathFromState, getStateFromPath } from '@react-navigation/native';
 import { SCREENS } from '../scenes/screens';
 import { TABS } from './tabs';
 
@@ -10,10 +9,9 @@ const screens = Object.fromEntries(Object.keys(SCREENS).map((name) => [name, slu
 export const linking = {
   prefixes: [],
   config: {
+    path: 'app',
     screens: Object.fromEntries(
       TABS.map(({ name }) => [`${name}Tab`, { path: slug(name), initialRouteName: name, screens: { [name]: '', ...screens } }]),
     ),
   },
-  getStateFromPath: (path, options) => getStateFromPath(path.replace(/^\/app/, ''), options),
-  getPathFromState: (state, options) => `/app${getPathFromState(state, options)}`,
 };

@@ -7,9 +7,15 @@ export const useClockDraft = () => {
   const key = `clock-draft/${useMe().id}`;
   const [, redraw] = useState(null);
   const draft = { note: null, break_minutes: 0, ...JSON.parse(stored.read(key)) };
-  const save = (next) => {
-    stored.write(key, JSON.stringify(next));
-    redraw(next);
+  return {
+    draft,
+    change: (values) => {
+      stored.write(key, JSON.stringify({ ...draft, ...values }));
+      redraw({});
+    },
+    clear: () => {
+      stored.remove(key);
+      redraw({});
+    },
   };
-  return { draft, change: (values) => save({ ...draft, ...values }), clear: () => save({}) };
 };

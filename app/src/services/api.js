@@ -35,14 +35,14 @@ const unanswered = new Map();
 
 /** A write that needs the server now. If its reply is lost, saving the same thing again reuses the key, so it still acts once. */
 export const write = async (method, path, body) => {
-  const signature = JSON.stringify([method, path, body]);
-  if (!unanswered.has(signature)) unanswered.set(signature, uuid());
+  const [target, content] = [`${method} ${path}`, JSON.stringify(body ?? null)];
+  if (unanswered.get(target)?.content !== content) unanswered.set(target, { content, key: uuid() });
   try {
-    const { data } = await request(path, { method, body, key: unanswered.get(signature) });
-    unanswered.clear();
+    const { data } = await request(path, { method, body, key: unanswered.get(target).key });
+    unanswered.delete(target);
     return data;
   } catch (error) {
-    if (isFinal(error)) unanswered.delete(signature);
+    if (isFinal(error)) unanswered.delete(target);
     throw error;
   }
 };

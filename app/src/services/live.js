@@ -25,6 +25,8 @@ export const followChanges = (onChange) => {
         // With no cursor, the first request that gets through is answered at once.
         cursor = null;
         if (!(error.status < 500)) useOnline.setState(false, true);
+        // Someone who has just been marked as a leaver learns of it this way.
+        if (error.status === 403) await onChange(['people']);
         await pause(RETRY_MS);
       }
     }

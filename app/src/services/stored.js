@@ -11,6 +11,7 @@ const removeAll = (prefix) => {
 /** For what must not be lost. When storage is full, the cache gives way. */
 export const stored = {
   read: storage.read,
+  remove: storage.remove,
   write: (key, text) => {
     try {
       storage.write(key, text);

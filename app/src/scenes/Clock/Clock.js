@@ -4,7 +4,6 @@ import { Detail } from '../../components/Detail';
 import { Across } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { useMe } from '../../queries/core';
-import { BreakChoices } from './BreakChoices';
 import { ClockPanel } from './ClockPanel';
 import { MoveButton } from './MoveButton';
 import { NoteButton } from './NoteButton';
@@ -27,7 +26,6 @@ export const Clock = ({ navigation }) => {
         {(working || (!open && Boolean(clock.place))) && <NoteButton note={draft.note} onChange={(note) => clock.changeDraft({ note })} />}
       </Across>
       <Detail label="Note for your next tap" value={draft.note} />
-      {working && <BreakChoices value={draft.break_minutes} onChange={(minutes) => clock.changeDraft({ break_minutes: minutes })} />}
       <WeekSoFar entries={clock.entries} date={clock.plan.date} now={clock.plan.now} />
       <Across $wrap>
         <Button grow look="quiet" label="Add a missed shift" onPress={() => navigation.navigate('MissedShift')} />

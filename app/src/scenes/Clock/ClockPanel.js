@@ -10,6 +10,7 @@ import { Heading, Small } from '../../components/Type';
 import { dotted, recently } from '../../utils/format';
 import { colours } from '../../utils/theme';
 import { BigButton } from './BigButton';
+import { BreakChoices } from './BreakChoices';
 import { Elapsed } from './Elapsed';
 import { placeOptions } from './shiftState';
 import { SyncStatus } from './SyncStatus';
@@ -57,7 +58,10 @@ export const ClockPanel = ({ clock }) => {
       {!open && places.length > 1 && (
         <Choices centred label="Where are you?" options={placeOptions(places)} value={place.id} onChange={clock.choose} />
       )}
-      {!open && <Small centred>Your location is read only when you tap, to show you were on site.</Small>}
+      {!open && <Small centred>Location is read only at a tap, as proof of site.</Small>}
+      {Boolean(open) && !clock.forgotten && (
+        <BreakChoices value={clock.draft.break_minutes} onChange={(minutes) => clock.changeDraft({ break_minutes: minutes })} />
+      )}
     </Centred>
   );
 };

@@ -1,0 +1,74 @@
+import { clockIn, clockOut } from '../../../../rules/clocking.js';
+import { byId, sortBy } from '../../../../rules/collections.js';
+import { approve, edit, maySee, reject } from '../../../../rules/decisions.js';
+import { flagsAt } from '../../../../rules/flags.js';
+import { invalid, notFound } from '../../../../rules/refusal.js';
+import { inChargeOf } from '../../../../rules/roles.js';
+import * as schemas from '../../../../rules/schemas/entries.js';
+import { changesFrom } from '../../../../rules/settle.js';
+import { nowInstant } from '../../../../rules/time.js';
+
+const parse = (schema, body) => {
+  const parsed = schema.safeParse(body);
+  if (!parsed.success) throw invalid(parsed.error.issues[0].message, parsed.error.issues[0].path.join('.'));
+  return parsed.data;
+};
+
+export const entryRoutes = (data) => {
+  const memberships = () =>
+    data.gangs.flatMap((gang) =>
+      [gang.supervisor_id, ...gang.member_ids].map((userId) => ({ gang_id: gang.id, user_id: userId, joined_on: null, left_on: null })),
+    );
+  const present = (entry) => ({ ...entry, flags: flagsAt(entry, Date.now()) });
+  const visibleTo = (me) => data.entries.filter((entry) => maySee(me, entry)).map(present);
+
+  const change = ({ me, userId, entryId, jobId }, decide) => {
+    const user = byId(data.users).get(userId);
+    if (!user) throw notFound();
+    const person = {
+      ...user,
+      assignments: data.assignments,
+      memberships: memberships().filter((membership) => membership.user_id === userId),
+      entries: data.entries.filter((entry) => entry.user_id === userId),
+    };
+    const steps = decide({ actor: me, person, company: byId(data.companies).get(me.company_id), job: byId(data.jobs).get(jobId), now: nowInstant() });
+    const changes = changesFrom(person.entries, [steps].flat(), [{ rate_pence: user.hourly_rate_pence }]);
+    data.entries = [...byId([...data.entries, ...changes.map(({ after }) => after)]).values()];
+    return present(byId(data.entries).get(entryId));
+  };
+
+  const onEntry =
+    (schema, rule) =>
+    ({ me, id, body }) => {
+      const [values, entry] = [parse(schema, body), byId(data.entries).get(id)];
+      return change({ me, userId: entry?.user_id, entryId: id }, (context) => rule(entry, values, context));
+    };
+
+  return {
+    'POST /clock-entries': ({ me, body }) => {
+      const tap = parse(schemas.clockInTap, body);
+      return change({ me, userId: tap.user_id ?? me.id, entryId: tap.id, jobId: tap.job_id }, (context) => clockIn(tap, context));
+    },
+    'POST /clock-entries/:id/clock-out': onEntry(schemas.clockOutTap, clockOut),
+    'POST /clock-entries/:id/approve': onEntry(schemas.approval, approve),
+    'POST /clock-entries/:id/reject': onEntry(schemas.rejection, reject),
+    'PATCH /clock-entries/:id': onEntry(schemas.entryEdit, edit),
+    'GET /clock-entries': ({ me }) => sortBy(visibleTo(me), (entry) => entry.in_at).reverse(),
+    'GET /clock-plan': ({ me }) => {
+      const crew = memberships().filter(
+        (membership) => membership.user_id === me.id || (me.role === 'supervisor' && inChargeOf(me, membership.gang_id)),
+      );
+      const gangs = data.gangs.filter((gang) => crew.some((membership) => membership.gang_id === gang.id));
+      const assignments = data.assignments.filter((assignment) => byId(gangs).has(assignment.gang_id));
+      return {
+        as_of: nowInstant(),
+        memberships: crew,
+        people: data.users.filter((user) => user === me || crew.some((membership) => membership.user_id === user.id)),
+        gangs,
+        assignments,
+        jobs: data.jobs.filter((job) => assignments.some((assignment) => assignment.job_id === job.id)),
+        entries: visibleTo(me).filter((entry) => entry.user_id === me.id || entry.status === 'open'),
+      };
+    },
+  };
+};

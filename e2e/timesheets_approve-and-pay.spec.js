@@ -1,0 +1,124 @@
+import { readFile } from 'node:fs/promises';
+import { parse } from 'csv-parse/sync';
+import { clockIn, workShift } from '../api/test/support/firm.js';
+import { addDays, londonInstant, today, weekStart } from '../rules/time.js';
+import { button, choose, fill, goTo, openFromMenu, openTab, tap, text } from './support/app.js';
+import { expect, test } from './support/fixtures.js';
+
+const MONDAY = addDays(weekStart(today()), -7);
+const at = (time, day = 0) => londonInstant(addDays(MONDAY, day), time);
+const entryPath = (entry) => `hours/entry?id=${entry.id}`;
+
+const downloaded = async (page, label) => {
+  const [download] = await Promise.all([page.waitForEvent('download'), tap(page, label)]);
+  return readFile(await download.path(), 'utf8');
+};
+
+test('Acceptance check 5: Rejection and edit', async ({ firm, open }) => {
+  await workShift(firm.worker, firm.job, at('07:30'), at('16:00'));
+  const worker = await open(firm.worker);
+  const supervisor = await open(firm.supervisor);
+  await tap(supervisor, /1 timesheet entry pending/);
+  await tap(supervisor, /^Will Work, 8:30 hours/);
+  await tap(supervisor, /Mill Lane.*07:30 – 16:00/);
+  await tap(supervisor, 'Reject');
+  await tap(supervisor, 'Send back');
+  await expect(text(supervisor, 'Fill this in.')).toBeVisible();
+  await fill(supervisor, 'Reason', 'You left at three');
+  await tap(supervisor, 'Send back');
+  await expect(button(worker, /Rejected.*You left at three/)).toBeVisible();
+
+  const office = await open(firm.office, { path: `hours?week=${MONDAY}` });
+  await openTab(office, 'Rejected');
+  await tap(office, /Will Work/);
+  await tap(office, 'Edit');
+  await fill(office, 'Finish', '3pm');
+  await fill(office, 'Reason for the change', 'Agreed with Sue');
+  await tap(office, 'Save');
+  await expect(text(office, 'Originally 07:30 – 16:00')).toBeVisible();
+  await openTab(office, 'History');
+  for (const line of ['Sue Lead rejected the hours.', 'Reason: You left at three', 'Status: submitted → rejected'])
+    await expect(text(office, line)).toBeVisible();
+  for (const line of ['Olive Office edited the hours.', 'Reason: Agreed with Sue', /Finish: .*16:00 → .*15:00/, 'Status: rejected → submitted'])
+    await expect(text(office, line)).toBeVisible();
+  await expect(button(worker, /Rejected/)).toHaveCount(0);
+});
+
+test('Acceptance check 6: Self-approval blocked', async ({ firm, open }) => {
+  await workShift(firm.supervisor, firm.job, at('07:30'), at('16:00'));
+  await workShift(firm.worker, firm.job, at('07:30'), at('16:00'));
+  const page = await open(firm.supervisor, { path: `hours?week=${MONDAY}` });
+  await tap(page, 'Approve 1 clean entry');
+  await expect(button(page, /^Approve/)).toHaveCount(0);
+  await tap(page, /^Sue Lead, 8:30 hours/);
+  await tap(page, /Mill Lane.*Submitted/);
+  await expect(text(page, 'Waiting for someone else to check it.')).toBeVisible();
+  await expect(button(page, /^(Approve|Reject|Edit)/)).toHaveCount(0);
+});
+
+test('a worker corrects a rejection from Home, and sees London times from another zone', async ({ firm, open }) => {
+  const entry = await workShift(firm.worker, firm.job, '2026-06-08T08:30:20+02:00', '2026-06-08T17:00:00+02:00');
+  await firm.supervisor.post(`/clock-entries/${entry.id}/reject`, { version: entry.version, reason: 'Break not taken off' });
+  const page = await open(firm.worker);
+  await tap(page, /Rejected/);
+  await expect(page.getByRole('heading', { name: '07:30 – 16:00' })).toBeVisible();
+  await tap(page, 'Correct and resubmit');
+  await tap(page, 'Unpaid break, in minutes: a quarter of an hour more');
+  await choose(page, 'Break not taken off');
+  await tap(page, 'Save');
+  await expect(text(page, '£165.00 at £20.00 an hour')).toBeVisible();
+  expect(await firm.worker.get(`/clock-entries/${entry.id}`)).toMatchObject({ status: 'submitted', in_at: entry.in_at, minutes: 495 });
+});
+
+test('exceptions come first: an overlap, a forgotten entry and an edit that raced another', async ({ firm, open }) => {
+  const long = await workShift(firm.worker, firm.job, at('08:00'), at('16:00'));
+  await workShift(firm.worker, firm.job, at('12:00'), at('14:00'));
+  const forgotten = await clockIn(firm.worker, firm.job, at('22:00', 1));
+  const page = await open(firm.office, { path: `hours?week=${MONDAY}`, viewport: { width: 1280, height: 800 } });
+  await expect(button(page, /Overlaps another entry/)).toHaveCount(2);
+  await expect(button(page, /^Approve/)).toHaveCount(0);
+
+  await tap(page, /Open for more than 16 hours/);
+  await tap(page, 'Enter the finish');
+  await fill(page, 'Finish', '6');
+  await choose(page, 'Forgot to clock out');
+  await firm.admin.patch(`/clock-entries/${forgotten.id}`, { version: forgotten.version, reason: 'Gate log', out_at: at('05:00', 2) });
+  await tap(page, 'Save');
+  await expect(text(page, /has changed since you opened it/)).toBeVisible();
+  await tap(page, /This entry has just changed.*05:00/);
+  await tap(page, 'Save');
+  await expect(page.getByRole('heading', { name: '22:00 – 06:00 next day' })).toBeVisible();
+
+  await page.goto(`${firm.office.url}/app/${entryPath(long)}`);
+  await tap(page, 'Approve');
+  await tap(page, /Overlaps Mill Lane · 12:00 – 14:00/);
+  await tap(page, 'Approve');
+  await expect(text(page, /overlap hours that are already approved/)).toBeVisible();
+});
+
+test('on the demo firm, a week goes from Home to a downloaded pay run in five taps', async ({ demo, open }) => {
+  const office = await demo.signIn('priya@example.com');
+  const page = await open(office);
+  const { weeks } = await office.get('/timesheets/pending');
+
+  await tap(page, /timesheet entries pending/);
+  await tap(page, /^Approve all \d+ clean entries$/);
+  await expect(text(page, /\d+ entries approved/)).toBeVisible();
+  await tap(page, 'Pay run');
+  await tap(page, 'Make pay run');
+  const csv = await downloaded(page, 'Summary CSV');
+
+  const [run] = await office.get('/pay-runs');
+  const rows = parse(csv, { bom: true, columns: true });
+  expect(csv[0]).toBe('\ufeff');
+  expect(rows.map((row) => row.Name)).toContain('Łukasz Wrona');
+  expect(rows.reduce((total, row) => total + Math.round(row['Pay at basic rate'] * 100), 0)).toBe(run.pay_pence);
+  const left = await office.get(`/clock-entries?status=submitted&to=${addDays(weeks[0].week_start, 6)}`);
+  expect(left.filter((entry) => entry.flags.every((flag) => flag === 'no_location'))).toEqual([]);
+
+  await goTo(page, 'Home');
+  await openFromMenu(page, 'Export hours');
+  await fill(page, 'First day', weeks[0].week_start);
+  await choose(page, 'Each entry');
+  expect(parse(await downloaded(page, 'Export CSV'), { bom: true, columns: true })[0]).toMatchObject({ Line: 'Shift', Type: 'Employee' });
+});
