@@ -85,7 +85,8 @@ test('approving hours in one browser changes the profit shown in another', async
   await expect(supervisor.getByRole('tab')).toHaveText(['Overview', 'Gang', 'Logs']);
   await expect(text(supervisor, 'Harbour Homes')).toBeVisible();
   await expect(text(supervisor, '£')).toHaveCount(0);
-  await firm.supervisor.post(`/clock-entries/${entry.id}/approve`, { version: entry.version });
+  await supervisor.goto(`${firm.supervisor.url}/app/hours/entry?id=${entry.id}`);
+  await tap(supervisor, 'Approve');
 
   await expect(group(office, 'Profit, £840.00')).toBeVisible();
   await expect(text(office, 'not yet approved')).toHaveCount(0);

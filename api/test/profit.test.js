@@ -72,6 +72,18 @@ test('a cost can be corrected and removed, and both are audited', async () => {
     (await historyOf(office, cost)).map((event) => event.before?.amount_pence),
     [undefined, 5000, 500],
   );
+  assertHas(await office.delete(`/jobs/${job.id}`), { deleted: true });
+});
+
+test('costs added, corrected and removed at the same moment still add up', async () => {
+  const { office, admin, job } = await smallFirm(server);
+  const costs = await Promise.all([1, 2, 3, 4, 5, 6].map((size) => addCost(office, job, 'hire', size * 100)));
+  await Promise.all([
+    ...costs.slice(0, 2).map((cost) => office.delete(`/costs/${cost.id}`)),
+    ...[office, admin].flatMap((who) => costs.slice(2, 4).map((cost) => who.put(`/costs/${cost.id}`, bill('other', 7)))),
+    addCost(admin, job, 'accommodation', 50),
+  ]);
+  assertHas(await profitOf(office, job), { hire_pence: 1100, accommodation_pence: 50, other_pence: 14, cost_pence: 1164 });
 });
 
 test('the report runs from best margin to worst and then none, across pages, with archived jobs', async () => {

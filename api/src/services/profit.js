@@ -4,7 +4,7 @@ import { endOfDay, startOfDay } from '../../../rules/time.js';
 import { pageOf, readCursor } from '../models/paging.js';
 import { binder } from '../models/store.js';
 
-// Labour is read from job_totals, so the work grows with the number of jobs and not with the hours behind them.
+// Read from running totals, so the work grows with the number of jobs and not with the hours and costs behind them.
 const figuresOf = (wanted) => `
   SELECT *, agreed_value_pence - cost_pence AS profit_pence,
     round((agreed_value_pence - cost_pence) * 100.0 / nullif(agreed_value_pence, 0), 1) AS margin_pct
@@ -12,13 +12,10 @@ const figuresOf = (wanted) => `
     SELECT *, labour_pence + hire_pence + accommodation_pence + other_pence AS cost_pence FROM (
       SELECT j.id, j.ref, j.client_name, j.site_address, j.stage, j.archived, j.agreed_value_pence,
         coalesce(t.approved_minutes, 0) AS approved_minutes, coalesce(t.labour_pence, 0) AS labour_pence,
-        ${COST_KINDS.map((kind) => `coalesce(c.${kind}, 0) AS ${kind}_pence`)}
+        ${COST_KINDS.map((kind) => `coalesce(c.${kind}_pence, 0) AS ${kind}_pence`)}
       FROM jobs j
       LEFT JOIN job_totals t ON t.job_id = j.id
-      LEFT JOIN (
-        SELECT job_id, ${COST_KINDS.map((kind) => `sum(amount_pence) FILTER (WHERE kind = '${kind}')::bigint AS ${kind}`)}
-        FROM cost_entries WHERE company_id = $1 GROUP BY job_id
-      ) c ON c.job_id = j.id
+      LEFT JOIN job_cost_totals c ON c.job_id = j.id
       WHERE j.company_id = $1 AND ${wanted}
     ) kinds
   ) totals`;
@@ -26,7 +23,8 @@ const figuresOf = (wanted) => `
 const withUnapproved = async (store, jobs) => {
   const waiting = await store.sql(
     `SELECT job_id, sum(minutes) AS minutes, coalesce(sum(cost_pence), 0) AS pence FROM clock_entries
-     WHERE company_id = $1 AND status = 'submitted' GROUP BY job_id`,
+     WHERE company_id = $1 AND job_id = ANY ($2) AND status = 'submitted' GROUP BY job_id`,
+    [jobs.map((job) => job.id)],
   );
   const byJob = new Map(waiting.map((row) => [row.job_id, row]));
   return jobs.map((job) => ({ ...job, unapproved_minutes: byJob.get(job.id)?.minutes ?? 0, unapproved_pence: byJob.get(job.id)?.pence ?? 0 }));
@@ -39,13 +37,12 @@ export const profitOfJob = async (store, id) => {
   return (await withUnapproved(store, jobs))[0];
 };
 
-// Written as one-row subqueries: an EXISTS may be planned as a scan of every entry in the range, where this is one index probe a job.
-const activeBetween = (from, to, bind) => `
-  coalesce(
-    (SELECT true FROM clock_entries WHERE job_id = j.id AND in_at >= ${bind(startOfDay(from))} AND in_at < ${bind(endOfDay(to))}
-       AND status <> 'rejected' ORDER BY in_at LIMIT 1),
-    (SELECT true FROM cost_entries WHERE company_id = $1 AND job_id = j.id AND date BETWEEN ${bind(from)} AND ${bind(to)} LIMIT 1)
-  )`;
+// Hours are a one-row subquery, which is one index probe a job. An EXISTS may be planned as a scan of every entry in the range.
+const activeBetween = (from, to, bind) => `(
+  j.id IN (SELECT job_id FROM cost_entries WHERE company_id = $1 AND date BETWEEN ${bind(from)} AND ${bind(to)})
+  OR (SELECT true FROM clock_entries WHERE job_id = j.id AND in_at >= ${bind(startOfDay(from))} AND in_at < ${bind(endOfDay(to))}
+        AND status <> 'rejected' ORDER BY in_at LIMIT 1)
+)`;
 
 const ORDER = ['place', 'ref'];
 
