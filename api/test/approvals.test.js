@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 import { startApi } from './support/api.js';
 import { approve, clockIn, smallFirm, workShift } from './support/firm.js';
-import { addSecondGang, assertHas, assertRefused, at, edit, historyOf, MONDAY, reject, reread, TUESDAY, workDay } from './support/hours.js';
+import { addSecondGang, assertHas, assertRefused, at, edit, historyOf, labourOn, MONDAY, reject, reread, TUESDAY, workDay } from './support/hours.js';
 
 const server = await startApi({ TZ: 'Asia/Kathmandu' });
 
@@ -104,7 +104,7 @@ describe('at the same moment', () => {
       const replies = await Promise.all([office, supervisor].map((who) => tryTo(who, 'approve', entry)));
       assert.deepEqual(replies.map((reply) => reply.status).sort(), [200, 409]);
     }
-    assert.deepEqual(await server.sql('SELECT labour_pence FROM job_totals WHERE job_id = $1', [job.id]), [{ labour_pence: 5 * 16000 }]);
+    assert.equal(await labourOn(office, job), 5 * 16000);
   });
 
   test('an approval racing an edit never approves hours that were not on screen', async () => {

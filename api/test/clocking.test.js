@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { startApi } from './support/api.js';
 import { approve, clockIn, smallFirm, workShift } from './support/firm.js';
-import { addSecondGang, assertHas, assertRefused, at, clockOut, historyOf, minutesFromNow, reread, tap, workDay } from './support/hours.js';
+import { addSecondGang, assertHas, assertRefused, at, clockOut, historyOf, labourOn, minutesFromNow, reread, tap, workDay } from './support/hours.js';
 
 const server = await startApi({ TZ: 'Pacific/Auckland' });
 
@@ -133,6 +133,19 @@ describe('missed shifts, Yard and Travel', () => {
     assert.deepEqual(entry.flags, ['claimed', 'no_location', 'unassigned']);
     await assertRefused(supervisor.try.post(`/clock-entries/${entry.id}/approve`, { version: entry.version }), 403, /office/);
     assertHas(await approve(office, entry), { status: 'approved' });
+  });
+
+  test('a shift on a job deleted meanwhile is not lost: the office chooses its job', async () => {
+    const { office, worker, gang, job, addJob } = await smallFirm(server);
+    const gone = await addJob('Gone Grove', gang);
+    await office.delete(`/jobs/${gone.id}`);
+    await assertRefused(worker.try.post('/clock-entries', tap(gone, at('08:00'))), 404, /deleted/);
+    const entry = await worker.post('/clock-entries', missed(gone));
+    assertHas(entry, { job_id: null, flags: ['claimed', 'no_location', 'unassigned'] });
+    const path = `/clock-entries/${entry.id}/approve`;
+    await assertRefused(office.try.post(path, { version: entry.version }), 422, /Choose the job/);
+    await office.post(path, { version: entry.version, job_id: job.id });
+    assert.equal(await labourOn(office, job), 16000);
   });
 
   test('Yard time is off until the company turns it on, and then is paid with no job', async () => {

@@ -127,8 +127,8 @@ const checkEverything = async ({ admin, people, jobs, rates }) => {
   for (const person of people) await checkPerson(person, entries, views);
   for (const entry of entries) await checkEntry(admin, entry, entries);
   for (const job of jobs) {
-    const totals = await server.sql('SELECT approved_minutes AS minutes, labour_pence AS pay_pence FROM job_totals WHERE job_id = $1', [job.id]);
-    assert.deepEqual(totalOf(totals), totalOf(entries.filter((entry) => entry.job_id === job.id && entry.status === 'approved')));
+    const approved = totalOf(entries.filter((entry) => entry.job_id === job.id && entry.status === 'approved'));
+    assertHas(await admin.get(`/jobs/${job.id}/profitability`), { approved_minutes: approved.minutes, labour_pence: approved.pay_pence });
   }
   return views.runDetail;
 };

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
+import { sum } from '../../rules/collections.js';
 import { startApi } from './support/api.js';
 import { approve, clockIn, smallFirm, workShift } from './support/firm.js';
-import { approvedDay, assertHas, assertRefused, at, edit, readCsv, reject, workDay } from './support/hours.js';
+import { approvedDay, assertHas, assertRefused, at, edit, labourOn, readCsv, reject, reread, workDay } from './support/hours.js';
 import { FRIDAY, MONDAY, THURSDAY, TUESDAY, WEDNESDAY } from './support/hours.js';
 
 const server = await startApi({ TZ: 'Asia/Tokyo' });
@@ -119,12 +120,25 @@ describe('pay runs', () => {
     assert.deepEqual(runs.map((run) => run.minutes).sort(), [0, 0, 0, 960]);
   });
 
+  test('a run made while hours are being corrected and repriced loses nothing', async () => {
+    const firm = await smallFirm(server);
+    let entry = await approvedDay(firm, MONDAY);
+    const runs = [];
+    for (const [round, time] of ['15:00', '17:00', '14:00', '18:00'].entries()) {
+      runs.push((await Promise.all([payRun(firm.office), edit(firm.admin, entry, { out_at: at(time) })]))[0]);
+      const rate = { hourly_rate_pence: 2100 + round * 100, rate_from: MONDAY };
+      runs.push((await Promise.all([payRun(firm.office), firm.admin.patch(`/users/${firm.worker.id}`, rate)]))[0]);
+      entry = await reread(firm.admin, entry);
+    }
+    runs.push(await payRun(firm.office));
+    assert.deepEqual([sum(runs, (run) => run.minutes), sum(runs, (run) => run.pay_pence)], [600, 24000]);
+  });
+
   test('totals pass 32 bits in the job, the export and the run', async () => {
     const { admin, worker, job } = await smallFirm(server);
     await admin.patch(`/users/${worker.id}`, { hourly_rate_pence: 1_000_000, rate_from: '2023-01-01' });
     for (const month of [1, 3, 5]) await approve(admin, await workShift(worker, job, `2023-0${month}-01T00:00Z`, `2023-0${month + 1}-03T08:00Z`));
-    const [{ labour_pence: labour }] = await server.sql('SELECT labour_pence FROM job_totals WHERE job_id = $1', [job.id]);
-    assert.equal(labour, 2_400_000_000);
+    assert.equal(await labourOn(admin, job), 2_400_000_000);
     assert.equal((await readCsv(admin, '/timesheets/export?from=2023-01-01&to=2023-12-31'))[0]['Pay at basic rate'], '24000000.00');
     assert.equal((await payRun(admin)).pay_pence, 2_400_000_000);
   });

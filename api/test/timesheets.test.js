@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { startApi } from './support/api.js';
 import { approve, clockIn, smallFirm, workShift } from './support/firm.js';
-import { addSecondGang, approvedDay, assertHas, assertRefused, at, readCsv, reject, workDay } from './support/hours.js';
+import { addSecondGang, approvedDay, assertHas, assertRefused, at, labourOn, readCsv, reject, workDay } from './support/hours.js';
 import { FRIDAY, MONDAY, THURSDAY, TUESDAY, WEDNESDAY } from './support/hours.js';
 
 const server = await startApi({ TZ: 'Pacific/Honolulu' });
@@ -23,7 +23,7 @@ test('a week counts submitted and approved hours, and job labour only the approv
     week.entries.map((entry) => entry.status),
     ['approved', 'rejected', 'submitted'],
   );
-  assert.deepEqual(await server.sql('SELECT labour_pence FROM job_totals WHERE job_id = $1', [job.id]), [{ labour_pence: 16000 }]);
+  assert.equal(await labourOn(firm.office, job), 16000);
   await assertRefused(worker.try.get(`/timesheets?user_id=${supervisor.id}`), 403);
 });
 

@@ -27,6 +27,8 @@ export const reject = (who, entry, reason = 'Wrong times') => who.post(`/clock-e
 
 export const edit = (who, entry, change) => who.patch(`/clock-entries/${entry.id}`, { version: entry.version, reason: 'Checked on site', ...change });
 
+export const labourOn = async (who, job) => (await who.get(`/jobs/${job.id}/profitability`)).labour_pence;
+
 export const readCsv = async (who, path) => parse(await who.get(path), { bom: true, columns: true });
 
 /** A second gang, with its own supervisor, worker and job. */
