@@ -7,6 +7,16 @@ import { startLiveUpdates } from './services/live.js';
 import { startSchedule } from './services/schedule.js';
 import { StartupError } from './startupError.js';
 
+// Only Express knows which forms of TRUST_PROXY it takes.
+const makeApp = () => {
+  try {
+    return createApp();
+  } catch (error) {
+    if (!/^invalid (IP address|range)/.test(error.message)) throw error;
+    throw new StartupError('TRUST_PROXY must be the number of proxies, such as 1, or their addresses.');
+  }
+};
+
 const listen = async (app) => {
   const server = app.listen(config.PORT, config.HOST);
   await once(server, 'listening').catch((error) => {
@@ -21,7 +31,7 @@ export const startServer = async ({ prepare } = {}) => {
   await openDatabase();
   const stopLiveUpdates = await startLiveUpdates();
   await prepare?.();
-  const server = await listen(createApp());
+  const server = await listen(makeApp());
   const url = `http://${config.HOST.includes(':') ? `[${config.HOST}]` : config.HOST}:${server.address().port}`;
   config.PUBLIC_URL ??= url;
   const stopBackups = await offerBackups();

@@ -45,6 +45,7 @@ test('a start that fails says what to mend, without a stack trace', async (t) =>
     { ...env, DATABASE_URL: `postgres://firm:secret@127.0.0.1:${port}/putlog` },
     /^Cannot reach the database at DATABASE_URL(?!.*secret)/s,
   );
+  await refuses({ ...env, TRUST_PROXY: 'true' }, /^TRUST_PROXY must be the number of proxies/);
   await refuses({ ...env, PORT: String(port) }, /the port is in use/);
 });
 
