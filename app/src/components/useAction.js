@@ -10,7 +10,8 @@ export const useAction = (action) => {
     running.current = true;
     try {
       const result = action();
-      if (result?.then) setBusy(true);
+      if (!result?.then) return;
+      setBusy(true);
       await result;
     } catch (error) {
       toast(error.message, 'danger');

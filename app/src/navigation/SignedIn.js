@@ -3,27 +3,24 @@ import { useClockPlanInHand } from '../queries/clockPlan';
 import { useConnection } from '../queries/connection';
 import { useMe } from '../queries/core';
 import { useNotices } from '../scenes/Notices/useNotices';
-import { SCREENS } from '../scenes/screens';
 import { Leaver } from '../scenes/SignIn/Leaver';
 import { useWide } from '../utils/useWide';
-import { Stack, STACK_OPTIONS } from './stack';
+import { SHARED_SCREENS, Stack, STACK_OPTIONS } from './stack';
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
 
 const Tabs = createBottomTabNavigator();
 
 // Every tab can open every screen, so the tab bar stays and the clock is always one tap away.
-const STACKS = TABS.map(({ name, component }) => ({
-  name: `${name}Tab`,
-  component: () => (
+const TabStack = ({ route }) => {
+  const { name, component } = TABS.find((tab) => route.name === `${tab.name}Tab`);
+  return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name={name} component={component} />
-      {Object.entries(SCREENS).map(([screenName, screen]) => (
-        <Stack.Screen key={screenName} name={screenName} component={screen.component} />
-      ))}
+      {SHARED_SCREENS}
     </Stack.Navigator>
-  ),
-}));
+  );
+};
 
 export const SignedIn = () => {
   const me = useMe();
@@ -44,8 +41,8 @@ export const SignedIn = () => {
       tabBar={(props) => <TabBar {...props} wide={wide} />}
       screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
     >
-      {STACKS.map((stack) => (
-        <Tabs.Screen key={stack.name} {...stack} />
+      {TABS.map(({ name }) => (
+        <Tabs.Screen key={name} name={`${name}Tab`} component={TabStack} />
       ))}
     </Tabs.Navigator>
   );
