@@ -152,6 +152,18 @@ test('a refused log keeps its text and photo until it is sent again, and an unse
   await expect.poll(() => logsOf(firm)).toMatchObject([{ progress: PROGRESS, attachments: [{ type: 'photo' }] }]);
 });
 
+test('a log that has gone stays on the timeline when the list cannot be fetched again', async ({ firm, open }) => {
+  const phone = await open(firm.worker, { ...timeline(firm.job), serviceWorkers: 'block' });
+  await expect(text(phone, 'No site logs yet')).toBeVisible();
+  await phone.route(/site-logs\?/, (route) => route.abort());
+  await tap(phone, 'Add a site log');
+  await fill(phone, 'Progress', PROGRESS);
+  await tap(phone, 'Save');
+  await expect(text(phone, 'Showing what was last loaded')).toBeVisible();
+  await expect(text(phone, 'It will go when there is signal')).toHaveCount(0);
+  await expect(text(phone, PROGRESS)).toBeVisible();
+});
+
 test('an upload that fails five times says so, and goes when tapped', async ({ firm, open }) => {
   const phone = await open(firm.worker, { ...timeline(firm.job), serviceWorkers: 'block' });
   await phone.route('**/attachments', (route) => route.fulfill({ status: 200, contentType: 'text/html', body: 'Sign in to the site Wi-Fi' }));

@@ -11,9 +11,24 @@ import { useOutbox } from './outbox';
 // Few at a time, since each log brings its photos with it.
 const PAGE = 10;
 
+const useAcceptedItems = () => {
+  const outbox = outboxOf(useMe().id);
+  const [accepted, setAccepted] = useState([]);
+  useEffect(() => {
+    let before = outbox.getSnapshot();
+    return outbox.subscribe(() => {
+      const now = outbox.getSnapshot();
+      const gone = before.items.filter((item) => !now.items.some(({ id }) => id === item.id));
+      if (now.sent > before.sent) setAccepted((earlier) => [...earlier, ...gone]);
+      before = now;
+    });
+  }, [outbox]);
+  return accepted;
+};
+
 export const useSiteLogs = (jobId) => {
   const list = useList('/site-logs', { query: { job_id: jobId, limit: PAGE }, topics: ['site_logs'], keep: true, placeholderData: undefined });
-  return { ...list, rows: withUnsent(list.rows, useOutbox().items, { jobId, author: useMe() }) };
+  return { ...list, rows: withUnsent(list.rows, useOutbox().items, { jobId, author: useMe(), accepted: useAcceptedItems() }) };
 };
 
 /** A local URI for an attachment, whether it is still on this phone or on the server. */
@@ -36,11 +51,18 @@ export const usePicture = (attachment) =>
 /** The files gathered while a log is written. `hold` each as it is kept; those that `save` has not queued go when the editor closes. */
 export const useLogDraft = () => {
   const outbox = outboxOf(useMe().id);
-  const [held] = useState(() => new Set());
-  useEffect(() => () => held.forEach((file) => dropUpload({ file })), [held]);
+  const [draft] = useState(() => ({ held: new Set(), closed: false }));
+  useEffect(
+    () => () => {
+      draft.closed = true;
+      for (const file of draft.held) dropUpload({ file });
+    },
+    [draft],
+  );
 
   const hold = (file) => {
-    held.add(file);
+    if (draft.closed) dropUpload({ file });
+    else draft.held.add(file);
     return file;
   };
   const save = async (log, { photos, voice, signature, signerName }, site) => {
@@ -50,7 +72,7 @@ export const useLogDraft = () => {
       ...(voice ? [{ type: 'voice', ...voice }] : []),
     ];
     outbox.add(logItems(log, files, site));
-    for (const { file } of files) held.delete(file);
+    for (const { file } of files) draft.held.delete(file);
   };
   return { hold, save };
 };

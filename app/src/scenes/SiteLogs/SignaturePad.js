@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import styled from 'styled-components/native';
 import { BottomSheet } from '../../components/BottomSheet';
@@ -21,6 +21,8 @@ const no = () => false;
 export const SignaturePad = ({ onDone, onClose }) => {
   const [path, setPath] = useState('');
   const scale = useRef(1);
+  // On a phone held sideways, the pad shrinks to leave room for the buttons.
+  const maxWidth = (useWindowDimensions().height - 210) * (WIDTH / HEIGHT);
   const pointOf = ({ nativeEvent }) => `${Math.round(nativeEvent.locationX * scale.current)} ${Math.round(nativeEvent.locationY * scale.current)}`;
   const draw = (step) => setPath((before) => before + step);
 
@@ -30,7 +32,7 @@ export const SignaturePad = ({ onDone, onClose }) => {
         <Paper
           role="img"
           aria-label="Signature pad"
-          style={styles.pad}
+          style={[styles.pad, { maxWidth }]}
           onLayout={({ nativeEvent }) => (scale.current = WIDTH / nativeEvent.layout.width)}
           onStartShouldSetResponder={yes}
           onResponderTerminationRequest={no}
@@ -54,7 +56,7 @@ const Room = styled(Column)`
 `;
 
 const styles = StyleSheet.create({
-  pad: Platform.select({ web: { touchAction: 'none', userSelect: 'none' }, default: {} }),
+  pad: { alignSelf: 'center', ...Platform.select({ web: { touchAction: 'none', userSelect: 'none' } }) },
   // Touches must land on the pad itself, whose coordinates they then carry.
   ink: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
 });

@@ -1,7 +1,7 @@
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Across } from '../../components/Layout';
-import { ask } from '../../components/prompts';
+import { ask, toast } from '../../components/prompts';
 import { useOutbox } from '../../queries/outbox';
 import { counted } from '../../utils/format';
 
@@ -19,7 +19,12 @@ export const SyncState = ({ unsent }) => {
 
   const ids = (items) => items.map((item) => item.id);
   const question = isTextSent ? DISCARD : DELETE;
-  const remove = async () => (await ask({ ...question, danger: true })) && outbox.discard(ids(unsent));
+  const remove = async () => {
+    if (!(await ask({ ...question, danger: true }))) return;
+    const hasGone = !isTextSent && !outbox.getSnapshot().items.some((item) => item.id === unsent[0].id);
+    if (hasGone) toast('The log reached the office before it could be deleted.', 'danger');
+    else outbox.discard(ids(refused.length ? refused : unsent));
+  };
 
   const banner = () => {
     if (refused.length)

@@ -35,11 +35,12 @@ export const logItems = (log, files, site) => {
 
 /**
  * A job's logs, newest first, with what is still on this phone laid over what the server has.
- * Each has `unsent`, its items in the outbox; an attachment that is among them has its kept `file`.
+ * `accepted` are items just sent, which stand in for their logs until the list catches up.
+ * Each log has `unsent`, its items in the outbox; an attachment that is among them has its kept `file`.
  */
-export const withUnsent = (logs, items, { jobId, author }) => {
+export const withUnsent = (logs, items, { jobId, author, accepted }) => {
   const isNew = (rows) => (item) => !rows.some((row) => row.id === item.body.id);
-  const local = items
+  const local = [...accepted, ...items]
     .filter((item) => item.kind === 'site_log' && item.body.job_id === jobId)
     .filter(isNew(logs))
     .map((item) => ({ ...item.body, author_name: author.name, attachments: [] }));
