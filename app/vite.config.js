@@ -6,10 +6,7 @@ export default defineConfig({
   base: '/app/',
   define: { __DEV__: false, global: 'globalThis' },
   resolve: {
-    alias: [
-      { find: /^react-native$/, replacement: 'react-native-web' },
-      { find: /^react-native-nitro-sound$/, replacement: 'react-native-nitro-sound/lib/module/index.web.js' },
-    ],
+    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     extensions: ['.web.js', '.js', '.mjs', '.json'],
   },
   build: {

@@ -37,7 +37,6 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
-  screen.unmount();
   await forgetSession();
   jest.clearAllTimers();
 });
@@ -110,7 +109,8 @@ test('a refusal shows the server’s message, and stays until it is discarded', 
   await press(/^Not accepted/);
   await screen.findByText('That job is closed.');
   await press('Discard');
-  fireEvent.press((await screen.findAllByRole('button', { name: 'Discard' })).pop());
+  await screen.findByText('Discard this?');
+  fireEvent.press(screen.getAllByLabelText('Discard').pop());
   await screen.findByText('The office has everything');
 });
 

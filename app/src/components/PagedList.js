@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import styled from 'styled-components/native';
 import { sizes } from '../utils/theme';
-import { Banner } from './Banner';
 import { EmptyState } from './EmptyState';
 import { Column } from './Layout';
 import { Loaded } from './Loaded';
+import { OutOfDate } from './OutOfDate';
 
 const PADDING = { padding: sizes.gutter, paddingBottom: 96 };
 const STAY_AT_TOP = { disabled: true };
@@ -21,7 +21,7 @@ export const PagedList = ({ list, rows = list.rows, renderRow, header, empty, ..
       <>
         {Boolean(list.error && list.data) && (
           <Spaced>
-            <Banner title="Showing what was last loaded" message={list.error.message} action="Retry" onPress={() => list.refetch()} />
+            <OutOfDate query={list} />
           </Spaced>
         )}
         {Boolean(header) && <Spaced>{header}</Spaced>}

@@ -76,5 +76,6 @@ const SideItem = styled(Tap)`
 `;
 
 const Brand = styled(PageTitle)`
+  flex-shrink: 0;
   padding: 10px 14px 18px;
 `;

@@ -3,6 +3,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Across, Card } from '../../components/Layout';
 import { Loaded } from '../../components/Loaded';
+import { OutOfDate } from '../../components/OutOfDate';
 import { Small, Strong } from '../../components/Type';
 import { shareCisCsv, useCisSummary } from '../../queries/cis';
 import { PDF_ACTION, sharePdf } from '../../services/device/pdf';
@@ -23,9 +24,7 @@ export const SummaryTab = ({ date }) => {
     <Loaded query={query}>
       {(summary) => (
         <>
-          {Boolean(query.error) && (
-            <Banner title="Showing what was last loaded" message={query.error.message} action="Retry" onPress={() => query.refetch()} />
-          )}
+          <OutOfDate query={query} />
           <Banner tone="plain" message={dueNotice(summary)} />
           {summary.rows.length ? (
             <Card role="group" aria-label="Total" $gap={8}>

@@ -14,11 +14,13 @@ import { describeItem } from './describeItem';
 
 const DISCARD = { title: 'Discard this?', message: 'It is only on this phone, so the office will never get it.', yes: 'Discard', danger: true };
 
-const useRemedy = ([first, finish]) => {
+const useRemedy = (items) => {
+  const [first, finish] = items;
+  const { replace } = useOutbox();
   const navigation = useNavigation();
   const { claimShift, clockOut } = useClocking();
   if (first.kind === 'clock_out') return { label: 'Enter the finish time', onPress: () => navigation.navigate('FinishForm', { id: first.entry_id }) };
-  if (first.kind !== 'clock_in') return null;
+  if (first.kind !== 'clock_in') return { label: 'Send again', onPress: () => replace([first.id], items) };
 
   const { body, label } = first;
   if (!finish && !body.out_at) return { label: 'Clock out', onPress: () => clockOut([{ ...label, ...body }]) };
@@ -45,7 +47,7 @@ export const RefusedCard = ({ items }) => {
         </Small>
       ))}
       <Across $wrap>
-        {remedy && <Button grow {...remedy} />}
+        <Button grow {...remedy} />
         <Button grow look="danger" label="Discard" onPress={async () => (await ask(DISCARD)) && discard(items.map((item) => item.id))} />
       </Across>
     </Card>

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
+import { OutOfDate } from '../../components/OutOfDate';
 import { useSiteLogs } from '../../queries/siteLogs';
 import { LogCard } from './LogCard';
 
@@ -12,9 +12,7 @@ export const LogsTab = ({ job }) => {
   return (
     <>
       <Button label="Add a site log" onPress={() => navigation.navigate('SiteLogEditor', { jobId: job.id })} />
-      {Boolean(logs.error && logs.data) && (
-        <Banner title="Showing what was last loaded" message={logs.error.message} action="Retry" onPress={() => logs.refetch()} />
-      )}
+      <OutOfDate query={logs} />
       {logs.rows.map((log) => (
         <LogCard key={log.id} log={log} />
       ))}

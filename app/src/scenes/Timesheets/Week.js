@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Across, Card, Column } from '../../components/Layout';
 import { Loaded } from '../../components/Loaded';
+import { OutOfDate } from '../../components/OutOfDate';
 import { Screen } from '../../components/Screen';
 import { Heading, Small, Strong } from '../../components/Type';
 import { useWithLocalTaps } from '../../queries/clockPlan';
@@ -32,6 +33,7 @@ export const Week = ({ navigation, route }) => {
 
   return (
     <Screen title={name} pinned={<WeekStepper week={week} onChange={setWeek} />}>
+      <OutOfDate query={query} />
       <Loaded query={query}>
         {(sheet) => (
           <>

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { groupBy, sortBy } from '../../../../rules/collections.js';
-import { londonTime } from '../../../../rules/time.js';
+import { instantsAt, londonTime, toMs } from '../../../../rules/time.js';
 import { EmptyState } from '../../components/EmptyState';
 import { Strong, Tiny } from '../../components/Type';
 import { shortener } from '../../utils/shortNames';
@@ -11,7 +11,7 @@ import { useSheetWidth, useWide } from '../../utils/useWide';
 import { dayScale } from './dayScale';
 import { Lane } from './Lane';
 
-const RIGHT_MARGIN = 18;
+const RIGHT_MARGIN = 22;
 const STAY_AT_TOP = { disabled: true };
 
 export const DayView = ({ view, people, stale, empty, onSelect }) => {
@@ -40,7 +40,7 @@ export const DayView = ({ view, people, stale, empty, onSelect }) => {
         name={name}
         scale={scale}
         left={left}
-        dueAt={gang?.stop?.start_time ?? view.company.start_time}
+        dueAt={toMs(instantsAt(view.date, gang?.stop?.start_time ?? view.company.start_time)[0] ?? scale.midnight)}
         date={view.date}
         colour={stale ? colours.slate : gangColour(gang)}
         onPress={() => onSelect(person.user_id)}
@@ -85,11 +85,11 @@ export const DayView = ({ view, people, stale, empty, onSelect }) => {
 };
 
 const styles = StyleSheet.create({
-  chart: { flex: 1 },
+  chart: { flex: 1, paddingBottom: 22 },
   axis: { height: 22 },
   hour: { position: 'absolute', width: 40 },
   rule: { position: 'absolute', top: 20, bottom: 0, width: 1, backgroundColor: colours.line, opacity: 0.6 },
-  lanes: { paddingBottom: 32 },
+  lanes: { paddingBottom: 8 },
   gang: { paddingHorizontal: sizes.gutter, paddingTop: 10 },
   now: { position: 'absolute', top: 20, bottom: 4, width: 34, alignItems: 'center', pointerEvents: 'none' },
   nowLine: { flex: 1, width: 2, backgroundColor: colours.danger },

@@ -8,11 +8,15 @@ import { SearchField } from '../../components/SearchField';
 import { Tap } from '../../components/Tap';
 import { Strong } from '../../components/Type';
 import { colours, fonts, sizes } from '../../utils/theme';
+import { useSheetWidth } from '../../utils/useWide';
 import { COUNTS } from './filters';
+
+const SMALLER = { fontSize: 14 };
 
 /** The headline counts, each of which is a filter, and behind the magnifier the search and the gangs. */
 export const FilterBar = ({ people, gangs, filter, onChange }) => {
   const [searching, setSearching] = useState(false);
+  const narrow = useSheetWidth() < 360;
   const change = (values) => onChange({ ...filter, ...values });
   const toggleSearch = () => {
     setSearching(!searching);
@@ -30,7 +34,7 @@ export const FilterBar = ({ people, gangs, filter, onChange }) => {
               const on = filter.count === id;
               return (
                 <Count key={id} role="checkbox" aria-checked={on} $on={on} onPress={() => change({ count: on ? null : id })}>
-                  <Strong tone={on ? 'onBrand' : tone(matching)} style={fonts.heavy}>{`${matching.length} ${words}`}</Strong>
+                  <Strong tone={on ? 'onBrand' : tone(matching)} style={[fonts.heavy, narrow && SMALLER]}>{`${matching.length} ${words}`}</Strong>
                 </Count>
               );
             })}

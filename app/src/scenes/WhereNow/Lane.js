@@ -1,85 +1,81 @@
 import { TriangleAlert } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 import { isException } from '../../../../rules/flags.js';
-import { placeOf } from '../../../../rules/shifts.js';
-import { instantsAt, toMs } from '../../../../rules/time.js';
+import { overlap, placeOf } from '../../../../rules/shifts.js';
+import { toMs } from '../../../../rules/time.js';
 import { Tap } from '../../components/Tap';
 import { Body, Tiny } from '../../components/Type';
 import { timesOf } from '../../utils/entryWords';
 import { dotted } from '../../utils/format';
 import { colours, sizes } from '../../utils/theme';
-import { captionOf, spokenLabel } from './words';
+import { captionOf, spokenLabel, startedAt } from './words';
 
 const THINNEST = 5;
-const ROOM_FOR_A_WORD = 46;
+const ROOM_FOR_A_MARK = 16;
+const ROOM_FOR_WORDS = 70;
 
-const barsOf = (entries, scale) => {
-  const bars = entries.map((entry) => ({ entry, x: scale.xOf(toMs(entry.in_at)), end: scale.xOf(scale.endOf(entry)) }));
-  return bars.map((bar) => ({
-    ...bar,
-    width: Math.max(THINNEST, bar.end - bar.x - 1),
-    // Entries that overlap share the lane's height, so that neither hides the other.
-    half:
-      (bars.some((other) => other !== bar && other.x <= bar.x && other.end > bar.x + 1 && bars.indexOf(other) < bars.indexOf(bar)) && 'lower') ||
-      (bars.some((other) => bars.indexOf(other) > bars.indexOf(bar) && other.x + 1 < bar.end) && 'upper'),
-  }));
+// Entries that overlap share the lane's height, so that neither hides the other.
+const halfOf = (entry, index, entries) => {
+  const clash = entries.findIndex((other) => other !== entry && overlap(entry, other));
+  return clash >= 0 && (clash < index ? styles.lower : styles.upper);
+};
+
+const fillOf = (entry, gangColour) => {
+  if (isException(entry)) return colours.rust;
+  return entry.activity || entry.status === 'rejected' ? colours.slate : gangColour;
 };
 
 /** One person's day: a bar for each entry, or a dashed one for the time that they have not been seen. */
 export const Lane = ({ person, name, scale, left, dueAt, date, colour, onPress }) => {
   const entries = person.entries.filter((entry) => entry.out_at || entry.status === 'open');
-  const bars = barsOf(entries, scale);
+  const span = (from, to) => ({ left: scale.xOf(from), width: Math.max(THINNEST, scale.xOf(to) - scale.xOf(from) - 1) });
+  const bars = entries.map((entry, index) => ({ entry, half: halfOf(entry, index, entries), box: span(toMs(entry.in_at), scale.endOf(entry)) }));
   const wordsFor = (entry) =>
     dotted(
       placeOf(entry),
-      toMs(entry.in_at) < scale.midnight && `since ${captionOf({ state: 'in', in_at: entry.in_at }, date)}`,
+      toMs(entry.in_at) < scale.midnight && `since ${startedAt(entry.in_at, date)}`,
       entry.pending && 'pending',
       entry.status === 'rejected' && 'rejected',
     );
-  const lastEnd = Math.max(0, ...bars.map((bar) => bar.x + bar.width));
+
   const last = bars[bars.length - 1];
-  const due = scale.xOf(toMs(instantsAt(date, dueAt)[0] ?? scale.midnight));
+  const unseen = span(dueAt, scale.now ?? scale.end);
+  // Words with no room inside their bar go after it, clear of the line at now.
+  const after = (box) => ({ marginLeft: box.left + box.width + 8 });
+  const spoken = [spokenLabel(person), ...entries.map((entry) => `${placeOf(entry)} ${timesOf(entry)}`)].join(', ');
 
   return (
-    <Tap
-      aria-label={[spokenLabel(person), ...entries.map((entry) => `${placeOf(entry)} ${timesOf(entry)}`)].join(', ')}
-      onPress={onPress}
-      style={styles.lane}
-    >
-      <Body bold numberOfLines={1} maxFontSizeMultiplier={1.2} style={[styles.name, { width: left }]}>
+    <Tap aria-label={spoken} onPress={onPress} style={styles.lane}>
+      <Body bold numberOfLines={2} maxFontSizeMultiplier={1.2} style={[styles.name, { width: left }]}>
         {name}
       </Body>
       <View style={styles.track}>
-        {bars.map(({ entry, x, width, half }) => {
-          const warned = isException(entry);
-          const fill = (warned && colours.rust) || (entry.activity || entry.status === 'rejected' ? colours.slate : colour);
-          return (
-            <View
-              key={entry.id}
-              style={[styles.bar, half && styles[half], width >= ROOM_FOR_A_WORD && styles.worded, { left: x, width, backgroundColor: fill }]}
-            >
-              {warned && width > 16 && <TriangleAlert size={13} strokeWidth={2.6} color={colours.onBrand} />}
-              {width >= ROOM_FOR_A_WORD && (
-                <Tiny tone="onBrand" numberOfLines={1} maxFontSizeMultiplier={1}>
-                  {wordsFor(entry)}
-                </Tiny>
-              )}
-            </View>
-          );
-        })}
-        {last?.width < ROOM_FOR_A_WORD && (
-          <Tiny numberOfLines={1} tone={isException(last.entry) ? 'warn' : 'muted'} style={{ marginLeft: lastEnd + 6 }}>
+        {bars.map(({ entry, half, box }) => (
+          <View
+            key={entry.id}
+            style={[styles.bar, half, box.width >= ROOM_FOR_WORDS && styles.worded, box, { backgroundColor: fillOf(entry, colour) }]}
+          >
+            {isException(entry) && box.width > ROOM_FOR_A_MARK && (
+              <TriangleAlert size={13} strokeWidth={2.6} color={colours.onBrand} style={styles.mark} />
+            )}
+            {box.width >= ROOM_FOR_WORDS && (
+              <Tiny tone="onBrand" numberOfLines={1} maxFontSizeMultiplier={1}>
+                {wordsFor(entry)}
+              </Tiny>
+            )}
+          </View>
+        ))}
+        {last?.box.width < ROOM_FOR_WORDS && (
+          <Tiny numberOfLines={1} tone={isException(last.entry) ? 'warn' : 'muted'} style={after(last.box)}>
             {wordsFor(last.entry)}
           </Tiny>
         )}
-        {!bars.length && person.late && (
-          <View style={[styles.bar, styles.unseen, { left: due, width: Math.max(THINNEST, scale.xOf(scale.now ?? scale.end) - due) }]} />
-        )}
-        {!bars.length && (
+        {!last && person.late && <View style={[styles.bar, styles.unseen, unseen]} />}
+        {!last && (
           <Tiny
             tone={person.late ? 'warn' : 'muted'}
             numberOfLines={1}
-            style={{ marginLeft: (person.late && scale.now && scale.xOf(scale.now) - due < 64 ? scale.xOf(scale.now) : due) + 8 }}
+            style={after(unseen.width < ROOM_FOR_WORDS ? unseen : { ...unseen, width: 0 })}
           >
             {person.state === 'elsewhere' ? 'with another gang' : captionOf(person, date)}
           </Tiny>
@@ -105,6 +101,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   worded: { justifyContent: 'flex-start', paddingHorizontal: 7 },
+  mark: { flexShrink: 0 },
   upper: { bottom: 17 },
   lower: { top: 18 },
   unseen: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colours.outline },

@@ -14,7 +14,8 @@ import { useComingsAndGoings } from './useComingsAndGoings';
 export const GAP = 4;
 const BORDER = 2;
 const NARROWEST_PLACE = 49;
-const WIDEST_PLACE = 76;
+const USUAL_PLACE = 76;
+const LETTER = 7;
 
 // Evenly, so that a gang of four on lifts of three stands two and two.
 const intoLifts = (crew, perLift) => chunks(crew, Math.ceil(crew.length / Math.ceil(crew.length / perLift)));
@@ -24,7 +25,9 @@ export const SiteCard = ({ card, width, view, stale, shorten, onSelect }) => {
   const crews = useComingsAndGoings(card.crews);
   const drawingWidth = width - 2 * BORDER;
   const deck = drawingWidth - 2 * SIDE;
-  const lifts = crews.flatMap((crew) => intoLifts(crew, Math.max(1, Math.floor(deck / NARROWEST_PLACE))));
+  // Fewer stand on a lift when their names need the room.
+  const roomFor = (crew) => Math.max(NARROWEST_PLACE, ...crew.map((person) => shorten(person.name).length * LETTER + 6));
+  const lifts = crews.flatMap((crew) => intoLifts(crew, Math.max(1, Math.floor(deck / roomFor(crew)))));
   const tone = (stale && 'muted') || (card.troubled ? 'warn' : 'good');
   const top = TOP[card.scenery];
   const link = card.jobId && {
@@ -48,7 +51,7 @@ export const SiteCard = ({ card, width, view, stale, shorten, onSelect }) => {
       <View style={{ height: sceneryHeight(card.scenery, lifts.length) }}>
         <Scenery kind={card.scenery} width={drawingWidth} lifts={lifts.length} />
         {lifts.flatMap((lift, level) => {
-          const place = Math.min(WIDEST_PLACE, deck / lift.length);
+          const place = Math.min(Math.max(USUAL_PLACE, roomFor(lift)), deck / lift.length);
           return lift.map((person, index) => (
             <Standing
               key={person.user_id}

@@ -21,7 +21,7 @@ const siteCard = (site, people, gangs) => {
     detail: dotted(
       site.deserted && 'Nobody here',
       gangNames.join(', '),
-      site.to_check && `${site.to_check} to check`,
+      site.to_check && `${site.to_check}\u00a0to\u00a0check`,
       site.next.length && `next:\u00a0${site.next.map((job) => siteName(job.site_address)).join(', ')}`,
     ),
     troubled: Boolean(site.late || site.to_check),

@@ -2,7 +2,7 @@ import { placeOf } from '../../../../rules/shifts.js';
 import { daysBetween, londonDate, londonTime } from '../../../../rules/time.js';
 import { dayName, recently } from '../../utils/format';
 
-const startedAt = (instant, date) =>
+export const startedAt = (instant, date) =>
   [londonTime(instant), 'yesterday'][Math.max(0, daysBetween(londonDate(instant), date))] ?? dayName(londonDate(instant), 'D MMM');
 
 /** The word or time under a figure. */

@@ -1,8 +1,7 @@
 import { errorCodes, keepLocalCopy, pick, types } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
-
-const pathOf = (uri) => decodeURI(uri.slice('file://'.length));
+import { pathOf } from './files';
 
 const unlessCancelled = (error) => (error.code === errorCodes.OPERATION_CANCELED ? [] : Promise.reject(error));
 

@@ -2,7 +2,7 @@
 import BlobUtil from 'react-native-blob-util';
 import { v4 as uuid } from 'uuid';
 
-const pathOf = (uri) => decodeURI(uri.replace(/^file:\/\//, ''));
+export const pathOf = (uri) => decodeURI(uri.replace(/^file:\/\//, ''));
 const uriOf = (path) => encodeURI(`file://${path}`);
 const keptPath = (name) => `${BlobUtil.fs.dirs.DocumentDir}/${name}`;
 
