@@ -1,0 +1,91 @@
+// A visit to every screen of the demo firm, for the phone and the browser tests alike.
+// Each is [screen, params, taps]. `params` takes the records below, and `taps` names buttons that open a sheet.
+
+/** Signs in to a demo server, and finds a record of each kind. */
+export const enterDemo = async (server) => {
+  // The demo ends its start by issuing codes of its own, which would replace ours.
+  await server.printed(/email=tom@example\.com/);
+  const clients = {};
+  for (const who of Object.keys(VISITS)) clients[who] = await server.signIn(`${who}@example.com`);
+  const first = async (path, matches = () => true) => (await clients.alex.get(path)).find(matches);
+  const records = {
+    job: await first('/jobs', ({ site_address }) => site_address.startsWith('Quayside')),
+    lead: await first('/jobs', ({ stage }) => stage === 'lead'),
+    person: await first('/users', ({ name }) => name === 'Piotr Nowak'),
+    gang: await first('/gangs'),
+    entry: await first('/clock-entries?status=submitted'),
+    openEntry: await first('/clock-entries?status=open'),
+    payRun: await first('/pay-runs'),
+    vehicle: await first('/vehicles'),
+    item: await first('/equipment/items'),
+    payment: await first('/cis/payments'),
+  };
+  return { clients, records };
+};
+
+const param = (name, record) => (records) => ({ [name]: records[record].id });
+const idOf = (record) => param('id', record);
+const onJob = param('jobId', 'job');
+const onVehicle = param('vehicleId', 'vehicle');
+
+/** By who signs in: the owner, who can open everything, then what a supervisor and a worker see differently. */
+export const VISITS = {
+  alex: [
+    ['Home'],
+    ['Jobs'],
+    ['Hours'],
+    ['Menu'],
+    ['WhereNow'],
+    ['WhereNow', undefined, [/^Jay Okafor/]],
+    ['Workforce'],
+    ['Person', idOf('person')],
+    ['PersonForm', idOf('person')],
+    ['GangForm', idOf('gang')],
+    ['FinishForm', idOf('openEntry')],
+    ['OverrideForm'],
+    ['Entry', idOf('entry')],
+    ['Entry', idOf('entry'), [/^Reject$/]],
+    ['EntryForm', idOf('entry')],
+    ['PayRuns'],
+    ['NewPayRun'],
+    ['PayRun', idOf('payRun')],
+    ['ExportHours'],
+    ['Job', idOf('job')],
+    ['JobForm', idOf('job')],
+    ['AssignmentForm', onJob],
+    ['QuoteForm', param('jobId', 'lead')],
+    ['CostForm', onJob],
+    ['Reports'],
+    ['Vehicles'],
+    ['Vehicle', idOf('vehicle')],
+    ['VehicleForm', idOf('vehicle')],
+    ['BookingForm', (records) => ({ ...onVehicle(records), date: records.entry.work_date })],
+    ['DocumentForm', onVehicle],
+    ['MaintenanceForm', onVehicle],
+    ['Equipment'],
+    ['IssueForm'],
+    ['IssueForm', undefined, [/^Worker: /]],
+    ['ItemForm', idOf('item')],
+    ['Cis'],
+    ['CisPayment', idOf('payment')],
+    ['CisPaymentForm'],
+    ['CisVoidForm', idOf('payment')],
+    ['Settings'],
+    ['Company'],
+    ['CompanyForm'],
+    ['NotificationSettings'],
+  ],
+  mick: [['Home'], ['Hours'], ['GangClock'], ['Week']],
+  tom: [
+    ['Home'],
+    ['Clock'],
+    ['Hours'],
+    ['MissedShift'],
+    ['Job', idOf('job')],
+    ['SiteLogEditor', onJob],
+    ['SiteLogEditor', onJob, [/^Add signature$/]],
+    ['IssuedToMe'],
+    ['Outbox'],
+    ['Passkeys'],
+  ],
+};
