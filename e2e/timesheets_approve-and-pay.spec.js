@@ -82,12 +82,17 @@ test('exceptions come first: an overlap, a forgotten entry and an edit that race
   await tap(page, 'Enter the finish');
   await fill(page, 'Finish', '6');
   await choose(page, 'Forgot to clock out');
-  await firm.admin.patch(`/clock-entries/${forgotten.id}`, { version: forgotten.version, reason: 'Gate log', out_at: at('05:00', 2) });
+  await firm.admin.patch(`/clock-entries/${forgotten.id}`, {
+    version: forgotten.version,
+    reason: 'Gate log',
+    in_at: at('22:30', 1),
+    out_at: at('05:00', 2),
+  });
   await tap(page, 'Save');
   await expect(text(page, /has changed since you opened it/)).toBeVisible();
   await tap(page, /This entry has just changed.*05:00/);
   await tap(page, 'Save');
-  await expect(page.getByRole('heading', { name: '22:00 – 06:00 next day' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: '22:30 – 06:00 next day' })).toBeVisible();
 
   await page.goto(`${firm.office.url}/app/${entryPath(long)}`);
   await tap(page, 'Approve');

@@ -19,7 +19,9 @@ const TAPS = /^POST \/clock-entries/;
 let api;
 let worker;
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+const press = async (name) => {
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+};
 const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 beforeEach(async () => {
@@ -119,7 +121,7 @@ test('the ticking timer redraws only itself', async () => {
   await press('Clock in');
   await pass(5000);
   WeekSoFar.mockClear();
-  await pass(20_000);
+  for (let second = 0; second < 20; second++) await pass(1000);
   expect(screen.getByText(/^0:00:2[45]$/)).toBeOnTheScreen();
   expect(WeekSoFar).not.toHaveBeenCalled();
 });

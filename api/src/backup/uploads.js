@@ -1,10 +1,8 @@
 import { existsSync } from 'node:fs';
 import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { config } from '../config.js';
+import { FOLDER } from '../services/fileStore.js';
 import { replaceFile } from './replaceFile.js';
-
-const FOLDER = path.join(config.DATA_DIR, 'files');
 
 /** Call it after the database is dumped: a file is stored before its row, so each row then has its file. */
 export const dumpUploads = async (write) => {

@@ -3,7 +3,7 @@ import { mkdir, open, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { config } from '../config.js';
 
-const FOLDER = path.join(config.DATA_DIR, 'files');
+export const FOLDER = path.join(config.DATA_DIR, 'files');
 
 const syncFolder = async (folder) => {
   // Windows cannot open a folder, and does not need it synced.

@@ -1,9 +1,12 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useState } from 'react';
+import { CrashGuard } from '../components/CrashGuard';
 import { createQueryClient } from '../queries/core';
+import { reportCrash } from '../services/crashReports';
 import { hideSplash } from '../services/device/splash';
 import { useSession } from '../services/session';
+import { cacheOf } from '../services/stored';
 import { colours } from '../utils/theme';
 import { linking } from './linking';
 import { SignedIn } from './SignedIn';
@@ -37,5 +40,13 @@ export const Root = () => {
   const visit = `${user?.id} ${expired}`;
   const [firstVisit, setFirstVisit] = useState(visit);
   if (firstVisit && visit !== firstVisit) setFirstVisit(null);
-  return <Visit key={visit} user={user} expired={expired} isFirst={visit === firstVisit} />;
+  const startAgain = () => {
+    if (user?.id) cacheOf(user.id).clear();
+    setFirstVisit(null);
+  };
+  return (
+    <CrashGuard key={visit} onCrash={reportCrash} onRestart={startAgain}>
+      <Visit user={user} expired={expired} isFirst={visit === firstVisit} />
+    </CrashGuard>
+  );
 };

@@ -6,4 +6,9 @@ export const Stack = createStackNavigator();
 /** Screens draw their own headers, and scroll inside the window rather than with it. */
 export const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 
-export const SHARED_SCREENS = Object.entries(SCREENS).map(([name, { component }]) => <Stack.Screen key={name} name={name} component={component} />);
+// A typed address may leave out an id. The screen then says "not found" instead of failing.
+const NO_PARAMS = {};
+
+export const SHARED_SCREENS = Object.entries(SCREENS).map(([name, { component }]) => (
+  <Stack.Screen key={name} name={name} component={component} initialParams={NO_PARAMS} />
+));

@@ -1,12 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
-import { byId, sortBy } from '../../../rules/collections.js';
+import { byId, groupBy, sortBy } from '../../../rules/collections.js';
 import { flagsAt } from '../../../rules/flags.js';
 import { isOffice } from '../../../rules/roles.js';
 import { gangIdsOn, stopsOn } from '../../../rules/rota.js';
 import { ACTIVITIES } from '../../../rules/shifts.js';
 import { londonDate, MINUTE } from '../../../rules/time.js';
-import { withLocalTaps } from '../services/outbox/localEntries.js';
+import { runningEntry, withLocalTaps } from '../services/outbox/localEntries.js';
 import { useNow } from '../utils/useNow';
 import { readOptions, useMe, useRead } from './core';
 import { useOutbox } from './outbox';
@@ -47,10 +47,8 @@ export const useClockPlan = ({ wholeCompany } = {}) => {
       const activities = me.company.activities_enabled ? Object.keys(ACTIVITIES) : [];
       return [...stops, ...activities.map((activity) => ({ id: activity, activity, gang_id: gangIds[0] ?? null }))];
     };
-    const openEntryOf = (userId) => {
-      const open = entries.filter((entry) => entry.user_id === userId && entry.status === 'open');
-      return open.find((entry) => !entry.not_accepted) ?? open[0];
-    };
+    const entriesOf = groupBy(entries, (entry) => entry.user_id);
+    const openEntryOf = (userId) => runningEntry(entriesOf.get(userId) ?? [], now);
     return { ...plan, date, entries, placesOf, openEntryOf, gangIdsOf: (userId) => gangIdsOn(plan.memberships, userId, date) };
   }, [plan, known, now, me.company.activities_enabled]);
 

@@ -29,7 +29,12 @@ export const useClocking = () => {
     outbox.add(items, fix && fix.then((found) => (item) => fixFor(item, isMine(item) && found)));
   };
 
+  const refusedFinishesOf = (entry) =>
+    outbox.getSnapshot().items.filter((item) => item.entry_id === entry.id && item.kind === 'clock_out' && item.state === 'refused');
+
   return {
+    refusedFinishesOf,
+
     clockIn: (people, place, more) => {
       const now = nowInstant();
       storeTaps(people.map((person) => inItem(person, place, { in_at: now, ...more })));
@@ -44,11 +49,8 @@ export const useClocking = () => {
 
     /** A finish that was typed. It takes the place of any clock-out of that entry that was not accepted. */
     claimFinish: (entry, tap) => {
-      const refused = outbox
-        .getSnapshot()
-        .items.filter((item) => item.entry_id === entry.id && item.kind === 'clock_out' && item.state === 'refused');
       outbox.replace(
-        refused.map((item) => item.id),
+        refusedFinishesOf(entry).map((item) => item.id),
         [outItem(entry, { ...tap, claimed: true })],
       );
     },

@@ -12,8 +12,9 @@ const NONE = [];
 const draw = ({ roll, as_of: asOf }, known) => {
   const [start, end] = [startOfDay(roll.date), endOfDay(roll.date)];
   const onRoll = new Set(roll.entries.map((entry) => entry.id));
-  const local = known.filter((entry) => !onRoll.has(entry.id) && entry.site_address);
-  const jobs = byId([...local.map((entry) => ({ id: entry.job_id, site_address: entry.site_address })), ...roll.jobs]);
+  // This phone may know of a job that the roll does not.
+  const named = known.filter((entry) => entry.job_id).map((entry) => ({ id: entry.job_id, site_address: entry.site_address ?? 'Another site' }));
+  const jobs = byId([...named, ...roll.jobs]);
   const entries = known
     .filter((entry) => onRoll.has(entry.id) || (!entry.not_accepted && entry.in_at < end && (entry.out_at ?? end) > start))
     .map((entry) => ({ ...entry, site_address: jobs.get(entry.job_id)?.site_address }));

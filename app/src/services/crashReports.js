@@ -21,5 +21,6 @@ const start = async () => {
 /** A browser that opens with no signal cannot load Sentry. The app carries on, and tries again when it has something to report. */
 export const startCrashReports = () => (started ??= start().catch(() => (started = null)));
 
-export const reportFailedSync = async (item, error) =>
-  (await startCrashReports())?.captureException(error, { tags: { where: `Syncing ${item.kind}`, code: error.code ?? 'bad_reply' } });
+export const reportCrash = async (error, tags) => (await startCrashReports())?.captureException(error, { tags });
+
+export const reportFailedSync = (item, error) => reportCrash(error, { where: `Syncing ${item.kind}`, code: error.code ?? 'bad_reply' });

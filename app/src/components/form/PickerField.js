@@ -39,7 +39,7 @@ export const PickerField = ({ name, label, hint, list, options, onSearch, onPick
   };
 
   return (
-    <Labelled label={label} hint={hint} error={error}>
+    <Labelled label={label} hint={hint} error={error && !chosen.length && !optional ? 'Choose one.' : error}>
       <Tap aria-label={`${label}: ${summary}`} onPress={() => searchFor('')}>
         <Opener $wrong={Boolean(error)}>
           <Grow>

@@ -1,8 +1,8 @@
-import { useEffect, useRef, useState } from 'react';
 import { Pressable } from 'react-native';
 import styled from 'styled-components/native';
 import { Strong } from '../../components/Type';
 import { useAction } from '../../components/useAction';
+import { useRest } from '../../components/useRest';
 import { colours } from '../../utils/theme';
 
 const REST_MS = 2000;
@@ -10,17 +10,10 @@ const PRESSED = { transform: [{ scale: 0.96 }] };
 
 /** It rests for a moment after a tap, so that a double tap in gloves does not clock straight out again. */
 export const BigButton = ({ label, fill, onPress, children }) => {
-  const timer = useRef(null);
-  const [resting, setResting] = useState(false);
-  useEffect(() => () => clearTimeout(timer.current), []);
+  const [resting, rest] = useRest(REST_MS);
   const [press] = useAction(() => {
-    if (timer.current) return;
     onPress();
-    setResting(true);
-    timer.current = setTimeout(() => {
-      timer.current = null;
-      setResting(false);
-    }, REST_MS);
+    rest();
   });
 
   return (

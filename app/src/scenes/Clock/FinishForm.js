@@ -1,12 +1,13 @@
 import { useRef } from 'react';
 import { clockOutTap } from '../../../../rules/schemas/entries.js';
 import { placeOf } from '../../../../rules/shifts.js';
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { FormScreen } from '../../components/form/FormScreen';
+import { TickField } from '../../components/form/TickField';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Body } from '../../components/Type';
+import { useClockDraft } from '../../queries/clockDraft';
 import { useClocking } from '../../queries/clocking';
 import { useClockPlan } from '../../queries/clockPlan';
 import { useMe } from '../../queries/core';
@@ -14,10 +15,13 @@ import { firstName, recently } from '../../utils/format';
 import { ShiftFields } from '../Timesheets/ShiftFields';
 import { readShift, shiftAsTyped } from '../Timesheets/shiftTimes';
 
-export const FinishForm = ({ navigation, route }) => {
+const schema = clockOutTap.partial();
+
+export const FinishForm = ({ route }) => {
   const me = useMe();
   const plan = useClockPlan({ wholeCompany: true });
-  const { claimFinish, clockOut } = useClocking();
+  const { claimFinish, clockOut, refusedFinishesOf } = useClocking();
+  const { draft, clear } = useClockDraft();
   // Held from when it was found, so that the form stays as it is while it saves and closes.
   const held = useRef(null);
   held.current ??= plan.entries.find((entry) => entry.id === route.params.id && !entry.out_at);
@@ -31,23 +35,27 @@ export const FinishForm = ({ navigation, route }) => {
 
   const mine = held.current.user_id === me.id;
   const entry = { user_name: plan.people.find((person) => person.id === held.current.user_id)?.name, ...held.current };
-  const finishNow = () => {
-    clockOut([entry]);
-    navigation.goBack();
+  const { note, break_minutes: breakMinutes } = refusedFinishesOf(entry).pop()?.body ?? (mine ? draft : {});
+  const save = (tap) => {
+    if (tap.out_at) claimFinish(entry, { ...tap, note });
+    else clockOut([entry], { ...tap, note });
+    if (mine) clear();
   };
+  // Finishing now is a tap like any other, so it has no typed finish.
+  const toRequest = (values) => (values.finishing_now ? { break_minutes: values.break_minutes } : readShift(values, entry));
   return (
     <FormScreen
       title={`When did ${mine ? 'you' : firstName(entry.user_name)} finish?`}
-      schema={clockOutTap}
-      initial={shiftAsTyped(entry)}
-      toRequest={(values) => readShift(values, entry)}
-      onSave={(tap) => claimFinish(entry, tap)}
+      schema={schema}
+      initial={{ ...shiftAsTyped(entry), break_minutes: breakMinutes ?? 0 }}
+      toRequest={toRequest}
+      onSave={save}
       submitLabel="Send finish time"
-      footer={<Button look="quiet" label="Still working: clock out now" onPress={finishNow} />}
     >
       <Body>
         Clocked in at {placeOf(entry)}, {recently(entry.in_at)}. A typed time is checked by the approver.
       </Body>
+      <TickField name="finishing_now" label="Finishing now" hint="The shift has run until this moment." />
       <ShiftFields entry={entry} finishOnly />
     </FormScreen>
   );

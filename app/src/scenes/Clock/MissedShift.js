@@ -34,9 +34,10 @@ export const MissedShift = ({ route }) => {
   const { claimShift } = useClocking();
   const { userId = me.id, date = plan.date, entryId } = route.params ?? {};
   const [id] = useState(entryId ?? uuid);
-  const [picked, setPicked] = useState(null);
   const refused = plan.entries.find((entry) => entry.id === entryId);
-  const place = picked ?? refused ?? likelyPlace(plan, userId, date);
+  // Settled once, so that a refetch cannot change the job behind what the field shows.
+  const [place, setPlace] = useState();
+  if (place === undefined && plan.query.data) setPlace(refused ?? likelyPlace(plan, userId, date) ?? null);
   const where = { job_id: place?.job_id, activity: place?.activity };
 
   const save = (tap) => {
@@ -61,7 +62,7 @@ export const MissedShift = ({ route }) => {
           submitLabel="Send for approval"
         >
           <WhoField plan={plan} />
-          <PlaceField plan={plan} onPlace={setPicked} initialTitle={place && placeOf(place)} />
+          <PlaceField plan={plan} onPlace={setPlace} initialTitle={place && placeOf(place)} />
           <ShiftFields />
           <ReasonField label="Why was it not clocked?" common={REASONS} />
         </FormScreen>

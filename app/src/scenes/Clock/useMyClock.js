@@ -32,6 +32,7 @@ export const useMyClock = () => {
     clockIn: () => {
       clocking.clockIn([me], place, { note: draft.note });
       clear();
+      choose(null);
     },
     clockOut: (nextPlace) => {
       clocking.clockOut([{ ...open, user_name: me.name }], draft, nextPlace);

@@ -23,7 +23,7 @@ export const Home = ({ navigation }) => {
   return (
     <Screen title={`Hello, ${firstName(me.name)}`} note={dayName(clock.plan.date)}>
       {isOffice(me) && <SetUp />}
-      <Rejections entries={clock.entries} />
+      <Rejections entries={clock.entries.filter((entry) => entry !== clock.open)} />
       {clocks && <ClockPanel clock={clock} />}
       {clocks && (
         <Across $wrap>

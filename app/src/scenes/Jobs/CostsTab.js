@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { pounds } from '../../../../rules/money.js';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { Loaded } from '../../components/Loaded';
+import { OutOfDate } from '../../components/OutOfDate';
 import { useCosts, useProfit } from '../../queries/costs';
 import { dotted, inWords } from '../../utils/format';
 import { ProfitPanel } from './ProfitPanel';
@@ -15,7 +15,7 @@ export const CostsTab = ({ job }) => {
   const open = (id) => navigation.navigate('CostForm', { jobId: job.id, ...(id && { id }) });
   return (
     <>
-      {Boolean(profit.error && profit.data) && <Banner title="Showing what was last loaded" message={profit.error.message} />}
+      <OutOfDate query={profit} />
       <Loaded query={profit}>{(figures) => <ProfitPanel figures={figures} />}</Loaded>
       <Button label="Add a cost" onPress={() => open()} />
       <Loaded query={costs}>

@@ -8,6 +8,7 @@ import { Field } from '../../components/form/Field';
 import { InlineForm } from '../../components/form/InlineForm';
 import { Across } from '../../components/Layout';
 import { ask } from '../../components/prompts';
+import { useRest } from '../../components/useRest';
 import { useJobActions } from '../../queries/jobs';
 import { inWords, optionsFrom } from '../../utils/format';
 
@@ -20,9 +21,10 @@ const COMPLETE = {
 export const StageButtons = ({ job }) => {
   const { move } = useJobActions(job);
   const [goingBack, setGoingBack] = useState(false);
+  const [resting, rest] = useRest();
   const { forward, back } = movesFrom(job.stage);
   const backLabel = job.stage === 'lost' ? 'Reopen' : 'Move back';
-  const goForward = async (stage) => (stage !== 'completed' || (await ask(COMPLETE))) && move(stage);
+  const goForward = async (stage) => (stage !== 'completed' || (await ask(COMPLETE))) && move(stage).then(rest);
 
   return (
     <>
@@ -31,6 +33,7 @@ export const StageButtons = ({ job }) => {
           <Button
             key={stage}
             grow
+            disabled={resting}
             label={`Mark ${inWords(stage).toLowerCase()}`}
             look={stage === 'lost' ? 'secondary' : 'primary'}
             onPress={() => goForward(stage)}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { pick } from '../../../../rules/collections.js';
+import { LIMITS } from '../../../../rules/limits.js';
 import { refusalOf } from '../../../../rules/refusal.js';
 import { checkTimes } from '../../../../rules/shifts.js';
 import { Button } from '../../components/Button';
@@ -24,7 +25,12 @@ const useRemedy = (items) => {
 
   const { body, label } = first;
   if (!finish && !body.out_at) return { label: 'Clock out', onPress: () => clockOut([{ ...label, ...body }]) };
-  const shift = { break_minutes: 0, ...body, ...pick(finish?.body ?? {}, ['out_at', 'break_minutes']), note: finish?.body.note ?? body.note };
+  const shift = {
+    break_minutes: 0,
+    ...body,
+    ...pick(finish?.body ?? {}, ['out_at', 'break_minutes']),
+    note: [body.note, finish?.body.note].filter(Boolean).join('\n').slice(0, LIMITS.note),
+  };
   if (!finish || refusalOf(() => checkTimes(shift)))
     return { label: 'Correct and send', onPress: () => navigation.navigate('MissedShift', { entryId: body.id }) };
   const reason = `Clocked on the phone but not accepted: ${first.error}`;

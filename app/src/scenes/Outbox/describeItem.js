@@ -7,5 +7,8 @@ export const describeItem = (item) => {
   if (!isClockItem(item)) return item.label;
   const { in_at: start, out_at: finish } = item.body;
   const action = (start && finish && 'Missed shift') || (start ? 'Clock in' : 'Clock out');
-  return { title: dotted(action, item.label.user_name), detail: dotted(placeOf(item.label), dateAndTime(start ?? finish)) };
+  return {
+    title: dotted(action, item.label.user_name),
+    detail: dotted(placeOf(item.label), [start, finish].filter(Boolean).map(dateAndTime).join(' to ')),
+  };
 };

@@ -25,7 +25,8 @@ export const NewPayRun = ({ navigation, route }) => {
   const rows = preview.data?.rows ?? [];
 
   const save = async (values) => {
-    if (preview.data && !rows.length) throw invalid('Every approved hour up to this date is already in a pay run.', 'to');
+    if (!preview.data) throw new Error('Wait for the totals to load, so that you can see what is left out.');
+    if (!rows.length) throw invalid('Every approved hour up to this date is already in a pay run.', 'to');
     navigation.replace('PayRun', { id: (await make(values)).id });
   };
 

@@ -14,12 +14,21 @@ import { readShift, shiftAsTyped } from './shiftTimes';
 
 const REASONS = ['Forgot to clock out', 'Clocked in late', 'Break not taken off', 'Wrong job'];
 
+const valuesOf = (entry) => ({ ...shiftAsTyped(entry), job_id: entry.job_id });
+
 export const EntryForm = ({ route }) => {
   const query = useEntry(route.params.id);
   const { edit } = useDecisions();
   // The version that the user has seen. If the entry changes while they type, they are shown it before they can save over it.
   const [seen, setSeen] = useState(null);
   if (query.data && !seen) setSeen(query.data);
+
+  // Fields that the user has not touched take the newer values, so that saving does not undo the other change.
+  const catchUp = ({ values, setValues }) => {
+    const before = valuesOf(seen);
+    setValues({ ...valuesOf(query.data), ...Object.fromEntries(Object.entries(values).filter(([field, value]) => value !== before[field])) });
+    setSeen(query.data);
+  };
 
   const toRequest = (values) => ({
     version: seen.version,
@@ -31,21 +40,15 @@ export const EntryForm = ({ route }) => {
   return (
     <EditOrCreate id query={query}>
       {(entry) => (
-        <FormScreen
-          title="Edit hours"
-          schema={entryEdit}
-          initial={{ ...shiftAsTyped(entry), job_id: entry.job_id }}
-          toRequest={toRequest}
-          onSave={(change) => edit(entry, change)}
-        >
-          {({ isSubmitting }) => (
+        <FormScreen title="Edit hours" schema={entryEdit} initial={valuesOf(entry)} toRequest={toRequest} onSave={(change) => edit(entry, change)}>
+          {(form) => (
             <>
-              {entry.version > seen?.version && !isSubmitting && (
+              {entry.version > seen?.version && !form.isSubmitting && (
                 <Banner
                   title="This entry has just changed"
-                  message={dotted(timesAndHours(entry), statusOf(entry).label)}
+                  message={dotted(placeOf(entry), timesAndHours(entry), statusOf(entry).label)}
                   action="Edit anyway"
-                  onPress={() => setSeen(entry)}
+                  onPress={() => catchUp(form)}
                 />
               )}
               {entry.status === 'rejected' && (

@@ -9,7 +9,7 @@ import { EntryRow } from './EntryRow';
 import { WeekGrid } from './WeekGrid';
 
 /** One gang's week. The pending grid also shows what is approved already, ticked, so that no day looks missing. */
-export const GangSheet = ({ gang, week, tab, onApprove }) => {
+export const GangSheet = ({ gang, week, tab, approval }) => {
   if (tab === 'rejected') {
     return (
       <Column $gap={8}>
@@ -32,7 +32,7 @@ export const GangSheet = ({ gang, week, tab, onApprove }) => {
         <Small bold>{hoursAndMinutes(totalMinutes(entries))}</Small>
       </Across>
       <WeekGrid entries={entries} week={week} />
-      {tab === 'pending' && <ApproveButton entries={entries} onApprove={onApprove} />}
+      {tab === 'pending' && <ApproveButton entries={entries} approval={approval} />}
     </Sheet>
   );
 };

@@ -45,13 +45,16 @@ export const ShiftFields = ({ entry, finishOnly }) => {
   refusalOf(() => (shift = readShift(values, entry)));
   const isLong = Boolean(shift) && toMs(shift.out_at) - toMs(shift.in_at) > LONG_SHIFT;
 
+  const breakField = <Field name="break_minutes" label="Unpaid break, in minutes" kind={BREAK} />;
+  if (values.finishing_now) return breakField;
+
   return (
     <>
       {!finishOnly && <Field name="date" label="Date" kind="date" />}
       {!finishOnly && <Field name="in_at" label="Start" kind={START} />}
       <Field name="out_at" label="Finish" kind={FINISH} />
       {spansDays && <Field name="finish_date" label="Finish date" kind="date" />}
-      <Field name="break_minutes" label="Unpaid break, in minutes" kind={BREAK} />
+      {breakField}
       {shift && (
         <Banner
           tone={isLong ? 'warn' : 'good'}

@@ -29,7 +29,7 @@ export const Timesheets = ({ navigation, route }) => {
   const setWeek = (monday) => navigation.setParams({ week: monday });
   const board = useBoard(week, tab);
   const pending = usePendingCount();
-  const { approve, refusals } = useBulkApproval();
+  const { approval, refusals } = useBulkApproval();
   const upTo = [addDays(week, 6), today()].sort()[0];
 
   const header = tab === 'pending' && (
@@ -37,7 +37,7 @@ export const Timesheets = ({ navigation, route }) => {
       <OtherWeeks weeks={pending.data?.weeks ?? []} week={week} onOpen={setWeek} />
       <Exceptions week={week} />
       {office && board.rows.length > 1 && (
-        <ApproveButton all partial={board.hasNextPage} entries={board.rows.flatMap((gang) => gang.entries)} onApprove={approve} />
+        <ApproveButton all partial={board.hasNextPage} entries={board.rows.flatMap((gang) => gang.entries)} approval={approval} />
       )}
     </>
   );
@@ -60,7 +60,7 @@ export const Timesheets = ({ navigation, route }) => {
         list={board}
         header={header}
         empty={EMPTY[tab]}
-        renderRow={(gang) => <GangSheet gang={gang} week={week} tab={tab} onApprove={approve} />}
+        renderRow={(gang) => <GangSheet gang={gang} week={week} tab={tab} approval={approval} />}
       />
       {refusals}
     </Screen>

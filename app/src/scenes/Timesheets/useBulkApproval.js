@@ -2,16 +2,20 @@ import { useState } from 'react';
 import { Banner } from '../../components/Banner';
 import { BottomSheet } from '../../components/BottomSheet';
 import { toast } from '../../components/prompts';
+import { useRest } from '../../components/useRest';
 import { useDecisions } from '../../queries/entries';
 import { counted, dayName, dotted } from '../../utils/format';
 
-/** `approve(entries)`, and a sheet to render that says why any were refused. */
+/** `approval` for ApproveButton, and a sheet to render that says why any were refused. */
 export const useBulkApproval = () => {
   const { approveAll } = useDecisions();
   const [outcome, setOutcome] = useState(null);
+  // Once a gang is approved, the next one's button can slide under the finger.
+  const [resting, rest] = useRest(1000);
 
   const approve = async (entries) => {
     const { approved, refused } = await approveAll(entries);
+    rest();
     if (!refused.length) toast(`${counted(approved.length, 'entry', 'entries')} approved`);
     else setOutcome({ approved, refused: refused.map(({ id, error }) => ({ error, ...entries.find((entry) => entry.id === id) })) });
   };
@@ -23,5 +27,5 @@ export const useBulkApproval = () => {
       ))}
     </BottomSheet>
   );
-  return { approve, refusals };
+  return { approval: { approve, resting }, refusals };
 };

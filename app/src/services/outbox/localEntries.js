@@ -1,5 +1,7 @@
 import { byId, groupBy, pick } from '../../../../rules/collections.js';
 import { settle } from '../../../../rules/settle.js';
+import { startsInside } from '../../../../rules/shifts.js';
+import { MINUTE, toMs } from '../../../../rules/time.js';
 import { isClockItem } from './clockItems.js';
 
 const applyItem = (entry, { kind, body, label, state }) => {
@@ -25,8 +27,18 @@ const applyItem = (entry, { kind, body, label, state }) => {
   return { ...entry, ...finish, pending: !refused };
 };
 
-const settled = (entries) =>
-  settle(entries, []).map((outcome, index) => ({ ...entries[index], ...pick(outcome, ['status', 'minutes', 'work_date']) }));
+// The entry that made an old clock-in a duplicate may not be on this phone, so the server's word on that stands.
+const isKnownDuplicate = (entry) => entry.status === 'rejected' && !entry.out_at;
+
+const settled = (entries) => {
+  const outcomes = byId(
+    settle(
+      entries.filter((entry) => !isKnownDuplicate(entry)),
+      [],
+    ),
+  );
+  return entries.map((entry) => ({ ...entry, ...pick(outcomes.get(entry.id) ?? {}, ['status', 'minutes', 'work_date']) }));
+};
 
 /**
  * Entries as this phone knows them: the server's, then what it has sent since they were fetched (`sentBefore` counts the sends
@@ -48,4 +60,21 @@ export const withLocalTaps = (entries, sentBefore, { items, receipts }) => {
   return [...groupBy(known.values(), (entry) => (entry.not_accepted ? entry.id : entry.user_id)).values()].flatMap((own) =>
     touched.has(own[0].user_id) ? settled(own) : own,
   );
+};
+
+const CLOCK_DIFFERENCE = 10 * MINUTE;
+
+/**
+ * Of one person's entries, in start order, the one that a clock-out should finish. That is the open one; or else a last clock-in that is a
+ * duplicate only because another phone's clock, or a typed time, put the finish before it a little late. Its clock-out is still taken.
+ */
+export const runningEntry = (entries, now) => {
+  const open = entries.filter((entry) => entry.status === 'open');
+  if (open.length) return open.find((entry) => !entry.not_accepted) ?? open[0];
+  const last = entries[entries.length - 1];
+  if (!last || last.out_at || last.dismissed) return undefined;
+  const covering = entries.filter((entry) => entry.out_at && entry.status !== 'rejected' && startsInside(last, entry));
+  const barelyCovers = (entry) =>
+    toMs(entry.out_at) > now || (toMs(entry.out_at) - toMs(last.in_at) < CLOCK_DIFFERENCE && toMs(last.in_at) - toMs(entry.in_at) > CLOCK_DIFFERENCE);
+  return covering.length && covering.every(barelyCovers) ? last : undefined;
 };

@@ -4,6 +4,7 @@ import { openQueue } from './queue.js';
 const ATTEMPTS = 5;
 const OFFLINE_RETRY_MS = 3000;
 const FAILED_RETRY_MS = 60_000;
+const LONGEST_HOLD_MS = 6000;
 
 /**
  * Sends stored writes. Each lane goes one item at a time, in order, and no lane waits for another.
@@ -11,7 +12,6 @@ const FAILED_RETRY_MS = 60_000;
  */
 export const createOutbox = ({ storage, key, send, onFailed, onGone }) => {
   const listeners = new Set();
-  const held = new Set();
   const retryAt = new Map();
   const busyLanes = new Map();
   let progress = {};
@@ -24,10 +24,17 @@ export const createOutbox = ({ storage, key, send, onFailed, onGone }) => {
   const queue = openQueue(storage, key, refresh);
   refresh();
 
+  // A hold is stored, so that the app's other tabs respect it. One left by a restart has nobody to end it.
+  const heldSince = new Map(snapshot.items.map((item) => [item.id, -Infinity]));
+  const isHeld = (item) => {
+    if (item.held && !heldSince.has(item.id)) heldSince.set(item.id, performance.now());
+    return Boolean(item.held) && performance.now() - heldSince.get(item.id) < LONGEST_HOLD_MS;
+  };
+
   const nextIn = (lane) => {
     const { items } = queue.read();
     const waiting = items.filter((item) => item.lane === lane && item.state !== 'refused');
-    const isReady = (item) => !held.has(item.id) && !(retryAt.get(item.id) > performance.now()) && !items.some((other) => other.id === item.needs);
+    const isReady = (item) => !isHeld(item) && !(retryAt.get(item.id) > performance.now()) && !items.some((other) => other.id === item.needs);
     return (waiting[0]?.unordered ? waiting : waiting.slice(0, 1)).find(isReady);
   };
 
@@ -90,13 +97,11 @@ export const createOutbox = ({ storage, key, send, onFailed, onGone }) => {
 
     /** Stores the items in one write, or throws. `extra` may promise more of each one's body, such as a fix; a restart goes without it. */
     add: (items, extra) => {
-      queue.swap([], items);
+      queue.swap([], extra ? items.map((item) => ({ ...item, held: true })) : items);
       if (!extra) return flush();
-      for (const item of items) held.add(item.id);
-      return extra
-        .then((moreFor) => items.forEach((item) => queue.update(item.id, ({ body }) => ({ body: { ...body, ...moreFor(item) } }))))
-        .finally(() => items.forEach((item) => held.delete(item.id)))
-        .then(flush, flush);
+      const release = (moreFor) =>
+        items.forEach((item) => queue.update(item.id, ({ body }) => ({ held: false, body: { ...body, ...moreFor(item) } })));
+      return extra.then(release).then(flush, flush);
     },
 
     /** Tries everything now, failed items too. */

@@ -1,6 +1,6 @@
 // The stored half of the outbox: one JSON document, read afresh before every change because a browser's tabs share it.
 //
-// An item is { id, kind, lane, path, body, label, needs?, unordered?, file?, state, attempts, error }.
+// An item is { id, kind, lane, path, body, label, needs?, unordered?, file?, held?, state, attempts, error }.
 // `state` is 'pending', 'failed' or 'refused'. `needs` names an item that must be accepted first.
 // A receipt is the server's copy of an entry just sent. It stands in for the item until the screens' own data catches up.
 
