@@ -83,4 +83,7 @@ test('the demo firm: problems first, counts as filters, search, the day and the 
   await openTab(page, 'Sites');
   await tap(page, /^14 Elm Road · /);
   await expect(text(page, 'Elmwood Roofing')).toBeVisible();
+  await openTab(page, 'Gang');
+  await tap(page, 'Hours on this job');
+  await expect(button(page, /Col Sutton · 14 Elm Road.*Open/)).toBeVisible();
 });

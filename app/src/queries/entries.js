@@ -7,6 +7,8 @@ const GANGS_PER_PAGE = 8;
 
 export const useEntry = (id) => useRead(`/clock-entries/${id}`, { topics: TOPICS });
 
+export const useEntries = (filters) => useList('/clock-entries', { query: filters, topics: TOPICS });
+
 export const useHistory = (id) => useList('/audit-events', { query: { entity_id: id }, topics: ['entries'], whole: true });
 
 /** With no `week`, the present one, which is kept for when there is no signal. */

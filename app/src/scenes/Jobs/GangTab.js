@@ -30,6 +30,7 @@ export const GangTab = ({ job }) => {
         }
       </Loaded>
       {office && <Button label="Assign a gang" onPress={() => open()} />}
+      <Button look="secondary" label="Hours on this job" onPress={() => navigation.navigate('JobHours', { jobId: job.id })} />
     </>
   );
 };

@@ -2,10 +2,12 @@ import { CalendarCheck } from 'lucide-react-native';
 import { APPROVERS } from '../../../../rules/roles.js';
 import { Entry } from './Entry';
 import { EntryForm } from './EntryForm';
+import { JobHours } from './JobHours';
 import { Week } from './Week';
 
 export default {
   Week: { component: Week, menu: { label: 'My hours', Icon: CalendarCheck, who: APPROVERS } },
   Entry: { component: Entry },
+  JobHours: { component: JobHours },
   EntryForm: { component: EntryForm },
 };

@@ -1,3 +1,6 @@
+// Otherwise a browser that is short of space may delete the outbox.
+navigator.storage?.persist();
+
 export const storage = {
   read: (key) => localStorage.getItem(key),
   write: (key, text) => localStorage.setItem(key, text),
