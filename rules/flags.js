@@ -9,7 +9,7 @@ export const FLAG_WORDS = {
   clock_skew: 'The phone’s clock was wrong',
   claimed: 'Times claimed, not tapped on the day',
   unassigned: 'Not assigned to this job',
-  second_finish: 'Clocked out twice, at different times',
+  second_finish: 'Two clock-outs that disagree',
   far_from_site: 'Clocked in away from the site',
   no_rate: 'No pay rate set',
 };

@@ -13,12 +13,18 @@ const isSkewed = (tap, now) =>
 
 const hasFix = (lat, lng) => typeof lat === 'number' && typeof lng === 'number';
 
+/** How far an entry's clock-in fix was from a job's pin, and whether that is too far. */
+export const measureFromSite = (entry, job) => {
+  const known = hasFix(entry.in_lat, entry.in_lng) && hasFix(job?.site_lat, job?.site_lng);
+  const distance = known ? metresBetween({ lat: entry.in_lat, lng: entry.in_lng }, { lat: job.site_lat, lng: job.site_lng }) : null;
+  return { ...entry, distance_m: distance, flags: setFlags(entry.flags, { far_from_site: distance > SITE_RADIUS_M + (entry.in_accuracy_m ?? 0) }) };
+};
+
 /** `placement` is { job, gang_id, unassigned }, as `placeTap` found it. Returns a step for `changesFrom`. */
 export const startEntry = (tap, { actor, placement, now }) => {
   const { job } = placement;
   const userId = tap.user_id ?? actor.id;
   const fix = userId === actor.id && hasFix(tap.in_lat, tap.in_lng) ? { lat: tap.in_lat, lng: tap.in_lng } : null;
-  const distance = fix && hasFix(job?.site_lat, job?.site_lng) ? metresBetween(fix, { lat: job.site_lat, lng: job.site_lng }) : null;
   const entry = {
     id: tap.id,
     user_id: userId,
@@ -33,7 +39,6 @@ export const startEntry = (tap, { actor, placement, now }) => {
     in_accuracy_m: (fix && tap.in_accuracy_m) ?? null,
     out_lat: null,
     out_lng: null,
-    distance_m: distance,
     note: tap.note ?? null,
     reason: tap.reason ?? null,
     status: tap.out_at ? 'submitted' : 'open',
@@ -50,11 +55,10 @@ export const startEntry = (tap, { actor, placement, now }) => {
       clock_skew: isSkewed(tap, now),
       claimed: Boolean(tap.out_at) || !actor.active,
       unassigned: placement.unassigned,
-      far_from_site: distance > SITE_RADIUS_M + (tap.in_accuracy_m ?? 0),
     }),
   };
   checkTimes(entry);
-  return { entry, action: tap.out_at ? 'claimed' : 'clocked_in', reason: tap.reason };
+  return { entry: measureFromSite(entry, job), action: tap.out_at ? 'claimed' : 'clocked_in', reason: tap.reason };
 };
 
 const withNote = (note, addition) => (!addition || note?.includes(addition) ? note : [note, addition].filter(Boolean).join('\n'));
@@ -77,10 +81,12 @@ export const finishEntry = (entry, tap, { actor, now }) => {
   const stands = !frozen && (!entry.out_at || beats(finish, entry));
   const fix = entry.user_id === actor.id && hasFix(tap.out_lat, tap.out_lng);
   const finishes = [entry.out_at ?? finish.out_at, ...entry.finish_taps.map((key) => key.split(' ')[1])];
+  // One of two different breaks would otherwise be dropped, and paid, with nobody told.
+  const breaksDiffer = !frozen && Boolean(entry.out_at) && entry.break_minutes !== finish.break_minutes;
   const raised = [
     isSkewed(tap, now) && 'clock_skew',
     (tap.claimed || !actor.active) && 'claimed',
-    finishes.some((other) => Math.abs(toMs(other) - toMs(finish.out_at)) > TOLERANCE) && 'second_finish',
+    (breaksDiffer || finishes.some((other) => Math.abs(toMs(other) - toMs(finish.out_at)) > TOLERANCE)) && 'second_finish',
   ];
   return {
     action: !entry.out_at && stands ? 'clocked_out' : 'clocked_out_again',

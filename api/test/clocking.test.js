@@ -88,6 +88,17 @@ describe('flags', () => {
     assertHas(await workDay(worker, job, '2025-02-04', { ...fix, in_accuracy_m: 150 }), { ...fix, flags: [] });
     assertHas(await workDay(worker, job, '2025-02-05'), { in_lat: null, flags: ['no_location'] });
   });
+
+  test('an entry moved to another job is measured from that job’s pin', async () => {
+    const { worker, office, gang, addJob } = await smallFirm(server);
+    const [wrong, right] = [
+      await addJob('Wrong', gang, { site_lat: 53.9, site_lng: -1.55 }),
+      await addJob('Right', gang, { site_lat: 53.8, site_lng: -1.55 }),
+    ];
+    const { id, version, flags } = await workDay(worker, wrong, '2025-02-03', { in_lat: 53.8, in_lng: -1.55 });
+    assert.deepEqual(flags, ['far_from_site']);
+    assertHas(await office.patch(`/clock-entries/${id}`, { version, reason: 'Wrong job', job_id: right.id }), { distance_m: 0, flags: [] });
+  });
 });
 
 describe('clocking for others', () => {
@@ -96,6 +107,13 @@ describe('clocking for others', () => {
     const entry = await clockIn(supervisor, job, at('08:00'), { user_id: worker.id, in_lat: 53.8, in_lng: -1.55 });
     const finished = await clockOut(supervisor, entry, at('16:00'), { out_lat: 53.8, out_lng: -1.55 });
     assertHas(finished, { user_id: worker.id, clocked_by: supervisor.id, in_lat: null, out_lat: null, cost_pence: undefined });
+  });
+
+  test('two clock-outs with different breaks are put before the approver', async () => {
+    const { supervisor, worker, job } = await smallFirm(server);
+    const entry = await clockIn(worker, job, at('08:00'));
+    await clockOut(supervisor, entry, at('16:00'));
+    assertHas(await clockOut(worker, entry, at('16:02'), { break_minutes: 30 }), { minutes: 480, flags: ['no_location', 'second_finish'] });
   });
 
   test('nobody clocks outside their own gang', async () => {

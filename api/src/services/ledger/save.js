@@ -3,8 +3,8 @@ import { AUDITED_FIELDS, auditedValues } from '../../../../rules/settle.js';
 import { prepared } from '../../db/connection.js';
 import { binder } from '../../models/store.js';
 
-const CHANGING = [...AUDITED_FIELDS, 'version', 'out_lat', 'out_lng', 'finish_taps', 'checked', 'edited'];
-const FIXED = ['id', 'user_id', 'in_lat', 'in_lng', 'in_accuracy_m', 'distance_m', 'reason', 'clocked_by', 'received_at'];
+const CHANGING = [...AUDITED_FIELDS, 'version', 'out_lat', 'out_lng', 'distance_m', 'finish_taps', 'checked', 'edited'];
+const FIXED = ['id', 'user_id', 'in_lat', 'in_lng', 'in_accuracy_m', 'reason', 'clocked_by', 'received_at'];
 const ALL = [...FIXED, ...CHANGING];
 const EVENT = 'entity_id, actor_id, action, reason, detail, before, after, at';
 

@@ -16,7 +16,7 @@ const SENTENCES = {
   claimed: (event) => `${event.actor_name} entered a missed shift at ${placeIn(event.after, event.after_site)}, ${timesOf(event.after)}.`,
   clocked_out: (event) => `${event.actor_name} clocked${whom(event)} out, ${dateAndTime(event.after.out_at)}.`,
   clocked_out_again: (event) =>
-    `${event.actor_name} also clocked${whom(event)} out, ${dateAndTime(event.detail.out_at)}. ${event.detail.stands ? 'This earlier time stands.' : 'No time was changed.'}`,
+    `${event.actor_name} also clocked${whom(event)} out, ${dateAndTime(event.detail.out_at)}, with a break of ${event.detail.break_minutes} min. ${event.detail.stands ? 'This one stands.' : 'No time was changed.'}`,
   approved: (event) => `${event.actor_name} approved ${whose(event)}.`,
   rejected: (event) => `${event.actor_name} rejected ${whose(event)}.`,
   edited: (event) => `${event.actor_name} edited ${whose(event)}.`,
