@@ -1,5 +1,5 @@
 import { clockIn } from '../api/test/support/firm.js';
-import { addDays, londonInstant, today } from '../rules/time.js';
+import { addDays, DAY, londonInstant, today } from '../rules/time.js';
 import { button, choose, fill, goTo, openFromMenu, openTab, pickOption, readyForOffline, signInThroughScreen, tap, text } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -73,7 +73,8 @@ test('unsent taps wait for their owner while someone else uses the phone', async
   await expect(text(page, 'The office has everything')).toBeVisible();
   expect(await firm.admin.get('/clock-entries')).toEqual([]);
 
-  await tap(page, 'Back');
+  await page.reload();
+  await goTo(page, 'Menu');
   await tap(page, 'Sign out');
   await signInThroughScreen(page, server, firm.worker.email);
   await expectEntries(firm.worker, (entry) => [entry.status, entry.clocked_by], [['submitted', firm.worker.id]]);
@@ -118,6 +119,7 @@ test('a clock-out that a changed phone clock puts before the clock-in is kept, a
   await tap(page, /^Not accepted/);
   await expect(text(page, 'The finish must be later than the start.')).toBeVisible();
   await tap(page, 'Enter the finish time');
+  await page.clock.setFixedTime(Date.now() + 2 * DAY);
   await tap(page, 'It lasted more than a day');
   await fill(page, 'Finish date', addDays(today(), 1));
   await fill(page, 'Finish', '6am');

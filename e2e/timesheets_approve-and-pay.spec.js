@@ -64,7 +64,7 @@ test('a worker corrects a rejection from Home, and sees London times from anothe
   await expect(page.getByRole('heading', { name: '07:30 – 16:00' })).toBeVisible();
   await tap(page, 'Correct and resubmit');
   await tap(page, 'Unpaid break, in minutes: a quarter of an hour more');
-  await choose(page, 'Break not taken off');
+  await choose(page, 'Break added');
   await tap(page, 'Save');
   await expect(text(page, '£165.00 at £20.00 an hour')).toBeVisible();
   expect(await firm.worker.get(`/clock-entries/${entry.id}`)).toMatchObject({ status: 'submitted', in_at: entry.in_at, minutes: 495 });
@@ -101,7 +101,7 @@ test('exceptions come first: an overlap, a forgotten entry and an edit that race
   await expect(text(page, /overlap hours that are already approved/)).toBeVisible();
 });
 
-test('on the demo firm, a week goes from Home to a downloaded pay run in five taps', async ({ demo, open }) => {
+test('on the demo firm, a week goes from Home to a downloaded pay run in six taps', async ({ demo, open }) => {
   const office = await demo.signIn('priya@example.com');
   const page = await open(office);
   const { weeks } = await office.get('/timesheets/pending');
@@ -111,6 +111,7 @@ test('on the demo firm, a week goes from Home to a downloaded pay run in five ta
   await expect(text(page, /\d+ entries approved/)).toBeVisible();
   await tap(page, 'Pay run');
   await tap(page, 'Make pay run');
+  await tap(page, 'Yes, make it');
   const csv = await downloaded(page, 'Summary CSV');
 
   const [run] = await office.get('/pay-runs');

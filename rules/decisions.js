@@ -5,7 +5,7 @@ import { forbidden, invalid, refusalOf, stale } from './refusal.js';
 import { inChargeOf, isAdmin, isOffice } from './roles.js';
 import { gangsFor } from './rota.js';
 import { checkTimes, needsCorrecting, overlap } from './shifts.js';
-import { measureFromSite } from './taps.js';
+import { isSkewed, measureFromSite } from './taps.js';
 import { londonDate } from './time.js';
 
 export const maySee = (actor, entry) => entry.user_id === actor.id || inChargeOf(actor, entry.gang_id);
@@ -93,7 +93,7 @@ const placeAgain = (entry, person) => {
   };
 };
 
-export const edit = (entry, change, { actor, person, job }) => {
+export const edit = (entry, change, { actor, person, job, now }) => {
   CHECKS.edit(actor, entry, change.version);
   let edited = { ...entry, ...pick(change, ['in_at', 'out_at', 'break_minutes', 'job_id']), dismissed: false, rejected_reason: null };
   if (entry.status === 'rejected' && !edited.out_at) throw invalid('Give a finish time to send this entry again.', 'out_at');
@@ -105,6 +105,8 @@ export const edit = (entry, change, { actor, person, job }) => {
   if (edited.job_id && moved) edited = placeAgain(edited, person);
   if (edited.job_id !== entry.job_id) edited = measureFromSite(edited, job);
   const retimed = ['in_at', 'out_at', 'break_minutes'].some((field) => edited[field] !== entry[field]);
-  if (isCorrection(actor, entry) && retimed) edited.flags = setFlags(edited.flags, { claimed: true });
+  // Even unchanged: hours that were rejected must not slip through with the clean ones.
+  if (isCorrection(actor, entry)) edited.flags = setFlags(edited.flags, { claimed: true });
+  if (retimed && isSkewed(edited, now)) edited.flags = setFlags(edited.flags, { clock_skew: true });
   return step('edited', { ...edited, edited: entry.edited || retimed || moved }, { actor, reason: change.reason });
 };

@@ -6,7 +6,7 @@ export const FLAG_WORDS = {
   over_16h: 'Longer than 16 hours',
   duplicate: 'Clocked in twice',
   overlap: 'Overlaps another entry',
-  clock_skew: 'The phone’s clock was wrong',
+  clock_skew: 'A wrong clock, or a time in the future',
   claimed: 'Times claimed, not tapped on the day',
   unassigned: 'Not assigned to this job',
   second_finish: 'Two clock-outs that disagree',

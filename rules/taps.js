@@ -7,7 +7,8 @@ import { MINUTE, minuteOf, toMs } from './time.js';
 const TOLERANCE = 5 * MINUTE;
 const SITE_RADIUS_M = 300;
 
-const isSkewed = (tap, now) =>
+/** Whether the sender's clock was out, or a time has not happened yet. */
+export const isSkewed = (tap, now) =>
   (Boolean(tap.sent_at) && Math.abs(toMs(tap.sent_at) - toMs(now)) > TOLERANCE) ||
   [tap.in_at, tap.out_at].some((instant) => instant && toMs(instant) - toMs(now) > TOLERANCE);
 

@@ -57,6 +57,14 @@ describe('rejecting and editing', () => {
     assertHas(corrected, { status: 'submitted', minutes: 420, rejected_reason: null, flags: ['claimed', 'no_location'] });
   });
 
+  test('hours sent again unchanged, or edited into the future, are not clean', async () => {
+    const { supervisor, worker, job } = await smallFirm(server);
+    const resent = await edit(worker, await reject(supervisor, await workDay(worker, job), 'You left at three'), {});
+    assertHas(resent, { status: 'submitted', flags: ['claimed', 'no_location'] });
+    const open = await clockIn(worker, job, new Date().toISOString());
+    assertHas(await edit(supervisor, open, { out_at: new Date(Date.now() + 3_600_000).toISOString() }), { flags: ['clock_skew', 'no_location'] });
+  });
+
   test('the office’s edit submits a rejected entry again, and the history has both with before and after', async () => {
     const { office, supervisor, worker, job } = await smallFirm(server);
     const entry = await edit(office, await reject(supervisor, await workDay(worker, job), 'Left early'), { out_at: at('15:00') });

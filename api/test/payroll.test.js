@@ -28,7 +28,15 @@ describe('the plain export', () => {
     for (const hour of ['08', '09', '10']) await approve(admin, await workShift(worker, job, at(`${hour}:00`), at(`${hour}:20`)));
     await workDay(worker, job, TUESDAY);
     assert.deepEqual(await readCsv(admin, WEEK), [
-      { Name: 'Will Work', 'Payroll number': 'P17', Type: 'CIS', 'Approved hours': '1.00', Rate: '20.00', 'Pay at basic rate': '20.01' },
+      {
+        Name: 'Will Work',
+        'Payroll number': 'P17',
+        Type: 'CIS',
+        'Approved hours': '1.00',
+        Rate: '20.00',
+        'Pay at basic rate': '20.01',
+        'Of which corrections': '',
+      },
     ]);
     assertHas(await payRun(admin), { minutes: 60, pay_pence: 2001 });
   });
@@ -104,7 +112,11 @@ describe('pay runs', () => {
 
     await edit(admin, entry, { out_at: at('15:00') });
     const shorter = await payRun(admin);
-    assertHas((await readCsv(admin, `/pay-runs/${shorter.id}/export`))[0], { 'Approved hours': '-1.00', 'Pay at basic rate': '-20.00' });
+    assertHas((await readCsv(admin, `/pay-runs/${shorter.id}/export`))[0], {
+      'Approved hours': '-1.00',
+      'Pay at basic rate': '-20.00',
+      'Of which corrections': '-20.00',
+    });
     assertHas((await readCsv(admin, `/pay-runs/${shorter.id}/export?detail=true`))[0], { 'Paid minutes': '-60', Line: 'Correction' });
 
     await admin.patch(`/users/${worker.id}`, { name: 'William Work', hourly_rate_pence: 2200, rate_from: MONDAY });

@@ -8,7 +8,7 @@ import { downloadPayRun, makePayRun, previewPayRun } from '../services/payroll/p
 
 export default [
   route('GET /pay-runs', { who: OFFICE, query: z.object(paging), summary: 'List pay runs, newest first' }, async ({ store, query }) => {
-    const page = await store(PayRun).page({}, query, { by: ['created_at'], descending: true });
+    const page = await store(PayRun).page({}, query, { by: ['to', 'created_at'], descending: true });
     return page.withRows(page.rows.map(({ rows, ...run }) => ({ ...run, people: rows.length })));
   }),
   route('GET /pay-runs/preview', { who: OFFICE, query: z.object({ to: date }), summary: 'What a run would take and leave' }, ({ store, query }) =>

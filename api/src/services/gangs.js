@@ -9,7 +9,7 @@ import { announce } from './live.js';
 
 const withMembers = async (store, gangs) => {
   const members = await store.sql(
-    `SELECT m.gang_id, u.id, u.name FROM gang_members m JOIN users u ON u.id = m.user_id
+    `SELECT m.gang_id, u.id, u.name, u.role FROM gang_members m JOIN users u ON u.id = m.user_id
      WHERE m.company_id = $1 AND m.gang_id = ANY ($2) AND m.left_on IS NULL AND u.active ORDER BY u.name`,
     [gangs.map((gang) => gang.id)],
   );
@@ -19,7 +19,7 @@ const withMembers = async (store, gangs) => {
     const others = crew.filter((member) => member.id !== gang.supervisor_id);
     return {
       ...gang,
-      supervisor_name: crew.find((member) => member.id === gang.supervisor_id)?.name ?? null,
+      supervisor_name: crew.find((member) => member.id === gang.supervisor_id && isApprover(member))?.name ?? null,
       member_ids: others.map((member) => member.id),
       member_names: others.map((member) => member.name),
     };

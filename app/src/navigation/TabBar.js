@@ -1,4 +1,3 @@
-import { StackActions } from '@react-navigation/native';
 import styled from 'styled-components/native';
 import { Tap } from '../components/Tap';
 import { PageTitle, Strong, Tiny } from '../components/Type';
@@ -7,9 +6,10 @@ import { TABS } from './tabs';
 
 /** Along the bottom of a phone, and down the side of a wide screen. */
 export const TabBar = ({ state, navigation, insets, wide }) => {
+  // A tab's own stack hears this event, and goes back to its first screen if the tab is already open.
   const open = (route, isCurrent) => {
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
     if (!isCurrent) navigation.navigate(route.name);
-    else if (route.state?.routes.length > 1) navigation.dispatch(StackActions.popToTop());
   };
   const [Bar, Item] = wide ? [SideBar, SideItem] : [BottomBar, BottomItem];
   return (

@@ -46,6 +46,7 @@ export const VISITS = {
     ['Entry', idOf('entry')],
     ['Entry', idOf('entry'), [/^Reject$/]],
     ['EntryForm', idOf('entry')],
+    ['JobHours', onJob],
     ['PayRuns'],
     ['NewPayRun'],
     ['PayRun', idOf('payRun')],

@@ -4,7 +4,7 @@ import { londonDate, londonTime } from '../../../../rules/time.js';
 import { csvDownload, figure } from '../download.js';
 
 const PERSON = ['Name', 'Payroll number', 'Type'];
-const SUMMARY = [...PERSON, 'Approved hours', 'Rate', 'Pay at basic rate'];
+const SUMMARY = [...PERSON, 'Approved hours', 'Rate', 'Pay at basic rate', 'Of which corrections'];
 const DETAIL = [
   ...PERSON,
   'Date',
@@ -26,7 +26,7 @@ const number = (value) => (value < 0 ? figure(String(value)) : value);
 const amount = (pence) => (typeof pence === 'number' ? number(twoPlaces(pence)) : null);
 const personCells = (person) => [person.name, person.payroll_number, person.cis_status && (person.cis_status === 'none' ? 'Employee' : 'CIS')];
 
-/** `people` are rows of { name, payroll_number, cis_status, minutes, rates_pence, pay_pence }. What a caller may not see is left out of them. */
+/** `people` are rows of { name, payroll_number, cis_status, minutes, rates_pence, pay_pence, corrections_pence }. What a caller may not see is left out of them. */
 export const summaryCsv = (name, people) =>
   csvDownload(
     `${name}-summary.csv`,
@@ -36,6 +36,7 @@ export const summaryCsv = (name, people) =>
       number(decimalHours(person.minutes)),
       person.rates_pence?.map(twoPlaces).join(' and '),
       amount(person.pay_pence),
+      amount(person.corrections_pence || null),
     ]),
   );
 

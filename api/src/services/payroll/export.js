@@ -12,7 +12,7 @@ const PERSON_DAYS_PER_QUERY = 2000;
 const approvedLines = (me, { from, to }, userIds) => {
   const { bind, values } = binder();
   const conditions = entryConditions(me, { from, to, status: 'approved', where: () => `e.user_id = ANY (${bind(userIds)})` }, bind);
-  return [`SELECT ${FROM_ENTRY}, e.minutes, e.cost_pence AS pay_pence FROM clock_entries e WHERE ${conditions}`, values];
+  return [`SELECT ${FROM_ENTRY}, e.minutes, e.cost_pence AS pay_pence, false AS correction FROM clock_entries e WHERE ${conditions}`, values];
 };
 
 export const exportHours = async (store, range) => {

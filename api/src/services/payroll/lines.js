@@ -7,12 +7,13 @@ const PAGE = 300;
 export const FROM_ENTRY = `e.id AS entry_id, e.user_id, (SELECT ref FROM jobs WHERE id = e.job_id) AS job_ref,
   (SELECT site_address FROM jobs WHERE id = e.job_id), e.activity, e.in_at, e.out_at, e.break_minutes, e.rate_pence, e.note`;
 
-/** One row for each person in `lines`, a query that yields user_id, minutes, rate_pence and pay_pence. */
+/** One row for each person in `lines`, a query that yields user_id, minutes, rate_pence, pay_pence and correction. */
 export const totalByPerson = (store, lines, values) =>
   store.sql(
-    `SELECT u.id AS user_id, u.name, u.payroll_number, u.cis_status, totals.minutes, totals.rates_pence, totals.pay_pence
+    `SELECT u.id AS user_id, u.name, u.payroll_number, u.cis_status, totals.minutes, totals.rates_pence, totals.pay_pence, totals.corrections_pence
      FROM (
-       SELECT user_id, sum(minutes) AS minutes, sum(pay_pence) AS pay_pence, array_remove(array_agg(DISTINCT rate_pence), NULL) AS rates_pence
+       SELECT user_id, sum(minutes) AS minutes, sum(pay_pence) AS pay_pence, array_remove(array_agg(DISTINCT rate_pence), NULL) AS rates_pence,
+         coalesce(sum(pay_pence) FILTER (WHERE correction), 0) AS corrections_pence
        FROM (${lines}) lines GROUP BY user_id
      ) totals JOIN users u ON u.id = totals.user_id ORDER BY u.name, u.id`,
     values,

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { getIn } from 'formik';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
+import { warnBeforeUnload } from '../../services/device/leaving';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { ask } from '../prompts';
@@ -28,6 +29,7 @@ export const FormScreen = ({ title, submitLabel, onSave, onSaved, footer, childr
   usePreventRemove(form.isChanged, async ({ data }) => {
     if (saved.current || (await ask(DISCARD))) navigation.dispatch(data.action);
   });
+  useEffect(() => (form.isChanged ? warnBeforeUnload() : undefined), [form.isChanged]);
 
   // A wrong field may be scrolled out of sight, so it is also named at the top.
   const wrong = [...form.fields].filter(([name]) => getIn(form.errors, name)).map(([, field]) => `“${field.label}”`);

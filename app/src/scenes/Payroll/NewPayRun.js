@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { v4 as uuid } from 'uuid';
+import { pounds } from '../../../../rules/money.js';
 import { invalid } from '../../../../rules/refusal.js';
 import { newPayRun } from '../../../../rules/schemas/entries.js';
 import { today } from '../../../../rules/time.js';
@@ -7,10 +8,10 @@ import { Banner } from '../../components/Banner';
 import { Field } from '../../components/form/Field';
 import { InlineForm } from '../../components/form/InlineForm';
 import { PagedList } from '../../components/PagedList';
+import { ask } from '../../components/prompts';
 import { Screen } from '../../components/Screen';
-import { Small } from '../../components/Type';
 import { useMakePayRun, usePayRunPreview } from '../../queries/payroll';
-import { dotted } from '../../utils/format';
+import { dotted, fullDate } from '../../utils/format';
 import { PayRow } from './PayRow';
 import { PayTotals } from './PayTotals';
 
@@ -27,6 +28,8 @@ export const NewPayRun = ({ navigation, route }) => {
   const save = async (values) => {
     if (!preview.data) throw new Error('Wait for the totals to load, so that you can see what is left out.');
     if (!rows.length) throw invalid('Every approved hour up to this date is already in a pay run.', 'to');
+    const title = `${pounds(preview.data.pay_pence)} up to ${fullDate(to)}?`;
+    if (!(await ask({ title, message: 'A run cannot be changed. Late approvals and corrections go in the next one.', yes: 'Yes, make it' }))) return;
     navigation.replace('PayRun', { id: (await make(values)).id });
   };
 
@@ -35,7 +38,6 @@ export const NewPayRun = ({ navigation, route }) => {
       <Field name="to" label="Hours up to and including" kind="date" onValue={setTo} />
       {preview.data && <PayTotals run={preview.data} />}
       {Boolean(preview.data && leftOut(preview.data.left)) && <Banner title="Left for a later run" message={leftOut(preview.data.left)} />}
-      <Small>A run cannot be changed. Late approvals and corrections go in the next one.</Small>
     </InlineForm>
   );
 

@@ -1,7 +1,7 @@
 import { pounds } from '../../../../rules/money.js';
 import { hoursAndMinutes } from '../../../../rules/time.js';
 import { ListRow } from '../../components/ListRow';
-import { Strong } from '../../components/Type';
+import { Small, Strong } from '../../components/Type';
 import { dotted } from '../../utils/format';
 
 export const PayRow = ({ row }) => (
@@ -13,5 +13,7 @@ export const PayRow = ({ row }) => (
       row.cis_status !== 'none' && 'CIS',
     )}
     end={<Strong>{pounds(row.pay_pence)}</Strong>}
-  />
+  >
+    {Boolean(row.corrections_pence) && <Small tone="warn">Includes {pounds(row.corrections_pence)} of corrections to earlier runs</Small>}
+  </ListRow>
 );

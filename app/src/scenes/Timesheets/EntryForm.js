@@ -64,7 +64,10 @@ export const EntryForm = ({ route }) => {
                 initialTitle={placeOf(entry)}
                 hint={entry.activity && `Leave it empty to keep this as ${placeOf(entry)}.`}
               />
-              <ReasonField label="Reason for the change" common={REASONS} />
+              <ReasonField
+                label="Reason for the change"
+                common={entry.status === 'rejected' ? ['Times corrected', 'Break added', 'It was right as it was'] : REASONS}
+              />
             </>
           )}
         </FormScreen>

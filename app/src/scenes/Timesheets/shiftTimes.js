@@ -1,8 +1,10 @@
 // A shift as people type it: a date, then times of day. The form's `in_at` and `out_at` hold that text until it is read here.
 import { invalid, refusalOf } from '../../../../rules/refusal.js';
 import { checkTimes } from '../../../../rules/shifts.js';
+import { isSkewed } from '../../../../rules/taps.js';
 import { DAY, londonDate, toMs } from '../../../../rules/time.js';
 import { readFinish, readInstant, timeAsTyped } from '../../../../rules/typed.js';
+import { dateAndTime } from '../../utils/format';
 
 export const shiftAsTyped = (entry) => ({
   date: londonDate(entry.in_at),
@@ -17,6 +19,8 @@ const reading = (field, text, read) => {
   let instant;
   const refusal = refusalOf(() => (instant = read()));
   if (refusal) throw invalid(refusal.message, field);
+  if (isSkewed({ in_at: instant }, Date.now()))
+    throw invalid(`${dateAndTime(instant)} has not happened yet. Type an afternoon time as 16:30 or 4.30pm.`, field);
   return instant;
 };
 

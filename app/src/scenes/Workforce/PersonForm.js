@@ -1,4 +1,6 @@
 import { pick } from '../../../../rules/collections.js';
+import { pounds } from '../../../../rules/money.js';
+import { invalid } from '../../../../rules/refusal.js';
 import { EVERYONE, isAdmin } from '../../../../rules/roles.js';
 import { newPerson, personChange } from '../../../../rules/schemas/workforce.js';
 import { ChoiceField } from '../../components/form/ChoiceField';
@@ -6,12 +8,21 @@ import { EditOrCreate } from '../../components/form/EditOrCreate';
 import { Field } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TickField } from '../../components/form/TickField';
+import { ask } from '../../components/prompts';
 import { useMe } from '../../queries/core';
 import { usePerson, useSavePerson } from '../../queries/workforce';
 import { optionsFrom } from '../../utils/format';
 import { CIS_OPTIONS } from './cisOptions';
 
 const ROLES = optionsFrom([...EVERYONE].reverse());
+
+const SURPRISING_RATE = 20_000;
+
+const checkRate = async (rate, person) => {
+  if (!(rate > SURPRISING_RATE) || rate === person?.hourly_rate_pence) return;
+  if (!(await ask({ title: `${pounds(rate)} an hour?`, yes: 'Yes, that is right', no: 'Change it' })))
+    throw invalid('Type pounds and pence, as in 18.50.', 'hourly_rate_pence');
+};
 
 export const PersonForm = ({ route }) => {
   const id = route.params?.id;
@@ -24,7 +35,7 @@ export const PersonForm = ({ route }) => {
           title={person ? 'Edit person' : 'Add a person'}
           schema={person ? personChange : newPerson}
           initial={person ? pick(person, Object.keys(personChange.shape)) : { role: 'worker', cis_status: 'none' }}
-          onSave={save}
+          onSave={(values) => checkRate(values.hourly_rate_pence, person).then(() => save(values))}
         >
           {({ values }) => (
             <>

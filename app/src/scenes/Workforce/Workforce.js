@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { pounds } from '../../../../rules/money.js';
-import { isAdmin } from '../../../../rules/roles.js';
+import { isAdmin, isOffice } from '../../../../rules/roles.js';
 import { Chip } from '../../components/Chip';
 import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
@@ -40,7 +40,7 @@ export const Workforce = ({ navigation }) => {
           renderRow={(person) => (
             <ListRow
               title={person.name}
-              detail={dotted(inWords(person.role), rateOf(person), person.cis_status !== 'none' && 'CIS')}
+              detail={dotted(inWords(person.role), ...(isOffice(me) ? [rateOf(person), person.cis_status !== 'none' && 'CIS'] : []))}
               end={person.active ? undefined : <Chip label="Left" tone="warn" />}
               onPress={() => navigation.navigate('Person', { id: person.id })}
             />
@@ -54,7 +54,7 @@ export const Workforce = ({ navigation }) => {
           renderRow={(gang) => (
             <ListRow
               title={gang.name}
-              detail={dotted(gang.supervisor_name ? `Led by ${gang.supervisor_name}` : 'Its supervisor has left', gang.member_names.join(', '))}
+              detail={dotted(gang.supervisor_name ? `Led by ${gang.supervisor_name}` : 'Needs a supervisor', gang.member_names.join(', '))}
               onPress={() => navigation.navigate('GangForm', { id: gang.id })}
             />
           )}
