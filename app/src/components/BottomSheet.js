@@ -6,6 +6,7 @@ import { colours, sizes } from '../utils/theme';
 import { useWide } from '../utils/useWide';
 import { IconButton } from './IconButton';
 import { Across, Grow } from './Layout';
+import { Toast } from './Toast';
 import { Heading } from './Type';
 
 /** A panel over the screen, shown for as long as it is rendered. `list` is for children that scroll by themselves. */
@@ -14,7 +15,7 @@ export const BottomSheet = ({ title, onClose, list, children }) => {
   const wide = useWide();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.shade, wide && styles.centred]}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.shade, wide && styles.centred, { paddingTop: insets.top }]}>
         <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <Panel $list={list} $wide={wide} style={{ paddingBottom: insets.bottom }}>
           <Top>
@@ -31,6 +32,7 @@ export const BottomSheet = ({ title, onClose, list, children }) => {
             </ScrollView>
           )}
         </Panel>
+        <Toast />
       </KeyboardAvoidingView>
     </Modal>
   );

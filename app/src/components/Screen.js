@@ -1,7 +1,10 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { colours, sizes } from '../utils/theme';
+import { useWide } from '../utils/useWide';
 import { AddButton } from './AddButton';
 import { PillTabs } from './PillTabs';
 import { ScreenHeader } from './ScreenHeader';
@@ -14,19 +17,32 @@ import { ScreenHeader } from './ScreenHeader';
  */
 export const Screen = ({ title, action, note, tabs, add, pinned, list, wide, children }) => {
   const insets = useSafeAreaInsets();
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const clearOfHomeBar = !useWide() && hasTabBar;
+  // An iPhone's scroll view makes its own room for the keyboard, and only then brings the field into view.
+  const padsForKeyboard = Boolean(list) || Platform.OS !== 'ios';
   const width = wide ? styles.full : styles.column;
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={padsForKeyboard}
+      style={[styles.page, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}
+    >
       <View style={width}>
         <ScreenHeader title={title} action={action} note={note} />
         {tabs && <PillTabs {...tabs} />}
       </View>
-      <Sheet>
+      <Sheet style={!clearOfHomeBar && { paddingBottom: insets.bottom }}>
         {Boolean(pinned) && <View style={[width, styles.pinned]}>{pinned}</View>}
         {list ? (
           <View style={[width, styles.list]}>{children}</View>
         ) : (
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={[width, styles.content, add && styles.clearOfButton]}>
+          <ScrollView
+            tabIndex={0}
+            automaticallyAdjustKeyboardInsets
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[width, styles.content, add && styles.clearOfButton]}
+          >
             {children}
           </ScrollView>
         )}
