@@ -14,6 +14,7 @@ const LIGHT = {
   danger: '#ae1d20',
   dangerFill: '#fde8e8',
   wall: '#e9e4d8',
+  workwear: '#39424e',
   steel: '#74818f',
 };
 
@@ -31,6 +32,7 @@ const DARK = {
   danger: '#ff9b9b',
   dangerFill: '#481a1b',
   wall: '#37352f',
+  workwear: '#8793a3',
   steel: '#93a0ae',
 };
 

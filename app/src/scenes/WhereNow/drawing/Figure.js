@@ -13,7 +13,6 @@ const VEST = 'M14 32.5h16M18.5 22v10M25.5 22v10';
 const HAT = 'M15 12.5a7 8 0 0 1 14 0h1.5a1 1 0 0 1 0 2.2h-17a1 1 0 0 1 0-2.2z';
 const HAIR = 'M16.5 15a5.5 6 0 1 1 11 0q-5-4.5-11 0z';
 const SKIN = '#d6a57c';
-const WORKWEAR = '#39424e';
 const BLACK = '#16181b';
 
 const Drawn = memo(({ state, leads, warned, pending, colour, height }) => {
@@ -33,7 +32,7 @@ const Drawn = memo(({ state, leads, warned, pending, colour, height }) => {
         />
       ) : (
         <G>
-          <Path d={LEGS} fill={WORKWEAR} />
+          <Path d={LEGS} fill={colours.workwear} />
           <Path d={BOOTS} fill={BLACK} />
           <Path d={ARMS} stroke={top} strokeWidth={4.6} strokeLinecap="round" />
           <Path d={BODY} fill={top} />
@@ -42,7 +41,7 @@ const Drawn = memo(({ state, leads, warned, pending, colour, height }) => {
           {working ? (
             <Path d={HAT} fill={leads ? BLACK : colours.hiVis} stroke={leads ? colours.steel : colours.timber} strokeWidth={0.6} />
           ) : (
-            <Path d={HAIR} fill={WORKWEAR} />
+            <Path d={HAIR} fill={colours.workwear} />
           )}
           {working && leads && <Path d="M22 3.5v7M18 10.8h8" stroke={colours.onBrand} strokeWidth={2} strokeLinecap="round" />}
         </G>
