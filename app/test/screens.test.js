@@ -18,9 +18,6 @@ const COMPONENTS = { ...SCREENS, ...Object.fromEntries(TABS.map((tab) => [tab.na
 // React Navigation's cards and the drag areas set these on purpose, and a phone ignores them.
 const MEANT_FOR_BROWSERS = ['visibility', 'touchAction'];
 
-// React Navigation judges this by the function's name. The tabs' stacks are made once.
-const FALSE_ALARM = /inline function for 'component' prop for the screen '\w+Tab'/;
-
 let server;
 let records;
 let logged;
@@ -65,7 +62,7 @@ const expectSound = async () => {
   expect(failed.map((query) => `${query.queryKey}: ${query.state.error.message}`)).toEqual([]);
   expect(screen.queryAllByText(/\b(undefined|null|NaN|Invalid Date|object Object)\b/).map((text) => text.props.children)).toEqual([]);
   expect([screen.toJSON()].flat().flatMap(webOnlyIn)).toEqual([]);
-  expect(logged.filter((line) => !FALSE_ALARM.test(line))).toEqual([]);
+  expect(logged).toEqual([]);
 };
 
 const press = async (control) => {
