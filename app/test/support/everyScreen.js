@@ -3,8 +3,6 @@
 
 /** Signs in to a demo server, and finds a record of each kind. */
 export const enterDemo = async (server) => {
-  // The demo ends its start by issuing codes of its own, which would replace ours.
-  await server.printed(/email=tom@example\.com/);
   const clients = {};
   for (const who of Object.keys(VISITS)) clients[who] = await server.signIn(`${who}@example.com`);
   const first = async (path, matches = () => true) => (await clients.alex.get(path)).find(matches);
