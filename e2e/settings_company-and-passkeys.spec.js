@@ -25,6 +25,11 @@ test('an admin changes the company’s details, which the office can only read',
   expect(await firm.admin.get('/company')).toMatchObject({ utr: '2108834503', start_time: '06:45', activities_enabled: true });
 });
 
+const openSettingsFromHome = async (page) => {
+  await expect(page.getByRole('heading', { name: /^Hello/ })).toBeVisible();
+  await openFromMenu(page, 'Settings');
+};
+
 test('someone switches company, which ends the old session, and starts another', async ({ server, firm, open }) => {
   const other = await emptyFirm(server);
   await other.admin.patch('/company', { name: 'Southside Access' });
@@ -33,6 +38,7 @@ test('someone switches company, which ends the old session, and starts another',
   const page = await open(firm.worker, { path: 'menu/settings' });
   await expect(text(page, 'Worker · Northgate Scaffolding')).toBeVisible();
   await tap(page, 'Switch to Southside Access');
+  await openSettingsFromHome(page);
   await expect(text(page, 'Office · Southside Access')).toBeVisible();
   await expect.poll(async () => (await firm.worker.try.get('/me')).status).toBe(401);
 
@@ -40,6 +46,7 @@ test('someone switches company, which ends the old session, and starts another',
   await expect(button(page, 'Switch to Northgate Scaffolding')).toBeVisible();
   await fill(page, 'Company name', 'Work & Sons');
   await tap(page, 'Create company');
+  await openSettingsFromHome(page);
   await expect(text(page, 'Admin · Work & Sons')).toBeVisible();
   await expect(button(page, /^Switch to/)).toHaveCount(2);
 });
