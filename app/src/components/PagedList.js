@@ -3,11 +3,11 @@ import styled from 'styled-components/native';
 import { sizes } from '../utils/theme';
 import { EmptyState } from './EmptyState';
 import { Column } from './Layout';
+import { LIST_TUNING } from './listTuning';
 import { Loaded } from './Loaded';
 import { OutOfDate } from './OutOfDate';
 
 const PADDING = { padding: sizes.gutter, paddingBottom: 96 };
-const STAY_AT_TOP = { disabled: true };
 
 /** A list from `useList`, in a `<Screen list>`. It draws only what is visible and fetches more near the end. `empty` is EmptyState's props. */
 export const PagedList = ({ list, rows = list.rows, renderRow, header, empty, ...props }) => (
@@ -29,7 +29,7 @@ export const PagedList = ({ list, rows = list.rows, renderRow, header, empty, ..
     }
     ListEmptyComponent={<Loaded query={list}>{() => <EmptyState {...empty} />}</Loaded>}
     contentContainerStyle={PADDING}
-    maintainVisibleContentPosition={STAY_AT_TOP}
+    {...LIST_TUNING}
     keyboardShouldPersistTaps="handled"
     tabIndex={0}
     {...props}

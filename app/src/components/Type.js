@@ -1,13 +1,15 @@
-import { Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { colours, fonts } from '../utils/theme';
 
-const CENTRED = { textAlign: 'center' };
+// Registered once: the browser build works out an inline style afresh for every element.
+const TONES = StyleSheet.create(Object.fromEntries(Object.entries(colours).map(([name, color]) => [name, { color }])));
+const styles = StyleSheet.create({ centred: { textAlign: 'center' }, bold: { ...fonts.bold } });
 
 /** `tone` is the name of a theme colour. */
 const typeface = (font, fontSize, defaultTone, defaults) => {
-  const base = { ...font, fontSize, lineHeight: Math.round(fontSize * 1.3), flexShrink: 1 };
+  const { base } = StyleSheet.create({ base: { ...font, fontSize, lineHeight: Math.round(fontSize * 1.3), flexShrink: 1 } });
   return ({ tone = defaultTone, centred, bold, style, ...props }) => (
-    <Text {...defaults} {...props} style={[base, { color: colours[tone] }, centred && CENTRED, bold && fonts.bold, style]} />
+    <Text {...defaults} {...props} style={[base, TONES[tone], centred && styles.centred, bold && styles.bold, style]} />
   );
 };
 

@@ -1,5 +1,4 @@
 // Every read names the topics that it depends on. A write, or word from the server, refetches the reads on screen for those topics.
-import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, QueryClient, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { request, write } from '../services/api';
@@ -7,6 +6,7 @@ import { withQuery } from '../services/http.js';
 import { outboxOf } from '../services/outbox';
 import { useSession } from '../services/session';
 import { cacheOf } from '../services/stored';
+import { useOnScreen } from '../utils/useOnScreen';
 
 const PAGE = 50;
 
@@ -37,7 +37,7 @@ export const readOptions = (userId, url, { topics, keep }) => ({
 
 /** One reply. Other options are React Query's. */
 export const useRead = (path, { query, topics, keep, ...options }) =>
-  useQuery({ ...readOptions(useMe().id, withQuery(path, query), { topics, keep }), subscribed: useIsFocused(), ...options });
+  useQuery({ ...readOptions(useMe().id, withQuery(path, query), { topics, keep }), subscribed: useOnScreen(), ...options });
 
 /** A paged list, with the pages so far as `rows`. `whole` fetches every page; `keep` stores the first. */
 export const useList = (path, { query, topics, whole, keep, ...options }) => {
@@ -56,7 +56,7 @@ export const useList = (path, { query, topics, whole, keep, ...options }) => {
     initialData: keep ? () => cache.read(url) : undefined,
     initialDataUpdatedAt: 0,
     placeholderData: keepPreviousData,
-    subscribed: useIsFocused(),
+    subscribed: useOnScreen(),
     ...options,
   });
   const { data, error, hasNextPage, isFetching, isPlaceholderData, fetchNextPage, refetch } = list;

@@ -1,6 +1,5 @@
 import { Check, TriangleAlert, X } from 'lucide-react-native';
-import { View } from 'react-native';
-import styled from 'styled-components/native';
+import { StyleSheet, View } from 'react-native';
 import { hoursAndMinutes } from '../../../../rules/time.js';
 import { Across } from '../../components/Layout';
 import { Tap } from '../../components/Tap';
@@ -10,38 +9,44 @@ import { dayName } from '../../utils/format';
 import { colours, sizes } from '../../utils/theme';
 
 const LOOKS = {
-  empty: { fill: 'transparent', edge: colours.line },
-  check: { fill: colours.warnFill, edge: colours.amber, tone: 'warn', Mark: TriangleAlert, words: 'to check' },
-  rejected: { fill: colours.dangerFill, edge: colours.dangerFill, tone: 'danger', Mark: X, words: 'rejected' },
-  approved: { fill: colours.goodFill, edge: colours.goodFill, tone: 'good', Mark: Check, words: 'approved' },
-  waiting: { fill: colours.sheet, edge: colours.sheet, tone: 'text' },
+  empty: {},
+  check: { tone: 'warn', Mark: TriangleAlert, words: 'to check' },
+  rejected: { tone: 'danger', Mark: X, words: 'rejected' },
+  approved: { tone: 'good', Mark: Check, words: 'approved' },
+  waiting: { tone: 'text' },
 };
 
 const lookOf = ({ entries, needsLook }) => {
-  if (!entries.length) return LOOKS.empty;
-  if (needsLook) return LOOKS.check;
-  if (entries.some((entry) => entry.status === 'rejected')) return LOOKS.rejected;
-  return entries.every((entry) => entry.status === 'approved') ? LOOKS.approved : LOOKS.waiting;
+  if (!entries.length) return 'empty';
+  if (needsLook) return 'check';
+  if (entries.some((entry) => entry.status === 'rejected')) return 'rejected';
+  return entries.every((entry) => entry.status === 'approved') ? 'approved' : 'waiting';
 };
 
 const hoursOf = (day) => (!day.minutes && day.entries.some((entry) => entry.status === 'open') ? 'in' : hoursAndMinutes(day.minutes));
 
-export const describeDay = (day) => [dayName(day.date), hoursOf(day), lookOf(day).words].filter(Boolean).join(' ');
+export const describeDay = (day) => [dayName(day.date), hoursOf(day), LOOKS[lookOf(day)].words].filter(Boolean).join(' ');
 
 /** With `onPress` it is a cell of the full table, and lists its times. */
 export const DayCell = ({ day, name, onPress }) => {
-  const { fill, edge, tone, Mark } = lookOf(day);
+  const look = lookOf(day);
+  const { tone, Mark } = LOOKS[look];
   const mark = Mark && <Mark size={onPress ? 14 : 11} strokeWidth={3} color={colours[tone]} />;
+  const cell = [styles.cell, styles[look]];
   if (!onPress) {
     return (
-      <Cell as={View} $fill={fill} $edge={edge}>
-        {day.entries.length > 0 && <Hours tone={tone}>{hoursOf(day)}</Hours>}
+      <View style={cell}>
+        {day.entries.length > 0 && (
+          <Tiny tone={tone} style={styles.hours}>
+            {hoursOf(day)}
+          </Tiny>
+        )}
         {mark}
-      </Cell>
+      </View>
     );
   }
   return (
-    <Cell aria-label={`${name}, ${describeDay(day)}`} onPress={onPress} $fill={fill} $edge={edge}>
+    <Tap aria-label={`${name}, ${describeDay(day)}`} onPress={onPress} style={cell}>
       <Across $gap={4}>
         <Small bold tone={tone}>
           {hoursOf(day)}
@@ -53,23 +58,27 @@ export const DayCell = ({ day, name, onPress }) => {
           {timesOf(entry)}
         </Tiny>
       ))}
-    </Cell>
+    </Tap>
   );
 };
 
-const Cell = styled(Tap)`
-  flex: 1;
-  min-width: 0px;
-  min-height: ${sizes.target}px;
-  padding: 3px 0px;
-  align-items: center;
-  justify-content: center;
-  border-radius: 9px;
-  border: 1px solid ${({ $edge }) => $edge};
-  background-color: ${({ $fill }) => $fill};
-`;
-
-const Hours = styled(Tiny)`
-  font-size: 11.5px;
-  letter-spacing: -0.4px;
-`;
+// A gang has dozens of cells, so these skip styled-components' work for each.
+const styles = StyleSheet.create({
+  cell: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.target,
+    paddingVertical: 3,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 9,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  empty: { borderColor: colours.line },
+  check: { backgroundColor: colours.warnFill, borderColor: colours.amber },
+  rejected: { backgroundColor: colours.dangerFill },
+  approved: { backgroundColor: colours.goodFill },
+  waiting: { backgroundColor: colours.sheet },
+  hours: { fontSize: 11.5, letterSpacing: -0.4 },
+});

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { placeOf } from '../../../../rules/shifts.js';
 import { Chip } from '../../components/Chip';
 import { ListRow } from '../../components/ListRow';
@@ -7,7 +8,7 @@ import { statusOf, timesAndHours, warningWords } from '../../utils/entryWords';
 import { dotted } from '../../utils/format';
 
 /** `named` leads with whose it is; `undated` is for rows under a day's heading. */
-export const EntryRow = ({ entry, named, undated }) => {
+const Row = ({ entry, named, undated }) => {
   const navigation = useNavigation();
   const problem = entry.status === 'rejected' ? entry.rejected_reason : entry.status !== 'approved' && warningWords(entry);
   return (
@@ -22,3 +23,6 @@ export const EntryRow = ({ entry, named, undated }) => {
     </ListRow>
   );
 };
+
+// Every tap makes the week's entries afresh, though it changes only one of them.
+export const EntryRow = memo(Row, (before, after) => JSON.stringify(before) === JSON.stringify(after));

@@ -5,6 +5,7 @@ import { groupBy, sortBy } from '../../../../rules/collections.js';
 import { instantsAt, londonTime, toMs } from '../../../../rules/time.js';
 import { EmptyState } from '../../components/EmptyState';
 import { Strong, Tiny } from '../../components/Type';
+import { LIST_TUNING } from '../../components/listTuning';
 import { shortener } from '../../utils/shortNames';
 import { colours, gangColour, sizes } from '../../utils/theme';
 import { useSheetWidth, useWide } from '../../utils/useWide';
@@ -12,7 +13,6 @@ import { dayScale } from './dayScale';
 import { Lane } from './Lane';
 
 const RIGHT_MARGIN = 22;
-const STAY_AT_TOP = { disabled: true };
 
 export const DayView = ({ view, people, stale, empty, onSelect }) => {
   const wide = useWide();
@@ -70,7 +70,7 @@ export const DayView = ({ view, people, stale, empty, onSelect }) => {
         getItemType={(row) => (row.person ? 'lane' : 'gang')}
         renderItem={drawRow}
         contentContainerStyle={styles.lanes}
-        maintainVisibleContentPosition={STAY_AT_TOP}
+        {...LIST_TUNING}
       />
       {scale.now && (
         <View style={[styles.now, { left: left + scale.xOf(scale.now) - 17 }]}>

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
+import { LIST_TUNING } from '../../components/listTuning';
 import { shortener } from '../../utils/shortNames';
 import { useSheetWidth } from '../../utils/useWide';
 import { cardsFor } from './cards';
@@ -9,7 +10,6 @@ import { GAP, SiteCard } from './SiteCard';
 
 const EDGE = 8;
 const PADDING = { paddingHorizontal: EDGE, paddingBottom: 24 };
-const STAY_AT_TOP = { disabled: true };
 
 const columnsFor = (width) => (width < 700 ? Math.min(2, Math.floor(width / 180)) : Math.floor(width / 330)) || 1;
 
@@ -40,7 +40,7 @@ export const SitesView = ({ view, people, stale, empty, onSelect }) => {
       )}
       ListEmptyComponent={<EmptyState {...empty} />}
       contentContainerStyle={PADDING}
-      maintainVisibleContentPosition={STAY_AT_TOP}
+      {...LIST_TUNING}
       keyboardShouldPersistTaps="handled"
     />
   );

@@ -4,6 +4,7 @@ import { openQueue } from './queue.js';
 const ATTEMPTS = 5;
 const OFFLINE_RETRY_MS = 3000;
 const FAILED_RETRY_MS = 60_000;
+const QUIET_MS = 250;
 const LONGEST_HOLD_MS = 6000;
 
 /**
@@ -17,9 +18,18 @@ export const createOutbox = ({ storage, key, send, onFailed, onGone }) => {
   let progress = {};
   let snapshot;
 
+  // Screens hear of a tap at once, but of a backlog being sent only a few times a second: drawing would take longer than sending.
+  let quietTimer = null;
+  let told;
+  const tell = () => {
+    clearTimeout(quietTimer);
+    quietTimer = told !== snapshot && listeners.size ? setTimeout(tell, QUIET_MS) : null;
+    told = snapshot;
+    if (quietTimer) listeners.forEach((listener) => listener());
+  };
   const refresh = () => {
     snapshot = { ...queue.read(), progress };
-    for (const listener of listeners) listener();
+    if (!quietTimer) tell();
   };
   const queue = openQueue(storage, key, refresh);
   refresh();
@@ -80,6 +90,7 @@ export const createOutbox = ({ storage, key, send, onFailed, onGone }) => {
   const replace = (oldIds, items) => {
     const before = queue.read().items;
     queue.swap(oldIds, items);
+    tell();
     for (const item of before) if (!queue.read().items.some((kept) => kept.id === item.id)) onGone?.(item);
     flush();
   };
@@ -98,6 +109,7 @@ export const createOutbox = ({ storage, key, send, onFailed, onGone }) => {
     /** Stores the items in one write, or throws. `extra` may promise more of each one's body, such as a fix; a restart goes without it. */
     add: (items, extra) => {
       queue.swap([], extra ? items.map((item) => ({ ...item, held: true })) : items);
+      tell();
       if (!extra) return flush();
       const release = (moreFor) =>
         items.forEach((item) => queue.update(item.id, ({ body }) => ({ held: false, body: { ...body, ...moreFor(item) } })));
