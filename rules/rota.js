@@ -4,7 +4,7 @@ import { sortBy } from './collections.js';
 import { dateWithin, londonDate, londonTime, weekday } from './time.js';
 
 /** Counts the day of leaving too, so that a transfer at noon does not refuse that morning's taps. */
-export const mayWorkIn = (membership, date) => dateWithin(date, membership.joined_on, membership.left_on);
+const mayWorkIn = (membership, date) => dateWithin(date, membership.joined_on, membership.left_on);
 
 export const isExpectedIn = (membership, date) => mayWorkIn(membership, date) && membership.left_on !== date;
 

@@ -23,7 +23,7 @@ export const overlap = (a, b) => Math.max(minuteOf(a.in_at), minuteOf(b.in_at)) 
 
 export const startsInside = (entry, other) => minuteOf(other.in_at) <= minuteOf(entry.in_at) && minuteOf(entry.in_at) < endMinute(other);
 
-export const countsTowardsWeek = (entry) => entry.status === 'submitted' || entry.status === 'approved';
+const countsTowardsWeek = (entry) => entry.status === 'submitted' || entry.status === 'approved';
 export const totalMinutes = (entries) => sum(entries.filter(countsTowardsWeek), (entry) => entry.minutes);
 export const totalPay = (entries) => sum(entries.filter(countsTowardsWeek), (entry) => entry.cost_pence);
 

@@ -3,7 +3,7 @@ import { LIMITS } from '../limits.js';
 import { EVERYONE } from '../roles.js';
 import { date, email, id, name, optional, pence, phone, text, utr } from './fields.js';
 
-export const CIS_STATUSES = ['none', 'gross', 'registered', 'unregistered'];
+const CIS_STATUSES = ['none', 'gross', 'registered', 'unregistered'];
 
 const MAX_RATE = 1_000_000;
 

@@ -5,7 +5,7 @@ const userIds = (rows) => rows.map((row) => row.user_id);
 
 const MEMBERS = 'SELECT DISTINCT user_id FROM gang_members WHERE company_id = $1 AND left_on IS NULL';
 
-export const crewOfGangs = async (store, gangIds) => userIds(await store.sql(`${MEMBERS} AND gang_id = ANY ($2)`, [gangIds]));
+const crewOfGangs = async (store, gangIds) => userIds(await store.sql(`${MEMBERS} AND gang_id = ANY ($2)`, [gangIds]));
 
 export const crewLedBy = async (store, user) => (isApprover(user) ? crewOfGangs(store, user.led_gang_ids) : []);
 
