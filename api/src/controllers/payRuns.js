@@ -7,10 +7,9 @@ import { PayRun } from '../models/PayRun.js';
 import { downloadPayRun, makePayRun, previewPayRun } from '../services/payroll/payRuns.js';
 
 export default [
-  route('GET /pay-runs', { who: OFFICE, query: z.object(paging), summary: 'List pay runs, newest first' }, async ({ store, query }) => {
-    const page = await store(PayRun).page({}, query, { by: ['to', 'created_at'], descending: true });
-    return page.withRows(page.rows.map(({ rows, ...run }) => ({ ...run, people: rows.length })));
-  }),
+  route('GET /pay-runs', { who: OFFICE, query: z.object(paging), summary: 'List pay runs, newest first' }, ({ store, query }) =>
+    store(PayRun).page({}, query, { by: ['to', 'created_at'], descending: true, without: ['rows'] }),
+  ),
   route('GET /pay-runs/preview', { who: OFFICE, query: z.object({ to: date }), summary: 'What a run would take and leave' }, ({ store, query }) =>
     previewPayRun(store, query.to),
   ),

@@ -1,4 +1,4 @@
-import { BIGINT, DATEONLY, defineModel, INSTANT, JSON_TEXT, UUID } from './define.js';
+import { BIGINT, DATEONLY, defineModel, INSTANT, INTEGER, JSON_TEXT, UUID } from './define.js';
 
 export const PayRun = defineModel('pay_runs', 'pay run', {
   to: DATEONLY,
@@ -6,5 +6,6 @@ export const PayRun = defineModel('pay_runs', 'pay run', {
   minutes: BIGINT,
   pay_pence: BIGINT,
   rows: JSON_TEXT,
+  people: INTEGER,
   created_at: INSTANT,
 });

@@ -39,12 +39,13 @@ class CompanyTable {
     return row;
   }
 
-  /** `by` are columns that are never null. */
-  async page(where, { limit, cursor }, { by, descending = false }) {
+  /** `by` are columns that are never null. `without` are columns to leave unread. */
+  async page(where, { limit, cursor }, { by, descending = false, without = [] }) {
     const keys = [...by, 'id'];
     const values = cursor && readCursor(cursor, keys).map((value) => sequelize.escape(value));
     const after = values ? literal(`("${keys.join('", "')}") ${descending ? '<' : '>'} (${values.join(', ')})`) : {};
-    const rows = await this.all({ [Op.and]: [where, after] }, { order: keys.map((key) => [key, descending ? 'DESC' : 'ASC']), limit: limit + 1 });
+    const order = keys.map((key) => [key, descending ? 'DESC' : 'ASC']);
+    const rows = await this.all({ [Op.and]: [where, after] }, { attributes: { exclude: without }, order, limit: limit + 1 });
     return pageOf(rows, limit, keys);
   }
 

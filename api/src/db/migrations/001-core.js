@@ -238,6 +238,7 @@ CREATE TABLE pay_runs (
   minutes bigint NOT NULL,
   pay_pence bigint NOT NULL,
   rows json NOT NULL,
+  people int GENERATED ALWAYS AS (json_array_length(rows)) STORED,
   created_at timestamptz(3) NOT NULL DEFAULT now(),
   UNIQUE (company_id, id),
   FOREIGN KEY (company_id, made_by) REFERENCES users (company_id, id)
