@@ -41,7 +41,11 @@ export const Lane = ({ person, name, scale, left, dueAt, date, colour, onPress }
   const last = bars[bars.length - 1];
   const unseen = span(dueAt, scale.now ?? scale.end);
   // Words with no room inside their bar go after it, clear of the line at now.
-  const after = (box) => ({ marginLeft: box.left + box.width + 8 });
+  const after = (box, wordsWidth = 100) => {
+    const end = box.left + box.width;
+    const toNow = scale.now ? scale.xOf(scale.now) - end : 0;
+    return { marginLeft: end + (toNow > 0 && toNow < wordsWidth ? toNow : 0) + 8 };
+  };
   const spoken = [spokenLabel(person), ...entries.map((entry) => `${placeOf(entry)} ${timesOf(entry)}`)].join(', ');
 
   return (
@@ -72,11 +76,7 @@ export const Lane = ({ person, name, scale, left, dueAt, date, colour, onPress }
         )}
         {!last && person.late && <View style={[styles.bar, styles.unseen, unseen]} />}
         {!last && (
-          <Tiny
-            tone={person.late ? 'warn' : 'muted'}
-            numberOfLines={1}
-            style={after(unseen.width < ROOM_FOR_WORDS ? unseen : { ...unseen, width: 0 })}
-          >
+          <Tiny tone={person.late ? 'warn' : 'muted'} numberOfLines={1} style={after({ ...unseen, width: 0 }, ROOM_FOR_WORDS)}>
             {person.state === 'elsewhere' ? 'with another gang' : captionOf(person, date)}
           </Tiny>
         )}
