@@ -14,13 +14,20 @@ const DEVICE_LIBRARIES = {
   message: 'Reach device libraries through an adapter in services/device.',
 };
 
-const apiLayer = (layer) => forbidImports([`api/src/${layer}/**`], [folders([...above(API_LAYERS, layer), 'app', 'demo'], 'Imports run one way.')]);
+const apiLayer = (layer) =>
+  forbidImports(
+    [`api/src/${layer}/**`],
+    [folders([...above(API_LAYERS, layer), 'app', 'demo'], 'Imports run one way.')],
+  );
 
 const appLayer = (layer, ...more) =>
   forbidImports(
     [`app/src/${layer}/**`],
     [
-      folders([...above(APP_LAYERS, layer), 'api', ...(above(APP_LAYERS, layer).includes('scenes') ? ['components'] : [])], 'Imports run one way.'),
+      folders(
+        [...above(APP_LAYERS, layer), 'api', ...(above(APP_LAYERS, layer).includes('scenes') ? ['components'] : [])],
+        'Imports run one way.',
+      ),
       ...more,
     ],
   );

@@ -8,5 +8,11 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   // The browser is far from London on purpose: no screen may depend on the phone's zone.
-  use: { viewport: { width: 390, height: 844 }, locale: 'en-GB', timezoneId: 'America/Los_Angeles', actionTimeout: 20_000, launchOptions },
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'America/Los_Angeles',
+    actionTimeout: 20_000,
+    launchOptions,
+  },
 });

@@ -1,7 +1,14 @@
 const preset = require('@react-native/jest-preset');
 
 // These are published as ES modules, TypeScript or Flow.
-const UNCOMPILED = ['@?react-native[^/]*', '@react-navigation', 'standard-navigation', '@shopify/flash-list', 'lucide-react-native', 'uuid'];
+const UNCOMPILED = [
+  '@?react-native[^/]*',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'uuid',
+];
 
 const project = (platform) => ({
   ...preset,

@@ -11,13 +11,21 @@ export default defineConfig({
   },
   build: {
     chunkSizeWarningLimit: 2000,
-    rolldownOptions: { moduleTypes: { '.js': 'jsx' }, checks: { moduleLevelDirective: false, importIsUndefined: false } },
+    rolldownOptions: {
+      moduleTypes: { '.js': 'jsx' },
+      checks: { moduleLevelDirective: false, importIsUndefined: false },
+    },
   },
   plugins: [
     // The service worker is what lets the app open with no signal.
     VitePWA({
       injectRegister: 'script-defer',
-      workbox: { globPatterns: ['**/*.{js,css,html,svg,woff2}'], globIgnores: ['**/sentrySdk*'], clientsClaim: true, skipWaiting: true },
+      workbox: {
+        globPatterns: ['**/*.{js,css,html,svg,woff2}'],
+        globIgnores: ['**/sentrySdk*'],
+        clientsClaim: true,
+        skipWaiting: true,
+      },
       manifest: {
         name: 'Putlog',
         short_name: 'Putlog',

@@ -4,7 +4,8 @@ import { expect, test } from './support/fixtures.js';
 
 const card = (page, name) => page.getByRole('group', { name, exact: true });
 
-const hire = (firm, name) => firm.admin.post('/users', { name, role: 'worker', cis_status: 'registered', utr: '2234567890' });
+const hire = (firm, name) =>
+  firm.admin.post('/users', { name, role: 'worker', cis_status: 'registered', utr: '2234567890' });
 
 test('Acceptance check 8: CIS deduction', async ({ firm, open }) => {
   await hire(firm, 'Piotr Nowak');
@@ -32,7 +33,10 @@ test('Acceptance check 8: CIS deduction', async ({ firm, open }) => {
   await expect(text(page, 'Nil month')).toBeVisible();
 });
 
-test('a voided payment leaves the summary, the CSV and the printed page, where a name stays text', async ({ firm, open }) => {
+test('a voided payment leaves the summary, the CSV and the printed page, where a name stays text', async ({
+  firm,
+  open,
+}) => {
   const name = 'Łukasz <b>Ó Sé</b> & Co';
   const payment = { user_id: (await hire(firm, name)).id, paid_on: '2026-06-10', materials_pence: 36_799 };
   for (const gross of [256_799, 999_900]) await firm.office.post('/cis/payments', { ...payment, gross_pence: gross });
@@ -52,11 +56,29 @@ test('a voided payment leaves the summary, the CSV and the printed page, where a
 
   const [download] = await Promise.all([page.waitForEvent('download'), tap(page, 'Export CSV')]);
   expect(download.suggestedFilename()).toBe('cis-2026-06-06-to-2026-07-05.csv');
-  expect(await readFile(await download.path(), 'utf8')).toContain(`${name},2234567890,20,2567.99,367.99,440.00,2127.99,2567.00,367.00`);
+  expect(await readFile(await download.path(), 'utf8')).toContain(
+    `${name},2234567890,20,2567.99,367.99,440.00,2127.99,2567.00,367.00`,
+  );
 
-  await page.addInitScript(() => (window.print = () => (window.top.printed = [...document.querySelectorAll('td')].map((cell) => cell.textContent))));
+  await page.addInitScript(
+    () =>
+      (window.print = () =>
+        (window.top.printed = [...document.querySelectorAll('td')].map((cell) => cell.textContent))),
+  );
   await tap(page, 'Print or PDF');
   await expect
     .poll(() => page.evaluate(() => window.printed))
-    .toEqual([name, '20%', '£2,567.99', '£367.99', '£440.00', '£2,127.99', name, '2234567890', '£2,567', '£367', '£440.00']);
+    .toEqual([
+      name,
+      '20%',
+      '£2,567.99',
+      '£367.99',
+      '£440.00',
+      '£2,127.99',
+      name,
+      '2234567890',
+      '£2,567',
+      '£367',
+      '£440.00',
+    ]);
 });

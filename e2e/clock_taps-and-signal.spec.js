@@ -1,6 +1,18 @@
 import { clockIn } from '../api/test/support/firm.js';
-import { addDays, DAY, londonInstant, today } from '../rules/time.js';
-import { button, choose, fill, goTo, openFromMenu, openTab, pickOption, readyForOffline, signInThroughScreen, tap, text } from './support/app.js';
+import { addDays, DAY, londonInstant, today } from '../rules/basics/time.js';
+import {
+  button,
+  choose,
+  fill,
+  goTo,
+  openFromMenu,
+  openTab,
+  pickOption,
+  readyForOffline,
+  signInThroughScreen,
+  tap,
+  text,
+} from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 
 const PENDING = 'Pending · saved on this phone';
@@ -8,7 +20,8 @@ const SENT = 'Sent · the office has it';
 const ON_SITE = { permissions: ['geolocation'], geolocation: { latitude: 53.8, longitude: -1.55, accuracy: 10 } };
 
 const entriesOf = async (who) => (await who.get(`/clock-entries?user_id=${who.id}`)).reverse();
-const expectEntries = (who, show, expected) => expect.poll(async () => (await entriesOf(who)).map(show), { timeout: 30_000 }).toEqual(expected);
+const expectEntries = (who, show, expected) =>
+  expect.poll(async () => (await entriesOf(who)).map(show), { timeout: 30_000 }).toEqual(expected);
 
 const goOffline = async (page) => {
   await expect(button(page, 'Clock in')).toBeVisible();
@@ -90,7 +103,9 @@ test('clocking goes on after a 401, and is sent after signing in again', async (
   await expect(text(page, PENDING)).toBeVisible();
   await tap(page, 'Back');
   await signInThroughScreen(page, server, firm.worker.email);
-  await expect.poll(async () => (await firm.admin.get('/clock-entries')).map((entry) => entry.status)).toEqual(['submitted']);
+  await expect
+    .poll(async () => (await firm.admin.get('/clock-entries')).map((entry) => entry.status))
+    .toEqual(['submitted']);
 });
 
 test('a refused clock-in keeps running, and goes to the office as a missed shift', async ({ firm, open }) => {
@@ -107,10 +122,15 @@ test('a refused clock-in keeps running, and goes to the office as a missed shift
   await expect(text(page, /was not assigned to that job/)).toBeVisible();
   await tap(page, 'Send as a missed shift');
   await expect(text(page, 'The office has everything')).toBeVisible();
-  await expectEntries(firm.worker, (entry) => [entry.status, entry.flags], [['submitted', ['claimed', 'no_location', 'unassigned']]]);
+  await expectEntries(firm.worker, (entry) => [entry.status, entry.flags], [
+    ['submitted', ['claimed', 'no_location', 'unassigned']],
+  ]);
 });
 
-test('a clock-out that a changed phone clock puts before the clock-in is kept, and mended by typing the finish', async ({ firm, open }) => {
+test('a clock-out that a changed phone clock puts before the clock-in is kept, and mended by typing the finish', async ({
+  firm,
+  open,
+}) => {
   const page = await open(firm.worker);
   await tap(page, 'Clock in');
   await expect(text(page, SENT)).toBeVisible();
@@ -151,7 +171,10 @@ test('a forgotten clock-out is asked about first, then the worker moves between 
   expect([forgotten.minutes, first.out_at]).toEqual([510, second.in_at]);
 });
 
-test('a supervisor clocks the gang offline, with someone who has no phone, and adds a missed night shift', async ({ firm, open }) => {
+test('a supervisor clocks the gang offline, with someone who has no phone, and adds a missed night shift', async ({
+  firm,
+  open,
+}) => {
   const mate = await firm.admin.post('/users', { name: 'Noel Phone', role: 'worker', hourly_rate_pence: 1800 });
   await firm.admin.patch(`/gangs/${firm.gang.id}`, { member_ids: [firm.worker.id, mate.id] });
   await firm.admin.patch('/company', { activities_enabled: true });
@@ -176,8 +199,15 @@ test('a supervisor clocks the gang offline, with someone who has no phone, and a
   await expect(text(page, SENT)).toBeVisible();
   const entries = await firm.admin.get('/clock-entries?status=submitted');
   expect(entries.map((entry) => entry.clocked_by)).toEqual(Array(7).fill(firm.supervisor.id));
-  expect(entries.filter((entry) => entry.in_lat).map((entry) => entry.user_id)).toEqual(Array(2).fill(firm.supervisor.id));
-  expect(entries.at(-1)).toMatchObject({ user_id: firm.worker.id, minutes: 540, cost_pence: 18_000, reason: 'Phone was flat' });
+  expect(entries.filter((entry) => entry.in_lat).map((entry) => entry.user_id)).toEqual(
+    Array(2).fill(firm.supervisor.id),
+  );
+  expect(entries.at(-1)).toMatchObject({
+    user_id: firm.worker.id,
+    minutes: 540,
+    cost_pence: 18_000,
+    reason: 'Phone was flat',
+  });
 });
 
 test('office clocks someone in on an unassigned job, and a site pin flags a far clock-in', async ({ firm, open }) => {
@@ -194,7 +224,9 @@ test('office clocks someone in on an unassigned job, and a site pin flags a far 
   await pickOption(office, 'Where', 'Canal Wharf');
   await choose(office, 'Call-out');
   await tap(office, 'Clock in now');
-  await expectEntries(firm.supervisor, (entry) => [entry.site_address, entry.reason], [['Canal Wharf, Leeds', 'Call-out']]);
+  await expectEntries(firm.supervisor, (entry) => [entry.site_address, entry.reason], [
+    ['Canal Wharf, Leeds', 'Call-out'],
+  ]);
 
   await tap(await open(firm.worker, ON_SITE), 'Clock in');
   await expectEntries(firm.worker, (entry) => [entry.flags, entry.distance_m], [[['far_from_site'], 1112]]);
@@ -226,5 +258,7 @@ test('a long shift that is finishing now keeps the break and the note chosen dur
   await tap(page, 'I finished earlier');
   await page.getByRole('checkbox', { name: /Finishing now/ }).click();
   await tap(page, 'Send finish time');
-  await expectEntries(firm.worker, (entry) => [entry.break_minutes, entry.note, entry.flags], [[60, 'Night possession', ['no_location']]]);
+  await expectEntries(firm.worker, (entry) => [entry.break_minutes, entry.note, entry.flags], [
+    [60, 'Night possession', ['no_location']],
+  ]);
 });

@@ -28,13 +28,19 @@ test('with no DSN, Sentry is neither loaded nor cached', async ({ firm, open }) 
   await readyForOffline(page);
   const fetched = await page.evaluate(async () => {
     const cached = await Promise.all((await caches.keys()).map(async (name) => (await caches.open(name)).keys()));
-    return [...cached.flat().map((request) => request.url), ...performance.getEntriesByType('resource').map((entry) => entry.name)].join('\n');
+    return [
+      ...cached.flat().map((request) => request.url),
+      ...performance.getEntriesByType('resource').map((entry) => entry.name),
+    ].join('\n');
   });
   expect(fetched).toMatch(/assets\/index/);
   expect(fetched).not.toMatch(/sentry/i);
 });
 
-test('an unhandled error is reported with nothing personal, and the app carries on when Sentry is down', async ({ reporting, page }) => {
+test('an unhandled error is reported with nothing personal, and the app carries on when Sentry is down', async ({
+  reporting,
+  page,
+}) => {
   const { sentry, admin, worker } = reporting;
   await signInAs(page, admin, `menu/person?id=${worker.id}`);
   await page.waitForFunction(() => window.__SENTRY__);
@@ -43,8 +49,11 @@ test('an unhandled error is reported with nothing personal, and the app carries 
   await crash(page, `Will Work <${worker.email}> is at 53.48081, -2.24261`);
 
   const [event] = await sentry.events(1);
-  expect(event.exception.values).toMatchObject([{ type: 'TypeError', value: 'Unhandled error', mechanism: { handled: false } }]);
-  for (const secret of ['Will Work', '53.48081', worker.email, worker.id, admin.email, admin.token]) expect(sentry.received()).not.toContain(secret);
+  expect(event.exception.values).toMatchObject([
+    { type: 'TypeError', value: 'Unhandled error', mechanism: { handled: false } },
+  ]);
+  for (const secret of ['Will Work', '53.48081', worker.email, worker.id, admin.email, admin.token])
+    expect(sentry.received()).not.toContain(secret);
 
   sentry.stop();
   await crash(page, 'Again');

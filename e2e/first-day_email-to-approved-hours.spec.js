@@ -17,7 +17,10 @@ test('Acceptance check 1: First sign-in', async ({ page, server }) => {
   await expect(button(page, 'Add your first lead')).toBeVisible();
 });
 
-test('a newcomer gets from a new email to an approved timesheet, and bad input loses nothing', async ({ page, server }) => {
+test('a newcomer gets from a new email to an approved timesheet, and bad input loses nothing', async ({
+  page,
+  server,
+}) => {
   const email = anEmail('kit');
   await startCompany(page, server);
 

@@ -16,7 +16,8 @@ const pathOf = (name, params) => {
 
 // Runs in the page. What is past the edge inside a sideways scroller can be reached, so it does not count.
 const pastTheEdge = () => {
-  const scrollsSideways = (element) => element && (/auto|scroll/.test(getComputedStyle(element).overflowX) || scrollsSideways(element.parentElement));
+  const scrollsSideways = (element) =>
+    element && (/auto|scroll/.test(getComputedStyle(element).overflowX) || scrollsSideways(element.parentElement));
   return [...document.querySelectorAll('body *:not(svg *, [aria-hidden="true"], [aria-hidden="true"] *)')]
     .filter((element) => {
       const { left, right, width } = element.getBoundingClientRect();
@@ -34,7 +35,9 @@ const seriousViolations = async (page) => {
     .analyze();
   return violations
     .filter(({ impact }) => ['serious', 'critical'].includes(impact))
-    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160)}`));
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html }) => `${id}: ${html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160)}`),
+    );
 };
 
 // Soft, so that one run lists every fault.

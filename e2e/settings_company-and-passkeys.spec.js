@@ -21,8 +21,13 @@ test('an admin changes the company’s details, which the office can only read',
   await fill(page, 'Company UTR (optional)', '21088 34503');
   await tap(page, 'Save');
 
-  for (const each of [page, office]) await expect(text(each, 'Tuesday, Wednesday, Thursday, Friday, Saturday')).toBeVisible();
-  expect(await firm.admin.get('/company')).toMatchObject({ utr: '2108834503', start_time: '06:45', activities_enabled: true });
+  for (const each of [page, office])
+    await expect(text(each, 'Tuesday, Wednesday, Thursday, Friday, Saturday')).toBeVisible();
+  expect(await firm.admin.get('/company')).toMatchObject({
+    utr: '2108834503',
+    start_time: '06:45',
+    activities_enabled: true,
+  });
 });
 
 const openSettingsFromHome = async (page) => {
@@ -65,7 +70,9 @@ test('switching warns of an unsent clock-in, which is sent on switching back', a
 
   await page.unrouteAll();
   await tap(page, 'Switch to Northgate Scaffolding');
-  await expect.poll(async () => (await firm.admin.get('/clock-entries')).map((entry) => entry.user_id)).toEqual([firm.worker.id]);
+  await expect
+    .poll(async () => (await firm.admin.get('/clock-entries')).map((entry) => entry.user_id))
+    .toEqual([firm.worker.id]);
 });
 
 test('a leaver can go on to another company', async ({ server, firm, open }) => {
@@ -84,7 +91,13 @@ test('a passkey is added, signs in, and stops working once removed', async ({ se
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('WebAuthn.enable');
   await devTools.send('WebAuthn.addVirtualAuthenticator', {
-    options: { protocol: 'ctap2', transport: 'internal', hasResidentKey: true, hasUserVerification: true, isUserVerified: true },
+    options: {
+      protocol: 'ctap2',
+      transport: 'internal',
+      hasResidentKey: true,
+      hasUserVerification: true,
+      isUserVerified: true,
+    },
   });
   const signOutThenUsePasskey = async () => {
     await tap(page, 'Back');

@@ -31,8 +31,12 @@ const writeFullLog = async (page, seconds) => {
 
 const expectFullLog = async (page) => {
   await expect(text(page, PROGRESS)).toBeVisible();
-  for (const name of ['Photo 1', 'Photo 2']) await expect(button(page, name).locator('img')).toHaveJSProperty('naturalWidth', 300);
-  await expect(page.getByRole('img', { name: 'Signature of Siân O’Neill' }).locator('path')).toHaveAttribute('d', /^M\d+ \d+l0 1(L\d+ \d+){8,}$/);
+  for (const name of ['Photo 1', 'Photo 2'])
+    await expect(button(page, name).locator('img')).toHaveJSProperty('naturalWidth', 300);
+  await expect(page.getByRole('img', { name: 'Signature of Siân O’Neill' }).locator('path')).toHaveAttribute(
+    'd',
+    /^M\d+ \d+l0 1(L\d+ \d+){8,}$/,
+  );
   await expect(button(page, /^Play voice note/)).toBeVisible();
 };
 
@@ -52,13 +56,17 @@ test('Acceptance check 11: Site log with media', async ({ firm, open }) => {
 
   const [{ attachments }] = await logsOf(firm);
   const sound = await firm.office.get(`/attachments/${attachments.find(({ type }) => type === 'voice').id}`);
-  const decode = async (bytes) => (await new OfflineAudioContext(1, 1, 8000).decodeAudioData(Uint8Array.from(bytes).buffer)).duration;
+  const decode = async (bytes) =>
+    (await new OfflineAudioContext(1, 1, 8000).decodeAudioData(Uint8Array.from(bytes).buffer)).duration;
   expect(await desk.evaluate(decode, [...sound])).toBeGreaterThan(25);
   await expectFullLog(phone);
   await expect.poll(() => keptFiles(phone)).toBe(0);
 });
 
-test('Acceptance check 11, starting offline on a job never opened, with a reload before sync', async ({ firm, open }) => {
+test('Acceptance check 11, starting offline on a job never opened, with a reload before sync', async ({
+  firm,
+  open,
+}) => {
   const phone = await open(firm.worker, ALLOWED);
   await expect(button(phone, 'Add a site log')).toBeVisible();
   await readyForOffline(phone);
@@ -97,7 +105,10 @@ test('Acceptance check 12: Camera permission denied', async ({ firm, open }) => 
   expect(await logsOf(firm)).toMatchObject([{ progress: PROGRESS, attachments: [] }]);
 });
 
-test('a 12-megapixel portrait photo arrives upright and within 2 MB, and bad files beside it cost nothing', async ({ firm, open }) => {
+test('a 12-megapixel portrait photo arrives upright and within 2 MB, and bad files beside it cost nothing', async ({
+  firm,
+  open,
+}) => {
   const phone = await open(firm.worker, timeline(firm.job));
   await tap(phone, 'Add a site log');
   await fill(phone, 'Progress', PROGRESS);
@@ -118,10 +129,18 @@ test('a 12-megapixel portrait photo arrives upright and within 2 MB, and bad fil
     const isRed = (y) => context.getImageData(picture.width / 2, y, 1, 1).data[0] > 240;
     return { width: picture.width, height: picture.height, redTop: isRed(20), redFoot: isRed(picture.height - 20) };
   };
-  expect(await phone.evaluate(look, stored.toString('base64'))).toEqual({ width: 1440, height: 1920, redTop: true, redFoot: false });
+  expect(await phone.evaluate(look, stored.toString('base64'))).toEqual({
+    width: 1440,
+    height: 1920,
+    redTop: true,
+    redFoot: false,
+  });
 });
 
-test('a refused log keeps its text and photo until it is sent again, and an unsent one can be deleted', async ({ firm, open }) => {
+test('a refused log keeps its text and photo until it is sent again, and an unsent one can be deleted', async ({
+  firm,
+  open,
+}) => {
   const { office, worker, gang, job } = firm;
   const phone = await open(worker, timeline(job));
   await expect(text(phone, 'No site logs yet')).toBeVisible();
@@ -166,7 +185,9 @@ test('a log that has gone stays on the timeline when the list cannot be fetched 
 
 test('an upload that fails five times says so, and goes when tapped', async ({ firm, open }) => {
   const phone = await open(firm.worker, { ...timeline(firm.job), serviceWorkers: 'block' });
-  await phone.route('**/attachments', (route) => route.fulfill({ status: 200, contentType: 'text/html', body: 'Sign in to the site Wi-Fi' }));
+  await phone.route('**/attachments', (route) =>
+    route.fulfill({ status: 200, contentType: 'text/html', body: 'Sign in to the site Wi-Fi' }),
+  );
   await tap(phone, 'Add a site log');
   await fill(phone, 'Progress', PROGRESS);
   await addPhotos(phone, 'From gallery', await cameraPhoto(phone, 'lift.jpg'));

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { parse } from 'csv-parse/sync';
 import { clockIn, workShift } from '../api/test/support/firm.js';
-import { addDays, londonInstant, today, weekStart } from '../rules/time.js';
+import { addDays, londonInstant, today, weekStart } from '../rules/basics/time.js';
 import { button, choose, fill, goTo, openFromMenu, openTab, tap, text } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -39,7 +39,12 @@ test('Acceptance check 5: Rejection and edit', async ({ firm, open }) => {
   await openTab(office, 'History');
   for (const line of ['Sue Lead rejected the hours.', 'Reason: You left at three', 'Status: submitted → rejected'])
     await expect(text(office, line)).toBeVisible();
-  for (const line of ['Olive Office edited the hours.', 'Reason: Agreed with Sue', /Finish: .*16:00 → .*15:00/, 'Status: rejected → submitted'])
+  for (const line of [
+    'Olive Office edited the hours.',
+    'Reason: Agreed with Sue',
+    /Finish: .*16:00 → .*15:00/,
+    'Status: rejected → submitted',
+  ])
     await expect(text(office, line)).toBeVisible();
   await expect(button(worker, /Rejected/)).toHaveCount(0);
 });
@@ -58,7 +63,10 @@ test('Acceptance check 6: Self-approval blocked', async ({ firm, open }) => {
 
 test('a worker corrects a rejection from Home, and sees London times from another zone', async ({ firm, open }) => {
   const entry = await workShift(firm.worker, firm.job, '2026-06-08T08:30:20+02:00', '2026-06-08T17:00:00+02:00');
-  await firm.supervisor.post(`/clock-entries/${entry.id}/reject`, { version: entry.version, reason: 'Break not taken off' });
+  await firm.supervisor.post(`/clock-entries/${entry.id}/reject`, {
+    version: entry.version,
+    reason: 'Break not taken off',
+  });
   const page = await open(firm.worker);
   await tap(page, /Rejected/);
   await expect(page.getByRole('heading', { name: '07:30 – 16:00' })).toBeVisible();
@@ -67,7 +75,11 @@ test('a worker corrects a rejection from Home, and sees London times from anothe
   await choose(page, 'Break added');
   await tap(page, 'Save');
   await expect(text(page, '£165.00 at £20.00 an hour')).toBeVisible();
-  expect(await firm.worker.get(`/clock-entries/${entry.id}`)).toMatchObject({ status: 'submitted', in_at: entry.in_at, minutes: 495 });
+  expect(await firm.worker.get(`/clock-entries/${entry.id}`)).toMatchObject({
+    status: 'submitted',
+    in_at: entry.in_at,
+    minutes: 495,
+  });
 });
 
 test('exceptions come first: an overlap, a forgotten entry and an edit that raced another', async ({ firm, open }) => {
@@ -126,5 +138,8 @@ test('on the demo firm, a week goes from Home to a downloaded pay run in six tap
   await openFromMenu(page, 'Export hours');
   await fill(page, 'First day', weeks[0].week_start);
   await choose(page, 'Each entry');
-  expect(parse(await downloaded(page, 'Export CSV'), { bom: true, columns: true })[0]).toMatchObject({ Line: 'Shift', Type: 'Employee' });
+  expect(parse(await downloaded(page, 'Export CSV'), { bom: true, columns: true })[0]).toMatchObject({
+    Line: 'Shift',
+    Type: 'Employee',
+  });
 });

@@ -1,5 +1,5 @@
 import { addVan } from '../api/test/support/fleet.js';
-import { addDays, londonInstant, today, weekStart } from '../rules/time.js';
+import { addDays, londonInstant, today, weekStart } from '../rules/basics/time.js';
 import { button, fill, pickOption, tap, text } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -10,7 +10,8 @@ const at = (day, time) => londonInstant(addDays(weekStart(today()), day), time);
 const openCalendar = async (firm, open, options) => {
   const van = await addVan(firm.office);
   const page = await open(firm.office, { path: `menu/vehicle?id=${van.id}`, ...options });
-  const booked = async () => (await firm.office.get(`/vehicles/${van.id}/bookings`)).map((booking) => [booking.starts_at, booking.ends_at]);
+  const booked = async () =>
+    (await firm.office.get(`/vehicles/${van.id}/bookings`)).map((booking) => [booking.starts_at, booking.ends_at]);
   return { page, booked };
 };
 
@@ -66,8 +67,15 @@ test('Acceptance check 9: Booking overlap', async ({ firm, open }) => {
   await expect(button(page, /^Sue Lead Mon .* 17:00 to 19:00/)).toBeVisible();
 });
 
-test('a finger books by dragging sideways, opens a booking by tapping, and scrolls by dragging up', async ({ firm, open }) => {
-  const { page, booked } = await openCalendar(firm, open, { hasTouch: true, isMobile: true, viewport: { width: 360, height: 700 } });
+test('a finger books by dragging sideways, opens a booking by tapping, and scrolls by dragging up', async ({
+  firm,
+  open,
+}) => {
+  const { page, booked } = await openCalendar(firm, open, {
+    hasTouch: true,
+    isMobile: true,
+    viewport: { width: 360, height: 700 },
+  });
   await dragFinger(page, [MONDAY, 8], [MONDAY, 10], [MONDAY, 12], [TUESDAY, 14], [WEDNESDAY, 16]);
   await saveWithDriver(page, 'Will Work');
   await expect(button(page, /^Will Work Mon .* 08:00 to Wed .* 16:00/)).toBeVisible();

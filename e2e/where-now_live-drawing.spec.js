@@ -32,7 +32,10 @@ test('it does so across two API processes on one PostgreSQL', async ({ open }) =
 });
 
 test('a supervisor sees only their gang, marks someone off, and clocks someone in offline', async ({ firm, open }) => {
-  const [lead, other] = [await firm.addPerson('Other Lead', 'supervisor'), await firm.addPerson('Other Hand', 'worker')];
+  const [lead, other] = [
+    await firm.addPerson('Other Lead', 'supervisor'),
+    await firm.addPerson('Other Hand', 'worker'),
+  ];
   const gang = await firm.admin.post('/gangs', { name: 'Gang B', supervisor_id: lead.id, member_ids: [other.id] });
   await clockIn(other, await firm.addJob('Far Field', gang), new Date().toISOString());
   const page = await open(firm.supervisor, { path: PATH });

@@ -13,9 +13,17 @@ const server = await spawnServer(env);
 try {
   const { admin, supervisor, worker, job } = await smallFirm(server);
   await admin.post('/users', { name: 'Second Owner', role: 'admin', email: 'owner@example.com' });
-  await approve(supervisor, await workShift(worker, job, '2026-06-08T06:30:00Z', '2026-06-08T15:00:00Z', { note: 'Łukasz on the top lift' }));
+  await approve(
+    supervisor,
+    await workShift(worker, job, '2026-06-08T06:30:00Z', '2026-06-08T15:00:00Z', { note: 'Łukasz on the top lift' }),
+  );
   await admin.post('/pay-runs', { id: randomUUID(), to: '2026-06-14' });
-  const log = await worker.post('/site-logs', { id: randomUUID(), job_id: job.id, date: '2026-06-08', progress: 'Base lift up' });
+  const log = await worker.post('/site-logs', {
+    id: randomUUID(),
+    job_id: job.id,
+    date: '2026-06-08',
+    progress: 'Base lift up',
+  });
   await worker.post('/attachments', uploadOf(jpeg(200), { type: 'photo', site_log_id: log.id }));
   const { status, output } = await runCommand(env, ['backup', `api/test/fixtures/backups/${version}.backup`]);
   assert.equal(status, 0, output);

@@ -23,8 +23,13 @@ try {
     await capture('mick@example.com', 'clock', 'Clock out'),
     await capture('priya@example.com', 'hours', /Review/),
   ];
-  const sheet = await browser.newPage({ viewport: { width: 3 * PHONE.width + 80, height: PHONE.height + 40 }, deviceScaleFactor: 1.5 });
-  await sheet.setContent(`<body style="margin: 20px; display: flex; gap: 20px; background: #d9dce3">${screens.join('')}</body>`);
+  const sheet = await browser.newPage({
+    viewport: { width: 3 * PHONE.width + 80, height: PHONE.height + 40 },
+    deviceScaleFactor: 1.5,
+  });
+  await sheet.setContent(
+    `<body style="margin: 20px; display: flex; gap: 20px; background: #d9dce3">${screens.join('')}</body>`,
+  );
   await sheet.screenshot({ path: 'docs/screens.png' });
 } finally {
   await browser.close();

@@ -2,7 +2,8 @@ import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-const filesIn = (source) => (statSync(source).isFile() ? [source] : readdirSync(source).flatMap((name) => filesIn(path.join(source, name))));
+const filesIn = (source) =>
+  statSync(source).isFile() ? [source] : readdirSync(source).flatMap((name) => filesIn(path.join(source, name)));
 
 /** Runs `work` unless `sources` are as they were when it last finished. */
 export const whenChanged = async (sources, stampFile, work) => {

@@ -1,6 +1,6 @@
 import express from 'express';
 import helmet from 'helmet';
-import { LIMITS } from '../../rules/limits.js';
+import { LIMITS } from '../../rules/basics/limits.js';
 import { config } from './config.js';
 import { importFolder } from './importFolder.js';
 import { browserApp } from './middleware/browserApp.js';
@@ -8,7 +8,9 @@ import { replyWithError, unknownRoute } from './middleware/errors.js';
 import { describeApi } from './middleware/openapi.js';
 import { mount } from './middleware/route.js';
 
-export const routes = (await importFolder(new URL('./controllers/', import.meta.url))).flatMap((controller) => controller.default);
+export const routes = (await importFolder(new URL('./controllers/', import.meta.url))).flatMap(
+  (controller) => controller.default,
+);
 
 const securityHeaders = () =>
   helmet({

@@ -10,7 +10,9 @@ const FINGERPRINT = /^([0-9A-F]{2}:){31}[0-9A-F]{2}$/;
 const fingerprints = z
   .string()
   .transform((list) => list.toUpperCase().match(/[^\s,]+/g) ?? [])
-  .pipe(z.array(z.string().regex(FINGERPRINT, 'must be SHA-256 fingerprints as keytool prints them, with commas between')));
+  .pipe(
+    z.array(z.string().regex(FINGERPRINT, 'must be SHA-256 fingerprints as keytool prints them, with commas between')),
+  );
 
 const settings = z.object({
   PORT: z.coerce.number({ error: 'must be a number from 0 to 65535' }).int().min(0).max(65535).default(3000),
@@ -31,7 +33,12 @@ const settings = z.object({
 });
 
 const parsed = settings.safeParse(Object.fromEntries(Object.entries(process.env).filter(([, value]) => value)));
-if (!parsed.success) throw new StartupError(parsed.error.issues.map((issue) => `${issue.path[0]} ${issue.message}.`).join('\n'));
+if (!parsed.success)
+  throw new StartupError(parsed.error.issues.map((issue) => `${issue.path[0]} ${issue.message}.`).join('\n'));
 
 /** The server fills in PUBLIC_URL, when it is unset, once it knows its port. */
-export const config = { ...parsed.data, DATA_DIR: path.resolve(parsed.data.DATA_DIR), PUBLIC_URL: parsed.data.PUBLIC_URL?.replace(/\/+$/, '') };
+export const config = {
+  ...parsed.data,
+  DATA_DIR: path.resolve(parsed.data.DATA_DIR),
+  PUBLIC_URL: parsed.data.PUBLIC_URL?.replace(/\/+$/, ''),
+};

@@ -3,8 +3,8 @@ import { createApp } from './app.js';
 import { offerBackups } from './backup/socket.js';
 import { config } from './config.js';
 import { closeDatabase, openDatabase } from './db/open.js';
-import { startLiveUpdates } from './services/live.js';
-import { startSchedule } from './services/schedule.js';
+import { startLiveUpdates } from './services/plumbing/live.js';
+import { startSchedule } from './services/plumbing/schedule.js';
 import { StartupError } from './startupError.js';
 
 // Only Express knows which forms of TRUST_PROXY it takes.
@@ -20,7 +20,8 @@ const makeApp = () => {
 const listen = async (app) => {
   const server = app.listen(config.PORT, config.HOST);
   await once(server, 'listening').catch((error) => {
-    const cause = error.code === 'EADDRINUSE' ? 'the port is in use. Stop the other program or set PORT' : error.message;
+    const cause =
+      error.code === 'EADDRINUSE' ? 'the port is in use. Stop the other program or set PORT' : error.message;
     throw new StartupError(`Cannot listen on ${config.HOST}:${config.PORT}: ${cause}.`);
   });
   return server;
@@ -53,6 +54,7 @@ export const startServer = async ({ prepare } = {}) => {
 export const serve = async (options) => {
   const { url, stop } = await startServer(options);
   let stopping;
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (stopping ??= stop().then(() => process.exit(0))));
+  for (const signal of ['SIGINT', 'SIGTERM'])
+    process.on(signal, () => (stopping ??= stop().then(() => process.exit(0))));
   console.log(`Putlog is running at ${url}/app/`);
 };

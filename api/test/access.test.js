@@ -11,10 +11,15 @@ const [firm, rival] = [await tableFirm(server), await tableFirm(server)];
 
 const UUID = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g;
 
-const tables = await server.sql(`SELECT table_name FROM information_schema.columns WHERE column_name = 'company_id' AND table_name <> 'sessions'`);
-const EVERY_ROW = tables.map(({ table_name: table }) => `SELECT t::text FROM ${table} t WHERE company_id = $1`).join(' UNION ALL ');
+const tables = await server.sql(
+  `SELECT table_name FROM information_schema.columns WHERE column_name = 'company_id' AND table_name <> 'sessions'`,
+);
+const EVERY_ROW = tables
+  .map(({ table_name: table }) => `SELECT t::text FROM ${table} t WHERE company_id = $1`)
+  .join(' UNION ALL ');
 const storedByFirm = async () =>
-  (await server.sql(`SELECT string_agg(t, ' ' ORDER BY t) AS text FROM (${EVERY_ROW}) every`, [firm.company.id]))[0].text;
+  (await server.sql(`SELECT string_agg(t, ' ' ORDER BY t) AS text FROM (${EVERY_ROW}) every`, [firm.company.id]))[0]
+    .text;
 
 const textOf = (reply) => String(reply.bytes ?? JSON.stringify(reply));
 
@@ -22,7 +27,8 @@ const assertNoMoneyOrTax = (reply, name) => {
   if (reply.bytes) assert.doesNotMatch(textOf(reply), /\b(20|150|160)\.00\b|CIS/, `${name} was sent pay in a file`);
   for (const path of pathsIn(reply.data)) {
     const [field, value] = [path.at(-1), valueAt(reply.data, path)];
-    if (/pence|margin|utr|cis_status/.test(field)) assert.ok(!value || value === 'none', `${name} was sent ${path.join('.')}`);
+    if (/pence|margin|utr|cis_status/.test(field))
+      assert.ok(!value || value === 'none', `${name} was sent ${path.join('.')}`);
   }
 };
 
@@ -41,7 +47,8 @@ const checkAllowed = async (signature, allowed) => {
     assert.equal(reply.status, 200, `${name}: ${reply.error}`);
     // Signing in answers as the owner of the proof, whoever sends it.
     if (!OFFICE.includes(name) && signature !== 'POST /auth/verify') assertNoMoneyOrTax(reply, name);
-    if (name.startsWith('other')) assert.doesNotMatch(textOf(reply), /Mill Lane/, `${name} was sent another gang’s site`);
+    if (name.startsWith('other'))
+      assert.doesNotMatch(textOf(reply), /Mill Lane/, `${name} was sent another gang’s site`);
   }
 };
 
@@ -50,15 +57,20 @@ const checkAnotherCompany = async (signature) => {
   const [theirs, ours] = [await requestFor(signature, rival), await requestFor(signature, firm)];
   if (ours.body?.id) await send(firm.admin, signature, ours);
   const before = await storedByFirm();
-  const isStoredId = (value) => typeof value === 'string' && value.length === 36 && value.match(UUID) && before.includes(value);
-  const idPaths = pathsIn({ ...ours, sender: null, file: null }).filter((path) => path.join() === 'id' || isStoredId(valueAt(ours, path)));
+  const isStoredId = (value) =>
+    typeof value === 'string' && value.length === 36 && value.match(UUID) && before.includes(value);
+  const idPaths = pathsIn({ ...ours, sender: null, file: null }).filter(
+    (path) => path.join() === 'id' || isStoredId(valueAt(ours, path)),
+  );
   const assertNothingOfOurs = (reply, sent) => {
-    for (const id of textOf(reply).match(UUID) ?? []) assert.ok(id === sent || !before.includes(id), 'Another company was sent one of our ids');
+    for (const id of textOf(reply).match(UUID) ?? [])
+      assert.ok(id === sent || !before.includes(id), 'Another company was sent one of our ids');
   };
 
   for (const path of idPaths) {
     const reply = await send(rival.admin, signature, replaced(theirs, path, valueAt(ours, path)));
-    const foundNothing = path[0] !== 'id' && reply.status === 200 && (reply.data?.approved ?? reply.data ?? []).length === 0;
+    const foundNothing =
+      path[0] !== 'id' && reply.status === 200 && (reply.data?.approved ?? reply.data ?? []).length === 0;
     const idTaken = path.join('.') === 'body.id' && reply.status === 422;
     assert.ok(reply.status === 404 || foundNothing || idTaken, `${path.join('.')}: ${textOf(reply)}`);
     assertNothingOfOurs(reply, valueAt(ours, path));
@@ -71,7 +83,8 @@ const checkAnotherCompany = async (signature) => {
   assert.ok((await storedByFirm()) === before, 'Another company changed something');
 };
 
-test('the table has every route', () => assert.deepEqual(Object.keys(ROUTE_TABLE).sort(), routes.map((route) => route.signature).sort()));
+test('the table has every route', () =>
+  assert.deepEqual(Object.keys(ROUTE_TABLE).sort(), routes.map((route) => route.signature).sort()));
 
 for (const { signature, query, body } of routes.filter((route) => route.signature in ROUTE_TABLE)) {
   test(signature, async () => {

@@ -3,13 +3,29 @@ import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 import { startApi } from './support/api.js';
 import { approve, clockIn, smallFirm, workShift } from './support/firm.js';
-import { addSecondGang, assertHas, assertRefused, at, edit, historyOf, labourOn, MONDAY, reject, reread, TUESDAY, workDay } from './support/hours.js';
+import {
+  addSecondGang,
+  assertHas,
+  assertRefused,
+  at,
+  edit,
+  historyOf,
+  labourOn,
+  MONDAY,
+  reject,
+  reread,
+  TUESDAY,
+  workDay,
+} from './support/hours.js';
 
 const server = await startApi({ TZ: 'Asia/Kathmandu' });
 
-const tryTo = (who, action, entry, more) => who.try.post(`/clock-entries/${entry.id}/${action}`, { version: entry.version, ...more });
-const tryEdit = (who, entry, change) => who.try.patch(`/clock-entries/${entry.id}`, { version: entry.version, reason: 'Checked', ...change });
-const approveAll = (who, entries) => who.post('/timesheets/approve', { entries: entries.map(({ id, version }) => ({ id, version })) });
+const tryTo = (who, action, entry, more) =>
+  who.try.post(`/clock-entries/${entry.id}/${action}`, { version: entry.version, ...more });
+const tryEdit = (who, entry, change) =>
+  who.try.patch(`/clock-entries/${entry.id}`, { version: entry.version, reason: 'Checked', ...change });
+const approveAll = (who, entries) =>
+  who.post('/timesheets/approve', { entries: entries.map(({ id, version }) => ({ id, version })) });
 const daysOfMarch = (count) => Array.from({ length: count }, (_, index) => `2025-03-${index + 10}`);
 
 describe('who decides', () => {
@@ -30,7 +46,11 @@ describe('who decides', () => {
   test('an admin may approve their own, and the audit trail says so', async () => {
     const { admin, job } = await smallFirm(server);
     const own = await approve(admin, await workDay(admin, job, MONDAY, { reason: 'Covering' }));
-    assertHas((await historyOf(admin, own)).at(-1), { action: 'approved', actor_id: admin.id, detail: { own_hours: true } });
+    assertHas((await historyOf(admin, own)).at(-1), {
+      action: 'approved',
+      actor_id: admin.id,
+      detail: { own_hours: true },
+    });
   });
 
   test('it is the present supervisor of the gang that the hours were worked in', async () => {
@@ -54,7 +74,12 @@ describe('rejecting and editing', () => {
     const rejected = await reread(worker, entry);
     assertHas(rejected, { status: 'rejected', rejected_reason: 'You left at three' });
     const corrected = await edit(worker, rejected, { out_at: at('15:00') });
-    assertHas(corrected, { status: 'submitted', minutes: 420, rejected_reason: null, flags: ['claimed', 'no_location'] });
+    assertHas(corrected, {
+      status: 'submitted',
+      minutes: 420,
+      rejected_reason: null,
+      flags: ['claimed', 'no_location'],
+    });
   });
 
   test('hours sent again unchanged, or edited into the future, are not clean', async () => {
@@ -62,12 +87,16 @@ describe('rejecting and editing', () => {
     const resent = await edit(worker, await reject(supervisor, await workDay(worker, job), 'You left at three'), {});
     assertHas(resent, { status: 'submitted', flags: ['claimed', 'no_location'] });
     const open = await clockIn(worker, job, new Date().toISOString());
-    assertHas(await edit(supervisor, open, { out_at: new Date(Date.now() + 3_600_000).toISOString() }), { flags: ['clock_skew', 'no_location'] });
+    assertHas(await edit(supervisor, open, { out_at: new Date(Date.now() + 3_600_000).toISOString() }), {
+      flags: ['clock_skew', 'no_location'],
+    });
   });
 
   test('the office’s edit submits a rejected entry again, and the history has both with before and after', async () => {
     const { office, supervisor, worker, job } = await smallFirm(server);
-    const entry = await edit(office, await reject(supervisor, await workDay(worker, job), 'Left early'), { out_at: at('15:00') });
+    const entry = await edit(office, await reject(supervisor, await workDay(worker, job), 'Left early'), {
+      out_at: at('15:00'),
+    });
     const [, , rejection, change] = await historyOf(worker, entry);
     assertHas(rejection, { action: 'rejected', actor_id: supervisor.id, reason: 'Left early' });
     assertHas(change, { action: 'edited', actor_id: office.id, reason: 'Checked on site' });
@@ -89,14 +118,18 @@ describe('rejecting and editing', () => {
   test('editing the finish leaves a start in the repeated hour where it was', async () => {
     const { supervisor, worker, job } = await smallFirm(server);
     const entry = await workShift(worker, job, '2025-10-26T00:30Z', '2025-10-26T05:00Z');
-    assertHas(await edit(supervisor, entry, { out_at: '2025-10-26T06:00Z' }), { in_at: '2025-10-26T00:30:00.000Z', minutes: 330 });
+    assertHas(await edit(supervisor, entry, { out_at: '2025-10-26T06:00Z' }), {
+      in_at: '2025-10-26T00:30:00.000Z',
+      minutes: 330,
+    });
   });
 
   test('approved hours are locked to all but an admin, whose edit reprices them and cannot make an overlap', async () => {
     const { admin, office, supervisor, worker, job } = await smallFirm(server);
     const entry = await approve(supervisor, await workDay(worker, job));
     await approve(supervisor, await workShift(worker, job, at('18:00'), at('20:00')));
-    for (const who of [worker, supervisor, office]) await assertRefused(tryEdit(who, entry, { out_at: at('17:00') }), 403);
+    for (const who of [worker, supervisor, office])
+      await assertRefused(tryEdit(who, entry, { out_at: at('17:00') }), 403);
     await assertRefused(tryTo(office, 'reject', entry, { reason: 'Second thoughts' }), 422, /already approved/);
     await assertRefused(tryEdit(admin, entry, { out_at: at('17:00'), reason: '' }), 422);
     await assertRefused(tryEdit(admin, entry, { out_at: at('18:01') }), 422, /overlap/);
@@ -153,7 +186,11 @@ test('bulk approval reports each refusal and approves the rest', async () => {
     [{ id: randomUUID(), version: 1 }, /could not be found/],
   ];
 
-  const { approved, refused } = await approveAll(supervisor, [clean, ...overlapping, ...refusals.map(([entry]) => entry)]);
+  const { approved, refused } = await approveAll(supervisor, [
+    clean,
+    ...overlapping,
+    ...refusals.map(([entry]) => entry),
+  ]);
   const errorOf = (entry) => refused.find(({ id }) => id === entry.id)?.error;
   for (const [entry, message] of refusals) assert.match(errorOf(entry), message);
   assert.match(overlapping.map(errorOf).join(''), /^These hours overlap[^.]*\.[^.]*\.$/);

@@ -20,9 +20,15 @@ const { admin: stranger } = await emptyFirm(api);
 const addVan = (who) => who.post('/vehicles', { reg: 'AB12 CDE', make_model: 'Transit' });
 
 const newLog = async () => {
-  const log = await worker.post('/site-logs', { id: randomUUID(), job_id: job.id, date: MONDAY, progress: 'Handed over' });
+  const log = await worker.post('/site-logs', {
+    id: randomUUID(),
+    job_id: job.id,
+    date: MONDAY,
+    progress: 'Handed over',
+  });
   return {
-    upload: (bytes, type, more, who = worker) => who.try.post('/attachments', uploadOf(bytes, { type, site_log_id: log.id, ...more })),
+    upload: (bytes, type, more, who = worker) =>
+      who.try.post('/attachments', uploadOf(bytes, { type, site_log_id: log.id, ...more })),
     reread: async () => (await office.get(`/site-logs?job_id=${job.id}`)).find(({ id }) => id === log.id),
   };
 };
@@ -79,7 +85,11 @@ test('a file that is too big, empty or not what it claims is refused, and the lo
     [404, /site log could not be found/, jpeg(), 'photo', {}, stranger],
   ])
     await assertRefused(upload(...sent), status, message);
-  await assertRefused(worker.try.post('/attachments', 'cut short', { 'content-type': 'multipart/form-data; boundary=x' }), 422, /could not be read/);
+  await assertRefused(
+    worker.try.post('/attachments', 'cut short', { 'content-type': 'multipart/form-data; boundary=x' }),
+    422,
+    /could not be read/,
+  );
 
   assertHas(await reread(), { progress: 'Handed over', attachments: [] });
   assert.equal(await filesOnDisk(), before);
@@ -94,7 +104,11 @@ test('a repeated upload keeps the first file, also when both arrive together', a
   assert.deepEqual([twin.data.object_key, late.data.object_key], [first.data.object_key, first.data.object_key]);
   await assertRefused(upload(jpeg(), 'photo', { id }, supervisor), 422, /already in use/);
   const theirVan = await addVan(stranger);
-  await assertRefused(stranger.try.post('/attachments', uploadOf(pdf(), { id, type: 'document', vehicle_id: theirVan.id })), 422, /already in use/);
+  await assertRefused(
+    stranger.try.post('/attachments', uploadOf(pdf(), { id, type: 'document', vehicle_id: theirVan.id })),
+    422,
+    /already in use/,
+  );
 
   assert.deepEqual(await worker.get(`/attachments/${id}`), jpeg());
   assert.equal((await reread()).attachments.length, 1);
@@ -115,7 +129,8 @@ test('of 23 photos sent together, a log takes 20', async () => {
 
 test('vehicle documents are for the office of that company', async () => {
   const van = await addVan(office);
-  const upload = (who, bytes) => who.try.post('/attachments', uploadOf(bytes, { type: 'document', vehicle_id: van.id }));
+  const upload = (who, bytes) =>
+    who.try.post('/attachments', uploadOf(bytes, { type: 'document', vehicle_id: van.id }));
   const { data } = await upload(office, pdf(15 * MB));
   assert.equal((await firm.admin.try.get(`/attachments/${data.id}`)).headers.get('content-type'), 'application/pdf');
   await assertRefused(upload(office, m4a()), 422, /not a PDF or a picture/);

@@ -41,7 +41,10 @@ const restored = async (t, file, options) => {
 };
 
 const backUp = async (name) => {
-  succeeds(await runCommand({}, ['backup', inDataDir(name)]), /^Backing up: .*Backed up [\d,]+ rows and \d+ files? to/s);
+  succeeds(
+    await runCommand({}, ['backup', inDataDir(name)]),
+    /^Backing up: .*Backed up [\d,]+ rows and \d+ files? to/s,
+  );
   return inDataDir(name);
 };
 

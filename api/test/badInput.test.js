@@ -44,10 +44,34 @@ const oddDate = fc.constantFrom(
   '2026-03-29T25:61:00Z',
 );
 const oddNumber = fc.constantFrom(-1, 0, 0.5, 1e-320, 999_999, 2_000_000_000, 2 ** 31, 2 ** 53, 1e308, -1e308);
-const oddShape = fc.constantFrom(undefined, null, true, [], {}, [null], { toString: 1, length: -1 }, nested(1500), Array(3000).fill(0));
+const oddShape = fc.constantFrom(
+  undefined,
+  null,
+  true,
+  [],
+  {},
+  [null],
+  { toString: 1, length: -1 },
+  nested(1500),
+  Array(3000).fill(0),
+);
 const tooLong = fc.constantFrom(201, 2001, 10_001, 300_000).map((length) => '9'.repeat(length));
-const anOddValue = fc.noBias(fc.oneof(oddText, oddText, oddDate, oddNumber, oddNumber, oddShape, tooLong, fc.uuid(), fc.string({ unit: 'binary' })));
-const anOddCursor = fc.array(fc.oneof(oddText, oddDate, fc.uuid(), oddNumber.map(String)), { minLength: 1, maxLength: 3 }).map(asCursor);
+const anOddValue = fc.noBias(
+  fc.oneof(
+    oddText,
+    oddText,
+    oddDate,
+    oddNumber,
+    oddNumber,
+    oddShape,
+    tooLong,
+    fc.uuid(),
+    fc.string({ unit: 'binary' }),
+  ),
+);
+const anOddCursor = fc
+  .array(fc.oneof(oddText, oddDate, fc.uuid(), oddNumber.map(String)), { minLength: 1, maxLength: 3 })
+  .map(asCursor);
 
 // Outside a JSON body everything travels as text. Node's HTTP server itself refuses an address of over 16 kB.
 const asText = (value) => (typeof value === 'string' ? value : JSON.stringify(value))?.slice(0, 1000).toWellFormed();
@@ -59,7 +83,10 @@ const spoil = (request, path, value) => {
 };
 
 const assertAnswered = ({ status, ok, error }, about) => {
-  assert.ok([200, 403, 404, 409, 413, 422].includes(status), `${about}: ${status} ${error}\n${server.output().slice(-1500)}`);
+  assert.ok(
+    [200, 403, 404, 409, 413, 422].includes(status),
+    `${about}: ${status} ${error}\n${server.output().slice(-1500)}`,
+  );
   if (status !== 200) assert.ok(ok === false && /\w/.test(error), about);
 };
 
@@ -89,13 +116,23 @@ const tryRoute = async (firm, signature, seed) => {
     if (reply.status === 200 && !signature.startsWith('GET')) request = await requestFor(signature, firm);
   };
   const { id, query, body, file } = request;
-  const paths = [...(id ? [['id']] : []), ...(file ? [['file']] : []), ...pathsIn({ query, body }).filter((path) => path.length > 1)];
+  const paths = [
+    ...(id ? [['id']] : []),
+    ...(file ? [['file']] : []),
+    ...pathsIn({ query, body }).filter((path) => path.length > 1),
+  ];
   for (const [place, path] of paths.entries()) {
-    const values = fc.sample(path.at(-1) === 'cursor' ? anOddCursor : anOddValue, { seed: seed + place, numRuns: TRIES_PER_FIELD });
+    const values = fc.sample(path.at(-1) === 'cursor' ? anOddCursor : anOddValue, {
+      seed: seed + place,
+      numRuns: TRIES_PER_FIELD,
+    });
     for (const value of values)
-      await attempt(`${path.join('.')} = ${asText(value)}`, (client) => send(client, signature, spoil(request, path, value)));
+      await attempt(`${path.join('.')} = ${asText(value)}`, (client) =>
+        send(client, signature, spoil(request, path, value)),
+      );
   }
-  if (body) for (const raw of RAW_BODIES) await attempt(raw.slice(0, 20), (client) => sendRaw(client, signature, request, raw));
+  if (body)
+    for (const raw of RAW_BODIES) await attempt(raw.slice(0, 20), (client) => sendRaw(client, signature, request, raw));
   request = await requestFor(signature, firm);
   const reply = await send(request.sender ?? firm.admin, signature, request);
   assert.equal(reply.status, 200, `A good request must still work: ${reply.error}`);
@@ -107,7 +144,9 @@ for (const section of Object.keys(SECTIONS)) firms[section] = await tableFirm(se
 
 Object.entries(SECTIONS)
   .flatMap(([section, table]) => Object.keys(table).map((signature) => [firms[section], signature]))
-  .forEach(([firm, signature], place) => test(signature, NO_HANG, () => tryRoute(firm, signature, SEED * 100_000 + place * 100)));
+  .forEach(([firm, signature], place) =>
+    test(signature, NO_HANG, () => tryRoute(firm, signature, SEED * 100_000 + place * 100)),
+  );
 
 test('through all of that, the server printed no token, and no code but in the mail that it stands in for', () => {
   const mail = /^(Sign-in code for \S+: \d{6}|Invite for \S+: https:\/\/putlog.example.com\/app\/)$/;

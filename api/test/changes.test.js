@@ -26,7 +26,8 @@ const quietCursor = async (firm) => {
 
 test('with no cursor, or a forgotten one, everything is to be refetched', async () => {
   const { worker } = await smallFirm(server);
-  for (const query of ['', `?cursor=${randomUUID()}`]) assertHas(await worker.get(`/changes${query}`), { everything: true, topics: [] });
+  for (const query of ['', `?cursor=${randomUUID()}`])
+    assertHas(await worker.get(`/changes${query}`), { everything: true, topics: [] });
 });
 
 test('a waiting call is answered by the next change, with its topic and no data', async () => {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { parse } from 'csv-parse/sync';
-import { pick } from '../../rules/collections.js';
+import { pick } from '../../rules/basics/collections.js';
 import { startApi } from './support/api.js';
 import { emptyFirm, smallFirm } from './support/firm.js';
 
@@ -11,8 +11,15 @@ const api = await startApi();
 const AMOUNTS = ['gross_pence', 'materials_pence', 'deduction_pence', 'net_pence'];
 const amountsOf = (row) => AMOUNTS.map((amount) => row[amount]);
 
-const hire = (admin, status, more) => admin.post('/users', { name: 'Piotr Nowak', role: 'worker', cis_status: status, ...more });
-const payment = (person, more) => ({ user_id: person.id, paid_on: '2026-06-10', gross_pence: 100_000, materials_pence: 20_000, ...more });
+const hire = (admin, status, more) =>
+  admin.post('/users', { name: 'Piotr Nowak', role: 'worker', cis_status: status, ...more });
+const payment = (person, more) => ({
+  user_id: person.id,
+  paid_on: '2026-06-10',
+  gross_pence: 100_000,
+  materials_pence: 20_000,
+  ...more,
+});
 const pay = (who, person, more) => who.post('/cis/payments', payment(person, more));
 const summary = (who, date = '2026-06-10') => who.get(`/cis/summary?date=${date}`);
 
@@ -56,7 +63,10 @@ test('a payment keeps the rate and UTR of its day, and the summary still has one
   await pay(admin, person, { gross_pence: 10_060, materials_pence: 1_070 });
   await admin.patch(`/users/${person.id}`, { cis_status: 'none', utr: '2108834503', active: false });
 
-  assert.deepEqual(pick(await admin.get(`/cis/payments/${first.id}`), ['rate_pct', 'utr']), { rate_pct: 30, utr: null });
+  assert.deepEqual(pick(await admin.get(`/cis/payments/${first.id}`), ['rate_pct', 'utr']), {
+    rate_pct: 30,
+    utr: null,
+  });
   const { rows, due_on: dueOn } = await summary(admin);
   assert.equal(dueOn, '2026-07-19');
   assert.deepEqual(rows.map(amountsOf), [[20_120, 2_140, 2_697 + 1_798, 15_625]]);
@@ -99,7 +109,11 @@ test('a broken rule is refused beside its field, and nothing is recorded', async
 test('a UTR must pass its check digit', async () => {
   const { admin } = await emptyFirm(api);
   for (const [utr, status] of Object.entries({ 2234567890: 200, 2108834503: 200, 1234567890: 422, 123456789: 422 })) {
-    assert.equal((await admin.try.post('/users', { name: 'Sub', role: 'worker', cis_status: 'registered', utr })).status, status, utr);
+    assert.equal(
+      (await admin.try.post('/users', { name: 'Sub', role: 'worker', cis_status: 'registered', utr })).status,
+      status,
+      utr,
+    );
     assert.equal((await admin.try.patch('/company', { utr })).status, status, utr);
   }
 });
@@ -109,7 +123,10 @@ test('a voided payment leaves the summary, stays on record with its reason, and 
   const paid = await pay(admin, await hire(admin, 'registered'));
   const voiding = (reason) => admin.try.post(`/cis/payments/${paid.id}/void`, { reason });
   assert.equal((await voiding(' ')).status, 422);
-  assert.deepEqual((await Promise.all([voiding('Typed twice'), voiding('Typed twice')])).map((reply) => reply.status).sort(), [200, 422]);
+  assert.deepEqual(
+    (await Promise.all([voiding('Typed twice'), voiding('Typed twice')])).map((reply) => reply.status).sort(),
+    [200, 422],
+  );
 
   assert.deepEqual((await summary(admin)).rows, []);
   assert.deepEqual(
@@ -126,7 +143,11 @@ test('a payment sent twice at once is recorded once, and totals pass 32 bits', a
   const { admin } = await emptyFirm(api);
   const person = await hire(admin, 'gross');
   const twin = { id: randomUUID(), gross_pence: 2_000_000_000 };
-  await Promise.all([pay(admin, person, twin), pay(admin, person, twin), pay(admin, person, { ...twin, id: randomUUID() })]);
+  await Promise.all([
+    pay(admin, person, twin),
+    pay(admin, person, twin),
+    pay(admin, person, { ...twin, id: randomUUID() }),
+  ]);
   assert.equal((await summary(admin)).totals.gross_pence, 4_000_000_000);
 });
 
@@ -141,14 +162,19 @@ test('payments are for the office of their own company', async () => {
   }
   const { admin: rival } = await emptyFirm(api);
   assert.equal((await rival.try.post('/cis/payments', payment(person))).status, 404);
-  assert.equal((await rival.try.post('/cis/payments', payment(await hire(rival, 'gross'), { job_id: job.id }))).status, 404);
+  assert.equal(
+    (await rival.try.post('/cis/payments', payment(await hire(rival, 'gross'), { job_id: job.id }))).status,
+    404,
+  );
   assert.equal((await rival.try.post(`/cis/payments/${paid.id}/void`, { reason: 'Not ours' })).status, 404);
   assert.deepEqual((await summary(rival)).rows, []);
 });
 
 test('the CSV has the summary’s figures, and names stay text', async () => {
   const { admin } = await emptyFirm(api);
-  await pay(admin, await hire(admin, 'registered', { name: '=Łukasz Ó Sé', utr: '2234567890' }), { gross_pence: 100_099 });
+  await pay(admin, await hire(admin, 'registered', { name: '=Łukasz Ó Sé', utr: '2234567890' }), {
+    gross_pence: 100_099,
+  });
   const file = (await admin.get('/cis/summary/export?date=2026-06-10')).toString();
   assert.equal(file[0], '\ufeff');
   assert.deepEqual(parse(file, { bom: true }).slice(1), [

@@ -2,7 +2,19 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { startApi } from './support/api.js';
 import { approve, clockIn, smallFirm, workShift } from './support/firm.js';
-import { addSecondGang, assertHas, assertRefused, at, clockOut, historyOf, labourOn, minutesFromNow, reread, tap, workDay } from './support/hours.js';
+import {
+  addSecondGang,
+  assertHas,
+  assertRefused,
+  at,
+  clockOut,
+  historyOf,
+  labourOn,
+  minutesFromNow,
+  reread,
+  tap,
+  workDay,
+} from './support/hours.js';
 
 const server = await startApi({ TZ: 'Pacific/Auckland' });
 
@@ -39,7 +51,9 @@ describe('clocking out', () => {
   test('times are cut to the minute, less the break, and priced once', async () => {
     const { admin, worker, job } = await smallFirm(server);
     await admin.patch(`/users/${worker.id}`, { hourly_rate_pence: 1850, rate_from: '2025-01-01' });
-    const entry = await clockOut(worker, await clockIn(worker, job, at('07:30:59')), at('15:50:01'), { break_minutes: 30 });
+    const entry = await clockOut(worker, await clockIn(worker, job, at('07:30:59')), at('15:50:01'), {
+      break_minutes: 30,
+    });
     assertHas(entry, { minutes: 470, cost_pence: 14492 });
   });
 
@@ -56,13 +70,18 @@ describe('clocking out', () => {
     const { worker, job } = await smallFirm(server);
     const entry = await clockIn(worker, job, '2025-10-25T18:00+01:00');
     assertHas(await reread(worker, entry), { status: 'open', flags: ['no_location', 'over_16h'] });
-    assertHas(await clockOut(worker, entry, '2025-10-27T07:00Z'), { minutes: 38 * 60, flags: ['no_location', 'over_16h'] });
+    assertHas(await clockOut(worker, entry, '2025-10-27T07:00Z'), {
+      minutes: 38 * 60,
+      flags: ['no_location', 'over_16h'],
+    });
     assertHas(await workShift(worker, job, at('06:00'), at('22:00')), { flags: ['no_location'] });
   });
 
   test('a finish that the worker typed is claimed', async () => {
     const { worker, job } = await smallFirm(server);
-    assertHas(await clockOut(worker, await clockIn(worker, job, at('08:00')), at('16:00'), { claimed: true }), { flags: ['claimed', 'no_location'] });
+    assertHas(await clockOut(worker, await clockIn(worker, job, at('08:00')), at('16:00'), { claimed: true }), {
+      flags: ['claimed', 'no_location'],
+    });
   });
 });
 
@@ -70,21 +89,31 @@ describe('flags', () => {
   test('a late upload keeps the time of the tap and is not skew', async () => {
     const { worker, job } = await smallFirm(server);
     const entry = await clockIn(worker, job, at('07:30'), { sent_at: minutesFromNow(0) });
-    assertHas(await clockOut(worker, entry, at('16:00'), { sent_at: minutesFromNow(0) }), { minutes: 510, flags: ['no_location'] });
+    assertHas(await clockOut(worker, entry, at('16:00'), { sent_at: minutesFromNow(0) }), {
+      minutes: 510,
+      flags: ['no_location'],
+    });
   });
 
   test('a wrong phone clock, or a time in the future, is skew', async () => {
     const { worker, supervisor, job } = await smallFirm(server);
-    assertHas(await workDay(worker, job, undefined, { sent_at: minutesFromNow(-6) }), { flags: ['clock_skew', 'no_location'] });
+    assertHas(await workDay(worker, job, undefined, { sent_at: minutesFromNow(-6) }), {
+      flags: ['clock_skew', 'no_location'],
+    });
     assertHas(await clockIn(worker, job, minutesFromNow(30)), { flags: ['clock_skew', 'no_location'] });
-    assertHas(await clockIn(supervisor, job, minutesFromNow(4), { sent_at: minutesFromNow(4) }), { flags: ['no_location'] });
+    assertHas(await clockIn(supervisor, job, minutesFromNow(4), { sent_at: minutesFromNow(4) }), {
+      flags: ['no_location'],
+    });
   });
 
   test('a fix is far from the pin beyond 300 m plus its own accuracy', async () => {
     const { worker, gang, addJob } = await smallFirm(server);
     const job = await addJob('Pinned Row', gang, { site_lat: 53.8, site_lng: -1.55 });
     const fix = { in_lat: 53.804, in_lng: -1.55 };
-    assertHas(await workDay(worker, job, '2025-02-03', { ...fix, in_accuracy_m: 140 }), { distance_m: 445, flags: ['far_from_site'] });
+    assertHas(await workDay(worker, job, '2025-02-03', { ...fix, in_accuracy_m: 140 }), {
+      distance_m: 445,
+      flags: ['far_from_site'],
+    });
     assertHas(await workDay(worker, job, '2025-02-04', { ...fix, in_accuracy_m: 150 }), { ...fix, flags: [] });
     assertHas(await workDay(worker, job, '2025-02-05'), { in_lat: null, flags: ['no_location'] });
   });
@@ -97,7 +126,10 @@ describe('flags', () => {
     ];
     const { id, version, flags } = await workDay(worker, wrong, '2025-02-03', { in_lat: 53.8, in_lng: -1.55 });
     assert.deepEqual(flags, ['far_from_site']);
-    assertHas(await office.patch(`/clock-entries/${id}`, { version, reason: 'Wrong job', job_id: right.id }), { distance_m: 0, flags: [] });
+    assertHas(await office.patch(`/clock-entries/${id}`, { version, reason: 'Wrong job', job_id: right.id }), {
+      distance_m: 0,
+      flags: [],
+    });
   });
 });
 
@@ -106,21 +138,36 @@ describe('clocking for others', () => {
     const { supervisor, worker, job } = await smallFirm(server);
     const entry = await clockIn(supervisor, job, at('08:00'), { user_id: worker.id, in_lat: 53.8, in_lng: -1.55 });
     const finished = await clockOut(supervisor, entry, at('16:00'), { out_lat: 53.8, out_lng: -1.55 });
-    assertHas(finished, { user_id: worker.id, clocked_by: supervisor.id, in_lat: null, out_lat: null, cost_pence: undefined });
+    assertHas(finished, {
+      user_id: worker.id,
+      clocked_by: supervisor.id,
+      in_lat: null,
+      out_lat: null,
+      cost_pence: undefined,
+    });
   });
 
   test('two clock-outs with different breaks are put before the approver', async () => {
     const { supervisor, worker, job } = await smallFirm(server);
     const entry = await clockIn(worker, job, at('08:00'));
     await clockOut(supervisor, entry, at('16:00'));
-    assertHas(await clockOut(worker, entry, at('16:02'), { break_minutes: 30 }), { minutes: 480, flags: ['no_location', 'second_finish'] });
+    assertHas(await clockOut(worker, entry, at('16:02'), { break_minutes: 30 }), {
+      minutes: 480,
+      flags: ['no_location', 'second_finish'],
+    });
   });
 
   test('nobody clocks outside their own gang', async () => {
     const firm = await smallFirm(server);
     const other = await addSecondGang(firm);
-    await assertRefused(firm.worker.try.post('/clock-entries', tap(firm.job, at('08:00'), { user_id: firm.supervisor.id })), 403);
-    await assertRefused(firm.supervisor.try.post('/clock-entries', tap(other.job, at('08:00'), { user_id: other.worker.id })), 403);
+    await assertRefused(
+      firm.worker.try.post('/clock-entries', tap(firm.job, at('08:00'), { user_id: firm.supervisor.id })),
+      403,
+    );
+    await assertRefused(
+      firm.supervisor.try.post('/clock-entries', tap(other.job, at('08:00'), { user_id: other.worker.id })),
+      403,
+    );
     const entry = await clockIn(other.worker, other.job, at('08:00'));
     for (const who of [firm.worker, firm.supervisor])
       await assertRefused(who.try.post(`/clock-entries/${entry.id}/clock-out`, { out_at: at('09:00') }), 403);
@@ -129,7 +176,11 @@ describe('clocking for others', () => {
   test('the office overrides an assignment only with a reason', async () => {
     const { office, supervisor, worker, addJob } = await smallFirm(server);
     const override = tap(await addJob('Call-out Close'), at('08:00'), { user_id: worker.id });
-    await assertRefused(supervisor.try.post('/clock-entries', { ...override, reason: 'Call-out' }), 422, /not assigned/);
+    await assertRefused(
+      supervisor.try.post('/clock-entries', { ...override, reason: 'Call-out' }),
+      422,
+      /not assigned/,
+    );
     await assertRefused(office.try.post('/clock-entries', override), 422, /reason/);
     const entry = await office.post('/clock-entries', { ...override, reason: 'Call-out' });
     assertHas((await historyOf(office, entry))[0], { actor_id: office.id, reason: 'Call-out' });
@@ -142,14 +193,22 @@ describe('missed shifts, Yard and Travel', () => {
   test('a missed shift needs a reason and is claimed', async () => {
     const { worker, job } = await smallFirm(server);
     await assertRefused(worker.try.post('/clock-entries', { ...missed(job), reason: ' ' }), 422, /why/);
-    assertHas(await worker.post('/clock-entries', missed(job)), { status: 'submitted', minutes: 480, flags: ['claimed', 'no_location'] });
+    assertHas(await worker.post('/clock-entries', missed(job)), {
+      status: 'submitted',
+      minutes: 480,
+      flags: ['claimed', 'no_location'],
+    });
   });
 
   test('on a job that was not assigned, only the office approves it', async () => {
     const { office, supervisor, worker, addJob } = await smallFirm(server);
     const entry = await worker.post('/clock-entries', missed(await addJob('Call-out Close')));
     assert.deepEqual(entry.flags, ['claimed', 'no_location', 'unassigned']);
-    await assertRefused(supervisor.try.post(`/clock-entries/${entry.id}/approve`, { version: entry.version }), 403, /office/);
+    await assertRefused(
+      supervisor.try.post(`/clock-entries/${entry.id}/approve`, { version: entry.version }),
+      403,
+      /office/,
+    );
     assertHas(await approve(office, entry), { status: 'approved' });
   });
 

@@ -39,7 +39,10 @@ test('a start that fails says what to mend, without a stack trace', async (t) =>
   writeFileSync(pathOf('a-file'), '');
   await refuses(env, /--help/, ['bakup']);
   await refuses({ ...env, PORT: 'eighty' }, /^PORT must be a number from 0 to 65535/);
-  await refuses({ ...env, DATABASE_URL: 'mysql://127.0.0.1/putlog' }, /^DATABASE_URL must be an address such as postgres:/);
+  await refuses(
+    { ...env, DATABASE_URL: 'mysql://127.0.0.1/putlog' },
+    /^DATABASE_URL must be an address such as postgres:/,
+  );
   await refuses({ ...env, DATA_DIR: pathOf('a-file') }, /^Cannot use DATA_DIR/);
   await refuses(
     { ...env, DATABASE_URL: `postgres://firm:secret@127.0.0.1:${port}/putlog` },
@@ -63,7 +66,11 @@ test('SIGTERM lets a request under way finish, answers a waiting app, and exits 
   const { admin } = await emptyFirm(server);
   // "100 Continue" shows that the server has begun on the request.
   const begin = async (method, path) => {
-    const headers = { authorization: `Bearer ${admin.token}`, 'content-type': 'application/json', expect: '100-continue' };
+    const headers = {
+      authorization: `Bearer ${admin.token}`,
+      'content-type': 'application/json',
+      expect: '100-continue',
+    };
     const request = http.request(server.url + path, { method, headers });
     const reply = once(request, 'response').then(([response]) => json(response));
     await once(request, 'continue');

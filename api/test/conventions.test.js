@@ -3,7 +3,19 @@ import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 import { startApi } from './support/api.js';
 import { approve, clockIn, smallFirm } from './support/firm.js';
-import { approvedDay, assertHas, assertRefused, at, clockOut, edit, historyOf, MONDAY, reread, tap, workDay } from './support/hours.js';
+import {
+  approvedDay,
+  assertHas,
+  assertRefused,
+  at,
+  clockOut,
+  edit,
+  historyOf,
+  MONDAY,
+  reread,
+  tap,
+  workDay,
+} from './support/hours.js';
 
 const server = await startApi();
 const { routes } = await import('../src/app.js');
@@ -22,7 +34,11 @@ describe('a write sent twice acts once', () => {
       ['clocked_in', 'clocked_out'],
     );
     await assertRefused(supervisor.try.post('/clock-entries', clockedIn), 403);
-    await assertRefused(supervisor.try.post('/clock-entries', { ...clockedIn, user_id: undefined }), 422, /already in use/);
+    await assertRefused(
+      supervisor.try.post('/clock-entries', { ...clockedIn, user_id: undefined }),
+      422,
+      /already in use/,
+    );
     assert.equal((await office.get('/clock-entries')).length, 1);
   });
 
@@ -30,17 +46,26 @@ describe('a write sent twice acts once', () => {
     const { supervisor, worker, job } = await smallFirm(server);
     const clockedIn = tap(job, at('08:00'));
     const entry = await clockOut(worker, await worker.post('/clock-entries', clockedIn), at('16:00'));
-    const approved = await approve(supervisor, await edit(supervisor, entry, { in_at: at('07:00'), out_at: at('17:00') }));
+    const approved = await approve(
+      supervisor,
+      await edit(supervisor, entry, { in_at: at('07:00'), out_at: at('17:00') }),
+    );
     await worker.post('/clock-entries', clockedIn);
     await clockOut(worker, entry, at('16:00'));
-    assertHas(await reread(worker, entry), { status: 'approved', minutes: 600, version: approved.version, late_tap: false });
+    assertHas(await reread(worker, entry), {
+      status: 'approved',
+      minutes: 600,
+      version: approved.version,
+      late_tap: false,
+    });
   });
 
   test('a create with an id, also at the same moment, and for its first sender only', async () => {
     const firm = await smallFirm(server);
     await approvedDay(firm, MONDAY);
     const run = { id: randomUUID(), to: MONDAY };
-    for (const reply of await fiveAtOnce(() => firm.office.post('/pay-runs', run))) assertHas(reply, { id: run.id, minutes: 480 });
+    for (const reply of await fiveAtOnce(() => firm.office.post('/pay-runs', run)))
+      assertHas(reply, { id: run.id, minutes: 480 });
     await assertRefused(firm.admin.try.post('/pay-runs', run), 422, /already in use/);
     assert.equal((await firm.office.get('/pay-runs')).length, 1);
   });
@@ -75,7 +100,8 @@ describe('lists', () => {
 
   test('pages give every row once and in order, through ties and awkward names', async () => {
     const { admin, worker, job } = await smallFirm(server);
-    for (const name of ['Sam', 'Sam', 'Sam', 'O’Neil', "O'Neil $1 \\", 'Łukasz']) await admin.post('/users', { name, role: 'worker' });
+    for (const name of ['Sam', 'Sam', 'Sam', 'O’Neil', "O'Neil $1 \\", 'Łukasz'])
+      await admin.post('/users', { name, role: 'worker' });
     const [entry] = await fiveAtOnce(() => clockIn(worker, job, at('08:00')));
     for (const time of ['12:00', '11:00', '10:00']) await clockOut(worker, entry, at(time));
     for (const path of ['/users?', '/clock-entries?', `/audit-events?entity_id=${entry.id}`])
@@ -92,8 +118,15 @@ describe('lists', () => {
 describe('refusals', () => {
   test('bad input names each field', async () => {
     const { admin } = await smallFirm(server);
-    const { status, code, fields } = await admin.try.post('/users', { name: 'x'.repeat(201), email: 'sam', hourly_rate_pence: 18.5 });
-    assert.deepEqual([status, code, Object.keys(fields).sort()], [422, 'invalid', ['email', 'hourly_rate_pence', 'name', 'role']]);
+    const { status, code, fields } = await admin.try.post('/users', {
+      name: 'x'.repeat(201),
+      email: 'sam',
+      hourly_rate_pence: 18.5,
+    });
+    assert.deepEqual(
+      [status, code, Object.keys(fields).sort()],
+      [422, 'invalid', ['email', 'hourly_rate_pence', 'name', 'role']],
+    );
   });
 
   test('limits hold at their edge', async () => {
@@ -102,13 +135,18 @@ describe('refusals', () => {
     assert.equal((await admin.post('/timesheets/approve', entries(1000))).refused.length, 1000);
     await assertRefused(admin.try.post('/timesheets/approve', entries(1001)), 422, /at most 1000/);
     await clockIn(worker, job, at('08:00'), { note: 'x'.repeat(2000) });
-    await assertRefused(worker.try.post('/clock-entries', tap(job, at('08:00'), { note: 'x'.repeat(2001) })), 422, /at most 2000/);
+    await assertRefused(
+      worker.try.post('/clock-entries', tap(job, at('08:00'), { note: 'x'.repeat(2001) })),
+      422,
+      /at most 2000/,
+    );
     await admin.patch(`/jobs/${job.id}`, { agreed_value_pence: 2_000_000_000 });
     await assertRefused(admin.try.patch(`/jobs/${job.id}`, { agreed_value_pence: 2_000_000_001 }), 422, /£20,000,000/);
     await assertRefused(admin.try.post('/users', { name: 'x'.repeat(256 * 1024) }), 413);
   });
 
-  test('an unknown address is refused in the same form', () => assertRefused(server.anonymous.try.get('/nothing-here'), 404));
+  test('an unknown address is refused in the same form', () =>
+    assertRefused(server.anonymous.try.get('/nothing-here'), 404));
 });
 
 test('/openapi.json describes every route from its schemas', async () => {

@@ -18,20 +18,27 @@ test('a second process is refused the folder, and the first carries on', async (
   assert.deepEqual(await api.anonymous.get('/healthz'), { ready: true });
 });
 
-test('everything in the folder, the backup socket included, is closed to other users', { skip: process.platform === 'win32' }, () => {
-  const entries = readdirSync(DATA_DIR);
-  assert.ok(entries.includes('backup.sock') && entries.includes('database'));
-  for (const entry of entries) assert.equal(statSync(path.join(DATA_DIR, entry)).mode & 0o077, 0, entry);
-});
+test(
+  'everything in the folder, the backup socket included, is closed to other users',
+  { skip: process.platform === 'win32' },
+  () => {
+    const entries = readdirSync(DATA_DIR);
+    assert.ok(entries.includes('backup.sock') && entries.includes('database'));
+    for (const entry of entries) assert.equal(statSync(path.join(DATA_DIR, entry)).mode & 0o077, 0, entry);
+  },
+);
 
 test('tending vacuums a worn table and checkpoints', async () => {
   await sql('CREATE TABLE worn AS SELECT generate_series(1, 5000) AS number');
   await sql('DELETE FROM worn');
   const [{ written }] = await sql('SELECT pg_current_wal_lsn() AS written');
   await tending.run();
-  assert.deepEqual(await sql(`SELECT pg_relation_size('worn') AS bytes, redo_lsn >= $1 AS checkpointed FROM pg_control_checkpoint()`, [written]), [
-    { bytes: 0, checkpointed: true },
-  ]);
+  assert.deepEqual(
+    await sql(`SELECT pg_relation_size('worn') AS bytes, redo_lsn >= $1 AS checkpointed FROM pg_control_checkpoint()`, [
+      written,
+    ]),
+    [{ bytes: 0, checkpointed: true }],
+  );
 });
 
 test('a commit that fails leaves prepared statements working', async (t) => {

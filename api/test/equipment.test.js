@@ -22,7 +22,9 @@ test('each person sees what they hold, and the office sees everyone’s', async 
   await issueTo(worker, { qty: 2 });
   await issueTo(supervisor, { size: 'XL' });
   const held = async (who, query = '') =>
-    (await who.get(`/equipment/issues?${query}`)).map((row) => `${row.user_name}: ${row.qty} ${row.item_name} ${row.size}`).sort();
+    (await who.get(`/equipment/issues?${query}`))
+      .map((row) => `${row.user_name}: ${row.qty} ${row.item_name} ${row.size}`)
+      .sort();
   assert.deepEqual(await held(worker), ['Will Work: 2 Harness M']);
   assert.deepEqual(await held(supervisor, 'search=harn'), ['Sue Lead: 1 Harness XL']);
   assert.deepEqual(await held(office), ['Sue Lead: 1 Harness XL', 'Will Work: 2 Harness M']);
@@ -67,7 +69,11 @@ test('a leaver can hand things back but is issued nothing', async () => {
 
 test('the catalogue has no twins, and keeps an item that was issued', async () => {
   const { office, worker, item, issueTo } = await stockedFirm();
-  await assertRefused(office.try.post('/equipment/items', { ...HARNESS, name: ' harness ', size: 'm' }), 422, /already has/);
+  await assertRefused(
+    office.try.post('/equipment/items', { ...HARNESS, name: ' harness ', size: 'm' }),
+    422,
+    /already has/,
+  );
   const issue = await issueTo(worker);
   assertHas(await office.put(`/equipment/items/${item.id}`, { name: 'Full-body harness', category: 'ppe' }), {
     name: 'Full-body harness',

@@ -3,8 +3,8 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { pick, sum } from '../../rules/collections.js';
-import { weekGrid } from '../../rules/timesheets.js';
+import { pick, sum } from '../../rules/basics/collections.js';
+import { weekGrid } from '../../rules/hours/timesheets.js';
 import { startApi } from './support/api.js';
 import { smallFirm } from './support/firm.js';
 import { addSecondGang, assertHas, historyOf, MONDAY, readCsv, tap } from './support/hours.js';
@@ -14,7 +14,18 @@ const server = await startApi({ TZ: 'America/St_Johns' });
 const SUNDAY = '2025-02-09';
 const dateOn = (day) => `2025-02-0${3 + day}`;
 
-const KINDS = { shift: 8, clockIn: 1, clockOut: 2, approve: 3, approveAll: 4, reject: 2, edit: 6, dismiss: 1, rate: 3, payRun: 4 };
+const KINDS = {
+  shift: 8,
+  clockIn: 1,
+  clockOut: 2,
+  approve: 3,
+  approveAll: 4,
+  reject: 2,
+  edit: 6,
+  dismiss: 1,
+  rate: 3,
+  payRun: 4,
+};
 
 const anAction = fc.noBias(
   fc.record({
@@ -28,22 +39,33 @@ const anAction = fc.noBias(
   }),
 );
 
-const act = async ({ admin, office, supervisor, people, jobs, rates }, { kind, choice, day, startSecond, seconds, ...action }) => {
+const act = async (
+  { admin, office, supervisor, people, jobs, rates },
+  { kind, choice, day, startSecond, seconds, ...action },
+) => {
   const oneOf = (items, turn = 1) => items[Math.floor(choice / turn) % items.length];
   const start = Date.parse(dateOn(day)) + startSecond * 1000;
-  const times = { in_at: new Date(start), out_at: new Date(start + seconds * 1000), break_minutes: action.break_minutes };
+  const times = {
+    in_at: new Date(start),
+    out_at: new Date(start + seconds * 1000),
+    break_minutes: action.break_minutes,
+  };
   const [person, job, approver] = [oneOf(people), oneOf(jobs, 3), oneOf([admin, admin, office, supervisor], 7)];
   const entries = await admin.get('/clock-entries');
   const entry = oneOf(entries) ?? { id: randomUUID(), version: 1, in_at: times.in_at };
   const [path, decision] = [`/clock-entries/${entry.id}`, { version: entry.version, reason: 'Checked' }];
-  const finish = { out_at: new Date(new Date(entry.in_at).getTime() + seconds * 1000), break_minutes: action.break_minutes };
+  const finish = {
+    out_at: new Date(new Date(entry.in_at).getTime() + seconds * 1000),
+    break_minutes: action.break_minutes,
+  };
 
   const { status, error } = await {
     shift: () => person.try.post('/clock-entries', tap(job, times.in_at, { ...times, reason: 'No signal' })),
     clockIn: () => person.try.post('/clock-entries', tap(job, times.in_at)),
     clockOut: () => approver.try.post(`${path}/clock-out`, finish),
     approve: () => approver.try.post(`${path}/approve`, decision),
-    approveAll: () => approver.try.post('/timesheets/approve', { entries: entries.map((each) => pick(each, ['id', 'version'])) }),
+    approveAll: () =>
+      approver.try.post('/timesheets/approve', { entries: entries.map((each) => pick(each, ['id', 'version'])) }),
     reject: () => approver.try.post(`${path}/reject`, decision),
     edit: () => approver.try.patch(path, { ...decision, ...oneOf([times, finish, { job_id: job.id }], 5) }),
     dismiss: () => approver.try.post(`${path}/dismiss`, decision),
@@ -90,7 +112,10 @@ const checkPerson = async (person, entries, { board, summary, detail, runs, runD
   assert.deepEqual({ minutes: Math.round(row['Approved hours'] * 60), pay_pence: csvPence(row) }, approved);
   for (const lines of [detail, runDetail]) {
     const theirs = lines.filter((line) => line.Name === name);
-    assert.deepEqual(totalOf(theirs.map((line) => ({ minutes: Number(line['Paid minutes']), pay_pence: csvPence(line) }))), approved);
+    assert.deepEqual(
+      totalOf(theirs.map((line) => ({ minutes: Number(line['Paid minutes']), pay_pence: csvPence(line) }))),
+      approved,
+    );
   }
   assert.deepEqual(totalOf(runs.flatMap((run) => run.rows).filter((each) => each.user_id === person.id)), approved);
 };
@@ -98,8 +123,12 @@ const checkPerson = async (person, entries, { board, summary, detail, runs, runD
 const checkEntry = async (admin, entry, entries) => {
   const stands = (each) => each.status !== 'rejected' && each.user_id === entry.user_id;
   const shares = (other) =>
-    Math.max(...[entry, other].map((each) => shownMinute(each.in_at))) < Math.min(...[entry, other].map((each) => shownMinute(each.out_at)));
-  assert.equal(entry.flags.includes('overlap'), stands(entry) && entries.some((other) => other !== entry && stands(other) && shares(other)));
+    Math.max(...[entry, other].map((each) => shownMinute(each.in_at))) <
+    Math.min(...[entry, other].map((each) => shownMinute(each.out_at)));
+  assert.equal(
+    entry.flags.includes('overlap'),
+    stands(entry) && entries.some((other) => other !== entry && stands(other) && shares(other)),
+  );
 
   let state = null;
   for (const event of await historyOf(admin, entry)) {
@@ -109,14 +138,18 @@ const checkEntry = async (admin, entry, entries) => {
   // An open entry gains over_16h as time passes, with no event.
   const flags = entry.flags.filter((flag) => entry.out_at || flag !== 'over_16h');
   assertHas({ ...entry, flags, cost_pence: entry.pay_pence }, state);
-  assert.ok(['status', 'in_at', 'out_at', 'break_minutes', 'job_id', 'cost_pence', 'version'].every((field) => field in state));
+  assert.ok(
+    ['status', 'in_at', 'out_at', 'break_minutes', 'job_id', 'cost_pence', 'version'].every((field) => field in state),
+  );
 };
 
 const checkEverything = async ({ admin, people, jobs, rates }) => {
   const entries = (await admin.get('/clock-entries')).map((entry) => workOut(entry, rates));
   await admin.post('/pay-runs', { id: randomUUID(), to: SUNDAY });
   const runs = await Promise.all((await admin.get('/pay-runs')).map((run) => admin.get(`/pay-runs/${run.id}`)));
-  const tabs = await Promise.all(['pending', 'approved'].map((tab) => admin.get(`/timesheets/board?week=${MONDAY}&tab=${tab}`)));
+  const tabs = await Promise.all(
+    ['pending', 'approved'].map((tab) => admin.get(`/timesheets/board?week=${MONDAY}&tab=${tab}`)),
+  );
   const views = {
     board: [...new Map(tabs.flat().map((gang) => [gang.id, gang])).values()],
     summary: await readCsv(admin, `/timesheets/export?from=${MONDAY}&to=${SUNDAY}`),
@@ -128,7 +161,10 @@ const checkEverything = async ({ admin, people, jobs, rates }) => {
   for (const entry of entries) await checkEntry(admin, entry, entries);
   for (const job of jobs) {
     const approved = totalOf(entries.filter((entry) => entry.job_id === job.id && entry.status === 'approved'));
-    assertHas(await admin.get(`/jobs/${job.id}/profitability`), { approved_minutes: approved.minutes, labour_pence: approved.pay_pence });
+    assertHas(await admin.get(`/jobs/${job.id}/profitability`), {
+      approved_minutes: approved.minutes,
+      labour_pence: approved.pay_pence,
+    });
   }
   return views.runDetail;
 };
@@ -139,10 +175,22 @@ test('the week, the grid, both exports, job labour, the pay runs and the audit t
     const firm = await smallFirm(server);
     const other = await addSecondGang(firm, [firm.worker.id]);
     const people = [firm.worker, firm.supervisor, other.worker];
-    const world = { ...firm, people, jobs: [firm.job, other.job], rates: new Map(people.map((person) => [person.id, Array(7).fill(2000)])) };
+    const world = {
+      ...firm,
+      people,
+      jobs: [firm.job, other.job],
+      rates: new Map(people.map((person) => [person.id, Array(7).fill(2000)])),
+    };
     for (const action of actions) await act(world, action);
     paid.push(...(await checkEverything(world)));
   };
-  await fc.assert(fc.asyncProperty(fc.array(anAction, { minLength: 45, maxLength: 60 }), play), { seed: 4, numRuns: 5, endOnFailure: true });
-  assert.ok(paid.filter((line) => line.Line === 'Correction').length > 5, 'The actions must reach hours that were already paid.');
+  await fc.assert(fc.asyncProperty(fc.array(anAction, { minLength: 45, maxLength: 60 }), play), {
+    seed: 4,
+    numRuns: 5,
+    endOnFailure: true,
+  });
+  assert.ok(
+    paid.filter((line) => line.Line === 'Correction').length > 5,
+    'The actions must reach hours that were already paid.',
+  );
 });

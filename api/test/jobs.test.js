@@ -56,7 +56,10 @@ test('the list filters by stage, searches site, client and reference, and pages'
   assert.deepEqual(await sites(admin, 'search=+ROOFING+'), ['Quay Street']);
   assert.deepEqual(await sites(admin, 'search=j-0003'), ['Elm Road']);
   const first = await admin.try.get('/jobs?limit=3');
-  assert.deepEqual([...first.data.map((job) => job.site_address), ...(await sites(admin, `cursor=${first.next_cursor}`))], await sites(admin));
+  assert.deepEqual(
+    [...first.data.map((job) => job.site_address), ...(await sites(admin, `cursor=${first.next_cursor}`))],
+    await sites(admin),
+  );
 });
 
 test('a lead is deleted with its quotes and assignments, and a late shift for it still reaches the office', async () => {
@@ -70,14 +73,22 @@ test('a lead is deleted with its quotes and assignments, and a late shift for it
 });
 
 const REASONS_TO_KEEP = {
-  'has a site log': ({ worker, job }) => worker.post('/site-logs', { id: randomUUID(), job_id: job.id, date: MONDAY, progress: 'Based out' }),
+  'has a site log': ({ worker, job }) =>
+    worker.post('/site-logs', { id: randomUUID(), job_id: job.id, date: MONDAY, progress: 'Based out' }),
   'has a CIS payment': async ({ office, addPerson, job }) => {
     const { id } = await addPerson('Sid Sub', 'worker', { cis_status: 'unregistered' });
-    await office.post('/cis/payments', { user_id: id, job_id: job.id, paid_on: MONDAY, gross_pence: 100, materials_pence: 0 });
+    await office.post('/cis/payments', {
+      user_id: id,
+      job_id: job.id,
+      paid_on: MONDAY,
+      gross_pence: 100,
+      materials_pence: 0,
+    });
   },
   'is past lead': ({ office, job }) => moveThrough(office, job, ['quoted']),
   'has hours': ({ worker, job }) => workDay(worker, job),
-  'has a cost': ({ office, job }) => office.post(`/jobs/${job.id}/costs`, { kind: 'hire', description: 'Hoist', amount_pence: 1, date: MONDAY }),
+  'has a cost': ({ office, job }) =>
+    office.post(`/jobs/${job.id}/costs`, { kind: 'hire', description: 'Hoist', amount_pence: 1, date: MONDAY }),
 };
 
 for (const [reason, arrange] of Object.entries(REASONS_TO_KEEP)) {

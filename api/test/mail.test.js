@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { after, test } from 'node:test';
 import { SMTPServer } from 'smtp-server';
-import { LIMITS } from '../../rules/limits.js';
+import { LIMITS } from '../../rules/basics/limits.js';
 import { startApi } from './support/api.js';
 import { eventually } from './support/eventually.js';
 import { anEmail, emptyFirm } from './support/firm.js';
@@ -15,9 +15,15 @@ const startMailServer = async (port) => {
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     onAuth: ({ username, password }, session, done) =>
-      username === 'firm' && password === 'p@ss/word' ? done(null, { user: username }) : done(new Error('Wrong password')),
+      username === 'firm' && password === 'p@ss/word'
+        ? done(null, { user: username })
+        : done(new Error('Wrong password')),
     onData: async (stream, { envelope }, done) => {
-      inbox.push({ from: envelope.mailFrom.address, to: envelope.rcptTo.map((each) => each.address), source: await text(stream) });
+      inbox.push({
+        from: envelope.mailFrom.address,
+        to: envelope.rcptTo.map((each) => each.address),
+        source: await text(stream),
+      });
       done();
     },
   });

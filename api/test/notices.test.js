@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { addDays } from '../../rules/time.js';
+import { addDays } from '../../rules/basics/time.js';
 import { startApi } from './support/api.js';
 import { smallFirm } from './support/firm.js';
 import { addDocument, addVan, inDays } from './support/fleet.js';
 
 const api = await startApi();
 const { storeFor } = await import('../src/models/store.js');
-const { sendDueNotices } = await import('../src/services/notices.js');
+const { sendDueNotices } = await import('../src/services/notices/notices.js');
 
 const EXPIRY = inDays(100);
 

@@ -40,26 +40,30 @@ test('the embedded database on a failing disk', EMBEDDED_ONLY, async (t) => {
 
 const skip = !(POSTGRES_URL && existsSync('/usr/lib/postgresql')) && 'needs TEST_DATABASE_URL and Debian’s PostgreSQL';
 
-test('a restarted PostgreSQL gives a clear 503, then writes and live updates carry on with nothing lost', { skip }, async (t) => {
-  const install = await freshInstall(t, { embedded: true });
-  const postgres = await ownPostgres(t);
-  const server = await install.start({ DATABASE_URL: postgres.url });
-  const load = await startClockingLoad(t, server, () => server.url);
+test(
+  'a restarted PostgreSQL gives a clear 503, then writes and live updates carry on with nothing lost',
+  { skip },
+  async (t) => {
+    const install = await freshInstall(t, { embedded: true });
+    const postgres = await ownPostgres(t);
+    const server = await install.start({ DATABASE_URL: postgres.url });
+    const load = await startClockingLoad(t, server, () => server.url);
 
-  for (const mode of ['fast', 'immediate']) {
-    await load.writes(30);
+    for (const mode of ['fast', 'immediate']) {
+      await load.writes(30);
+      const { cursor } = await load.admin.get('/changes');
+      await postgres.stop(mode);
+      const health = await clientFor(server.url).try.get('/healthz');
+      assert.deepEqual([health.status, health.error], [503, UNREACHABLE]);
+      await postgres.start();
+      await load.writes(30);
+      // Changes may have been missed, so apps are told to refetch everything.
+      await eventually(async () => (await load.admin.get(`/changes?cursor=${cursor}`)).everything);
+    }
     const { cursor } = await load.admin.get('/changes');
-    await postgres.stop(mode);
-    const health = await clientFor(server.url).try.get('/healthz');
-    assert.deepEqual([health.status, health.error], [503, UNREACHABLE]);
-    await postgres.start();
-    await load.writes(30);
-    // Changes may have been missed, so apps are told to refetch everything.
-    await eventually(async () => (await load.admin.get(`/changes?cursor=${cursor}`)).everything);
-  }
-  const { cursor } = await load.admin.get('/changes');
-  await eventually(async () => (await load.admin.get(`/changes?cursor=${cursor}`)).topics.includes('entries'));
-  await load.finishAndCheck();
-  assert.deepEqual([...load.outages], [UNREACHABLE]);
-  assert.equal(await server.stop(), 0);
-});
+    await eventually(async () => (await load.admin.get(`/changes?cursor=${cursor}`)).topics.includes('entries'));
+    await load.finishAndCheck();
+    assert.deepEqual([...load.outages], [UNREACHABLE]);
+    assert.equal(await server.stop(), 0);
+  },
+);

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { withLocalTaps } from '../../app/src/services/outbox/localEntries.js';
-import { toMs } from '../../rules/time.js';
+import { toMs } from '../../rules/basics/time.js';
 import { startApi } from './support/api.js';
 import { smallFirm } from './support/firm.js';
 import { SimulatedPhone } from './support/simulatedPhone.js';

@@ -3,8 +3,8 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
-import { chunks, sortBy } from '../../rules/collections.js';
-import { addDays, MINUTE, toInstant, toMs } from '../../rules/time.js';
+import { chunks, sortBy } from '../../rules/basics/collections.js';
+import { addDays, MINUTE, toInstant, toMs } from '../../rules/basics/time.js';
 import { startApi } from './support/api.js';
 import { smallFirm } from './support/firm.js';
 import { NETWORK, SimulatedPhone } from './support/simulatedPhone.js';
@@ -36,7 +36,11 @@ const step = fc.oneof(
   ),
   often(
     4,
-    fc.record({ kind: fc.constant('sync'), phone, faults: fc.array(fc.constantFrom('fine', 'fine', ...Object.keys(NETWORK)), { maxLength: 8 }) }),
+    fc.record({
+      kind: fc.constant('sync'),
+      phone,
+      faults: fc.array(fc.constantFrom('fine', 'fine', ...Object.keys(NETWORK)), { maxLength: 8 }),
+    }),
   ),
   often(3, fc.record({ kind: fc.constant('refresh'), phone })),
   often(1, fc.record({ kind: fc.constant('restart'), phone })),
@@ -51,8 +55,16 @@ const schedule = fc.record({
 const newWorld = async () => {
   const firm = await smallFirm(api);
   const mate = await firm.admin.post('/users', { name: 'No Phone', role: 'worker', hourly_rate_pence: 1800 });
-  const gang = await firm.admin.post('/gangs', { name: 'Gang B', supervisor_id: firm.supervisor.id, member_ids: [firm.worker.id, mate.id] });
-  const jobs = { first: await firm.addJob('First', gang), second: await firm.addJob('Second', gang), unassigned: await firm.addJob('Not theirs') };
+  const gang = await firm.admin.post('/gangs', {
+    name: 'Gang B',
+    supervisor_id: firm.supervisor.id,
+    member_ids: [firm.worker.id, mate.id],
+  });
+  const jobs = {
+    first: await firm.addJob('First', gang),
+    second: await firm.addJob('Second', gang),
+    unassigned: await firm.addJob('Not theirs'),
+  };
   let day = '2025-09-01';
   // Each schedule has days to itself, on either side of the October clock change.
   return { ...firm, mate, jobs, nextDay: () => (day = addDays(day, 3)) };
@@ -64,7 +76,8 @@ const play = async (world, steps, day) => {
   for (const each of steps) {
     const device = phones[each.phone];
     const person = each.forMate && device.owner === world.supervisor ? world.mate : world.worker;
-    if (each.kind === 'tap') await device.tap(person, world.jobs[each.job], (now += each.minutesLater * MINUTE + 7000), each);
+    if (each.kind === 'tap')
+      await device.tap(person, world.jobs[each.job], (now += each.minutesLater * MINUTE + 7000), each);
     if (each.kind === 'sync') await device.sync(each.faults);
     if (each.kind === 'refresh') await device.refresh();
     if (each.kind === 'restart') device.restart();
@@ -77,7 +90,9 @@ const play = async (world, steps, day) => {
 /** The entries from `day`, after which any left unfinished are closed so that they do not reach into the next schedule. */
 const harvest = async ({ admin }, day) => {
   const entries = await admin.get(`/clock-entries?from=${day}&to=${addDays(day, 2)}`);
-  const events = await api.sql('SELECT entity_id, action, detail FROM audit_events WHERE entity_id = ANY ($1)', [entries.map((entry) => entry.id)]);
+  const events = await api.sql('SELECT entity_id, action, detail FROM audit_events WHERE entity_id = ANY ($1)', [
+    entries.map((entry) => entry.id),
+  ]);
   for (const entry of entries.filter((each) => !each.out_at))
     await admin.post(`/clock-entries/${entry.id}/clock-out`, { out_at: toInstant(toMs(entry.in_at) + 1) });
   return { entries, events };
@@ -92,9 +107,14 @@ const checkNothingLostOrDoubled = (phones, { entries, events }) => {
     );
     for (const tap of device.taps) {
       const isThisTap = (event) =>
-        event.entity_id === tap.entry_id && (tap.kind === 'clock_in' ? event.action === 'clocked_in' : event.detail?.out_at === tap.body.out_at);
+        event.entity_id === tap.entry_id &&
+        (tap.kind === 'clock_in' ? event.action === 'clocked_in' : event.detail?.out_at === tap.body.out_at);
       const notAccepted = device.items.filter((item) => item.id === tap.id);
-      assert.equal(events.filter(isThisTap).length + notAccepted.length, 1, `${tap.id} must be recorded or not accepted, once`);
+      assert.equal(
+        events.filter(isThisTap).length + notAccepted.length,
+        1,
+        `${tap.id} must be recorded or not accepted, once`,
+      );
       if (tap.kind !== 'clock_in' || notAccepted.length) continue;
       assert.equal(entries.find((entry) => entry.id === tap.entry_id).in_at, tap.body.in_at);
       clockIns += 1;
@@ -110,7 +130,8 @@ const replay = async (phones, order, shift) => {
   const queues = phones.map((device) => [...device.taps]);
   const newIds = new Map();
   const move = (instant) => instant && toInstant(toMs(instant) + shift);
-  const canGo = (index) => queues[index].length && (queues[index][0].kind === 'clock_in' || newIds.has(queues[index][0].entry_id));
+  const canGo = (index) =>
+    queues[index].length && (queues[index][0].kind === 'clock_in' || newIds.has(queues[index][0].entry_id));
   for (let turn = 0; queues.some((queue) => queue.length); turn++) {
     const index = [order[turn], 0, 1, 2].find(canGo);
     const { kind, entry_id: entryId, body } = queues[index].shift();

@@ -7,7 +7,11 @@ import { emptyFirm } from './support/firm.js';
 const SITE = 'https://putlog.example.com';
 const FINGERPRINT = Array(32).fill('AB').join(':');
 
-const api = await startApi({ PUBLIC_URL: SITE, APPLE_TEAM_ID: 'ABCDE12345', ANDROID_CERT_SHA256: FINGERPRINT.toLowerCase() });
+const api = await startApi({
+  PUBLIC_URL: SITE,
+  APPLE_TEAM_ID: 'ABCDE12345',
+  ANDROID_CERT_SHA256: FINGERPRINT.toLowerCase(),
+});
 
 const challenge = () => api.anonymous.post('/auth/challenge');
 const verify = (passkey) => api.anonymous.try.post('/auth/verify', { passkey });
@@ -15,7 +19,10 @@ const verify = (passkey) => api.anonymous.try.post('/auth/verify', { passkey });
 const withPasskey = async () => {
   const { admin } = await emptyFirm(api);
   const device = softPasskey(SITE);
-  const added = await admin.post('/passkeys', { name: 'iPhone', passkey: device.create(await admin.post('/passkeys/challenge')) });
+  const added = await admin.post('/passkeys', {
+    name: 'iPhone',
+    passkey: device.create(await admin.post('/passkeys/challenge')),
+  });
   return { admin, device, added };
 };
 
@@ -34,7 +41,10 @@ test('a passkey signs its email in, from a browser or the Android app, to the co
 test('a challenge works once, also when two answers arrive together, and not after it expires', async () => {
   const { device } = await withPasskey();
   const answer = device.get(await challenge());
-  assert.deepEqual((await Promise.all([verify(answer), verify(answer)])).map((reply) => reply.status).sort(), [200, 422]);
+  assert.deepEqual(
+    (await Promise.all([verify(answer), verify(answer)])).map((reply) => reply.status).sort(),
+    [200, 422],
+  );
 
   const late = device.get(await challenge());
   await api.sql(`UPDATE passkey_challenges SET expires_at = expires_at - interval '6 minutes'`);
@@ -73,8 +83,12 @@ test('only its owner sees, adds or removes a passkey, and a removed one no longe
 });
 
 test('signing in needs a code or a passkey', async () => {
-  assert.deepEqual((await api.anonymous.try.post('/auth/verify', { email: 'sam@example.com' })).fields, { code: 'Fill this in.' });
-  assert.deepEqual((await api.anonymous.try.post('/auth/verify', { code: '123456' })).fields, { email: 'Fill this in.' });
+  assert.deepEqual((await api.anonymous.try.post('/auth/verify', { email: 'sam@example.com' })).fields, {
+    code: 'Fill this in.',
+  });
+  assert.deepEqual((await api.anonymous.try.post('/auth/verify', { code: '123456' })).fields, {
+    email: 'Fill this in.',
+  });
 });
 
 test('the association files name the phone apps, as bare JSON', async () => {
@@ -83,7 +97,9 @@ test('the association files name the phone apps, as bare JSON', async () => {
     assert.match(response.headers.get('content-type'), /^application\/json/);
     return response.json();
   };
-  assert.deepEqual(await read('apple-app-site-association'), { webcredentials: { apps: ['ABCDE12345.uk.putlog.app'] } });
+  assert.deepEqual(await read('apple-app-site-association'), {
+    webcredentials: { apps: ['ABCDE12345.uk.putlog.app'] },
+  });
   assert.deepEqual(
     (await read('assetlinks.json')).map((link) => link.target),
     [{ namespace: 'android_app', package_name: 'uk.putlog.app', sha256_cert_fingerprints: [FINGERPRINT] }],
@@ -93,6 +109,8 @@ test('the association files name the phone apps, as bare JSON', async () => {
 test('one network cannot pile up unanswered challenges', async () => {
   await api.sql('DELETE FROM passkey_challenges');
   await challenge();
-  await api.sql(`INSERT INTO passkey_challenges SELECT n::text, null, address, expires_at FROM passkey_challenges, generate_series(1, 299) n`);
+  await api.sql(
+    `INSERT INTO passkey_challenges SELECT n::text, null, address, expires_at FROM passkey_challenges, generate_series(1, 299) n`,
+  );
   assert.equal((await api.anonymous.try.post('/auth/challenge')).status, 429);
 });

@@ -1,10 +1,21 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
-import { sum } from '../../rules/collections.js';
+import { sum } from '../../rules/basics/collections.js';
 import { startApi } from './support/api.js';
 import { approve, clockIn, smallFirm, workShift } from './support/firm.js';
-import { approvedDay, assertHas, assertRefused, at, edit, labourOn, readCsv, reject, reread, workDay } from './support/hours.js';
+import {
+  approvedDay,
+  assertHas,
+  assertRefused,
+  at,
+  edit,
+  labourOn,
+  readCsv,
+  reject,
+  reread,
+  workDay,
+} from './support/hours.js';
 import { FRIDAY, MONDAY, THURSDAY, TUESDAY, WEDNESDAY } from './support/hours.js';
 
 const server = await startApi({ TZ: 'Asia/Tokyo' });
@@ -17,7 +28,14 @@ describe('the plain export', () => {
     const { office, worker, job } = await smallFirm(server);
     await approve(office, await workShift(worker, job, '2026-06-30T22:00+01:00', '2026-07-01T06:00+01:00'));
     const [line] = await readCsv(office, '/timesheets/export?from=2026-06-01&to=2026-06-30&detail=true');
-    assertHas(line, { Date: '2026-06-30', Start: '22:00', Finish: '06:00', Hours: '8.00', Rate: '20.00', 'Pay at basic rate': '160.00' });
+    assertHas(line, {
+      Date: '2026-06-30',
+      Start: '22:00',
+      Finish: '06:00',
+      Hours: '8.00',
+      Rate: '20.00',
+      'Pay at basic rate': '160.00',
+    });
     assert.deepEqual(await readCsv(office, '/timesheets/export?from=2026-07-01&to=2026-07-31'), []);
     await assertRefused(office.try.get('/timesheets/export?from=2026-07-01&to=2026-06-30'), 422, /before the first/);
   });
@@ -25,7 +43,8 @@ describe('the plain export', () => {
   test('three approved entries of 20 minutes total 1.00, and nothing is recorded', async () => {
     const { admin, worker, job } = await smallFirm(server);
     await admin.patch(`/users/${worker.id}`, { payroll_number: 'P17', cis_status: 'registered' });
-    for (const hour of ['08', '09', '10']) await approve(admin, await workShift(worker, job, at(`${hour}:00`), at(`${hour}:20`)));
+    for (const hour of ['08', '09', '10'])
+      await approve(admin, await workShift(worker, job, at(`${hour}:00`), at(`${hour}:20`)));
     await workDay(worker, job, TUESDAY);
     assert.deepEqual(await readCsv(admin, WEEK), [
       {
@@ -54,7 +73,8 @@ describe('the plain export', () => {
     const { admin, worker, job } = await smallFirm(server);
     await admin.patch(`/users/${worker.id}`, { name: '=1+1' });
     const notes = ['=SUM(A1)', '+44 7700', '-2 boards', '@gate, "north"\n=side'];
-    for (const [day, note] of notes.entries()) await approve(admin, await workDay(worker, job, `2025-02-0${day + 3}`, { note }));
+    for (const [day, note] of notes.entries())
+      await approve(admin, await workDay(worker, job, `2025-02-0${day + 3}`, { note }));
     const lines = await readCsv(admin, `${WEEK}&detail=true`);
     assert.deepEqual(
       lines.map((line) => [line.Name, line.Note]),
@@ -66,7 +86,12 @@ describe('the plain export', () => {
     const firm = await smallFirm(server);
     for (const who of [firm.supervisor, firm.worker]) await approvedDay(firm, MONDAY, who);
     for (const path of [WEEK, `${WEEK}&detail=true`]) {
-      const rows = (await readCsv(firm.supervisor, path)).map((row) => [row.Name, row.Type, row.Rate, row['Pay at basic rate']]);
+      const rows = (await readCsv(firm.supervisor, path)).map((row) => [
+        row.Name,
+        row.Type,
+        row.Rate,
+        row['Pay at basic rate'],
+      ]);
       assert.deepEqual(rows, [
         ['Sue Lead', 'Employee', '20.00', '160.00'],
         ['Will Work', '', '', ''],
@@ -87,7 +112,11 @@ describe('pay runs', () => {
     await workDay(worker, job, TUESDAY);
     await reject(office, await workDay(worker, job, WEDNESDAY));
     await clockIn(worker, job, at('08:00', THURSDAY));
-    assertHas(await office.get(`/pay-runs/preview?to=${THURSDAY}`), { minutes: 480, pay_pence: 16000, left: { open: 1, submitted: 1, rejected: 1 } });
+    assertHas(await office.get(`/pay-runs/preview?to=${THURSDAY}`), {
+      minutes: 480,
+      pay_pence: 16000,
+      left: { open: 1, submitted: 1, rejected: 1 },
+    });
   });
 
   test('each hour goes once, with late approvals in the next run', async () => {
@@ -107,7 +136,10 @@ describe('pay runs', () => {
     const { admin, worker, job } = firm;
     const entry = await approvedDay(firm, MONDAY);
     const first = await payRun(admin);
-    const download = () => Promise.all(['', '?detail=true'].map(async (query) => String(await admin.get(`/pay-runs/${first.id}/export${query}`))));
+    const download = () =>
+      Promise.all(
+        ['', '?detail=true'].map(async (query) => String(await admin.get(`/pay-runs/${first.id}/export${query}`))),
+      );
     const files = await download();
 
     await edit(admin, entry, { out_at: at('15:00') });
@@ -117,7 +149,10 @@ describe('pay runs', () => {
       'Pay at basic rate': '-20.00',
       'Of which corrections': '-20.00',
     });
-    assertHas((await readCsv(admin, `/pay-runs/${shorter.id}/export?detail=true`))[0], { 'Paid minutes': '-60', Line: 'Correction' });
+    assertHas((await readCsv(admin, `/pay-runs/${shorter.id}/export?detail=true`))[0], {
+      'Paid minutes': '-60',
+      Line: 'Correction',
+    });
 
     await admin.patch(`/users/${worker.id}`, { name: 'William Work', hourly_rate_pence: 2200, rate_from: MONDAY });
     await admin.patch(`/jobs/${job.id}`, { site_address: 'Renamed Road' });
@@ -149,9 +184,13 @@ describe('pay runs', () => {
   test('totals pass 32 bits in the job, the export and the run', async () => {
     const { admin, worker, job } = await smallFirm(server);
     await admin.patch(`/users/${worker.id}`, { hourly_rate_pence: 1_000_000, rate_from: '2023-01-01' });
-    for (const month of [1, 3, 5]) await approve(admin, await workShift(worker, job, `2023-0${month}-01T00:00Z`, `2023-0${month + 1}-03T08:00Z`));
+    for (const month of [1, 3, 5])
+      await approve(admin, await workShift(worker, job, `2023-0${month}-01T00:00Z`, `2023-0${month + 1}-03T08:00Z`));
     assert.equal(await labourOn(admin, job), 2_400_000_000);
-    assert.equal((await readCsv(admin, '/timesheets/export?from=2023-01-01&to=2023-12-31'))[0]['Pay at basic rate'], '24000000.00');
+    assert.equal(
+      (await readCsv(admin, '/timesheets/export?from=2023-01-01&to=2023-12-31'))[0]['Pay at basic rate'],
+      '24000000.00',
+    );
     assert.equal((await payRun(admin)).pay_pence, 2_400_000_000);
   });
 });

@@ -22,7 +22,8 @@ const server = await startApi();
 const bill = (kind, pence, date = MONDAY) => ({ kind, description: 'Invoice 42', amount_pence: pence, date });
 const addCost = (who, job, ...cost) => who.post(`/jobs/${job.id}/costs`, bill(...cost));
 const profitOf = (who, job) => who.get(`/jobs/${job.id}/profitability`);
-const reportOf = async (who, query = '') => (await who.get(`/reports/profitability?${query}`)).map((job) => job.site_address);
+const reportOf = async (who, query = '') =>
+  (await who.get(`/reports/profitability?${query}`)).map((job) => job.site_address);
 
 test('profit is the agreed value less labour and every kind of cost', async () => {
   const firm = await smallFirm(server);
@@ -30,7 +31,12 @@ test('profit is the agreed value less labour and every kind of cost', async () =
   await office.patch(`/jobs/${job.id}`, { agreed_value_pence: 1_000_000 });
   for (const date of [MONDAY, TUESDAY, WEDNESDAY, THURSDAY, FRIDAY]) await approvedDay(firm, date);
   await addCost(office, job, 'hire', 100_000);
-  assertHas(await profitOf(office, job), { labour_pence: 80_000, hire_pence: 100_000, profit_pence: 820_000, margin_pct: 82 });
+  assertHas(await profitOf(office, job), {
+    labour_pence: 80_000,
+    hire_pence: 100_000,
+    profit_pence: 820_000,
+    margin_pct: 82,
+  });
 
   await addCost(office, job, 'accommodation', 45_050);
   await addCost(office, job, 'other', 900_000);
@@ -45,11 +51,19 @@ test('only approved hours are labour; submitted ones are shown beside it', async
   const approved = await approvedDay(firm, MONDAY);
   await reject(admin, await workDay(worker, job, TUESDAY));
   await workDay(worker, job, WEDNESDAY);
-  assertHas(await profitOf(admin, job), { labour_pence: 16_000, approved_minutes: 480, unapproved_minutes: 480, unapproved_pence: 16_000 });
+  assertHas(await profitOf(admin, job), {
+    labour_pence: 16_000,
+    approved_minutes: 480,
+    unapproved_minutes: 480,
+    unapproved_pence: 16_000,
+  });
 
   const other = await firm.addJob('Quay Street', firm.gang);
   await edit(admin, approved, { job_id: other.id });
-  assert.deepEqual([(await profitOf(admin, job)).labour_pence, (await profitOf(admin, other)).labour_pence], [0, 16_000]);
+  assert.deepEqual(
+    [(await profitOf(admin, job)).labour_pence, (await profitOf(admin, other)).labour_pence],
+    [0, 16_000],
+  );
 });
 
 test('there is no margin on an empty or zero value, and totals may pass 32 bits', async () => {
@@ -80,15 +94,29 @@ test('costs added, corrected and removed at the same moment still add up', async
   const costs = await Promise.all([1, 2, 3, 4, 5, 6].map((size) => addCost(office, job, 'hire', size * 100)));
   await Promise.all([
     ...costs.slice(0, 2).map((cost) => office.delete(`/costs/${cost.id}`)),
-    ...[office, admin].flatMap((who) => costs.slice(2, 4).map((cost) => who.put(`/costs/${cost.id}`, bill('other', 7)))),
+    ...[office, admin].flatMap((who) =>
+      costs.slice(2, 4).map((cost) => who.put(`/costs/${cost.id}`, bill('other', 7))),
+    ),
     addCost(admin, job, 'accommodation', 50),
   ]);
-  assertHas(await profitOf(office, job), { hire_pence: 1100, accommodation_pence: 50, other_pence: 14, cost_pence: 1164 });
+  assertHas(await profitOf(office, job), {
+    hire_pence: 1100,
+    accommodation_pence: 50,
+    other_pence: 14,
+    cost_pence: 1164,
+  });
 });
 
 test('the report runs from best margin to worst and then none, across pages, with archived jobs', async () => {
   const { admin, addJob } = await emptyFirm(server);
-  const jobs = { Unpriced: [null, 1], Loss: [100, 300], Best: [100, 5], Free: [0, 1], Level: [300, 200], 'Level too': [600, 400] };
+  const jobs = {
+    Unpriced: [null, 1],
+    Loss: [100, 300],
+    Best: [100, 5],
+    Free: [0, 1],
+    Level: [300, 200],
+    'Level too': [600, 400],
+  };
   for (const [site, [value, cost]] of Object.entries(jobs)) {
     const job = await addJob(site, null, { agreed_value_pence: value });
     await addCost(admin, job, 'hire', cost);

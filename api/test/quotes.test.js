@@ -42,7 +42,8 @@ test('bad lines are refused by name', async () => {
     [[line(2, 2_000_000_000)], /cannot total more than £20,000,000/],
     [Array(201).fill(line(1, 1)), /at most 200 lines/],
   ];
-  for (const [lines, message] of cases) await assertRefused(admin.try.post(`/jobs/${job.id}/quotes`, { lines }), 422, message);
+  for (const [lines, message] of cases)
+    await assertRefused(admin.try.post(`/jobs/${job.id}/quotes`, { lines }), 422, message);
 });
 
 test('sending moves a lead to quoted, and accepting wins it at the quote’s total', async () => {

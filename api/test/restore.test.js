@@ -37,7 +37,10 @@ for (const release of readdirSync(RELEASES))
     assert.equal(status, 0, output);
     const owner = await (await install.start()).signIn('owner@example.com');
     const [entry] = await owner.get('/clock-entries');
-    assert.deepEqual([entry.status, entry.minutes, entry.cost_pence, entry.note], ['approved', 510, 17_000, 'Łukasz on the top lift']);
+    assert.deepEqual(
+      [entry.status, entry.minutes, entry.cost_pence, entry.note],
+      ['approved', 510, 17_000, 'Łukasz on the top lift'],
+    );
     assert.deepEqual((await owner.post('/pay-runs', { id: randomUUID(), to: entry.work_date })).rows, []);
     const [log] = await owner.get(`/site-logs?job_id=${entry.job_id}`);
     assert.equal((await owner.get(`/attachments/${log.attachments[0].id}`)).length, 200);
@@ -46,7 +49,11 @@ for (const release of readdirSync(RELEASES))
 test('a backup from before the later migrations is brought forward, and is not restored twice', async (t) => {
   const install = await freshInstall(t);
   assert.equal((await restore(install, pack(header, company, end))).status, 0);
-  await refuses(install, pack(header, { ...company, rows: [[randomUUID(), 'Another Firm']] }, end), /The database already holds data/);
+  await refuses(
+    install,
+    pack(header, { ...company, rows: [[randomUUID(), 'Another Firm']] }, end),
+    /The database already holds data/,
+  );
   await readStored(install.env, async (query) => {
     assert.deepEqual(await query('SELECT name FROM companies'), [{ name: 'Old Firm' }]);
     assert.deepEqual(
@@ -89,7 +96,10 @@ test('a restore that fails part-way leaves the database empty', async (t) => {
     rows: [[randomUUID(), randomUUID(), 'Nobody', 'worker']],
   };
   await refuses(install, pack(header, company, orphan, end), /violates foreign key constraint/);
-  assert.deepEqual(await readStored(install.env, (query) => query(`SELECT tablename FROM pg_tables WHERE schemaname = 'public'`)), []);
+  assert.deepEqual(
+    await readStored(install.env, (query) => query(`SELECT tablename FROM pg_tables WHERE schemaname = 'public'`)),
+    [],
+  );
 });
 
 test('another program’s database is left alone', NEEDS_POSTGRES, async (t) => {

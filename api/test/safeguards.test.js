@@ -4,7 +4,17 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { startApi } from './support/api.js';
 import { approve, clockIn, smallFirm, workShift } from './support/firm.js';
-import { approvedDay, assertHas, assertRefused, at, historyOf, MONDAY, reread, TUESDAY, workDay } from './support/hours.js';
+import {
+  approvedDay,
+  assertHas,
+  assertRefused,
+  at,
+  historyOf,
+  MONDAY,
+  reread,
+  TUESDAY,
+  workDay,
+} from './support/hours.js';
 
 const server = await startApi();
 const { sql } = server;
@@ -33,7 +43,10 @@ test('one person’s approved entries cannot share a shown minute', async () => 
 
 test('a person cannot have two open entries', async () => {
   await clockIn(worker, job, at('08:00', '2025-06-02'));
-  await assert.rejects(change(await clockIn(worker, job, at('09:00', '2025-06-02')), `status = 'open'`), /one_open_entry/);
+  await assert.rejects(
+    change(await clockIn(worker, job, at('09:00', '2025-06-02')), `status = 'open'`),
+    /one_open_entry/,
+  );
 });
 
 test('a row cannot point into another company', async () => {
@@ -51,7 +64,10 @@ test('a change whose audit event cannot be written does not happen', async (cont
   context.mock.method(console, 'error', () => {});
   await sql(`ALTER TABLE audit_events ADD CONSTRAINT blocked CHECK (false) NOT VALID`);
   await assertRefused(admin.try.post(`/clock-entries/${entry.id}/approve`, { version: entry.version }), 500);
-  await assertRefused(worker.try.post(`/clock-entries/${entry.id}/clock-out`, { out_at: at('12:00', '2025-02-05') }), 500);
+  await assertRefused(
+    worker.try.post(`/clock-entries/${entry.id}/clock-out`, { out_at: at('12:00', '2025-02-05') }),
+    500,
+  );
   await assertRefused(admin.try.patch(`/users/${worker.id}`, { name: 'Renamed' }), 500);
   await sql('ALTER TABLE audit_events DROP CONSTRAINT blocked');
   assertHas(await reread(admin, entry), { status: 'submitted', minutes: 480, user_name: 'Will Work' });

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import { test } from 'node:test';
-import { LIMITS } from '../../rules/limits.js';
+import { LIMITS } from '../../rules/basics/limits.js';
 import { clientFor } from './support/client.js';
 import { startClockingLoad } from './support/clockingLoad.js';
 import { NEEDS_POSTGRES, queryPostgres } from './support/database.js';
@@ -27,14 +27,17 @@ test('three API processes on one PostgreSQL', NEEDS_POSTGRES, async (t) => {
     );
   });
 
-  await t.test('a code from one signs in at another, and signing out at the third ends the session at all', async () => {
-    const { email } = firm.office;
-    const code = await servers[0].codeFor(email, () => on(0).post('/auth/code', { email }));
-    const session = await on(1).post('/auth/verify', { email, code });
-    assert.equal(countOf(await atOnce(3, session, (client) => client.try.get('/me')), 200), 3);
-    await on(2, session).post('/auth/sign-out');
-    assert.equal(countOf(await atOnce(3, session, (client) => client.try.get('/me')), 401), 3);
-  });
+  await t.test(
+    'a code from one signs in at another, and signing out at the third ends the session at all',
+    async () => {
+      const { email } = firm.office;
+      const code = await servers[0].codeFor(email, () => on(0).post('/auth/code', { email }));
+      const session = await on(1).post('/auth/verify', { email, code });
+      assert.equal(countOf(await atOnce(3, session, (client) => client.try.get('/me')), 200), 3);
+      await on(2, session).post('/auth/sign-out');
+      assert.equal(countOf(await atOnce(3, session, (client) => client.try.get('/me')), 401), 3);
+    },
+  );
 
   await t.test('the limits on codes and on guesses are shared', async () => {
     const [asker, guesser] = [anEmail(), anEmail()];
@@ -43,13 +46,17 @@ test('three API processes on one PostgreSQL', NEEDS_POSTGRES, async (t) => {
 
     const code = await servers[0].codeFor(guesser, () => on(0).post('/auth/code', { email: guesser }));
     const wrong = code === '000000' ? '000001' : '000000';
-    await atOnce(LIMITS.codeGuesses, null, (client) => client.try.post('/auth/verify', { email: guesser, code: wrong }));
+    await atOnce(LIMITS.codeGuesses, null, (client) =>
+      client.try.post('/auth/verify', { email: guesser, code: wrong }),
+    );
     assert.equal((await on(2).try.post('/auth/verify', { email: guesser, code })).status, 422);
   });
 
   await t.test('a write sent to all three at once acts once', async () => {
     const headers = { 'idempotency-key': randomUUID() };
-    const jobs = await atOnce(6, firm.office, (client) => client.post('/jobs', { client_name: 'Only Once', site_address: 'Quay Street' }, headers));
+    const jobs = await atOnce(6, firm.office, (client) =>
+      client.post('/jobs', { client_name: 'Only Once', site_address: 'Quay Street' }, headers),
+    );
     const stored = await firm.office.get('/jobs?search=Only Once');
     assert.equal(stored.length, 1);
     assert.deepEqual(new Set(jobs.map((job) => job.id)), new Set([stored[0].id]));
@@ -64,7 +71,9 @@ test('three API processes on one PostgreSQL', NEEDS_POSTGRES, async (t) => {
   await t.test('a change at one is heard at another, with a cursor from the third', async () => {
     const quiet = await smallFirm(servers[0]);
     const { cursor } = await on(0, quiet.office).get('/changes');
-    const heard = eventually(async () => (await on(1, quiet.office).get(`/changes?cursor=${cursor}`)).topics.includes('entries'));
+    const heard = eventually(async () =>
+      (await on(1, quiet.office).get(`/changes?cursor=${cursor}`)).topics.includes('entries'),
+    );
     await clockIn(on(2, quiet.worker), quiet.job, new Date());
     await heard;
   });

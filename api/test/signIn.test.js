@@ -8,19 +8,21 @@ import { assertHas, assertRefused } from './support/hours.js';
 
 const server = await startApi();
 const { anonymous, sql } = server;
-const { issueCode } = await import('../src/services/signInCodes.js');
+const { issueCode } = await import('../src/services/signIn/signInCodes.js');
 const { admit } = await import('../src/middleware/access.js');
 
 const codeFor = async (email) => (await issueCode(email, randomUUID())).code;
 const verify = (email, code) => anonymous.try.post('/auth/verify', { email, code });
 const wrong = (code) => String((Number(code) + 1) % 1_000_000).padStart(6, '0');
 const statusesOf = async (replies) => (await Promise.all(replies)).map((reply) => reply.status).sort();
-const ageCodes = (email, by) => sql('UPDATE sign_in_codes SET created_at = created_at - $2::interval WHERE email = $1', [email, by]);
+const ageCodes = (email, by) =>
+  sql('UPDATE sign_in_codes SET created_at = created_at - $2::interval WHERE email = $1', [email, by]);
 
 describe('codes', () => {
   test('the reply is the same for known and unknown emails, and holds no code', async () => {
     const { admin } = await emptyFirm(server);
-    for (const email of [admin.email, anEmail()]) assert.deepEqual(await anonymous.post('/auth/code', { email }), { sent: true });
+    for (const email of [admin.email, anEmail()])
+      assert.deepEqual(await anonymous.post('/auth/code', { email }), { sent: true });
   });
 
   test('a code works once, also when sent twice at the same moment, and however it is typed', async () => {
@@ -50,7 +52,9 @@ describe('codes', () => {
     ]) {
       const email = anEmail();
       const code = await codeFor(email);
-      await Promise.all(Array.from({ length: misses }, () => assertRefused(verify(email, wrong(code)), 422, /not right/)));
+      await Promise.all(
+        Array.from({ length: misses }, () => assertRefused(verify(email, wrong(code)), 422, /not right/)),
+      );
       assert.equal((await verify(email, code)).status, status);
     }
   });
@@ -107,7 +111,10 @@ describe('sessions', () => {
       [89, 200],
       [91, 401],
     ]) {
-      await sql('UPDATE sessions SET last_used_at = last_used_at - make_interval(days => $2) WHERE user_id = $1', [admin.id, days]);
+      await sql('UPDATE sessions SET last_used_at = last_used_at - make_interval(days => $2) WHERE user_id = $1', [
+        admin.id,
+        days,
+      ]);
       assert.equal((await admin.try.get('/me')).status, status);
     }
   });
@@ -115,7 +122,8 @@ describe('sessions', () => {
   test('a person gets 6,000 calls a minute, and others are not held up', async (context) => {
     const [busy, other] = [await server.signIn(anEmail()), await server.signIn(anEmail())];
     context.mock.timers.enable({ apis: ['Date'], now: Date.now() });
-    for (let call = 1; call < 6000; call++) await admit({ who: 'signed-in' }, { headers: { authorization: `Bearer ${busy.token}` } });
+    for (let call = 1; call < 6000; call++)
+      await admit({ who: 'signed-in' }, { headers: { authorization: `Bearer ${busy.token}` } });
     await busy.get('/me');
     await assertRefused(busy.try.get('/me'), 429, /Wait a minute/);
     await other.get('/me');

@@ -7,7 +7,13 @@ import { addSecondGang, assertHas, assertRefused, MONDAY, TUESDAY, WEDNESDAY } f
 
 const api = await startApi();
 
-const logFor = (job, more) => ({ id: randomUUID(), job_id: job.id, date: MONDAY, progress: 'Second lift boarded out', ...more });
+const logFor = (job, more) => ({
+  id: randomUUID(),
+  job_id: job.id,
+  date: MONDAY,
+  progress: 'Second lift boarded out',
+  ...more,
+});
 
 test('the timeline is newest day first, names each author, and pages', async () => {
   const { worker, supervisor, office, job } = await smallFirm(api);
@@ -51,6 +57,13 @@ test('logs are read and written only by those who may see the job', async () => 
 test('progress text is needed, up to 10,000 characters', async () => {
   const { worker, job } = await smallFirm(api);
   await assertRefused(worker.try.post('/site-logs', logFor(job, { progress: '  ' })), 422, /progress. Fill this in/);
-  await assertRefused(worker.try.post('/site-logs', logFor(job, { progress: 'x'.repeat(10_001) })), 422, /at most 10000 characters/);
-  assert.equal((await worker.post('/site-logs', logFor(job, { progress: 'x'.repeat(10_000) }))).progress.length, 10_000);
+  await assertRefused(
+    worker.try.post('/site-logs', logFor(job, { progress: 'x'.repeat(10_001) })),
+    422,
+    /at most 10000 characters/,
+  );
+  assert.equal(
+    (await worker.post('/site-logs', logFor(job, { progress: 'x'.repeat(10_000) }))).progress.length,
+    10_000,
+  );
 });

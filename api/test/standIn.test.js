@@ -29,7 +29,10 @@ for (const [name, server] of Object.entries(servers)) {
     test('a shift is submitted and priced, and a repeat changes nothing', async () => {
       const { worker, job } = await smallFirm(server);
       const entry = await workShift(worker, job, at('06:30'), at('15:00'));
-      assert.deepEqual([entry.status, entry.minutes, entry.cost_pence, entry.flags, entry.version], ['submitted', 510, 17_000, ['no_location'], 2]);
+      assert.deepEqual(
+        [entry.status, entry.minutes, entry.cost_pence, entry.flags, entry.version],
+        ['submitted', 510, 17_000, ['no_location'], 2],
+      );
       assert.equal((await clockIn(worker, job, at('06:30'), { id: entry.id })).version, 2);
       assert.equal((await worker.post(`/clock-entries/${entry.id}/clock-out`, { out_at: at('15:00') })).version, 2);
     });
@@ -50,8 +53,12 @@ for (const [name, server] of Object.entries(servers)) {
 
     test('refusals have the same status, code and field', async () => {
       const { worker, supervisor, job, addJob } = await smallFirm(server);
-      const tap = (more) => worker.try.post('/clock-entries', { id: randomUUID(), job_id: job.id, in_at: at('06:30'), ...more });
-      const [own, theirs] = [await workShift(supervisor, job, at('06:30'), at('15:00')), await workShift(worker, job, at('04:00'), at('05:00'))];
+      const tap = (more) =>
+        worker.try.post('/clock-entries', { id: randomUUID(), job_id: job.id, in_at: at('06:30'), ...more });
+      const [own, theirs] = [
+        await workShift(supervisor, job, at('06:30'), at('15:00')),
+        await workShift(worker, job, at('04:00'), at('05:00')),
+      ];
       const replies = [
         await tap({ job_id: (await addJob('Not theirs')).id }),
         await tap({ in_at: 'soon' }),
@@ -63,7 +70,15 @@ for (const [name, server] of Object.entries(servers)) {
       ];
       assert.deepEqual(
         replies.map((reply) => [reply.status, reply.code, ...Object.keys(reply.fields ?? {})].join(' ')),
-        ['422 invalid', '422 invalid in_at', '403 forbidden', '403 forbidden', '409 stale', '404 not_found', '401 signed_out'],
+        [
+          '422 invalid',
+          '422 invalid in_at',
+          '403 forbidden',
+          '403 forbidden',
+          '409 stale',
+          '404 not_found',
+          '401 signed_out',
+        ],
       );
     });
 
@@ -71,9 +86,16 @@ for (const [name, server] of Object.entries(servers)) {
       const { worker, supervisor, job } = await smallFirm(server);
       const { id, version } = await workShift(worker, job, at('06:30'), at('15:00'));
       const rejected = await supervisor.post(`/clock-entries/${id}/reject`, { version, reason: 'Left early' });
-      const corrected = await worker.patch(`/clock-entries/${id}`, { version: rejected.version, reason: 'Sorry', out_at: at('14:00') });
+      const corrected = await worker.patch(`/clock-entries/${id}`, {
+        version: rejected.version,
+        reason: 'Sorry',
+        out_at: at('14:00'),
+      });
       const approved = await approve(supervisor, corrected);
-      assert.deepEqual([rejected.rejected_reason, corrected.status, approved.status, approved.minutes], ['Left early', 'submitted', 'approved', 450]);
+      assert.deepEqual(
+        [rejected.rejected_reason, corrected.status, approved.status, approved.minutes],
+        ['Left early', 'submitted', 'approved', 450],
+      );
     });
 
     test('the clock plan holds a worker’s own share, and a supervisor’s whole gang', async () => {

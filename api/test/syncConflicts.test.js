@@ -2,7 +2,19 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { startApi } from './support/api.js';
 import { approve, clockIn, smallFirm, workShift } from './support/firm.js';
-import { assertHas, assertRefused, at, clockOut, edit, historyOf, MONDAY, reject, reread, TUESDAY, workDay } from './support/hours.js';
+import {
+  assertHas,
+  assertRefused,
+  at,
+  clockOut,
+  edit,
+  historyOf,
+  MONDAY,
+  reject,
+  reread,
+  TUESDAY,
+  workDay,
+} from './support/hours.js';
 
 const server = await startApi({ TZ: 'America/Los_Angeles' });
 
@@ -15,7 +27,10 @@ describe('two clock-ins', () => {
       entries.filter((entry) => entry.status === 'open').map((entry) => entry.in_at),
       [at('08:20')],
     );
-    assert.equal(entries.filter((entry) => entry.status === 'rejected' && entry.flags.includes('duplicate')).length, 19);
+    assert.equal(
+      entries.filter((entry) => entry.status === 'rejected' && entry.flags.includes('duplicate')).length,
+      19,
+    );
   });
 
   test('an earlier one that syncs later takes over, and the audit trail says so', async () => {
@@ -62,7 +77,11 @@ describe('overlaps', () => {
     );
 
     await approve(supervisor, flagged);
-    await assertRefused(supervisor.try.post(`/clock-entries/${inside.id}/approve`, { version: inside.version }), 422, /overlap/);
+    await assertRefused(
+      supervisor.try.post(`/clock-entries/${inside.id}/approve`, { version: inside.version }),
+      422,
+      /overlap/,
+    );
     await reject(supervisor, inside);
     assertHas(await reread(worker, day), { status: 'approved', flags: ['no_location'] });
   });
@@ -71,7 +90,8 @@ describe('overlaps', () => {
     const { supervisor, worker, job } = await smallFirm(server);
     const first = await workShift(worker, job, at('08:00'), at('12:00:40'));
     const second = await workShift(worker, job, at('12:00:10'), at('16:00'));
-    for (const entry of [first, second]) assertHas(await approve(supervisor, entry), { minutes: 240, flags: ['no_location'] });
+    for (const entry of [first, second])
+      assertHas(await approve(supervisor, entry), { minutes: 240, flags: ['no_location'] });
   });
 
   test('an old overlap keeps its flags when later shifts arrive', async () => {
@@ -90,7 +110,10 @@ describe('two clock-outs', () => {
     test(`the earlier stands when ${times[0]} arrives first, and both are in the audit trail`, async () => {
       const { supervisor, worker, job } = await smallFirm(server);
       const entry = await workShift(worker, job, at('08:00'), at(times[0]));
-      assertHas(await clockOut(supervisor, entry, at(times[1])), { out_at: at('16:00'), flags: ['no_location', 'second_finish'] });
+      assertHas(await clockOut(supervisor, entry, at(times[1])), {
+        out_at: at('16:00'),
+        flags: ['no_location', 'second_finish'],
+      });
       const [, ...finishes] = await historyOf(worker, entry);
       assert.deepEqual(
         finishes.map((event) => event.detail.out_at),
@@ -101,18 +124,24 @@ describe('two clock-outs', () => {
 
   test('five minutes apart, they raise no flag', async () => {
     const { supervisor, worker, job } = await smallFirm(server);
-    assertHas(await clockOut(supervisor, await workDay(worker, job), at('15:55')), { out_at: at('15:55'), flags: ['no_location'] });
+    assertHas(await clockOut(supervisor, await workDay(worker, job), at('15:55')), {
+      out_at: at('15:55'),
+      flags: ['no_location'],
+    });
   });
 
   test('after approval a tap changes no time, and is an exception until the approver has seen it', async () => {
     const { supervisor, worker, job } = await smallFirm(server);
-    const exceptions = async () => (await supervisor.get(`/timesheets/exceptions?week=${MONDAY}`)).entries.map(({ id }) => id);
+    const exceptions = async () =>
+      (await supervisor.get(`/timesheets/exceptions?week=${MONDAY}`)).entries.map(({ id }) => id);
     const approved = await approve(supervisor, await workDay(supervisor, job, MONDAY, { user_id: worker.id }));
     const tapped = await clockOut(worker, approved, at('15:00'));
     assertHas(tapped, { status: 'approved', out_at: at('16:00'), minutes: 480 });
     assert.deepEqual(await exceptions(), [approved.id]);
     await assertRefused(worker.try.post(`/clock-entries/${tapped.id}/dismiss`, { version: tapped.version }), 403);
-    assertHas(await supervisor.post(`/clock-entries/${tapped.id}/dismiss`, { version: tapped.version }), { status: 'approved' });
+    assertHas(await supervisor.post(`/clock-entries/${tapped.id}/dismiss`, { version: tapped.version }), {
+      status: 'approved',
+    });
     assert.deepEqual(await exceptions(), []);
   });
 
@@ -124,7 +153,10 @@ describe('two clock-outs', () => {
 
   test('an open entry that an approver edited takes its finish and keeps the edit', async () => {
     const { supervisor, worker, job } = await smallFirm(server);
-    const edited = await edit(supervisor, await clockIn(worker, job, at('08:20')), { in_at: at('08:00'), break_minutes: 30 });
+    const edited = await edit(supervisor, await clockIn(worker, job, at('08:20')), {
+      in_at: at('08:00'),
+      break_minutes: 30,
+    });
     const finished = await clockOut(worker, edited, at('16:00'));
     assertHas(finished, { status: 'submitted', in_at: at('08:00'), break_minutes: 30, minutes: 450 });
     assertHas(await clockOut(worker, edited, at('16:00')), { version: finished.version });

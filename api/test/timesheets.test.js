@@ -2,7 +2,17 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { startApi } from './support/api.js';
 import { approve, clockIn, smallFirm, workShift } from './support/firm.js';
-import { addSecondGang, approvedDay, assertHas, assertRefused, at, labourOn, readCsv, reject, workDay } from './support/hours.js';
+import {
+  addSecondGang,
+  approvedDay,
+  assertHas,
+  assertRefused,
+  at,
+  labourOn,
+  readCsv,
+  reject,
+  workDay,
+} from './support/hours.js';
 import { FRIDAY, MONDAY, THURSDAY, TUESDAY, WEDNESDAY } from './support/hours.js';
 
 const server = await startApi({ TZ: 'Pacific/Honolulu' });
@@ -42,14 +52,21 @@ test('a supervisor sees their gang’s 8 hours, not another’s 5, in every view
     assert.equal(minutesIn(await who.get(`/clock-entries?user_id=${worker.id}`)), minutes);
     assert.equal((await who.get(`/timesheets?week=${MONDAY}`)).minutes, minutes);
     assert.equal((await who.get(`/timesheets?week=${MONDAY}&user_id=${worker.id}`)).minutes, minutes);
-    assert.equal(minutesIn((await who.get(`/timesheets/board?week=${MONDAY}&tab=approved`)).flatMap((gang) => gang.entries)), minutes);
+    assert.equal(
+      minutesIn((await who.get(`/timesheets/board?week=${MONDAY}&tab=approved`)).flatMap((gang) => gang.entries)),
+      minutes,
+    );
     assert.equal(minutesIn((await who.get(`/where-now?date=${MONDAY}`)).roll.entries), minutes);
     assert.deepEqual(
       (await readCsv(who, `/timesheets/export?${range}`)).map((row) => row['Approved hours']),
       [hours],
     );
     assert.equal(
-      minutesIn((await readCsv(who, `/timesheets/export?${range}&detail=true`)).map((row) => ({ minutes: Number(row['Paid minutes']) }))),
+      minutesIn(
+        (await readCsv(who, `/timesheets/export?${range}&detail=true`)).map((row) => ({
+          minutes: Number(row['Paid minutes']),
+        })),
+      ),
       minutes,
     );
   }
@@ -92,7 +109,8 @@ test('the board groups by gang under each tab, with hours outside a gang for the
   await workDay(worker, job);
   await reject(office, await workDay(other.worker, other.job));
   await workDay(office, job, MONDAY, { reason: 'Covering' });
-  const gangsIn = async (who, tab) => (await who.get(`/timesheets/board?week=${MONDAY}&tab=${tab}`)).map((gang) => [gang.name, gang.entries.length]);
+  const gangsIn = async (who, tab) =>
+    (await who.get(`/timesheets/board?week=${MONDAY}&tab=${tab}`)).map((gang) => [gang.name, gang.entries.length]);
   assert.deepEqual(await gangsIn(admin, 'pending'), [
     ['Gang A', 1],
     ['No gang', 1],

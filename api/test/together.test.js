@@ -8,13 +8,17 @@ import { clockIn, smallFirm } from './support/firm.js';
 import { at, historyOf, minutesFromNow, tap, workDay } from './support/hours.js';
 
 const server = await startApi();
-const { inBatches } = await import('../src/services/batches.js');
+const { inBatches } = await import('../src/services/plumbing/batches.js');
 
 const firmWithCrew = async (size) => {
   const firm = await smallFirm(server);
   const crew = [];
   while (crew.length < size) crew.push(await firm.addPerson(`Hand ${crew.length}`, 'worker'));
-  const gang = await firm.admin.post('/gangs', { name: 'Gang B', supervisor_id: firm.supervisor.id, member_ids: crew.map((hand) => hand.id) });
+  const gang = await firm.admin.post('/gangs', {
+    name: 'Gang B',
+    supervisor_id: firm.supervisor.id,
+    member_ids: crew.map((hand) => hand.id),
+  });
   return { ...firm, crew, site: await firm.addJob('Quay Street, Hull', gang) };
 };
 
@@ -77,7 +81,11 @@ test('Where now shows the office every clock-in made before it asked, and none o
   const clockedIn = async (who) => (await who.get('/where-now')).roll.entries.map((entry) => entry.user_id);
   await Promise.all(
     ours.crew.map(async (hand) => {
-      const [elsewhere] = await Promise.all([clockedIn(theirs.office), clockedIn(ours.admin), clockIn(hand, ours.site, minutesFromNow(0))]);
+      const [elsewhere] = await Promise.all([
+        clockedIn(theirs.office),
+        clockedIn(ours.admin),
+        clockIn(hand, ours.site, minutesFromNow(0)),
+      ]);
       assert.deepEqual(elsewhere, []);
       assert.ok((await clockedIn(ours.office)).includes(hand.id));
     }),

@@ -10,8 +10,14 @@ test('a registration is tidied, and belongs to one vehicle in a company', async 
   const { admin } = await emptyFirm(api);
   assert.equal((await addVan(admin, { reg: 'ab12cde' })).reg, 'AB12 CDE');
   await addVan(admin, { reg: 'P123 ABC' });
-  assert.match((await admin.try.post('/vehicles', { reg: 'p123abc', make_model: 'Iveco' })).fields.reg, /already has that registration/);
-  assert.match((await admin.try.post('/vehicles', { reg: 'AB12/CDE', make_model: 'Iveco' })).fields.reg, /letters and numbers/);
+  assert.match(
+    (await admin.try.post('/vehicles', { reg: 'p123abc', make_model: 'Iveco' })).fields.reg,
+    /already has that registration/,
+  );
+  assert.match(
+    (await admin.try.post('/vehicles', { reg: 'AB12/CDE', make_model: 'Iveco' })).fields.reg,
+    /letters and numbers/,
+  );
   await addVan((await emptyFirm(api)).admin, { reg: 'AB12 CDE' });
 });
 
@@ -39,7 +45,10 @@ test('removing a document with a wrong date removes its file and its effect, eve
   const van = await addVan(admin, { mot_expiry: '2027-02-01' });
   const wrong = await addDocument(admin, van, { kind: 'mot', expiry: '2082-02-01' });
   await admin.patch(`/vehicles/${van.id}`, { ...(await admin.get(`/vehicles/${van.id}`)), make_model: 'Iveco Daily' });
-  assert.match((await admin.try.patch(`/vehicles/${van.id}`, { mot_expiry: '2028-02-01' })).fields.mot_expiry, /Remove that document/);
+  assert.match(
+    (await admin.try.patch(`/vehicles/${van.id}`, { mot_expiry: '2028-02-01' })).fields.mot_expiry,
+    /Remove that document/,
+  );
 
   await admin.delete(`/vehicle-documents/${wrong.id}`);
   assert.equal((await admin.get(`/vehicles/${van.id}`)).mot_expiry, '2027-02-01');
@@ -51,8 +60,14 @@ test('a document needs a file uploaded for that vehicle, and a name if it is of 
   const { admin } = await emptyFirm(api);
   const [van, lorry] = [await addVan(admin), await addVan(admin, { reg: 'XY70 ZZZ' })];
   const { id } = await uploadFor(admin, van);
-  assert.match((await admin.try.post(`/vehicles/${lorry.id}/documents`, { id, kind: 'mot' })).error, /not uploaded for this vehicle/);
-  assert.match((await admin.try.post(`/vehicles/${van.id}/documents`, { id, kind: 'other' })).fields.name, /Say what it is/);
+  assert.match(
+    (await admin.try.post(`/vehicles/${lorry.id}/documents`, { id, kind: 'mot' })).error,
+    /not uploaded for this vehicle/,
+  );
+  assert.match(
+    (await admin.try.post(`/vehicles/${van.id}/documents`, { id, kind: 'other' })).fields.name,
+    /Say what it is/,
+  );
 });
 
 test('expiring documents are listed soonest first, without renewed ones, retired vehicles or other companies', async () => {
@@ -61,7 +76,9 @@ test('expiring documents are listed soonest first, without renewed ones, retired
   await addDocument(office, van, { kind: 'other', name: 'Road tax', expiry: inDays(-2) });
   await addDocument(office, van, { kind: 'other', name: 'Crane test', expiry: inDays(3) });
   await addDocument(office, van, { kind: 'other', name: 'crane test', expiry: inDays(368) });
-  await office.patch(`/vehicles/${(await addVan(office, { reg: 'OLD 1', mot_expiry: inDays(-100) })).id}`, { retired: true });
+  await office.patch(`/vehicles/${(await addVan(office, { reg: 'OLD 1', mot_expiry: inDays(-100) })).id}`, {
+    retired: true,
+  });
 
   const expiring = await supervisor.get('/expiring-documents');
   assert.deepEqual(

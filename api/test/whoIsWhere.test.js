@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { placeEveryone } from '../../rules/whereNow.js';
+import { placeEveryone } from '../../rules/whereNow/whereNow.js';
 import { startApi } from './support/api.js';
 import { clockIn, smallFirm, workShift } from './support/firm.js';
 import { addSecondGang, assertRefused, at, minutesFromNow, MONDAY, TUESDAY, workDay } from './support/hours.js';
@@ -37,7 +37,11 @@ test('the office sees everyone, a supervisor their gangs and a worker only thems
     [job, worker, 'in'],
     [job, supervisor, 'not_seen'],
   ];
-  await assertPlaces(office, MONDAY, [...gangA, [other.job, other.worker, 'finished'], [other.job, other.supervisor, 'not_seen']]);
+  await assertPlaces(office, MONDAY, [
+    ...gangA,
+    [other.job, other.worker, 'finished'],
+    [other.job, other.supervisor, 'not_seen'],
+  ]);
   await assertPlaces(supervisor, MONDAY, gangA);
   await assertPlaces(worker, MONDAY, [[job, worker, 'in']]);
   for (const who of [supervisor, worker]) {
@@ -71,11 +75,18 @@ test('a clock-in left open on an earlier day still shows', async () => {
 
 test('not seen is a warning only on a working day, after the start time', async () => {
   const { admin, worker, job } = await smallFirm(server);
-  const isLate = async (date, time) => placeEveryone((await worker.get(`/where-now?date=${date}`)).roll, at(time, date)).people[0].late;
-  assert.deepEqual([await isLate(MONDAY, '07:29'), await isLate(MONDAY, '07:31'), await isLate('2025-02-08', '12:00')], [false, true, false]);
+  const isLate = async (date, time) =>
+    placeEveryone((await worker.get(`/where-now?date=${date}`)).roll, at(time, date)).people[0].late;
+  assert.deepEqual(
+    [await isLate(MONDAY, '07:29'), await isLate(MONDAY, '07:31'), await isLate('2025-02-08', '12:00')],
+    [false, true, false],
+  );
 
   await admin.patch('/company', { working_days: [1, 6], start_time: '08:00' });
-  assert.deepEqual([await isLate(MONDAY, '07:31'), await isLate(TUESDAY, '12:00'), await isLate('2025-02-08', '12:00')], [false, false, true]);
+  assert.deepEqual(
+    [await isLate(MONDAY, '07:31'), await isLate(TUESDAY, '12:00'), await isLate('2025-02-08', '12:00')],
+    [false, false, true],
+  );
 
   const [assignment] = await admin.get(`/jobs/${job.id}/assignments`);
   await admin.put(`/assignments/${assignment.id}`, { from: MONDAY, start_time: '10:00' });

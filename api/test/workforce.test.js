@@ -1,9 +1,18 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { addDays, today } from '../../rules/time.js';
+import { addDays, today } from '../../rules/basics/time.js';
 import { startApi } from './support/api.js';
 import { anEmail, approve, clockIn, smallFirm, workShift } from './support/firm.js';
-import { addSecondGang, approvedDay, assertHas, assertRefused, at, clockOut, historyOf, minutesFromNow } from './support/hours.js';
+import {
+  addSecondGang,
+  approvedDay,
+  assertHas,
+  assertRefused,
+  at,
+  clockOut,
+  historyOf,
+  minutesFromNow,
+} from './support/hours.js';
 import { MONDAY, readCsv, reread, tap, TUESDAY, workDay } from './support/hours.js';
 
 const server = await startApi();
@@ -21,7 +30,10 @@ describe('people', () => {
       { active: false },
     ])
       await assertRefused(office.try.patch(path, change), 403, /Only an admin/);
-    assertHas(await office.patch(path, { phone: '07700 900123', role: 'worker' }), { phone: '07700 900123', hourly_rate_pence: 2000 });
+    assertHas(await office.patch(path, { phone: '07700 900123', role: 'worker' }), {
+      phone: '07700 900123',
+      hourly_rate_pence: 2000,
+    });
   });
 
   test('a new role counts from the next request', async () => {
@@ -44,14 +56,22 @@ describe('people', () => {
     for (const change of [{ role: 'office' }, { active: false }, { email: null }])
       await assertRefused(admin.try.patch(`/users/${admin.id}`, change), 422, /needs an admin/);
     const second = await addPerson('Ada Admin', 'admin');
-    await Promise.all([admin.try.patch(`/users/${second.id}`, { role: 'office' }), second.try.patch(`/users/${admin.id}`, { role: 'office' })]);
+    await Promise.all([
+      admin.try.patch(`/users/${second.id}`, { role: 'office' }),
+      second.try.patch(`/users/${admin.id}`, { role: 'office' }),
+    ]);
     assert.equal((await admin.get('/users')).filter((person) => person.role === 'admin').length, 1);
   });
 
   test('an email is used once in a company, and people may have none', async () => {
     const { admin, worker } = await smallFirm(server);
-    await assertRefused(admin.try.post('/users', { name: 'Twin', role: 'worker', email: ` ${worker.email.toUpperCase()}` }), 422, /already has/);
-    for (const email of [undefined, '']) assertHas(await admin.post('/users', { name: 'No Phone', role: 'worker', email }), { email: null });
+    await assertRefused(
+      admin.try.post('/users', { name: 'Twin', role: 'worker', email: ` ${worker.email.toUpperCase()}` }),
+      422,
+      /already has/,
+    );
+    for (const email of [undefined, ''])
+      assertHas(await admin.post('/users', { name: 'No Phone', role: 'worker', email }), { email: null });
   });
 });
 
@@ -98,7 +118,11 @@ describe('leavers', () => {
     const entry = await clockOut(supervisor, await clockIn(supervisor, job, at('08:00')), at('16:00'));
     assertHas(entry, { status: 'submitted', flags: ['claimed', 'no_location'] });
     await assertRefused(supervisor.try.post('/clock-entries', tap(job, minutesFromNow(1))), 403, /had left/);
-    await assertRefused(supervisor.try.post('/clock-entries', tap(job, at('08:00'), { user_id: worker.id })), 403, /only your own/);
+    await assertRefused(
+      supervisor.try.post('/clock-entries', tap(job, at('08:00'), { user_id: worker.id })),
+      403,
+      /only your own/,
+    );
     await assertRefused(supervisor.try.get('/clock-entries'), 403, /no longer work/);
 
     await server.sql(`UPDATE users SET left_at = now() - interval '14 days 2 hours' WHERE id = $1`, [supervisor.id]);
@@ -106,7 +130,10 @@ describe('leavers', () => {
     assertHas(await (await server.signIn(supervisor.email)).get('/me'), { company_id: null });
 
     await approve(admin, entry);
-    assertHas((await readCsv(admin, `/timesheets/export?from=${MONDAY}&to=${MONDAY}`))[0], { Name: 'Sue Lead', 'Approved hours': '8.00' });
+    assertHas((await readCsv(admin, `/timesheets/export?from=${MONDAY}&to=${MONDAY}`))[0], {
+      Name: 'Sue Lead',
+      'Approved hours': '8.00',
+    });
   });
 
   test('a leaver cannot be put in a gang or left to lead one', async () => {
@@ -118,7 +145,11 @@ describe('leavers', () => {
       /Will Work has left/,
     );
     await admin.patch(`/users/${supervisor.id}`, { active: false });
-    await assertRefused(admin.try.patch(`/gangs/${gang.id}`, { supervisor_id: supervisor.id }), 422, /Sue Lead has left/);
+    await assertRefused(
+      admin.try.patch(`/gangs/${gang.id}`, { supervisor_id: supervisor.id }),
+      422,
+      /Sue Lead has left/,
+    );
   });
 });
 
@@ -141,6 +172,10 @@ describe('gangs', () => {
 
   test('a worker cannot lead a gang', async () => {
     const { office, worker } = await smallFirm(server);
-    await assertRefused(office.try.post('/gangs', { name: 'Gang C', supervisor_id: worker.id, member_ids: [] }), 422, /is a worker/);
+    await assertRefused(
+      office.try.post('/gangs', { name: 'Gang C', supervisor_id: worker.id, member_ids: [] }),
+      422,
+      /is a worker/,
+    );
   });
 });

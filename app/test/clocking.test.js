@@ -9,7 +9,9 @@ import { outboxOf } from '../src/services/outbox';
 import { beginSession, forgetSession } from '../src/services/session';
 import { createStandIn, STAND_IN_CODE } from './support/standIn/index.js';
 
-jest.mock('../src/scenes/Clock/WeekSoFar', () => ({ WeekSoFar: jest.fn(jest.requireActual('../src/scenes/Clock/WeekSoFar').WeekSoFar) }));
+jest.mock('../src/scenes/Clock/WeekSoFar', () => ({
+  WeekSoFar: jest.fn(jest.requireActual('../src/scenes/Clock/WeekSoFar').WeekSoFar),
+}));
 
 const SERVER = 'https://putlog.test';
 const PENDING = 'Pending · saved on this phone';

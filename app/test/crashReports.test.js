@@ -31,5 +31,8 @@ test('a failed sync is reported by its kind alone, and what the phone adds to an
     contexts: { device: { name: 'Tom’s iPhone' } },
     exception: { values: [{ type: 'Error', value: ITEM.label, stacktrace: { frames: [{ ...frame, vars: ITEM }] } }] },
   });
-  expect(sent).toEqual({ tags, exception: { values: [{ type: 'Error', value: tags.where, stacktrace: { frames: [frame] } }] } });
+  expect(sent).toEqual({
+    tags,
+    exception: { values: [{ type: 'Error', value: tags.where, stacktrace: { frames: [frame] } }] },
+  });
 });

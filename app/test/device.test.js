@@ -9,7 +9,10 @@ import { files } from './support/blobUtil';
 const answerLocationQuestion = (answer) =>
   Platform.OS === 'ios'
     ? Geolocation.requestAuthorization.mockResolvedValueOnce(answer.ios)
-    : PermissionsAndroid.requestMultiple.mockImplementationOnce(async ([fine, coarse]) => ({ [fine]: 'denied', [coarse]: answer.coarse }));
+    : PermissionsAndroid.requestMultiple.mockImplementationOnce(async ([fine, coarse]) => ({
+        [fine]: 'denied',
+        [coarse]: answer.coarse,
+      }));
 
 const serverOfReleaseBuild = (address) => {
   let server;

@@ -2,14 +2,21 @@ import { NavigationContainer } from '@react-navigation/native';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { addDays, today } from '../../rules/time.js';
+import { addDays, today } from '../../rules/basics/time.js';
 import { Stack } from '../src/navigation/stack';
 import { useNotices } from '../src/scenes/Notices/useNotices';
 import { ExpiringDocuments } from '../src/scenes/Vehicles/ExpiringDocuments';
 import { createLocalChannel } from '../src/services/push/localChannel';
 import { beginSession } from '../src/services/session';
 
-const MOT = { id: 'notice', vehicle_id: 'van', reg: 'AB12 CDE', name: 'MOT', expiry: addDays(today(), 20), delivered_to: null };
+const MOT = {
+  id: 'notice',
+  vehicle_id: 'van',
+  reg: 'AB12 CDE',
+  name: 'MOT',
+  expiry: addDays(today(), 20),
+  delivered_to: null,
+};
 
 const Listener = ({ channel }) => useNotices(channel) ?? null;
 
@@ -44,7 +51,9 @@ test('a notice is shown once, though the server offers it until a receipt gets t
   await refetch();
   await waitFor(() => expect(receipts).toHaveLength(2));
   expect(receipts[0]).toEqual({ ids: ['notice'], device: await channel.register() });
-  expect(channel.showLocal.mock.calls).toEqual([['A vehicle document needs renewing', 'AB12 CDE: MOT expires in 20 days']]);
+  expect(channel.showLocal.mock.calls).toEqual([
+    ['A vehicle document needs renewing', 'AB12 CDE: MOT expires in 20 days'],
+  ]);
 });
 
 test('a notice waits while the app is in the background, and a message fired at the channel is shown', async () => {

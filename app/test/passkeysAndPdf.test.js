@@ -7,7 +7,10 @@ import { sharePdf } from '../src/services/device/pdf';
 test('backing out of the passkey sheet is no error, and other failures say what to do', async () => {
   Passkey.create.mockRejectedValueOnce({ error: 'UserCancelled', message: 'The user cancelled the request.' });
   expect(await createPasskey({ challenge: 'abc' })).toBeNull();
-  Passkey.get.mockRejectedValueOnce({ error: 'NoCredentials', message: 'No viable credential is available for the user.' });
+  Passkey.get.mockRejectedValueOnce({
+    error: 'NoCredentials',
+    message: 'No viable credential is available for the user.',
+  });
   await expect(presentPasskey({ challenge: 'abc' })).rejects.toThrow('Sign in with a code');
 });
 
@@ -16,5 +19,7 @@ test('a page is made into an A4 PDF in the cache and goes to the share sheet', a
   const [[options]] = generatePDF.mock.calls;
   expect(options).toMatchObject({ html: '<h1>CIS</h1>', width: 595, height: 842 });
   expect(options).not.toHaveProperty('directory');
-  expect(Share.open).toHaveBeenCalledWith(expect.objectContaining({ url: 'file:///cache/cis.pdf', type: 'application/pdf' }));
+  expect(Share.open).toHaveBeenCalledWith(
+    expect.objectContaining({ url: 'file:///cache/cis.pdf', type: 'application/pdf' }),
+  );
 });

@@ -11,7 +11,9 @@ import { blobUtil, files } from './support/blobUtil';
 import { enterDemo, VISITS } from './support/everyScreen';
 
 // Through Node's own loader, since Jest's cannot read `import.meta`.
-const { spawnServer } = process.getBuiltinModule('module').createRequire(__filename)('../../api/test/support/process.js');
+const { spawnServer } = process.getBuiltinModule('module').createRequire(__filename)(
+  '../../api/test/support/process.js',
+);
 
 const COMPONENTS = { ...SCREENS, ...Object.fromEntries(TABS.map((tab) => [tab.name, tab])) };
 
@@ -46,13 +48,18 @@ beforeEach(() => {
   // Replies and timers arrive when they will, as on a phone.
   global.IS_REACT_ACT_ENVIRONMENT = false;
   logged = [];
-  for (const level of ['error', 'warn']) jest.spyOn(console, level).mockImplementation((...parts) => logged.push(format(...parts)));
+  for (const level of ['error', 'warn'])
+    jest.spyOn(console, level).mockImplementation((...parts) => logged.push(format(...parts)));
 });
 
 /** What a browser forgives and a phone does not: a style that only CSS has, and text outside a Text. */
 const webOnlyIn = ({ type, props, children }) => [
-  ...Object.keys(StyleSheet.flatten(props.style) ?? {}).filter((name) => !(name in STYLE_NAMES) && !MEANT_FOR_BROWSERS.includes(name)),
-  ...(children ?? []).flatMap((child) => (child.type ? webOnlyIn(child) : type === 'Text' ? [] : `“${child}” in a ${type}`)),
+  ...Object.keys(StyleSheet.flatten(props.style) ?? {}).filter(
+    (name) => !(name in STYLE_NAMES) && !MEANT_FOR_BROWSERS.includes(name),
+  ),
+  ...(children ?? []).flatMap((child) =>
+    child.type ? webOnlyIn(child) : type === 'Text' ? [] : `“${child}” in a ${type}`,
+  ),
 ];
 
 const expectSound = async () => {
@@ -60,7 +67,9 @@ const expectSound = async () => {
   await waitFor(() => expect(client.isFetching() + screen.queryAllByLabelText('Loading').length).toBe(0));
   const failed = client.getQueryCache().findAll({ predicate: (query) => query.state.error });
   expect(failed.map((query) => `${query.queryKey}: ${query.state.error.message}`)).toEqual([]);
-  expect(screen.queryAllByText(/\b(undefined|null|NaN|Invalid Date|object Object)\b/).map((text) => text.props.children)).toEqual([]);
+  expect(
+    screen.queryAllByText(/\b(undefined|null|NaN|Invalid Date|object Object)\b/).map((text) => text.props.children),
+  ).toEqual([]);
   expect([screen.toJSON()].flat().flatMap(webOnlyIn)).toEqual([]);
   expect(logged).toEqual([]);
 };
@@ -90,11 +99,15 @@ test('no screen is left out', () => {
 describe.each(Object.keys(VISITS))('as %s', (who) => {
   beforeAll(() => signInAs(who));
 
-  test.each(VISITS[who].map(([name, params, taps = []]) => [name, params, taps]))('%s draws its data', async (name, params, taps) => {
-    await open(name, params?.(records));
-    for (const tap of taps) await press(screen.getAllByRole('button', { name: tap })[0]);
-    if (!taps.length) for (const index of screen.queryAllByRole('tab').keys()) await press(screen.getAllByRole('tab')[index]);
-  });
+  test.each(VISITS[who].map(([name, params, taps = []]) => [name, params, taps]))(
+    '%s draws its data',
+    async (name, params, taps) => {
+      await open(name, params?.(records));
+      for (const tap of taps) await press(screen.getAllByRole('button', { name: tap })[0]);
+      if (!taps.length)
+        for (const index of screen.queryAllByRole('tab').keys()) await press(screen.getAllByRole('tab')[index]);
+    },
+  );
 });
 
 if (Platform.OS === 'android') {

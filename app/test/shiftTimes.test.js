@@ -13,7 +13,10 @@ test('a finish earlier than the start is the next day, across the clock change t
 
 test('editing the finish leaves a start inside the repeated hour where it was', () => {
   const entry = { in_at: '2025-10-26T00:30:20.000Z', out_at: '2025-10-26T05:00:00.000Z', break_minutes: 0 };
-  expect(readShift({ ...shiftAsTyped(entry), out_at: '06:00' }, entry)).toMatchObject({ in_at: entry.in_at, out_at: '2025-10-26T06:00:00.000Z' });
+  expect(readShift({ ...shiftAsTyped(entry), out_at: '06:00' }, entry)).toMatchObject({
+    in_at: entry.in_at,
+    out_at: '2025-10-26T06:00:00.000Z',
+  });
 });
 
 test('editing the start of a 38-hour entry leaves its finish', () => {

@@ -19,13 +19,17 @@ let firm;
 
 /** What the library's `fetch` returns, given a promise of the reply. */
 const taskFor = (reply) => {
-  const task = reply.then(({ status, headers = {}, text }) => ({ info: () => ({ status, headers }), text: () => text }));
+  const task = reply.then(({ status, headers = {}, text }) => ({
+    info: () => ({ status, headers }),
+    text: () => text,
+  }));
   return Object.assign(task, { progress: () => task, uploadProgress: () => task });
 };
 
 const postToServer = async (url, { Authorization }, parts) => {
   const form = new FormData();
-  for (const { name, filename, data } of parts) form.set(name, filename ? new Blob([files.get(data.replace(blobUtil.wrap(''), ''))]) : data);
+  for (const { name, filename, data } of parts)
+    form.set(name, filename ? new Blob([files.get(data.replace(blobUtil.wrap(''), ''))]) : data);
   const response = await fetch(url, { method: 'POST', headers: { Authorization }, body: form });
   return { status: response.status, text: await response.text() };
 };
@@ -72,7 +76,9 @@ test('Acceptance check 12: Camera permission denied', async () => {
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 
   await press('Save');
-  await waitFor(async () => expect(await logs()).toMatchObject([{ progress: 'Loading bay based out', attachments: [] }]));
+  await waitFor(async () =>
+    expect(await logs()).toMatchObject([{ progress: 'Loading bay based out', attachments: [] }]),
+  );
 });
 
 test('photos and a voice note leave temporary storage at once, reach the server, and then leave the phone', async () => {
@@ -83,7 +89,9 @@ test('photos and a voice note leave temporary storage at once, reach the server,
   await startLog();
   await press('Take photo');
   await press('From gallery');
-  expect(launchImageLibrary).toHaveBeenCalledWith(expect.objectContaining({ maxWidth: 1920, maxHeight: 1920, selectionLimit: 19 }));
+  expect(launchImageLibrary).toHaveBeenCalledWith(
+    expect.objectContaining({ maxWidth: 1920, maxHeight: 1920, selectionLimit: 19 }),
+  );
   expect(await screen.findByText('That photo is larger than 2 MB.')).toBeOnTheScreen();
 
   await press('Record voice note');
@@ -103,13 +111,18 @@ test('photos and a voice note leave temporary storage at once, reach the server,
 test('a Wi-Fi sign-in page is not taken for a photo, and a real one is downloaded once', async () => {
   const config = jest.spyOn(blobUtil, 'config');
   const answer = (bytes, headers) =>
-    blobUtil.fetch.mockImplementationOnce(() => files.set(config.mock.lastCall[0].path, bytes) && taskFor(Promise.resolve({ status: 200, headers })));
+    blobUtil.fetch.mockImplementationOnce(
+      () => files.set(config.mock.lastCall[0].path, bytes) && taskFor(Promise.resolve({ status: 200, headers })),
+    );
   const photo = { id: 'photo', object_key: 'photo.jpg' };
 
   answer(Buffer.from('<h1>Sign in</h1>'), { 'Content-Type': 'text/html' });
   await expect(fetchAttachment(photo)).rejects.toThrow(BadReply);
   answer(jpeg(), { 'content-disposition': 'attachment; filename=photo.jpg' });
-  expect([await fetchAttachment(photo), await fetchAttachment(photo)]).toEqual(['file:///cache/photo.jpg', 'file:///cache/photo.jpg']);
+  expect([await fetchAttachment(photo), await fetchAttachment(photo)]).toEqual([
+    'file:///cache/photo.jpg',
+    'file:///cache/photo.jpg',
+  ]);
   expect(files.get('/cache/photo.jpg')).toEqual(jpeg());
   expect(config).toHaveBeenCalledTimes(2);
 });

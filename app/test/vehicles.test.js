@@ -9,7 +9,10 @@ const FRAME = { monday: '2027-03-22', width: 140, height: 70 };
 const point = (day, hour) => ({ x: (hour - 6) * 10, y: day * 10 + 5 });
 
 test('a drag snaps to London hours, runs either way, stops at the edges and is never empty', () => {
-  expect(rangeBetween(point(6, 16.8), point(5, 9.2), FRAME)).toEqual({ starts_at: '2027-03-27T09:00:00.000Z', ends_at: '2027-03-28T16:00:00.000Z' });
+  expect(rangeBetween(point(6, 16.8), point(5, 9.2), FRAME)).toEqual({
+    starts_at: '2027-03-27T09:00:00.000Z',
+    ends_at: '2027-03-28T16:00:00.000Z',
+  });
   expect(describeRange(rangeBetween(point(0, 9), point(-3, 40), FRAME))).toBe('Mon 22 Mar 09:00 to 20:00');
   expect(describeRange(rangeBetween(point(0, 9.1), point(0, 9.4), FRAME))).toBe('Mon 22 Mar 09:00 to 10:00');
   expect(describeRange(hourAt(point(0, 20), FRAME))).toBe('Mon 22 Mar 19:00 to 20:00');

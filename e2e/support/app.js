@@ -5,7 +5,8 @@ export const signInAs = async (page, who, path = '') => {
   const user = await who.get('/me');
   await page.goto(`${who.url}/healthz`);
   await page.evaluate(
-    ([session, secret]) => Object.assign(localStorage, { session: JSON.stringify(session), keychain: JSON.stringify(secret) }) && null,
+    ([session, secret]) =>
+      Object.assign(localStorage, { session: JSON.stringify(session), keychain: JSON.stringify(secret) }) && null,
     [{ user }, { owner: user.id, token: who.token }],
   );
   await page.goto(`${who.url}/app/${path}`);
@@ -21,7 +22,8 @@ export const fill = (page, label, value) => {
 };
 
 /** Text on the screen in front. Screens behind it stay in the page. */
-export const text = (page, content) => page.getByText(content).and(page.locator(':not([aria-hidden="true"] *)')).filter({ visible: true });
+export const text = (page, content) =>
+  page.getByText(content).and(page.locator(':not([aria-hidden="true"] *)')).filter({ visible: true });
 
 export const goTo = (page, tab) => page.getByRole('link', { name: tab, exact: true }).click();
 

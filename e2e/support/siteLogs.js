@@ -3,7 +3,10 @@ import { button, tap } from './app.js';
 import { expect } from './fixtures.js';
 
 // The least EXIF that says "turn this a quarter clockwise", as a phone held upright writes it.
-const TURN_CLOCKWISE = Buffer.from('ffe10022' + '457869660000' + '4d4d002a00000008' + '0001' + '011200030000000100060000' + '00000000', 'hex');
+const TURN_CLOCKWISE = Buffer.from(
+  'ffe10022' + '457869660000' + '4d4d002a00000008' + '0001' + '011200030000000100060000' + '00000000',
+  'hex',
+);
 
 /** A portrait JPEG as a phone's camera stores one: lying on its side, and as grainy as can be. Upright, its top is red. */
 export const cameraPhoto = async (page, name, [width, height] = [400, 300]) => {
@@ -21,7 +24,11 @@ export const cameraPhoto = async (page, name, [width, height] = [400, 300]) => {
     { width, height },
   );
   const jpeg = Buffer.from(address.split(',')[1], 'base64');
-  return { name, mimeType: 'image/jpeg', buffer: Buffer.concat([jpeg.subarray(0, 2), TURN_CLOCKWISE, jpeg.subarray(2)]) };
+  return {
+    name,
+    mimeType: 'image/jpeg',
+    buffer: Buffer.concat([jpeg.subarray(0, 2), TURN_CLOCKWISE, jpeg.subarray(2)]),
+  };
 };
 
 export const addPhotos = async (page, from, files) => {

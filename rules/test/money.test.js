@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { decimalHours, labourCost, pounds, rateOn } from '../money.js';
-import { totalPay } from '../shifts.js';
-import { readMoney } from '../typed.js';
+import { decimalHours, labourCost, pounds, rateOn } from '../basics/money.js';
+import { totalPay } from '../hours/shifts.js';
+import { readMoney } from '../basics/typed.js';
 
 test('minutes are priced before any rounding, and half a penny goes up', () => {
   assert.equal(labourCost(470, 1850), 14492);

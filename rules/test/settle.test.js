@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { byId, pick, sortBy } from '../collections.js';
-import { isClean } from '../flags.js';
-import { changesFrom } from '../settle.js';
-import { finishEntry, startEntry } from '../taps.js';
+import { byId, pick, sortBy } from '../basics/collections.js';
+import { isClean } from '../hours/flags.js';
+import { changesFrom } from '../hours/settle.js';
+import { finishEntry, startEntry } from '../hours/taps.js';
 
 const RUNS = { seed: 20270105, numRuns: 500 };
 const NOW = '2025-02-10T00:00:00.000Z';
@@ -13,8 +13,15 @@ const RATES = [{ from: null, rate_pence: 2000 }];
 // Twenty-second steps in a short stretch, so that ties, touching ends and shared minutes are common.
 const instant = (step) => new Date(Date.UTC(2025, 1, 3, 8) + step * 20_000).toISOString();
 
-const aFinish = fc.record({ by: fc.constantFrom('worker', 'supervisor'), length: fc.integer({ min: 1, max: 30 }), takesBreak: fc.boolean() });
-const someShifts = fc.array(fc.record({ start: fc.nat(60), finishes: fc.array(aFinish, { maxLength: 3 }) }), { minLength: 1, maxLength: 7 });
+const aFinish = fc.record({
+  by: fc.constantFrom('worker', 'supervisor'),
+  length: fc.integer({ min: 1, max: 30 }),
+  takesBreak: fc.boolean(),
+});
+const someShifts = fc.array(fc.record({ start: fc.nat(60), finishes: fc.array(aFinish, { maxLength: 3 }) }), {
+  minLength: 1,
+  maxLength: 7,
+});
 const anOrder = fc.array(fc.nat(100), { minLength: 28, maxLength: 28 });
 
 /** Delivers every tap, in the order that `order` picks. A clock-in always goes before its own clock-outs. */
@@ -23,12 +30,19 @@ const sync = (shifts, order) => {
   let entries = new Map();
   for (let turn = 0; ready.length; turn++) {
     const [{ id, shift, finish }] = ready.splice(order[turn] % ready.length, 1);
-    const context = { actor: { id: finish?.by ?? 'worker', active: true }, placement: { job: { id: 'job' }, gang_id: 'gang' }, now: NOW };
+    const context = {
+      actor: { id: finish?.by ?? 'worker', active: true },
+      placement: { job: { id: 'job' }, gang_id: 'gang' },
+      now: NOW,
+    };
     if (!finish) ready.push(...shift.finishes.map((each) => ({ id, shift, finish: each })));
     const step = finish
       ? finishEntry(
           entries.get(id),
-          { out_at: instant(shift.start + finish.length), break_minutes: Number(finish.takesBreak && finish.length > 3) },
+          {
+            out_at: instant(shift.start + finish.length),
+            break_minutes: Number(finish.takesBreak && finish.length > 3),
+          },
           context,
         )
       : startEntry({ id, in_at: instant(shift.start) }, context);
@@ -41,9 +55,12 @@ const sync = (shifts, order) => {
 const shownMinute = (time) => (time ? Math.floor(Date.parse(time) / 60_000) : Infinity);
 
 test('times, statuses and flags do not depend on the order in which taps arrive', () => {
-  const outcome = (entries) => entries.map((entry) => pick(entry, ['id', 'in_at', 'out_at', 'break_minutes', 'minutes', 'status', 'flags']));
+  const outcome = (entries) =>
+    entries.map((entry) => pick(entry, ['id', 'in_at', 'out_at', 'break_minutes', 'minutes', 'status', 'flags']));
   fc.assert(
-    fc.property(someShifts, anOrder, anOrder, (shifts, one, another) => assert.deepEqual(outcome(sync(shifts, one)), outcome(sync(shifts, another)))),
+    fc.property(someShifts, anOrder, anOrder, (shifts, one, another) =>
+      assert.deepEqual(outcome(sync(shifts, one)), outcome(sync(shifts, another))),
+    ),
     RUNS,
   );
 });
@@ -51,14 +68,17 @@ test('times, statuses and flags do not depend on the order in which taps arrive'
 test('every clock-in is kept, its earliest finish stands, and the earliest that is free is the one open entry', () => {
   const check = (shifts, order) => {
     const entries = sync(shifts, order);
-    const earliest = ({ start, finishes }) => (finishes.length ? instant(start + Math.min(...finishes.map((finish) => finish.length))) : null);
+    const earliest = ({ start, finishes }) =>
+      finishes.length ? instant(start + Math.min(...finishes.map((finish) => finish.length))) : null;
     assert.deepEqual(
       entries.map((entry) => entry.out_at),
       shifts.map(earliest),
     );
 
     const isInside = (entry, other) =>
-      other.out_at && shownMinute(other.in_at) <= shownMinute(entry.in_at) && shownMinute(entry.in_at) < shownMinute(other.out_at);
+      other.out_at &&
+      shownMinute(other.in_at) <= shownMinute(entry.in_at) &&
+      shownMinute(entry.in_at) < shownMinute(other.out_at);
     const free = entries.filter((entry) => !entry.out_at && !entries.some((other) => isInside(entry, other)));
     const [open] = sortBy(free, (entry) => entry.in_at + entry.id);
     for (const entry of entries) {
@@ -73,7 +93,8 @@ test('every clock-in is kept, its earliest finish stands, and the earliest that 
 test('an entry is flagged as overlapping exactly when it shares a shown minute with another that stands', () => {
   const check = (shifts, order) => {
     const standing = sync(shifts, order).filter((entry) => entry.status !== 'rejected');
-    const shares = (a, b) => Math.max(shownMinute(a.in_at), shownMinute(b.in_at)) < Math.min(shownMinute(a.out_at), shownMinute(b.out_at));
+    const shares = (a, b) =>
+      Math.max(shownMinute(a.in_at), shownMinute(b.in_at)) < Math.min(shownMinute(a.out_at), shownMinute(b.out_at));
     for (const entry of standing)
       assert.equal(
         entry.flags.includes('overlap'),
@@ -84,7 +105,17 @@ test('an entry is flagged as overlapping exactly when it shares a shown minute w
 });
 
 test('every flag but no_location keeps an entry out of "approve all clean"', () => {
-  const warnings = ['over_16h', 'duplicate', 'overlap', 'clock_skew', 'claimed', 'unassigned', 'second_finish', 'far_from_site', 'no_rate'];
+  const warnings = [
+    'over_16h',
+    'duplicate',
+    'overlap',
+    'clock_skew',
+    'claimed',
+    'unassigned',
+    'second_finish',
+    'far_from_site',
+    'no_rate',
+  ];
   const clean = ['no_location', ...warnings].filter((flag) => isClean({ status: 'submitted', flags: [flag] }));
   assert.deepEqual(clean, ['no_location']);
 });

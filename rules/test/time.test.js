@@ -1,7 +1,18 @@
 /* global Intl */
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addDays, endOfDay, HOUR, hoursAndMinutes, londonDate, londonInstant, londonTime, startOfDay, toMs, weekStart } from '../time.js';
+import {
+  addDays,
+  endOfDay,
+  HOUR,
+  hoursAndMinutes,
+  londonDate,
+  londonInstant,
+  londonTime,
+  startOfDay,
+  toMs,
+  weekStart,
+} from '../basics/time.js';
 
 process.env.TZ = 'America/Los_Angeles';
 
@@ -9,7 +20,9 @@ const london = new Intl.DateTimeFormat('sv-SE', { timeZone: 'Europe/London', dat
 
 test('London dates and times match Intl through every clock change from 2000 to 2060', () => {
   for (let year = 2000; year <= 2060; year++) {
-    const lastDays = [2, 9].flatMap((month) => Array.from({ length: 9 * 24 }, (_, hour) => Date.UTC(year, month, 24, hour)));
+    const lastDays = [2, 9].flatMap((month) =>
+      Array.from({ length: 9 * 24 }, (_, hour) => Date.UTC(year, month, 24, hour)),
+    );
     const midnights = Array.from({ length: 12 }, (_, month) => Date.UTC(year, month, 1));
     for (const ms of [...lastDays, ...midnights].flatMap((instant) => [instant - 1, instant]))
       assert.equal(`${londonDate(ms)} ${londonTime(ms)}`, london.format(ms));
@@ -30,7 +43,12 @@ test('a skipped or repeated time is refused with its cause', () => {
 });
 
 test('weeks start on Monday, across a new year and a clock change', () => {
-  assert.deepEqual(['2026-06-07', '2026-06-08', '2027-01-01', '2026-03-29'].map(weekStart), ['2026-06-01', '2026-06-08', '2026-12-28', '2026-03-23']);
+  assert.deepEqual(['2026-06-07', '2026-06-08', '2027-01-01', '2026-03-29'].map(weekStart), [
+    '2026-06-01',
+    '2026-06-08',
+    '2026-12-28',
+    '2026-03-23',
+  ]);
   assert.equal(addDays('2028-02-28', 2), '2028-03-01');
 });
 

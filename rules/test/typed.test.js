@@ -1,7 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import * as fields from '../schemas/fields.js';
-import { readCoordinates, readDate, readFinish, readInstant, readMoney, readNumber, readTime, timeAsTyped } from '../typed.js';
+import * as fields from '../basics/fields.js';
+import {
+  readCoordinates,
+  readDate,
+  readFinish,
+  readInstant,
+  readMoney,
+  readNumber,
+  readTime,
+  timeAsTyped,
+} from '../basics/typed.js';
 
 const assertReads = (read, expected, texts) => texts.forEach((text) => assert.deepEqual(read(text), expected, text));
 const assertRefuses = (read, cause, texts) => texts.forEach((text) => assert.throws(() => read(text), cause, text));
@@ -34,7 +43,15 @@ test('times of day', () => {
 
 test('dates are day first', () => {
   const read = (text) => readDate(text, '2027-01-06');
-  assertReads(read, '2027-01-05', ['5/1/27', '05.01.2027', '5-1', '5 Jan 2027', 'Tue 5th January', '2027-01-05', 'Yesterday']);
+  assertReads(read, '2027-01-05', [
+    '5/1/27',
+    '05.01.2027',
+    '5-1',
+    '5 Jan 2027',
+    'Tue 5th January',
+    '2027-01-05',
+    'Yesterday',
+  ]);
   assertRefuses(read, /no such date/, ['29/2/27', '1/13/27', '0/1/27']);
   assertRefuses(read, /Type a date/, ['', '5', 'soon']);
 });
@@ -53,7 +70,11 @@ test('a finish is the next such time after the start', () => {
 });
 
 test('coordinates', () => {
-  assertReads(readCoordinates, { lat: 53.4808, lng: -2.2426 }, ['53.4808, -2.2426', '(53.4808 −2.2426)', '53.4808° N, 2.2426° W']);
+  assertReads(readCoordinates, { lat: 53.4808, lng: -2.2426 }, [
+    '53.4808, -2.2426',
+    '(53.4808 −2.2426)',
+    '53.4808° N, 2.2426° W',
+  ]);
   assertRefuses(readCoordinates, /latitude then longitude/, ['53.4808', '91, 0']);
 });
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addDays } from '../time.js';
-import { expiryState, NOTICE_DAYS, noticeDue, tidyReg } from '../vehicles.js';
+import { addDays } from '../basics/time.js';
+import { expiryState, NOTICE_DAYS, noticeDue, tidyReg } from '../vehicles/vehicles.js';
 
 const DATE = '2027-03-10';
 

@@ -17,10 +17,13 @@ import { dumpUploads } from './uploads.js';
 // It does not migrate, so a backup made before an upgrade's first start is of the old database.
 const dumpDirectly = async (write) => {
   if (isEmbedded && !existsSync(EMBEDDED_FOLDER))
-    throw new StartupError(`There is no Putlog database in ${config.DATA_DIR}. Set DATA_DIR or DATABASE_URL as it is set for the server.`);
+    throw new StartupError(
+      `There is no Putlog database in ${config.DATA_DIR}. Set DATA_DIR or DATABASE_URL as it is set for the server.`,
+    );
   await connectDatabase();
   try {
-    if (!(await listTables()).some((table) => table.name === 'migrations')) throw new StartupError('That database holds no Putlog data.');
+    if (!(await listTables()).some((table) => table.name === 'migrations'))
+      throw new StartupError('That database holds no Putlog data.');
     await dumpDatabase(write);
   } finally {
     await closeDatabase();
@@ -39,11 +42,15 @@ const dumpEverything = async (stream, progress) => {
 };
 
 export const backUp = async (file) => {
-  if (existsSync(file) && !statSync(file).isFile()) throw new StartupError(`${file} is not a file. Give a file’s name, such as putlog.backup.`);
+  if (existsSync(file) && !statSync(file).isFile())
+    throw new StartupError(`${file} is not a file. Give a file’s name, such as putlog.backup.`);
   const progress = trackProgress('Backing up');
   await replaceFile(file, (draft) => {
     const gzip = createGzip({ level: 1 });
-    return Promise.all([pipeline(gzip, createWriteStream(draft, { mode: 0o600, flush: true })), dumpEverything(gzip, progress)]);
+    return Promise.all([
+      pipeline(gzip, createWriteStream(draft, { mode: 0o600, flush: true })),
+      dumpEverything(gzip, progress),
+    ]);
   });
   console.log(`Backed up ${progress.finish()} to ${file}.`);
 };

@@ -17,7 +17,9 @@ const takeSnapshot = async () => {
     cursor: quoted(randomUUID()),
   }));
   for (const { name, columns, cursor } of tables)
-    await sql(`DECLARE ${cursor} NO SCROLL CURSOR ${isEmbedded ? 'WITH HOLD' : ''} FOR SELECT ${columns.map(quoted)} FROM ${quoted(name)}`);
+    await sql(
+      `DECLARE ${cursor} NO SCROLL CURSOR ${isEmbedded ? 'WITH HOLD' : ''} FOR SELECT ${columns.map(quoted)} FROM ${quoted(name)}`,
+    );
   return { migrations, tables, sequences: await listSequences() };
 };
 
@@ -25,14 +27,16 @@ const writeSnapshot = async ({ migrations, tables, sequences }, write) => {
   await write({ type: 'putlog-backup', format: FORMAT, made_at: new Date().toISOString(), migrations });
   for (const { name, columns, cursor } of tables) {
     const nextPage = () => sql({ text: `FETCH ${PAGE} FROM ${cursor}`, ...AS_TEXT });
-    for (let rows = await nextPage(); rows.length; rows = await nextPage()) await write({ type: 'rows', table: name, columns, rows });
+    for (let rows = await nextPage(); rows.length; rows = await nextPage())
+      await write({ type: 'rows', table: name, columns, rows });
   }
   await write({ type: 'sequences', sequences });
 };
 
 /** Passes `write` the records of the whole database as it stood at one instant. The last is 'sequences'. */
 export const dumpDatabase = async (write) => {
-  if (!isEmbedded) return transaction(async () => writeSnapshot(await takeSnapshot(), write), { isolationLevel: 'REPEATABLE READ' });
+  if (!isEmbedded)
+    return transaction(async () => writeSnapshot(await takeSnapshot(), write), { isolationLevel: 'REPEATABLE READ' });
 
   // An open transaction would keep the one session from everyone else. Held cursors outlive it, so requests run between pages.
   const snapshot = await transaction(takeSnapshot);

@@ -13,4 +13,6 @@ export async function* recordsFrom(stream) {
 
 /** A function that writes one record, and resolves once the stream has taken it. */
 export const writerTo = (stream) => (record) =>
-  new Promise((resolve, reject) => stream.write(`${JSON.stringify(record)}\n`, (error) => (error ? reject(error) : resolve())));
+  new Promise((resolve, reject) =>
+    stream.write(`${JSON.stringify(record)}\n`, (error) => (error ? reject(error) : resolve())),
+  );

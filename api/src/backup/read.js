@@ -7,7 +7,8 @@ import { FORMAT } from './dump.js';
 import { recordsFrom } from './lines.js';
 import { staysInside } from './uploads.js';
 
-export const damaged = (file) => new StartupError(`${file} is damaged, or is not a Putlog backup. Nothing was restored.`);
+export const damaged = (file) =>
+  new StartupError(`${file} is damaged, or is not a Putlog backup. Nothing was restored.`);
 
 /** A backup's records. It throws, at the latest in place of ending, unless the file is whole: gzip's checksum covers every byte. */
 export async function* readBackup(file) {

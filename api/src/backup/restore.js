@@ -12,10 +12,13 @@ const ELSEWHERE = 'Nothing was restored. Set DATA_DIR to a new folder, or DATABA
 const createTablesOf = async (migrations) => {
   await takeTurn('migrations');
   for (const { name } of await listDataTables())
-    if ((await sql(`SELECT FROM ${quoted(name)} LIMIT 1`)).length) throw new StartupError(`The database already holds data. ${ELSEWHERE}`);
+    if ((await sql(`SELECT FROM ${quoted(name)} LIMIT 1`)).length)
+      throw new StartupError(`The database already holds data. ${ELSEWHERE}`);
   await migrate(migrations);
   if ((await appliedMigrations()).length > migrations.length)
-    throw new StartupError(`The backup is from an older Putlog, and this database already has newer tables. ${ELSEWHERE}`);
+    throw new StartupError(
+      `The backup is from an older Putlog, and this database already has newer tables. ${ELSEWHERE}`,
+    );
 };
 
 /** Rows come in any order, and already hold what triggers once did. Putting the foreign keys back checks every row. */
@@ -44,7 +47,8 @@ const loadRecords = async (file, tables, progress) => {
       if (columns.includes(undefined)) throw damaged(file);
       await loadRows({ name: table.name, columns }, record.rows);
     }
-    if (record.type === 'sequences') for (const { name, value } of record.sequences) await sql('SELECT setval($1, $2)', [quoted(name), value]);
+    if (record.type === 'sequences')
+      for (const { name, value } of record.sequences) await sql('SELECT setval($1, $2)', [quoted(name), value]);
     if (record.type === 'file') await loadUpload(record);
     progress.add(record);
   }

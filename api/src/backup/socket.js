@@ -6,7 +6,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { config } from '../config.js';
 import { isEmbedded } from '../db/connection.js';
-import { reportFault } from '../services/faults.js';
+import { reportFault } from '../services/plumbing/faults.js';
 import { StartupError } from '../startupError.js';
 import { dumpDatabase } from './dump.js';
 import { recordsFrom, writerTo } from './lines.js';
@@ -60,6 +60,7 @@ export const dumpThroughServer = async (write) => {
   }
   let last;
   for await (last of recordsFrom(socket)) await write(last);
-  if (last?.type !== 'sequences') throw new StartupError('The server stopped sending the backup part-way. Its log says why. No file was written.');
+  if (last?.type !== 'sequences')
+    throw new StartupError('The server stopped sending the backup part-way. Its log says why. No file was written.');
   return true;
 };

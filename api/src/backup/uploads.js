@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { FOLDER } from '../services/fileStore.js';
+import { FOLDER } from '../services/plumbing/fileStore.js';
 import { replaceFile } from './replaceFile.js';
 
 /** Call it after the database is dumped: a file is stored before its row, so each row then has its file. */
@@ -10,8 +10,11 @@ export const dumpUploads = async (write) => {
   for (const entry of entries.filter((each) => each.isFile())) {
     const file = path.join(entry.parentPath, entry.name);
     // It may have been removed since it was listed.
-    const content = await readFile(file, 'base64').catch((error) => (error.code === 'ENOENT' ? null : Promise.reject(error)));
-    if (content !== null) await write({ type: 'file', name: path.relative(FOLDER, file).replaceAll(path.sep, '/'), content });
+    const content = await readFile(file, 'base64').catch((error) =>
+      error.code === 'ENOENT' ? null : Promise.reject(error),
+    );
+    if (content !== null)
+      await write({ type: 'file', name: path.relative(FOLDER, file).replaceAll(path.sep, '/'), content });
   }
 };
 

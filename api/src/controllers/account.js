@@ -1,27 +1,39 @@
-import { notFound } from '../../../rules/refusal.js';
-import { codeRequest, companyChoice, signInProof } from '../../../rules/schemas/account.js';
+import { notFound } from '../../../rules/basics/refusal.js';
+import { codeRequest, companyChoice, signInProof } from '../../../rules/signIn/schemas.js';
 import { route } from '../middleware/route.js';
 import { Page } from '../models/paging.js';
-import { describeAccount, openCompany, signIn } from '../services/account.js';
-import { redeemPasskey } from '../services/passkeys/index.js';
-import { endSession, membershipsOf } from '../services/sessions.js';
-import { redeemCode, sendCode } from '../services/signInCodes.js';
+import { describeAccount, openCompany, signIn } from '../services/account/account.js';
+import { redeemPasskey } from '../services/signIn/passkeys/index.js';
+import { endSession, membershipsOf } from '../services/signIn/sessions.js';
+import { redeemCode, sendCode } from '../services/signIn/signInCodes.js';
 
 export default [
-  route('POST /auth/code', { who: 'anyone', body: codeRequest, replay: 'never', summary: 'Email a sign-in code' }, async ({ body, request }) => {
-    await sendCode(body.email, request.ip);
-    return { sent: true };
-  }),
+  route(
+    'POST /auth/code',
+    { who: 'anyone', body: codeRequest, replay: 'never', summary: 'Email a sign-in code' },
+    async ({ body, request }) => {
+      await sendCode(body.email, request.ip);
+      return { sent: true };
+    },
+  ),
 
-  route('POST /auth/verify', { who: 'anyone', body: signInProof, replay: 'never', summary: 'Sign in by code or passkey' }, async ({ body }) => {
-    if (body.passkey) return signIn(await redeemPasskey(body.passkey));
-    await redeemCode(body.email, body.code);
-    return signIn(body.email);
-  }),
+  route(
+    'POST /auth/verify',
+    { who: 'anyone', body: signInProof, replay: 'never', summary: 'Sign in by code or passkey' },
+    async ({ body }) => {
+      if (body.passkey) return signIn(await redeemPasskey(body.passkey));
+      await redeemCode(body.email, body.code);
+      return signIn(body.email);
+    },
+  ),
 
-  route('POST /auth/sign-out', { who: 'signed-in', leavers: true, replay: 'never', summary: 'End this session' }, async ({ session }) => {
-    await endSession(session);
-  }),
+  route(
+    'POST /auth/sign-out',
+    { who: 'signed-in', leavers: true, replay: 'never', summary: 'End this session' },
+    async ({ session }) => {
+      await endSession(session);
+    },
+  ),
 
   route(
     'GET /auth/companies',
@@ -31,7 +43,13 @@ export default [
 
   route(
     'POST /auth/switch',
-    { who: 'signed-in', leavers: true, body: companyChoice, replay: 'never', summary: 'Get a token for another company, or with null for a new one' },
+    {
+      who: 'signed-in',
+      leavers: true,
+      body: companyChoice,
+      replay: 'never',
+      summary: 'Get a token for another company, or with null for a new one',
+    },
     async ({ session, body }) => {
       const membership = (await membershipsOf(session.email)).find((each) => each.company_id === body.company_id);
       if (body.company_id && !membership) throw notFound('company');

@@ -1,8 +1,8 @@
 import * as z from 'zod';
-import { EVERYONE } from '../../../rules/roles.js';
-import { id, paging } from '../../../rules/schemas/fields.js';
+import { EVERYONE } from '../../../rules/basics/roles.js';
+import { id, paging } from '../../../rules/basics/fields.js';
 import { route } from '../middleware/route.js';
-import { listAuditEvents } from '../services/audit.js';
+import { listAuditEvents } from '../services/audit/audit.js';
 
 export default [
   route(

@@ -1,7 +1,7 @@
 import * as z from 'zod';
-import { OFFICE } from '../../../rules/roles.js';
-import { cisVoiding, newCisPayment } from '../../../rules/schemas/cis.js';
-import { date, optional, paging } from '../../../rules/schemas/fields.js';
+import { OFFICE } from '../../../rules/basics/roles.js';
+import { cisVoiding, newCisPayment } from '../../../rules/cis/schemas.js';
+import { date, optional, paging } from '../../../rules/basics/fields.js';
 import { route } from '../middleware/route.js';
 import { getPayment, listPayments, recordPayment, voidPayment } from '../services/cis/payments.js';
 import { summariseMonth, summaryAsCsv } from '../services/cis/summary.js';
@@ -10,22 +10,32 @@ const taxMonth = z.object({ date });
 const filters = z.object({ ...paging, date: optional(date) });
 
 export default [
-  route('GET /cis/payments', { who: OFFICE, query: filters, summary: 'List CIS payments, or those of one tax month' }, ({ store, query }) =>
-    listPayments(store, query),
+  route(
+    'GET /cis/payments',
+    { who: OFFICE, query: filters, summary: 'List CIS payments, or those of one tax month' },
+    ({ store, query }) => listPayments(store, query),
   ),
-  route('GET /cis/payments/:id', { who: OFFICE, summary: 'A CIS payment' }, ({ store, params }) => getPayment(store, params.id)),
-  route('POST /cis/payments', { who: OFFICE, body: newCisPayment, changes: ['cis'], summary: 'Record a CIS payment' }, ({ store, body }) =>
-    recordPayment(store, body),
+  route('GET /cis/payments/:id', { who: OFFICE, summary: 'A CIS payment' }, ({ store, params }) =>
+    getPayment(store, params.id),
+  ),
+  route(
+    'POST /cis/payments',
+    { who: OFFICE, body: newCisPayment, changes: ['cis'], summary: 'Record a CIS payment' },
+    ({ store, body }) => recordPayment(store, body),
   ),
   route(
     'POST /cis/payments/:id/void',
     { who: OFFICE, body: cisVoiding, changes: ['cis'], summary: 'Void a CIS payment' },
     ({ store, params, body }) => voidPayment(store, params.id, body.reason),
   ),
-  route('GET /cis/summary', { who: OFFICE, query: taxMonth, summary: 'A tax month, by subcontractor' }, ({ store, query }) =>
-    summariseMonth(store, query.date),
+  route(
+    'GET /cis/summary',
+    { who: OFFICE, query: taxMonth, summary: 'A tax month, by subcontractor' },
+    ({ store, query }) => summariseMonth(store, query.date),
   ),
-  route('GET /cis/summary/export', { who: OFFICE, query: taxMonth, summary: 'A tax month’s summary as CSV' }, async ({ store, query }) =>
-    summaryAsCsv(await summariseMonth(store, query.date)),
+  route(
+    'GET /cis/summary/export',
+    { who: OFFICE, query: taxMonth, summary: 'A tax month’s summary as CSV' },
+    async ({ store, query }) => summaryAsCsv(await summariseMonth(store, query.date)),
   ),
 ];

@@ -1,13 +1,13 @@
 import * as z from 'zod';
-import { APPROVERS, EVERYONE } from '../../../rules/roles.js';
-import { approval, clockInTap, clockOutTap, dismissal, entryEdit, rejection } from '../../../rules/schemas/entries.js';
-import { date, id, optional, paging, yesOrNo } from '../../../rules/schemas/fields.js';
-import { STATUSES } from '../../../rules/shifts.js';
+import { APPROVERS, EVERYONE } from '../../../rules/basics/roles.js';
+import { approval, clockInTap, clockOutTap, dismissal, entryEdit, rejection } from '../../../rules/hours/schemas.js';
+import { date, id, optional, paging, yesOrNo } from '../../../rules/basics/fields.js';
+import { STATUSES } from '../../../rules/hours/shifts.js';
 import { route } from '../middleware/route.js';
-import { approveEntry, dismissEntry, editEntry, rejectEntry } from '../services/approvals.js';
-import { takeClockIn, takeClockOut } from '../services/clocking.js';
-import { loadClockPlan } from '../services/clockPlan.js';
-import { getEntryWithOverlaps, listEntries } from '../services/entries.js';
+import { approveEntry, dismissEntry, editEntry, rejectEntry } from '../services/hours/approvals.js';
+import { takeClockIn, takeClockOut } from '../services/hours/clocking.js';
+import { loadClockPlan } from '../services/hours/clockPlan.js';
+import { getEntryWithOverlaps, listEntries } from '../services/hours/entries.js';
 
 const filters = z.object({
   ...paging,
@@ -27,25 +27,53 @@ const onEntry =
     change(store, params.id, body);
 
 export default [
-  route('POST /clock-entries', { ...TAP, body: clockInTap, summary: 'Clock in; with out_at and reason, a missed shift' }, ({ store, body }) =>
-    takeClockIn(store, body),
+  route(
+    'POST /clock-entries',
+    { ...TAP, body: clockInTap, summary: 'Clock in; with out_at and reason, a missed shift' },
+    ({ store, body }) => takeClockIn(store, body),
   ),
-  route('POST /clock-entries/:id/clock-out', { ...TAP, body: clockOutTap, summary: 'Clock out' }, onEntry(takeClockOut)),
-  route('GET /clock-entries', { who: EVERYONE, query: filters, summary: 'List entries, newest first' }, ({ store, query }) =>
-    listEntries(store, query),
+  route(
+    'POST /clock-entries/:id/clock-out',
+    { ...TAP, body: clockOutTap, summary: 'Clock out' },
+    onEntry(takeClockOut),
   ),
-  route('GET /clock-entries/:id', { who: EVERYONE, summary: 'An entry, with those that it overlaps' }, onEntry(getEntryWithOverlaps)),
+  route(
+    'GET /clock-entries',
+    { who: EVERYONE, query: filters, summary: 'List entries, newest first' },
+    ({ store, query }) => listEntries(store, query),
+  ),
+  route(
+    'GET /clock-entries/:id',
+    { who: EVERYONE, summary: 'An entry, with those that it overlaps' },
+    onEntry(getEntryWithOverlaps),
+  ),
   route(
     'PATCH /clock-entries/:id',
     { who: EVERYONE, body: entryEdit, summary: 'Edit an entry, or correct your own rejected one' },
     onEntry(editEntry),
   ),
-  route('POST /clock-entries/:id/approve', { who: APPROVERS, body: approval, summary: 'Approve an entry' }, onEntry(approveEntry)),
-  route('POST /clock-entries/:id/reject', { who: APPROVERS, body: rejection, summary: 'Reject an entry' }, onEntry(rejectEntry)),
-  route('POST /clock-entries/:id/dismiss', { who: EVERYONE, body: dismissal, summary: 'Set aside a rejection or a late tap' }, onEntry(dismissEntry)),
+  route(
+    'POST /clock-entries/:id/approve',
+    { who: APPROVERS, body: approval, summary: 'Approve an entry' },
+    onEntry(approveEntry),
+  ),
+  route(
+    'POST /clock-entries/:id/reject',
+    { who: APPROVERS, body: rejection, summary: 'Reject an entry' },
+    onEntry(rejectEntry),
+  ),
+  route(
+    'POST /clock-entries/:id/dismiss',
+    { who: EVERYONE, body: dismissal, summary: 'Set aside a rejection or a late tap' },
+    onEntry(dismissEntry),
+  ),
   route(
     'GET /clock-plan',
-    { who: EVERYONE, query: z.object({ whole_company: yesOrNo.optional() }), summary: 'What a phone needs to clock for a week offline' },
+    {
+      who: EVERYONE,
+      query: z.object({ whole_company: yesOrNo.optional() }),
+      summary: 'What a phone needs to clock for a week offline',
+    },
     ({ store, query }) => loadClockPlan(store, { wholeCompany: query.whole_company }),
   ),
 ];

@@ -1,10 +1,18 @@
 import * as z from 'zod';
-import { EVERYONE, OFFICE } from '../../../rules/roles.js';
-import { issueReturn, itemChange, newIssue, newItem } from '../../../rules/schemas/equipment.js';
-import { id, name, optional, paging, yesOrNo } from '../../../rules/schemas/fields.js';
+import { EVERYONE, OFFICE } from '../../../rules/basics/roles.js';
+import { issueReturn, itemChange, newIssue, newItem } from '../../../rules/equipment/schemas.js';
+import { id, name, optional, paging, yesOrNo } from '../../../rules/basics/fields.js';
 import { route } from '../middleware/route.js';
 import { EquipmentItem } from '../models/EquipmentItem.js';
-import { changeItem, issueItem, listIssues, listItems, removeIssue, removeItem, returnIssue } from '../services/equipment.js';
+import {
+  changeItem,
+  issueItem,
+  listIssues,
+  listItems,
+  removeIssue,
+  removeItem,
+  returnIssue,
+} from '../services/equipment/equipment.js';
 
 const itemFilters = z.object({ ...paging, search: optional(name) });
 const issueFilters = itemFilters.extend({ user_id: optional(id), returned: yesOrNo.default(false) });
@@ -12,20 +20,36 @@ const issueFilters = itemFilters.extend({ user_id: optional(id), returned: yesOr
 const WRITE = { who: OFFICE, changes: ['equipment'] };
 
 export default [
-  route('GET /equipment/items', { who: OFFICE, query: itemFilters, summary: 'The catalogue' }, ({ store, query }) => listItems(store, query)),
-  route('POST /equipment/items', { ...WRITE, body: newItem, summary: 'Add an item' }, ({ store, body }) => store(EquipmentItem).create(body)),
-  route('PUT /equipment/items/:id', { ...WRITE, body: itemChange, summary: 'Change an item' }, ({ store, params, body }) =>
-    changeItem(store, params.id, body),
+  route('GET /equipment/items', { who: OFFICE, query: itemFilters, summary: 'The catalogue' }, ({ store, query }) =>
+    listItems(store, query),
   ),
-  route('DELETE /equipment/items/:id', { ...WRITE, summary: 'Remove an item that was never issued' }, ({ store, params }) =>
-    removeItem(store, params.id),
+  route('POST /equipment/items', { ...WRITE, body: newItem, summary: 'Add an item' }, ({ store, body }) =>
+    store(EquipmentItem).create(body),
   ),
-  route('GET /equipment/issues', { who: EVERYONE, query: issueFilters, summary: 'What is out, or what was returned' }, ({ store, query }) =>
-    listIssues(store, query),
+  route(
+    'PUT /equipment/items/:id',
+    { ...WRITE, body: itemChange, summary: 'Change an item' },
+    ({ store, params, body }) => changeItem(store, params.id, body),
   ),
-  route('POST /equipment/issues', { ...WRITE, body: newIssue, summary: 'Issue an item to a person' }, ({ store, body }) => issueItem(store, body)),
-  route('POST /equipment/issues/:id/return', { ...WRITE, body: issueReturn, summary: 'Record a return' }, ({ store, params, body }) =>
-    returnIssue(store, params.id, body),
+  route(
+    'DELETE /equipment/items/:id',
+    { ...WRITE, summary: 'Remove an item that was never issued' },
+    ({ store, params }) => removeItem(store, params.id),
+  ),
+  route(
+    'GET /equipment/issues',
+    { who: EVERYONE, query: issueFilters, summary: 'What is out, or what was returned' },
+    ({ store, query }) => listIssues(store, query),
+  ),
+  route(
+    'POST /equipment/issues',
+    { ...WRITE, body: newIssue, summary: 'Issue an item to a person' },
+    ({ store, body }) => issueItem(store, body),
+  ),
+  route(
+    'POST /equipment/issues/:id/return',
+    { ...WRITE, body: issueReturn, summary: 'Record a return' },
+    ({ store, params, body }) => returnIssue(store, params.id, body),
   ),
   route('DELETE /equipment/issues/:id', { ...WRITE, summary: 'Remove an issue made by mistake' }, ({ store, params }) =>
     removeIssue(store, params.id),

@@ -1,15 +1,19 @@
 import * as z from 'zod';
-import { APPROVERS, OFFICE } from '../../../rules/roles.js';
-import { paging } from '../../../rules/schemas/fields.js';
-import { gangChange, newGang } from '../../../rules/schemas/workforce.js';
+import { APPROVERS, OFFICE } from '../../../rules/basics/roles.js';
+import { paging } from '../../../rules/basics/fields.js';
+import { gangChange, newGang } from '../../../rules/people/schemas.js';
 import { route } from '../middleware/route.js';
-import { addGang, changeGang, listGangs } from '../services/gangs.js';
+import { addGang, changeGang, listGangs } from '../services/people/gangs.js';
 
 export default [
-  route('GET /gangs', { who: APPROVERS, query: z.object(paging), summary: 'List gangs with their members' }, ({ store, query }) =>
-    listGangs(store, query),
+  route(
+    'GET /gangs',
+    { who: APPROVERS, query: z.object(paging), summary: 'List gangs with their members' },
+    ({ store, query }) => listGangs(store, query),
   ),
-  route('POST /gangs', { who: OFFICE, body: newGang, summary: 'Form a gang' }, ({ store, body }) => addGang(store, body)),
+  route('POST /gangs', { who: OFFICE, body: newGang, summary: 'Form a gang' }, ({ store, body }) =>
+    addGang(store, body),
+  ),
   route(
     'PATCH /gangs/:id',
     { who: OFFICE, body: gangChange, summary: 'Change a gang; joins and leaves date from today' },

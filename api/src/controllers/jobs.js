@@ -1,12 +1,17 @@
 import * as z from 'zod';
-import { STAGES } from '../../../rules/jobs.js';
-import { APPROVERS, EVERYONE, OFFICE } from '../../../rules/roles.js';
-import { name, optional, paging, yesOrNo } from '../../../rules/schemas/fields.js';
-import { jobChange, newJob, sitePin, stageMove } from '../../../rules/schemas/jobs.js';
+import { STAGES } from '../../../rules/jobs/jobs.js';
+import { APPROVERS, EVERYONE, OFFICE } from '../../../rules/basics/roles.js';
+import { name, optional, paging, yesOrNo } from '../../../rules/basics/fields.js';
+import { jobChange, newJob, sitePin, stageMove } from '../../../rules/jobs/schemas.js';
 import { route } from '../middleware/route.js';
-import { addJob, changeJob, getJob, listJobs, moveJob, removeJob, restoreJob } from '../services/jobs.js';
+import { addJob, changeJob, getJob, listJobs, moveJob, removeJob, restoreJob } from '../services/jobs/jobs.js';
 
-const filters = z.object({ ...paging, stage: optional(z.enum(STAGES)), search: optional(name), archived: yesOrNo.default(false) });
+const filters = z.object({
+  ...paging,
+  stage: optional(z.enum(STAGES)),
+  search: optional(name),
+  archived: yesOrNo.default(false),
+});
 
 const onJob =
   (act) =>
@@ -14,12 +19,24 @@ const onJob =
     act(store, await getJob(store, params.id, { lock: true }), body);
 
 export default [
-  route('GET /jobs', { who: EVERYONE, query: filters, summary: 'List jobs, newest first' }, ({ store, query }) => listJobs(store, query)),
+  route('GET /jobs', { who: EVERYONE, query: filters, summary: 'List jobs, newest first' }, ({ store, query }) =>
+    listJobs(store, query),
+  ),
   route('GET /jobs/:id', { who: EVERYONE, summary: 'A job' }, ({ store, params }) => getJob(store, params.id)),
-  route('POST /jobs', { who: OFFICE, body: newJob, changes: ['jobs'], summary: 'Add a lead' }, ({ store, body }) => addJob(store, body)),
+  route('POST /jobs', { who: OFFICE, body: newJob, changes: ['jobs'], summary: 'Add a lead' }, ({ store, body }) =>
+    addJob(store, body),
+  ),
   route('PATCH /jobs/:id', { who: OFFICE, body: jobChange, summary: 'Change a job' }, onJob(changeJob)),
   route('PUT /jobs/:id/pin', { who: APPROVERS, body: sitePin, summary: 'Set or clear the site pin' }, onJob(changeJob)),
-  route('POST /jobs/:id/stage', { who: OFFICE, body: stageMove, summary: 'Move a job to another stage' }, onJob(moveJob)),
-  route('DELETE /jobs/:id', { who: OFFICE, summary: 'Delete a job, or archive one that must be kept' }, onJob(removeJob)),
+  route(
+    'POST /jobs/:id/stage',
+    { who: OFFICE, body: stageMove, summary: 'Move a job to another stage' },
+    onJob(moveJob),
+  ),
+  route(
+    'DELETE /jobs/:id',
+    { who: OFFICE, summary: 'Delete a job, or archive one that must be kept' },
+    onJob(removeJob),
+  ),
   route('POST /jobs/:id/restore', { who: OFFICE, summary: 'Restore an archived job' }, onJob(restoreJob)),
 ];

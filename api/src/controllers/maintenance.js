@@ -1,7 +1,7 @@
 import * as z from 'zod';
-import { OFFICE } from '../../../rules/roles.js';
-import { paging } from '../../../rules/schemas/fields.js';
-import { maintenanceChange, newMaintenance } from '../../../rules/schemas/vehicles.js';
+import { OFFICE } from '../../../rules/basics/roles.js';
+import { paging } from '../../../rules/basics/fields.js';
+import { maintenanceChange, newMaintenance } from '../../../rules/vehicles/schemas.js';
 import { route } from '../middleware/route.js';
 import { MaintenanceLog } from '../models/MaintenanceLog.js';
 import { Vehicle } from '../models/Vehicle.js';
@@ -19,11 +19,16 @@ export default [
       return store(MaintenanceLog).page({ vehicle_id: vehicle.id }, query, { by: ['date'], descending: true });
     },
   ),
-  route('POST /vehicles/:id/maintenance', { ...write, body: newMaintenance, summary: 'Log work on a vehicle' }, ({ store, params, body }) =>
-    store(MaintenanceLog).create({ ...body, vehicle_id: params.id }),
+  route(
+    'POST /vehicles/:id/maintenance',
+    { ...write, body: newMaintenance, summary: 'Log work on a vehicle' },
+    ({ store, params, body }) => store(MaintenanceLog).create({ ...body, vehicle_id: params.id }),
   ),
-  route('PUT /maintenance/:id', { ...write, body: maintenanceChange, summary: 'Correct a maintenance record' }, async ({ store, params, body }) =>
-    store(MaintenanceLog).update(await take(store, params.id), { mileage: null, ...body }),
+  route(
+    'PUT /maintenance/:id',
+    { ...write, body: maintenanceChange, summary: 'Correct a maintenance record' },
+    async ({ store, params, body }) =>
+      store(MaintenanceLog).update(await take(store, params.id), { mileage: null, ...body }),
   ),
   route('DELETE /maintenance/:id', { ...write, summary: 'Remove a maintenance record' }, async ({ store, params }) =>
     store(MaintenanceLog).remove(await take(store, params.id)),

@@ -1,15 +1,17 @@
 import * as z from 'zod';
-import { OFFICE } from '../../../rules/roles.js';
-import { paging } from '../../../rules/schemas/fields.js';
-import { newQuote, quoteChange, quoteStatus } from '../../../rules/schemas/quotes.js';
+import { OFFICE } from '../../../rules/basics/roles.js';
+import { paging } from '../../../rules/basics/fields.js';
+import { newQuote, quoteChange, quoteStatus } from '../../../rules/jobs/quoteSchemas.js';
 import { route } from '../middleware/route.js';
-import { addQuote, changeDraft, listQuotes, markQuote } from '../services/quotes.js';
+import { addQuote, changeDraft, listQuotes, markQuote } from '../services/jobs/quotes.js';
 
 const WRITE = { who: OFFICE, changes: ['quotes'] };
 
 export default [
-  route('GET /jobs/:id/quotes', { who: OFFICE, query: z.object(paging), summary: 'A job’s quotes, newest first' }, ({ store, params, query }) =>
-    listQuotes(store, params.id, query),
+  route(
+    'GET /jobs/:id/quotes',
+    { who: OFFICE, query: z.object(paging), summary: 'A job’s quotes, newest first' },
+    ({ store, params, query }) => listQuotes(store, params.id, query),
   ),
   route('POST /jobs/:id/quotes', { ...WRITE, body: newQuote, summary: 'Draft a quote' }, ({ store, params, body }) =>
     addQuote(store, params.id, body),
@@ -17,7 +19,9 @@ export default [
   route('PUT /quotes/:id', { ...WRITE, body: quoteChange, summary: 'Change a draft' }, ({ store, params, body }) =>
     changeDraft(store, params.id, body),
   ),
-  route('POST /quotes/:id/status', { ...WRITE, body: quoteStatus, summary: 'Mark a quote sent, accepted or rejected' }, ({ store, params, body }) =>
-    markQuote(store, params.id, body),
+  route(
+    'POST /quotes/:id/status',
+    { ...WRITE, body: quoteStatus, summary: 'Mark a quote sent, accepted or rejected' },
+    ({ store, params, body }) => markQuote(store, params.id, body),
   ),
 ];

@@ -1,12 +1,12 @@
 import * as z from 'zod';
-import { APPROVERS, EVERYONE } from '../../../rules/roles.js';
-import { bulkApproval } from '../../../rules/schemas/entries.js';
-import { date, datesInOrder, id, optional, paging, yesOrNo } from '../../../rules/schemas/fields.js';
-import { today } from '../../../rules/time.js';
+import { APPROVERS, EVERYONE } from '../../../rules/basics/roles.js';
+import { bulkApproval } from '../../../rules/hours/schemas.js';
+import { date, datesInOrder, id, optional, paging, yesOrNo } from '../../../rules/basics/fields.js';
+import { today } from '../../../rules/basics/time.js';
 import { route } from '../middleware/route.js';
-import { approveEntries } from '../services/approvals.js';
+import { approveEntries } from '../services/hours/approvals.js';
 import { exportHours } from '../services/payroll/export.js';
-import { countPending, loadBoard, loadExceptions, loadWeek } from '../services/timesheets.js';
+import { countPending, loadBoard, loadExceptions, loadWeek } from '../services/hours/timesheets.js';
 
 const week = optional(date).transform((given) => given ?? today());
 const boardQuery = z.object({ ...paging, week, tab: z.enum(['pending', 'rejected', 'approved']).default('pending') });
@@ -18,19 +18,27 @@ export default [
     { who: EVERYONE, query: z.object({ week, user_id: optional(id) }), summary: 'A week’s entries and totals' },
     ({ store, query }) => loadWeek(store, query),
   ),
-  route('GET /timesheets/pending', { who: APPROVERS, summary: 'Entries waiting for you, by week' }, ({ store }) => countPending(store)),
-  route('GET /timesheets/board', { who: APPROVERS, query: boardQuery, summary: 'A week’s entries, by gang' }, ({ store, query }) =>
-    loadBoard(store, query),
+  route('GET /timesheets/pending', { who: APPROVERS, summary: 'Entries waiting for you, by week' }, ({ store }) =>
+    countPending(store),
+  ),
+  route(
+    'GET /timesheets/board',
+    { who: APPROVERS, query: boardQuery, summary: 'A week’s entries, by gang' },
+    ({ store, query }) => loadBoard(store, query),
   ),
   route(
     'GET /timesheets/exceptions',
     { who: APPROVERS, query: z.object({ week }), summary: 'Flagged entries and days with no hours' },
     ({ store, query }) => loadExceptions(store, query.week),
   ),
-  route('POST /timesheets/approve', { who: APPROVERS, body: bulkApproval, summary: 'Approve many entries' }, ({ store, body }) =>
-    approveEntries(store, body.entries),
+  route(
+    'POST /timesheets/approve',
+    { who: APPROVERS, body: bulkApproval, summary: 'Approve many entries' },
+    ({ store, body }) => approveEntries(store, body.entries),
   ),
-  route('GET /timesheets/export', { who: EVERYONE, query: exportQuery, summary: 'Approved hours as CSV' }, ({ store, query }) =>
-    exportHours(store, query),
+  route(
+    'GET /timesheets/export',
+    { who: EVERYONE, query: exportQuery, summary: 'Approved hours as CSV' },
+    ({ store, query }) => exportHours(store, query),
   ),
 ];

@@ -1,25 +1,33 @@
 import * as z from 'zod';
-import { ADMIN, APPROVERS, EVERYONE, OFFICE } from '../../../rules/roles.js';
-import { name, optional, paging } from '../../../rules/schemas/fields.js';
-import { dayOff, newPerson, personChange } from '../../../rules/schemas/workforce.js';
+import { ADMIN, APPROVERS, EVERYONE, OFFICE } from '../../../rules/basics/roles.js';
+import { name, optional, paging } from '../../../rules/basics/fields.js';
+import { dayOff, newPerson, personChange } from '../../../rules/people/schemas.js';
 import { route } from '../middleware/route.js';
-import { addPerson, changePerson, getPerson, listPeople } from '../services/people.js';
-import { setDayOff } from '../services/whereNow.js';
+import { addPerson, changePerson, getPerson, listPeople } from '../services/people/people.js';
+import { setDayOff } from '../services/whereNow/whereNow.js';
 
 export default [
-  route('GET /users', { who: EVERYONE, query: z.object({ ...paging, search: optional(name) }), summary: 'List people' }, ({ store, query }) =>
-    listPeople(store, query),
+  route(
+    'GET /users',
+    { who: EVERYONE, query: z.object({ ...paging, search: optional(name) }), summary: 'List people' },
+    ({ store, query }) => listPeople(store, query),
   ),
-  route('GET /users/:id', { who: OFFICE, summary: 'A person, with their rates' }, ({ store, params }) => getPerson(store, params.id)),
+  route('GET /users/:id', { who: OFFICE, summary: 'A person, with their rates' }, ({ store, params }) =>
+    getPerson(store, params.id),
+  ),
   route(
     'POST /users',
     { who: ADMIN, body: newPerson, changes: ['people'], summary: 'Add a person, inviting them if they have an email' },
     ({ store, body }) => addPerson(store, body),
   ),
-  route('PATCH /users/:id', { who: OFFICE, body: personChange, summary: 'Change a person' }, ({ store, params, body }) =>
-    changePerson(store, params.id, body),
+  route(
+    'PATCH /users/:id',
+    { who: OFFICE, body: personChange, summary: 'Change a person' },
+    ({ store, params, body }) => changePerson(store, params.id, body),
   ),
-  route('PUT /users/:id/day-off', { who: APPROVERS, body: dayOff, summary: 'Mark a person off for a day, or back on' }, ({ store, params, body }) =>
-    setDayOff(store, params.id, body),
+  route(
+    'PUT /users/:id/day-off',
+    { who: APPROVERS, body: dayOff, summary: 'Mark a person off for a day, or back on' },
+    ({ store, params, body }) => setDayOff(store, params.id, body),
   ),
 ];

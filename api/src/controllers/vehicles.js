@@ -1,22 +1,30 @@
 import * as z from 'zod';
-import { APPROVERS, OFFICE } from '../../../rules/roles.js';
-import { paging } from '../../../rules/schemas/fields.js';
-import { newVehicle, vehicleChange } from '../../../rules/schemas/vehicles.js';
-import { addDays, today } from '../../../rules/time.js';
-import { WARNING_DAYS } from '../../../rules/vehicles.js';
+import { APPROVERS, OFFICE } from '../../../rules/basics/roles.js';
+import { paging } from '../../../rules/basics/fields.js';
+import { newVehicle, vehicleChange } from '../../../rules/vehicles/schemas.js';
+import { addDays, today } from '../../../rules/basics/time.js';
+import { WARNING_DAYS } from '../../../rules/vehicles/vehicles.js';
 import { route } from '../middleware/route.js';
 import { Page } from '../models/paging.js';
 import { expiringBy } from '../services/vehicles/expiries.js';
 import { addVehicle, changeVehicle, getVehicle, listVehicles } from '../services/vehicles/fleet.js';
 
 export default [
-  route('GET /vehicles', { who: APPROVERS, query: z.object(paging), summary: 'List vehicles, those in use first' }, ({ store, query }) =>
-    listVehicles(store, query),
+  route(
+    'GET /vehicles',
+    { who: APPROVERS, query: z.object(paging), summary: 'List vehicles, those in use first' },
+    ({ store, query }) => listVehicles(store, query),
   ),
-  route('GET /vehicles/:id', { who: APPROVERS, summary: 'A vehicle' }, ({ store, params }) => getVehicle(store, params.id)),
-  route('POST /vehicles', { who: OFFICE, body: newVehicle, summary: 'Add a vehicle' }, ({ store, body }) => addVehicle(store, body)),
-  route('PATCH /vehicles/:id', { who: OFFICE, body: vehicleChange, summary: 'Change or retire a vehicle' }, ({ store, params, body }) =>
-    changeVehicle(store, params.id, body),
+  route('GET /vehicles/:id', { who: APPROVERS, summary: 'A vehicle' }, ({ store, params }) =>
+    getVehicle(store, params.id),
+  ),
+  route('POST /vehicles', { who: OFFICE, body: newVehicle, summary: 'Add a vehicle' }, ({ store, body }) =>
+    addVehicle(store, body),
+  ),
+  route(
+    'PATCH /vehicles/:id',
+    { who: OFFICE, body: vehicleChange, summary: 'Change or retire a vehicle' },
+    ({ store, params, body }) => changeVehicle(store, params.id, body),
   ),
   route(
     'GET /expiring-documents',

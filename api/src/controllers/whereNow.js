@@ -1,12 +1,14 @@
 import * as z from 'zod';
-import { EVERYONE } from '../../../rules/roles.js';
-import { date, optional } from '../../../rules/schemas/fields.js';
-import { today } from '../../../rules/time.js';
+import { EVERYONE } from '../../../rules/basics/roles.js';
+import { date, optional } from '../../../rules/basics/fields.js';
+import { today } from '../../../rules/basics/time.js';
 import { route } from '../middleware/route.js';
-import { whereNow } from '../services/whereNow.js';
+import { whereNow } from '../services/whereNow/whereNow.js';
 
 export default [
-  route('GET /where-now', { who: EVERYONE, query: z.object({ date: optional(date) }), summary: 'Who is working where' }, ({ store, query }) =>
-    whereNow(store, query.date ?? today()),
+  route(
+    'GET /where-now',
+    { who: EVERYONE, query: z.object({ date: optional(date) }), summary: 'Who is working where' },
+    ({ store, query }) => whereNow(store, query.date ?? today()),
   ),
 ];

@@ -33,4 +33,5 @@ const throughPostgres = async (onMessage, onGap) => {
 };
 
 /** Carries texts of under 8,000 bytes to every API process, in one order. `onGap` is called when some may have been missed. */
-export const openBroadcast = async (onMessage, onGap) => (isEmbedded ? inProcess(onMessage) : throughPostgres(onMessage, onGap));
+export const openBroadcast = async (onMessage, onGap) =>
+  isEmbedded ? inProcess(onMessage) : throughPostgres(onMessage, onGap);

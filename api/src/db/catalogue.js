@@ -15,7 +15,9 @@ export const listTables = () =>
 export const listDataTables = async () => (await listTables()).filter((table) => table.name !== 'migrations');
 
 export const listSequences = () =>
-  sql('SELECT sequencename AS name, last_value::text AS value FROM pg_sequences WHERE schemaname = current_schema() AND last_value IS NOT NULL');
+  sql(
+    'SELECT sequencename AS name, last_value::text AS value FROM pg_sequences WHERE schemaname = current_schema() AND last_value IS NOT NULL',
+  );
 
 export const listForeignKeys = () =>
   sql(`

@@ -44,7 +44,12 @@ export const sequelize = isEmbedded
       dialectModule: { ...pg, Client: EmbeddedClient },
       pool: { min: 1, max: 1 },
     })
-  : new Sequelize(config.DATABASE_URL, { ...common, dialectModule: pg, dialectOptions: NETWORK, pool: { max: 12, idle: 60_000, acquire: 20_000 } });
+  : new Sequelize(config.DATABASE_URL, {
+      ...common,
+      dialectModule: pg,
+      dialectOptions: NETWORK,
+      pool: { max: 12, idle: 60_000, acquire: 20_000 },
+    });
 
 const openTransaction = () => context.getStore()?.get('transaction');
 
@@ -78,7 +83,9 @@ export const sql = async (statement, values) => {
   const held = openTransaction()?.connection;
   const connection = held ?? (await sequelize.connectionManager.getConnection());
   try {
-    return (await connection.query(typeof statement === 'string' ? { text: statement, values } : { ...statement, values })).rows;
+    return (
+      await connection.query(typeof statement === 'string' ? { text: statement, values } : { ...statement, values })
+    ).rows;
   } finally {
     if (!held) sequelize.connectionManager.releaseConnection(connection);
   }

@@ -3,11 +3,16 @@ import { importFolder } from '../importFolder.js';
 import { StartupError } from '../startupError.js';
 import { sql, takeTurn, transaction } from './connection.js';
 
-const migrations = (await importFolder(new URL('./migrations/', import.meta.url))).map((file) => ({ name: file.name, up: () => sql(file.default) }));
+const migrations = (await importFolder(new URL('./migrations/', import.meta.url))).map((file) => ({
+  name: file.name,
+  up: () => sql(file.default),
+}));
 
-export const knowsMigrations = (names) => names.every((name) => migrations.some((migration) => migration.name === name));
+export const knowsMigrations = (names) =>
+  names.every((name) => migrations.some((migration) => migration.name === name));
 
-export const appliedMigrations = async () => (await sql('SELECT name FROM migrations ORDER BY name')).map((row) => row.name);
+export const appliedMigrations = async () =>
+  (await sql('SELECT name FROM migrations ORDER BY name')).map((row) => row.name);
 
 const storage = {
   executed: appliedMigrations,
@@ -22,5 +27,9 @@ export const migrate = (only) =>
     await sql('CREATE TABLE IF NOT EXISTS migrations (name text PRIMARY KEY)');
     if (!knowsMigrations(await appliedMigrations()))
       throw new StartupError('This database was last used by a newer Putlog. Install that version or a later one.');
-    await new Umzug({ migrations: migrations.filter(({ name }) => !only || only.includes(name)), storage, logger: undefined }).up();
+    await new Umzug({
+      migrations: migrations.filter(({ name }) => !only || only.includes(name)),
+      storage,
+      logger: undefined,
+    }).up();
   });

@@ -11,9 +11,12 @@ const checkPostgres = async () => {
       has_schema_privilege(current_schema(), 'CREATE') AS may_create`).catch((error) => {
     throw new StartupError(`Cannot reach the database at DATABASE_URL: ${error.message || error.parent.code}.`);
   });
-  if (found.version < 15) throw new StartupError(`DATABASE_URL names PostgreSQL ${found.version}. Putlog needs 15 or later.`);
-  if (found.encoding !== 'UTF8') throw new StartupError(`The database at DATABASE_URL uses ${found.encoding}. Create it with the UTF8 encoding.`);
-  if (!found.may_create) throw new StartupError('The user in DATABASE_URL may not create tables. Make that user the database’s owner.');
+  if (found.version < 15)
+    throw new StartupError(`DATABASE_URL names PostgreSQL ${found.version}. Putlog needs 15 or later.`);
+  if (found.encoding !== 'UTF8')
+    throw new StartupError(`The database at DATABASE_URL uses ${found.encoding}. Create it with the UTF8 encoding.`);
+  if (!found.may_create)
+    throw new StartupError('The user in DATABASE_URL may not create tables. Make that user the database’s owner.');
 };
 
 /** Connects, and leaves the tables as they are. */

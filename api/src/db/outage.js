@@ -8,4 +8,5 @@ const codeOf = (error) => (error.parent ?? error).code;
 
 export const isDiskFull = (error) => ['ENOSPC', 'EDQUOT', '53100'].includes(codeOf(error));
 
-export const isUnreachable = (error) => error instanceof ConnectionError || LOST_CODES.test(codeOf(error)) || LOST_MESSAGES.test(error.message);
+export const isUnreachable = (error) =>
+  error instanceof ConnectionError || LOST_CODES.test(codeOf(error)) || LOST_MESSAGES.test(error.message);

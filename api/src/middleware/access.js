@@ -1,7 +1,7 @@
 import { RateLimiterMemory } from 'rate-limiter-flexible';
-import { LIMITS } from '../../../rules/limits.js';
-import { forbidden, Refusal, signedOut, tooMany } from '../../../rules/refusal.js';
-import { findSession } from '../services/sessions.js';
+import { LIMITS } from '../../../rules/basics/limits.js';
+import { forbidden, Refusal, signedOut, tooMany } from '../../../rules/basics/refusal.js';
+import { findSession } from '../services/signIn/sessions.js';
 
 const calls = new RateLimiterMemory({ points: LIMITS.callsPerMinute, duration: 60 });
 

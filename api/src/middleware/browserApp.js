@@ -6,7 +6,10 @@ const BUILT = fileURLToPath(new URL('../../../app/dist', import.meta.url));
 
 // Files under assets/ have their content's hash in their name.
 const setHeaders = (response, file) =>
-  response.setHeader('Cache-Control', /[\\/]assets[\\/][^\\/]+$/.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache');
+  response.setHeader(
+    'Cache-Control',
+    /[\\/]assets[\\/][^\\/]+$/.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache',
+  );
 
 export const browserApp = () =>
   Router()

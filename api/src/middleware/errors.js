@@ -1,7 +1,7 @@
-import { invalid, notFound, Refusal, tooLarge, unavailable } from '../../../rules/refusal.js';
+import { invalid, notFound, Refusal, tooLarge, unavailable } from '../../../rules/basics/refusal.js';
 import { isDiskFull, isUnreachable } from '../db/outage.js';
 import { constraintRefusals } from '../models/define.js';
-import { reportFault } from '../services/faults.js';
+import { reportFault } from '../services/plumbing/faults.js';
 
 const fromDatabase = ({ code, constraint }) => {
   if (constraintRefusals.has(constraint)) return constraintRefusals.get(constraint)();
@@ -35,5 +35,7 @@ export const replyWithError = (error, request, response, next) => {
     refusal = fromOutage(error);
   }
   if (response.headersSent) return next(error);
-  return response.status(refusal.status).json({ ok: false, code: refusal.code, error: refusal.message, fields: refusal.fields });
+  return response
+    .status(refusal.status)
+    .json({ ok: false, code: refusal.code, error: refusal.message, fields: refusal.fields });
 };

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { createDocument } from 'zod-openapi';
-import { id } from '../../../rules/schemas/fields.js';
+import { id } from '../../../rules/basics/fields.js';
 
 const json = (description, schema) => ({ description, content: { 'application/json': { schema } } });
 
@@ -12,7 +12,12 @@ const RESPONSES = {
   default: json(
     'Refused. `error` is a sentence for the user.',
     z
-      .object({ ok: z.literal(false), code: z.string(), error: z.string(), fields: z.record(z.string(), z.string()).optional() })
+      .object({
+        ok: z.literal(false),
+        code: z.string(),
+        error: z.string(),
+        fields: z.record(z.string(), z.string()).optional(),
+      })
       .meta({ id: 'Failure' }),
   ),
 };
@@ -21,7 +26,10 @@ const operation = ({ path, summary, who, query, body, receive }) => ({
   summary,
   description: `Who may call it: ${[who].flat().join(', ')}.`,
   security: who === 'anyone' ? [] : [{ session: [] }],
-  requestParams: { path: z.object(Object.fromEntries([...path.matchAll(/:(\w+)/g)].map(([, name]) => [name, id]))), ...(query && { query }) },
+  requestParams: {
+    path: z.object(Object.fromEntries([...path.matchAll(/:(\w+)/g)].map(([, name]) => [name, id]))),
+    ...(query && { query }),
+  },
   requestBody: body && { content: { [receive ? 'multipart/form-data' : 'application/json']: { schema: body } } },
   responses: RESPONSES,
 });

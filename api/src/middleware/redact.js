@@ -1,4 +1,4 @@
-import { isOffice } from '../../../rules/roles.js';
+import { isOffice } from '../../../rules/basics/roles.js';
 
 const OWN_PAY = new Set(['hourly_rate_pence', 'rate_pence', 'cost_pence', 'pay_pence']);
 const PERSONAL = new Set(['utr', 'cis_status', 'payroll_number', 'rates']);

@@ -1,7 +1,7 @@
 import { pipeline } from 'node:stream/promises';
 import { Page } from '../models/paging.js';
-import { Shared } from '../services/batches.js';
-import { Download } from '../services/download.js';
+import { Shared } from '../services/plumbing/batches.js';
+import { Download } from '../services/plumbing/download.js';
 import { PACKERS } from './compress.js';
 import { redact } from './redact.js';
 
@@ -38,7 +38,8 @@ const sendShared = async (response, data, encoding) => {
 export const reply = (response, result, me) => {
   response.setHeader('Cache-Control', 'no-store');
   if (result instanceof Download) return sendFile(response, result);
-  if (result instanceof Page) return response.json({ ok: true, data: redact(result.rows, me), next_cursor: result.nextCursor });
+  if (result instanceof Page)
+    return response.json({ ok: true, data: redact(result.rows, me), next_cursor: result.nextCursor });
   const data = redact(result ?? null, me);
   const encoding = data instanceof Shared && Object.keys(PACKERS).find((each) => response.req.acceptsEncodings(each));
   if (encoding) return sendShared(response, data, encoding);

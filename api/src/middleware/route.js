@@ -1,8 +1,8 @@
-import { notFound } from '../../../rules/refusal.js';
-import { id } from '../../../rules/schemas/fields.js';
+import { notFound } from '../../../rules/basics/refusal.js';
+import { id } from '../../../rules/basics/fields.js';
 import { transaction } from '../db/connection.js';
 import { storeFor } from '../models/store.js';
-import { announce } from '../services/live.js';
+import { announce } from '../services/plumbing/live.js';
 import { admit } from './access.js';
 import { compress } from './compress.js';
 import { actOnce, replayKeyOf } from './replay.js';
@@ -51,13 +51,26 @@ const carryOut = (definition, call) => {
 };
 
 export const mount = (app, definition) =>
-  app[definition.method](definition.path, ...(definition.method === 'get' ? [compress] : []), async (request, response) => {
-    const session = await admit(definition, request);
-    const me = session?.user;
-    const params = readParams(request.params);
-    await definition.receive?.(request, response);
-    const query = definition.query && validate(definition.query, request.query);
-    const body = definition.body && validate(definition.body, request.body ?? {});
-    const result = await carryOut(definition, { me, session, store: me && storeFor(me), params, query, body, request, response });
-    await reply(response, result, me);
-  });
+  app[definition.method](
+    definition.path,
+    ...(definition.method === 'get' ? [compress] : []),
+    async (request, response) => {
+      const session = await admit(definition, request);
+      const me = session?.user;
+      const params = readParams(request.params);
+      await definition.receive?.(request, response);
+      const query = definition.query && validate(definition.query, request.query);
+      const body = definition.body && validate(definition.body, request.body ?? {});
+      const result = await carryOut(definition, {
+        me,
+        session,
+        store: me && storeFor(me),
+        params,
+        query,
+        body,
+        request,
+        response,
+      });
+      await reply(response, result, me);
+    },
+  );

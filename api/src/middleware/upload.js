@@ -1,8 +1,8 @@
 import { promisify } from 'node:util';
 import multer from 'multer';
-import { megabytes } from '../../../rules/attachments.js';
-import { LIMITS } from '../../../rules/limits.js';
-import { invalid, tooLarge } from '../../../rules/refusal.js';
+import { megabytes } from '../../../rules/siteLogs/attachments.js';
+import { LIMITS } from '../../../rules/basics/limits.js';
+import { invalid, tooLarge } from '../../../rules/basics/refusal.js';
 
 const limits = { fileSize: LIMITS.documentBytes, files: 1, fields: 20, fieldSize: 4096, fieldNestingDepth: 0 };
 const readForm = promisify(multer({ limits }).single('file'));

@@ -1,4 +1,4 @@
-import { invalid } from '../../../rules/refusal.js';
+import { invalid } from '../../../rules/basics/refusal.js';
 import { defineModel, TEXT } from './define.js';
 
 export const EquipmentItem = defineModel(

@@ -1,4 +1,4 @@
-import { invalid } from '../../../rules/refusal.js';
+import { invalid } from '../../../rules/basics/refusal.js';
 import { BIGINT, BOOLEAN, DATEONLY, defineModel, DOUBLE, INSTANT, TEXT } from './define.js';
 
 export const Job = defineModel(

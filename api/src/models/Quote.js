@@ -1,4 +1,4 @@
-import { invalid } from '../../../rules/refusal.js';
+import { invalid } from '../../../rules/basics/refusal.js';
 import { BIGINT, defineModel, INSTANT, INTEGER, TEXT, UUID } from './define.js';
 
 export const Quote = defineModel(

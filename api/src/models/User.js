@@ -1,4 +1,4 @@
-import { invalid } from '../../../rules/refusal.js';
+import { invalid } from '../../../rules/basics/refusal.js';
 import { BOOLEAN, defineModel, INSTANT, TEXT } from './define.js';
 
 export const User = defineModel(

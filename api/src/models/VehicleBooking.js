@@ -1,4 +1,4 @@
-import { invalid } from '../../../rules/refusal.js';
+import { invalid } from '../../../rules/basics/refusal.js';
 import { defineModel, INSTANT, UUID } from './define.js';
 
 export const VehicleBooking = defineModel(

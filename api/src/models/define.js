@@ -21,7 +21,12 @@ export const defineModel = (table, noun, columns, refusals = {}) => {
     {
       tableName: table,
       timestamps: false,
-      hooks: { beforeFind: requireCompany, beforeCount: requireCompany, beforeBulkUpdate: requireCompany, beforeBulkDestroy: requireCompany },
+      hooks: {
+        beforeFind: requireCompany,
+        beforeCount: requireCompany,
+        beforeBulkUpdate: requireCompany,
+        beforeBulkDestroy: requireCompany,
+      },
     },
   );
   return Object.assign(Model, { noun });

@@ -1,4 +1,4 @@
-import { invalid } from '../../../rules/refusal.js';
+import { invalid } from '../../../rules/basics/refusal.js';
 
 export class Page {
   constructor(rows, nextCursor = null) {
@@ -14,14 +14,18 @@ export class Page {
 /** `rows` were fetched with `limit + 1`; `keys` are the columns that they are ordered by. */
 export const pageOf = (rows, limit, keys) => {
   if (rows.length <= limit) return new Page(rows);
-  return new Page(rows.slice(0, limit), Buffer.from(JSON.stringify(keys.map((key) => String(rows[limit - 1][key])))).toString('base64url'));
+  return new Page(
+    rows.slice(0, limit),
+    Buffer.from(JSON.stringify(keys.map((key) => String(rows[limit - 1][key])))).toString('base64url'),
+  );
 };
 
 /** The values of `keys` in the last row of the previous page. */
 export const readCursor = (cursor, keys) => {
   try {
     const values = JSON.parse(Buffer.from(cursor, 'base64url').toString());
-    if (Array.isArray(values) && values.length === keys.length && values.every((value) => typeof value === 'string')) return values;
+    if (Array.isArray(values) && values.length === keys.length && values.every((value) => typeof value === 'string'))
+      return values;
   } catch {
     // Refused below, like any other cursor that is not ours.
   }

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { literal, Op } from 'sequelize';
-import { pick } from '../../../rules/collections.js';
-import { notFound } from '../../../rules/refusal.js';
-import { nowInstant } from '../../../rules/time.js';
+import { pick } from '../../../rules/basics/collections.js';
+import { notFound } from '../../../rules/basics/refusal.js';
+import { nowInstant } from '../../../rules/basics/time.js';
 import { sequelize, sql } from '../db/connection.js';
 import { pageOf, readCursor } from './paging.js';
 
@@ -11,7 +11,9 @@ const RECORD_AUDIT = `
 
 /** A `where` for rows with `search` anywhere in one of `columns`, in any case. */
 export const matching = (search, columns) =>
-  search ? { [Op.or]: columns.map((column) => ({ [column]: { [Op.iLike]: `%${search.replace(/[\\%_]/g, '\\$&')}%` } })) } : {};
+  search
+    ? { [Op.or]: columns.map((column) => ({ [column]: { [Op.iLike]: `%${search.replace(/[\\%_]/g, '\\$&')}%` } })) }
+    : {};
 
 /** One table, as one company sees it. Rows are plain objects, and every write leaves an audit event. */
 class CompanyTable {
@@ -45,22 +47,32 @@ class CompanyTable {
     const values = cursor && readCursor(cursor, keys).map((value) => sequelize.escape(value));
     const after = values ? literal(`("${keys.join('", "')}") ${descending ? '<' : '>'} (${values.join(', ')})`) : {};
     const order = keys.map((key) => [key, descending ? 'DESC' : 'ASC']);
-    const rows = await this.all({ [Op.and]: [where, after] }, { attributes: { exclude: without }, order, limit: limit + 1 });
+    const rows = await this.all(
+      { [Op.and]: [where, after] },
+      { attributes: { exclude: without }, order, limit: limit + 1 },
+    );
     return pageOf(rows, limit, keys);
   }
 
   async create(values) {
-    const row = (await this.Model.create({ ...values, id: values.id ?? randomUUID(), company_id: this.actor.company_id })).get({ plain: true });
+    const row = (
+      await this.Model.create({ ...values, id: values.id ?? randomUUID(), company_id: this.actor.company_id })
+    ).get({ plain: true });
     await this.audit(row.id, 'created', { after: row });
     return row;
   }
 
   /** Writes and audits only the values that differ from `row`. */
   async update(row, values, { action = 'changed', reason } = {}) {
-    const fields = Object.keys(values).filter((field) => values[field] !== undefined && JSON.stringify(values[field]) !== JSON.stringify(row[field]));
+    const fields = Object.keys(values).filter(
+      (field) => values[field] !== undefined && JSON.stringify(values[field]) !== JSON.stringify(row[field]),
+    );
     if (!fields.length) return row;
     const stamp = 'updated_at' in row && { updated_at: nowInstant() };
-    const [, [updated]] = await this.Model.update({ ...pick(values, fields), ...stamp }, { where: this.scoped({ id: row.id }), returning: true });
+    const [, [updated]] = await this.Model.update(
+      { ...pick(values, fields), ...stamp },
+      { where: this.scoped({ id: row.id }), returning: true },
+    );
     if (!updated) throw notFound(this.Model.noun);
     await this.audit(row.id, action, { before: pick(row, fields), after: pick(values, fields), reason });
     return updated.get({ plain: true });
@@ -72,7 +84,16 @@ class CompanyTable {
   }
 
   audit(id, action, { before = null, after = null, reason = null }) {
-    return sql(RECORD_AUDIT, [this.actor.company_id, this.Model.noun.replaceAll(' ', '_'), id, this.actor.id, action, reason, before, after]);
+    return sql(RECORD_AUDIT, [
+      this.actor.company_id,
+      this.Model.noun.replaceAll(' ', '_'),
+      id,
+      this.actor.id,
+      action,
+      reason,
+      before,
+      after,
+    ]);
   }
 }
 

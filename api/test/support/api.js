@@ -10,7 +10,7 @@ export const startApi = async (settings = {}) => {
   // With no mail server, invites are printed.
   console.log = () => {};
   const { startServer } = await import('../../src/server.js');
-  const { issueCode } = await import('../../src/services/signInCodes.js');
+  const { issueCode } = await import('../../src/services/signIn/signInCodes.js');
   const { sql } = await import('../../src/db/connection.js');
   const { url, stop } = await startServer();
   after(() => stop().then(storage.remove));

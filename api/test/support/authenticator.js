@@ -19,7 +19,9 @@ export const softPasskey = (origin) => {
     id: id.toString('base64url'),
     rawId: id.toString('base64url'),
     type: 'public-key',
-    response: Object.fromEntries(Object.entries(parts).map(([name, part]) => [name, Buffer.from(part).toString('base64url')])),
+    response: Object.fromEntries(
+      Object.entries(parts).map(([name, part]) => [name, Buffer.from(part).toString('base64url')]),
+    ),
   });
 
   return {
@@ -31,7 +33,13 @@ export const softPasskey = (origin) => {
         [-2, Buffer.from(x, 'base64url')],
         [-3, Buffer.from(y, 'base64url')],
       ]);
-      const authData = Buffer.concat([header(rp.id, PRESENT | UNLOCKED | HAS_KEY), Buffer.alloc(16), Buffer.from([0, id.length]), id, key]);
+      const authData = Buffer.concat([
+        header(rp.id, PRESENT | UNLOCKED | HAS_KEY),
+        Buffer.alloc(16),
+        Buffer.from([0, id.length]),
+        id,
+        key,
+      ]);
       return answer({
         clientDataJSON: JSON.stringify({ type: 'webauthn.create', challenge, origin }),
         attestationObject: cbor(Object.entries({ fmt: 'none', attStmt: new Map(), authData })),

@@ -9,7 +9,11 @@ export const clientFor = (url, token) => {
     const isJson = body !== undefined && !(body instanceof FormData);
     const response = await fetch(url + path, {
       method,
-      headers: { ...(token && { authorization: `Bearer ${token}` }), ...(isJson && { 'content-type': 'application/json' }), ...headers },
+      headers: {
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(isJson && { 'content-type': 'application/json' }),
+        ...headers,
+      },
       body: isJson ? JSON.stringify(body) : body,
     });
     const content = response.headers.get('content-type')?.includes('json')

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { HOUR } from '../../../rules/time.js';
+import { HOUR } from '../../../rules/basics/time.js';
 import { clientFor } from './client.js';
 import { eventually } from './eventually.js';
 import { emptyFirm } from './firm.js';
@@ -21,8 +21,13 @@ const allEntries = async (client, cursor) => {
 export const startClockingLoad = async (t, server, urlOf) => {
   const { admin, addPerson, addJob } = await emptyFirm(server);
   const people = [];
-  while (people.length < PEOPLE) people.push(Object.assign(await addPerson(`Hand ${people.length}`, 'worker'), { shifts: [] }));
-  const gang = await admin.post('/gangs', { name: 'Gang A', supervisor_id: admin.id, member_ids: people.map((person) => person.id) });
+  while (people.length < PEOPLE)
+    people.push(Object.assign(await addPerson(`Hand ${people.length}`, 'worker'), { shifts: [] }));
+  const gang = await admin.post('/gangs', {
+    name: 'Gang A',
+    supervisor_id: admin.id,
+    member_ids: people.map((person) => person.id),
+  });
   const job = await addJob('Mill Lane, Leeds', gang);
 
   const outages = new Set();

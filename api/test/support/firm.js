@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-export const anEmail = (name = 'someone') => `${name.split(' ')[0].toLowerCase()}.${randomUUID().slice(0, 8)}@example.com`;
+export const anEmail = (name = 'someone') =>
+  `${name.split(' ')[0].toLowerCase()}.${randomUUID().slice(0, 8)}@example.com`;
 
 /** A company with only its admin. `server` is from `startApi` or `spawnServer`. */
 export const emptyFirm = async (server) => {
@@ -26,11 +27,16 @@ export const smallFirm = async (server) => {
   const office = await firm.addPerson('Olive Office', 'office');
   const supervisor = await firm.addPerson('Sue Lead', 'supervisor');
   const worker = await firm.addPerson('Will Work', 'worker');
-  const gang = await firm.admin.post('/gangs', { name: 'Gang A', supervisor_id: supervisor.id, member_ids: [worker.id] });
+  const gang = await firm.admin.post('/gangs', {
+    name: 'Gang A',
+    supervisor_id: supervisor.id,
+    member_ids: [worker.id],
+  });
   return { ...firm, office, supervisor, worker, gang, job: await firm.addJob('Mill Lane, Leeds', gang) };
 };
 
-export const clockIn = (who, job, inAt, more) => who.post('/clock-entries', { id: randomUUID(), job_id: job.id, in_at: inAt, ...more });
+export const clockIn = (who, job, inAt, more) =>
+  who.post('/clock-entries', { id: randomUUID(), job_id: job.id, in_at: inAt, ...more });
 
 export const workShift = async (who, job, inAt, outAt, more) =>
   who.post(`/clock-entries/${(await clockIn(who, job, inAt, more)).id}/clock-out`, { out_at: outAt });

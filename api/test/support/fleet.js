@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, today } from '../../../rules/time.js';
+import { addDays, today } from '../../../rules/basics/time.js';
 
 export const PDF = Buffer.from('%PDF-1.4\n1 0 obj<</Type/Catalog>>endobj\ntrailer<</Root 1 0 R>>\n%%EOF\n');
 
@@ -9,7 +9,8 @@ export const addVan = (who, more) => who.post('/vehicles', { reg: 'AB12 CDE', ma
 
 export const uploadFor = (who, vehicle) => {
   const form = new FormData();
-  for (const [name, value] of Object.entries({ id: randomUUID(), type: 'document', vehicle_id: vehicle.id })) form.set(name, value);
+  for (const [name, value] of Object.entries({ id: randomUUID(), type: 'document', vehicle_id: vehicle.id }))
+    form.set(name, value);
   form.set('file', new Blob([PDF]), 'certificate.pdf');
   return who.post('/attachments', form);
 };

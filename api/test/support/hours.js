@@ -12,20 +12,25 @@ export const minutesFromNow = (minutes) => new Date(Date.now() + minutes * 60_00
 
 export const tap = (job, inAt, more) => ({ id: randomUUID(), job_id: job?.id, in_at: inAt, ...more });
 
-export const clockOut = (who, entry, outAt, more) => who.post(`/clock-entries/${entry.id}/clock-out`, { out_at: outAt, ...more });
+export const clockOut = (who, entry, outAt, more) =>
+  who.post(`/clock-entries/${entry.id}/clock-out`, { out_at: outAt, ...more });
 
 /** 08:00 to 16:00. */
-export const workDay = (who, job, date = MONDAY, more = {}) => workShift(who, job, at('08:00', date), at('16:00', date), more);
+export const workDay = (who, job, date = MONDAY, more = {}) =>
+  workShift(who, job, at('08:00', date), at('16:00', date), more);
 
-export const approvedDay = async (firm, date, who = firm.worker) => approve(firm.admin, await workDay(who, firm.job, date));
+export const approvedDay = async (firm, date, who = firm.worker) =>
+  approve(firm.admin, await workDay(who, firm.job, date));
 
 export const reread = (who, entry) => who.get(`/clock-entries/${entry.id}`);
 
 export const historyOf = (who, record) => who.get(`/audit-events?entity_id=${record.id}`);
 
-export const reject = (who, entry, reason = 'Wrong times') => who.post(`/clock-entries/${entry.id}/reject`, { version: entry.version, reason });
+export const reject = (who, entry, reason = 'Wrong times') =>
+  who.post(`/clock-entries/${entry.id}/reject`, { version: entry.version, reason });
 
-export const edit = (who, entry, change) => who.patch(`/clock-entries/${entry.id}`, { version: entry.version, reason: 'Checked on site', ...change });
+export const edit = (who, entry, change) =>
+  who.patch(`/clock-entries/${entry.id}`, { version: entry.version, reason: 'Checked on site', ...change });
 
 export const labourOn = async (who, job) => (await who.get(`/jobs/${job.id}/profitability`)).labour_pence;
 
@@ -35,7 +40,11 @@ export const readCsv = async (who, path) => parse(await who.get(path), { bom: tr
 export const addSecondGang = async (firm, moreMemberIds = []) => {
   const supervisor = await firm.addPerson('Bea Boss', 'supervisor');
   const worker = await firm.addPerson('Ben Board', 'worker');
-  const gang = await firm.admin.post('/gangs', { name: 'Gang B', supervisor_id: supervisor.id, member_ids: [worker.id, ...moreMemberIds] });
+  const gang = await firm.admin.post('/gangs', {
+    name: 'Gang B',
+    supervisor_id: supervisor.id,
+    member_ids: [worker.id, ...moreMemberIds],
+  });
   return { supervisor, worker, gang, job: await firm.addJob('Quay Street, Hull', gang) };
 };
 

@@ -32,7 +32,8 @@ export const spawnServer = async (env, options) => {
 
   const printed = async (pattern, from = 0) => {
     while (!pattern.test(output().slice(from))) {
-      if (await Promise.race([once(child.stdout, 'data').then(() => false), closed.then(() => true)])) throw new Error(output());
+      if (await Promise.race([once(child.stdout, 'data').then(() => false), closed.then(() => true)]))
+        throw new Error(output());
     }
     return pattern.exec(output().slice(from));
   };
@@ -64,5 +65,10 @@ export const freshInstall = async (t, options) => {
     starts.push(spawnServer({ ...env, ...settings }, more));
     return starts.at(-1);
   };
-  return { env, start, run: (...args) => runCommand(env, args), pathOf: (...parts) => path.join(env.DATA_DIR, ...parts) };
+  return {
+    env,
+    start,
+    run: (...args) => runCommand(env, args),
+    pathOf: (...parts) => path.join(env.DATA_DIR, ...parts),
+  };
 };

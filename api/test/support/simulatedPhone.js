@@ -3,7 +3,7 @@ import { callApi } from '../../../app/src/services/http.js';
 import { clockInItem, clockOutItem, sendClockItem } from '../../../app/src/services/outbox/clockItems.js';
 import { withLocalTaps } from '../../../app/src/services/outbox/localEntries.js';
 import { createOutbox } from '../../../app/src/services/outbox/outbox.js';
-import { MINUTE, toInstant } from '../../../rules/time.js';
+import { MINUTE, toInstant } from '../../../rules/basics/time.js';
 
 const drop = () => Promise.reject(new TypeError('Network request failed'));
 const answer = (status, body) => async () => new Response(body, { status });
@@ -19,7 +19,8 @@ export const NETWORK = {
   serverError: apiError(500),
   gatewayErrorAfterSaving: (...request) => delivered(...request).then(answer(502, 'Bad gateway')),
   tooMany: apiError(429),
-  signedOut: (url, options) => fetch(url, { ...options, headers: { ...options.headers, Authorization: 'Bearer ended' } }),
+  signedOut: (url, options) =>
+    fetch(url, { ...options, headers: { ...options.headers, Authorization: 'Bearer ended' } }),
   captivePortal: answer(200, '<html>Sign in to the site Wi-Fi</html>'),
   proxyRefusal: answer(403, '{"error":"Blocked"}'),
 };
@@ -39,7 +40,8 @@ export class SimulatedPhone {
 
   restart() {
     const storage = { read: (key) => this.stored.get(key), write: (key, text) => this.stored.set(key, text) };
-    const post = (path, body) => callApi(this.owner.url + path, { method: 'POST', token: this.owner.token, body, send: NETWORK[this.network()] });
+    const post = (path, body) =>
+      callApi(this.owner.url + path, { method: 'POST', token: this.owner.token, body, send: NETWORK[this.network()] });
     const send = (item) => sendClockItem(item, post, () => toInstant(Date.now() + this.skew * MINUTE));
     this.outbox = createOutbox({ storage, key: 'outbox', send });
   }

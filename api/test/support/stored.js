@@ -5,7 +5,8 @@ import { queryPostgres } from './database.js';
 
 /** Gives `read` a function that queries the database of a server that is not running. */
 export const readStored = async (env, read) => {
-  if (env.DATABASE_URL) return read((statement) => queryPostgres(`${env.DATABASE_URL}?options=-c%20timezone=UTC`, statement));
+  if (env.DATABASE_URL)
+    return read((statement) => queryPostgres(`${env.DATABASE_URL}?options=-c%20timezone=UTC`, statement));
   const database = await openDurable(path.join(env.DATA_DIR, 'database'), assert.fail);
   await database.exec('SET timezone = UTC');
   return read(async (statement) => (await database.query(statement)).rows).finally(() => database.close());
@@ -21,7 +22,9 @@ export const fingerprint = async (query) => {
   return {
     tables,
     keys: await query(`SELECT conname, pg_get_constraintdef(oid) FROM pg_constraint WHERE contype = 'f' ORDER BY 1, 2`),
-    triggers: await query('SELECT tgrelid::regclass::text, tgname, tgenabled FROM pg_trigger WHERE NOT tgisinternal ORDER BY 1, 2'),
+    triggers: await query(
+      'SELECT tgrelid::regclass::text, tgname, tgenabled FROM pg_trigger WHERE NOT tgisinternal ORDER BY 1, 2',
+    ),
     sequences: await query('SELECT sequencename, last_value::int FROM pg_sequences ORDER BY 1'),
   };
 };

@@ -15,7 +15,10 @@ export const BottomSheet = ({ title, onClose, list, children }) => {
   const wide = useWide();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.shade, wide && styles.centred, { paddingTop: insets.top }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.shade, wide && styles.centred, { paddingTop: insets.top }]}
+      >
         <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <Panel $list={list} $wide={wide} style={{ paddingBottom: insets.bottom }}>
           <Top>

@@ -19,7 +19,11 @@ export const Button = ({ label, onPress, look = 'primary', Icon, grow, ...props 
   const { fill, edge, tone } = LOOKS[look];
   return (
     <Frame onPress={run} aria-label={label} aria-busy={busy} $fill={fill} $edge={edge} $grow={grow} {...props}>
-      {busy ? <ActivityIndicator aria-hidden color={colours[tone]} /> : Icon && <Icon size={20} color={colours[tone]} />}
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colours[tone]} />
+      ) : (
+        Icon && <Icon size={20} color={colours[tone]} />
+      )}
       <Strong tone={tone} centred>
         {label}
       </Strong>

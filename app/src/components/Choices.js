@@ -15,7 +15,13 @@ export const Choices = ({ label, options, value, onChange, scrolls, centred }) =
       {options.map((option) => {
         const chosen = option.value === value;
         return (
-          <Option key={String(option.value)} role="radio" aria-checked={chosen} $chosen={chosen} onPress={() => onChange(option.value)}>
+          <Option
+            key={String(option.value)}
+            role="radio"
+            aria-checked={chosen}
+            $chosen={chosen}
+            onPress={() => onChange(option.value)}
+          >
             {chosen && <Check size={16} strokeWidth={3} color={colours.onBrand} />}
             <Body bold tone={chosen ? 'onBrand' : 'text'}>
               {option.label}

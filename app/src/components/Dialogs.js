@@ -13,7 +13,11 @@ export const Dialogs = () => {
       {question && (
         <BottomSheet title={question.title} onClose={() => question.answer(false)}>
           {Boolean(question.message) && <Body>{question.message}</Body>}
-          <Button label={question.yes} look={question.danger ? 'danger' : 'primary'} onPress={() => question.answer(true)} />
+          <Button
+            label={question.yes}
+            look={question.danger ? 'danger' : 'primary'}
+            onPress={() => question.answer(true)}
+          />
           <Button label={question.no} look="secondary" onPress={() => question.answer(false)} />
         </BottomSheet>
       )}

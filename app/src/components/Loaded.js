@@ -7,7 +7,13 @@ import { EmptyState } from './EmptyState';
 export const Loaded = ({ query, children }) => {
   if (query.data !== undefined) return children(query.data);
   if (!query.error) return <Spinner aria-label="Loading" size="large" color={colours.good} />;
-  return <EmptyState title="This could not be loaded" message={query.error.message} action={{ label: 'Try again', onPress: query.refetch }} />;
+  return (
+    <EmptyState
+      title="This could not be loaded"
+      message={query.error.message}
+      action={{ label: 'Try again', onPress: query.refetch }}
+    />
+  );
 };
 
 const Spinner = styled(ActivityIndicator)`

@@ -6,7 +6,13 @@ import { Small } from './Type';
 export const PillTabs = ({ options, value, onChange }) => (
   <Track role="tablist">
     {options.map((option) => (
-      <Thumb key={option.value} role="tab" aria-selected={option.value === value} $on={option.value === value} onPress={() => onChange(option.value)}>
+      <Thumb
+        key={option.value}
+        role="tab"
+        aria-selected={option.value === value}
+        $on={option.value === value}
+        onPress={() => onChange(option.value)}
+      >
         <Small bold tone={option.value === value ? 'red' : 'onBrand'} numberOfLines={1} maxFontSizeMultiplier={1.2}>
           {option.label}
         </Small>

@@ -5,5 +5,10 @@ const DISABLED = { opacity: 0.45 };
 
 /** Anything that can be tapped. It dims while pressed. */
 export const Tap = ({ style, role = 'button', disabled, ...props }) => (
-  <Pressable role={role} disabled={disabled} style={({ pressed }) => [style, pressed && PRESSED, disabled && DISABLED]} {...props} />
+  <Pressable
+    role={role}
+    disabled={disabled}
+    style={({ pressed }) => [style, pressed && PRESSED, disabled && DISABLED]}
+    {...props}
+  />
 );

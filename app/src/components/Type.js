@@ -7,7 +7,9 @@ const styles = StyleSheet.create({ centred: { textAlign: 'center' }, bold: { ...
 
 /** `tone` is the name of a theme colour. */
 const typeface = (font, fontSize, defaultTone, defaults) => {
-  const { base } = StyleSheet.create({ base: { ...font, fontSize, lineHeight: Math.round(fontSize * 1.3), flexShrink: 1 } });
+  const { base } = StyleSheet.create({
+    base: { ...font, fontSize, lineHeight: Math.round(fontSize * 1.3), flexShrink: 1 },
+  });
   return ({ tone = defaultTone, centred, bold, style, ...props }) => (
     <Text {...defaults} {...props} style={[base, TONES[tone], centred && styles.centred, bold && styles.bold, style]} />
   );

@@ -11,7 +11,10 @@ export const linking = {
   config: {
     path: 'app',
     screens: Object.fromEntries(
-      TABS.map(({ name }) => [`${name}Tab`, { path: slug(name), initialRouteName: name, screens: { [name]: '', ...screens } }]),
+      TABS.map(({ name }) => [
+        `${name}Tab`,
+        { path: slug(name), initialRouteName: name, screens: { [name]: '', ...screens } },
+      ]),
     ),
   },
 };

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { invalid } from '../../../rules/refusal.js';
+import { invalid } from '../../../rules/basics/refusal.js';
 import { asSignedIn, request, requestSignedOut, write } from '../services/api';
 import { goToServer, requiresHttps } from '../services/device/host';
 import { callApi } from '../services/http.js';
@@ -36,7 +36,11 @@ export const switchCompany = (companyId) =>
 
 // Not `useRead`, which needs a company. No live update tells of another company's invite, so this is never taken as fresh.
 export const useMyCompanies = () =>
-  useQuery({ queryKey: ['/auth/companies'], queryFn: async () => (await request('/auth/companies')).data, staleTime: 0 });
+  useQuery({
+    queryKey: ['/auth/companies'],
+    queryFn: async () => (await request('/auth/companies')).data,
+    staleTime: 0,
+  });
 
 export const useCompany = () => useRead('/company', { topics: ['company'] });
 
@@ -47,13 +51,17 @@ export const useSaveCompany = () => {
 
 export const chooseServer = async (typed) => {
   const server = (/^https?:\/\//i.test(typed) ? typed : `https://${typed}`).replace(/(\/app)?\/*$/, '');
-  if (!/^https?:\/\/[^\s/]+(\/\S*)?$/i.test(server)) throw invalid('Type an address such as putlog.example.com.', 'server');
+  if (!/^https?:\/\/[^\s/]+(\/\S*)?$/i.test(server))
+    throw invalid('Type an address such as putlog.example.com.', 'server');
   if (requiresHttps && !/^https:/i.test(server)) throw invalid('The address must start with https://.', 'server');
   if (goToServer(server)) return;
-  await callApi(`${server}/healthz`).catch(() => Promise.reject(invalid('No Putlog server answered at that address.', 'server')));
+  await callApi(`${server}/healthz`).catch(() =>
+    Promise.reject(invalid('No Putlog server answered at that address.', 'server')),
+  );
   // A token must never reach a server other than its own.
   await forgetSession();
   updateSession({ server });
 };
 
-export const useSetUpProgress = () => useRead('/company/set-up', { topics: ['people', 'gangs', 'jobs', 'assignments'] });
+export const useSetUpProgress = () =>
+  useRead('/company/set-up', { topics: ['people', 'gangs', 'jobs', 'assignments'] });

@@ -6,7 +6,8 @@ const TOPICS = ['cis', 'people', 'company'];
 export const useCisSummary = (date) => useRead('/cis/summary', { query: { date }, topics: TOPICS });
 
 // Another month's payments must not stand in while these load.
-export const useCisPayments = (date) => useList('/cis/payments', { query: { date }, topics: TOPICS, placeholderData: undefined });
+export const useCisPayments = (date) =>
+  useList('/cis/payments', { query: { date }, topics: TOPICS, placeholderData: undefined });
 
 export const useCisPayment = (id) => useRead(`/cis/payments/${id}`, { topics: TOPICS });
 

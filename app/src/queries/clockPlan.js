@@ -1,11 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
-import { byId, groupBy, sortBy } from '../../../rules/collections.js';
-import { flagsAt } from '../../../rules/flags.js';
-import { isOffice } from '../../../rules/roles.js';
-import { gangIdsOn, stopsOn } from '../../../rules/rota.js';
-import { ACTIVITIES } from '../../../rules/shifts.js';
-import { londonDate, MINUTE } from '../../../rules/time.js';
+import { byId, groupBy, sortBy } from '../../../rules/basics/collections.js';
+import { flagsAt } from '../../../rules/hours/flags.js';
+import { isOffice } from '../../../rules/basics/roles.js';
+import { gangIdsOn, stopsOn } from '../../../rules/rota/rota.js';
+import { ACTIVITIES } from '../../../rules/hours/shifts.js';
+import { londonDate, MINUTE } from '../../../rules/basics/time.js';
 import { runningEntry, withLocalTaps } from '../services/outbox/localEntries.js';
 import { useNow } from '../utils/useNow';
 import { readOptions, useMe, useRead } from './core';
@@ -49,7 +49,14 @@ export const useClockPlan = ({ wholeCompany } = {}) => {
     };
     const entriesOf = groupBy(entries, (entry) => entry.user_id);
     const openEntryOf = (userId) => runningEntry(entriesOf.get(userId) ?? [], now);
-    return { ...plan, date, entries, placesOf, openEntryOf, gangIdsOf: (userId) => gangIdsOn(plan.memberships, userId, date) };
+    return {
+      ...plan,
+      date,
+      entries,
+      placesOf,
+      openEntryOf,
+      gangIdsOf: (userId) => gangIdsOn(plan.memberships, userId, date),
+    };
   }, [plan, known, now, me.company.activities_enabled]);
 
   return { ...derived, query, now };
@@ -61,6 +68,7 @@ export const useClockPlanInHand = () => {
   const me = useMe();
   const office = isOffice(me);
   useEffect(() => {
-    for (const url of office ? ['/clock-plan', WHOLE_COMPANY] : ['/clock-plan']) client.prefetchQuery(readOptions(me.id, url, OPTIONS));
+    for (const url of office ? ['/clock-plan', WHOLE_COMPANY] : ['/clock-plan'])
+      client.prefetchQuery(readOptions(me.id, url, OPTIONS));
   }, [client, me.id, office]);
 };

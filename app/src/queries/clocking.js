@@ -1,7 +1,7 @@
 import { v4 as uuid } from 'uuid';
-import { pick } from '../../../rules/collections.js';
-import { checkTimes } from '../../../rules/shifts.js';
-import { nowInstant } from '../../../rules/time.js';
+import { pick } from '../../../rules/basics/collections.js';
+import { checkTimes } from '../../../rules/hours/shifts.js';
+import { nowInstant } from '../../../rules/basics/time.js';
 import { currentFix } from '../services/location';
 import { outboxOf } from '../services/outbox';
 import { clockInItem, clockOutItem, fixFor } from '../services/outbox/clockItems.js';
@@ -9,7 +9,8 @@ import { useMe } from './core';
 
 const labelFor = (person, place) => ({ ...place, user_id: person.id, user_name: person.name });
 
-const inItem = (person, place, tap) => clockInItem({ id: uuid(), ...pick(place, ['job_id', 'activity']), ...tap }, labelFor(person, place));
+const inItem = (person, place, tap) =>
+  clockInItem({ id: uuid(), ...pick(place, ['job_id', 'activity']), ...tap }, labelFor(person, place));
 
 const outItem = (entry, tap) => {
   // A finish before the start means that the phone's clock was changed. That tap is still stored, and comes back as not accepted.
@@ -30,7 +31,9 @@ export const useClocking = () => {
   };
 
   const refusedFinishesOf = (entry) =>
-    outbox.getSnapshot().items.filter((item) => item.entry_id === entry.id && item.kind === 'clock_out' && item.state === 'refused');
+    outbox
+      .getSnapshot()
+      .items.filter((item) => item.entry_id === entry.id && item.kind === 'clock_out' && item.state === 'refused');
 
   return {
     refusedFinishesOf,
@@ -43,7 +46,8 @@ export const useClocking = () => {
     /** With `nextPlace` it is a move: out and in again at one instant, stored together. */
     clockOut: (entries, more, nextPlace) => {
       const now = nowInstant();
-      const moveOn = (entry) => (nextPlace ? [inItem({ id: entry.user_id, name: entry.user_name }, nextPlace, { in_at: now })] : []);
+      const moveOn = (entry) =>
+        nextPlace ? [inItem({ id: entry.user_id, name: entry.user_name }, nextPlace, { in_at: now })] : [];
       storeTaps(entries.flatMap((entry) => [outItem(entry, { out_at: now, ...more }), ...moveOn(entry)]));
     },
 

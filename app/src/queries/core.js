@@ -11,11 +11,14 @@ import { useOnScreen } from '../utils/useOnScreen';
 const PAGE = 50;
 
 // The network's own word on being offline is unreliable, so requests are always tried. Live updates bring failed reads back.
-export const createQueryClient = () => new QueryClient({ defaultOptions: { queries: { networkMode: 'always', retry: false, staleTime: 60_000 } } });
+export const createQueryClient = () =>
+  new QueryClient({ defaultOptions: { queries: { networkMode: 'always', retry: false, staleTime: 60_000 } } });
 
 /** With null, refetches everything. */
 export const refetchTopics = (client, topics) =>
-  client.invalidateQueries({ predicate: (query) => !topics || Boolean(query.meta?.topics.some((topic) => topics.includes(topic))) });
+  client.invalidateQueries({
+    predicate: (query) => !topics || Boolean(query.meta?.topics.some((topic) => topics.includes(topic))),
+  });
 
 export const useMe = () => useSession((session) => session.user);
 
@@ -37,7 +40,11 @@ export const readOptions = (userId, url, { topics, keep }) => ({
 
 /** One reply. Other options are React Query's. */
 export const useRead = (path, { query, topics, keep, ...options }) =>
-  useQuery({ ...readOptions(useMe().id, withQuery(path, query), { topics, keep }), subscribed: useOnScreen(), ...options });
+  useQuery({
+    ...readOptions(useMe().id, withQuery(path, query), { topics, keep }),
+    subscribed: useOnScreen(),
+    ...options,
+  });
 
 /** A paged list, with the pages so far as `rows`. `whole` fetches every page; `keep` stores the first. */
 export const useList = (path, { query, topics, whole, keep, ...options }) => {
@@ -47,7 +54,9 @@ export const useList = (path, { query, topics, whole, keep, ...options }) => {
     queryKey: [url, 'pages'],
     meta: { topics },
     queryFn: async ({ pageParam, signal }) => {
-      const page = await request(withQuery(path, { limit: whole ? null : PAGE, ...query, cursor: pageParam }), { signal });
+      const page = await request(withQuery(path, { limit: whole ? null : PAGE, ...query, cursor: pageParam }), {
+        signal,
+      });
       if (keep && !pageParam) cache.write(url, { pages: [page], pageParams: [null] });
       return page;
     },

@@ -1,5 +1,5 @@
-import { chunks, pick } from '../../../rules/collections.js';
-import { LIMITS } from '../../../rules/limits.js';
+import { chunks, pick } from '../../../rules/basics/collections.js';
+import { LIMITS } from '../../../rules/basics/limits.js';
 import { useList, useRead, useWrite } from './core';
 
 const TOPICS = ['entries', 'gangs', 'people'];
@@ -9,15 +9,21 @@ export const useEntry = (id) => useRead(`/clock-entries/${id}`, { topics: TOPICS
 
 export const useEntries = (filters) => useList('/clock-entries', { query: filters, topics: TOPICS });
 
-export const useHistory = (id) => useList('/audit-events', { query: { entity_id: id }, topics: ['entries'], whole: true });
+export const useHistory = (id) =>
+  useList('/audit-events', { query: { entity_id: id }, topics: ['entries'], whole: true });
 
 /** With no `week`, the present one, which is kept for when there is no signal. */
-export const useWeek = (userId, week) => useRead('/timesheets', { query: { user_id: userId, week }, topics: TOPICS, keep: !week });
+export const useWeek = (userId, week) =>
+  useRead('/timesheets', { query: { user_id: userId, week }, topics: TOPICS, keep: !week });
 
 export const usePendingCount = () => useRead('/timesheets/pending', { topics: TOPICS, keep: true });
 
 export const useBoard = (week, tab) =>
-  useList('/timesheets/board', { query: { week, tab, limit: GANGS_PER_PAGE }, topics: TOPICS, placeholderData: undefined });
+  useList('/timesheets/board', {
+    query: { week, tab, limit: GANGS_PER_PAGE },
+    topics: TOPICS,
+    placeholderData: undefined,
+  });
 
 export const useExceptions = (week) =>
   useRead('/timesheets/exceptions', { query: { week }, topics: [...TOPICS, 'assignments', 'days_off', 'company'] });
@@ -25,7 +31,8 @@ export const useExceptions = (week) =>
 /** Each decision carries the version of the entry that it is given, which is the one on screen. */
 export const useDecisions = () => {
   const write = useWrite('entries');
-  const deciding = (action) => (entry, more) => write('POST', `/clock-entries/${entry.id}/${action}`, { version: entry.version, ...more });
+  const deciding = (action) => (entry, more) =>
+    write('POST', `/clock-entries/${entry.id}/${action}`, { version: entry.version, ...more });
   return {
     approve: deciding('approve'),
     reject: deciding('reject'),
@@ -34,8 +41,13 @@ export const useDecisions = () => {
     approveAll: async (entries) => {
       const outcomes = [];
       for (const batch of chunks(entries, LIMITS.bulkApproval))
-        outcomes.push(await write('POST', '/timesheets/approve', { entries: batch.map((entry) => pick(entry, ['id', 'version'])) }));
-      return { approved: outcomes.flatMap((outcome) => outcome.approved), refused: outcomes.flatMap((outcome) => outcome.refused) };
+        outcomes.push(
+          await write('POST', '/timesheets/approve', { entries: batch.map((entry) => pick(entry, ['id', 'version'])) }),
+        );
+      return {
+        approved: outcomes.flatMap((outcome) => outcome.approved),
+        refused: outcomes.flatMap((outcome) => outcome.refused),
+      };
     },
   };
 };

@@ -1,13 +1,16 @@
 import { useList, useWrite } from './core';
 
-export const useItems = (search) => useList('/equipment/items', { query: { search }, topics: ['equipment'], whole: true });
+export const useItems = (search) =>
+  useList('/equipment/items', { query: { search }, topics: ['equipment'], whole: true });
 
-export const useIssues = (filters) => useList('/equipment/issues', { query: filters, topics: ['equipment', 'people'], keep: !filters.search });
+export const useIssues = (filters) =>
+  useList('/equipment/issues', { query: filters, topics: ['equipment', 'people'], keep: !filters.search });
 
 export const useEquipmentActions = () => {
   const write = useWrite('equipment');
   return {
-    saveItem: (id, values) => (id ? write('PUT', `/equipment/items/${id}`, values) : write('POST', '/equipment/items', values)),
+    saveItem: (id, values) =>
+      id ? write('PUT', `/equipment/items/${id}`, values) : write('POST', '/equipment/items', values),
     removeItem: (id) => write('DELETE', `/equipment/items/${id}`),
     issue: (values) => write('POST', '/equipment/issues', values),
     takeBack: (id, values) => write('POST', `/equipment/issues/${id}/return`, values),

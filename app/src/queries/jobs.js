@@ -20,19 +20,22 @@ export const useJobActions = (job) => {
   };
 };
 
-export const useJobHistory = (id) => useList('/audit-events', { query: { entity_id: id }, topics: ['jobs'], whole: true });
+export const useJobHistory = (id) =>
+  useList('/audit-events', { query: { entity_id: id }, topics: ['jobs'], whole: true });
 
 export const useSetSitePin = (id) => {
   const write = useWrite('jobs');
   return (pin) => write('PUT', `/jobs/${id}/pin`, { site_lat: pin?.lat ?? null, site_lng: pin?.lng ?? null });
 };
 
-export const useAssignments = (jobId) => useList(`/jobs/${jobId}/assignments`, { topics: ['assignments', 'gangs'], whole: true });
+export const useAssignments = (jobId) =>
+  useList(`/jobs/${jobId}/assignments`, { topics: ['assignments', 'gangs'], whole: true });
 
 export const useAssignmentActions = (jobId) => {
   const write = useWrite('assignments');
   return {
-    save: (id, values) => (id ? write('PUT', `/assignments/${id}`, values) : write('POST', `/jobs/${jobId}/assignments`, values)),
+    save: (id, values) =>
+      id ? write('PUT', `/assignments/${id}`, values) : write('POST', `/jobs/${jobId}/assignments`, values),
     remove: (id) => write('DELETE', `/assignments/${id}`),
   };
 };

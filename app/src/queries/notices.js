@@ -1,12 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
-import { isOffice } from '../../../rules/roles.js';
+import { isOffice } from '../../../rules/basics/roles.js';
 import { request } from '../services/api';
 import { readOptions, useMe, useRead, useWrite } from './core';
 
 /** Follows the person's notices whichever screen is in front. */
 export const useMyNotices = () => {
   const me = useMe();
-  return useQuery({ ...readOptions(me.id, '/notices', { topics: ['notices', 'vehicles'] }), enabled: isOffice(me) && me.active });
+  return useQuery({
+    ...readOptions(me.id, '/notices', { topics: ['notices', 'vehicles'] }),
+    enabled: isOffice(me) && me.active,
+  });
 };
 
 export const confirmDelivery = (notices, device) =>

@@ -5,7 +5,8 @@ export const usePayRuns = () => useList('/pay-runs', { topics: ['pay_runs'] });
 
 export const usePayRun = (id) => useRead(`/pay-runs/${id}`, { topics: [] });
 
-export const usePayRunPreview = (to) => useRead('/pay-runs/preview', { query: { to }, topics: ['entries', 'pay_runs'], enabled: Boolean(to) });
+export const usePayRunPreview = (to) =>
+  useRead('/pay-runs/preview', { query: { to }, topics: ['entries', 'pay_runs'], enabled: Boolean(to) });
 
 export const useMakePayRun = () => {
   const write = useWrite('pay_runs');
@@ -14,6 +15,8 @@ export const useMakePayRun = () => {
 
 const kind = (detail) => (detail ? 'detail' : 'summary');
 
-export const sharePayRun = (run, detail) => shareCsv(`pay-run-to-${run.to}-${kind(detail)}`, `/pay-runs/${run.id}/export`, { detail });
+export const sharePayRun = (run, detail) =>
+  shareCsv(`pay-run-to-${run.to}-${kind(detail)}`, `/pay-runs/${run.id}/export`, { detail });
 
-export const shareHours = (range) => shareCsv(`hours-${range.from}-to-${range.to}-${kind(range.detail)}`, '/timesheets/export', range);
+export const shareHours = (range) =>
+  shareCsv(`hours-${range.from}-to-${range.to}-${kind(range.detail)}`, '/timesheets/export', range);

@@ -27,12 +27,21 @@ const useAcceptedItems = () => {
 };
 
 export const useSiteLogs = (jobId) => {
-  const list = useList('/site-logs', { query: { job_id: jobId, limit: PAGE }, topics: ['site_logs'], keep: true, placeholderData: undefined });
-  return { ...list, rows: withUnsent(list.rows, useOutbox().items, { jobId, author: useMe(), accepted: useAcceptedItems() }) };
+  const list = useList('/site-logs', {
+    query: { job_id: jobId, limit: PAGE },
+    topics: ['site_logs'],
+    keep: true,
+    placeholderData: undefined,
+  });
+  return {
+    ...list,
+    rows: withUnsent(list.rows, useOutbox().items, { jobId, author: useMe(), accepted: useAcceptedItems() }),
+  };
 };
 
 /** A local URI for an attachment, whether it is still on this phone or on the server. */
-export const uriOfAttachment = (attachment) => (attachment.file ? uriOfKept(attachment.file) : fetchAttachment(attachment));
+export const uriOfAttachment = (attachment) =>
+  attachment.file ? uriOfKept(attachment.file) : fetchAttachment(attachment);
 
 const isDrawing = ({ file, object_key: key }) => (file?.name ?? key).endsWith('.svg');
 
@@ -68,7 +77,9 @@ export const useLogDraft = () => {
   const save = async (log, { photos, voice, signature, signerName }, site) => {
     const files = [
       ...photos.map((file) => ({ type: 'photo', file })),
-      ...(signature ? [{ type: 'signature', signer_name: signerName, file: hold(await keepText(signature, 'svg')) }] : []),
+      ...(signature
+        ? [{ type: 'signature', signer_name: signerName, file: hold(await keepText(signature, 'svg')) }]
+        : []),
       ...(voice ? [{ type: 'voice', ...voice }] : []),
     ];
     outbox.add(logItems(log, files, site));

@@ -2,7 +2,8 @@ import { fetchAttachment, uploadAttachment } from '../services/attachments';
 import { openDocument } from '../services/device/documents';
 import { useList, useWrite } from './core';
 
-export const useDocuments = (vehicleId) => useList(`/vehicles/${vehicleId}/documents`, { topics: ['vehicles'], whole: true });
+export const useDocuments = (vehicleId) =>
+  useList(`/vehicles/${vehicleId}/documents`, { topics: ['vehicles'], whole: true });
 
 export const useDocumentActions = (vehicleId) => {
   const write = useWrite('vehicles');

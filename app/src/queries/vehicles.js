@@ -1,4 +1,4 @@
-import { addDays } from '../../../rules/time.js';
+import { addDays } from '../../../rules/basics/time.js';
 import { useList, useRead, useWrite } from './core';
 
 const FLEET = ['vehicles'];
@@ -27,12 +27,14 @@ export const useWeekOfBookings = (vehicleId, monday) =>
 // Never from the cache, as the form keeps the values that it opens with.
 export const useBooking = (id) => useRead(`/bookings/${id}`, { topics: BOOKINGS, enabled: Boolean(id), gcTime: 0 });
 
-export const useMaintenance = (vehicleId) => useList(`/vehicles/${vehicleId}/maintenance`, { topics: ['maintenance'], whole: true });
+export const useMaintenance = (vehicleId) =>
+  useList(`/vehicles/${vehicleId}/maintenance`, { topics: ['maintenance'], whole: true });
 
 const useRecordActions = (vehicleId, records, topic) => {
   const write = useWrite(topic);
   return {
-    save: (id, values) => (id ? write('PUT', `/${records}/${id}`, values) : write('POST', `/vehicles/${vehicleId}/${records}`, values)),
+    save: (id, values) =>
+      id ? write('PUT', `/${records}/${id}`, values) : write('POST', `/vehicles/${vehicleId}/${records}`, values),
     remove: (id) => write('DELETE', `/${records}/${id}`),
   };
 };

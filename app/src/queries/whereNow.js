@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import { byId } from '../../../rules/collections.js';
-import { endOfDay, MINUTE, startOfDay } from '../../../rules/time.js';
-import { placeEveryone } from '../../../rules/whereNow.js';
+import { byId } from '../../../rules/basics/collections.js';
+import { endOfDay, MINUTE, startOfDay } from '../../../rules/basics/time.js';
+import { placeEveryone } from '../../../rules/whereNow/whereNow.js';
 import { useWithLocalTaps } from './clockPlan';
 import { useOnline } from './connection';
 import { useRead } from './core';
@@ -13,18 +13,33 @@ const draw = ({ roll, as_of: asOf }, known) => {
   const [start, end] = [startOfDay(roll.date), endOfDay(roll.date)];
   const onRoll = new Set(roll.entries.map((entry) => entry.id));
   // This phone may know of a job that the roll does not.
-  const named = known.filter((entry) => entry.job_id).map((entry) => ({ id: entry.job_id, site_address: entry.site_address ?? 'Another site' }));
+  const named = known
+    .filter((entry) => entry.job_id)
+    .map((entry) => ({ id: entry.job_id, site_address: entry.site_address ?? 'Another site' }));
   const jobs = byId([...named, ...roll.jobs]);
   const entries = known
-    .filter((entry) => onRoll.has(entry.id) || (!entry.not_accepted && entry.in_at < end && (entry.out_at ?? end) > start))
+    .filter(
+      (entry) => onRoll.has(entry.id) || (!entry.not_accepted && entry.in_at < end && (entry.out_at ?? end) > start),
+    )
     .map((entry) => ({ ...entry, site_address: jobs.get(entry.job_id)?.site_address }));
-  return { ...placeEveryone({ ...roll, jobs: [...jobs.values()], entries }, asOf), jobs, date: roll.date, company: roll.company, asOf };
+  return {
+    ...placeEveryone({ ...roll, jobs: [...jobs.values()], entries }, asOf),
+    jobs,
+    date: roll.date,
+    company: roll.company,
+    asOf,
+  };
 };
 
 /** Who is where on `date`, or now. `view` includes this phone's unsent taps; `stale` means that the server cannot be heard. */
 export const useWhereNow = (date) => {
   // Time alone makes people late, so it is also refetched each minute.
-  const query = useRead('/where-now', { query: { date }, topics: TOPICS, keep: !date, refetchInterval: !date && MINUTE });
+  const query = useRead('/where-now', {
+    query: { date },
+    topics: TOPICS,
+    keep: !date,
+    refetchInterval: !date && MINUTE,
+  });
   const { data } = query;
   const known = useWithLocalTaps(data?.roll.entries ?? NONE, data?.sent_before ?? Infinity);
   const view = useMemo(() => data && draw(data, known), [data, known]);

@@ -1,6 +1,6 @@
 import { v4 as uuid } from 'uuid';
 import { create } from 'zustand';
-import { Refusal, signedOut } from '../../../rules/refusal.js';
+import { Refusal, signedOut } from '../../../rules/basics/refusal.js';
 import { callApi, isFinal, NoSignal } from './http.js';
 import { ownerOf, tokenOf, updateSession, useSession } from './session';
 
@@ -22,14 +22,17 @@ export const asSignedIn = async (call, owner = currentOwner()) => {
     return result;
   } catch (error) {
     if (error instanceof NoSignal || error instanceof Refusal) useOnline.setState(error instanceof Refusal, true);
-    if (error.status === 401 && owner && owner === currentOwner() && token === (await tokenOf(owner))) updateSession({ expired: true });
+    if (error.status === 401 && owner && owner === currentOwner() && token === (await tokenOf(owner)))
+      updateSession({ expired: true });
     throw error;
   }
 };
 
-export const request = (path, { owner, ...options } = {}) => asSignedIn(({ server, token }) => callApi(server + path, { ...options, token }), owner);
+export const request = (path, { owner, ...options } = {}) =>
+  asSignedIn(({ server, token }) => callApi(server + path, { ...options, token }), owner);
 
-export const requestSignedOut = async (path, body) => (await callApi(useSession.getState().server + path, { method: 'POST', body })).data;
+export const requestSignedOut = async (path, body) =>
+  (await callApi(useSession.getState().server + path, { method: 'POST', body })).data;
 
 const unanswered = new Map();
 

@@ -17,7 +17,9 @@ const whileMoving = async (transfer, onProgress) => {
   try {
     return await transfer({ signal: abort.signal, onProgress: moved });
   } catch {
-    throw abort.signal.aborted ? new BadReply('The file stopped moving. Try again where the signal is better.') : new NoSignal();
+    throw abort.signal.aborted
+      ? new BadReply('The file stopped moving. Try again where the signal is better.')
+      : new NoSignal();
   } finally {
     clearTimeout(timer);
   }
@@ -30,7 +32,10 @@ const whileMoving = async (transfer, onProgress) => {
 export const uploadAttachment = (fields, { uri }, { owner, onProgress } = {}) =>
   asSignedIn(async ({ server, token }) => {
     const pairs = Object.entries(fields).map(([name, value]) => [name, String(value ?? '')]);
-    const reply = await whileMoving((watch) => postFile(`${server}/attachments`, { token, fields: pairs, uri, ...watch }), onProgress);
+    const reply = await whileMoving(
+      (watch) => postFile(`${server}/attachments`, { token, fields: pairs, uri, ...watch }),
+      onProgress,
+    );
     return readReply(reply.status, reply.text).data;
   }, owner);
 

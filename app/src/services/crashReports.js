@@ -1,4 +1,4 @@
-import { PRIVATE_REPORTING } from '../../../rules/crashReports.js';
+import { PRIVATE_REPORTING } from '../../../rules/basics/crashReports.js';
 import { loadSentry } from './device/sentry';
 
 // Sentry's native halves would send these by themselves, past the filter.
@@ -23,4 +23,5 @@ export const startCrashReports = () => (started ??= start().catch(() => (started
 
 export const reportCrash = async (error, tags) => (await startCrashReports())?.captureException(error, { tags });
 
-export const reportFailedSync = (item, error) => reportCrash(error, { where: `Syncing ${item.kind}`, code: error.code ?? 'bad_reply' });
+export const reportFailedSync = (item, error) =>
+  reportCrash(error, { where: `Syncing ${item.kind}`, code: error.code ?? 'bad_reply' });

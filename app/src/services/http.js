@@ -1,4 +1,4 @@
-import { Refusal } from '../../../rules/refusal.js';
+import { Refusal } from '../../../rules/basics/refusal.js';
 
 const TIMEOUT_MS = 20_000;
 
@@ -11,7 +11,8 @@ export class NoSignal extends Error {
 export class BadReply extends Error {}
 
 /** Whether the API itself said no, for a reason that trying again will not change. */
-export const isFinal = (error) => error instanceof Refusal && error.status < 500 && ![401, 408, 429].includes(error.status);
+export const isFinal = (error) =>
+  error instanceof Refusal && error.status < 500 && ![401, 408, 429].includes(error.status);
 
 const parse = (text) => {
   try {
@@ -25,17 +26,23 @@ const parse = (text) => {
 export const readReply = (status, text) => {
   const reply = parse(text);
   if (status < 300 && reply?.ok === true && 'data' in reply) return reply;
-  if (status >= 400 && reply?.ok === false && reply.code && reply.error) throw new Refusal(status, reply.code, reply.error, reply.fields);
+  if (status >= 400 && reply?.ok === false && reply.code && reply.error)
+    throw new Refusal(status, reply.code, reply.error, reply.fields);
   throw new BadReply('The reply did not come from Putlog. If you are on Wi-Fi, it may need you to sign in to it.');
 };
 
 export const withQuery = (path, query = {}) => {
   const pairs = Object.entries(query).filter(([, value]) => value !== undefined && value !== null && value !== '');
-  return pairs.length ? `${path}?${pairs.map(([name, value]) => `${name}=${encodeURIComponent(value)}`).join('&')}` : path;
+  return pairs.length
+    ? `${path}?${pairs.map(([name, value]) => `${name}=${encodeURIComponent(value)}`).join('&')}`
+    : path;
 };
 
 /** Returns the reply; or, with `accept`, the text of a file of that type. */
-export const callApi = async (url, { method = 'GET', token, body, key, accept, signal, timeout = TIMEOUT_MS, send = fetch } = {}) => {
+export const callApi = async (
+  url,
+  { method = 'GET', token, body, key, accept, signal, timeout = TIMEOUT_MS, send = fetch } = {},
+) => {
   const abort = new AbortController();
   const stop = () => abort.abort();
   const timer = setTimeout(stop, timeout);
@@ -56,5 +63,7 @@ export const callApi = async (url, { method = 'GET', token, body, key, accept, s
     clearTimeout(timer);
     signal?.removeEventListener('abort', stop);
   }
-  return accept && response.ok && response.headers.get('content-type')?.startsWith(accept) ? text : readReply(response.status, text);
+  return accept && response.ok && response.headers.get('content-type')?.startsWith(accept)
+    ? text
+    : readReply(response.status, text);
 };

@@ -12,7 +12,8 @@ const RETRY_MS = 3000;
 export const followChanges = (onChange) => {
   let current;
   const follow = async ({ signal }) => {
-    const pause = (ms) => new Promise((resolve) => (signal.aborted ? resolve() : (current.timer = setTimeout(resolve, ms))));
+    const pause = (ms) =>
+      new Promise((resolve) => (signal.aborted ? resolve() : (current.timer = setTimeout(resolve, ms))));
     let cursor;
     while (!signal.aborted) {
       try {

@@ -8,7 +8,8 @@ export const currentFix = () =>
     const timer = setTimeout(resolve, WAIT_MS, null);
     readPosition({ enableHighAccuracy: true, maximumAge: 0, timeout: WAIT_MS })
       .then(
-        ({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude, accuracy: Math.max(0, coords.accuracy) }),
+        ({ coords }) =>
+          resolve({ lat: coords.latitude, lng: coords.longitude, accuracy: Math.max(0, coords.accuracy) }),
         () => resolve(null),
       )
       .finally(() => clearTimeout(timer));

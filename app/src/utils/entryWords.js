@@ -1,5 +1,5 @@
-import { warningsOf } from '../../../rules/flags.js';
-import { daysBetween, hoursAndMinutes, londonDate, londonTime } from '../../../rules/time.js';
+import { warningsOf } from '../../../rules/hours/flags.js';
+import { daysBetween, hoursAndMinutes, londonDate, londonTime } from '../../../rules/basics/time.js';
 import { dateAndTime, dotted } from './format';
 
 const finishOf = ({ in_at: start, out_at: finish, status }) => {
@@ -12,7 +12,8 @@ const finishOf = ({ in_at: start, out_at: finish, status }) => {
 export const timesOf = (entry) => `${londonTime(entry.in_at)} – ${finishOf(entry)}`;
 
 /** "07:30 – 16:00 · 8:00" */
-export const timesAndHours = (entry) => dotted(timesOf(entry), entry.out_at && entry.minutes >= 0 && hoursAndMinutes(entry.minutes));
+export const timesAndHours = (entry) =>
+  dotted(timesOf(entry), entry.out_at && entry.minutes >= 0 && hoursAndMinutes(entry.minutes));
 
 export const distanceInWords = (metres) => (metres < 1000 ? `${metres} m` : `${(metres / 1000).toFixed(1)} km`);
 

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { daysBetween, londonDate, londonTime, today } from '../../../rules/time.js';
+import { daysBetween, londonDate, londonTime, today } from '../../../rules/basics/time.js';
 
 /** A YYYY-MM-DD date in a dayjs pattern: "Tue 5 Jan" unless given. */
 export const dayName = (date, pattern = 'ddd D MMM') => dayjs(`${date}T12:00`).format(pattern);

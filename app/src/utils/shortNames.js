@@ -1,4 +1,4 @@
-import { groupBy } from '../../../rules/collections.js';
+import { groupBy } from '../../../rules/basics/collections.js';
 import { firstName } from './format';
 
 const withInitial = (name) => `${firstName(name)} ${[...name.split(/\s+/).pop()][0]}`;

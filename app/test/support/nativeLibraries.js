@@ -13,22 +13,29 @@ jest.mock('react-native-get-random-values', () => ({}));
 jest.mock('react-native-config', () => ({ PUTLOG_SERVER: 'https://putlog.test' }));
 jest.mock('react-native-bootsplash', () => ({ hide: jest.fn(async () => {}) }));
 jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({ success: true, message: '' })) }));
-jest.mock('react-native-html-to-pdf', () => ({ generatePDF: jest.fn(async ({ fileName }) => ({ filePath: `/cache/${fileName}.pdf` })) }));
-jest.mock('react-native-passkey', () => ({ Passkey: { isSupported: jest.fn(() => true), create: jest.fn(), get: jest.fn() } }));
+jest.mock('react-native-html-to-pdf', () => ({
+  generatePDF: jest.fn(async ({ fileName }) => ({ filePath: `/cache/${fileName}.pdf` })),
+}));
+jest.mock('react-native-passkey', () => ({
+  Passkey: { isSupported: jest.fn(() => true), create: jest.fn(), get: jest.fn() },
+}));
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn(), captureMessage: jest.fn() }));
 
 jest.mock('react-native-keychain/lib/commonjs/NativeKeychainManager', () => {
   const secrets = new Map();
   return {
     getGenericPasswordForOptions: async ({ service }) => secrets.get(service) ?? false,
-    setGenericPasswordForOptions: async ({ service }, username, password) => secrets.set(service, { username, password }) && { service },
+    setGenericPasswordForOptions: async ({ service }, username, password) =>
+      secrets.set(service, { username, password }) && { service },
     resetGenericPasswordForOptions: async ({ service }) => secrets.delete(service),
   };
 });
 
 jest.mock('react-native-geolocation-service', () => ({
   requestAuthorization: jest.fn(async () => 'granted'),
-  getCurrentPosition: jest.fn((onFix) => onFix({ coords: { latitude: 53.7997, longitude: -1.5492, accuracy: 12 }, timestamp: Date.now() })),
+  getCurrentPosition: jest.fn((onFix) =>
+    onFix({ coords: { latitude: 53.7997, longitude: -1.5492, accuracy: 12 }, timestamp: Date.now() }),
+  ),
 }));
 
 jest.mock('react-native-image-picker', () => ({
@@ -38,13 +45,24 @@ jest.mock('react-native-image-picker', () => ({
 
 // The sound library's native half. MMKV, which also runs on Nitro, keeps its values in memory by itself under Jest.
 jest.mock('react-native-nitro-modules', () => {
-  const calls = ['startRecorder', 'stopRecorder', 'startPlayer', 'stopPlayer'].map((name) => [name, jest.fn(async (uri = '') => uri)]);
-  const listeners = ['RecordBack', 'PlayBack', 'PlaybackEnd'].flatMap((event) => [`add${event}Listener`, `remove${event}Listener`]);
-  const sound = Object.fromEntries([...calls, ...[...listeners, 'setSubscriptionDuration'].map((name) => [name, jest.fn()])]);
+  const calls = ['startRecorder', 'stopRecorder', 'startPlayer', 'stopPlayer'].map((name) => [
+    name,
+    jest.fn(async (uri = '') => uri),
+  ]);
+  const listeners = ['RecordBack', 'PlayBack', 'PlaybackEnd'].flatMap((event) => [
+    `add${event}Listener`,
+    `remove${event}Listener`,
+  ]);
+  const sound = Object.fromEntries([
+    ...calls,
+    ...[...listeners, 'setSubscriptionDuration'].map((name) => [name, jest.fn()]),
+  ]);
   return { NitroModules: { createHybridObject: () => sound } };
 });
 
-jest.spyOn(PermissionsAndroid, 'requestMultiple').mockImplementation(async (names) => Object.fromEntries(names.map((name) => [name, 'granted'])));
+jest
+  .spyOn(PermissionsAndroid, 'requestMultiple')
+  .mockImplementation(async (names) => Object.fromEntries(names.map((name) => [name, 'granted'])));
 
 // React Navigation's stack reads this deprecated module as it loads, which would print a warning in every test file.
 Object.defineProperty(require('react-native'), 'InteractionManager', {

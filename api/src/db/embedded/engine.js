@@ -15,11 +15,16 @@ let running;
 let onFailure;
 
 const failureFrom = (reason) =>
-  Object.assign(new Error(`The embedded database stopped: ${reason}`), { code: /no space left/i.test(reason) ? 'ENOSPC' : 'ECONNRESET' });
+  Object.assign(new Error(`The embedded database stopped: ${reason}`), {
+    code: /no space left/i.test(reason) ? 'ENOSPC' : 'ECONNRESET',
+  });
 
 const launch = () =>
   new Promise((resolve, reject) => {
-    const worker = new Worker(new URL('./worker.js', import.meta.url), { workerData: { folder: EMBEDDED_FOLDER }, execArgv: [] });
+    const worker = new Worker(new URL('./worker.js', import.meta.url), {
+      workerData: { folder: EMBEDDED_FOLDER },
+      execArgv: [],
+    });
     let ready = false;
     let reason;
     worker.on('error', (error) => (reason = error.message));

@@ -1,7 +1,7 @@
 import { Op } from 'sequelize';
-import { deductionFor, taxMonthOf } from '../../../../rules/cis.js';
-import { byId } from '../../../../rules/collections.js';
-import { invalid } from '../../../../rules/refusal.js';
+import { deductionFor, taxMonthOf } from '../../../../rules/cis/cis.js';
+import { byId } from '../../../../rules/basics/collections.js';
+import { invalid } from '../../../../rules/basics/refusal.js';
 import { CisPayment } from '../../models/CisPayment.js';
 import { Job } from '../../models/Job.js';
 import { User } from '../../models/User.js';

@@ -1,8 +1,8 @@
-import { forReturn, taxMonthOf } from '../../../../rules/cis.js';
-import { sum } from '../../../../rules/collections.js';
-import { twoPlaces } from '../../../../rules/money.js';
-import { getCompany } from '../companies.js';
-import { csvDownload, figure } from '../download.js';
+import { forReturn, taxMonthOf } from '../../../../rules/cis/cis.js';
+import { sum } from '../../../../rules/basics/collections.js';
+import { twoPlaces } from '../../../../rules/basics/money.js';
+import { getCompany } from '../company/companies.js';
+import { csvDownload, figure } from '../plumbing/download.js';
 
 const AMOUNTS = {
   gross_pence: 'Gross',
@@ -41,5 +41,11 @@ export const summaryAsCsv = ({ from, to, rows }) =>
   csvDownload(
     `cis-${from}-to-${to}.csv`,
     ['Tax month ending', 'Subcontractor', 'UTR', 'Rate %', ...Object.values(AMOUNTS)],
-    rows.map((row) => [to, row.name, row.utr, row.rates_pct.join(' and '), ...Object.keys(AMOUNTS).map((amount) => figure(twoPlaces(row[amount])))]),
+    rows.map((row) => [
+      to,
+      row.name,
+      row.utr,
+      row.rates_pct.join(' and '),
+      ...Object.keys(AMOUNTS).map((amount) => figure(twoPlaces(row[amount]))),
+    ]),
   );

@@ -1,7 +1,7 @@
-import { decimalHours, twoPlaces } from '../../../../rules/money.js';
-import { ACTIVITIES } from '../../../../rules/shifts.js';
-import { londonDate, londonTime } from '../../../../rules/time.js';
-import { csvDownload, figure } from '../download.js';
+import { decimalHours, twoPlaces } from '../../../../rules/basics/money.js';
+import { ACTIVITIES } from '../../../../rules/hours/shifts.js';
+import { londonDate, londonTime } from '../../../../rules/basics/time.js';
+import { csvDownload, figure } from '../plumbing/download.js';
 
 const PERSON = ['Name', 'Payroll number', 'Type'];
 const SUMMARY = [...PERSON, 'Approved hours', 'Rate', 'Pay at basic rate', 'Of which corrections'];
@@ -24,7 +24,11 @@ const DETAIL = [
 // Only a minus sign could be taken for a formula, and marking every cell doubles the time that a long export takes.
 const number = (value) => (value < 0 ? figure(String(value)) : value);
 const amount = (pence) => (typeof pence === 'number' ? number(twoPlaces(pence)) : null);
-const personCells = (person) => [person.name, person.payroll_number, person.cis_status && (person.cis_status === 'none' ? 'Employee' : 'CIS')];
+const personCells = (person) => [
+  person.name,
+  person.payroll_number,
+  person.cis_status && (person.cis_status === 'none' ? 'Employee' : 'CIS'),
+];
 
 /** `people` are rows of { name, payroll_number, cis_status, minutes, rates_pence, pay_pence, corrections_pence }. What a caller may not see is left out of them. */
 export const summaryCsv = (name, people) =>
@@ -63,4 +67,5 @@ async function* detailRows(people, linesOf) {
 }
 
 /** `linesOf(person)` yields that person's lines, so that only a page of them is ever in memory. */
-export const detailCsv = (name, people, linesOf) => csvDownload(`${name}-detail.csv`, DETAIL, detailRows(people, linesOf));
+export const detailCsv = (name, people, linesOf) =>
+  csvDownload(`${name}-detail.csv`, DETAIL, detailRows(people, linesOf));

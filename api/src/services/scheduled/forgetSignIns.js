@@ -1,4 +1,4 @@
-import { LIMITS } from '../../../../rules/limits.js';
+import { LIMITS } from '../../../../rules/basics/limits.js';
 import { sql } from '../../db/connection.js';
 
 export const when = '15 3 * * *';

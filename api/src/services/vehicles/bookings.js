@@ -1,8 +1,8 @@
 import { Op } from 'sequelize';
-import { byId } from '../../../../rules/collections.js';
-import { invalid } from '../../../../rules/refusal.js';
-import { isOffice } from '../../../../rules/roles.js';
-import { endOfDay, startOfDay } from '../../../../rules/time.js';
+import { byId } from '../../../../rules/basics/collections.js';
+import { invalid } from '../../../../rules/basics/refusal.js';
+import { isOffice } from '../../../../rules/basics/roles.js';
+import { endOfDay, startOfDay } from '../../../../rules/basics/time.js';
 import { Job } from '../../models/Job.js';
 import { User } from '../../models/User.js';
 import { Vehicle } from '../../models/Vehicle.js';
@@ -12,7 +12,9 @@ import { announceFleet } from './fleet.js';
 // A supervisor sees that a van is taken and by whom, but not other gangs' sites.
 const withNames = async (store, bookings) => {
   const drivers = byId(await store(User).all({ id: bookings.map((booking) => booking.driver_id) }));
-  const jobs = byId(isOffice(store.actor) ? await store(Job).all({ id: bookings.map((booking) => booking.job_id) }) : []);
+  const jobs = byId(
+    isOffice(store.actor) ? await store(Job).all({ id: bookings.map((booking) => booking.job_id) }) : [],
+  );
   return bookings.map((booking) => ({
     ...booking,
     driver_name: drivers.get(booking.driver_id).name,
@@ -24,7 +26,10 @@ export const getBooking = async (store, id) => (await withNames(store, [await st
 
 export const listBookings = async (store, vehicleId, { from, to, ...paging }) => {
   await store(Vehicle).get(vehicleId);
-  const during = { ...(from && { ends_at: { [Op.gt]: startOfDay(from) } }), ...(to && { starts_at: { [Op.lt]: endOfDay(to) } }) };
+  const during = {
+    ...(from && { ends_at: { [Op.gt]: startOfDay(from) } }),
+    ...(to && { starts_at: { [Op.lt]: endOfDay(to) } }),
+  };
   const page = await store(VehicleBooking).page({ vehicle_id: vehicleId, ...during }, paging, { by: ['starts_at'] });
   return page.withRows(await withNames(store, page.rows));
 };

@@ -1,12 +1,12 @@
-import { pick } from '../../../../rules/collections.js';
-import { invalid } from '../../../../rules/refusal.js';
-import { REQUIRED_DOCUMENTS } from '../../../../rules/vehicles.js';
+import { pick } from '../../../../rules/basics/collections.js';
+import { invalid } from '../../../../rules/basics/refusal.js';
+import { REQUIRED_DOCUMENTS } from '../../../../rules/vehicles/vehicles.js';
 import { afterCommit } from '../../db/connection.js';
 import { Attachment } from '../../models/Attachment.js';
 import { Vehicle } from '../../models/Vehicle.js';
 import { VehicleDocument } from '../../models/VehicleDocument.js';
-import { reportFault } from '../faults.js';
-import { removeFile } from '../fileStore.js';
+import { reportFault } from '../plumbing/faults.js';
+import { removeFile } from '../plumbing/fileStore.js';
 import { expiriesChanged } from './fleet.js';
 
 export const listDocuments = async (store, vehicleId, query) => {
@@ -19,7 +19,12 @@ export const addDocument = async (store, vehicleId, values) => {
   const file = await store(Attachment).get(values.id);
   if (file.vehicle_id !== vehicleId) throw invalid('That file was not uploaded for this vehicle.', 'id');
   const name = REQUIRED_DOCUMENTS[values.kind] ?? values.name;
-  const document = await store(VehicleDocument).create({ ...values, name, vehicle_id: vehicleId, ...pick(file, ['object_key', 'content_type']) });
+  const document = await store(VehicleDocument).create({
+    ...values,
+    name,
+    vehicle_id: vehicleId,
+    ...pick(file, ['object_key', 'content_type']),
+  });
   await expiriesChanged(store);
   return document;
 };
@@ -28,6 +33,8 @@ export const removeDocument = async (store, id) => {
   const document = await store(VehicleDocument).get(id, { lock: true });
   await store(VehicleDocument).remove(document);
   await store(Attachment).remove(await store(Attachment).get(id));
-  afterCommit(() => removeFile(document.object_key).catch((error) => reportFault(error, 'Removing a vehicle document’s file')));
+  afterCommit(() =>
+    removeFile(document.object_key).catch((error) => reportFault(error, 'Removing a vehicle document’s file')),
+  );
   await expiriesChanged(store);
 };

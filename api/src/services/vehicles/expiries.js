@@ -1,7 +1,8 @@
-import { REQUIRED_DOCUMENTS } from '../../../../rules/vehicles.js';
+import { REQUIRED_DOCUMENTS } from '../../../../rules/vehicles/vehicles.js';
 
 const typedOnVehicle = Object.entries(REQUIRED_DOCUMENTS).map(
-  ([kind, name]) => `SELECT id AS vehicle_id, '${kind}' AS kind, '${name}' AS name, ${kind}_expiry AS expiry FROM vehicles WHERE company_id = $1`,
+  ([kind, name]) =>
+    `SELECT id AS vehicle_id, '${kind}' AS kind, '${name}' AS name, ${kind}_expiry AS expiry FROM vehicles WHERE company_id = $1`,
 );
 
 /**

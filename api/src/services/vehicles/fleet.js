@@ -1,14 +1,16 @@
-import { groupBy } from '../../../../rules/collections.js';
-import { invalid } from '../../../../rules/refusal.js';
-import { REQUIRED_DOCUMENTS } from '../../../../rules/vehicles.js';
+import { groupBy } from '../../../../rules/basics/collections.js';
+import { invalid } from '../../../../rules/basics/refusal.js';
+import { REQUIRED_DOCUMENTS } from '../../../../rules/vehicles/vehicles.js';
 import { Vehicle } from '../../models/Vehicle.js';
 import { VehicleDocument } from '../../models/VehicleDocument.js';
-import { announce, WHOLE_COMPANY } from '../live.js';
-import { sendDueNotices } from '../notices.js';
+import { announce, WHOLE_COMPANY } from '../plumbing/live.js';
+import { sendDueNotices } from '../notices/notices.js';
 import { EXPIRIES } from './expiries.js';
 
 const withExpiries = async (store, vehicles) => {
-  const rows = await store.sql(`SELECT * FROM ${EXPIRIES} e WHERE vehicle_id = ANY ($2)`, [vehicles.map((vehicle) => vehicle.id)]);
+  const rows = await store.sql(`SELECT * FROM ${EXPIRIES} e WHERE vehicle_id = ANY ($2)`, [
+    vehicles.map((vehicle) => vehicle.id),
+  ]);
   const expiriesOf = groupBy(rows, (row) => row.vehicle_id);
   return vehicles.map((vehicle) => {
     const latest = (kind) => expiriesOf.get(vehicle.id)?.find((row) => row.kind === kind)?.expiry ?? null;

@@ -9,7 +9,8 @@ export const PASSKEY_SETTINGS = {
   ANDROID_CERT_SHA256: Array(32).fill('AB').join(':'),
 };
 
-const spareSession = async (caller) => clientFor(caller.url, (await caller.post('/auth/switch', { company_id: caller.companyId })).token);
+const spareSession = async (caller) =>
+  clientFor(caller.url, (await caller.post('/auth/switch', { company_id: caller.companyId })).token);
 
 const newPasskey = async (caller, device = softPasskey(PASSKEY_SETTINGS.PUBLIC_URL)) => {
   // An email can hold only so many.
@@ -39,7 +40,10 @@ export default {
   'GET /passkeys': [SIGNED_IN],
   'POST /passkeys/challenge': [SIGNED_IN],
   'POST /passkeys': [SIGNED_IN, async ({ caller }) => ({ body: await newPasskey(caller) })],
-  'DELETE /passkeys/:id': [SIGNED_IN, async ({ caller }) => ({ id: (await caller.post('/passkeys', await newPasskey(caller))).id })],
+  'DELETE /passkeys/:id': [
+    SIGNED_IN,
+    async ({ caller }) => ({ id: (await caller.post('/passkeys', await newPasskey(caller))).id }),
+  ],
   'POST /companies': [
     SIGNED_IN,
     async ({ caller }) => ({
@@ -48,7 +52,12 @@ export default {
     }),
   ],
   'GET /company': [OFFICE],
-  'PATCH /company': [ADMIN, () => ({ body: { name: 'Northgate', working_days: [1, 2, 3, 4, 5], start_time: '07:30', activities_enabled: true } })],
+  'PATCH /company': [
+    ADMIN,
+    () => ({
+      body: { name: 'Northgate', working_days: [1, 2, 3, 4, 5], start_time: '07:30', activities_enabled: true },
+    }),
+  ],
   'GET /company/set-up': [OFFICE],
   'GET /changes': [STAFF, () => ({ query: { cursor: '' } })],
 };

@@ -6,8 +6,18 @@ import { APPROVERS, OFFICE } from './who.js';
 const DATE = '2025-02-03';
 const page = { limit: 200, cursor: '' };
 
-const vanFields = () => ({ reg: randomUUID().slice(0, 8), make_model: 'Ford Transit', mot_expiry: inDays(20), insurance_expiry: inDays(200) });
-const booking = ({ colleague, job }) => ({ driver_id: colleague.id, job_id: job.id, starts_at: at('09:00'), ends_at: at('17:00') });
+const vanFields = () => ({
+  reg: randomUUID().slice(0, 8),
+  make_model: 'Ford Transit',
+  mot_expiry: inDays(20),
+  insurance_expiry: inDays(200),
+});
+const booking = ({ colleague, job }) => ({
+  driver_id: colleague.id,
+  job_id: job.id,
+  starts_at: at('09:00'),
+  ends_at: at('17:00'),
+});
 const service = { date: DATE, work: 'Brakes', mileage: 80_000, cost_pence: 25000 };
 const item = () => ({ name: `Harness ${randomUUID()}`, category: 'ppe', size: 'L' });
 
@@ -15,10 +25,23 @@ const newVan = ({ admin }) => addVan(admin, vanFields());
 const aVan = (more) => async (firm) => ({ id: (await newVan(firm)).id, ...more });
 const book = async (firm) => firm.admin.post(`/vehicles/${(await newVan(firm)).id}/bookings`, booking(firm));
 const aBooking = async (firm) => ({ id: (await book(firm)).id });
-const aService = (more) => async (firm) => ({ id: (await firm.admin.post(`/vehicles/${(await newVan(firm)).id}/maintenance`, service)).id, ...more });
+const aService = (more) => async (firm) => ({
+  id: (await firm.admin.post(`/vehicles/${(await newVan(firm)).id}/maintenance`, service)).id,
+  ...more,
+});
 const anItem = async ({ admin }) => ({ id: (await admin.post('/equipment/items', item())).id });
-const issue = async (firm) => ({ id: randomUUID(), item_id: (await anItem(firm)).id, user_id: firm.subject.id, qty: 2, size: 'M', issued_on: DATE });
-const anIssue = (more) => async (firm) => ({ id: (await firm.admin.post('/equipment/issues', await issue(firm))).id, ...more });
+const issue = async (firm) => ({
+  id: randomUUID(),
+  item_id: (await anItem(firm)).id,
+  user_id: firm.subject.id,
+  qty: 2,
+  size: 'M',
+  issued_on: DATE,
+});
+const anIssue = (more) => async (firm) => ({
+  id: (await firm.admin.post('/equipment/issues', await issue(firm))).id,
+  ...more,
+});
 
 export default {
   'GET /vehicles': [APPROVERS, () => ({ query: page })],
@@ -27,7 +50,10 @@ export default {
   'PATCH /vehicles/:id': [OFFICE, (firm) => aVan({ body: { ...vanFields(), retired: true } })(firm)],
   'GET /expiring-documents': [APPROVERS],
 
-  'GET /vehicles/:id/bookings': [APPROVERS, async (firm) => ({ id: (await book(firm)).vehicle_id, query: { ...page, from: DATE, to: DATE } })],
+  'GET /vehicles/:id/bookings': [
+    APPROVERS,
+    async (firm) => ({ id: (await book(firm)).vehicle_id, query: { ...page, from: DATE, to: DATE } }),
+  ],
   'POST /vehicles/:id/bookings': [OFFICE, (firm) => aVan({ body: { id: randomUUID(), ...booking(firm) } })(firm)],
   'GET /bookings/:id': [OFFICE, aBooking],
   'PUT /bookings/:id': [OFFICE, async (firm) => ({ ...(await aBooking(firm)), body: booking(firm) })],
@@ -38,10 +64,16 @@ export default {
     OFFICE,
     async (firm) => {
       const van = await newVan(firm);
-      return { id: van.id, body: { id: (await uploadFor(firm.admin, van)).id, kind: 'other', name: 'Road tax', expiry: DATE } };
+      return {
+        id: van.id,
+        body: { id: (await uploadFor(firm.admin, van)).id, kind: 'other', name: 'Road tax', expiry: DATE },
+      };
     },
   ],
-  'DELETE /vehicle-documents/:id': [OFFICE, async (firm) => ({ id: (await addDocument(firm.admin, await newVan(firm), { kind: 'mot' })).id })],
+  'DELETE /vehicle-documents/:id': [
+    OFFICE,
+    async (firm) => ({ id: (await addDocument(firm.admin, await newVan(firm), { kind: 'mot' })).id }),
+  ],
 
   'GET /vehicles/:id/maintenance': [OFFICE, aVan({ query: page })],
   'POST /vehicles/:id/maintenance': [OFFICE, (firm) => aVan({ body: { id: randomUUID(), ...service } })(firm)],

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addDays } from '../../../../rules/time.js';
+import { addDays } from '../../../../rules/basics/time.js';
 import { anEmail, approve, clockIn } from '../firm.js';
 import { at, reject, tap, workDay } from '../hours.js';
 import { ADMIN, APPROVERS, CONCERNED, IN_CHARGE, OFFICE, STAFF } from './who.js';
@@ -16,7 +16,13 @@ const decision = (entry, more) => ({ id: entry.id, body: { version: entry.versio
 const payRun = async (firm) => ({ id: randomUUID(), to: await colleagueDay(firm) });
 const madeRun = async (firm) => ({ id: (await firm.admin.post('/pay-runs', await payRun(firm))).id });
 
-const details = () => ({ name: 'Nat New', phone: '07700 900123', cis_status: 'gross', utr: '2234567890', payroll_number: 'P1' });
+const details = () => ({
+  name: 'Nat New',
+  phone: '07700 900123',
+  cis_status: 'gross',
+  utr: '2234567890',
+  payroll_number: 'P1',
+});
 const newPerson = () => ({ id: randomUUID(), ...details(), email: anEmail(), role: 'worker', hourly_rate_pence: 1850 });
 const newGang = ({ callers }) => ({ name: 'Gang C', supervisor_id: callers.office.id, member_ids: [callers.admin.id] });
 
@@ -33,10 +39,16 @@ export default {
       body: caller === admin ? { ...newPerson(), id: undefined, active: false, rate_from: '2025-01-01' } : details(),
     }),
   ],
-  'PUT /users/:id/day-off': [IN_CHARGE, ({ colleague }) => ({ id: colleague.id, body: { date: freeDay(), off: true } })],
+  'PUT /users/:id/day-off': [
+    IN_CHARGE,
+    ({ colleague }) => ({ id: colleague.id, body: { date: freeDay(), off: true } }),
+  ],
   'GET /gangs': [APPROVERS, () => ({ query: page })],
   'POST /gangs': [OFFICE, (firm) => ({ body: { id: randomUUID(), ...newGang(firm) } })],
-  'PATCH /gangs/:id': [OFFICE, async (firm) => ({ id: (await firm.admin.post('/gangs', newGang(firm))).id, body: newGang(firm) })],
+  'PATCH /gangs/:id': [
+    OFFICE,
+    async (firm) => ({ id: (await firm.admin.post('/gangs', newGang(firm))).id, body: newGang(firm) }),
+  ],
 
   'POST /clock-entries': [
     [...CONCERNED, 'leaver'],
@@ -45,7 +57,14 @@ export default {
       const fix = { in_lat: 53.8, in_lng: -1.55, in_accuracy_m: 12 };
       const missed = { out_at: at('16:00', date), break_minutes: 30, reason: 'No signal' };
       return {
-        body: tap(job, at('08:00', date), { user_id: subject.id, activity: null, note: 'Wet', sent_at: new Date().toJSON(), ...fix, ...missed }),
+        body: tap(job, at('08:00', date), {
+          user_id: subject.id,
+          activity: null,
+          note: 'Wet',
+          sent_at: new Date().toJSON(),
+          ...fix,
+          ...missed,
+        }),
       };
     },
   ],
@@ -53,7 +72,14 @@ export default {
     [...CONCERNED, 'leaver'],
     async ({ subject, job }) => {
       const entry = await clockIn(subject, job, at('08:00', freeDay()));
-      const more = { out_lat: 53.8, out_lng: -1.55, break_minutes: 30, note: 'Wet', claimed: false, sent_at: new Date().toJSON() };
+      const more = {
+        out_lat: 53.8,
+        out_lng: -1.55,
+        break_minutes: 30,
+        note: 'Wet',
+        claimed: false,
+        sent_at: new Date().toJSON(),
+      };
       return { id: entry.id, body: { out_at: at('16:00', entry.work_date), ...more } };
     },
   ],
@@ -61,7 +87,17 @@ export default {
     STAFF,
     async (firm) => {
       const date = await colleagueDay(firm);
-      return { query: { ...page, user_id: firm.colleague.id, job_id: firm.job.id, gang_id: firm.gang.id, status: 'approved', from: date, to: date } };
+      return {
+        query: {
+          ...page,
+          user_id: firm.colleague.id,
+          job_id: firm.job.id,
+          gang_id: firm.gang.id,
+          status: 'approved',
+          from: date,
+          to: date,
+        },
+      };
     },
   ],
   'GET /clock-entries/:id': [CONCERNED, async (firm) => ({ id: (await submitted(firm)).id })],
@@ -69,11 +105,23 @@ export default {
     CONCERNED,
     async (firm) => {
       const entry = await rejected(firm);
-      return decision(entry, { reason: 'Checked', in_at: entry.in_at, out_at: entry.out_at, break_minutes: 30, job_id: firm.job.id });
+      return decision(entry, {
+        reason: 'Checked',
+        in_at: entry.in_at,
+        out_at: entry.out_at,
+        break_minutes: 30,
+        job_id: firm.job.id,
+      });
     },
   ],
-  'POST /clock-entries/:id/approve': [IN_CHARGE, async (firm) => decision(await submitted(firm), { job_id: firm.job.id })],
-  'POST /clock-entries/:id/reject': [IN_CHARGE, async (firm) => decision(await submitted(firm), { reason: 'Left early' })],
+  'POST /clock-entries/:id/approve': [
+    IN_CHARGE,
+    async (firm) => decision(await submitted(firm), { job_id: firm.job.id }),
+  ],
+  'POST /clock-entries/:id/reject': [
+    IN_CHARGE,
+    async (firm) => decision(await submitted(firm), { reason: 'Left early' }),
+  ],
   'POST /clock-entries/:id/dismiss': [CONCERNED, async (firm) => decision(await rejected(firm))],
   'GET /clock-plan': [STAFF, () => ({ query: { whole_company: true } })],
   'GET /audit-events': [CONCERNED, async (firm) => ({ query: { ...page, entity_id: (await approved(firm)).id } })],
@@ -84,8 +132,14 @@ export default {
     async (firm) => ({ query: { week: (await approved(firm)).work_date, user_id: firm.subject.id } }),
   ],
   'GET /timesheets/pending': [APPROVERS],
-  'GET /timesheets/board': [APPROVERS, async (firm) => ({ query: { ...page, week: await colleagueDay(firm), tab: 'approved' } })],
-  'GET /timesheets/exceptions': [APPROVERS, async (firm) => ({ query: { week: (await submitted(firm, { sent_at: at('08:00') })).work_date } })],
+  'GET /timesheets/board': [
+    APPROVERS,
+    async (firm) => ({ query: { ...page, week: await colleagueDay(firm), tab: 'approved' } }),
+  ],
+  'GET /timesheets/exceptions': [
+    APPROVERS,
+    async (firm) => ({ query: { week: (await submitted(firm, { sent_at: at('08:00') })).work_date } }),
+  ],
   'POST /timesheets/approve': [
     APPROVERS,
     async (firm) => {
@@ -93,7 +147,10 @@ export default {
       return { body: { entries: [{ id, version }] } };
     },
   ],
-  'GET /timesheets/export': [STAFF, async (firm) => ({ query: { from: '2021-01-01', to: await colleagueDay(firm), detail: true } })],
+  'GET /timesheets/export': [
+    STAFF,
+    async (firm) => ({ query: { from: '2021-01-01', to: await colleagueDay(firm), detail: true } }),
+  ],
   'GET /pay-runs': [OFFICE, () => ({ query: page })],
   'GET /pay-runs/preview': [OFFICE, () => ({ query: { to: '2025-01-01' } })],
   'POST /pay-runs': [OFFICE, async (firm) => ({ body: await payRun(firm) })],

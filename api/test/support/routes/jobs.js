@@ -36,7 +36,10 @@ const spare = (kind, values, more) => async (firm) => {
   return { id: (await firm.admin.post(`/jobs/${job.id}/${kind}`, { gang_id: firm.gang.id, ...values })).id, ...more };
 };
 
-const madePayment = (more) => async (firm) => ({ id: (await firm.admin.post('/cis/payments', payment(firm))).id, ...more });
+const madePayment = (more) => async (firm) => ({
+  id: (await firm.admin.post('/cis/payments', payment(firm))).id,
+  ...more,
+});
 
 export default {
   'GET /jobs': [STAFF, () => ({ query: { ...page, stage: 'lead', search: 'Mill', archived: false } })],
@@ -49,7 +52,10 @@ export default {
   'POST /jobs/:id/restore': [OFFICE, spareJob()],
 
   'GET /jobs/:id/assignments': [ON_THE_JOB, theJob({ query: page })],
-  'POST /jobs/:id/assignments': [OFFICE, (firm) => spareJob({ body: { id: randomUUID(), gang_id: firm.gang.id, ...assignment } })(firm)],
+  'POST /jobs/:id/assignments': [
+    OFFICE,
+    (firm) => spareJob({ body: { id: randomUUID(), gang_id: firm.gang.id, ...assignment } })(firm),
+  ],
   'PUT /assignments/:id': [OFFICE, spare('assignments', assignment, { body: assignment })],
   'DELETE /assignments/:id': [OFFICE, spare('assignments', assignment)],
 
@@ -71,14 +77,19 @@ export default {
     ON_THE_JOB,
     async (firm) => {
       const log = await firm.caller.post('/site-logs', siteLog(firm));
-      return { body: { id: randomUUID(), type: 'photo', site_log_id: log.id, vehicle_id: '', signer_name: '', duration_s: '' }, file: jpeg() };
+      return {
+        body: { id: randomUUID(), type: 'photo', site_log_id: log.id, vehicle_id: '', signer_name: '', duration_s: '' },
+        file: jpeg(),
+      };
     },
   ],
   'GET /attachments/:id': [
     ON_THE_JOB,
     async (firm) => {
       const log = await firm.colleague.post('/site-logs', siteLog(firm));
-      return { id: (await firm.colleague.post('/attachments', uploadOf(jpeg(), { type: 'photo', site_log_id: log.id }))).id };
+      return {
+        id: (await firm.colleague.post('/attachments', uploadOf(jpeg(), { type: 'photo', site_log_id: log.id }))).id,
+      };
     },
   ],
 

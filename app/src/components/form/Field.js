@@ -1,7 +1,7 @@
 import { Minus, Plus } from 'lucide-react-native';
 import { useState } from 'react';
 import styled from 'styled-components/native';
-import { refusalOf } from '../../../../rules/refusal.js';
+import { refusalOf } from '../../../../rules/basics/refusal.js';
 import { colours, fonts, sizes } from '../../utils/theme';
 import { IconButton } from '../IconButton';
 import { Across } from '../Layout';
@@ -45,10 +45,18 @@ export const Field = ({ name, label, hint, kind = 'text', onValue, ...inputProps
           {...inputProps}
         />
         {step && (
-          <IconButton Icon={Minus} label={`${label}: a ${step.unit} ${step.words?.[0] ?? 'earlier'}`} onPress={() => change(step.by(value, -1))} />
+          <IconButton
+            Icon={Minus}
+            label={`${label}: a ${step.unit} ${step.words?.[0] ?? 'earlier'}`}
+            onPress={() => change(step.by(value, -1))}
+          />
         )}
         {step && (
-          <IconButton Icon={Plus} label={`${label}: a ${step.unit} ${step.words?.[1] ?? 'later'}`} onPress={() => change(step.by(value, 1))} />
+          <IconButton
+            Icon={Plus}
+            label={`${label}: a ${step.unit} ${step.words?.[1] ?? 'later'}`}
+            onPress={() => change(step.by(value, 1))}
+          />
         )}
       </Box>
     </Labelled>

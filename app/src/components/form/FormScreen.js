@@ -9,7 +9,13 @@ import { Screen } from '../Screen';
 import { FormContext } from './context';
 import { useForm } from './useForm';
 
-const DISCARD = { title: 'Leave without saving?', message: 'What you typed will be lost.', yes: 'Leave', no: 'Keep editing', danger: true };
+const DISCARD = {
+  title: 'Leave without saving?',
+  message: 'What you typed will be lost.',
+  yes: 'Leave',
+  no: 'Keep editing',
+  danger: true,
+};
 
 /**
  * A screen that is one form (see `useForm`). Save is in the header, unless `submitLabel` names a big button instead.

@@ -18,7 +18,19 @@ import { Labelled } from './Labelled';
  * Chooses from a long list. `options` are { id, title, detail? }, and `list` is the query that they came from.
  * With `onSearch` the server does the searching. `many` makes the value an array; `optional` lets a second tap clear it.
  */
-export const PickerField = ({ name, label, hint, list, options, onSearch, onPick, many, optional, initialTitle, emptyMessage }) => {
+export const PickerField = ({
+  name,
+  label,
+  hint,
+  list,
+  options,
+  onSearch,
+  onPick,
+  many,
+  optional,
+  initialTitle,
+  emptyMessage,
+}) => {
   const { value, error, change } = useBinding(name, label);
   const [search, setSearch] = useState(null);
   const [lastTitle, setLastTitle] = useState(initialTitle);
@@ -55,9 +67,16 @@ export const PickerField = ({ name, label, hint, list, options, onSearch, onPick
           </Padded>
           <PagedList
             list={list}
-            rows={onSearch ? options : options.filter((option) => option.title.toLowerCase().includes(search.trim().toLowerCase()))}
+            rows={
+              onSearch
+                ? options
+                : options.filter((option) => option.title.toLowerCase().includes(search.trim().toLowerCase()))
+            }
             extraData={value}
-            empty={{ title: search ? 'Nothing matches' : 'Nothing to choose from', message: search ? null : emptyMessage }}
+            empty={{
+              title: search ? 'Nothing matches' : 'Nothing to choose from',
+              message: search ? null : emptyMessage,
+            }}
             renderRow={({ id, title, detail }) => (
               <TickRow
                 title={title}

@@ -15,5 +15,9 @@ export const useBinding = (name, label, problem) => {
     return () => fields.delete(name);
   }, [fields, name, label, problem]);
   const error = getIn(form.errors, name);
-  return { value: getIn(form.values, name), error: typeof error === 'string' ? error : null, change: (value) => form.change(name, value) };
+  return {
+    value: getIn(form.values, name),
+    error: typeof error === 'string' ? error : null,
+    change: (value) => form.change(name, value),
+  };
 };

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
-import { twoPlaces } from '../../../../rules/money.js';
-import { addDays, today } from '../../../../rules/time.js';
-import { readCoordinates, readDate, readMoney, readNumber, readTime } from '../../../../rules/typed.js';
+import { twoPlaces } from '../../../../rules/basics/money.js';
+import { addDays, today } from '../../../../rules/basics/time.js';
+import { readCoordinates, readDate, readMoney, readNumber, readTime } from '../../../../rules/basics/typed.js';
 import { dayName } from '../../utils/format';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };

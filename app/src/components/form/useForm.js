@@ -1,7 +1,7 @@
 import { getIn, setIn, useFormik } from 'formik';
 import { useRef, useState } from 'react';
-import { Refusal } from '../../../../rules/refusal.js';
-import { problemsIn } from '../../../../rules/schemas/fields.js';
+import { Refusal } from '../../../../rules/basics/refusal.js';
+import { problemsIn } from '../../../../rules/basics/fields.js';
 
 /**
  * Formik, checked by the same zod schema as the route. Values are clean (pence, ISO dates); a field whose text cannot be read
@@ -31,11 +31,23 @@ export const useForm = ({ initial, schema, toRequest = (values) => values, onSav
     }
   };
 
-  const formik = useFormik({ initialValues: initial, onSubmit: submit, validateOnChange: false, validateOnBlur: false });
+  const formik = useFormik({
+    initialValues: initial,
+    onSubmit: submit,
+    validateOnChange: false,
+    validateOnBlur: false,
+  });
   const change = (name, value) => {
     formik.setFieldValue(name, value);
     if (getIn(formik.errors, name)) formik.setFieldError(name, undefined);
   };
   const isChanged = formik.dirty || [...fields.values()].some((field) => field.problem);
-  return { ...formik, fields, failure, change, isChanged, submit: () => (formik.isSubmitting ? null : formik.submitForm()) };
+  return {
+    ...formik,
+    fields,
+    failure,
+    change,
+    isChanged,
+    submit: () => (formik.isSubmitting ? null : formik.submitForm()),
+  };
 };

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { taxMonthOf } from '../../../../rules/cis.js';
-import { date } from '../../../../rules/schemas/fields.js';
-import { addDays, today } from '../../../../rules/time.js';
+import { taxMonthOf } from '../../../../rules/cis/cis.js';
+import { date } from '../../../../rules/basics/fields.js';
+import { addDays, today } from '../../../../rules/basics/time.js';
 import { Screen } from '../../components/Screen';
 import { Stepper } from '../../components/Stepper';
 import { optionsFrom } from '../../utils/format';

@@ -1,6 +1,6 @@
-import { deductionFor } from '../../../../rules/cis.js';
-import { refusalOf } from '../../../../rules/refusal.js';
-import { pence } from '../../../../rules/schemas/fields.js';
+import { deductionFor } from '../../../../rules/cis/cis.js';
+import { refusalOf } from '../../../../rules/basics/refusal.js';
+import { pence } from '../../../../rules/basics/fields.js';
 import { Banner } from '../../components/Banner';
 import { useFormState } from '../../components/form/context';
 import { Card } from '../../components/Layout';
@@ -13,7 +13,8 @@ export const DeductionPreview = () => {
   const { values } = useFormState();
   const person = usePeople().rows.find((each) => each.id === values.user_id);
   const amounts = { gross_pence: values.gross_pence, materials_pence: values.materials_pence ?? 0 };
-  if (!person || !pence.safeParse(amounts.gross_pence).success) return <Small>Choose who was paid and type the gross to see the deduction.</Small>;
+  if (!person || !pence.safeParse(amounts.gross_pence).success)
+    return <Small>Choose who was paid and type the gross to see the deduction.</Small>;
 
   const refusal = refusalOf(() => deductionFor(person, amounts));
   if (refusal) return <Banner message={refusal.message} />;
@@ -21,7 +22,9 @@ export const DeductionPreview = () => {
   return (
     <Card role="group" aria-label="To be recorded" aria-live="polite">
       <Figures of={{ ...amounts, ...deduction }} rate={`${deduction.rate_pct}%`} />
-      {!person.utr && <Small>{person.name} has no UTR in Workforce, so this payment will be recorded without one.</Small>}
+      {!person.utr && (
+        <Small>{person.name} has no UTR in Workforce, so this payment will be recorded without one.</Small>
+      )}
     </Card>
   );
 };

@@ -1,4 +1,4 @@
-import { pounds } from '../../../../rules/money.js';
+import { pounds } from '../../../../rules/basics/money.js';
 import { Across, Column } from '../../components/Layout';
 import { Body } from '../../components/Type';
 

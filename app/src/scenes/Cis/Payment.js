@@ -15,7 +15,9 @@ export const Payment = ({ navigation, route }) => {
       <Loaded query={useCisPayment(id)}>
         {(payment) => (
           <>
-            {Boolean(payment.void_reason) && <Banner tone="danger" title="Void, and left out of the summary" message={payment.void_reason} />}
+            {Boolean(payment.void_reason) && (
+              <Banner tone="danger" title="Void, and left out of the summary" message={payment.void_reason} />
+            )}
             <Detail label="Subcontractor" value={payment.name} />
             <Detail label="UTR" value={payment.utr ?? 'None when this was recorded'} />
             <Detail label="Paid on" value={fullDate(payment.paid_on)} />
@@ -23,7 +25,13 @@ export const Payment = ({ navigation, route }) => {
             <Card>
               <Figures of={payment} rate={`${payment.rate_pct}%`} />
             </Card>
-            {!payment.void_reason && <Button label="Void this payment" look="danger" onPress={() => navigation.navigate('CisVoidForm', { id })} />}
+            {!payment.void_reason && (
+              <Button
+                label="Void this payment"
+                look="danger"
+                onPress={() => navigation.navigate('CisVoidForm', { id })}
+              />
+            )}
           </>
         )}
       </Loaded>

@@ -1,6 +1,6 @@
-import { isSubcontractor } from '../../../../rules/cis.js';
-import { newCisPayment } from '../../../../rules/schemas/cis.js';
-import { today } from '../../../../rules/time.js';
+import { isSubcontractor } from '../../../../rules/cis/cis.js';
+import { newCisPayment } from '../../../../rules/cis/schemas.js';
+import { today } from '../../../../rules/basics/time.js';
 import { Field } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useCisActions } from '../../queries/cis';
@@ -16,10 +16,20 @@ export const PaymentForm = ({ navigation }) => (
     onSave={useCisActions().record}
     onSaved={(payment) => navigation.popTo('Cis', { date: payment.paid_on })}
   >
-    <PersonField name="user_id" label="Subcontractor" only={isSubcontractor} emptyMessage="Give someone a CIS status in Workforce first." />
+    <PersonField
+      name="user_id"
+      label="Subcontractor"
+      only={isSubcontractor}
+      emptyMessage="Give someone a CIS status in Workforce first."
+    />
     <Field name="paid_on" label="Paid on" kind="date" />
     <Field name="gross_pence" label="Gross" kind="money" hint="Labour and materials, without VAT." />
-    <Field name="materials_pence" label="Materials" kind="money" hint="The part of the gross that paid for materials, if any." />
+    <Field
+      name="materials_pence"
+      label="Materials"
+      kind="money"
+      hint="The part of the gross that paid for materials, if any."
+    />
     <DeductionPreview />
     <JobField optional name="job_id" label="Job (optional)" />
   </FormScreen>

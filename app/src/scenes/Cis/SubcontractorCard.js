@@ -1,4 +1,4 @@
-import { pounds } from '../../../../rules/money.js';
+import { pounds } from '../../../../rules/basics/money.js';
 import { Chip } from '../../components/Chip';
 import { Across, Card } from '../../components/Layout';
 import { Small, Strong } from '../../components/Type';
@@ -13,8 +13,8 @@ export const SubcontractorCard = ({ row }) => (
     </Across>
     <Figures of={row} rate={ratesOf(row)} />
     <Small>
-      For the return: {wholePounds(row.return_gross_pence)} gross, {wholePounds(row.return_materials_pence)} materials, {pounds(row.deduction_pence)}{' '}
-      deducted
+      For the return: {wholePounds(row.return_gross_pence)} gross, {wholePounds(row.return_materials_pence)} materials,{' '}
+      {pounds(row.deduction_pence)} deducted
     </Small>
   </Card>
 );

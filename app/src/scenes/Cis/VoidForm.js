@@ -1,4 +1,4 @@
-import { cisVoiding } from '../../../../rules/schemas/cis.js';
+import { cisVoiding } from '../../../../rules/cis/schemas.js';
 import { Field } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
 import { Body } from '../../components/Type';
@@ -14,7 +14,9 @@ export const VoidForm = ({ route }) => {
       initial={{}}
       onSave={(values) => voidPayment(route.params.id, values)}
     >
-      <Body tone="muted">It stays on record, and leaves the summary. This cannot be undone: record the right payment afterwards.</Body>
+      <Body tone="muted">
+        It stays on record, and leaves the summary. This cannot be undone: record the right payment afterwards.
+      </Body>
       <Field name="reason" label="Reason" kind="long" />
     </FormScreen>
   );

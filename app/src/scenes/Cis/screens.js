@@ -1,5 +1,5 @@
 import { PoundSterling } from 'lucide-react-native';
-import { OFFICE } from '../../../../rules/roles.js';
+import { OFFICE } from '../../../../rules/basics/roles.js';
 import { Cis } from './Cis';
 import { Payment } from './Payment';
 import { PaymentForm } from './PaymentForm';

@@ -1,5 +1,5 @@
 import escapeHtml from 'validator/lib/escape.js';
-import { pounds } from '../../../../rules/money.js';
+import { pounds } from '../../../../rules/basics/money.js';
 import { colours } from '../../utils/theme';
 import { dueNotice, fileName, monthName, NIL_MONTH, ratesOf, ROUNDING, wholePounds } from './wording';
 

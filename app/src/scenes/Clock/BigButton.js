@@ -17,7 +17,13 @@ export const BigButton = ({ label, fill, onPress, children }) => {
   });
 
   return (
-    <Pressable role="button" aria-label={label} disabled={resting} onPress={press} style={({ pressed }) => pressed && PRESSED}>
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={resting}
+      onPress={press}
+      style={({ pressed }) => pressed && PRESSED}
+    >
       <Ring>
         <Disc $fill={fill}>
           {children}

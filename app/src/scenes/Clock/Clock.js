@@ -1,4 +1,4 @@
-import { isApprover, isOffice } from '../../../../rules/roles.js';
+import { isApprover, isOffice } from '../../../../rules/basics/roles.js';
 import { Button } from '../../components/Button';
 import { Detail } from '../../components/Detail';
 import { Across } from '../../components/Layout';
@@ -19,18 +19,32 @@ export const Clock = ({ navigation }) => {
   const nextPlaces = working ? placesAfter(clock.places, open) : [];
 
   return (
-    <Screen title="Clock" action={isApprover(me) && { label: 'Clock my gang', onPress: () => navigation.navigate('GangClock') }}>
+    <Screen
+      title="Clock"
+      action={isApprover(me) && { label: 'Clock my gang', onPress: () => navigation.navigate('GangClock') }}
+    >
       <ClockPanel clock={clock} />
       <Across $wrap>
         {nextPlaces.length > 0 && <MoveButton places={nextPlaces} onMove={clock.clockOut} />}
-        {(working || (!open && Boolean(clock.place))) && <NoteButton note={draft.note} onChange={(note) => clock.changeDraft({ note })} />}
+        {(working || (!open && Boolean(clock.place))) && (
+          <NoteButton note={draft.note} onChange={(note) => clock.changeDraft({ note })} />
+        )}
       </Across>
       <Detail label="Note for your next tap" value={draft.note} />
       <WeekSoFar entries={clock.entries} date={clock.plan.date} now={clock.plan.now} />
       <Across $wrap>
         <Button grow look="quiet" label="Add a missed shift" onPress={() => navigation.navigate('MissedShift')} />
-        {working && <Button grow look="quiet" label="I finished earlier" onPress={() => navigation.navigate('FinishForm', { id: open.id })} />}
-        {isOffice(me) && <Button grow look="quiet" label="Clock in on any job" onPress={() => navigation.navigate('OverrideForm')} />}
+        {working && (
+          <Button
+            grow
+            look="quiet"
+            label="I finished earlier"
+            onPress={() => navigation.navigate('FinishForm', { id: open.id })}
+          />
+        )}
+        {isOffice(me) && (
+          <Button grow look="quiet" label="Clock in on any job" onPress={() => navigation.navigate('OverrideForm')} />
+        )}
       </Across>
     </Screen>
   );

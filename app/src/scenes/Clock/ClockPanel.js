@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { LogIn } from 'lucide-react-native';
 import styled from 'styled-components/native';
-import { placeOf } from '../../../../rules/shifts.js';
+import { placeOf } from '../../../../rules/hours/shifts.js';
 import { Choices } from '../../components/Choices';
 import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Layout';
@@ -18,9 +18,24 @@ import { SyncStatus } from './SyncStatus';
 const buttonFor = (clock, navigation) => {
   const { open } = clock;
   if (clock.forgotten)
-    return { label: 'When did you finish?', fill: colours.rust, onPress: () => navigation.navigate('FinishForm', { id: open.id }) };
-  if (open) return { label: 'Clock out', fill: colours.red, onPress: () => clock.clockOut(), children: <Elapsed since={open.in_at} /> };
-  return { label: 'Clock in', fill: colours.brand, onPress: clock.clockIn, children: <LogIn size={44} color={colours.onBrand} /> };
+    return {
+      label: 'When did you finish?',
+      fill: colours.rust,
+      onPress: () => navigation.navigate('FinishForm', { id: open.id }),
+    };
+  if (open)
+    return {
+      label: 'Clock out',
+      fill: colours.red,
+      onPress: () => clock.clockOut(),
+      children: <Elapsed since={open.in_at} />,
+    };
+  return {
+    label: 'Clock in',
+    fill: colours.brand,
+    onPress: clock.clockIn,
+    children: <LogIn size={44} color={colours.onBrand} />,
+  };
 };
 
 /** The job, the big button and where the taps have got to. `clock` is from `useMyClock`. */
@@ -56,11 +71,20 @@ export const ClockPanel = ({ clock }) => {
       <BigButton {...buttonFor(clock, navigation)} />
       <SyncStatus whenSent={when && !clock.forgotten && 'Sent · the office has it'} />
       {!open && places.length > 1 && (
-        <Choices centred label="Where are you?" options={placeOptions(places)} value={place.id} onChange={clock.choose} />
+        <Choices
+          centred
+          label="Where are you?"
+          options={placeOptions(places)}
+          value={place.id}
+          onChange={clock.choose}
+        />
       )}
       {!open && <Small centred>Location is read only at a tap, as proof of site.</Small>}
       {Boolean(open) && !clock.forgotten && (
-        <BreakChoices value={clock.draft.break_minutes} onChange={(minutes) => clock.changeDraft({ break_minutes: minutes })} />
+        <BreakChoices
+          value={clock.draft.break_minutes}
+          onChange={(minutes) => clock.changeDraft({ break_minutes: minutes })}
+        />
       )}
     </Centred>
   );

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { sortBy } from '../../../../rules/collections.js';
+import { sortBy } from '../../../../rules/basics/collections.js';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Choices } from '../../components/Choices';
@@ -28,10 +28,13 @@ export const CrewList = ({ plan, gang, mode }) => {
   const atWork = crew.find((person) => person.open?.job_id && !person.forgotten)?.open;
   const places = plan.placesOf([gang.id]);
   // Fixed when the list opens, so that the destination does not slide on to the next stop once the gang has moved.
-  const [placeId, setPlaceId] = useState(() => (mode === 'move' ? placesAfter(places, atWork)[0]?.id : placeIdOf(atWork)));
+  const [placeId, setPlaceId] = useState(() =>
+    mode === 'move' ? placesAfter(places, atWork)[0]?.id : placeIdOf(atWork),
+  );
   const place = places.find((each) => each.id === placeId) ?? places[0];
 
-  const applies = ({ open, forgotten }) => (mode === 'in' ? !open : Boolean(open) && !forgotten && (mode === 'out' || placeIdOf(open) !== place?.id));
+  const applies = ({ open, forgotten }) =>
+    mode === 'in' ? !open : Boolean(open) && !forgotten && (mode === 'out' || placeIdOf(open) !== place?.id);
   const ticked = crew.filter((person) => applies(person) && !unticked.includes(person.id));
   const tick = (id, on) => setUnticked(on ? unticked.filter((other) => other !== id) : [...unticked, id]);
 

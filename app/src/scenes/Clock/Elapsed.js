@@ -1,5 +1,5 @@
 import styled from 'styled-components/native';
-import { hoursAndMinutes, toMs } from '../../../../rules/time.js';
+import { hoursAndMinutes, toMs } from '../../../../rules/basics/time.js';
 import { Strong } from '../../components/Type';
 import { fonts } from '../../utils/theme';
 import { useNow } from '../../utils/useNow';

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
-import { clockOutTap } from '../../../../rules/schemas/entries.js';
-import { placeOf } from '../../../../rules/shifts.js';
+import { clockOutTap } from '../../../../rules/hours/schemas.js';
+import { placeOf } from '../../../../rules/hours/shifts.js';
 import { EmptyState } from '../../components/EmptyState';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TickField } from '../../components/form/TickField';
@@ -42,7 +42,8 @@ export const FinishForm = ({ route }) => {
     if (mine) clear();
   };
   // Finishing now is a tap like any other, so it has no typed finish.
-  const toRequest = (values) => (values.finishing_now ? { break_minutes: values.break_minutes } : readShift(values, entry));
+  const toRequest = (values) =>
+    values.finishing_now ? { break_minutes: values.break_minutes } : readShift(values, entry);
   return (
     <FormScreen
       title={`When did ${mine ? 'you' : firstName(entry.user_name)} finish?`}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { inChargeOf } from '../../../../rules/roles.js';
+import { inChargeOf } from '../../../../rules/basics/roles.js';
 import { Choices } from '../../components/Choices';
 import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
@@ -20,14 +20,17 @@ export const GangClock = () => {
   const [chosenId, chooseGang] = useState(null);
   const [mode, setMode] = useState('in');
   const gangs = plan.gangs.filter((gang) => inChargeOf(me, gang.id));
-  const gang = gangs.find((each) => each.id === chosenId) ?? gangs.find((each) => each.supervisor_id === me.id) ?? gangs[0];
+  const gang =
+    gangs.find((each) => each.id === chosenId) ?? gangs.find((each) => each.supervisor_id === me.id) ?? gangs[0];
   const options = gangs.map((each) => ({ value: each.id, label: each.name }));
 
   return (
     <Screen
       title="Clock my gang"
       tabs={{ options: MODES, value: mode, onChange: setMode }}
-      pinned={gangs.length > 1 && <Choices scrolls label="Gang" options={options} value={gang.id} onChange={chooseGang} />}
+      pinned={
+        gangs.length > 1 && <Choices scrolls label="Gang" options={options} value={gang.id} onChange={chooseGang} />
+      }
     >
       <Loaded query={plan.query}>
         {() =>

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { v4 as uuid } from 'uuid';
-import { stopsOn } from '../../../../rules/rota.js';
-import { clockInTap } from '../../../../rules/schemas/entries.js';
-import { placeOf } from '../../../../rules/shifts.js';
+import { stopsOn } from '../../../../rules/rota/rota.js';
+import { clockInTap } from '../../../../rules/hours/schemas.js';
+import { placeOf } from '../../../../rules/hours/shifts.js';
 import { EditOrCreate } from '../../components/form/EditOrCreate';
 import { FormScreen } from '../../components/form/FormScreen';
 import { toast } from '../../components/prompts';
 import { useClocking } from '../../queries/clocking';
 import { useClockPlan } from '../../queries/clockPlan';
 import { useMe } from '../../queries/core';
-import { ReasonField } from '../Timesheets/ReasonField';
+import { ReasonField } from '../../components/form/ReasonField';
 import { ShiftFields } from '../Timesheets/ShiftFields';
 import { readShift, shiftAsTyped } from '../Timesheets/shiftTimes';
 import { PlaceField } from './PlaceField';
@@ -57,7 +57,14 @@ export const MissedShift = ({ route }) => {
             job_id: placeIdOf(place),
             ...(refused ? shiftAsTyped(refused) : { date, break_minutes: 0 }),
           }}
-          toRequest={(values) => ({ id, user_id: values.user_id, reason: values.reason, note: refused?.note, ...where, ...readShift(values) })}
+          toRequest={(values) => ({
+            id,
+            user_id: values.user_id,
+            reason: values.reason,
+            note: refused?.note,
+            ...where,
+            ...readShift(values),
+          })}
           onSave={save}
           submitLabel="Send for approval"
         >

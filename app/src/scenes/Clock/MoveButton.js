@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { placeOf } from '../../../../rules/shifts.js';
+import { placeOf } from '../../../../rules/hours/shifts.js';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 
@@ -15,7 +15,12 @@ export const MoveButton = ({ places, onMove }) => {
       {choosing && (
         <BottomSheet title="Where to?" onClose={() => setChoosing(false)}>
           {places.map((place, index) => (
-            <Button key={place.id} look={index ? 'secondary' : 'primary'} label={placeOf(place)} onPress={() => move(place)} />
+            <Button
+              key={place.id}
+              look={index ? 'secondary' : 'primary'}
+              label={placeOf(place)}
+              onPress={() => move(place)}
+            />
           ))}
         </BottomSheet>
       )}

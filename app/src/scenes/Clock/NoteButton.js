@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { LIMITS } from '../../../../rules/limits.js';
-import { clockOutTap } from '../../../../rules/schemas/entries.js';
+import { LIMITS } from '../../../../rules/basics/limits.js';
+import { clockOutTap } from '../../../../rules/hours/schemas.js';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/form/Field';
@@ -18,7 +18,15 @@ export const NoteButton = ({ note, onChange }) => {
       {writing && (
         <BottomSheet title="Note" onClose={close}>
           <InlineForm schema={schema} initial={{ note }} onSave={close} submitLabel="Done">
-            <Field name="note" label="Note" kind="long" hint="It goes with your next tap." autoFocus maxLength={LIMITS.note} onValue={onChange} />
+            <Field
+              name="note"
+              label="Note"
+              kind="long"
+              hint="It goes with your next tap."
+              autoFocus
+              maxLength={LIMITS.note}
+              onValue={onChange}
+            />
           </InlineForm>
         </BottomSheet>
       )}

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import * as z from 'zod';
-import { invalid } from '../../../../rules/refusal.js';
-import { id, name, note } from '../../../../rules/schemas/fields.js';
+import { invalid } from '../../../../rules/basics/refusal.js';
+import { id, name, note } from '../../../../rules/basics/fields.js';
 import { FormScreen } from '../../components/form/FormScreen';
 import { toast } from '../../components/prompts';
 import { Body } from '../../components/Type';
 import { useClocking } from '../../queries/clocking';
 import { useClockPlan } from '../../queries/clockPlan';
 import { useMe } from '../../queries/core';
-import { ReasonField } from '../Timesheets/ReasonField';
+import { ReasonField } from '../../components/form/ReasonField';
 import { PlaceField } from './PlaceField';
 import { WhoField } from './WhoField';
 
@@ -23,7 +23,8 @@ export const OverrideForm = ({ route }) => {
 
   const save = ({ user_id: userId, reason }) => {
     const person = plan.people.find((each) => each.id === userId) ?? { id: userId };
-    if (plan.openEntryOf(userId)) throw invalid(`${person.name} is already clocked in. Clock them out first.`, 'user_id');
+    if (plan.openEntryOf(userId))
+      throw invalid(`${person.name} is already clocked in. Clock them out first.`, 'user_id');
     clockIn([person], place, { reason });
     toast('Pending · saved on this phone');
   };
@@ -36,7 +37,10 @@ export const OverrideForm = ({ route }) => {
       onSave={save}
       submitLabel="Clock in now"
     >
-      <Body tone="muted">The office can clock someone in on a job that their gang is not assigned to. The reason goes in the entry’s history.</Body>
+      <Body tone="muted">
+        The office can clock someone in on a job that their gang is not assigned to. The reason goes in the entry’s
+        history.
+      </Body>
       <WhoField plan={plan} />
       <PlaceField plan={plan} onPlace={setPlace} />
       <ReasonField label="Reason" common={REASONS} />

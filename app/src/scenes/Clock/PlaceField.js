@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { byId } from '../../../../rules/collections.js';
-import { ACTIVITIES } from '../../../../rules/shifts.js';
+import { byId } from '../../../../rules/basics/collections.js';
+import { ACTIVITIES } from '../../../../rules/hours/shifts.js';
 import { PickerField } from '../../components/form/PickerField';
 import { useMe } from '../../queries/core';
 import { useJobs } from '../../queries/jobs';

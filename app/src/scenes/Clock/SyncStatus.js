@@ -13,7 +13,11 @@ export const SyncStatus = ({ whenSent }) => {
   const states = outbox.items.filter(isClockItem).map((item) => item.state);
   const openOutbox = () => navigation.navigate('Outbox');
   const status =
-    (states.includes('failed') && { label: 'Saved on this phone · failed, tap to retry', tone: 'danger', onPress: outbox.retry }) ||
+    (states.includes('failed') && {
+      label: 'Saved on this phone · failed, tap to retry',
+      tone: 'danger',
+      onPress: outbox.retry,
+    }) ||
     (states.includes('pending') && { label: 'Pending · saved on this phone', tone: 'warn', onPress: openOutbox }) ||
     (states.includes('refused') && { label: 'Not accepted · tap to sort out', tone: 'danger', onPress: openOutbox }) ||
     (whenSent && { label: whenSent, tone: 'good', onPress: openOutbox });

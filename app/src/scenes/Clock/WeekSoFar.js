@@ -1,6 +1,6 @@
-import { sum } from '../../../../rules/collections.js';
-import { totalMinutes } from '../../../../rules/shifts.js';
-import { hoursAndMinutes, minuteOf, weekStart } from '../../../../rules/time.js';
+import { sum } from '../../../../rules/basics/collections.js';
+import { totalMinutes } from '../../../../rules/hours/shifts.js';
+import { hoursAndMinutes, minuteOf, weekStart } from '../../../../rules/basics/time.js';
 import { Across, Column } from '../../components/Layout';
 import { Heading, Small, Strong } from '../../components/Type';
 import { EntryRow } from '../Timesheets/EntryRow';

@@ -1,4 +1,4 @@
-import { sortBy } from '../../../../rules/collections.js';
+import { sortBy } from '../../../../rules/basics/collections.js';
 import { PickerField } from '../../components/form/PickerField';
 
 /** Picks one of the people that this phone may clock for. Nothing is drawn when that is only its owner. */

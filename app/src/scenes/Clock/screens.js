@@ -1,5 +1,5 @@
 import { HardHat } from 'lucide-react-native';
-import { APPROVERS } from '../../../../rules/roles.js';
+import { APPROVERS } from '../../../../rules/basics/roles.js';
 import { FinishForm } from './FinishForm';
 import { GangClock } from './GangClock';
 import { MissedShift } from './MissedShift';

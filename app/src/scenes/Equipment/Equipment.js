@@ -18,9 +18,19 @@ export const Equipment = ({ navigation }) => {
       title="Equipment"
       tabs={{ options: TABS, value: tab, onChange: setTab }}
       add={{ label, onPress: () => navigation.navigate(form) }}
-      pinned={<SearchField label={inCatalogue ? 'Search items' : 'Search person or item'} value={search} onChange={setSearch} />}
+      pinned={
+        <SearchField
+          label={inCatalogue ? 'Search items' : 'Search person or item'}
+          value={search}
+          onChange={setSearch}
+        />
+      }
     >
-      {inCatalogue ? <Catalogue search={search} /> : <IssueList key={tab} search={search} returned={tab === 'returned'} />}
+      {inCatalogue ? (
+        <Catalogue search={search} />
+      ) : (
+        <IssueList key={tab} search={search} returned={tab === 'returned'} />
+      )}
     </Screen>
   );
 };

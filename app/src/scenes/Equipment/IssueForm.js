@@ -1,5 +1,5 @@
-import { newIssue } from '../../../../rules/schemas/equipment.js';
-import { today } from '../../../../rules/time.js';
+import { newIssue } from '../../../../rules/equipment/schemas.js';
+import { today } from '../../../../rules/basics/time.js';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -16,7 +16,13 @@ export const IssueForm = ({ navigation }) => {
     <FormScreen title="Issue an item" schema={newIssue} initial={{ qty: 1, issued_on: today() }} onSave={issue}>
       {({ values }) => (
         <>
-          <PickerField name="item_id" label="Item" list={items} options={options} emptyMessage="Add an item to the catalogue first." />
+          <PickerField
+            name="item_id"
+            label="Item"
+            list={items}
+            options={options}
+            emptyMessage="Add an item to the catalogue first."
+          />
           <Button look="quiet" label="Add an item to the catalogue" onPress={() => navigation.navigate('ItemForm')} />
           <PersonField name="user_id" label="Worker" />
           <Field name="qty" label="Quantity" kind="number" inputMode="numeric" selectTextOnFocus />

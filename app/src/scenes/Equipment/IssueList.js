@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { isOffice } from '../../../../rules/roles.js';
+import { isOffice } from '../../../../rules/basics/roles.js';
 import { Chip } from '../../components/Chip';
 import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';

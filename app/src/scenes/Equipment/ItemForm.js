@@ -1,4 +1,4 @@
-import { CATEGORIES, itemChange } from '../../../../rules/schemas/equipment.js';
+import { CATEGORIES, itemChange } from '../../../../rules/equipment/schemas.js';
 import { Button } from '../../components/Button';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { EditOrCreate } from '../../components/form/EditOrCreate';
@@ -10,7 +10,12 @@ import { CATEGORY_LOOKS } from './wording';
 
 const OPTIONS = CATEGORIES.map((value) => ({ value, label: CATEGORY_LOOKS[value].label }));
 
-const REMOVE = { title: 'Remove this item?', message: 'Only an item that was never issued can be removed.', yes: 'Remove', danger: true };
+const REMOVE = {
+  title: 'Remove this item?',
+  message: 'Only an item that was never issued can be removed.',
+  yes: 'Remove',
+  danger: true,
+};
 
 export const ItemForm = ({ navigation, route }) => {
   const id = route.params?.id;
@@ -28,7 +33,12 @@ export const ItemForm = ({ navigation, route }) => {
         >
           <Field name="name" label="Name" />
           <ChoiceField name="category" label="Category" options={OPTIONS} />
-          <Field name="size" label="Size (optional)" kind="capitals" hint="Leave it empty to give the size each time you issue it." />
+          <Field
+            name="size"
+            label="Size (optional)"
+            kind="capitals"
+            hint="Leave it empty to give the size each time you issue it."
+          />
         </FormScreen>
       )}
     </EditOrCreate>

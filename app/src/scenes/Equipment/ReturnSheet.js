@@ -1,5 +1,5 @@
-import { issueReturn } from '../../../../rules/schemas/equipment.js';
-import { today } from '../../../../rules/time.js';
+import { issueReturn } from '../../../../rules/equipment/schemas.js';
+import { today } from '../../../../rules/basics/time.js';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/form/Field';
@@ -10,7 +10,12 @@ import { useEquipmentActions } from '../../queries/equipment';
 import { dotted } from '../../utils/format';
 import { datesOf, whatWasIssued } from './wording';
 
-const REMOVE = { title: 'Remove this record?', message: 'Do this only if it was entered by mistake.', yes: 'Remove', danger: true };
+const REMOVE = {
+  title: 'Remove this record?',
+  message: 'Do this only if it was entered by mistake.',
+  yes: 'Remove',
+  danger: true,
+};
 
 export const ReturnSheet = ({ issue, onClose }) => {
   const { takeBack, removeIssue } = useEquipmentActions();

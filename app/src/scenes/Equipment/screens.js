@@ -1,5 +1,5 @@
 import { HardHat, Wrench } from 'lucide-react-native';
-import { EVERYONE, OFFICE } from '../../../../rules/roles.js';
+import { EVERYONE, OFFICE } from '../../../../rules/basics/roles.js';
 import { Equipment } from './Equipment';
 import { IssuedToMe } from './IssuedToMe';
 import { IssueForm } from './IssueForm';

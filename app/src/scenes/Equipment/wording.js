@@ -11,4 +11,5 @@ export const kindAndSize = ({ category, size }) => dotted(CATEGORY_LOOKS[categor
 
 export const whatWasIssued = ({ qty, item_name: name }) => (qty > 1 ? `${qty} × ${name}` : name);
 
-export const datesOf = (issue) => dotted(`Issued ${fullDate(issue.issued_on)}`, issue.returned_on && `returned ${fullDate(issue.returned_on)}`);
+export const datesOf = (issue) =>
+  dotted(`Issued ${fullDate(issue.issued_on)}`, issue.returned_on && `returned ${fullDate(issue.returned_on)}`);

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { byId } from '../../../../rules/collections.js';
-import { CLOSED_STAGES } from '../../../../rules/jobs.js';
-import { isOffice } from '../../../../rules/roles.js';
+import { byId } from '../../../../rules/basics/collections.js';
+import { CLOSED_STAGES } from '../../../../rules/jobs/jobs.js';
+import { isOffice } from '../../../../rules/basics/roles.js';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Layout';
@@ -19,18 +19,31 @@ export const ActiveJobs = () => {
   const office = isOffice(useMe());
   const inProgress = useJobs({ stage: 'in_progress' });
   const newest = useJobs();
-  const active = [...byId([...inProgress.rows, ...newest.rows.filter((job) => !CLOSED_STAGES.includes(job.stage))]).values()];
+  const active = [
+    ...byId([...inProgress.rows, ...newest.rows.filter((job) => !CLOSED_STAGES.includes(job.stage))]).values(),
+  ];
   const none = newest.rows.length
     ? { title: 'No active jobs' }
-    : { title: 'No jobs yet', action: office && { label: 'Add your first lead', onPress: () => navigation.navigate('JobForm') } };
+    : {
+        title: 'No jobs yet',
+        action: office && { label: 'Add your first lead', onPress: () => navigation.navigate('JobForm') },
+      };
 
   return (
     <Column $gap={8}>
       <Heading>Active jobs</Heading>
       <Loaded query={newest}>
-        {() => (active.length ? active.slice(0, SHOWN).map((job) => <JobRow key={job.id} job={job} />) : <EmptyState {...none} />)}
+        {() =>
+          active.length ? (
+            active.slice(0, SHOWN).map((job) => <JobRow key={job.id} job={job} />)
+          ) : (
+            <EmptyState {...none} />
+          )
+        }
       </Loaded>
-      {active.length > SHOWN && <Button look="quiet" label="See all jobs" onPress={() => navigation.navigate('JobsTab')} />}
+      {active.length > SHOWN && (
+        <Button look="quiet" label="See all jobs" onPress={() => navigation.navigate('JobsTab')} />
+      )}
     </Column>
   );
 };

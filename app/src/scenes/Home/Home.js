@@ -1,4 +1,4 @@
-import { isApprover, isOffice } from '../../../../rules/roles.js';
+import { isApprover, isOffice } from '../../../../rules/basics/roles.js';
 import { Button } from '../../components/Button';
 import { Across } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
@@ -30,7 +30,14 @@ export const Home = ({ navigation }) => {
           {me.led_gang_ids.length > 0 && isApprover(me) && (
             <Button grow look="secondary" label="Clock my gang" onPress={() => navigation.navigate('GangClock')} />
           )}
-          {Boolean(jobId) && <Button grow look="secondary" label="Add a site log" onPress={() => navigation.navigate('SiteLogEditor', { jobId })} />}
+          {Boolean(jobId) && (
+            <Button
+              grow
+              look="secondary"
+              label="Add a site log"
+              onPress={() => navigation.navigate('SiteLogEditor', { jobId })}
+            />
+          )}
         </Across>
       )}
       {isApprover(me) && (

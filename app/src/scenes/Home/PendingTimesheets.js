@@ -12,7 +12,9 @@ export const PendingTimesheets = () => {
   return (
     <ListRow
       Icon={CalendarCheck}
-      title={data.count ? `${counted(data.count, 'timesheet entry', 'timesheet entries')} pending` : 'No timesheets pending'}
+      title={
+        data.count ? `${counted(data.count, 'timesheet entry', 'timesheet entries')} pending` : 'No timesheets pending'
+      }
       detail={week && `From the week of ${dayName(week, 'D MMM')}`}
       onPress={() => navigation.navigate('HoursTab', { screen: 'Hours', params: week && { week }, pop: true })}
     />

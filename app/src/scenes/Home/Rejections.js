@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { needsCorrecting, placeOf } from '../../../../rules/shifts.js';
+import { needsCorrecting, placeOf } from '../../../../rules/hours/shifts.js';
 import { Banner } from '../../components/Banner';
 import { dayName, dotted } from '../../utils/format';
 

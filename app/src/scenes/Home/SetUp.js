@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Circle, CircleCheckBig } from 'lucide-react-native';
-import { isAdmin } from '../../../../rules/roles.js';
+import { isAdmin } from '../../../../rules/basics/roles.js';
 import { Column } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Heading } from '../../components/Type';
@@ -15,10 +15,19 @@ export const SetUp = () => {
   if (!done || done.assigned || !isAdmin(me)) return null;
 
   const steps = [
-    { title: 'Add people', detail: 'With their rates. An email invites them.', isDone: done.people, to: ['PersonForm'] },
+    {
+      title: 'Add people',
+      detail: 'With their rates. An email invites them.',
+      isDone: done.people,
+      to: ['PersonForm'],
+    },
     { title: 'Form a gang', detail: 'You can lead it yourself.', isDone: done.gang, to: ['GangForm'] },
     { title: 'Add a job', detail: 'A client and a site are enough.', isDone: done.job_id, to: ['JobForm'] },
-    { title: 'Assign the gang', detail: 'Then they can clock in.', to: done.gang && done.job_id && ['AssignmentForm', { jobId: done.job_id }] },
+    {
+      title: 'Assign the gang',
+      detail: 'Then they can clock in.',
+      to: done.gang && done.job_id && ['AssignmentForm', { jobId: done.job_id }],
+    },
   ];
   return (
     <Column $gap={8}>

@@ -1,5 +1,5 @@
-import { assignmentChange, newAssignment } from '../../../../rules/schemas/jobs.js';
-import { today } from '../../../../rules/time.js';
+import { assignmentChange, newAssignment } from '../../../../rules/jobs/schemas.js';
+import { today } from '../../../../rules/basics/time.js';
 import { Button } from '../../components/Button';
 import { EditOrCreate } from '../../components/form/EditOrCreate';
 import { Field } from '../../components/form/Field';
@@ -35,11 +35,24 @@ export const AssignmentForm = ({ navigation, route }) => {
           onSave={(values) => save(id, values)}
           footer={assignment && <Button label="Remove assignment" look="danger" onPress={confirmRemove} />}
         >
-          {!assignment && <PickerField name="gang_id" label="Gang" list={gangs} options={options} emptyMessage="Form a gang in Workforce first." />}
+          {!assignment && (
+            <PickerField
+              name="gang_id"
+              label="Gang"
+              list={gangs}
+              options={options}
+              emptyMessage="Form a gang in Workforce first."
+            />
+          )}
           <Field name="from" label="First day" kind="date" />
           <Field name="to" label="Last day (optional)" kind="date" />
           <Field name="start_time" label="Start time (optional)" kind="time" hint={`${company.start_time} if empty.`} />
-          <Field name="stop_order" label="Stop number (optional)" kind="number" hint="Its place in the gang’s day, when they have several jobs." />
+          <Field
+            name="stop_order"
+            label="Stop number (optional)"
+            kind="number"
+            hint="Its place in the gang’s day, when they have several jobs."
+          />
         </FormScreen>
       )}
     </EditOrCreate>

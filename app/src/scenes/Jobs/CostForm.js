@@ -1,5 +1,5 @@
-import { COST_KINDS, costChange } from '../../../../rules/schemas/costs.js';
-import { today } from '../../../../rules/time.js';
+import { COST_KINDS, costChange } from '../../../../rules/jobs/costSchemas.js';
+import { today } from '../../../../rules/basics/time.js';
 import { Button } from '../../components/Button';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { EditOrCreate } from '../../components/form/EditOrCreate';
@@ -9,7 +9,12 @@ import { ask } from '../../components/prompts';
 import { useCostActions, useCosts } from '../../queries/costs';
 import { optionsFrom } from '../../utils/format';
 
-const REMOVE = { title: 'Remove this cost?', message: 'The job’s profit will no longer count it.', yes: 'Remove', danger: true };
+const REMOVE = {
+  title: 'Remove this cost?',
+  message: 'The job’s profit will no longer count it.',
+  yes: 'Remove',
+  danger: true,
+};
 
 export const CostForm = ({ navigation, route }) => {
   const { jobId, id } = route.params;

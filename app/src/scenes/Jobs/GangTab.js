@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isOffice } from '../../../../rules/roles.js';
+import { isOffice } from '../../../../rules/basics/roles.js';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
@@ -9,7 +9,11 @@ import { useAssignments } from '../../queries/jobs';
 import { dotted, fullDate } from '../../utils/format';
 
 const describe = ({ from, to, stop_order: stop, start_time: time }) =>
-  dotted(to ? `${fullDate(from)} to ${fullDate(to)}` : `From ${fullDate(from)}`, `stop ${stop}`, time && `starts ${time}`);
+  dotted(
+    to ? `${fullDate(from)} to ${fullDate(to)}` : `From ${fullDate(from)}`,
+    `stop ${stop}`,
+    time && `starts ${time}`,
+  );
 
 export const GangTab = ({ job }) => {
   const navigation = useNavigation();
@@ -22,7 +26,12 @@ export const GangTab = ({ job }) => {
         {() =>
           assignments.rows.length ? (
             assignments.rows.map((row) => (
-              <ListRow key={row.id} title={row.gang_name} detail={describe(row)} onPress={office ? () => open(row.id) : undefined} />
+              <ListRow
+                key={row.id}
+                title={row.gang_name}
+                detail={describe(row)}
+                onPress={office ? () => open(row.id) : undefined}
+              />
             ))
           ) : (
             <EmptyState title="No gang on this job" message="People can clock in here once their gang is assigned." />
@@ -30,7 +39,11 @@ export const GangTab = ({ job }) => {
         }
       </Loaded>
       {office && <Button label="Assign a gang" onPress={() => open()} />}
-      <Button look="secondary" label="Hours on this job" onPress={() => navigation.navigate('JobHours', { jobId: job.id })} />
+      <Button
+        look="secondary"
+        label="Hours on this job"
+        onPress={() => navigation.navigate('JobHours', { jobId: job.id })}
+      />
     </>
   );
 };

@@ -1,5 +1,5 @@
-import { siteName } from '../../../../rules/jobs.js';
-import { isOffice } from '../../../../rules/roles.js';
+import { siteName } from '../../../../rules/jobs/jobs.js';
+import { isOffice } from '../../../../rules/basics/roles.js';
 import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
@@ -28,7 +28,11 @@ export const Job = ({ navigation, route }) => {
     <Screen
       title={query.data ? siteName(query.data.site_address) : 'Job'}
       action={office && !gone && { label: 'Edit', onPress: () => navigation.navigate('JobForm', { id }) }}
-      tabs={{ options: optionsFrom(Object.keys(tabs)), value: tab, onChange: (next) => navigation.setParams({ tab: next }) }}
+      tabs={{
+        options: optionsFrom(Object.keys(tabs)),
+        value: tab,
+        onChange: (next) => navigation.setParams({ tab: next }),
+      }}
     >
       {gone ? <EmptyState title={query.error.message} /> : <Loaded query={query}>{(job) => <Tab job={job} />}</Loaded>}
     </Screen>

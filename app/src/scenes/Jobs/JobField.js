@@ -7,6 +7,10 @@ import { dotted } from '../../utils/format';
 export const JobField = (props) => {
   const [search, setSearch] = useState('');
   const jobs = useJobs({ search });
-  const options = jobs.rows.map((job) => ({ id: job.id, title: job.site_address, detail: dotted(job.ref, job.client_name) }));
+  const options = jobs.rows.map((job) => ({
+    id: job.id,
+    title: job.site_address,
+    detail: dotted(job.ref, job.client_name),
+  }));
   return <PickerField list={jobs} options={options} onSearch={setSearch} {...props} />;
 };

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { pick } from '../../../../rules/collections.js';
-import { newJob } from '../../../../rules/schemas/jobs.js';
+import { pick } from '../../../../rules/basics/collections.js';
+import { newJob } from '../../../../rules/jobs/schemas.js';
 import { EditOrCreate } from '../../components/form/EditOrCreate';
 import { Field } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -32,7 +32,12 @@ export const JobForm = ({ navigation, route }) => {
           onSaved={job ? undefined : (added) => navigation.replace('Job', { id: added.id })}
         >
           <Field name="client_name" label="Client" kind="name" />
-          <Field name="site_address" label="Site address" kind="name" hint="The part before the first comma is the site’s short name." />
+          <Field
+            name="site_address"
+            label="Site address"
+            kind="name"
+            hint="The part before the first comma is the site’s short name."
+          />
           <Field name="agreed_value_pence" label="Agreed value (optional)" kind="money" />
           <Field name="start_date" label="Start date (optional)" kind="date" />
           <Field name="ref" label="Reference (optional)" kind="capitals" hint="Numbered for you if empty." />

@@ -1,4 +1,4 @@
-import { pounds } from '../../../../rules/money.js';
+import { pounds } from '../../../../rules/basics/money.js';
 import { Across } from '../../components/Layout';
 import { Body } from '../../components/Type';
 import { StageChip } from './StageChip';
@@ -8,7 +8,9 @@ export const JobStanding = ({ job }) => (
   <Across $spread $wrap>
     <StageChip stage={job.stage} />
     {job.agreed_value_pence !== undefined && (
-      <Body bold>{job.agreed_value_pence === null ? 'No agreed value yet' : `Agreed value ${pounds(job.agreed_value_pence)}`}</Body>
+      <Body bold>
+        {job.agreed_value_pence === null ? 'No agreed value yet' : `Agreed value ${pounds(job.agreed_value_pence)}`}
+      </Body>
     )}
   </Across>
 );

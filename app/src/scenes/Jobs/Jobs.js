@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { STAGES } from '../../../../rules/jobs.js';
-import { isOffice } from '../../../../rules/roles.js';
+import { STAGES } from '../../../../rules/jobs/jobs.js';
+import { isOffice } from '../../../../rules/basics/roles.js';
 import { Choices } from '../../components/Choices';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
@@ -24,7 +24,10 @@ export const Jobs = ({ navigation }) => {
   const none = office
     ? { title: 'No jobs yet', action: { label: 'Add your first lead', onPress: newJob } }
     : { title: 'No jobs yet', message: 'Jobs appear here when your gang is assigned to them.' };
-  const noMatch = { title: 'No job matches', message: office ? 'Try other words, another stage, or Archived.' : 'Try other words or another stage.' };
+  const noMatch = {
+    title: 'No job matches',
+    message: office ? 'Try other words, another stage, or Archived.' : 'Try other words or another stage.',
+  };
 
   return (
     <Screen
@@ -34,11 +37,22 @@ export const Jobs = ({ navigation }) => {
       pinned={
         <>
           <SearchField label="Search site or client" value={search} onChange={setSearch} />
-          <Choices scrolls label="Stage" options={office ? OFFICE_FILTERS : CREW_FILTERS} value={filter} onChange={setFilter} />
+          <Choices
+            scrolls
+            label="Stage"
+            options={office ? OFFICE_FILTERS : CREW_FILTERS}
+            value={filter}
+            onChange={setFilter}
+          />
         </>
       }
     >
-      <PagedList key={filter} list={jobs} renderRow={(job) => <JobRow job={job} />} empty={search || filter !== 'all' ? noMatch : none} />
+      <PagedList
+        key={filter}
+        list={jobs}
+        renderRow={(job) => <JobRow job={job} />}
+        empty={search || filter !== 'all' ? noMatch : none}
+      />
     </Screen>
   );
 };

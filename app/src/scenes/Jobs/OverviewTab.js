@@ -1,4 +1,4 @@
-import { isOffice } from '../../../../rules/roles.js';
+import { isOffice } from '../../../../rules/basics/roles.js';
 import { Banner } from '../../components/Banner';
 import { Detail } from '../../components/Detail';
 import { useMe } from '../../queries/core';
@@ -13,7 +13,9 @@ export const OverviewTab = ({ job }) => {
   const office = isOffice(useMe());
   return (
     <>
-      {job.archived && <Banner title="Archived" message="It is off the jobs list and the rota. Its hours and costs still count." />}
+      {job.archived && (
+        <Banner title="Archived" message="It is off the jobs list and the rota. Its hours and costs still count." />
+      )}
       <JobStanding job={job} />
       {office && !job.archived && <StageButtons job={job} />}
       <Detail label="Reference" value={job.ref} />

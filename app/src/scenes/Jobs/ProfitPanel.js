@@ -1,7 +1,7 @@
 import styled from 'styled-components/native';
-import { pounds } from '../../../../rules/money.js';
-import { COST_KINDS } from '../../../../rules/schemas/costs.js';
-import { hoursAndMinutes } from '../../../../rules/time.js';
+import { pounds } from '../../../../rules/basics/money.js';
+import { COST_KINDS } from '../../../../rules/jobs/costSchemas.js';
+import { hoursAndMinutes } from '../../../../rules/basics/time.js';
 import { Banner } from '../../components/Banner';
 import { Card, Column } from '../../components/Layout';
 import { Small } from '../../components/Type';
@@ -29,7 +29,11 @@ export const ProfitPanel = ({ figures }) => {
       )}
       {agreed === null && <Small>Accept a quote, or give the job an agreed value, to see its profit.</Small>}
       <Amount label="Agreed value" value={poundsOrDash(agreed)} />
-      <Amount label="Labour" detail={`${hoursAndMinutes(figures.approved_minutes)} hours approved`} value={pounds(figures.labour_pence)} />
+      <Amount
+        label="Labour"
+        detail={`${hoursAndMinutes(figures.approved_minutes)} hours approved`}
+        value={pounds(figures.labour_pence)}
+      />
       {COST_KINDS.map((kind) => (
         <Amount key={kind} label={inWords(kind)} value={pounds(figures[`${kind}_pence`])} />
       ))}

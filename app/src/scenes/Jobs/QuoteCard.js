@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { pounds } from '../../../../rules/money.js';
-import { lineTotal, QUOTE_MOVES } from '../../../../rules/quotes.js';
-import { londonDate } from '../../../../rules/time.js';
+import { pounds } from '../../../../rules/basics/money.js';
+import { lineTotal, QUOTE_MOVES } from '../../../../rules/jobs/quotes.js';
+import { londonDate } from '../../../../rules/basics/time.js';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
@@ -52,7 +52,12 @@ export const QuoteCard = ({ job, quote, mayAccept }) => {
         <Chip label={inWords(quote.status)} tone={TONES[quote.status]} />
       </Across>
       {quote.lines.map((line) => (
-        <Amount key={line.id} label={line.description} detail={`${line.qty} × ${pounds(line.unit_pence)}`} value={pounds(lineTotal(line))} />
+        <Amount
+          key={line.id}
+          label={line.description}
+          detail={`${line.qty} × ${pounds(line.unit_pence)}`}
+          value={pounds(lineTotal(line))}
+        />
       ))}
       <Amount bold label="Total" value={pounds(quote.total_pence)} />
       {quote.status === 'accepted' && quote.total_pence !== job.agreed_value_pence && (

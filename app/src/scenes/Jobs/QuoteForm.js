@@ -1,4 +1,4 @@
-import { quoteChange } from '../../../../rules/schemas/quotes.js';
+import { quoteChange } from '../../../../rules/jobs/quoteSchemas.js';
 import { EditOrCreate } from '../../components/form/EditOrCreate';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useQuoteActions, useQuotes } from '../../queries/quotes';

@@ -1,9 +1,9 @@
 import { Plus, Trash2 } from 'lucide-react-native';
 import { v4 as uuid } from 'uuid';
-import { LIMITS } from '../../../../rules/limits.js';
-import { pounds } from '../../../../rules/money.js';
-import { quoteTotal } from '../../../../rules/quotes.js';
-import { linePrice } from '../../../../rules/schemas/quotes.js';
+import { LIMITS } from '../../../../rules/basics/limits.js';
+import { pounds } from '../../../../rules/basics/money.js';
+import { quoteTotal } from '../../../../rules/jobs/quotes.js';
+import { linePrice } from '../../../../rules/jobs/quoteSchemas.js';
 import { Button } from '../../components/Button';
 import { useFormState } from '../../components/form/context';
 import { Field } from '../../components/form/Field';
@@ -31,7 +31,9 @@ export const QuoteLines = () => {
               <Strong>Line {index + 1}</Strong>
             </Grow>
             <Strong>{totalSoFar([line])}</Strong>
-            {lines.length > 1 && <IconButton Icon={Trash2} tone="danger" label={`Remove line ${index + 1}`} onPress={() => remove(line)} />}
+            {lines.length > 1 && (
+              <IconButton Icon={Trash2} tone="danger" label={`Remove line ${index + 1}`} onPress={() => remove(line)} />
+            )}
           </Across>
           <Field name={`lines.${index}.description`} label="Description" />
           <Across $top>
@@ -45,7 +47,12 @@ export const QuoteLines = () => {
         </Card>
       ))}
       {lines.length < LIMITS.quoteLines && (
-        <Button look="secondary" Icon={Plus} label="Add a line" onPress={() => change('lines', [...lines, { id: uuid(), qty: 1 }])} />
+        <Button
+          look="secondary"
+          Icon={Plus}
+          label="Add a line"
+          onPress={() => change('lines', [...lines, { id: uuid(), qty: 1 }])}
+        />
       )}
       <Amount bold label="Total" value={totalSoFar(lines)} />
     </>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isDeletable } from '../../../../rules/stages.js';
+import { isDeletable } from '../../../../rules/jobs/stages.js';
 import { Button } from '../../components/Button';
 import { ask, toast } from '../../components/prompts';
 import { useJobActions } from '../../queries/jobs';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { reportDates } from '../../../../rules/schemas/costs.js';
-import { addDays, today } from '../../../../rules/time.js';
+import { reportDates } from '../../../../rules/jobs/costSchemas.js';
+import { addDays, today } from '../../../../rules/basics/time.js';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Choices } from '../../components/Choices';
 import { Field } from '../../components/form/Field';
@@ -8,7 +8,10 @@ import { InlineForm } from '../../components/form/InlineForm';
 import { optionsFrom } from '../../utils/format';
 
 const firstOfMonth = (date) => `${date.slice(0, 8)}01`;
-const monthOf = (date) => ({ from: firstOfMonth(date), to: addDays(firstOfMonth(addDays(firstOfMonth(date), 31)), -1) });
+const monthOf = (date) => ({
+  from: firstOfMonth(date),
+  to: addDays(firstOfMonth(addDays(firstOfMonth(date), 31)), -1),
+});
 
 const PERIODS = {
   all_time: () => ({}),
@@ -28,10 +31,20 @@ export const ReportDates = ({ dates, onChange }) => {
   };
   return (
     <>
-      <Choices label="Dates" options={OPTIONS} value={period} onChange={(next) => (PERIODS[next] ? show(next, PERIODS[next]()) : setTyping(true))} />
+      <Choices
+        label="Dates"
+        options={OPTIONS}
+        value={period}
+        onChange={(next) => (PERIODS[next] ? show(next, PERIODS[next]()) : setTyping(true))}
+      />
       {typing && (
         <BottomSheet title="Choose dates" onClose={() => setTyping(false)}>
-          <InlineForm schema={reportDates} initial={dates} onSave={(range) => show('choose_dates', range)} submitLabel="Show jobs">
+          <InlineForm
+            schema={reportDates}
+            initial={dates}
+            onSave={(range) => show('choose_dates', range)}
+            submitLabel="Show jobs"
+          >
             <Field name="from" label="First day" kind="date" />
             <Field name="to" label="Last day" kind="date" />
           </InlineForm>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { siteName } from '../../../../rules/jobs.js';
-import { pounds } from '../../../../rules/money.js';
-import { hoursAndMinutes } from '../../../../rules/time.js';
+import { siteName } from '../../../../rules/jobs/jobs.js';
+import { pounds } from '../../../../rules/basics/money.js';
+import { hoursAndMinutes } from '../../../../rules/basics/time.js';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { Body, Small } from '../../components/Type';
@@ -38,7 +38,11 @@ export const Reports = ({ navigation }) => {
     <>
       <ReportDates dates={dates} onChange={setDates} />
       {isFiltered && <Small>{scopeOf(dates)}. Figures are for the whole job.</Small>}
-      <ReportLine title={<Small bold>Job</Small>} columns={columns} renderCell={(column) => <Small bold>{column.label}</Small>} />
+      <ReportLine
+        title={<Small bold>Job</Small>}
+        columns={columns}
+        renderCell={(column) => <Small bold>{column.label}</Small>}
+      />
     </>
   );
 
@@ -54,7 +58,9 @@ export const Reports = ({ navigation }) => {
       )}
     >
       <Small>{dotted(job.ref, inWords(job.stage), job.archived && 'archived')}</Small>
-      {job.unapproved_minutes > 0 && <Small tone="warn">{hoursAndMinutes(job.unapproved_minutes)} hours unapproved</Small>}
+      {job.unapproved_minutes > 0 && (
+        <Small tone="warn">{hoursAndMinutes(job.unapproved_minutes)} hours unapproved</Small>
+      )}
     </ReportLine>
   );
 
@@ -64,7 +70,11 @@ export const Reports = ({ navigation }) => {
         list={report}
         header={header}
         renderRow={renderRow}
-        empty={isFiltered ? { title: 'No job had hours or costs on those dates' } : { title: 'No jobs yet', message: 'Add one in Jobs.' }}
+        empty={
+          isFiltered
+            ? { title: 'No job had hours or costs on those dates' }
+            : { title: 'No jobs yet', message: 'Add one in Jobs.' }
+        }
       />
     </Screen>
   );

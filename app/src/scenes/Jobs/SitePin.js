@@ -1,7 +1,7 @@
 import { MapPin } from 'lucide-react-native';
 import { useState } from 'react';
 import * as z from 'zod';
-import { isApprover } from '../../../../rules/roles.js';
+import { isApprover } from '../../../../rules/basics/roles.js';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { Detail } from '../../components/Detail';
@@ -30,7 +30,11 @@ export const SitePin = ({ job }) => {
     <>
       <Detail
         label="Site pin"
-        value={pin ? `${pin.lat.toFixed(5)}, ${pin.lng.toFixed(5)}` : 'None. With a pin, clock-ins over 300 m away are flagged.'}
+        value={
+          pin
+            ? `${pin.lat.toFixed(5)}, ${pin.lng.toFixed(5)}`
+            : 'None. With a pin, clock-ins over 300 m away are flagged.'
+        }
       />
       <Across $wrap>
         <Button grow look="secondary" Icon={MapPin} label="Pin where I stand" onPress={pinHere} />
@@ -38,8 +42,18 @@ export const SitePin = ({ job }) => {
       </Across>
       {typing && (
         <BottomSheet title="Site pin" onClose={() => setTyping(false)}>
-          <InlineForm schema={schema} initial={{ pin }} onSave={(values) => setPin(values.pin).then(() => setTyping(false))} submitLabel="Save pin">
-            <Field name="pin" label="Latitude, longitude" kind="coordinates" hint="Paste them from a map. Leave it empty to remove the pin." />
+          <InlineForm
+            schema={schema}
+            initial={{ pin }}
+            onSave={(values) => setPin(values.pin).then(() => setTyping(false))}
+            submitLabel="Save pin"
+          >
+            <Field
+              name="pin"
+              label="Latitude, longitude"
+              kind="coordinates"
+              hint="Paste them from a map. Leave it empty to remove the pin."
+            />
           </InlineForm>
         </BottomSheet>
       )}

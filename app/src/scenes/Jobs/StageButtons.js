@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { stageMove } from '../../../../rules/schemas/jobs.js';
-import { movesFrom } from '../../../../rules/stages.js';
+import { stageMove } from '../../../../rules/jobs/schemas.js';
+import { movesFrom } from '../../../../rules/jobs/stages.js';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { ChoiceField } from '../../components/form/ChoiceField';

@@ -1,4 +1,4 @@
-import { londonDate } from '../../../../rules/time.js';
+import { londonDate } from '../../../../rules/basics/time.js';
 import { Detail } from '../../components/Detail';
 import { useJobHistory } from '../../queries/jobs';
 import { dotted, fullDate, inWords } from '../../utils/format';
@@ -8,7 +8,8 @@ const headline = ({ action, before, after }) => {
   return after?.stage && `${inWords(before.stage)} to ${inWords(after.stage).toLowerCase()}`;
 };
 
-const describe = (event) => dotted(`${fullDate(londonDate(event.at))}: ${headline(event)}`, event.actor_name, event.reason);
+const describe = (event) =>
+  dotted(`${fullDate(londonDate(event.at))}: ${headline(event)}`, event.actor_name, event.reason);
 
 export const StageHistory = ({ job }) => (
   <Detail label="History" value={useJobHistory(job.id).rows.filter(headline).map(describe).reverse().join('\n')} />

@@ -1,4 +1,4 @@
-import { pounds } from '../../../../rules/money.js';
+import { pounds } from '../../../../rules/basics/money.js';
 
 export const poundsOrDash = (pence) => (pence === null ? '—' : pounds(pence));
 

@@ -1,5 +1,5 @@
 import { ChartColumn } from 'lucide-react-native';
-import { OFFICE } from '../../../../rules/roles.js';
+import { OFFICE } from '../../../../rules/basics/roles.js';
 import { AssignmentForm } from './AssignmentForm';
 import { CostForm } from './CostForm';
 import { Job } from './Job';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { NOTICE_DAYS } from '../../../../rules/vehicles.js';
+import { NOTICE_DAYS } from '../../../../rules/vehicles/vehicles.js';
 import { Column } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Loaded } from '../../components/Loaded';
@@ -45,11 +45,15 @@ export const NotificationSettings = ({ navigation }) => {
       <Column $gap={8}>
         <Heading>Tell me about a vehicle document</Heading>
         <Loaded query={useNoticeSettings()}>{toggles}</Loaded>
-        <Small>Notices appear while Putlog is open, or when you next open it. The badges and Home warn you either way.</Small>
+        <Small>
+          Notices appear while Putlog is open, or when you next open it. The badges and Home warn you either way.
+        </Small>
       </Column>
       <Column $gap={8}>
         <Heading>Your notices</Heading>
-        <Loaded query={useMyNotices()}>{(notices) => (notices.length ? notices.map(row) : <Small>None at the moment.</Small>)}</Loaded>
+        <Loaded query={useMyNotices()}>
+          {(notices) => (notices.length ? notices.map(row) : <Small>None at the moment.</Small>)}
+        </Loaded>
       </Column>
     </Screen>
   );

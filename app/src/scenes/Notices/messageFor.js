@@ -1,4 +1,4 @@
-import { describeExpiry } from '../Vehicles/describeExpiry';
+import { describeExpiry } from '../../utils/describeExpiry';
 
 const LINES = 3;
 
@@ -6,6 +6,10 @@ export const describeNotice = ({ reg, name, expiry }) => `${reg}: ${name} ${desc
 
 /** Notices that arrive together make one message, so that none hides another. */
 export const messageFor = (notices) => ({
-  title: notices.length === 1 ? 'A vehicle document needs renewing' : `${notices.length} vehicle documents need renewing`,
-  body: [...notices.slice(0, LINES).map(describeNotice), ...(notices.length > LINES ? ['The rest are on Home.'] : [])].join('\n'),
+  title:
+    notices.length === 1 ? 'A vehicle document needs renewing' : `${notices.length} vehicle documents need renewing`,
+  body: [
+    ...notices.slice(0, LINES).map(describeNotice),
+    ...(notices.length > LINES ? ['The rest are on Home.'] : []),
+  ].join('\n'),
 });

@@ -1,4 +1,4 @@
-import { groupBy } from '../../../../rules/collections.js';
+import { groupBy } from '../../../../rules/basics/collections.js';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { useOnline } from '../../queries/connection';
@@ -19,13 +19,25 @@ export const Outbox = () => {
   const rows = [...[...refused].map(([id, items]) => ({ id, items })), ...waiting];
 
   return (
-    <Screen list title="Outbox" note={!online && 'No signal'} action={waiting.length > 0 && { label: 'Send now', onPress: outbox.retry }}>
+    <Screen
+      list
+      title="Outbox"
+      note={!online && 'No signal'}
+      action={waiting.length > 0 && { label: 'Send now', onPress: outbox.retry }}
+    >
       <PagedList
         list={{ data: rows, rows }}
         extraData={outbox.progress}
-        empty={{ title: 'The office has everything', message: 'What you clock or log with no signal waits here, and is sent by itself.' }}
+        empty={{
+          title: 'The office has everything',
+          message: 'What you clock or log with no signal waits here, and is sent by itself.',
+        }}
         renderRow={(row) =>
-          row.items ? <RefusedCard items={row.items} /> : <WaitingRow item={row} progress={outbox.progress[row.id]} onRetry={outbox.retry} />
+          row.items ? (
+            <RefusedCard items={row.items} />
+          ) : (
+            <WaitingRow item={row} progress={outbox.progress[row.id]} onRetry={outbox.retry} />
+          )
         }
       />
     </Screen>

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { pick } from '../../../../rules/collections.js';
-import { LIMITS } from '../../../../rules/limits.js';
-import { refusalOf } from '../../../../rules/refusal.js';
-import { checkTimes } from '../../../../rules/shifts.js';
+import { pick } from '../../../../rules/basics/collections.js';
+import { LIMITS } from '../../../../rules/basics/limits.js';
+import { refusalOf } from '../../../../rules/basics/refusal.js';
+import { checkTimes } from '../../../../rules/hours/shifts.js';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { Across, Card } from '../../components/Layout';
@@ -13,14 +13,20 @@ import { useOutbox } from '../../queries/outbox';
 import { dotted } from '../../utils/format';
 import { describeItem } from './describeItem';
 
-const DISCARD = { title: 'Discard this?', message: 'It is only on this phone, so the office will never get it.', yes: 'Discard', danger: true };
+const DISCARD = {
+  title: 'Discard this?',
+  message: 'It is only on this phone, so the office will never get it.',
+  yes: 'Discard',
+  danger: true,
+};
 
 const useRemedy = (items) => {
   const [first, finish] = items;
   const { replace } = useOutbox();
   const navigation = useNavigation();
   const { claimShift, clockOut } = useClocking();
-  if (first.kind === 'clock_out') return { label: 'Enter the finish time', onPress: () => navigation.navigate('FinishForm', { id: first.entry_id }) };
+  if (first.kind === 'clock_out')
+    return { label: 'Enter the finish time', onPress: () => navigation.navigate('FinishForm', { id: first.entry_id }) };
   if (first.kind !== 'clock_in') return { label: 'Send again', onPress: () => replace([first.id], items) };
 
   const { body, label } = first;
@@ -34,7 +40,10 @@ const useRemedy = (items) => {
   if (!finish || refusalOf(() => checkTimes(shift)))
     return { label: 'Correct and send', onPress: () => navigation.navigate('MissedShift', { entryId: body.id }) };
   const reason = `Clocked on the phone but not accepted: ${first.error}`;
-  return { label: 'Send as a missed shift', onPress: () => claimShift({ id: label.user_id, name: label.user_name }, label, { ...shift, reason }) };
+  return {
+    label: 'Send as a missed shift',
+    onPress: () => claimShift({ id: label.user_id, name: label.user_name }, label, { ...shift, reason }),
+  };
 };
 
 /** Something that the server turned down, with whatever needed it. It stays until it is sent another way or discarded. */
@@ -54,7 +63,12 @@ export const RefusedCard = ({ items }) => {
       ))}
       <Across $wrap>
         <Button grow {...remedy} />
-        <Button grow look="danger" label="Discard" onPress={async () => (await ask(DISCARD)) && discard(items.map((item) => item.id))} />
+        <Button
+          grow
+          look="danger"
+          label="Discard"
+          onPress={async () => (await ask(DISCARD)) && discard(items.map((item) => item.id))}
+        />
       </Across>
     </Card>
   );

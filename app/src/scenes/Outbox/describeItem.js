@@ -1,4 +1,4 @@
-import { placeOf } from '../../../../rules/shifts.js';
+import { placeOf } from '../../../../rules/hours/shifts.js';
 import { isClockItem } from '../../services/outbox/clockItems.js';
 import { dateAndTime, dotted } from '../../utils/format';
 

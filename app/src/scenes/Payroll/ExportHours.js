@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { date, datesInOrder } from '../../../../rules/schemas/fields.js';
-import { today, weekStart } from '../../../../rules/time.js';
+import { date, datesInOrder } from '../../../../rules/basics/fields.js';
+import { today, weekStart } from '../../../../rules/basics/time.js';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { Field } from '../../components/form/Field';
 import { InlineForm } from '../../components/form/InlineForm';
@@ -17,8 +17,15 @@ const LAYOUTS = [
 
 export const ExportHours = () => (
   <Screen title="Export hours">
-    <Body tone="muted">A report of approved hours. It records nothing, so for wages use a pay run, which takes each hour once.</Body>
-    <InlineForm schema={schema} initial={{ from: weekStart(today()), to: today(), detail: false }} onSave={shareHours} submitLabel="Export CSV">
+    <Body tone="muted">
+      A report of approved hours. It records nothing, so for wages use a pay run, which takes each hour once.
+    </Body>
+    <InlineForm
+      schema={schema}
+      initial={{ from: weekStart(today()), to: today(), detail: false }}
+      onSave={shareHours}
+      submitLabel="Export CSV"
+    >
       <Field name="from" label="First day" kind="date" />
       <Field name="to" label="Last day" kind="date" />
       <ChoiceField name="detail" label="One row for" options={LAYOUTS} />

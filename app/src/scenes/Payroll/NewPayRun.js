@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { v4 as uuid } from 'uuid';
-import { pounds } from '../../../../rules/money.js';
-import { invalid } from '../../../../rules/refusal.js';
-import { newPayRun } from '../../../../rules/schemas/entries.js';
-import { today } from '../../../../rules/time.js';
+import { pounds } from '../../../../rules/basics/money.js';
+import { invalid } from '../../../../rules/basics/refusal.js';
+import { newPayRun } from '../../../../rules/hours/schemas.js';
+import { today } from '../../../../rules/basics/time.js';
 import { Banner } from '../../components/Banner';
 import { Field } from '../../components/form/Field';
 import { InlineForm } from '../../components/form/InlineForm';
@@ -16,7 +16,11 @@ import { PayRow } from './PayRow';
 import { PayTotals } from './PayTotals';
 
 const leftOut = ({ open, submitted, rejected }) =>
-  dotted(submitted && `${submitted} not approved`, open && `${open} still clocked in`, rejected && `${rejected} rejected`);
+  dotted(
+    submitted && `${submitted} not approved`,
+    open && `${open} still clocked in`,
+    rejected && `${rejected} rejected`,
+  );
 
 export const NewPayRun = ({ navigation, route }) => {
   const [id] = useState(uuid);
@@ -29,7 +33,14 @@ export const NewPayRun = ({ navigation, route }) => {
     if (!preview.data) throw new Error('Wait for the totals to load, so that you can see what is left out.');
     if (!rows.length) throw invalid('Every approved hour up to this date is already in a pay run.', 'to');
     const title = `${pounds(preview.data.pay_pence)} up to ${fullDate(to)}?`;
-    if (!(await ask({ title, message: 'A run cannot be changed. Late approvals and corrections go in the next one.', yes: 'Yes, make it' }))) return;
+    if (
+      !(await ask({
+        title,
+        message: 'A run cannot be changed. Late approvals and corrections go in the next one.',
+        yes: 'Yes, make it',
+      }))
+    )
+      return;
     navigation.replace('PayRun', { id: (await make(values)).id });
   };
 
@@ -37,7 +48,9 @@ export const NewPayRun = ({ navigation, route }) => {
     <InlineForm schema={newPayRun} initial={{ id, to }} onSave={save} submitLabel="Make pay run">
       <Field name="to" label="Hours up to and including" kind="date" onValue={setTo} />
       {preview.data && <PayTotals run={preview.data} />}
-      {Boolean(preview.data && leftOut(preview.data.left)) && <Banner title="Left for a later run" message={leftOut(preview.data.left)} />}
+      {Boolean(preview.data && leftOut(preview.data.left)) && (
+        <Banner title="Left for a later run" message={leftOut(preview.data.left)} />
+      )}
     </InlineForm>
   );
 

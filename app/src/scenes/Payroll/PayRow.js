@@ -1,5 +1,5 @@
-import { pounds } from '../../../../rules/money.js';
-import { hoursAndMinutes } from '../../../../rules/time.js';
+import { pounds } from '../../../../rules/basics/money.js';
+import { hoursAndMinutes } from '../../../../rules/basics/time.js';
 import { ListRow } from '../../components/ListRow';
 import { Small, Strong } from '../../components/Type';
 import { dotted } from '../../utils/format';
@@ -14,6 +14,8 @@ export const PayRow = ({ row }) => (
     )}
     end={<Strong>{pounds(row.pay_pence)}</Strong>}
   >
-    {Boolean(row.corrections_pence) && <Small tone="warn">Includes {pounds(row.corrections_pence)} of corrections to earlier runs</Small>}
+    {Boolean(row.corrections_pence) && (
+      <Small tone="warn">Includes {pounds(row.corrections_pence)} of corrections to earlier runs</Small>
+    )}
   </ListRow>
 );

@@ -1,5 +1,5 @@
-import { pounds } from '../../../../rules/money.js';
-import { hoursAndMinutes } from '../../../../rules/time.js';
+import { pounds } from '../../../../rules/basics/money.js';
+import { hoursAndMinutes } from '../../../../rules/basics/time.js';
 import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
@@ -15,7 +15,11 @@ export const PayRuns = ({ navigation }) => (
         <ListRow
           date={run.to}
           title={pounds(run.pay_pence)}
-          detail={dotted(`Up to ${fullDate(run.to)}`, counted(run.people, 'person', 'people'), `${hoursAndMinutes(run.minutes)} hours`)}
+          detail={dotted(
+            `Up to ${fullDate(run.to)}`,
+            counted(run.people, 'person', 'people'),
+            `${hoursAndMinutes(run.minutes)} hours`,
+          )}
           onPress={() => navigation.navigate('PayRun', { id: run.id })}
         />
       )}

@@ -1,5 +1,5 @@
 import { Banknote, Download } from 'lucide-react-native';
-import { APPROVERS, OFFICE } from '../../../../rules/roles.js';
+import { APPROVERS, OFFICE } from '../../../../rules/basics/roles.js';
 import { ExportHours } from './ExportHours';
 import { NewPayRun } from './NewPayRun';
 import { PayRun } from './PayRun';

@@ -1,4 +1,4 @@
-import { isAdmin } from '../../../../rules/roles.js';
+import { isAdmin } from '../../../../rules/basics/roles.js';
 import { Detail } from '../../components/Detail';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';

@@ -1,5 +1,5 @@
-import { pick } from '../../../../rules/collections.js';
-import { companyChange } from '../../../../rules/schemas/account.js';
+import { pick } from '../../../../rules/basics/collections.js';
+import { companyChange } from '../../../../rules/signIn/schemas.js';
 import { EditOrCreate } from '../../components/form/EditOrCreate';
 import { Field } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -13,11 +13,25 @@ export const CompanyForm = () => {
   return (
     <EditOrCreate query={useCompany()} id={useMe().company_id}>
       {(company) => (
-        <FormScreen title="Edit company" schema={companyChange} initial={pick(company, Object.keys(companyChange.shape))} onSave={save}>
+        <FormScreen
+          title="Edit company"
+          schema={companyChange}
+          initial={pick(company, Object.keys(companyChange.shape))}
+          onSave={save}
+        >
           <Field name="name" label="Company name" kind="name" />
           <Field name="utr" label="Company UTR (optional)" kind="capitals" hint="It is printed on CIS summaries." />
-          <Field name="start_time" label="Start time" kind="time" hint="On a working day, Where now warns of anyone not seen by then." />
-          <TickField name="activities_enabled" label="Yard and Travel time" hint="People can clock paid time that belongs to no job." />
+          <Field
+            name="start_time"
+            label="Start time"
+            kind="time"
+            hint="On a working day, Where now warns of anyone not seen by then."
+          />
+          <TickField
+            name="activities_enabled"
+            label="Yard and Travel time"
+            hint="People can clock paid time that belongs to no job."
+          />
           <WorkingDaysField name="working_days" label="Working days" hint="People can still clock in on other days." />
         </FormScreen>
       )}

@@ -1,5 +1,5 @@
 import { KeyRound } from 'lucide-react-native';
-import { londonDate } from '../../../../rules/time.js';
+import { londonDate } from '../../../../rules/basics/time.js';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -12,7 +12,12 @@ import { usePasskeyActions, usePasskeys } from '../../queries/passkeys';
 import { supportsPasskeys } from '../../services/device/passkey';
 import { fullDate } from '../../utils/format';
 
-const REMOVE = { title: 'Remove this passkey?', message: 'It will no longer sign you in. A code still will.', yes: 'Remove passkey', danger: true };
+const REMOVE = {
+  title: 'Remove this passkey?',
+  message: 'It will no longer sign you in. A code still will.',
+  yes: 'Remove passkey',
+  danger: true,
+};
 
 const day = (instant) => fullDate(londonDate(instant));
 
@@ -30,10 +35,12 @@ export const Passkeys = () => {
   return (
     <Screen title="Passkeys">
       <Body tone="muted">
-        A passkey signs you in with your face, fingerprint or screen lock, to every company that you work for. Add one only on a device that nobody
-        else can unlock.
+        A passkey signs you in with your face, fingerprint or screen lock, to every company that you work for. Add one
+        only on a device that nobody else can unlock.
       </Body>
-      <Loaded query={usePasskeys()}>{(passkeys) => (passkeys.length ? passkeys.map(row) : <EmptyState title="No passkeys yet" />)}</Loaded>
+      <Loaded query={usePasskeys()}>
+        {(passkeys) => (passkeys.length ? passkeys.map(row) : <EmptyState title="No passkeys yet" />)}
+      </Loaded>
       {supportsPasskeys() ? (
         <Button label="Add a passkey" onPress={async () => (await add()) && toast('Passkey added')} />
       ) : (

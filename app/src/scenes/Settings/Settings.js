@@ -1,5 +1,5 @@
 import { Bell, Building2, KeyRound, UserPlus } from 'lucide-react-native';
-import { ADMIN, EVERYONE, OFFICE } from '../../../../rules/roles.js';
+import { ADMIN, EVERYONE, OFFICE } from '../../../../rules/basics/roles.js';
 import { Detail } from '../../components/Detail';
 import { Column } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
@@ -7,12 +7,30 @@ import { Screen } from '../../components/Screen';
 import { useMe } from '../../queries/core';
 import { dotted, inWords } from '../../utils/format';
 import { SignOutButton } from '../SignIn/SignOutButton';
-import { CompanySwitcher } from './CompanySwitcher';
+import { CompanySwitcher } from '../SignIn/CompanySwitcher';
 
 const ROWS = [
-  { screen: 'Company', who: OFFICE, title: 'Company details', detail: 'Name, UTR, working days and start time', Icon: Building2 },
-  { screen: 'Workforce', who: ADMIN, title: 'Roles and invites', detail: 'Add people and say what they may do', Icon: UserPlus },
-  { screen: 'NotificationSettings', who: OFFICE, title: 'Notifications', detail: 'MOT and insurance reminders', Icon: Bell },
+  {
+    screen: 'Company',
+    who: OFFICE,
+    title: 'Company details',
+    detail: 'Name, UTR, working days and start time',
+    Icon: Building2,
+  },
+  {
+    screen: 'Workforce',
+    who: ADMIN,
+    title: 'Roles and invites',
+    detail: 'Add people and say what they may do',
+    Icon: UserPlus,
+  },
+  {
+    screen: 'NotificationSettings',
+    who: OFFICE,
+    title: 'Notifications',
+    detail: 'MOT and insurance reminders',
+    Icon: Bell,
+  },
   { screen: 'Passkeys', who: EVERYONE, title: 'Passkeys', detail: 'Sign in without an emailed code', Icon: KeyRound },
 ];
 

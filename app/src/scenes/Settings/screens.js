@@ -1,5 +1,5 @@
 import { Settings as Cog } from 'lucide-react-native';
-import { EVERYONE } from '../../../../rules/roles.js';
+import { EVERYONE } from '../../../../rules/basics/roles.js';
 import { Company } from './Company';
 import { CompanyForm } from './CompanyForm';
 import { Passkeys } from './Passkeys';

@@ -1,4 +1,4 @@
-import { newCompany } from '../../../../rules/schemas/account.js';
+import { newCompany } from '../../../../rules/signIn/schemas.js';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/form/Field';
 import { InlineForm } from '../../components/form/InlineForm';
@@ -6,11 +6,13 @@ import { Screen } from '../../components/Screen';
 import { Body } from '../../components/Type';
 import { createCompany, signOut } from '../../queries/account';
 import { useMe } from '../../queries/core';
-import { CompanySwitcher } from '../Settings/CompanySwitcher';
+import { CompanySwitcher } from './CompanySwitcher';
 
 export const CreateCompany = () => (
   <Screen title="Create company">
-    <Body tone="muted">Joining a firm that already uses Putlog? Ask its owner to add {useMe()?.email}, then sign in again.</Body>
+    <Body tone="muted">
+      Joining a firm that already uses Putlog? Ask its owner to add {useMe()?.email}, then sign in again.
+    </Body>
     <InlineForm schema={newCompany} initial={{}} onSave={createCompany} submitLabel="Create company">
       <Field name="name" label="Company name" kind="name" />
       <Field name="owner_name" label="Your name" kind="name" />

@@ -6,7 +6,7 @@ import { useMe } from '../../queries/core';
 import { useOutbox } from '../../queries/outbox';
 import { counted } from '../../utils/format';
 import { describeItem } from '../Outbox/describeItem';
-import { CompanySwitcher } from '../Settings/CompanySwitcher';
+import { CompanySwitcher } from './CompanySwitcher';
 import { SignOutButton } from './SignOutButton';
 
 export const Leaver = () => {
@@ -16,9 +16,19 @@ export const Leaver = () => {
   const waiting = items.length - refused.length;
   return (
     <Screen title="Putlog">
-      <Body>You no longer work for {company.name}. For 14 days, this phone can still send hours that you clocked before you left.</Body>
-      {waiting > 0 && <Banner message={`${counted(waiting, 'tap')} still to send. Keep the app open where there is signal.`} />}
-      {refused.length > 0 && <Banner tone="danger" message={`${counted(refused.length, 'tap')} not accepted. Tell the office about these hours.`} />}
+      <Body>
+        You no longer work for {company.name}. For 14 days, this phone can still send hours that you clocked before you
+        left.
+      </Body>
+      {waiting > 0 && (
+        <Banner message={`${counted(waiting, 'tap')} still to send. Keep the app open where there is signal.`} />
+      )}
+      {refused.length > 0 && (
+        <Banner
+          tone="danger"
+          message={`${counted(refused.length, 'tap')} not accepted. Tell the office about these hours.`}
+        />
+      )}
       {refused.map((item) => (
         <ListRow key={item.id} {...describeItem(item)} />
       ))}

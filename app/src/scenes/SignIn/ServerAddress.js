@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import * as z from 'zod';
-import { name } from '../../../../rules/schemas/fields.js';
+import { name } from '../../../../rules/basics/fields.js';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/form/Field';
 import { InlineForm } from '../../components/form/InlineForm';
@@ -10,7 +10,10 @@ const schema = z.object({ server: name });
 
 export const ServerAddress = ({ server }) => {
   const [editing, setEditing] = useState(!server);
-  if (!editing) return <Button label={`Server: ${server.replace(/^https?:\/\//, '')}`} look="quiet" onPress={() => setEditing(true)} />;
+  if (!editing)
+    return (
+      <Button label={`Server: ${server.replace(/^https?:\/\//, '')}`} look="quiet" onPress={() => setEditing(true)} />
+    );
 
   const save = async (values) => {
     await chooseServer(values.server);

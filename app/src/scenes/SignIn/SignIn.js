@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { codeAnswer, codeRequest } from '../../../../rules/schemas/account.js';
+import { codeAnswer, codeRequest } from '../../../../rules/signIn/schemas.js';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/form/Field';
@@ -38,7 +38,11 @@ export const SignIn = ({ navigation }) => {
             title="You have been signed out"
             message="Nothing is lost. What you clock stays on this phone, and is sent when you sign in again."
           />
-          <Button label={`Clock in or out as ${firstName(waiting.name)}`} look="secondary" onPress={() => navigation.navigate('Clock')} />
+          <Button
+            label={`Clock in or out as ${firstName(waiting.name)}`}
+            look="secondary"
+            onPress={() => navigation.navigate('Clock')}
+          />
         </>
       )}
       <Heading>{sent ? 'Check your email' : 'Sign in'}</Heading>

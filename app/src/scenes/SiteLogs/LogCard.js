@@ -33,7 +33,9 @@ export const LogCard = ({ log }) => {
           ))}
         </Across>
       )}
-      {photos.length > shown && <Button look="quiet" label={`Show all ${photos.length} photos`} onPress={() => setShown(Infinity)} />}
+      {photos.length > shown && (
+        <Button look="quiet" label={`Show all ${photos.length} photos`} onPress={() => setShown(Infinity)} />
+      )}
       {ofType('voice').map((note) => (
         <VoiceNote key={note.id} note={note} />
       ))}

@@ -18,7 +18,12 @@ export const LogsTab = ({ job }) => {
       ))}
       <Loaded query={logs}>
         {() =>
-          !logs.rows.length && <EmptyState title="No site logs yet" message="Record the day’s progress, with photos, a voice note or a signature." />
+          !logs.rows.length && (
+            <EmptyState
+              title="No site logs yet"
+              message="Record the day’s progress, with photos, a voice note or a signature."
+            />
+          )
         }
       </Loaded>
       {logs.hasNextPage && <Button look="secondary" label="Show older logs" onPress={logs.fetchNextPage} />}

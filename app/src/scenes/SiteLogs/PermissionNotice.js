@@ -20,7 +20,9 @@ export const PermissionNotice = ({ device }) => {
       />
       {showsSteps && (
         <BottomSheet title={`Allow the ${device}`} onClose={() => setShowsSteps(false)}>
-          <Body>Tap the icon to the left of the address at the top of the browser, and open the settings for this site.</Body>
+          <Body>
+            Tap the icon to the left of the address at the top of the browser, and open the settings for this site.
+          </Body>
           <Body>Set {inWords(device)} to Allow, then come back and try again.</Body>
         </BottomSheet>
       )}

@@ -1,7 +1,7 @@
 import { Camera, Images } from 'lucide-react-native';
 import { useState } from 'react';
-import { checkFileSize } from '../../../../rules/attachments.js';
-import { LIMITS } from '../../../../rules/limits.js';
+import { checkFileSize } from '../../../../rules/siteLogs/attachments.js';
+import { LIMITS } from '../../../../rules/basics/limits.js';
 import { Button } from '../../components/Button';
 import { useBinding } from '../../components/form/context';
 import { Labelled } from '../../components/form/Labelled';
@@ -18,13 +18,20 @@ export const PhotosField = ({ hold }) => {
   const [adding, setAdding] = useState(false);
   const [denied, setDenied] = useState(false);
   const [leftOut, setLeftOut] = useState('');
-  const { value: photos, error, change } = useBinding('photos', 'Photos', adding && 'Wait for the photos to be added, then save.');
+  const {
+    value: photos,
+    error,
+    change,
+  } = useBinding('photos', 'Photos', adding && 'Wait for the photos to be added, then save.');
   const room = MOST - photos.length;
 
   // One at a time, as each fills much of a phone's memory while it is shrunk. A bad one does not cost the others.
   const add = async (picked) => {
     const added = [];
-    const problems = picked.length > room ? [`A log holds ${MOST} photos, so this leaves out ${counted(picked.length - room, 'photo')}.`] : [];
+    const problems =
+      picked.length > room
+        ? [`A log holds ${MOST} photos, so this leaves out ${counted(picked.length - room, 'photo')}.`]
+        : [];
     setAdding(true);
     for (const photo of picked.slice(0, room)) {
       try {
@@ -48,17 +55,33 @@ export const PhotosField = ({ hold }) => {
 
   const disabled = adding || !room;
   return (
-    <Labelled label="Photos" hint={photos.length > 0 && `${photos.length} of ${MOST}. Tap one to enlarge or remove it.`} error={error ?? leftOut}>
+    <Labelled
+      label="Photos"
+      hint={photos.length > 0 && `${photos.length} of ${MOST}. Tap one to enlarge or remove it.`}
+      error={error ?? leftOut}
+    >
       {photos.length > 0 && (
         <Across $wrap $gap={8}>
           {photos.map((file, index) => (
-            <Photo key={file.name} photo={{ file }} label={`Photo ${index + 1}`} onRemove={() => change(photos.filter((other) => other !== file))} />
+            <Photo
+              key={file.name}
+              photo={{ file }}
+              label={`Photo ${index + 1}`}
+              onRemove={() => change(photos.filter((other) => other !== file))}
+            />
           ))}
         </Across>
       )}
       <Across $wrap>
         <Button grow look="secondary" Icon={Camera} label="Take photo" disabled={disabled} onPress={fromCamera} />
-        <Button grow look="secondary" Icon={Images} label="From gallery" disabled={disabled} onPress={async () => add(await choosePhotos(room))} />
+        <Button
+          grow
+          look="secondary"
+          Icon={Images}
+          label="From gallery"
+          disabled={disabled}
+          onPress={async () => add(await choosePhotos(room))}
+        />
       </Across>
       {denied && <PermissionNotice device="camera" />}
     </Labelled>

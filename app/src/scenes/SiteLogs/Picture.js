@@ -7,5 +7,9 @@ import { colours } from '../../utils/theme';
 export const Picture = ({ query: { data, error }, fit = 'contain' }) => {
   if (data?.svg) return <SvgXml xml={data.svg} width="100%" height="100%" />;
   if (data) return <Image aria-hidden source={{ uri: data.uri }} resizeMode={fit} style={StyleSheet.absoluteFill} />;
-  return error ? <Small centred>Not loaded. Tap to retry</Small> : <ActivityIndicator aria-hidden color={colours.good} />;
+  return error ? (
+    <Small centred>Not loaded. Tap to retry</Small>
+  ) : (
+    <ActivityIndicator aria-hidden color={colours.good} />
+  );
 };

@@ -12,7 +12,8 @@ import { Paper } from './Paper';
 const [WIDTH, HEIGHT] = [600, 400];
 const PEN = `fill="none" stroke="${colours.brandDark}" stroke-width="5" stroke-linecap="round" stroke-linejoin="round"`;
 
-const svgOf = (path) => `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${WIDTH} ${HEIGHT}"><path d="${path}" ${PEN}/></svg>`;
+const svgOf = (path) =>
+  `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${WIDTH} ${HEIGHT}"><path d="${path}" ${PEN}/></svg>`;
 
 const yes = () => true;
 const no = () => false;
@@ -23,7 +24,8 @@ export const SignaturePad = ({ onDone, onClose }) => {
   const scale = useRef(1);
   // On a phone held sideways, the pad shrinks to leave room for the buttons.
   const maxWidth = (useWindowDimensions().height - 210) * (WIDTH / HEIGHT);
-  const pointOf = ({ nativeEvent }) => `${Math.round(nativeEvent.locationX * scale.current)} ${Math.round(nativeEvent.locationY * scale.current)}`;
+  const pointOf = ({ nativeEvent }) =>
+    `${Math.round(nativeEvent.locationX * scale.current)} ${Math.round(nativeEvent.locationY * scale.current)}`;
   const draw = (step) => setPath((before) => before + step);
 
   return (

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { v4 as uuid } from 'uuid';
-import { siteName } from '../../../../rules/jobs.js';
-import { signedSiteLog } from '../../../../rules/schemas/siteLogs.js';
-import { today } from '../../../../rules/time.js';
+import { siteName } from '../../../../rules/jobs/jobs.js';
+import { signedSiteLog } from '../../../../rules/siteLogs/schemas.js';
+import { today } from '../../../../rules/basics/time.js';
 import { Field } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
 import { toast } from '../../components/prompts';
@@ -18,7 +18,15 @@ export const SiteLogEditor = ({ route }) => {
   const { jobId } = route.params;
   const job = useJob(jobId).data;
   const draft = useLogDraft();
-  const [initial] = useState(() => ({ id: uuid(), job_id: jobId, date: today(), progress: null, photos: [], signature: null, voice: null }));
+  const [initial] = useState(() => ({
+    id: uuid(),
+    job_id: jobId,
+    date: today(),
+    progress: null,
+    photos: [],
+    signature: null,
+    voice: null,
+  }));
 
   const save = async ({ signature, signer_name: signerName, ...log }, { photos, voice }) => {
     await draft.save(log, { photos, voice, signature, signerName }, job && siteName(job.site_address));

@@ -5,8 +5,16 @@ import { ask, toast } from '../../components/prompts';
 import { useOutbox } from '../../queries/outbox';
 import { counted } from '../../utils/format';
 
-const DELETE = { title: 'Delete this log?', message: 'It has not been sent, so its text and files will be gone for good.', yes: 'Delete log' };
-const DISCARD = { title: 'Discard the unsent files?', message: 'The log stays, with whatever has been sent.', yes: 'Discard files' };
+const DELETE = {
+  title: 'Delete this log?',
+  message: 'It has not been sent, so its text and files will be gone for good.',
+  yes: 'Delete log',
+};
+const DISCARD = {
+  title: 'Discard the unsent files?',
+  message: 'The log stays, with whatever has been sent.',
+  yes: 'Discard files',
+};
 
 /** How far a log that is not yet wholly on the server has got. `unsent` are its outbox items. */
 export const SyncState = ({ unsent }) => {
@@ -15,7 +23,9 @@ export const SyncState = ({ unsent }) => {
   const failed = unsent.find((item) => item.state === 'failed');
   const moving = unsent.map((item) => outbox.progress[item.id]).find((fraction) => fraction !== undefined);
   const isTextSent = unsent.every((item) => item.file);
-  const left = isTextSent ? `${counted(unsent.length, 'file')} still on this phone.` : 'Saved on this phone. It will go when there is signal.';
+  const left = isTextSent
+    ? `${counted(unsent.length, 'file')} still on this phone.`
+    : 'Saved on this phone. It will go when there is signal.';
 
   const ids = (items) => items.map((item) => item.id);
   const question = isTextSent ? DISCARD : DELETE;
@@ -28,7 +38,11 @@ export const SyncState = ({ unsent }) => {
 
   const banner = () => {
     if (refused.length)
-      return { tone: 'danger', title: isTextSent ? `${refused[0].label.title} not accepted` : 'Not accepted', message: refused[0].error };
+      return {
+        tone: 'danger',
+        title: isTextSent ? `${refused[0].label.title} not accepted` : 'Not accepted',
+        message: refused[0].error,
+      };
     if (failed) return { tone: 'danger', title: 'Failed, tap to retry', message: failed.error, onPress: outbox.retry };
     return { title: moving === undefined ? 'Pending' : `Uploading · ${Math.round(moving * 100)}%`, message: left };
   };
@@ -37,7 +51,9 @@ export const SyncState = ({ unsent }) => {
     <>
       <Banner {...banner()} />
       <Across $wrap>
-        {refused.length > 0 && <Button grow look="secondary" label="Send again" onPress={() => outbox.replace(ids(refused), refused)} />}
+        {refused.length > 0 && (
+          <Button grow look="secondary" label="Send again" onPress={() => outbox.replace(ids(refused), refused)} />
+        )}
         <Button grow look="danger" label={question.yes} onPress={remove} />
       </Across>
     </>

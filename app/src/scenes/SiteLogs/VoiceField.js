@@ -1,6 +1,6 @@
 import { Mic, Square, Trash2 } from 'lucide-react-native';
 import { useState } from 'react';
-import { checkFileSize } from '../../../../rules/attachments.js';
+import { checkFileSize } from '../../../../rules/siteLogs/attachments.js';
 import { Button } from '../../components/Button';
 import { useBinding } from '../../components/form/context';
 import { Labelled } from '../../components/form/Labelled';
@@ -19,7 +19,11 @@ export const VoiceField = ({ hold }) => {
     change({ file, duration_s: duration });
   });
   const recording = seconds !== null;
-  const { value: note, error, change } = useBinding('voice', 'Voice note', recording && 'Stop the recording, then save.');
+  const {
+    value: note,
+    error,
+    change,
+  } = useBinding('voice', 'Voice note', recording && 'Stop the recording, then save.');
 
   const begin = async () => {
     const allowed = await mayUse('microphone');
@@ -29,7 +33,9 @@ export const VoiceField = ({ hold }) => {
 
   return (
     <Labelled label="Voice note" hint={!note && 'Up to 5 minutes.'} error={error}>
-      {recording && <Button look="danger" Icon={Square} label={`Stop recording · ${minutesAndSeconds(seconds)}`} onPress={finish} />}
+      {recording && (
+        <Button look="danger" Icon={Square} label={`Stop recording · ${minutesAndSeconds(seconds)}`} onPress={finish} />
+      )}
       {!recording && !note && <Button look="secondary" Icon={Mic} label="Record voice note" onPress={begin} />}
       {note && (
         <Across>

@@ -1,4 +1,4 @@
-import { hoursAndMinutes } from '../../../../rules/time.js';
+import { hoursAndMinutes } from '../../../../rules/basics/time.js';
 
 /** Seconds make minutes just as minutes make hours. */
 export const minutesAndSeconds = hoursAndMinutes;

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
-import { LIMITS } from '../../../../rules/limits.js';
+import { LIMITS } from '../../../../rules/basics/limits.js';
 import { toast } from '../../components/prompts';
 import { record } from '../../services/device/sound';
 

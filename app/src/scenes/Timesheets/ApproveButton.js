@@ -1,5 +1,5 @@
-import { may } from '../../../../rules/decisions.js';
-import { isClean } from '../../../../rules/flags.js';
+import { may } from '../../../../rules/hours/decisions.js';
+import { isClean } from '../../../../rules/hours/flags.js';
 import { Button } from '../../components/Button';
 import { useMe } from '../../queries/core';
 import { counted } from '../../utils/format';
@@ -9,5 +9,7 @@ export const ApproveButton = ({ entries, all, partial, approval }) => {
   const me = useMe();
   const clean = entries.filter((entry) => isClean(entry) && may('approve', me, entry));
   const label = `Approve ${all ? 'all ' : ''}${counted(clean.length, 'clean entry', 'clean entries')}${partial ? ' shown' : ''}`;
-  return clean.length > 0 && <Button label={label} disabled={approval.resting} onPress={() => approval.approve(clean)} />;
+  return (
+    clean.length > 0 && <Button label={label} disabled={approval.resting} onPress={() => approval.approve(clean)} />
+  );
 };

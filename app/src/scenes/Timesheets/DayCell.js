@@ -1,6 +1,6 @@
 import { Check, TriangleAlert, X } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
-import { hoursAndMinutes } from '../../../../rules/time.js';
+import { hoursAndMinutes } from '../../../../rules/basics/time.js';
 import { Across } from '../../components/Layout';
 import { Tap } from '../../components/Tap';
 import { Small, Tiny } from '../../components/Type';
@@ -23,9 +23,11 @@ const lookOf = ({ entries, needsLook }) => {
   return entries.every((entry) => entry.status === 'approved') ? 'approved' : 'waiting';
 };
 
-const hoursOf = (day) => (!day.minutes && day.entries.some((entry) => entry.status === 'open') ? 'in' : hoursAndMinutes(day.minutes));
+const hoursOf = (day) =>
+  !day.minutes && day.entries.some((entry) => entry.status === 'open') ? 'in' : hoursAndMinutes(day.minutes);
 
-export const describeDay = (day) => [dayName(day.date), hoursOf(day), LOOKS[lookOf(day)].words].filter(Boolean).join(' ');
+export const describeDay = (day) =>
+  [dayName(day.date), hoursOf(day), LOOKS[lookOf(day)].words].filter(Boolean).join(' ');
 
 /** With `onPress` it is a cell of the full table, and lists its times. */
 export const DayCell = ({ day, name, onPress }) => {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { may } from '../../../../rules/decisions.js';
+import { may } from '../../../../rules/hours/decisions.js';
 import { Loaded } from '../../components/Loaded';
 import { OutOfDate } from '../../components/OutOfDate';
 import { Screen } from '../../components/Screen';

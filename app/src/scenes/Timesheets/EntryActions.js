@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { may } from '../../../../rules/decisions.js';
-import { approval, rejection } from '../../../../rules/schemas/entries.js';
+import { may } from '../../../../rules/hours/decisions.js';
+import { approval, rejection } from '../../../../rules/hours/schemas.js';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { InlineForm } from '../../components/form/InlineForm';
@@ -11,10 +11,15 @@ import { Small } from '../../components/Type';
 import { useMe } from '../../queries/core';
 import { useDecisions } from '../../queries/entries';
 import { JobField } from '../Jobs/JobField';
-import { ReasonField } from './ReasonField';
+import { ReasonField } from '../../components/form/ReasonField';
 
 const REASONS = ['Wrong start time', 'Wrong finish time', 'Break not taken off', 'Wrong job', 'Not on site'];
-const DISMISS = { title: 'Dismiss this entry?', message: 'It stays rejected and is not paid.', yes: 'Dismiss', danger: true };
+const DISMISS = {
+  title: 'Dismiss this entry?',
+  message: 'It stays rejected and is not paid.',
+  yes: 'Dismiss',
+  danger: true,
+};
 
 /** Only what the server would accept from this user is offered. */
 export const EntryActions = ({ entry }) => {
@@ -43,16 +48,24 @@ export const EntryActions = ({ entry }) => {
         </InlineForm>
       )}
       <Across $wrap>
-        {allowed('approve') && !needsJob && <Button grow label="Approve" onPress={() => approve(entry).then(done('Approved'))} />}
+        {allowed('approve') && !needsJob && (
+          <Button grow label="Approve" onPress={() => approve(entry).then(done('Approved'))} />
+        )}
         {allowed('reject') && <Button grow look="danger" label="Reject" onPress={() => setRejecting(true)} />}
         {allowed('edit') && entry.status === 'open' && <Button grow label="Enter the finish" onPress={openForm} />}
-        {allowed('edit') && entry.status === 'rejected' && <Button grow label="Correct and resubmit" onPress={openForm} />}
-        {allowed('dismiss') && entry.late_tap && <Button grow look="secondary" label="Mark as seen" onPress={() => dismiss(entry)} />}
+        {allowed('edit') && entry.status === 'rejected' && (
+          <Button grow label="Correct and resubmit" onPress={openForm} />
+        )}
+        {allowed('dismiss') && entry.late_tap && (
+          <Button grow look="secondary" label="Mark as seen" onPress={() => dismiss(entry)} />
+        )}
         {allowed('dismiss') && !entry.late_tap && (
           <Button grow look="secondary" label="Dismiss" onPress={async () => (await ask(DISMISS)) && dismiss(entry)} />
         )}
       </Across>
-      {entry.status === 'submitted' && entry.user_id === me.id && !allowed('approve') && <Small>Waiting for someone else to check it.</Small>}
+      {entry.status === 'submitted' && entry.user_id === me.id && !allowed('approve') && (
+        <Small>Waiting for someone else to check it.</Small>
+      )}
       {rejecting && (
         <BottomSheet title="Reject these hours" onClose={() => setRejecting(false)}>
           <InlineForm

@@ -1,7 +1,7 @@
-import { flagInWords, WARNING_FLAGS } from '../../../../rules/flags.js';
-import { pounds } from '../../../../rules/money.js';
-import { ACTIVITIES } from '../../../../rules/shifts.js';
-import { hoursAndMinutes } from '../../../../rules/time.js';
+import { flagInWords, WARNING_FLAGS } from '../../../../rules/hours/flags.js';
+import { pounds } from '../../../../rules/basics/money.js';
+import { ACTIVITIES } from '../../../../rules/hours/shifts.js';
+import { hoursAndMinutes } from '../../../../rules/basics/time.js';
 import { Banner } from '../../components/Banner';
 import { Chip } from '../../components/Chip';
 import { Detail } from '../../components/Detail';
@@ -28,12 +28,15 @@ const whereClocked = (entry) => {
   if (entry.in_lat === null) return 'No location';
   const accuracy = entry.in_accuracy_m !== null && `to within ${distanceInWords(Math.round(entry.in_accuracy_m))}`;
   return dotted(
-    entry.distance_m === null ? `${entry.in_lat.toFixed(5)}, ${entry.in_lng.toFixed(5)}` : `${distanceInWords(entry.distance_m)} from the site`,
+    entry.distance_m === null
+      ? `${entry.in_lat.toFixed(5)}, ${entry.in_lng.toFixed(5)}`
+      : `${distanceInWords(entry.distance_m)} from the site`,
     accuracy,
   );
 };
 
-const payOf = (entry) => typeof entry.cost_pence === 'number' && `${pounds(entry.cost_pence)} at ${pounds(entry.rate_pence)} an hour`;
+const payOf = (entry) =>
+  typeof entry.cost_pence === 'number' && `${pounds(entry.cost_pence)} at ${pounds(entry.rate_pence)} an hour`;
 
 export const EntryDetails = ({ entry, events }) => {
   const edits = events.filter((event) => event.action === 'edited');
@@ -50,12 +53,17 @@ export const EntryDetails = ({ entry, events }) => {
         <Heading>{timesOf(entry)}</Heading>
         {entry.minutes !== null && (
           <Body>
-            {dotted(`${hoursAndMinutes(entry.minutes)} paid`, entry.break_minutes ? `${entry.break_minutes} min unpaid break` : 'no break')}
+            {dotted(
+              `${hoursAndMinutes(entry.minutes)} paid`,
+              entry.break_minutes ? `${entry.break_minutes} min unpaid break` : 'no break',
+            )}
           </Body>
         )}
         <TimeLine entry={entry} />
       </Card>
-      {entry.status === 'rejected' && !entry.flags.includes('duplicate') && <Banner tone="danger" title="Rejected" message={entry.rejected_reason} />}
+      {entry.status === 'rejected' && !entry.flags.includes('duplicate') && (
+        <Banner tone="danger" title="Rejected" message={entry.rejected_reason} />
+      )}
       {entry.late_tap && (
         <Banner
           title="A clock-out arrived after this was checked"
@@ -77,7 +85,11 @@ export const EntryDetails = ({ entry, events }) => {
       <EntryActions entry={entry} />
       <Detail
         label="Where"
-        value={dotted(ACTIVITIES[entry.activity] ?? entry.site_address ?? 'No job: it was deleted', entry.job_ref, entry.gang_name)}
+        value={dotted(
+          ACTIVITIES[entry.activity] ?? entry.site_address ?? 'No job: it was deleted',
+          entry.job_ref,
+          entry.gang_name,
+        )}
       />
       <Detail label="Pay at basic rate" value={payOf(entry)} />
       <Detail label="Note" value={entry.note} />

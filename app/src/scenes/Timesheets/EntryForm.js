@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { entryEdit } from '../../../../rules/schemas/entries.js';
-import { placeOf } from '../../../../rules/shifts.js';
+import { entryEdit } from '../../../../rules/hours/schemas.js';
+import { placeOf } from '../../../../rules/hours/shifts.js';
 import { Banner } from '../../components/Banner';
 import { EditOrCreate } from '../../components/form/EditOrCreate';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -8,7 +8,7 @@ import { useDecisions, useEntry } from '../../queries/entries';
 import { statusOf, timesAndHours } from '../../utils/entryWords';
 import { dotted } from '../../utils/format';
 import { JobField } from '../Jobs/JobField';
-import { ReasonField } from './ReasonField';
+import { ReasonField } from '../../components/form/ReasonField';
 import { ShiftFields } from './ShiftFields';
 import { readShift, shiftAsTyped } from './shiftTimes';
 
@@ -26,7 +26,10 @@ export const EntryForm = ({ route }) => {
   // Fields that the user has not touched take the newer values, so that saving does not undo the other change.
   const catchUp = ({ values, setValues }) => {
     const before = valuesOf(seen);
-    setValues({ ...valuesOf(query.data), ...Object.fromEntries(Object.entries(values).filter(([field, value]) => value !== before[field])) });
+    setValues({
+      ...valuesOf(query.data),
+      ...Object.fromEntries(Object.entries(values).filter(([field, value]) => value !== before[field])),
+    });
     setSeen(query.data);
   };
 
@@ -40,7 +43,13 @@ export const EntryForm = ({ route }) => {
   return (
     <EditOrCreate id query={query}>
       {(entry) => (
-        <FormScreen title="Edit hours" schema={entryEdit} initial={valuesOf(entry)} toRequest={toRequest} onSave={(change) => edit(entry, change)}>
+        <FormScreen
+          title="Edit hours"
+          schema={entryEdit}
+          initial={valuesOf(entry)}
+          toRequest={toRequest}
+          onSave={(change) => edit(entry, change)}
+        >
           {(form) => (
             <>
               {entry.version > seen?.version && !form.isSubmitting && (
@@ -52,7 +61,11 @@ export const EntryForm = ({ route }) => {
                 />
               )}
               {entry.status === 'rejected' && (
-                <Banner tone="danger" title="Rejected" message={`${entry.rejected_reason}\nSaving sends it for approval again.`} />
+                <Banner
+                  tone="danger"
+                  title="Rejected"
+                  message={`${entry.rejected_reason}\nSaving sends it for approval again.`}
+                />
               )}
               {entry.status === 'approved' && (
                 <Banner message="These hours stay approved. If they have been paid, the next pay run takes the difference." />
@@ -66,7 +79,9 @@ export const EntryForm = ({ route }) => {
               />
               <ReasonField
                 label="Reason for the change"
-                common={entry.status === 'rejected' ? ['Times corrected', 'Break added', 'It was right as it was'] : REASONS}
+                common={
+                  entry.status === 'rejected' ? ['Times corrected', 'Break added', 'It was right as it was'] : REASONS
+                }
               />
             </>
           )}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { placeOf } from '../../../../rules/shifts.js';
+import { placeOf } from '../../../../rules/hours/shifts.js';
 import { Chip } from '../../components/Chip';
 import { ListRow } from '../../components/ListRow';
 import { Small } from '../../components/Type';
@@ -10,13 +10,18 @@ import { dotted } from '../../utils/format';
 /** `named` leads with whose it is; `undated` is for rows under a day's heading. */
 const Row = ({ entry, named, undated }) => {
   const navigation = useNavigation();
-  const problem = entry.status === 'rejected' ? entry.rejected_reason : entry.status !== 'approved' && warningWords(entry);
+  const problem =
+    entry.status === 'rejected' ? entry.rejected_reason : entry.status !== 'approved' && warningWords(entry);
   return (
     <ListRow
       date={!undated && entry.work_date}
       title={dotted(named && entry.user_name, placeOf(entry))}
       end={<Chip {...statusOf(entry)} />}
-      onPress={() => (entry.pending || entry.not_accepted ? navigation.navigate('Outbox') : navigation.navigate('Entry', { id: entry.id }))}
+      onPress={() =>
+        entry.pending || entry.not_accepted
+          ? navigation.navigate('Outbox')
+          : navigation.navigate('Entry', { id: entry.id })
+      }
     >
       <Small tone="good">{dotted(timesAndHours(entry), entry.edited && 'changed')}</Small>
       {Boolean(problem) && <Small tone={entry.status === 'rejected' ? 'danger' : 'warn'}>{problem}</Small>}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import styled from 'styled-components/native';
-import { placeOf } from '../../../../rules/shifts.js';
+import { placeOf } from '../../../../rules/hours/shifts.js';
 import { Banner } from '../../components/Banner';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
@@ -21,7 +21,16 @@ export const Exceptions = ({ week }) => {
   const [showAll, setShowAll] = useState(false);
   const [missing, setMissing] = useState(null);
   if (!data)
-    return Boolean(error) && <Banner title="Exceptions could not be loaded" message={error.message} action="Retry" onPress={() => refetch()} />;
+    return (
+      Boolean(error) && (
+        <Banner
+          title="Exceptions could not be loaded"
+          message={error.message}
+          action="Retry"
+          onPress={() => refetch()}
+        />
+      )
+    );
 
   const banners = [
     ...data.entries.map((entry) => ({

@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
-import { needsCorrecting, totalMinutes } from '../../../../rules/shifts.js';
-import { hoursAndMinutes } from '../../../../rules/time.js';
+import { needsCorrecting, totalMinutes } from '../../../../rules/hours/shifts.js';
+import { hoursAndMinutes } from '../../../../rules/basics/time.js';
 import { Across, Card, Column, Grow } from '../../components/Layout';
 import { Heading, Small } from '../../components/Type';
 import { gangColour } from '../../utils/theme';

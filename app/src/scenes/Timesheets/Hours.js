@@ -1,6 +1,6 @@
-import { isApprover } from '../../../../rules/roles.js';
+import { isApprover } from '../../../../rules/basics/roles.js';
 import { useMe } from '../../queries/core';
 import { Timesheets } from './Timesheets';
-import { Week } from './Week';
+import { Week } from './PersonWeek';
 
 export const Hours = (props) => (isApprover(useMe()) ? <Timesheets {...props} /> : <Week {...props} />);

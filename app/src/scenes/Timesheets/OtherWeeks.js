@@ -1,4 +1,4 @@
-import { sum } from '../../../../rules/collections.js';
+import { sum } from '../../../../rules/basics/collections.js';
 import { Banner } from '../../components/Banner';
 import { counted, dayName } from '../../utils/format';
 

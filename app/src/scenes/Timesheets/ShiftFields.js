@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { LONG_SHIFT } from '../../../../rules/flags.js';
-import { refusalOf } from '../../../../rules/refusal.js';
-import { paidMinutes } from '../../../../rules/shifts.js';
-import { hoursAndMinutes, toMs } from '../../../../rules/time.js';
-import { readTime } from '../../../../rules/typed.js';
+import { LONG_SHIFT } from '../../../../rules/hours/flags.js';
+import { refusalOf } from '../../../../rules/basics/refusal.js';
+import { paidMinutes } from '../../../../rules/hours/shifts.js';
+import { hoursAndMinutes, toMs } from '../../../../rules/basics/time.js';
+import { readTime } from '../../../../rules/basics/typed.js';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { useFormState } from '../../components/form/context';
@@ -15,7 +15,8 @@ import { readShift } from './shiftTimes';
 const QUARTER = 15;
 const MINUTES_IN_A_DAY = 1440;
 
-const nextQuarter = (minutes, direction) => (direction > 0 ? Math.floor(minutes / QUARTER) + 1 : Math.ceil(minutes / QUARTER) - 1) * QUARTER;
+const nextQuarter = (minutes, direction) =>
+  (direction > 0 ? Math.floor(minutes / QUARTER) + 1 : Math.ceil(minutes / QUARTER) - 1) * QUARTER;
 
 const timeKind = (usual) => ({
   input: { ...KINDS.time.input, selectTextOnFocus: true },
@@ -34,7 +35,11 @@ const START = timeKind('07:30');
 const FINISH = timeKind('16:00');
 const BREAK = {
   ...KINDS.number,
-  step: { unit: 'quarter of an hour', words: ['less', 'more'], by: (minutes, direction) => Math.max(0, nextQuarter(minutes ?? 0, direction)) },
+  step: {
+    unit: 'quarter of an hour',
+    words: ['less', 'more'],
+    by: (minutes, direction) => Math.max(0, nextQuarter(minutes ?? 0, direction)),
+  },
 };
 
 /** Date, start, finish and break, with what they come to. A finish earlier than the start is the next day. */

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import styled from 'styled-components/native';
-import { placeOf } from '../../../../rules/shifts.js';
-import { HOUR, londonTime, toMs } from '../../../../rules/time.js';
+import { placeOf } from '../../../../rules/hours/shifts.js';
+import { HOUR, londonTime, toMs } from '../../../../rules/basics/time.js';
 import { Across, Column } from '../../components/Layout';
 import { Tap } from '../../components/Tap';
 import { Small, Tiny } from '../../components/Type';
@@ -13,14 +13,18 @@ import { colours } from '../../utils/theme';
 /** The entry as a bar, above those that it overlaps, on one scale. */
 export const TimeLine = ({ entry }) => {
   const navigation = useNavigation();
-  const endOf = (each) => (each.out_at ? toMs(each.out_at) : Math.max(toMs(each.in_at), each.status === 'open' ? Date.now() : 0));
+  const endOf = (each) =>
+    each.out_at ? toMs(each.out_at) : Math.max(toMs(each.in_at), each.status === 'open' ? Date.now() : 0);
   const all = [entry, ...entry.overlaps];
   const start = (Math.floor(Math.min(...all.map((each) => toMs(each.in_at))) / HOUR) - 1) * HOUR;
   const end = (Math.ceil(Math.max(...all.map(endOf)) / HOUR) + 1) * HOUR;
   const share = (ms) => `${(100 * ms) / (end - start)}%`;
   const bar = (each, fill) => (
     <Track>
-      <Bar $fill={fill} style={{ marginLeft: share(toMs(each.in_at) - start), width: share(endOf(each) - toMs(each.in_at)) }} />
+      <Bar
+        $fill={fill}
+        style={{ marginLeft: share(toMs(each.in_at) - start), width: share(endOf(each) - toMs(each.in_at)) }}
+      />
     </Track>
   );
 

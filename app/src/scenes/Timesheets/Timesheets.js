@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { isOffice } from '../../../../rules/roles.js';
-import { addDays, today, weekStart } from '../../../../rules/time.js';
+import { isOffice } from '../../../../rules/basics/roles.js';
+import { addDays, today, weekStart } from '../../../../rules/basics/time.js';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { useMe } from '../../queries/core';
@@ -37,7 +37,12 @@ export const Timesheets = ({ navigation, route }) => {
       <OtherWeeks weeks={pending.data?.weeks ?? []} week={week} onOpen={setWeek} />
       <Exceptions week={week} />
       {office && board.rows.length > 1 && (
-        <ApproveButton all partial={board.hasNextPage} entries={board.rows.flatMap((gang) => gang.entries)} approval={approval} />
+        <ApproveButton
+          all
+          partial={board.hasNextPage}
+          entries={board.rows.flatMap((gang) => gang.entries)}
+          approval={approval}
+        />
       )}
     </>
   );

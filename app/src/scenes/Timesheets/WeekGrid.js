@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWindowDimensions, View } from 'react-native';
 import styled from 'styled-components/native';
-import { pounds } from '../../../../rules/money.js';
-import { isOffice } from '../../../../rules/roles.js';
-import { totalPay } from '../../../../rules/shifts.js';
-import { daysFrom, hoursAndMinutes } from '../../../../rules/time.js';
-import { weekGrid } from '../../../../rules/timesheets.js';
+import { pounds } from '../../../../rules/basics/money.js';
+import { isOffice } from '../../../../rules/basics/roles.js';
+import { totalPay } from '../../../../rules/hours/shifts.js';
+import { daysFrom, hoursAndMinutes } from '../../../../rules/basics/time.js';
+import { weekGrid } from '../../../../rules/hours/timesheets.js';
 import { Across, Column, Grow } from '../../components/Layout';
 import { Tap } from '../../components/Tap';
 import { Body, Small, Tiny } from '../../components/Type';
@@ -28,7 +28,8 @@ export const WeekGrid = ({ entries, week }) => {
   const shorten = shortener(rows.map((row) => row.name));
   const [nameWidth, totalWidth] = wide ? [150, 84] : [62, 46];
   const openWeek = (row) => navigation.navigate('Week', { userId: row.user_id, name: row.name, week });
-  const openDay = (row, day) => (day.entries.length === 1 ? navigation.navigate('Entry', { id: day.entries[0].id }) : openWeek(row));
+  const openDay = (row, day) =>
+    day.entries.length === 1 ? navigation.navigate('Entry', { id: day.entries[0].id }) : openWeek(row);
 
   const drawRow = (row) => {
     const name = (
@@ -45,9 +46,18 @@ export const WeekGrid = ({ entries, week }) => {
       </Total>
     );
     const cells = row.days.map((day) => (
-      <DayCell key={day.date} day={day} name={row.name} onPress={wide && day.entries.length ? () => openDay(row, day) : undefined} />
+      <DayCell
+        key={day.date}
+        day={day}
+        name={row.name}
+        onPress={wide && day.entries.length ? () => openDay(row, day) : undefined}
+      />
     ));
-    const spoken = [row.name, `${hoursAndMinutes(row.minutes)} hours`, ...row.days.filter((day) => day.entries.length).map(describeDay)].join(', ');
+    const spoken = [
+      row.name,
+      `${hoursAndMinutes(row.minutes)} hours`,
+      ...row.days.filter((day) => day.entries.length).map(describeDay),
+    ].join(', ');
     const target = { 'aria-label': spoken, onPress: () => openWeek(row) };
     if (stacked) {
       return (

@@ -1,8 +1,8 @@
-import { FLAG_WORDS } from '../../../../rules/flags.js';
-import { siteName } from '../../../../rules/jobs.js';
-import { pounds } from '../../../../rules/money.js';
-import { ACTIVITIES } from '../../../../rules/shifts.js';
-import { hoursAndMinutes } from '../../../../rules/time.js';
+import { FLAG_WORDS } from '../../../../rules/hours/flags.js';
+import { siteName } from '../../../../rules/jobs/jobs.js';
+import { pounds } from '../../../../rules/basics/money.js';
+import { ACTIVITIES } from '../../../../rules/hours/shifts.js';
+import { hoursAndMinutes } from '../../../../rules/basics/time.js';
 import { timesOf } from '../../utils/entryWords';
 import { dateAndTime } from '../../utils/format';
 
@@ -13,7 +13,8 @@ const placeIn = (values, site) => ACTIVITIES[values.activity] ?? (site ? siteNam
 const SENTENCES = {
   clocked_in: (event) =>
     `${event.actor_name} clocked${whom(event)} in at ${placeIn(event.after, event.after_site)}, ${dateAndTime(event.after.in_at)}.`,
-  claimed: (event) => `${event.actor_name} entered a missed shift at ${placeIn(event.after, event.after_site)}, ${timesOf(event.after)}.`,
+  claimed: (event) =>
+    `${event.actor_name} entered a missed shift at ${placeIn(event.after, event.after_site)}, ${timesOf(event.after)}.`,
   clocked_out: (event) => `${event.actor_name} clocked${whom(event)} out, ${dateAndTime(event.after.out_at)}.`,
   clocked_out_again: (event) =>
     `${event.actor_name} also clocked${whom(event)} out, ${dateAndTime(event.detail.out_at)}, with a break of ${event.detail.break_minutes} min. ${event.detail.stands ? 'This one stands.' : 'No time was changed.'}`,
@@ -47,7 +48,11 @@ export const sentenceFor = (event) => SENTENCES[event.action](event);
 /** "Finish: Tue 5 Jan 16:00 → Tue 5 Jan 15:00", for each value that the event changed. */
 export const changesIn = ({ before, after, before_site: beforeSite, after_site: afterSite }) => {
   if (!before) return [];
-  const pairs = FIELDS.filter(([, field]) => field in after).map(([label, field, show]) => [label, show(before[field]), show(after[field])]);
+  const pairs = FIELDS.filter(([, field]) => field in after).map(([label, field, show]) => [
+    label,
+    show(before[field]),
+    show(after[field]),
+  ]);
   return [...pairs, ['Job', placeIn(before, beforeSite), placeIn(after, afterSite)]]
     .filter(([, from, to]) => from !== to)
     .map(([label, from, to]) => `${label}: ${from} → ${to}`);

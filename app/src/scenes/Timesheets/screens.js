@@ -1,9 +1,9 @@
 import { CalendarCheck } from 'lucide-react-native';
-import { APPROVERS } from '../../../../rules/roles.js';
+import { APPROVERS } from '../../../../rules/basics/roles.js';
 import { Entry } from './Entry';
 import { EntryForm } from './EntryForm';
 import { JobHours } from './JobHours';
-import { Week } from './Week';
+import { Week } from './PersonWeek';
 
 export default {
   Week: { component: Week, menu: { label: 'My hours', Icon: CalendarCheck, who: APPROVERS } },

@@ -1,9 +1,9 @@
 // A shift as people type it: a date, then times of day. The form's `in_at` and `out_at` hold that text until it is read here.
-import { invalid, refusalOf } from '../../../../rules/refusal.js';
-import { checkTimes } from '../../../../rules/shifts.js';
-import { isSkewed } from '../../../../rules/taps.js';
-import { DAY, londonDate, toMs } from '../../../../rules/time.js';
-import { readFinish, readInstant, timeAsTyped } from '../../../../rules/typed.js';
+import { invalid, refusalOf } from '../../../../rules/basics/refusal.js';
+import { checkTimes } from '../../../../rules/hours/shifts.js';
+import { isSkewed } from '../../../../rules/hours/taps.js';
+import { DAY, londonDate, toMs } from '../../../../rules/basics/time.js';
+import { readFinish, readInstant, timeAsTyped } from '../../../../rules/basics/typed.js';
 import { dateAndTime } from '../../utils/format';
 
 export const shiftAsTyped = (entry) => ({
@@ -27,14 +27,21 @@ const reading = (field, text, read) => {
 /** The instants. An end of `entry` that was not touched keeps its exact time. */
 export const readShift = (values, entry, { mayStayOpen } = {}) => {
   const before = entry && shiftAsTyped(entry);
-  const untouched = (...fields) => Boolean(before) && fields.every((field) => (values[field] ?? null) === (before[field] ?? null));
+  const untouched = (...fields) =>
+    Boolean(before) && fields.every((field) => (values[field] ?? null) === (before[field] ?? null));
   if (!values.date) throw invalid('Fill this in.', 'date');
-  const start = untouched('date', 'in_at') ? entry.in_at : reading('in_at', values.in_at, () => readInstant(values.date, values.in_at));
+  const start = untouched('date', 'in_at')
+    ? entry.in_at
+    : reading('in_at', values.in_at, () => readInstant(values.date, values.in_at));
   const shift = { in_at: start, break_minutes: values.break_minutes ?? 0 };
   if (mayStayOpen && !values.out_at) return shift;
 
-  const readTypedFinish = () => (values.finish_date ? readInstant(values.finish_date, values.out_at) : readFinish(start, values.out_at));
-  shift.out_at = entry?.out_at && untouched('date', 'out_at', 'finish_date') ? entry.out_at : reading('out_at', values.out_at, readTypedFinish);
+  const readTypedFinish = () =>
+    values.finish_date ? readInstant(values.finish_date, values.out_at) : readFinish(start, values.out_at);
+  shift.out_at =
+    entry?.out_at && untouched('date', 'out_at', 'finish_date')
+      ? entry.out_at
+      : reading('out_at', values.out_at, readTypedFinish);
   checkTimes(shift);
   return shift;
 };

@@ -17,11 +17,18 @@ export const useBulkApproval = () => {
     const { approved, refused } = await approveAll(entries);
     rest();
     if (!refused.length) toast(`${counted(approved.length, 'entry', 'entries')} approved`);
-    else setOutcome({ approved, refused: refused.map(({ id, error }) => ({ error, ...entries.find((entry) => entry.id === id) })) });
+    else
+      setOutcome({
+        approved,
+        refused: refused.map(({ id, error }) => ({ error, ...entries.find((entry) => entry.id === id) })),
+      });
   };
 
   const refusals = outcome && (
-    <BottomSheet title={`${outcome.approved.length} approved, ${outcome.refused.length} not`} onClose={() => setOutcome(null)}>
+    <BottomSheet
+      title={`${outcome.approved.length} approved, ${outcome.refused.length} not`}
+      onClose={() => setOutcome(null)}
+    >
       {outcome.refused.map((entry) => (
         <Banner key={entry.id} title={dotted(entry.user_name, dayName(entry.work_date))} message={entry.error} />
       ))}

@@ -1,8 +1,8 @@
 import styled from 'styled-components/native';
-import { REQUIRED_DOCUMENTS } from '../../../../rules/vehicles.js';
+import { REQUIRED_DOCUMENTS } from '../../../../rules/vehicles/vehicles.js';
 import { Chip } from '../../components/Chip';
 import { Across } from '../../components/Layout';
-import { describeExpiry } from './describeExpiry';
+import { describeExpiry } from '../../utils/describeExpiry';
 
 export const Badges = ({ vehicle }) => (
   <Row $wrap $gap={6}>

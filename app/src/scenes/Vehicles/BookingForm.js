@@ -1,4 +1,4 @@
-import { bookingChange } from '../../../../rules/schemas/vehicles.js';
+import { bookingChange } from '../../../../rules/vehicles/schemas.js';
 import { Button } from '../../components/Button';
 import { EditOrCreate } from '../../components/form/EditOrCreate';
 import { Field } from '../../components/form/Field';

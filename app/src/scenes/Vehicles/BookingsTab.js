@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { siteName } from '../../../../rules/jobs.js';
-import { isOffice } from '../../../../rules/roles.js';
-import { addDays, today, weekStart } from '../../../../rules/time.js';
+import { siteName } from '../../../../rules/jobs/jobs.js';
+import { isOffice } from '../../../../rules/basics/roles.js';
+import { addDays, today, weekStart } from '../../../../rules/basics/time.js';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
@@ -26,7 +26,11 @@ export const BookingsTab = ({ vehicle }) => {
 
   return (
     <Column $gap={8}>
-      <Stepper label={`Week of ${fullDate(monday)}`} unit="week" onStep={(step) => setMonday(addDays(monday, 7 * step))} />
+      <Stepper
+        label={`Week of ${fullDate(monday)}`}
+        unit="week"
+        onStep={(step) => setMonday(addDays(monday, 7 * step))}
+      />
       <Loaded query={bookings}>
         {() => (
           <>

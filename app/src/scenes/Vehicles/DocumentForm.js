@@ -1,6 +1,6 @@
-import { invalid } from '../../../../rules/refusal.js';
-import { newDocument } from '../../../../rules/schemas/vehicles.js';
-import { DOCUMENT_KINDS, REQUIRED_DOCUMENTS } from '../../../../rules/vehicles.js';
+import { invalid } from '../../../../rules/basics/refusal.js';
+import { newDocument } from '../../../../rules/vehicles/schemas.js';
+import { DOCUMENT_KINDS, REQUIRED_DOCUMENTS } from '../../../../rules/vehicles/vehicles.js';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { Field } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -27,7 +27,9 @@ export const DocumentForm = ({ route }) => {
       {({ values }) => (
         <>
           <ChoiceField name="kind" label="Kind" options={KIND_OPTIONS} />
-          {values.kind === 'other' && <Field name="name" label="Name" hint="Give a renewal the same name, and it takes over." />}
+          {values.kind === 'other' && (
+            <Field name="name" label="Name" hint="Give a renewal the same name, and it takes over." />
+          )}
           <FileField name="file" label="File" />
           <Field name="expiry" label="Expiry (optional)" kind="date" hint="The last day on which it is valid." />
         </>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { londonDate } from '../../../../rules/time.js';
+import { londonDate } from '../../../../rules/basics/time.js';
 import { Button } from '../../components/Button';
 import { Across, Card } from '../../components/Layout';
 import { ask } from '../../components/prompts';
@@ -8,8 +8,16 @@ import { useDocumentActions, useDocuments, viewDocument } from '../../queries/ve
 import { dotted, fullDate } from '../../utils/format';
 import { Records } from './Records';
 
-const NONE = { title: 'No documents yet', message: 'Upload the MOT and insurance certificates to keep them with the vehicle.' };
-const REMOVE = { title: 'Remove this document?', message: 'Its file is deleted, and its expiry no longer counts.', yes: 'Remove', danger: true };
+const NONE = {
+  title: 'No documents yet',
+  message: 'Upload the MOT and insurance certificates to keep them with the vehicle.',
+};
+const REMOVE = {
+  title: 'Remove this document?',
+  message: 'Its file is deleted, and its expiry no longer counts.',
+  yes: 'Remove',
+  danger: true,
+};
 
 export const DocumentsTab = ({ vehicle }) => {
   const navigation = useNavigation();
@@ -22,10 +30,19 @@ export const DocumentsTab = ({ vehicle }) => {
           <Card key={document.id} $gap={6}>
             <Strong>{document.name}</Strong>
             <Small>
-              {dotted(document.expiry ? `Valid to ${fullDate(document.expiry)}` : 'No expiry', `added ${fullDate(londonDate(document.created_at))}`)}
+              {dotted(
+                document.expiry ? `Valid to ${fullDate(document.expiry)}` : 'No expiry',
+                `added ${fullDate(londonDate(document.created_at))}`,
+              )}
             </Small>
             <Across>
-              <Button grow look="secondary" label="Open" aria-label={`Open ${document.name}`} onPress={() => viewDocument(vehicle, document)} />
+              <Button
+                grow
+                look="secondary"
+                label="Open"
+                aria-label={`Open ${document.name}`}
+                onPress={() => viewDocument(vehicle, document)}
+              />
               <Button
                 look="danger"
                 label="Remove"

@@ -11,9 +11,18 @@ export const DragArea = ({ onTap, onDrag, onDrop, onCancel }) => {
   const press = useRef(null);
 
   const begin = ({ nativeEvent: { locationX, locationY, pageX, pageY, type } }) => {
-    press.current = { from: { x: locationX, y: locationY }, pageX, pageY, isMouse: type === 'mousedown', intent: 'tap' };
+    press.current = {
+      from: { x: locationX, y: locationY },
+      pageX,
+      pageY,
+      isMouse: type === 'mousedown',
+      intent: 'tap',
+    };
   };
-  const movement = ({ nativeEvent }) => ({ dx: nativeEvent.pageX - press.current.pageX, dy: nativeEvent.pageY - press.current.pageY });
+  const movement = ({ nativeEvent }) => ({
+    dx: nativeEvent.pageX - press.current.pageX,
+    dy: nativeEvent.pageY - press.current.pageY,
+  });
   const report = (listener) => (event) => {
     const { from } = press.current;
     const { dx, dy } = movement(event);
@@ -45,11 +54,20 @@ export const DragArea = ({ onTap, onDrag, onDrop, onCancel }) => {
       onResponderTerminationRequest={() => false}
       onResponderTerminate={onCancel}
     >
-      <View style={styles.cover} onStartShouldSetResponder={() => true} onResponderGrant={begin} onResponderRelease={finishTap} />
+      <View
+        style={styles.cover}
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={begin}
+        onResponderRelease={finishTap}
+      />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  cover: { position: 'absolute', inset: 0, ...Platform.select({ web: { touchAction: 'pan-y', userSelect: 'none', cursor: 'crosshair' } }) },
+  cover: {
+    position: 'absolute',
+    inset: 0,
+    ...Platform.select({ web: { touchAction: 'pan-y', userSelect: 'none', cursor: 'crosshair' } }),
+  },
 });

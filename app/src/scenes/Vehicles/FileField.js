@@ -1,7 +1,7 @@
 import { Paperclip } from 'lucide-react-native';
 import { v4 as uuid } from 'uuid';
-import { ATTACHMENT_TYPES, checkFileSize, megabytes } from '../../../../rules/attachments.js';
-import { refusalOf } from '../../../../rules/refusal.js';
+import { ATTACHMENT_TYPES, checkFileSize, megabytes } from '../../../../rules/siteLogs/attachments.js';
+import { refusalOf } from '../../../../rules/basics/refusal.js';
 import { Button } from '../../components/Button';
 import { useBinding, useFormState } from '../../components/form/context';
 import { Labelled } from '../../components/form/Labelled';

@@ -1,5 +1,5 @@
-import { maintenanceChange } from '../../../../rules/schemas/vehicles.js';
-import { today } from '../../../../rules/time.js';
+import { maintenanceChange } from '../../../../rules/vehicles/schemas.js';
+import { today } from '../../../../rules/basics/time.js';
 import { Button } from '../../components/Button';
 import { EditOrCreate } from '../../components/form/EditOrCreate';
 import { Field } from '../../components/form/Field';

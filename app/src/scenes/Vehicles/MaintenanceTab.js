@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { pounds } from '../../../../rules/money.js';
+import { pounds } from '../../../../rules/basics/money.js';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { Strong } from '../../components/Type';
@@ -13,7 +13,10 @@ export const MaintenanceTab = ({ vehicle }) => {
   return (
     <>
       <Button label="Log maintenance" onPress={() => open()} />
-      <Records list={useMaintenance(vehicle.id)} empty={{ title: 'No work logged', message: 'Record services, repairs and tyres here.' }}>
+      <Records
+        list={useMaintenance(vehicle.id)}
+        empty={{ title: 'No work logged', message: 'Record services, repairs and tyres here.' }}
+      >
         {({ id, date, work, mileage, cost_pence: cost }) => (
           <ListRow
             key={id}

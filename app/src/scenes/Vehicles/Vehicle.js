@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { isOffice } from '../../../../rules/roles.js';
+import { isOffice } from '../../../../rules/basics/roles.js';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Strong } from '../../components/Type';

@@ -1,4 +1,4 @@
-import { newVehicle, vehicleChange } from '../../../../rules/schemas/vehicles.js';
+import { newVehicle, vehicleChange } from '../../../../rules/vehicles/schemas.js';
 import { EditOrCreate } from '../../components/form/EditOrCreate';
 import { Field } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -21,7 +21,13 @@ export const VehicleForm = ({ route }) => {
           <Field name="make_model" label="Make and model" kind="name" />
           <Field name="mot_expiry" label="MOT expiry (optional)" kind="date" />
           <Field name="insurance_expiry" label="Insurance expiry (optional)" kind="date" />
-          {vehicle && <TickField name="retired" label="No longer in use" hint="Stops its warnings and new bookings. Its records are kept." />}
+          {vehicle && (
+            <TickField
+              name="retired"
+              label="No longer in use"
+              hint="Stops its warnings and new bookings. Its records are kept."
+            />
+          )}
         </FormScreen>
       )}
     </EditOrCreate>

@@ -1,4 +1,4 @@
-import { isOffice } from '../../../../rules/roles.js';
+import { isOffice } from '../../../../rules/basics/roles.js';
 import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
@@ -18,7 +18,11 @@ export const Vehicles = ({ navigation }) => {
         list={useVehicles()}
         empty={{ title: 'No vehicles yet', ...nextStep }}
         renderRow={(vehicle) => (
-          <ListRow title={vehicle.reg} detail={vehicle.make_model} onPress={() => navigation.navigate('Vehicle', { id: vehicle.id })}>
+          <ListRow
+            title={vehicle.reg}
+            detail={vehicle.make_model}
+            onPress={() => navigation.navigate('Vehicle', { id: vehicle.id })}
+          >
             <Badges vehicle={vehicle} />
           </ListRow>
         )}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import styled from 'styled-components/native';
-import { daysFrom, today } from '../../../../rules/time.js';
+import { daysFrom, today } from '../../../../rules/basics/time.js';
 import { Across, Column, Grow } from '../../components/Layout';
 import { Small, Tiny } from '../../components/Type';
 import { colours, sizes } from '../../utils/theme';
@@ -10,7 +10,9 @@ import { describeRange, FIRST_HOUR, hourAt, HOURS_SHOWN, overlaps, rangeBetween 
 import { DayRow } from './DayRow';
 import { DragArea } from './DragArea';
 
-const MARKED_HOURS = Array.from({ length: HOURS_SHOWN / 2 }, (_, index) => String(FIRST_HOUR + 2 * index).padStart(2, '0'));
+const MARKED_HOURS = Array.from({ length: HOURS_SHOWN / 2 }, (_, index) =>
+  String(FIRST_HOUR + 2 * index).padStart(2, '0'),
+);
 
 /** With `onChoose` and `onOpen`, dragging or tapping free hours chooses a range, and tapping a booking opens it. */
 export const WeekCalendar = ({ monday, bookings, onChoose, onOpen }) => {

@@ -1,7 +1,7 @@
 // The form holds a booking's ends as days and typed times; the API takes instants.
-import { invalid } from '../../../../rules/refusal.js';
-import { londonDate } from '../../../../rules/time.js';
-import { readInstant, timeAsTyped } from '../../../../rules/typed.js';
+import { invalid } from '../../../../rules/basics/refusal.js';
+import { londonDate } from '../../../../rules/basics/time.js';
+import { readInstant, timeAsTyped } from '../../../../rules/basics/typed.js';
 
 export const timesAsTyped = ({ starts_at: start, ends_at: end }) => ({
   first_day: londonDate(start),
@@ -19,5 +19,9 @@ export const withInstants = (values) => {
       throw invalid(error.message, field);
     }
   };
-  return { ...values, starts_at: read(values.first_day, 'starts_at'), ends_at: read(values.last_day ?? values.first_day, 'ends_at') };
+  return {
+    ...values,
+    starts_at: read(values.first_day, 'starts_at'),
+    ends_at: read(values.last_day ?? values.first_day, 'ends_at'),
+  };
 };

@@ -1,5 +1,5 @@
 // The week is drawn with a row for each day and the hours running across. A point is { x, y } in pixels from the top left of the rows.
-import { addDays, endOfDay, londonDate, londonInstant, londonTime, startOfDay } from '../../../../rules/time.js';
+import { addDays, endOfDay, londonDate, londonInstant, londonTime, startOfDay } from '../../../../rules/basics/time.js';
 import { dateAndTime } from '../../utils/format';
 
 export const FIRST_HOUR = 6;

@@ -1,5 +1,5 @@
 import { Truck } from 'lucide-react-native';
-import { APPROVERS } from '../../../../rules/roles.js';
+import { APPROVERS } from '../../../../rules/basics/roles.js';
 import { NotificationSettings } from '../Notices/NotificationSettings';
 import { BookingForm } from './BookingForm';
 import { DocumentForm } from './DocumentForm';

@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { groupBy, sortBy } from '../../../../rules/collections.js';
-import { instantsAt, londonTime, toMs } from '../../../../rules/time.js';
+import { groupBy, sortBy } from '../../../../rules/basics/collections.js';
+import { instantsAt, londonTime, toMs } from '../../../../rules/basics/time.js';
 import { EmptyState } from '../../components/EmptyState';
 import { Strong, Tiny } from '../../components/Type';
 import { LIST_TUNING } from '../../components/listTuning';
@@ -21,14 +21,22 @@ export const DayView = ({ view, people, stale, empty, onSelect }) => {
   const scale = useMemo(() => dayScale(view, width), [view, width]);
 
   const rows = useMemo(() => {
-    const crews = [...groupBy(people, (person) => person.gang_id)].map(([id, crew]) => ({ gang: view.gangs.get(id), crew }));
+    const crews = [...groupBy(people, (person) => person.gang_id)].map(([id, crew]) => ({
+      gang: view.gangs.get(id),
+      crew,
+    }));
     return sortBy(
       crews,
       ({ gang }) => !gang,
       ({ gang }) => gang?.name,
     ).flatMap(({ gang, crew }) => {
       const shorten = shortener(crew.map((person) => person.name));
-      const lanes = crew.map((person) => ({ id: person.user_id, person, gang, name: wide ? person.name : shorten(person.name) }));
+      const lanes = crew.map((person) => ({
+        id: person.user_id,
+        person,
+        gang,
+        name: wide ? person.name : shorten(person.name),
+      }));
       return [{ id: `gang of ${crew[0].user_id}`, gang }, ...lanes];
     });
   }, [people, view, wide]);

@@ -22,7 +22,10 @@ export const FilterBar = ({ people, gangs, filter, onChange }) => {
     setSearching(!searching);
     change({ search: '', gangId: null });
   };
-  const gangOptions = [{ value: null, label: 'All gangs' }, ...gangs.map((gang) => ({ value: gang.id, label: gang.name }))];
+  const gangOptions = [
+    { value: null, label: 'All gangs' },
+    ...gangs.map((gang) => ({ value: gang.id, label: gang.name })),
+  ];
 
   return (
     <>
@@ -33,18 +36,39 @@ export const FilterBar = ({ people, gangs, filter, onChange }) => {
               const matching = people.filter(test);
               const on = filter.count === id;
               return (
-                <Count key={id} role="checkbox" aria-checked={on} $on={on} onPress={() => change({ count: on ? null : id })}>
-                  <Strong tone={on ? 'onBrand' : tone(matching)} style={[fonts.heavy, narrow && SMALLER]}>{`${matching.length} ${words}`}</Strong>
+                <Count
+                  key={id}
+                  role="checkbox"
+                  aria-checked={on}
+                  $on={on}
+                  onPress={() => change({ count: on ? null : id })}
+                >
+                  <Strong
+                    tone={on ? 'onBrand' : tone(matching)}
+                    style={[fonts.heavy, narrow && SMALLER]}
+                  >{`${matching.length} ${words}`}</Strong>
                 </Count>
               );
             })}
           </Across>
         </Grow>
-        <IconButton Icon={searching ? X : Search} label={searching ? 'Close search' : 'Search and filter'} onPress={toggleSearch} />
+        <IconButton
+          Icon={searching ? X : Search}
+          label={searching ? 'Close search' : 'Search and filter'}
+          onPress={toggleSearch}
+        />
       </Across>
-      {searching && <SearchField label="Search person or site" value={filter.search} onChange={(search) => change({ search })} />}
+      {searching && (
+        <SearchField label="Search person or site" value={filter.search} onChange={(search) => change({ search })} />
+      )}
       {searching && gangs.length > 1 && (
-        <Choices scrolls label="Gang" options={gangOptions} value={filter.gangId} onChange={(gangId) => change({ gangId })} />
+        <Choices
+          scrolls
+          label="Gang"
+          options={gangOptions}
+          value={filter.gangId}
+          onChange={(gangId) => change({ gangId })}
+        />
       )}
     </>
   );

@@ -1,8 +1,8 @@
 import { TriangleAlert } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
-import { isException } from '../../../../rules/flags.js';
-import { overlap, placeOf } from '../../../../rules/shifts.js';
-import { toMs } from '../../../../rules/time.js';
+import { isException } from '../../../../rules/hours/flags.js';
+import { overlap, placeOf } from '../../../../rules/hours/shifts.js';
+import { toMs } from '../../../../rules/basics/time.js';
 import { Tap } from '../../components/Tap';
 import { Body, Tiny } from '../../components/Type';
 import { timesOf } from '../../utils/entryWords';
@@ -28,8 +28,15 @@ const fillOf = (entry, gangColour) => {
 /** One person's day: a bar for each entry, or a dashed one for the time that they have not been seen. */
 export const Lane = ({ person, name, scale, left, dueAt, date, colour, onPress }) => {
   const entries = person.entries.filter((entry) => entry.out_at || entry.status === 'open');
-  const span = (from, to) => ({ left: scale.xOf(from), width: Math.max(THINNEST, scale.xOf(to) - scale.xOf(from) - 1) });
-  const bars = entries.map((entry, index) => ({ entry, half: halfOf(entry, index, entries), box: span(toMs(entry.in_at), scale.endOf(entry)) }));
+  const span = (from, to) => ({
+    left: scale.xOf(from),
+    width: Math.max(THINNEST, scale.xOf(to) - scale.xOf(from) - 1),
+  });
+  const bars = entries.map((entry, index) => ({
+    entry,
+    half: halfOf(entry, index, entries),
+    box: span(toMs(entry.in_at), scale.endOf(entry)),
+  }));
   const wordsFor = (entry) =>
     dotted(
       placeOf(entry),
@@ -57,7 +64,13 @@ export const Lane = ({ person, name, scale, left, dueAt, date, colour, onPress }
         {bars.map(({ entry, half, box }) => (
           <View
             key={entry.id}
-            style={[styles.bar, half, box.width >= ROOM_FOR_WORDS && styles.worded, box, { backgroundColor: fillOf(entry, colour) }]}
+            style={[
+              styles.bar,
+              half,
+              box.width >= ROOM_FOR_WORDS && styles.worded,
+              box,
+              { backgroundColor: fillOf(entry, colour) },
+            ]}
           >
             {isException(entry) && box.width > ROOM_FOR_A_MARK && (
               <TriangleAlert size={13} strokeWidth={2.6} color={colours.onBrand} style={styles.mark} />
@@ -76,7 +89,11 @@ export const Lane = ({ person, name, scale, left, dueAt, date, colour, onPress }
         )}
         {!last && person.late && <View style={[styles.bar, styles.unseen, unseen]} />}
         {!last && (
-          <Tiny tone={person.late ? 'warn' : 'muted'} numberOfLines={1} style={after({ ...unseen, width: 0 }, ROOM_FOR_WORDS)}>
+          <Tiny
+            tone={person.late ? 'warn' : 'muted'}
+            numberOfLines={1}
+            style={after({ ...unseen, width: 0 }, ROOM_FOR_WORDS)}
+          >
             {person.state === 'elsewhere' ? 'with another gang' : captionOf(person, date)}
           </Tiny>
         )}

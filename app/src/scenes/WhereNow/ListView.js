@@ -15,7 +15,10 @@ const TARGET = { minHeight: sizes.target, justifyContent: 'center' };
 export const ListView = ({ view, people, onSelect }) => {
   const navigation = useNavigation();
   const clockedIn = people.filter((person) => person.state === 'in');
-  const rows = cardsFor(view, clockedIn).flatMap((card) => [card, ...card.crews.flat().map((person) => ({ id: person.user_id, person }))]);
+  const rows = cardsFor(view, clockedIn).flatMap((card) => [
+    card,
+    ...card.crews.flat().map((person) => ({ id: person.user_id, person })),
+  ]);
 
   const siteRow = ({ title, jobId, crews }) => {
     const heading = (
@@ -35,7 +38,11 @@ export const ListView = ({ view, people, onSelect }) => {
   const personRow = (person) => (
     <ListRow
       title={person.name}
-      detail={dotted(`In since ${recently(person.in_at)}`, view.gangs.get(person.gang_id)?.name, person.leads && 'supervisor')}
+      detail={dotted(
+        `In since ${recently(person.in_at)}`,
+        view.gangs.get(person.gang_id)?.name,
+        person.leads && 'supervisor',
+      )}
       end={person.pending ? <Chip label="Pending" tone="warn" /> : undefined}
       onPress={() => onSelect(person.user_id)}
     >

@@ -3,7 +3,7 @@ import { ChevronRight } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
 import styled from 'styled-components/native';
-import { sortBy } from '../../../../rules/collections.js';
+import { sortBy } from '../../../../rules/basics/collections.js';
 import { Across, Grow } from '../../components/Layout';
 import { Tap } from '../../components/Tap';
 import { Body, Small, Strong } from '../../components/Type';
@@ -55,7 +55,11 @@ export const LiveStrip = () => {
         </Svg>
         {sample.map((person) => (
           <Place key={person.user_id}>
-            <Figure person={person} height={FIGURE} colour={stale ? colours.slate : gangColour(view.gangs.get(person.gang_id))} />
+            <Figure
+              person={person}
+              height={FIGURE}
+              colour={stale ? colours.slate : gangColour(view.gangs.get(person.gang_id))}
+            />
           </Place>
         ))}
       </Deck>

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { Phone } from 'lucide-react-native';
 import { Linking } from 'react-native';
-import { may } from '../../../../rules/decisions.js';
-import { FLAG_WORDS } from '../../../../rules/flags.js';
-import { inChargeOf, isOffice } from '../../../../rules/roles.js';
-import { placeOf } from '../../../../rules/shifts.js';
-import { today } from '../../../../rules/time.js';
+import { may } from '../../../../rules/hours/decisions.js';
+import { FLAG_WORDS } from '../../../../rules/hours/flags.js';
+import { inChargeOf, isOffice } from '../../../../rules/basics/roles.js';
+import { placeOf } from '../../../../rules/hours/shifts.js';
+import { today } from '../../../../rules/basics/time.js';
 import { Banner } from '../../components/Banner';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
@@ -37,7 +37,11 @@ export const PersonSheet = ({ person, view, onClose }) => {
   const inCharge = inChargeOf(me, person.gang_id);
   const mayClock = view.date === today() && (inCharge || userId === me.id);
   const isOut = state !== 'in' && state !== 'elsewhere';
-  const stop = gang?.stop && { job_id: gang.stop.job_id, gang_id: gang.id, site_address: view.jobs.get(gang.stop.job_id).site_address };
+  const stop = gang?.stop && {
+    job_id: gang.stop.job_id,
+    gang_id: gang.id,
+    site_address: view.jobs.get(gang.stop.job_id).site_address,
+  };
   const forgotten = state === 'in' && looksForgotten(entry, Date.now());
 
   const closing = (action) => async () => {
@@ -53,7 +57,11 @@ export const PersonSheet = ({ person, view, onClose }) => {
         <Grow>
           <Body bold>{stateOf(person)}</Body>
           <Small>
-            {dotted(gang?.name, person.leads && 'supervisor', state === 'not_seen' && 'A phone with no signal may be holding a clock-in.')}
+            {dotted(
+              gang?.name,
+              person.leads && 'supervisor',
+              state === 'not_seen' && 'A phone with no signal may be holding a clock-in.',
+            )}
           </Small>
         </Grow>
       </Across>
@@ -66,11 +74,20 @@ export const PersonSheet = ({ person, view, onClose }) => {
           onPress={each.pending ? going('Outbox') : going('Entry', { id: each.id })}
         />
       ))}
-      {mayClock && isOut && stop && <Button label={`Clock in at ${placeOf(stop)}`} onPress={closing(() => clockIn([{ id: userId, name }], stop))} />}
-      {mayClock && isOut && !stop && isOffice(me) && <Button label="Clock in on any job" onPress={going('OverrideForm', { userId })} />}
-      {mayClock && state === 'in' && !forgotten && <Button label="Clock out" onPress={closing(() => clockOut([{ ...entry, user_name: name }]))} />}
+      {mayClock && isOut && stop && (
+        <Button label={`Clock in at ${placeOf(stop)}`} onPress={closing(() => clockIn([{ id: userId, name }], stop))} />
+      )}
+      {mayClock && isOut && !stop && isOffice(me) && (
+        <Button label="Clock in on any job" onPress={going('OverrideForm', { userId })} />
+      )}
+      {mayClock && state === 'in' && !forgotten && (
+        <Button label="Clock out" onPress={closing(() => clockOut([{ ...entry, user_name: name }]))} />
+      )}
       {mayClock && forgotten && (
-        <Button label="Enter the finish" onPress={going(may('edit', me, entry) ? 'EntryForm' : 'FinishForm', { id: entry.id })} />
+        <Button
+          label="Enter the finish"
+          onPress={going(may('edit', me, entry) ? 'EntryForm' : 'FinishForm', { id: entry.id })}
+        />
       )}
       <Across $wrap>
         {Boolean(person.phone) && (

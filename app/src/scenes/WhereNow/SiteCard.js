@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import styled from 'styled-components/native';
-import { chunks } from '../../../../rules/collections.js';
+import { chunks } from '../../../../rules/basics/collections.js';
 import { Across, Grow } from '../../components/Layout';
 import { Tap } from '../../components/Tap';
 import { Body, Tiny } from '../../components/Type';
@@ -26,7 +26,8 @@ export const SiteCard = ({ card, width, view, stale, shorten, onSelect }) => {
   const drawingWidth = width - 2 * BORDER;
   const deck = drawingWidth - 2 * SIDE;
   // Fewer stand on a lift when their names need the room.
-  const roomFor = (crew) => Math.max(NARROWEST_PLACE, ...crew.map((person) => shorten(person.name).length * LETTER + 6));
+  const roomFor = (crew) =>
+    Math.max(NARROWEST_PLACE, ...crew.map((person) => shorten(person.name).length * LETTER + 6));
   const lifts = crews.flatMap((crew) => intoLifts(crew, Math.max(1, Math.floor(deck / roomFor(crew)))));
   const tone = (stale && 'muted') || (card.troubled ? 'warn' : 'good');
   const top = TOP[card.scenery];
@@ -59,7 +60,12 @@ export const SiteCard = ({ card, width, view, stale, shorten, onSelect }) => {
               name={shorten(person.name)}
               date={view.date}
               colour={stale ? colours.slate : gangColour(view.gangs.get(person.gang_id))}
-              box={{ left: drawingWidth / 2 + (index - lift.length / 2) * place, top: top + level * LIFT, width: place, height: LIFT }}
+              box={{
+                left: drawingWidth / 2 + (index - lift.length / 2) * place,
+                top: top + level * LIFT,
+                width: place,
+                height: LIFT,
+              }}
               onPress={() => onSelect(person.user_id)}
             />
           ));

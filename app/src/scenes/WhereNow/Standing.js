@@ -14,7 +14,11 @@ export const Standing = ({ person, name, date, colour, box, onPress }) => {
   useLayoutEffect(() => {
     presence.setValue(motion === 'arriving' ? 0 : 1);
     if (!motion) return;
-    Animated.timing(presence, { toValue: motion === 'arriving' ? 1 : 0, duration: MOTION_MS, useNativeDriver: Platform.OS !== 'web' }).start();
+    Animated.timing(presence, {
+      toValue: motion === 'arriving' ? 1 : 0,
+      duration: MOTION_MS,
+      useNativeDriver: Platform.OS !== 'web',
+    }).start();
   }, [motion, presence]);
   const walk = presence.interpolate({ inputRange: [0, 1], outputRange: [motion === 'leaving' ? 18 : -18, 0] });
   const warned = person.late || person.warnings.length > 0;

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { addDays, today } from '../../../../rules/time.js';
+import { addDays, today } from '../../../../rules/basics/time.js';
 import { Banner } from '../../components/Banner';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
@@ -36,7 +36,10 @@ export const WhereNow = () => {
   };
   const empty = view?.people.length
     ? { title: 'Nobody matches', message: 'Clear the search or the filter.' }
-    : { title: 'Nobody to show yet', message: 'People appear here once they are added, put in a gang and assigned to a job.' };
+    : {
+        title: 'Nobody to show yet',
+        message: 'People appear here once they are added, put in a gang and assigned to a job.',
+      };
 
   return (
     <Screen
@@ -47,15 +50,26 @@ export const WhereNow = () => {
       tabs={{ options: TABS, value: tab, onChange: setTab }}
       pinned={
         <>
-          {stale && view && <Banner tone="plain" title="No connection" message={`This is how it stood at ${recently(view.asOf)}.`} />}
-          {view?.people.length > 0 && (
-            <FilterBar people={date ? null : found} gangs={[...view.gangs.values()]} filter={filter} onChange={setFilter} />
+          {stale && view && (
+            <Banner tone="plain" title="No connection" message={`This is how it stood at ${recently(view.asOf)}.`} />
           )}
-          {tab === 'day' && <Stepper unit="day" label={date ? dayName(date, 'ddd D MMM YYYY') : 'Today'} atEnd={!date} onStep={step} />}
+          {view?.people.length > 0 && (
+            <FilterBar
+              people={date ? null : found}
+              gangs={[...view.gangs.values()]}
+              filter={filter}
+              onChange={setFilter}
+            />
+          )}
+          {tab === 'day' && (
+            <Stepper unit="day" label={date ? dayName(date, 'ddd D MMM YYYY') : 'Today'} atEnd={!date} onStep={step} />
+          )}
         </>
       }
     >
-      <Loaded query={query}>{() => <View view={view} people={people} stale={stale} empty={empty} onSelect={select} />}</Loaded>
+      <Loaded query={query}>
+        {() => <View view={view} people={people} stale={stale} empty={empty} onSelect={select} />}
+      </Loaded>
       {selected && <PersonSheet person={selected} view={view} onClose={() => select(null)} />}
     </Screen>
   );

@@ -1,10 +1,20 @@
-import { groupBy, sortBy, unique } from '../../../../rules/collections.js';
-import { siteName } from '../../../../rules/jobs.js';
+import { groupBy, sortBy, unique } from '../../../../rules/basics/collections.js';
+import { siteName } from '../../../../rules/jobs/jobs.js';
 import { dotted } from '../../utils/format';
 
 const OFF_SITE = [
-  { id: 'yard', title: 'Yard', scenery: 'shed', holds: (person) => person.state === 'in' && person.activity === 'yard' },
-  { id: 'travel', title: 'Travelling', scenery: 'lorry', holds: (person) => person.state === 'in' && person.activity === 'travel' },
+  {
+    id: 'yard',
+    title: 'Yard',
+    scenery: 'shed',
+    holds: (person) => person.state === 'in' && person.activity === 'yard',
+  },
+  {
+    id: 'travel',
+    title: 'Travelling',
+    scenery: 'lorry',
+    holds: (person) => person.state === 'in' && person.activity === 'travel',
+  },
   { id: 'elsewhere', title: 'With another gang', scenery: 'ground', holds: (person) => person.state === 'elsewhere' },
   { id: 'finished', title: 'Finished', scenery: 'ground', holds: (person) => person.state === 'finished' },
   { id: 'off', title: 'Off today', scenery: 'ground', holds: (person) => person.state === 'off' },
@@ -26,7 +36,10 @@ const siteCard = (site, people, gangs) => {
     ),
     troubled: Boolean(site.late || site.to_check),
     scenery: 'scaffold',
-    crews: sortBy([...groupBy(people, (person) => person.gang_id).values()], ([first]) => gangs.get(first.gang_id)?.name ?? ''),
+    crews: sortBy(
+      [...groupBy(people, (person) => person.gang_id).values()],
+      ([first]) => gangs.get(first.gang_id)?.name ?? '',
+    ),
   };
 };
 
@@ -37,7 +50,9 @@ export const cardsFor = (view, people) => {
     (person) => person.job_id,
   );
   return [
-    ...view.sites.filter((site) => bySite.has(site.job_id)).map((site) => siteCard(site, bySite.get(site.job_id), view.gangs)),
+    ...view.sites
+      .filter((site) => bySite.has(site.job_id))
+      .map((site) => siteCard(site, bySite.get(site.job_id), view.gangs)),
     ...OFF_SITE.map(({ holds, ...card }) => ({ ...card, crews: [people.filter(holds)] }))
       .filter((card) => card.crews[0].length)
       .map((card) => ({ ...card, tally: String(card.crews[0].length) })),

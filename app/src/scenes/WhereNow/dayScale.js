@@ -1,4 +1,4 @@
-import { endOfDay, HOUR, londonInstant, startOfDay, toMs } from '../../../../rules/time.js';
+import { endOfDay, HOUR, londonInstant, startOfDay, toMs } from '../../../../rules/basics/time.js';
 
 const NARROWEST_TICK = 34;
 
@@ -6,10 +6,13 @@ const NARROWEST_TICK = 34;
 export const dayScale = (view, width) => {
   const [midnight, nextMidnight, now] = [startOfDay(view.date), endOfDay(view.date), view.asOf].map(toMs);
   const clamp = (ms) => Math.min(Math.max(ms, midnight), nextMidnight);
-  const endOf = (entry) => (entry.out_at ? toMs(entry.out_at) : Math.max(toMs(entry.in_at), entry.status === 'open' ? now : 0));
+  const endOf = (entry) =>
+    entry.out_at ? toMs(entry.out_at) : Math.max(toMs(entry.in_at), entry.status === 'open' ? now : 0);
   const isToday = now < nextMidnight;
   // A clock-in left open from another day runs off the edge; it does not stretch everyone else's scale.
-  const stretching = view.people.flatMap((person) => person.entries).filter((entry) => entry.out_at || toMs(entry.in_at) >= midnight);
+  const stretching = view.people
+    .flatMap((person) => person.entries)
+    .filter((entry) => entry.out_at || toMs(entry.in_at) >= midnight);
   const moments = [
     ...['06:00', '17:00'].map((time) => toMs(londonInstant(view.date, time))),
     ...stretching.flatMap((entry) => [toMs(entry.in_at), toMs(entry.out_at ?? entry.in_at)]),

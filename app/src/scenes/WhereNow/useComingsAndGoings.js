@@ -8,9 +8,14 @@ const keyOf = (person) => `${person.user_id} ${person.state}`;
 const withMotion = (crews, earlierCrews) => {
   const before = new Set(earlierCrews.flat().map(keyOf));
   const present = new Set(crews.flat().map((person) => person.user_id));
-  const shown = crews.map((crew) => crew.map((person) => (before.has(keyOf(person)) ? person : { ...person, motion: 'arriving' })));
+  const shown = crews.map((crew) =>
+    crew.map((person) => (before.has(keyOf(person)) ? person : { ...person, motion: 'arriving' })),
+  );
   earlierCrews.forEach((crew, level) =>
-    crew.forEach((person, place) => present.has(person.user_id) || (shown[level] ??= []).splice(place, 0, { ...person, motion: 'leaving' })),
+    crew.forEach(
+      (person, place) =>
+        present.has(person.user_id) || (shown[level] ??= []).splice(place, 0, { ...person, motion: 'leaving' }),
+    ),
   );
   return shown.filter(Boolean);
 };

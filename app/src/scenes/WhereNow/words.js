@@ -1,9 +1,10 @@
-import { placeOf } from '../../../../rules/shifts.js';
-import { daysBetween, londonDate, londonTime } from '../../../../rules/time.js';
+import { placeOf } from '../../../../rules/hours/shifts.js';
+import { daysBetween, londonDate, londonTime } from '../../../../rules/basics/time.js';
 import { dayName, recently } from '../../utils/format';
 
 export const startedAt = (instant, date) =>
-  [londonTime(instant), 'yesterday'][Math.max(0, daysBetween(londonDate(instant), date))] ?? dayName(londonDate(instant), 'D MMM');
+  [londonTime(instant), 'yesterday'][Math.max(0, daysBetween(londonDate(instant), date))] ??
+  dayName(londonDate(instant), 'D MMM');
 
 /** The word or time under a figure. */
 export const captionOf = (person, date) =>
@@ -27,6 +28,12 @@ export const stateOf = (person) =>
   })[person.state]();
 
 export const spokenLabel = (person) =>
-  [person.name, person.leads && 'supervisor', stateOf(person), ...person.warnings, person.pending && 'pending on this phone']
+  [
+    person.name,
+    person.leads && 'supervisor',
+    stateOf(person),
+    ...person.warnings,
+    person.pending && 'pending on this phone',
+  ]
     .filter(Boolean)
     .join(', ');

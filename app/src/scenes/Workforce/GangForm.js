@@ -1,5 +1,5 @@
-import { isApprover } from '../../../../rules/roles.js';
-import { newGang } from '../../../../rules/schemas/workforce.js';
+import { isApprover } from '../../../../rules/basics/roles.js';
+import { newGang } from '../../../../rules/people/schemas.js';
 import { EditOrCreate } from '../../components/form/EditOrCreate';
 import { Field } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -12,7 +12,12 @@ export const GangForm = ({ route }) => {
   return (
     <EditOrCreate query={useGangs()} id={id} find>
       {(gang) => (
-        <FormScreen title={gang ? 'Edit gang' : 'Form a gang'} schema={newGang} initial={gang ?? { member_ids: [] }} onSave={save}>
+        <FormScreen
+          title={gang ? 'Edit gang' : 'Form a gang'}
+          schema={newGang}
+          initial={gang ?? { member_ids: [] }}
+          onSave={save}
+        >
           {({ values }) => (
             <>
               <Field name="name" label="Gang name" kind="name" />

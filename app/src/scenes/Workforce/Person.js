@@ -1,4 +1,4 @@
-import { pounds } from '../../../../rules/money.js';
+import { pounds } from '../../../../rules/basics/money.js';
 import { Button } from '../../components/Button';
 import { Detail } from '../../components/Detail';
 import { Loaded } from '../../components/Loaded';
@@ -22,18 +22,28 @@ export const Person = ({ navigation, route }) => {
   const { id } = route.params;
   const query = usePerson(id);
   return (
-    <Screen title={query.data?.name ?? 'Person'} action={query.data && { label: 'Edit', onPress: () => navigation.navigate('PersonForm', { id }) }}>
+    <Screen
+      title={query.data?.name ?? 'Person'}
+      action={query.data && { label: 'Edit', onPress: () => navigation.navigate('PersonForm', { id }) }}
+    >
       <Loaded query={query}>
         {(person) => (
           <>
             <Detail label="Role" value={inWords(person.role) + (person.active ? '' : ' (has left)')} />
             <Detail label="Email" value={signInState(person)} />
             <Detail label="Phone" value={person.phone} />
-            <Detail label="Rate" value={rateHistory(person.rates) || 'None yet. Their hours are flagged until one is set.'} />
+            <Detail
+              label="Rate"
+              value={rateHistory(person.rates) || 'None yet. Their hours are flagged until one is set.'}
+            />
             <Detail label="Paid as" value={CIS_OPTIONS.find((option) => option.value === person.cis_status).label} />
             <Detail label="UTR" value={person.utr} />
             <Detail label="Payroll number" value={person.payroll_number} />
-            <Button label="See their hours" look="secondary" onPress={() => navigation.navigate('Week', { userId: id, name: person.name })} />
+            <Button
+              label="See their hours"
+              look="secondary"
+              onPress={() => navigation.navigate('Week', { userId: id, name: person.name })}
+            />
           </>
         )}
       </Loaded>

@@ -5,6 +5,8 @@ import { inWords } from '../../utils/format';
 /** Picks from the people that the user may see. `only` narrows them; by default, to those who have not left. */
 export const PersonField = ({ only = (person) => person.active, ...props }) => {
   const people = usePeople();
-  const options = people.rows.filter(only).map((person) => ({ id: person.id, title: person.name, detail: inWords(person.role) }));
+  const options = people.rows
+    .filter(only)
+    .map((person) => ({ id: person.id, title: person.name, detail: inWords(person.role) }));
   return <PickerField list={people} options={options} {...props} />;
 };

@@ -1,8 +1,8 @@
-import { pick } from '../../../../rules/collections.js';
-import { pounds } from '../../../../rules/money.js';
-import { invalid } from '../../../../rules/refusal.js';
-import { EVERYONE, isAdmin } from '../../../../rules/roles.js';
-import { newPerson, personChange } from '../../../../rules/schemas/workforce.js';
+import { pick } from '../../../../rules/basics/collections.js';
+import { pounds } from '../../../../rules/basics/money.js';
+import { invalid } from '../../../../rules/basics/refusal.js';
+import { EVERYONE, isAdmin } from '../../../../rules/basics/roles.js';
+import { newPerson, personChange } from '../../../../rules/people/schemas.js';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { EditOrCreate } from '../../components/form/EditOrCreate';
 import { Field } from '../../components/form/Field';
@@ -60,9 +60,13 @@ export const PersonForm = ({ route }) => {
                 />
               )}
               <ChoiceField name="cis_status" label="Paid as" options={CIS_OPTIONS} />
-              {(values.cis_status !== 'none' || Boolean(person?.utr)) && <Field name="utr" label="UTR" kind="capitals" />}
+              {(values.cis_status !== 'none' || Boolean(person?.utr)) && (
+                <Field name="utr" label="UTR" kind="capitals" />
+              )}
               <Field name="payroll_number" label="Payroll number" kind="capitals" />
-              {admin && person && <TickField name="active" label="Still works here" hint="Leavers stay in timesheets and reports." />}
+              {admin && person && (
+                <TickField name="active" label="Still works here" hint="Leavers stay in timesheets and reports." />
+              )}
             </>
           )}
         </FormScreen>

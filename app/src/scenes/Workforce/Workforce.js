@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { pounds } from '../../../../rules/money.js';
-import { isAdmin, isOffice } from '../../../../rules/roles.js';
+import { pounds } from '../../../../rules/basics/money.js';
+import { isAdmin, isOffice } from '../../../../rules/basics/roles.js';
 import { Chip } from '../../components/Chip';
 import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
@@ -12,7 +12,8 @@ import { dotted, inWords, optionsFrom } from '../../utils/format';
 
 const TABS = optionsFrom(['people', 'gangs']);
 
-const rateOf = (person) => (person.hourly_rate_pence === null ? 'no rate' : `${pounds(person.hourly_rate_pence)} an hour`);
+const rateOf = (person) =>
+  person.hourly_rate_pence === null ? 'no rate' : `${pounds(person.hourly_rate_pence)} an hour`;
 
 export const Workforce = ({ navigation }) => {
   const me = useMe();
@@ -40,7 +41,10 @@ export const Workforce = ({ navigation }) => {
           renderRow={(person) => (
             <ListRow
               title={person.name}
-              detail={dotted(inWords(person.role), ...(isOffice(me) ? [rateOf(person), person.cis_status !== 'none' && 'CIS'] : []))}
+              detail={dotted(
+                inWords(person.role),
+                ...(isOffice(me) ? [rateOf(person), person.cis_status !== 'none' && 'CIS'] : []),
+              )}
               end={person.active ? undefined : <Chip label="Left" tone="warn" />}
               onPress={() => navigation.navigate('Person', { id: person.id })}
             />
@@ -54,7 +58,10 @@ export const Workforce = ({ navigation }) => {
           renderRow={(gang) => (
             <ListRow
               title={gang.name}
-              detail={dotted(gang.supervisor_name ? `Led by ${gang.supervisor_name}` : 'Needs a supervisor', gang.member_names.join(', '))}
+              detail={dotted(
+                gang.supervisor_name ? `Led by ${gang.supervisor_name}` : 'Needs a supervisor',
+                gang.member_names.join(', '),
+              )}
               onPress={() => navigation.navigate('GangForm', { id: gang.id })}
             />
           )}

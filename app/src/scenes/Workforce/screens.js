@@ -1,5 +1,5 @@
 import { Users } from 'lucide-react-native';
-import { OFFICE } from '../../../../rules/roles.js';
+import { OFFICE } from '../../../../rules/basics/roles.js';
 import { GangForm } from './GangForm';
 import { Person } from './Person';
 import { PersonForm } from './PersonForm';

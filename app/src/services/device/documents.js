@@ -10,9 +10,17 @@ export const pickDocument = async () => {
   const [picked] = await pick({ type: [types.pdf, types.images] }).catch(unlessCancelled);
   if (!picked) return null;
   // The picker's own address is lent only briefly, and on Android is not a file.
-  const [copy] = await keepLocalCopy({ files: [{ uri: picked.uri, fileName: 'document' }], destination: 'cachesDirectory' });
-  if (copy.status !== 'success') throw new Error('That file could not be read. Save it to this phone and choose it again.');
-  return { uri: copy.localUri, name: picked.name ?? 'Document', size: Number((await BlobUtil.fs.stat(pathOf(copy.localUri))).size) };
+  const [copy] = await keepLocalCopy({
+    files: [{ uri: picked.uri, fileName: 'document' }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status !== 'success')
+    throw new Error('That file could not be read. Save it to this phone and choose it again.');
+  return {
+    uri: copy.localUri,
+    name: picked.name ?? 'Document',
+    size: Number((await BlobUtil.fs.stat(pathOf(copy.localUri))).size),
+  };
 };
 
 /** Shows a downloaded file in the phone's own viewer. In a browser it is saved as `name`. */

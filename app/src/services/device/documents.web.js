@@ -1,6 +1,10 @@
 export const pickDocument = () =>
   new Promise((resolve) => {
-    const input = Object.assign(document.createElement('input'), { type: 'file', accept: 'application/pdf,image/*', hidden: true });
+    const input = Object.assign(document.createElement('input'), {
+      type: 'file',
+      accept: 'application/pdf,image/*',
+      hidden: true,
+    });
     const finish = () => {
       const [file] = input.files;
       input.remove();
@@ -10,4 +14,5 @@ export const pickDocument = () =>
     document.body.appendChild(Object.assign(input, { onchange: finish, oncancel: finish })).click();
   });
 
-export const openDocument = ({ uri, name }) => Object.assign(document.createElement('a'), { href: uri, download: name }).click();
+export const openDocument = ({ uri, name }) =>
+  Object.assign(document.createElement('a'), { href: uri, download: name }).click();

@@ -18,7 +18,8 @@ export const keepFile = (uri, extension) => keep(extension, (path) => BlobUtil.f
 export const keepText = (text, extension) => keep(extension, (path) => BlobUtil.fs.writeFile(path, text, 'utf8'));
 
 /** Null if the file has gone. */
-export const uriOfKept = async ({ name }) => ((await BlobUtil.fs.exists(keptPath(name))) ? uriOf(keptPath(name)) : null);
+export const uriOfKept = async ({ name }) =>
+  (await BlobUtil.fs.exists(keptPath(name))) ? uriOf(keptPath(name)) : null;
 
 export const dropKept = ({ name }) => BlobUtil.fs.unlink(keptPath(name));
 
@@ -31,8 +32,16 @@ const untilAborted = (task, signal) => {
 
 /** Posts `fields` (pairs of text) and the file at `uri` as a multipart form. Resolves with the reply's { status, text }. */
 export const postFile = async (url, { token, fields, uri, signal, onProgress }) => {
-  const parts = [...fields.map(([name, data]) => ({ name, data })), { name: 'file', filename: 'file', data: BlobUtil.wrap(pathOf(uri)) }];
-  const task = BlobUtil.fetch('POST', url, { Authorization: `Bearer ${token}`, 'Content-Type': 'multipart/form-data' }, parts);
+  const parts = [
+    ...fields.map(([name, data]) => ({ name, data })),
+    { name: 'file', filename: 'file', data: BlobUtil.wrap(pathOf(uri)) },
+  ];
+  const task = BlobUtil.fetch(
+    'POST',
+    url,
+    { Authorization: `Bearer ${token}`, 'Content-Type': 'multipart/form-data' },
+    parts,
+  );
   const response = await untilAborted(task.uploadProgress(onProgress), signal);
   return { status: response.info().status, text: await response.text() };
 };
@@ -40,9 +49,11 @@ export const postFile = async (url, { token, fields, uri, signal, onProgress }) 
 const cachePath = (name) => `${BlobUtil.fs.dirs.CacheDir}/${name}`;
 
 /** The URI of an earlier download, or null. */
-export const uriOfDownload = async (name) => ((await BlobUtil.fs.exists(cachePath(name))) ? uriOf(cachePath(name)) : null);
+export const uriOfDownload = async (name) =>
+  (await BlobUtil.fs.exists(cachePath(name))) ? uriOf(cachePath(name)) : null;
 
-const isDownload = ({ status, headers }) => status === 200 && Object.keys(headers).some((header) => /^content-disposition$/i.test(header));
+const isDownload = ({ status, headers }) =>
+  status === 200 && Object.keys(headers).some((header) => /^content-disposition$/i.test(header));
 
 /** Resolves with { uri }, or with { status, text } if the reply was not a file. Only a whole file ever takes `name`. */
 export const getFile = async (url, { token, name, signal, onProgress }) => {

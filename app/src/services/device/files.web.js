@@ -15,7 +15,8 @@ const keep = async (blob, extension) => {
   return { name, size: blob.size };
 };
 
-export const keepFile = async (uri, extension) => keep(await blobAt(uri), extension).finally(() => URL.revokeObjectURL(uri));
+export const keepFile = async (uri, extension) =>
+  keep(await blobAt(uri), extension).finally(() => URL.revokeObjectURL(uri));
 
 export const keepText = (text, extension) => keep(new Blob([text]), extension);
 
@@ -56,5 +57,7 @@ export const uriOfDownload = async (name) => uris.get(name) ?? null;
 
 export const getFile = async (url, { name, ...options }) => {
   const reply = await transfer(url, options);
-  return reply.status === 200 && reply.getResponseHeader('Content-Disposition') ? { uri: remember(name, reply.response) } : asText(reply);
+  return reply.status === 200 && reply.getResponseHeader('Content-Disposition')
+    ? { uri: remember(name, reply.response) }
+    : asText(reply);
 };

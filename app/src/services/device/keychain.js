@@ -7,6 +7,7 @@ export const keychain = {
     const found = await getGenericPassword(SERVICE);
     return found ? { owner: found.username, token: found.password } : null;
   },
-  write: ({ owner, token }) => setGenericPassword(owner, token, { ...SERVICE, accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }),
+  write: ({ owner, token }) =>
+    setGenericPassword(owner, token, { ...SERVICE, accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }),
   clear: () => resetGenericPassword(SERVICE),
 };

@@ -12,6 +12,8 @@ export const passkeyDeviceName = 'Browser';
 
 export const supportsPasskeys = browserSupportsWebAuthn;
 
-export const createPasskey = (challenge) => startRegistration({ optionsJSON: challenge }).catch(explain(challenge.rp.id));
+export const createPasskey = (challenge) =>
+  startRegistration({ optionsJSON: challenge }).catch(explain(challenge.rp.id));
 
-export const presentPasskey = (challenge) => startAuthentication({ optionsJSON: challenge }).catch(explain(challenge.rpId));
+export const presentPasskey = (challenge) =>
+  startAuthentication({ optionsJSON: challenge }).catch(explain(challenge.rpId));

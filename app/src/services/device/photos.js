@@ -1,9 +1,15 @@
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
-import { PHOTO_PIXELS } from '../../../../rules/attachments.js';
+import { PHOTO_PIXELS } from '../../../../rules/siteLogs/attachments.js';
 import { keepFile } from './files';
 
 // The picker shrinks each photo and keeps it upright. 'compatible' turns an iPhone's HEIC into JPEG.
-const OPTIONS = { mediaType: 'photo', maxWidth: PHOTO_PIXELS, maxHeight: PHOTO_PIXELS, quality: 0.7, assetRepresentationMode: 'compatible' };
+const OPTIONS = {
+  mediaType: 'photo',
+  maxWidth: PHOTO_PIXELS,
+  maxHeight: PHOTO_PIXELS,
+  quality: 0.7,
+  assetRepresentationMode: 'compatible',
+};
 
 const assetsOf = ({ assets = [], errorCode, errorMessage }) => {
   if (errorCode) throw new Error(errorMessage ?? 'The camera or gallery could not be opened.');

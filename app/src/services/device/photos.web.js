@@ -1,5 +1,5 @@
-import { PHOTO_PIXELS } from '../../../../rules/attachments.js';
-import { LIMITS } from '../../../../rules/limits.js';
+import { PHOTO_PIXELS } from '../../../../rules/siteLogs/attachments.js';
+import { LIMITS } from '../../../../rules/basics/limits.js';
 import { keepFile } from './files';
 
 const pick = (attributes) =>

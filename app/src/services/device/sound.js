@@ -1,5 +1,5 @@
 import { createSound } from 'react-native-nitro-sound';
-import { VOICE_BITS_PER_SECOND } from '../../../../rules/attachments.js';
+import { VOICE_BITS_PER_SECOND } from '../../../../rules/siteLogs/attachments.js';
 import { keepFile } from './files';
 
 const SPEECH = { AudioChannels: 1, AudioSamplingRate: 44_100, AudioEncodingBitRate: VOICE_BITS_PER_SECOND };

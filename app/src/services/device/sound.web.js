@@ -1,4 +1,4 @@
-import { VOICE_BITS_PER_SECOND } from '../../../../rules/attachments.js';
+import { VOICE_BITS_PER_SECOND } from '../../../../rules/siteLogs/attachments.js';
 import { keepFile } from './files';
 
 // AAC first, since every phone can play it.

@@ -1,6 +1,6 @@
 // Clock writes as outbox items. `label` is what the phone needs in order to show an entry that the server has not seen.
-import { pick } from '../../../../rules/collections.js';
-import { nowInstant } from '../../../../rules/time.js';
+import { pick } from '../../../../rules/basics/collections.js';
+import { nowInstant } from '../../../../rules/basics/time.js';
 
 const LABEL = ['user_id', 'user_name', 'site_address', 'activity', 'gang_id'];
 
@@ -35,7 +35,9 @@ export const clockOutItem = (entry, tap) => ({
 
 export const fixFor = (item, fix) => {
   if (!fix) return {};
-  return item.kind === 'clock_in' ? { in_lat: fix.lat, in_lng: fix.lng, in_accuracy_m: fix.accuracy } : { out_lat: fix.lat, out_lng: fix.lng };
+  return item.kind === 'clock_in'
+    ? { in_lat: fix.lat, in_lng: fix.lng, in_accuracy_m: fix.accuracy }
+    : { out_lat: fix.lat, out_lng: fix.lng };
 };
 
 /** `post(path, body)` resolves with the API's reply. Returns the receipt. */

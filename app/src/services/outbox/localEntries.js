@@ -1,7 +1,7 @@
-import { byId, groupBy, pick } from '../../../../rules/collections.js';
-import { settle } from '../../../../rules/settle.js';
-import { startsInside } from '../../../../rules/shifts.js';
-import { MINUTE, toMs } from '../../../../rules/time.js';
+import { byId, groupBy, pick } from '../../../../rules/basics/collections.js';
+import { settle } from '../../../../rules/hours/settle.js';
+import { startsInside } from '../../../../rules/hours/shifts.js';
+import { MINUTE, toMs } from '../../../../rules/basics/time.js';
 import { isClockItem } from './clockItems.js';
 
 const applyItem = (entry, { kind, body, label, state }) => {
@@ -23,7 +23,12 @@ const applyItem = (entry, { kind, body, label, state }) => {
   if (!entry || (refused && !entry.not_accepted)) return entry;
   const finish = entry.out_at
     ? {}
-    : { status: 'submitted', out_at: body.out_at, break_minutes: body.break_minutes ?? 0, note: body.note ?? entry.note };
+    : {
+        status: 'submitted',
+        out_at: body.out_at,
+        break_minutes: body.break_minutes ?? 0,
+        note: body.note ?? entry.note,
+      };
   return { ...entry, ...finish, pending: !refused };
 };
 
@@ -37,7 +42,10 @@ const settled = (entries) => {
       [],
     ),
   );
-  return entries.map((entry) => ({ ...entry, ...pick(outcomes.get(entry.id) ?? {}, ['status', 'minutes', 'work_date']) }));
+  return entries.map((entry) => ({
+    ...entry,
+    ...pick(outcomes.get(entry.id) ?? {}, ['status', 'minutes', 'work_date']),
+  }));
 };
 
 /**
@@ -57,8 +65,8 @@ export const withLocalTaps = (entries, sentBefore, { items, receipts }) => {
     if (entry) known.set(entry.id, entry);
     touched.add(item.label.user_id);
   }
-  return [...groupBy(known.values(), (entry) => (entry.not_accepted ? entry.id : entry.user_id)).values()].flatMap((own) =>
-    touched.has(own[0].user_id) ? settled(own) : own,
+  return [...groupBy(known.values(), (entry) => (entry.not_accepted ? entry.id : entry.user_id)).values()].flatMap(
+    (own) => (touched.has(own[0].user_id) ? settled(own) : own),
   );
 };
 
@@ -75,6 +83,8 @@ export const runningEntry = (entries, now) => {
   if (!last || last.out_at || last.dismissed) return undefined;
   const covering = entries.filter((entry) => entry.out_at && entry.status !== 'rejected' && startsInside(last, entry));
   const barelyCovers = (entry) =>
-    toMs(entry.out_at) > now || (toMs(entry.out_at) - toMs(last.in_at) < CLOCK_DIFFERENCE && toMs(last.in_at) - toMs(entry.in_at) > CLOCK_DIFFERENCE);
+    toMs(entry.out_at) > now ||
+    (toMs(entry.out_at) - toMs(last.in_at) < CLOCK_DIFFERENCE &&
+      toMs(last.in_at) - toMs(entry.in_at) > CLOCK_DIFFERENCE);
   return covering.length && covering.every(barelyCovers) ? last : undefined;
 };

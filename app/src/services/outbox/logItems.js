@@ -1,7 +1,7 @@
 // A site log as outbox items: one for its text, and one for each file, which waits for the text but for no other file.
 import { v4 as uuid } from 'uuid';
-import { ATTACHMENT_TYPES } from '../../../../rules/attachments.js';
-import { sortBy } from '../../../../rules/collections.js';
+import { ATTACHMENT_TYPES } from '../../../../rules/siteLogs/attachments.js';
+import { sortBy } from '../../../../rules/basics/collections.js';
 import { dayName, dotted, inWords } from '../../utils/format';
 
 /** `files` are { file, type, signer_name?, duration_s? }. The label holds the whole text, so that it can be read even if the job has gone. */
@@ -47,6 +47,10 @@ export const withUnsent = (logs, items, { jobId, author, accepted }) => {
   return sortBy([...local.reverse(), ...logs], (log) => -Date.parse(log.date)).map((log) => {
     const unsent = items.filter((item) => item.id === `log ${log.id}` || item.needs === `log ${log.id}`);
     const waiting = unsent.filter((item) => item.file).filter(isNew(log.attachments));
-    return { ...log, unsent, attachments: [...log.attachments, ...waiting.map(({ body, file }) => ({ ...body, file }))] };
+    return {
+      ...log,
+      unsent,
+      attachments: [...log.attachments, ...waiting.map(({ body, file }) => ({ ...body, file }))],
+    };
   });
 };

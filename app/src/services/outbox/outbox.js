@@ -44,18 +44,24 @@ export const createOutbox = ({ storage, key, send, onFailed, onGone }) => {
   const nextIn = (lane) => {
     const { items } = queue.read();
     const waiting = items.filter((item) => item.lane === lane && item.state !== 'refused');
-    const isReady = (item) => !isHeld(item) && !(retryAt.get(item.id) > performance.now()) && !items.some((other) => other.id === item.needs);
+    const isReady = (item) =>
+      !isHeld(item) && !(retryAt.get(item.id) > performance.now()) && !items.some((other) => other.id === item.needs);
     return (waiting[0]?.unordered ? waiting : waiting.slice(0, 1)).find(isReady);
   };
 
   const noteFailure = (item, error) => {
     if (isFinal(error)) return queue.update(item.id, () => ({ state: 'refused', error: error.message }));
     // Neither being offline nor being signed out uses up an attempt.
-    if (error instanceof NoSignal || error.status === 401) return retryAt.set(item.id, performance.now() + OFFLINE_RETRY_MS);
+    if (error instanceof NoSignal || error.status === 401)
+      return retryAt.set(item.id, performance.now() + OFFLINE_RETRY_MS);
     const attempts = item.attempts + 1;
     retryAt.set(item.id, performance.now() + (attempts < ATTEMPTS ? 500 * 2 ** attempts : FAILED_RETRY_MS));
     if (attempts === ATTEMPTS) onFailed?.(item, error);
-    return queue.update(item.id, () => ({ attempts, state: attempts < ATTEMPTS ? 'pending' : 'failed', error: error.message }));
+    return queue.update(item.id, () => ({
+      attempts,
+      state: attempts < ATTEMPTS ? 'pending' : 'failed',
+      error: error.message,
+    }));
   };
 
   const attempt = async (item) => {
@@ -112,7 +118,9 @@ export const createOutbox = ({ storage, key, send, onFailed, onGone }) => {
       tell();
       if (!extra) return flush();
       const release = (moreFor) =>
-        items.forEach((item) => queue.update(item.id, ({ body }) => ({ held: false, body: { ...body, ...moreFor(item) } })));
+        items.forEach((item) =>
+          queue.update(item.id, ({ body }) => ({ held: false, body: { ...body, ...moreFor(item) } })),
+        );
       return extra.then(release).then(flush, flush);
     },
 

@@ -52,13 +52,17 @@ export const openQueue = (storage, key, onChange) => {
       }),
 
     update: (id, changesTo) =>
-      change(({ items }) => ({ items: spreadRefusals(items.map((item) => (item.id === id ? { ...item, ...changesTo(item) } : item))) })),
+      change(({ items }) => ({
+        items: spreadRefusals(items.map((item) => (item.id === id ? { ...item, ...changesTo(item) } : item))),
+      })),
 
     complete: (id, entry) =>
       change(({ items, receipts, sent }) => ({
         sent: sent + 1,
         items: items.filter((item) => item.id !== id),
-        receipts: entry ? [...receipts.filter((old) => old.entry.id !== entry.id), { number: sent + 1, entry }].slice(-RECEIPTS_KEPT) : receipts,
+        receipts: entry
+          ? [...receipts.filter((old) => old.entry.id !== entry.id), { number: sent + 1, entry }].slice(-RECEIPTS_KEPT)
+          : receipts,
       })),
   };
 };

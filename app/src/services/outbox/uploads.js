@@ -1,4 +1,4 @@
-import { invalid } from '../../../../rules/refusal.js';
+import { invalid } from '../../../../rules/basics/refusal.js';
 import { uploadAttachment } from '../attachments';
 import { dropKept, uriOfKept } from '../device/files';
 

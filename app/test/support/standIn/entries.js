@@ -1,12 +1,12 @@
-import { clockIn, clockOut } from '../../../../rules/clocking.js';
-import { byId, sortBy } from '../../../../rules/collections.js';
-import { approve, edit, maySee, reject } from '../../../../rules/decisions.js';
-import { flagsAt } from '../../../../rules/flags.js';
-import { invalid, notFound } from '../../../../rules/refusal.js';
-import { inChargeOf } from '../../../../rules/roles.js';
-import * as schemas from '../../../../rules/schemas/entries.js';
-import { changesFrom } from '../../../../rules/settle.js';
-import { nowInstant } from '../../../../rules/time.js';
+import { clockIn, clockOut } from '../../../../rules/hours/clocking.js';
+import { byId, sortBy } from '../../../../rules/basics/collections.js';
+import { approve, edit, maySee, reject } from '../../../../rules/hours/decisions.js';
+import { flagsAt } from '../../../../rules/hours/flags.js';
+import { invalid, notFound } from '../../../../rules/basics/refusal.js';
+import { inChargeOf } from '../../../../rules/basics/roles.js';
+import * as schemas from '../../../../rules/hours/schemas.js';
+import { changesFrom } from '../../../../rules/hours/settle.js';
+import { nowInstant } from '../../../../rules/basics/time.js';
 
 const parse = (schema, body) => {
   const parsed = schema.safeParse(body);
@@ -17,7 +17,12 @@ const parse = (schema, body) => {
 export const entryRoutes = (data) => {
   const memberships = () =>
     data.gangs.flatMap((gang) =>
-      [gang.supervisor_id, ...gang.member_ids].map((userId) => ({ gang_id: gang.id, user_id: userId, joined_on: null, left_on: null })),
+      [gang.supervisor_id, ...gang.member_ids].map((userId) => ({
+        gang_id: gang.id,
+        user_id: userId,
+        joined_on: null,
+        left_on: null,
+      })),
     );
   const present = (entry) => ({ ...entry, flags: flagsAt(entry, Date.now()) });
   const visibleTo = (me) => data.entries.filter((entry) => maySee(me, entry)).map(present);
@@ -31,7 +36,13 @@ export const entryRoutes = (data) => {
       memberships: memberships().filter((membership) => membership.user_id === userId),
       entries: data.entries.filter((entry) => entry.user_id === userId),
     };
-    const steps = decide({ actor: me, person, company: byId(data.companies).get(me.company_id), job: byId(data.jobs).get(jobId), now: nowInstant() });
+    const steps = decide({
+      actor: me,
+      person,
+      company: byId(data.companies).get(me.company_id),
+      job: byId(data.jobs).get(jobId),
+      now: nowInstant(),
+    });
     const changes = changesFrom(person.entries, [steps].flat(), [{ rate_pence: user.hourly_rate_pence }]);
     data.entries = [...byId([...data.entries, ...changes.map(({ after }) => after)]).values()];
     return present(byId(data.entries).get(entryId));
@@ -47,7 +58,9 @@ export const entryRoutes = (data) => {
   return {
     'POST /clock-entries': ({ me, body }) => {
       const tap = parse(schemas.clockInTap, body);
-      return change({ me, userId: tap.user_id ?? me.id, entryId: tap.id, jobId: tap.job_id }, (context) => clockIn(tap, context));
+      return change({ me, userId: tap.user_id ?? me.id, entryId: tap.id, jobId: tap.job_id }, (context) =>
+        clockIn(tap, context),
+      );
     },
     'POST /clock-entries/:id/clock-out': onEntry(schemas.clockOutTap, clockOut),
     'POST /clock-entries/:id/approve': onEntry(schemas.approval, approve),
@@ -56,7 +69,8 @@ export const entryRoutes = (data) => {
     'GET /clock-entries': ({ me }) => sortBy(visibleTo(me), (entry) => entry.in_at).reverse(),
     'GET /clock-plan': ({ me }) => {
       const crew = memberships().filter(
-        (membership) => membership.user_id === me.id || (me.role === 'supervisor' && inChargeOf(me, membership.gang_id)),
+        (membership) =>
+          membership.user_id === me.id || (me.role === 'supervisor' && inChargeOf(me, membership.gang_id)),
       );
       const gangs = data.gangs.filter((gang) => crew.some((membership) => membership.gang_id === gang.id));
       const assignments = data.assignments.filter((assignment) => byId(gangs).has(assignment.gang_id));

@@ -1,19 +1,29 @@
 // An in-memory stand-in for the API's sign-in, clocking and approval routes. Its decisions are those of rules/,
 // and api/test/standIn.test.js runs the same tests against it and the real server.
-import { notFound, Refusal, signedOut } from '../../../../rules/refusal.js';
+import { notFound, Refusal, signedOut } from '../../../../rules/basics/refusal.js';
 import { accountRoutes } from './account.js';
 import { entryRoutes } from './entries.js';
 
 export const STAND_IN_CODE = '123456';
 
-const reply = (status, body) => new Response(JSON.stringify(body), { status, headers: { 'content-type': 'application/json' } });
+const reply = (status, body) =>
+  new Response(JSON.stringify(body), { status, headers: { 'content-type': 'application/json' } });
 
 /**
  * `fetch` stands in for the global one. Set `trouble` to make it misbehave:
  * { delay: a promise to wait for } | { offline: true } | { fail: 503 } | { refuse: 'A sentence' }, with an optional `on` pattern for "METHOD /path".
  */
 export const createStandIn = () => {
-  const data = { sessions: new Map(), companies: [], users: [], gangs: [], jobs: [], assignments: [], entries: [], code: STAND_IN_CODE };
+  const data = {
+    sessions: new Map(),
+    companies: [],
+    users: [],
+    gangs: [],
+    jobs: [],
+    assignments: [],
+    entries: [],
+    code: STAND_IN_CODE,
+  };
   const routes = Object.entries({ ...accountRoutes(data), ...entryRoutes(data) });
 
   const answer = (signature, query, { headers, body }) => {
@@ -36,7 +46,8 @@ export const createStandIn = () => {
       await trouble?.delay;
       if (trouble?.offline) throw new TypeError('Network request failed');
       // Nothing changes here but by the app's own hand, so a wait for changes lasts until the app gives it up.
-      if (signature === 'GET /changes' && query.cursor) await new Promise((resolve, reject) => options.signal.addEventListener('abort', reject));
+      if (signature === 'GET /changes' && query.cursor)
+        await new Promise((resolve, reject) => options.signal.addEventListener('abort', reject));
       try {
         if (trouble?.fail) throw new Refusal(trouble.fail, 'fault', 'Something went wrong on the server. Try again.');
         if (trouble?.refuse) throw new Refusal(422, 'invalid', trouble.refuse);

@@ -39,14 +39,29 @@ const Drawn = memo(({ state, leads, warned, pending, colour, height }) => {
           {working && <Path d={VEST} stroke={colours.hiVis} strokeWidth={2.2} />}
           <Circle cx={22} cy={15.5} r={5.4} fill={SKIN} />
           {working ? (
-            <Path d={HAT} fill={leads ? BLACK : colours.hiVis} stroke={leads ? colours.steel : colours.timber} strokeWidth={0.6} />
+            <Path
+              d={HAT}
+              fill={leads ? BLACK : colours.hiVis}
+              stroke={leads ? colours.steel : colours.timber}
+              strokeWidth={0.6}
+            />
           ) : (
             <Path d={HAIR} fill={colours.workwear} />
           )}
-          {working && leads && <Path d="M22 3.5v7M18 10.8h8" stroke={colours.onBrand} strokeWidth={2} strokeLinecap="round" />}
+          {working && leads && (
+            <Path d="M22 3.5v7M18 10.8h8" stroke={colours.onBrand} strokeWidth={2} strokeLinecap="round" />
+          )}
         </G>
       )}
-      {warned && <Path d="M36 2l7 13h-14z" fill={colours.amber} stroke={colours.amber} strokeWidth={1.6} strokeLinejoin="round" />}
+      {warned && (
+        <Path
+          d="M36 2l7 13h-14z"
+          fill={colours.amber}
+          stroke={colours.amber}
+          strokeWidth={1.6}
+          strokeLinejoin="round"
+        />
+      )}
       {warned && <Path d="M36 6.5v4M36 13v.1" stroke={BLACK} strokeWidth={1.7} strokeLinecap="round" />}
       {pending && <Circle cx={7.5} cy={8} r={6.5} fill={colours.warnFill} stroke={colours.warn} strokeWidth={1.4} />}
       {pending && <Path d="M7.5 4.5v3.8h3" fill="none" stroke={colours.warn} strokeWidth={1.4} strokeLinecap="round" />}
@@ -56,5 +71,11 @@ const Drawn = memo(({ state, leads, warned, pending, colour, height }) => {
 
 /** Solid in a hard hat when in, a dashed outline when not seen, and bare-headed otherwise. A supervisor's hat is black and crested. */
 export const Figure = ({ person, ...props }) => (
-  <Drawn state={person.state} leads={person.leads} warned={person.late || person.warnings.length > 0} pending={person.pending} {...props} />
+  <Drawn
+    state={person.state}
+    leads={person.leads}
+    warned={person.late || person.warnings.length > 0}
+    pending={person.pending}
+    {...props}
+  />
 );

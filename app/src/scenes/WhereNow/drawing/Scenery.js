@@ -20,7 +20,9 @@ const brickwork = (left, right, deck) =>
   range(5)
     .map((course) => {
       const y = deck - 10 * (course + 1);
-      const joints = range(Math.floor((right - left - 12) / 24)).map((brick) => `M${left + 12 * (1 + (course % 2)) + brick * 24} ${y}v10`);
+      const joints = range(Math.floor((right - left - 12) / 24)).map(
+        (brick) => `M${left + 12 * (1 + (course % 2)) + brick * 24} ${y}v10`,
+      );
       return `M${left} ${y}H${right}${joints.join('')}`;
     })
     .join('');
@@ -29,25 +31,36 @@ const brickwork = (left, right, deck) =>
 export const Scaffold = ({ width, height, decks }) => {
   const [left, right, ground] = [8, width - 8, height - 3];
   const along = (draw) => decks.map(draw).join('');
-  const couplers = along((deck) => [left, right].flatMap((x) => [-32, -17, BOARD + 1].map((dy) => `M${x} ${deck + dy}v.1`)).join(''));
+  const couplers = along((deck) =>
+    [left, right].flatMap((x) => [-32, -17, BOARD + 1].map((dy) => `M${x} ${deck + dy}v.1`)).join(''),
+  );
   return (
     <G>
       <Rect x={left + 5} y={8} width={right - left - 10} height={ground - 8} rx={2} fill={colours.wall} />
       <Path d={along((deck) => brickwork(left + 5, right - 5, deck))} stroke={colours.card} strokeOpacity={0.7} />
       <Path
-        d={along((deck, level) => (level % 2 ? `M${left} ${deck - 46}L${right} ${deck}` : `M${left} ${deck}L${right} ${deck - 46}`))}
+        d={along((deck, level) =>
+          level % 2 ? `M${left} ${deck - 46}L${right} ${deck}` : `M${left} ${deck}L${right} ${deck - 46}`,
+        )}
         stroke={colours.steel}
         strokeOpacity={0.55}
         strokeWidth={2}
       />
       <Path
-        d={along((deck) => `M2 ${deck - 32}H${width - 2}M2 ${deck - 17}H${width - 2}M2 ${deck + BOARD + 1}H${width - 2}`)}
+        d={along(
+          (deck) => `M2 ${deck - 32}H${width - 2}M2 ${deck - 17}H${width - 2}M2 ${deck + BOARD + 1}H${width - 2}`,
+        )}
         stroke={colours.steel}
         strokeWidth={2}
         strokeLinecap="round"
       />
       <Path d={along((deck) => `M4 ${deck + BOARD / 2}H${width - 4}`)} stroke={colours.timber} strokeWidth={BOARD} />
-      <Path d={`M${left} 3V${ground}M${right} 3V${ground}`} stroke={colours.steel} strokeWidth={3.6} strokeLinecap="round" />
+      <Path
+        d={`M${left} 3V${ground}M${right} 3V${ground}`}
+        stroke={colours.steel}
+        strokeWidth={3.6}
+        strokeLinecap="round"
+      />
       <Path d={couplers} stroke={colours.slate} strokeWidth={6} strokeLinecap="round" />
       <Path d={`M${left - 5} ${ground - 2}h10M${right - 5} ${ground - 2}h10`} stroke={colours.text} strokeWidth={2.6} />
       <Path d={`M0 ${height - 1.5}H${width}`} stroke={colours.timber} strokeWidth={3} />
@@ -56,7 +69,12 @@ export const Scaffold = ({ width, height, decks }) => {
 };
 
 const Floors = ({ width, decks }) => (
-  <Path d={decks.map((deck) => `M10 ${deck + 2}H${width - 10}`).join('')} stroke={colours.line} strokeWidth={4} strokeLinecap="round" />
+  <Path
+    d={decks.map((deck) => `M10 ${deck + 2}H${width - 10}`).join('')}
+    stroke={colours.line}
+    strokeWidth={4}
+    strokeLinecap="round"
+  />
 );
 
 const Shed = ({ width, decks }) => {
@@ -89,7 +107,12 @@ const Shed = ({ width, decks }) => {
         stroke={colours.timber}
         strokeWidth={3.6}
       />
-      <Path d={decks.map((deck) => `M8 ${deck + 2}H${width - 8}`).join('')} stroke={colours.steel} strokeWidth={4} strokeLinecap="round" />
+      <Path
+        d={decks.map((deck) => `M8 ${deck + 2}H${width - 8}`).join('')}
+        stroke={colours.steel}
+        strokeWidth={4}
+        strokeLinecap="round"
+      />
     </G>
   );
 };

@@ -1,0 +1,87 @@
+import { ForeignKeyConstraintError, Op } from 'sequelize';
+import { forbidden, stale } from '../../../../rules/basics/refusal.js';
+import { isOffice } from '../../../../rules/basics/roles.js';
+import { directionOf, isDeletable } from '../../../../rules/jobs/stages.js';
+import { today } from '../../../../rules/basics/time.js';
+import { sql } from '../../db/connection.js';
+import { Job } from '../../models/Job.js';
+import { matching } from '../../models/store.js';
+import { crewOfJob } from '../rota/crews.js';
+import { announce } from '../plumbing/live.js';
+
+/** The jobs that a person's gangs were assigned to while they were in them. */
+const assignedJobIds = async (store) =>
+  (
+    await store.sql(
+      `SELECT DISTINCT a.job_id FROM gang_members m JOIN job_assignments a ON a.company_id = $1 AND a.gang_id = m.gang_id
+       WHERE m.user_id = $2 AND (m.left_on IS NULL OR (m.left_on >= $3::date - 14 AND a."from" <= m.left_on))`,
+      [store.actor.id, today()],
+    )
+  ).map((row) => row.job_id);
+
+/** The job, if the caller may see it. */
+export const getJob = async (store, id, options) => {
+  const job = await store(Job).get(id, options);
+  if (!isOffice(store.actor) && !(await assignedJobIds(store)).includes(id))
+    throw forbidden('Your gang is not assigned to that job.');
+  return job;
+};
+
+export const listJobs = async (store, query) => {
+  const filters = [
+    isOffice(store.actor) ? {} : { id: await assignedJobIds(store) },
+    query.stage ? { stage: query.stage } : {},
+    { archived: query.archived },
+    matching(query.search, ['client_name', 'site_address', 'ref']),
+  ];
+  return store(Job).page({ [Op.and]: filters }, query, { by: ['created_at'], descending: true });
+};
+
+const nextRef = async (store) => {
+  const [{ number }] = await store.sql(
+    'UPDATE companies SET last_job_number = last_job_number + 1 WHERE id = $1 RETURNING last_job_number AS number',
+  );
+  const ref = `J-${String(number).padStart(4, '0')}`;
+  return (await store(Job).count({ ref })) ? nextRef(store) : ref;
+};
+
+export const addJob = async (store, values) =>
+  store(Job).create({ ...values, ref: values.ref ?? (await nextRef(store)) });
+
+/** Tells the office and the job's gangs to refetch `topic`. */
+export const announceForJob = async (store, jobId, topic = 'jobs') =>
+  announce(store.actor.company_id, topic, await crewOfJob(store, jobId));
+
+export const changeJob = async (store, job, values, options) => {
+  await announceForJob(store, job.id);
+  return store(Job).update(job, { ...values, ref: values.ref ?? job.ref }, options);
+};
+
+/** `from` is the stage that was on screen. Without it, a step forward from an old screen could turn out to be a step back. */
+export const moveJob = (store, job, { stage, from = job.stage, reason }) => {
+  if (stage === job.stage) return job;
+  if (from !== job.stage) throw stale('Someone else has just moved this job. Check its stage and try again.');
+  return changeJob(store, job, { stage }, { action: `moved_${directionOf(job.stage, stage)}`, reason });
+};
+
+// The foreign keys know what holds on to a job, also against a record that is being added at this moment.
+const deleteUnlessHeld = async (store, job) => {
+  await sql('SAVEPOINT before_deleting');
+  try {
+    await store(Job).remove(job);
+    return true;
+  } catch (error) {
+    if (!(error instanceof ForeignKeyConstraintError)) throw error;
+    await sql('ROLLBACK TO before_deleting');
+    return false;
+  }
+};
+
+export const removeJob = async (store, job) => {
+  await announceForJob(store, job.id);
+  const deleted = isDeletable(job.stage) && (await deleteUnlessHeld(store, job));
+  if (!deleted) await store(Job).update(job, { archived: true }, { action: 'archived' });
+  return { id: job.id, deleted, archived: !deleted };
+};
+
+export const restoreJob = (store, job) => changeJob(store, job, { archived: false }, { action: 'restored' });

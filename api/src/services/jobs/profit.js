@@ -1,0 +1,70 @@
+import { notFound } from '../../../../rules/basics/refusal.js';
+import { COST_KINDS } from '../../../../rules/jobs/costSchemas.js';
+import { endOfDay, startOfDay } from '../../../../rules/basics/time.js';
+import { pageOf, readCursor } from '../../models/paging.js';
+import { binder } from '../../models/store.js';
+
+// Read from running totals, so the work grows with the number of jobs and not with the hours and costs behind them.
+const figuresOf = (wanted) => `
+  SELECT *, agreed_value_pence - cost_pence AS profit_pence,
+    round((agreed_value_pence - cost_pence) * 100.0 / nullif(agreed_value_pence, 0), 1) AS margin_pct
+  FROM (
+    SELECT *, labour_pence + hire_pence + accommodation_pence + other_pence AS cost_pence FROM (
+      SELECT j.id, j.ref, j.client_name, j.site_address, j.stage, j.archived, j.agreed_value_pence,
+        coalesce(t.approved_minutes, 0) AS approved_minutes, coalesce(t.labour_pence, 0) AS labour_pence,
+        ${COST_KINDS.map((kind) => `coalesce(c.${kind}_pence, 0) AS ${kind}_pence`)}
+      FROM jobs j
+      LEFT JOIN job_totals t ON t.job_id = j.id
+      LEFT JOIN job_cost_totals c ON c.job_id = j.id
+      WHERE j.company_id = $1 AND ${wanted}
+    ) kinds
+  ) totals`;
+
+const withUnapproved = async (store, jobs) => {
+  const waiting = await store.sql(
+    `SELECT job_id, sum(minutes) AS minutes, coalesce(sum(cost_pence), 0) AS pence FROM clock_entries
+     WHERE company_id = $1 AND job_id = ANY ($2) AND status = 'submitted' GROUP BY job_id`,
+    [jobs.map((job) => job.id)],
+  );
+  const byJob = new Map(waiting.map((row) => [row.job_id, row]));
+  return jobs.map((job) => ({
+    ...job,
+    unapproved_minutes: byJob.get(job.id)?.minutes ?? 0,
+    unapproved_pence: byJob.get(job.id)?.pence ?? 0,
+  }));
+};
+
+/** With no agreed value there is no profit or margin: both are null. */
+export const profitOfJob = async (store, id) => {
+  const jobs = await store.sql(figuresOf('j.id = $2'), [id]);
+  if (!jobs.length) throw notFound('job');
+  return (await withUnapproved(store, jobs))[0];
+};
+
+// Hours are a one-row subquery, which is one index probe a job. An EXISTS may be planned as a scan of every entry in the range.
+const activeBetween = (from, to, bind) => `(
+  j.id IN (SELECT job_id FROM cost_entries WHERE company_id = $1 AND date BETWEEN ${bind(from)} AND ${bind(to)})
+  OR (SELECT true FROM clock_entries WHERE job_id = j.id AND in_at >= ${bind(startOfDay(from))} AND in_at < ${bind(endOfDay(to))}
+        AND status <> 'rejected' ORDER BY in_at LIMIT 1)
+)`;
+
+const ORDER = ['place', 'ref'];
+
+/** Best margin first, and jobs with none last. The dates choose the jobs; the figures are always for the whole job. */
+export const profitReport = async (store, { from, to, limit, cursor }) => {
+  const { bind, values } = binder();
+  const wanted = from || to ? activeBetween(from ?? '2000-01-01', to ?? '2099-12-31', bind) : 'true';
+  const after = cursor ? `(${ORDER}) > (${readCursor(cursor, ORDER).map(bind)})` : 'true';
+  const rows = await store.sql(
+    `SELECT * FROM (SELECT *, coalesce(-margin_pct, 'Infinity') AS place FROM (${figuresOf(wanted)}) figures) ranked
+     WHERE ${after} ORDER BY ${ORDER} LIMIT ${bind(limit + 1)}`,
+    values,
+  );
+  const page = pageOf(rows, limit, ORDER);
+  return page.withRows(
+    await withUnapproved(
+      store,
+      page.rows.map(({ place, ...job }) => job),
+    ),
+  );
+};

@@ -1,0 +1,65 @@
+// Instants are ISO strings in UTC, dates are YYYY-MM-DD and times are HH:mm, the last two always in London.
+// The summer-time rule is written out because dayjs's timezone plugin is wrong on Hermes.
+import { invalid } from './refusal.js';
+
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+export const toMs = (instant) => new Date(instant).getTime();
+export const toInstant = (ms) => new Date(ms).toISOString();
+export const nowInstant = () => new Date().toISOString();
+
+const lastSundayAtOne = (year, month) => {
+  const lastDay = new Date(Date.UTC(year, month + 1, 0, 1));
+  return lastDay.getTime() - lastDay.getUTCDay() * DAY;
+};
+
+export const isSummerTime = (instant) => {
+  const moment = new Date(instant);
+  const year = moment.getUTCFullYear();
+  return moment.getTime() >= lastSundayAtOne(year, 2) && moment.getTime() < lastSundayAtOne(year, 9);
+};
+
+const wallClock = (instant) => toInstant(toMs(instant) + (isSummerTime(instant) ? HOUR : 0));
+
+export const londonDate = (instant) => wallClock(instant).slice(0, 10);
+export const londonTime = (instant) => wallClock(instant).slice(11, 16);
+export const today = () => londonDate(Date.now());
+
+/** Every instant at which London clocks show this time: none in the skipped March hour, two in the repeated October one. */
+export const instantsAt = (date, time) => {
+  const wall = `${date}T${time}:00.000Z`;
+  return [toMs(wall) - HOUR, toMs(wall)].filter((ms) => wallClock(ms) === wall).map(toInstant);
+};
+
+/** `zone` is 'BST' or 'GMT', and matters only in the repeated hour. */
+export const londonInstant = (date, time, zone) => {
+  const instants = instantsAt(date, time);
+  if (instants.length === 1) return instants[0];
+  if (!instants.length) throw invalid(`There is no ${time} that night: the clocks go forward from 01:00 to 02:00.`);
+  if (!zone)
+    throw invalid(
+      `${time} comes twice that night, as the clocks go back. Type ${time} BST for the first or ${time} GMT for the second.`,
+    );
+  return instants[zone === 'BST' ? 0 : 1];
+};
+
+export const addDays = (date, days) => toInstant(toMs(date) + days * DAY).slice(0, 10);
+export const daysBetween = (from, to) => Math.round((toMs(to) - toMs(from)) / DAY);
+export const startOfDay = (date) => londonInstant(date, '00:00');
+export const endOfDay = (date) => startOfDay(addDays(date, 1));
+
+/** 1 for Monday to 7 for Sunday. */
+export const weekday = (date) => new Date(date).getUTCDay() || 7;
+export const weekStart = (date) => addDays(date, 1 - weekday(date));
+export const daysFrom = (date, count) => Array.from({ length: count }, (_, index) => addDays(date, index));
+
+/** Both ends count, and a missing end is open. */
+export const dateWithin = (date, from, to) => (!from || from <= date) && (!to || date <= to);
+
+/** The instant cut to its minute, as it is shown, in minutes since 1970. */
+export const minuteOf = (instant) => Math.floor(toMs(instant) / MINUTE);
+
+export const hoursAndMinutes = (minutes) =>
+  `${minutes < 0 ? '-' : ''}${Math.floor(Math.abs(minutes) / 60)}:${String(Math.abs(minutes) % 60).padStart(2, '0')}`;

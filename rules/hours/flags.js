@@ -1,0 +1,48 @@
+import { unique } from '../basics/collections.js';
+import { HOUR, toMs } from '../basics/time.js';
+
+export const FLAG_WORDS = {
+  no_location: 'No location',
+  over_16h: 'Longer than 16 hours',
+  duplicate: 'Clocked in twice',
+  overlap: 'Overlaps another entry',
+  clock_skew: 'A wrong clock, or a time in the future',
+  claimed: 'Times claimed, not tapped on the day',
+  unassigned: 'Not assigned to this job',
+  second_finish: 'Two clock-outs that disagree',
+  far_from_site: 'Clocked in away from the site',
+  no_rate: 'No pay rate set',
+};
+
+/** Any of these keeps an entry out of "approve all clean". */
+export const WARNING_FLAGS = Object.keys(FLAG_WORDS).filter((flag) => flag !== 'no_location');
+
+export const LONG_SHIFT = 16 * HOUR;
+
+/** A sorted list with the given flags switched on or off, as in `setFlags(flags, { overlap: true })`. */
+export const setFlags = (flags, switches) =>
+  unique([...flags, ...Object.keys(switches)].filter((flag) => switches[flag] ?? !(flag in switches))).sort();
+
+/** An open entry passes 16 hours with no write to notice it, so that flag is added when it is read. */
+export const flagsAt = (entry, now) =>
+  entry.status === 'open' && toMs(now) - toMs(entry.in_at) > LONG_SHIFT
+    ? setFlags(entry.flags, { over_16h: true })
+    : entry.flags;
+
+export const flagInWords = (flag, entry) =>
+  flag === 'over_16h' && !entry.out_at ? 'Open for more than 16 hours' : FLAG_WORDS[flag];
+
+/** What an approver should look at in this entry, in plain words. */
+export const warningsOf = (entry) => [
+  ...entry.flags.filter((flag) => WARNING_FLAGS.includes(flag)).map((flag) => flagInWords(flag, entry)),
+  ...(entry.late_tap ? ['A clock-out arrived after this was checked'] : []),
+];
+
+export const isClean = (entry) => entry.status === 'submitted' && !warningsOf(entry).length;
+
+/** Whether the entry is waiting for an approver's eye. A rejection is with its worker, unless it is an unanswered duplicate. */
+export const isException = (entry) => {
+  if (entry.late_tap) return true;
+  if (entry.status === 'rejected') return !entry.dismissed && entry.flags.includes('duplicate');
+  return entry.status !== 'approved' && warningsOf(entry).length > 0;
+};
