@@ -1,6 +1,7 @@
 import js from '@eslint/js';
 import reactNative from '@react-native/eslint-config/flat';
 import globals from 'globals';
+import { oneWayAreas } from './scripts/eslint/areas.js';
 
 const forbidImports = (files, patterns) => ({ files, rules: { 'no-restricted-imports': ['error', { patterns }] } });
 const folders = (names, message) => ({ group: names.map((name) => `**/${name}/**`), message });
@@ -35,7 +36,7 @@ const appLayer = (layer, ...more) =>
 export default [
   { ignores: ['app/dist', 'app/android', 'app/ios', 'test-results'] },
   js.configs.recommended,
-  { languageOptions: { ecmaVersion: 'latest', globals: globals.node } },
+  { languageOptions: { ecmaVersion: 'latest', globals: { ...globals.node, Intl: 'readonly' } } },
   ...reactNative.filter((part) => !part.files).map((part) => ({ ...part, files: ['app/**/*.js'] })),
   {
     files: ['app/**/*.js'],
@@ -52,7 +53,7 @@ export default [
   { files: ['app/test/**'], languageOptions: { globals: globals.jest } },
   { rules: { eqeqeq: 'error', 'prefer-const': 'error', 'no-unused-vars': ['error', { ignoreRestSiblings: true }] } },
   {
-    files: ['app/src/**', 'rules/*.js', 'rules/schemas/**'],
+    files: ['app/src/**', 'rules/!(test)/**'],
     rules: {
       'no-restricted-properties': [
         'error',
@@ -63,9 +64,24 @@ export default [
     },
   },
   forbidImports(
-    ['rules/*.js', 'rules/schemas/**'],
+    ['rules/!(test)/**'],
     [folders(['api', 'app'], 'Rules stand alone.'), { group: ['node:*'], message: 'Rules run on phones too.' }],
   ),
+  {
+    files: ['rules/!(test)/**', 'api/src/services/**', 'app/src/scenes/*/**'],
+    plugins: { putlog: { rules: { 'one-way-areas': oneWayAreas } } },
+    rules: { 'putlog/one-way-areas': 'error' },
+  },
+  {
+    files: ['api/src/controllers/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'CallExpression[callee.name=/^(sql|store)$/]', message: 'Reach the database through a service.' },
+        { selector: 'MemberExpression[property.name="sql"]', message: 'Reach the database through a service.' },
+      ],
+    },
+  },
   ...API_LAYERS.map(apiLayer),
   appLayer('scenes', DEVICE_LIBRARIES),
   appLayer('queries', DEVICE_LIBRARIES),

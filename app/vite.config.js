@@ -1,22 +1,45 @@
-import { defineConfig } from 'vite';
+import { defineConfig, transformWithOxc } from 'vite';
 import { compression } from 'vite-plugin-compression2';
 import { VitePWA } from 'vite-plugin-pwa';
+
+const EXTENSIONS = ['.web.js', '.js', '.mjs', '.json'];
+const JSX_IN_JS = { '.js': 'jsx' };
+
+// React Native writes JSX in .js files, which the dev server does not expect.
+const jsxWhileServing = {
+  name: 'jsx-in-js',
+  apply: 'serve',
+  enforce: 'pre',
+  transform: {
+    filter: { id: /\/app\/(src\/.*|index\.web)\.js$/ },
+    handler: (code, id) => transformWithOxc(code, id, { lang: 'jsx' }),
+  },
+};
 
 export default defineConfig({
   base: '/app/',
   define: { __DEV__: false, global: 'globalThis' },
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
-    extensions: ['.web.js', '.js', '.mjs', '.json'],
+    extensions: EXTENSIONS,
   },
+  optimizeDeps: {
+    rolldownOptions: {
+      moduleTypes: JSX_IN_JS,
+      resolve: { extensions: EXTENSIONS },
+      transform: { define: { __DEV__: 'false', global: 'globalThis' } },
+    },
+  },
+  server: { proxy: { '^/(?!app/)': process.env.PUTLOG_SERVER ?? 'http://127.0.0.1:3000' } },
   build: {
     chunkSizeWarningLimit: 2000,
     rolldownOptions: {
-      moduleTypes: { '.js': 'jsx' },
+      moduleTypes: JSX_IN_JS,
       checks: { moduleLevelDirective: false, importIsUndefined: false },
     },
   },
   plugins: [
+    jsxWhileServing,
     // The service worker is what lets the app open with no signal.
     VitePWA({
       injectRegister: 'script-defer',

@@ -1,5 +1,6 @@
 import express from 'express';
 import helmet from 'helmet';
+import morgan from 'morgan';
 import { LIMITS } from '../../rules/basics/limits.js';
 import { config } from './config.js';
 import { importFolder } from './importFolder.js';
@@ -31,11 +32,15 @@ const securityHeaders = () =>
     },
   });
 
+// Only the path: a token, a code or a search is never in one.
+morgan.token('path', (request) => request.originalUrl.split('?')[0]);
+
 export const createApp = () => {
   const app = express();
   app.set('etag', false);
   app.set('x-powered-by', false);
   if (config.TRUST_PROXY) app.set('trust proxy', Number(config.TRUST_PROXY) || config.TRUST_PROXY);
+  if (config.REQUEST_LOG) app.use(morgan(':method :path :status :response-time[0] ms'));
   app.use(securityHeaders());
   app.use(express.json({ limit: LIMITS.jsonBytes }));
   for (const route of routes) mount(app, route);

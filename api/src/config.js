@@ -23,6 +23,7 @@ const settings = z.object({
   MAIL_FROM: z.string().default('Putlog <putlog@localhost>'),
   PUBLIC_URL: address(/^https?$/, 'https://putlog.example.com'),
   TRUST_PROXY: z.string().optional(),
+  REQUEST_LOG: z.stringbool({ error: 'must be on or off' }).default(false),
   SENTRY_DSN: address(/^https?$/, 'https://key@sentry.example.com/1'),
   PHONE_APP_ID: z.string().default('uk.putlog.app'),
   APPLE_TEAM_ID: z

@@ -11,6 +11,7 @@ Settings, read from the environment:
   SMTP_URL, MAIL_FROM  how to send mail; without them, sign-in codes are printed
   PUBLIC_URL           the address that people use, such as https://putlog.example.com
   TRUST_PROXY          how many proxies stand in front of the server, or their addresses
+  REQUEST_LOG          on, to print a line for each request
   SENTRY_DSN           where to send crash reports
   PHONE_APP_ID, APPLE_TEAM_ID, ANDROID_CERT_SHA256
                        the phone builds that may use this server’s passkeys`;
@@ -30,9 +31,9 @@ program
   .action(async () => (await import('./server.js')).serve());
 
 program
-  .command('demo')
-  .description('serve a sample firm from a throwaway folder')
-  .action(async () => (await import('./demo/index.js')).serveDemo());
+  .command('demo [folder]')
+  .description('serve a sample firm from a throwaway folder, or from one that is kept')
+  .action(async (folder) => (await import('./demo/index.js')).serveDemo(folder));
 
 program
   .command('backup <file>')

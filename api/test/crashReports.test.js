@@ -8,7 +8,7 @@ import { emptyFirm } from './support/firm.js';
 import { startSentry } from './support/sentry.js';
 
 const OPTIONS = { timeout: 60_000 };
-const FAULTS = new URL('../src/services/faults.js', import.meta.url);
+const FAULTS = new URL('../src/services/plumbing/faults.js', import.meta.url);
 
 const sentry = await startSentry();
 const api = await startApi({ SENTRY_DSN: sentry.dsn });

@@ -130,17 +130,20 @@ const checkEntry = async (admin, entry, entries) => {
     stands(entry) && entries.some((other) => other !== entry && stands(other) && shares(other)),
   );
 
-  let state = null;
-  for (const event of await historyOf(admin, entry)) {
-    assert.deepEqual(event.before, state);
-    state = event.after;
+  let [state, cost] = [null, null];
+  const hoursIn = ({ rate_pence, cost_pence, ...hours }) => hours;
+  for (const { action, before, after } of await historyOf(admin, entry)) {
+    if (before?.cost_pence) assert.equal(before.cost_pence, cost);
+    cost = 'cost_pence' in after ? after.cost_pence : cost;
+    if (action === 'repriced') continue;
+    assert.deepEqual(before && hoursIn(before), state);
+    state = hoursIn(after);
   }
   // An open entry gains over_16h as time passes, with no event.
   const flags = entry.flags.filter((flag) => entry.out_at || flag !== 'over_16h');
-  assertHas({ ...entry, flags, cost_pence: entry.pay_pence }, state);
-  assert.ok(
-    ['status', 'in_at', 'out_at', 'break_minutes', 'job_id', 'cost_pence', 'version'].every((field) => field in state),
-  );
+  assertHas({ ...entry, flags }, state);
+  assert.equal(cost, entry.status === 'approved' ? entry.pay_pence : null);
+  assert.ok(['status', 'in_at', 'out_at', 'break_minutes', 'job_id', 'version'].every((field) => field in state));
 };
 
 const checkEverything = async ({ admin, people, jobs, rates }) => {

@@ -8,7 +8,7 @@ import { addDocument, addVan, inDays } from './support/fleet.js';
 
 const api = await startApi();
 const { storeFor } = await import('../src/models/store.js');
-const { sendDueNotices } = await import('../src/services/notices/notices.js');
+const { sendDueNotices } = await import('../src/services/vehicles/expiryNotices.js');
 
 const EXPIRY = inDays(100);
 
@@ -54,6 +54,7 @@ test('a toggle stops that notice for that person only', async () => {
   assert.deepEqual([await collect(office), await collect(admin)], [[], [30]]);
   await runWithDaysLeft(7);
   await admin.put('/notice-settings', { days_before: [] });
+  await runWithDaysLeft(7);
   assert.deepEqual([await collect(office), await collect(admin)], [[7], []]);
 });
 

@@ -33,7 +33,7 @@ test('a notice that fell due while the server was down goes once, however many p
   // A server finishes its scheduled work before it stops, so what is read after the next start is complete.
   const noticesAfterRunning = async (daysAhead) => {
     await restart(clockAhead(daysAhead));
-    const client = await restart();
+    const client = await restart(clockAhead(daysAhead));
     return { client, notices: await client.get('/notices') };
   };
 

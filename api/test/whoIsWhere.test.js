@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { placeEveryone } from '../../rules/whereNow/whereNow.js';
 import { startApi } from './support/api.js';
-import { clockIn, smallFirm, workShift } from './support/firm.js';
+import { asOf } from './support/clock.js';
+import { backdate, clockIn, smallFirm, workShift } from './support/firm.js';
 import { addSecondGang, assertRefused, at, minutesFromNow, MONDAY, TUESDAY, workDay } from './support/hours.js';
 
 const server = await startApi({ TZ: 'Australia/Sydney' });
@@ -17,7 +18,7 @@ const assertPlaces = async (who, date, expected) => {
 };
 
 test('with no date it is today, and gives the time of each open clock-in', async () => {
-  const { office, worker, job } = await smallFirm(server);
+  const { office, worker, job } = await backdate(server, await smallFirm(server));
   const entry = await clockIn(worker, job, minutesFromNow(-1));
   const { as_of: asOf, sites } = await office.get('/where-now');
   assert.ok(asOf >= entry.in_at);
@@ -28,9 +29,10 @@ test('with no date it is today, and gives the time of each open clock-in', async
 });
 
 test('the office sees everyone, a supervisor their gangs and a worker only themself', async () => {
-  const firm = await smallFirm(server);
+  const firm = await backdate(server, await smallFirm(server));
   const { office, supervisor, worker, job } = firm;
   const other = await addSecondGang(firm);
+  await backdate(server, firm);
   await clockIn(worker, job, at('07:30'));
   await workDay(other.worker, other.job);
   const gangA = [
@@ -51,7 +53,7 @@ test('the office sees everyone, a supervisor their gangs and a worker only thems
 });
 
 test('each person appears once, and those not seen are at the stop where most of their gang is', async () => {
-  const firm = await smallFirm(server);
+  const firm = await backdate(server, await smallFirm(server));
   const { office, supervisor, worker, job } = firm;
   const second = await firm.addJob('Second Street', firm.gang);
   await assertPlaces(office, MONDAY, [
@@ -68,13 +70,13 @@ test('each person appears once, and those not seen are at the stop where most of
 });
 
 test('a clock-in left open on an earlier day still shows', async () => {
-  const { worker, job } = await smallFirm(server);
+  const { worker, job } = await backdate(server, await smallFirm(server));
   await clockIn(worker, job, at('07:30', '2025-01-20'));
   await assertPlaces(worker, TUESDAY, [[job, worker, 'in']]);
 });
 
 test('not seen is a warning only on a working day, after the start time', async () => {
-  const { admin, worker, job } = await smallFirm(server);
+  const { admin, worker, job } = await backdate(server, await smallFirm(server));
   const isLate = async (date, time) =>
     placeEveryone((await worker.get(`/where-now?date=${date}`)).roll, at(time, date)).people[0].late;
   assert.deepEqual(
@@ -82,7 +84,7 @@ test('not seen is a warning only on a working day, after the start time', async 
     [false, true, false],
   );
 
-  await admin.patch('/company', { working_days: [1, 6], start_time: '08:00' });
+  await asOf(at('05:00'), () => admin.patch('/company', { working_days: [1, 6], start_time: '08:00' }));
   assert.deepEqual(
     [await isLate(MONDAY, '07:31'), await isLate(TUESDAY, '12:00'), await isLate('2025-02-08', '12:00')],
     [false, false, true],
@@ -96,7 +98,7 @@ test('not seen is a warning only on a working day, after the start time', async 
 });
 
 test('a supervisor marks one of their own gang off for a day, and back on', async () => {
-  const firm = await smallFirm(server);
+  const firm = await backdate(server, await smallFirm(server));
   const { supervisor, worker, job } = firm;
   const other = await addSecondGang(firm);
   await assertRefused(supervisor.try.put(`/users/${other.worker.id}/day-off`, { date: MONDAY, off: true }), 403);

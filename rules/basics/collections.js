@@ -34,3 +34,11 @@ export const pick = (row, keys) => {
   for (const key of keys) if (row[key] !== undefined) picked[key] = row[key];
   return picked;
 };
+
+export const clamp = (value, least, most) => Math.min(Math.max(value, least), most);
+
+const NAME_ORDER = new Intl.Collator('en-GB', { numeric: true });
+
+/** As people expect, whatever the case or the accents: Adam, dave, Éamon, Łukasz, Zoe. */
+export const sortByName = (items, nameOf = (item) => item.name) =>
+  [...items].sort((a, b) => NAME_ORDER.compare(nameOf(a), nameOf(b)));

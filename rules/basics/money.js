@@ -8,8 +8,6 @@ export const scale = (a, b, divisor) => {
   return Number(product < 0 ? -rounded : rounded);
 };
 
-export const labourCost = (minutes, ratePence) => scale(minutes, ratePence, 60);
-
 /** 125050 as "1250.50". */
 export const twoPlaces = (hundredths) => {
   const digits = String(Math.abs(hundredths)).padStart(3, '0');
@@ -20,7 +18,3 @@ export const decimalHours = (minutes) => twoPlaces(scale(minutes, 100, 60));
 
 export const pounds = (pence) =>
   `${pence < 0 ? '-' : ''}£${twoPlaces(Math.abs(pence)).replace(/\B(?=(\d{3})+\.)/g, ',')}`;
-
-/** `rates` are oldest first; the first has no `from`, as it covers all earlier dates. */
-export const rateOn = (rates, date) =>
-  rates.filter((rate) => !rate.from || rate.from <= date).pop()?.rate_pence ?? null;

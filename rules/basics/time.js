@@ -1,5 +1,6 @@
 // Instants are ISO strings in UTC, dates are YYYY-MM-DD and times are HH:mm, the last two always in London.
 // The summer-time rule is written out because dayjs's timezone plugin is wrong on Hermes.
+import { sortBy } from './collections.js';
 import { invalid } from './refusal.js';
 
 export const MINUTE = 60_000;
@@ -45,6 +46,9 @@ export const londonInstant = (date, time, zone) => {
   return instants[zone === 'BST' ? 0 : 1];
 };
 
+/** For a planned time, which must mean something even on the nights when the clocks change. */
+export const nearestInstant = (date, time) => instantsAt(date, time)[0] ?? `${date}T${time}:00.000Z`;
+
 export const addDays = (date, days) => toInstant(toMs(date) + days * DAY).slice(0, 10);
 export const daysBetween = (from, to) => Math.round((toMs(to) - toMs(from)) / DAY);
 export const startOfDay = (date) => londonInstant(date, '00:00');
@@ -53,10 +57,18 @@ export const endOfDay = (date) => startOfDay(addDays(date, 1));
 /** 1 for Monday to 7 for Sunday. */
 export const weekday = (date) => new Date(date).getUTCDay() || 7;
 export const weekStart = (date) => addDays(date, 1 - weekday(date));
+export const weekOf = (date) => ({ from: weekStart(date), to: addDays(weekStart(date), 6) });
 export const daysFrom = (date, count) => Array.from({ length: count }, (_, index) => addDays(date, index));
 
 /** Both ends count, and a missing end is open. */
 export const dateWithin = (date, from, to) => (!from || from <= date) && (!to || date <= to);
+
+export const rangesOverlap = (a, b) => (!a.to || b.from <= a.to) && (!b.to || a.from <= b.to);
+
+/** For rows that each apply from their date `from` until the next. One with no date applies from the beginning. */
+export const inDateOrder = (rows) => sortBy(rows, (row) => row.from ?? '');
+
+export const inForceOn = (rows, date) => rows.filter((row) => !row.from || row.from <= date).pop();
 
 /** The instant cut to its minute, as it is shown, in minutes since 1970. */
 export const minuteOf = (instant) => Math.floor(toMs(instant) / MINUTE);

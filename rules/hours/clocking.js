@@ -1,9 +1,9 @@
 // Who may clock whom, and where. `person` is a user with their `memberships`, their gangs' `assignments` and their `entries`.
 import { forbidden, invalid, notFound, Refusal } from '../basics/refusal.js';
 import { inChargeOf, isOffice } from '../basics/roles.js';
-import { gangsFor } from '../rota/rota.js';
+import { toMs } from '../basics/time.js';
+import { gangsFor } from '../rota/gangs.js';
 import { finishEntry, startEntry } from './taps.js';
-import { londonDate, toMs } from '../basics/time.js';
 
 const checkStillEmployed = (person, instant) => {
   if (!person.active && toMs(instant) > toMs(person.left_at))
@@ -16,14 +16,13 @@ const checkMayClock = (actor, person) => {
 };
 
 const placeTap = (tap, { actor, company, person, job }) => {
-  const date = londonDate(tap.in_at);
   const mayClockIn = (gangId) => actor.id === person.id || inChargeOf(actor, gangId);
-  const [homeGang = null] = gangsFor(person, null, date).filter(mayClockIn);
+  const [homeGang = null] = gangsFor(person, null, tap.in_at).filter(mayClockIn);
   if (!homeGang && !mayClockIn(null))
     throw forbidden('You can clock only yourself and the people in a gang that you lead.');
 
   const jobExists = job && !job.deleted;
-  const [gangId] = jobExists ? gangsFor(person, job.id, date).filter(mayClockIn) : [];
+  const [gangId] = jobExists ? gangsFor(person, job.id, tap.in_at).filter(mayClockIn) : [];
   if (gangId) return { job, gang_id: gangId, unassigned: false };
   if (tap.activity && company.activities_enabled) return { job: null, gang_id: homeGang, unassigned: false };
   if (tap.out_at) return { job: jobExists ? job : null, gang_id: homeGang, unassigned: true };

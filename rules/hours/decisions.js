@@ -1,14 +1,12 @@
 // Approving, rejecting, editing and dismissing. Screens ask `may`, so they offer exactly what the server accepts.
 import { pick } from '../basics/collections.js';
-import { setFlags } from './flags.js';
 import { forbidden, invalid, refusalOf, stale } from '../basics/refusal.js';
 import { inChargeOf, isAdmin, isOffice } from '../basics/roles.js';
-import { gangsFor } from '../rota/rota.js';
+import { londonDate } from '../basics/time.js';
+import { gangsFor } from '../rota/gangs.js';
+import { setFlags } from './flags.js';
 import { checkTimes, needsCorrecting, overlap } from './shifts.js';
 import { isSkewed, measureFromSite } from './taps.js';
-import { londonDate } from '../basics/time.js';
-
-export const maySee = (actor, entry) => entry.user_id === actor.id || inChargeOf(actor, entry.gang_id);
 
 const isCorrection = (actor, entry) => entry.user_id === actor.id && entry.status === 'rejected';
 
@@ -90,7 +88,7 @@ export const dismiss = (entry, { version }, { actor }) => {
 };
 
 const placeAgain = (entry, person) => {
-  const gangIds = gangsFor(person, entry.job_id, londonDate(entry.in_at));
+  const gangIds = gangsFor(person, entry.job_id, entry.in_at);
   return {
     ...entry,
     activity: null,

@@ -19,9 +19,15 @@ export const WARNING_FLAGS = Object.keys(FLAG_WORDS).filter((flag) => flag !== '
 
 export const LONG_SHIFT = 16 * HOUR;
 
-/** A sorted list with the given flags switched on or off, as in `setFlags(flags, { overlap: true })`. */
-export const setFlags = (flags, switches) =>
-  unique([...flags, ...Object.keys(switches)].filter((flag) => switches[flag] ?? !(flag in switches))).sort();
+/** A sorted list, as in `setFlags(flags, { overlap: true })`: those given as true are added, and the others removed. */
+export const setFlags = (flags, switches) => {
+  const added = Object.keys(switches).filter((flag) => switches[flag]);
+  const untouched = flags.filter((flag) => !(flag in switches));
+  return [...untouched, ...added].sort();
+};
+
+/** Adds those given as true, and removes none. */
+export const raiseFlags = (flags, conditions) => unique([...flags, ...setFlags([], conditions)]).sort();
 
 /** An open entry passes 16 hours with no write to notice it, so that flag is added when it is read. */
 export const flagsAt = (entry, now) =>

@@ -1,15 +1,15 @@
 import { byId, pick, sortBy } from '../basics/collections.js';
-import { LONG_SHIFT, setFlags } from './flags.js';
-import { labourCost, rateOn } from '../basics/money.js';
-import { overlap, paidMinutes, startsInside } from './shifts.js';
 import { londonDate, toMs } from '../basics/time.js';
+import { lacksRate, termsOn } from '../pay/terms.js';
+import { isException, LONG_SHIFT, setFlags } from './flags.js';
+import { overlap, startsInside, workedMinutes } from './shifts.js';
 
 const DUPLICATE_REASON = 'There was already a clock-in covering this time.';
 
 /** The fields that an audit event records. A change to any of them raises the entry's version. */
 export const AUDITED_FIELDS = [
   ...['status', 'in_at', 'out_at', 'break_minutes', 'minutes', 'work_date', 'job_id', 'activity', 'gang_id', 'note'],
-  ...['flags', 'rejected_reason', 'dismissed', 'late_tap', 'rate_pence', 'cost_pence'],
+  ...['flags', 'rejected_reason', 'dismissed', 'late_tap', 'break_waived'],
 ];
 
 const settleUnfinished = (entries) => {
@@ -41,60 +41,63 @@ const overlappingIds = (entries) => {
   return ids;
 };
 
-/** Works out all that follows from one person's entries: which is open, the flags that are facts, minutes and pay. */
-export const settle = (unsettled, rates) => {
+/** Works out all that follows from one person's entries: which is open, their minutes, and the flags that they give each other. */
+export const settle = (unsettled) => {
   const entries = settleUnfinished(unsettled);
   const overlapping = overlappingIds(entries);
-  return entries.map((entry) => {
-    const workDate = londonDate(entry.in_at);
-    const minutes = paidMinutes(entry);
-    const rate = rateOn(rates, workDate);
-    return {
-      ...entry,
-      work_date: workDate,
-      minutes,
-      rate_pence: rate,
-      cost_pence: minutes === null || rate === null ? null : labourCost(minutes, rate),
-      flags: setFlags(entry.flags, {
-        duplicate: !entry.out_at && entry.status === 'rejected',
-        overlap: overlapping.has(entry.id),
-        over_16h: Boolean(entry.out_at) && toMs(entry.out_at) - toMs(entry.in_at) > LONG_SHIFT,
-        no_rate: rate === null,
-      }),
-    };
-  });
+  return entries.map((entry) => ({
+    ...entry,
+    work_date: londonDate(entry.in_at),
+    minutes: workedMinutes(entry),
+    flags: setFlags(entry.flags, {
+      duplicate: !entry.out_at && entry.status === 'rejected',
+      overlap: overlapping.has(entry.id),
+      over_16h: Boolean(entry.out_at) && toMs(entry.out_at) - toMs(entry.in_at) > LONG_SHIFT,
+    }),
+  }));
 };
+
+/** The flags that come from the person's terms. */
+const withDayFlags = (entry, { terms }) => ({
+  ...entry,
+  flags: setFlags(entry.flags, { no_rate: lacksRate(termsOn(terms, londonDate(entry.in_at))) }),
+});
 
 const differs = (before, after) => AUDITED_FIELDS.some((field) => String(before[field]) !== String(after[field]));
 
 const knockOnAction = (before, after) => {
-  if (before.status !== after.status) return after.status === 'open' ? 'reopened' : 'marked_duplicate';
-  return before.rate_pence === after.rate_pence ? 'flags_changed' : 'repriced';
+  if (before.status === after.status) return 'flags_changed';
+  return after.status === 'open' ? 'reopened' : 'marked_duplicate';
 };
+
+const changeOf = (before, entry, step) => ({
+  before,
+  after: { ...entry, version: (before?.version ?? 0) + 1, needs_look: isException(entry) },
+  action: step?.action ?? knockOnAction(before, entry),
+  reason: step?.reason ?? null,
+  detail: step?.detail ?? null,
+});
 
 /**
  * Applies steps ({ entry, action, reason?, detail? }) to one person's entries and settles them.
  * Returns a change ({ before, after, action, reason, detail }) for each step, and for every other entry that it touched.
  */
-export const changesFrom = (entries, steps, rates) => {
-  const previous = byId(entries);
+export const changesFrom = (person, steps) => {
+  const previous = byId(person.entries);
   const stepFor = new Map(steps.map((step) => [step.entry.id, step]));
-  const current = byId([...entries, ...steps.map((step) => step.entry)]);
-  return settle([...current.values()], rates).flatMap((entry) => {
-    const before = previous.get(entry.id) ?? null;
-    const step = stepFor.get(entry.id);
-    if (!step && !differs(before, entry)) return [];
-    const after = { ...entry, version: (before?.version ?? 0) + 1 };
-    return [
-      {
-        before,
-        after,
-        action: step?.action ?? knockOnAction(before, after),
-        reason: step?.reason ?? null,
-        detail: step?.detail ?? null,
-      },
-    ];
+  const current = byId([...person.entries, ...steps.map((step) => withDayFlags(step.entry, person))]);
+  return settle([...current.values()]).flatMap((entry) => {
+    const [before = null, step] = [previous.get(entry.id), stepFor.get(entry.id)];
+    return step || differs(before, entry) ? changeOf(before, entry, step) : [];
   });
 };
 
-export const auditedValues = (entry) => entry && pick(entry, [...AUDITED_FIELDS, 'version']);
+/** The change, if any, that new terms or absences make to an entry's flags. */
+export const reflagged = (entry, day) => {
+  const flagged = withDayFlags(entry, day);
+  return differs(entry, flagged) ? changeOf(entry, flagged) : null;
+};
+
+const IN_EVENTS = [...AUDITED_FIELDS, 'version', 'rate_pence', 'cost_pence'];
+
+export const auditedValues = (entry) => entry && pick(entry, IN_EVENTS);

@@ -1,6 +1,6 @@
 import { sum } from '../basics/collections.js';
-import { siteName } from '../jobs/jobs.js';
 import { invalid } from '../basics/refusal.js';
+import { siteName } from '../basics/siteName.js';
 import { minuteOf, toMs } from '../basics/time.js';
 
 export const STATUSES = ['open', 'submitted', 'approved', 'rejected'];
@@ -9,13 +9,13 @@ export const ACTIVITIES = { yard: 'Yard', travel: 'Travel' };
 export const placeOf = (entry) =>
   ACTIVITIES[entry.activity] ?? (entry.site_address ? siteName(entry.site_address) : 'No job');
 
-export const paidMinutes = (entry) =>
+export const workedMinutes = (entry) =>
   entry.out_at ? minuteOf(entry.out_at) - minuteOf(entry.in_at) - entry.break_minutes : null;
 
 export const checkTimes = (entry) => {
   if (!entry.out_at) return;
   if (toMs(entry.out_at) <= toMs(entry.in_at)) throw invalid('The finish must be later than the start.', 'out_at');
-  if (paidMinutes(entry) < 0) throw invalid('The break cannot be longer than the shift.', 'break_minutes');
+  if (workedMinutes(entry) < 0) throw invalid('The break cannot be longer than the shift.', 'break_minutes');
 };
 
 const endMinute = (entry) => (entry.out_at ? minuteOf(entry.out_at) : Infinity);

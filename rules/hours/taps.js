@@ -1,8 +1,8 @@
 // What a clock-in, a missed shift and a clock-out do to an entry. The phone, the server and the test stand-in all use these.
 import { metresBetween } from '../basics/distance.js';
-import { setFlags } from './flags.js';
-import { checkTimes } from './shifts.js';
 import { MINUTE, minuteOf, toMs } from '../basics/time.js';
+import { raiseFlags, setFlags } from './flags.js';
+import { checkTimes } from './shifts.js';
 
 const TOLERANCE = 5 * MINUTE;
 const SITE_RADIUS_M = 300;
@@ -53,6 +53,8 @@ export const startEntry = (tap, { actor, placement, now }) => {
     finish_taps: [],
     checked: false,
     edited: false,
+    start_edited: false,
+    break_waived: false,
     dismissed: false,
     late_tap: false,
     clocked_by: actor.id,
@@ -97,12 +99,11 @@ export const finishEntry = (entry, tap, { actor, now }) => {
   const finishes = [entry.out_at ?? finish.out_at, ...entry.finish_taps.map((key) => key.split(' ')[1])];
   // One of two different breaks would otherwise be dropped, and paid, with nobody told.
   const breaksDiffer = !frozen && Boolean(entry.out_at) && entry.break_minutes !== finish.break_minutes;
-  const raised = [
-    isSkewed(tap, now) && 'clock_skew',
-    (tap.claimed || !actor.active) && 'claimed',
-    (breaksDiffer || finishes.some((other) => Math.abs(toMs(other) - toMs(finish.out_at)) > TOLERANCE)) &&
-      'second_finish',
-  ];
+  const raised = {
+    clock_skew: isSkewed(tap, now),
+    claimed: tap.claimed || !actor.active,
+    second_finish: breaksDiffer || finishes.some((other) => Math.abs(toMs(other) - toMs(finish.out_at)) > TOLERANCE),
+  };
   return {
     action: !entry.out_at && stands ? 'clocked_out' : 'clocked_out_again',
     detail: { ...finish, stands },
@@ -117,7 +118,7 @@ export const finishEntry = (entry, tap, { actor, now }) => {
       }),
       note: withNote(entry.note, tap.note),
       finish_taps: [...entry.finish_taps, tapKey],
-      flags: setFlags([...entry.flags, ...raised.filter(Boolean)], {}),
+      flags: raiseFlags(entry.flags, raised),
       late_tap: entry.late_tap || (frozen && !agrees(finish, entry)),
     },
   };

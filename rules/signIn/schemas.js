@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { email, id, name, optional, text, time, utr } from '../basics/fields.js';
+import { email, id, name, text } from '../basics/fields.js';
 
 export const codeRequest = z.object({ email });
 
@@ -33,15 +33,3 @@ export const signInProof = codeAnswer
   .refine((proof) => proof.passkey || proof.code, { path: ['code'], error: 'Fill this in.' });
 
 export const companyChoice = z.object({ company_id: id.nullable() });
-
-export const newCompany = z.object({ name, utr: optional(utr), owner_name: optional(name) });
-
-export const companyChange = z
-  .object({
-    name,
-    utr: optional(utr),
-    working_days: z.array(z.int().min(1).max(7)).max(7),
-    start_time: time,
-    activities_enabled: z.boolean(),
-  })
-  .partial();

@@ -1,25 +1,27 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { decimalHours, labourCost, pounds, rateOn } from '../basics/money.js';
-import { totalPay } from '../hours/shifts.js';
+import { decimalHours, pounds } from '../basics/money.js';
 import { readMoney } from '../basics/typed.js';
+import { totalPay } from '../hours/shifts.js';
+import { priceOfMinutes } from '../pay/priceWeek.js';
+import { termsOn } from '../pay/terms.js';
 
 test('minutes are priced before any rounding, and half a penny goes up', () => {
-  assert.equal(labourCost(470, 1850), 14492);
-  assert.deepEqual([labourCost(1, 29), labourCost(1, 30), labourCost(1, 150)], [0, 1, 3]);
+  assert.equal(priceOfMinutes(470, 1850), 14492);
+  assert.deepEqual([priceOfMinutes(1, 29), priceOfMinutes(1, 30), priceOfMinutes(1, 150)], [0, 1, 3]);
 });
 
 test('a cost is always the nearest penny', () => {
   const isNearest = (minutes, rate) => {
-    const error = labourCost(minutes, rate) * 60 - minutes * rate;
+    const error = priceOfMinutes(minutes, rate) * 60 - minutes * rate;
     return error > -30 && error <= 30;
   };
   fc.assert(fc.property(fc.nat(1_000_000), fc.nat(1_000_000), isNearest), { seed: 1, numRuns: 2000 });
 });
 
 test('150,000 shifts of 8 hours at £20 come to £24,000,000.00', () => {
-  const shifts = Array(150_000).fill({ status: 'approved', cost_pence: labourCost(480, 2000) });
+  const shifts = Array(150_000).fill({ status: 'approved', cost_pence: priceOfMinutes(480, 2000) });
   assert.equal(pounds(totalPay(shifts)), '£24,000,000.00');
 });
 
@@ -41,8 +43,8 @@ test('the first rate covers all earlier dates, and a later one starts on its day
     { from: '2026-04-01', rate_pence: 2200 },
   ];
   assert.deepEqual(
-    ['2001-01-01', '2026-03-31', '2026-04-01'].map((date) => rateOn(rates, date)),
+    ['2001-01-01', '2026-03-31', '2026-04-01'].map((date) => termsOn(rates, date).rate_pence),
     [2000, 2000, 2200],
   );
-  assert.equal(rateOn([], '2026-04-01'), null);
+  assert.equal(termsOn([], '2026-04-01').rate_pence, null);
 });

@@ -46,7 +46,10 @@ const sync = (shifts, order) => {
           context,
         )
       : startEntry({ id, in_at: instant(shift.start) }, context);
-    const changes = changesFrom([...entries.values()], step ? [step] : [], RATES);
+    const changes = changesFrom(
+      { entries: [...entries.values()], terms: RATES, absencesOn: () => [] },
+      step ? [step] : [],
+    );
     entries = byId([...entries.values(), ...changes.map((change) => change.after)]);
   }
   return sortBy([...entries.values()], (entry) => entry.id);

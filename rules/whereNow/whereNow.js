@@ -1,12 +1,16 @@
 // Turns a day's roll into who is where. The server and the phone both run it, so the phone can add its own unsent taps.
 import { byId, groupBy, sortBy, unique } from '../basics/collections.js';
+import { nearestInstant } from '../basics/time.js';
 import { flagsAt, isException, warningsOf } from '../hours/flags.js';
-import { isDueBy } from '../rota/rota.js';
+import { fillTheDay } from '../rota/absences.js';
 
 /** The stop where most of the gang is clocked in, or else its first. */
 const currentStop = (gang, openEntries) => {
   const headcount = (stop) => openEntries.filter((entry) => entry.job_id === stop.job_id).length;
-  return sortBy(gang.stops, (stop) => -headcount(stop))[0];
+  return sortBy(
+    gang.stops.filter((stop) => stop.due),
+    (stop) => -headcount(stop),
+  )[0];
 };
 
 const placePerson = (person, entries, { roll, gangs, now }) => {
@@ -32,13 +36,13 @@ const placePerson = (person, entries, { roll, gangs, now }) => {
   if (open) return { ...placed, state: 'in' };
   if (person.elsewhere) return { ...placed, state: 'elsewhere', job_id: null };
   if (last) return { ...placed, state: 'finished' };
-  if (person.off) return { ...placed, state: 'off' };
+  if (fillTheDay(person.absences ?? [])) return { ...placed, state: 'off' };
   if (!gang?.stop) return { ...placed, state: 'unassigned' };
   return {
     ...placed,
     state: 'not_seen',
     job_id: gang.stop.job_id,
-    late: isDueBy(now, { company: roll.company, stop: gang.stop, date: roll.date }),
+    late: now >= nearestInstant(roll.date, gang.stop.start_time),
   };
 };
 

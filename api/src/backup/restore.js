@@ -1,5 +1,5 @@
 import { listDataTables, listForeignKeys, quoted } from '../db/catalogue.js';
-import { sql, takeTurn, transaction } from '../db/connection.js';
+import { lockName, sql, transaction } from '../db/connection.js';
 import { appliedMigrations, migrate } from '../db/migrate.js';
 import { closeDatabase, connectDatabase } from '../db/open.js';
 import { StartupError } from '../startupError.js';
@@ -10,7 +10,7 @@ import { loadUpload } from './uploads.js';
 const ELSEWHERE = 'Nothing was restored. Set DATA_DIR to a new folder, or DATABASE_URL to a new database.';
 
 const createTablesOf = async (migrations) => {
-  await takeTurn('migrations');
+  await lockName('migrations');
   for (const { name } of await listDataTables())
     if ((await sql(`SELECT FROM ${quoted(name)} LIMIT 1`)).length)
       throw new StartupError(`The database already holds data. ${ELSEWHERE}`);

@@ -1,8 +1,8 @@
-import { notFound } from '../../../rules/basics/refusal.js';
+import { VERSION_HEADER } from '../../../rules/basics/version.js';
 import { codeRequest, companyChoice, signInProof } from '../../../rules/signIn/schemas.js';
 import { route } from '../middleware/route.js';
 import { Page } from '../models/paging.js';
-import { describeAccount, openCompany, signIn } from '../services/account/account.js';
+import { describeAccount, signIn, switchCompany } from '../services/account/account.js';
 import { redeemPasskey } from '../services/signIn/passkeys/index.js';
 import { endSession, membershipsOf } from '../services/signIn/sessions.js';
 import { redeemCode, sendCode } from '../services/signIn/signInCodes.js';
@@ -50,12 +50,10 @@ export default [
       replay: 'never',
       summary: 'Get a token for another company, or with null for a new one',
     },
-    async ({ session, body }) => {
-      const membership = (await membershipsOf(session.email)).find((each) => each.company_id === body.company_id);
-      if (body.company_id && !membership) throw notFound('company');
-      return openCompany(session.email, membership);
-    },
+    ({ session, body }) => switchCompany(session.email, body.company_id),
   ),
 
-  route('GET /me', { who: 'signed-in', summary: 'The signed-in person' }, ({ session }) => describeAccount(session)),
+  route('GET /me', { who: 'signed-in', summary: 'The signed-in person' }, ({ session, request }) =>
+    describeAccount(session, Number(request.get(VERSION_HEADER))),
+  ),
 ];

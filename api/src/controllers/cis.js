@@ -1,7 +1,8 @@
 import * as z from 'zod';
-import { OFFICE } from '../../../rules/basics/roles.js';
-import { cisVoiding, newCisPayment } from '../../../rules/cis/schemas.js';
 import { date, optional, paging } from '../../../rules/basics/fields.js';
+import { OFFICE } from '../../../rules/basics/roles.js';
+import { TOPIC } from '../../../rules/basics/topics.js';
+import { cisVoiding, newCisPayment } from '../../../rules/cis/schemas.js';
 import { route } from '../middleware/route.js';
 import { getPayment, listPayments, recordPayment, voidPayment } from '../services/cis/payments.js';
 import { summariseMonth, summaryAsCsv } from '../services/cis/summary.js';
@@ -20,12 +21,12 @@ export default [
   ),
   route(
     'POST /cis/payments',
-    { who: OFFICE, body: newCisPayment, changes: ['cis'], summary: 'Record a CIS payment' },
+    { who: OFFICE, body: newCisPayment, changes: [TOPIC.cis], summary: 'Record a CIS payment' },
     ({ store, body }) => recordPayment(store, body),
   ),
   route(
     'POST /cis/payments/:id/void',
-    { who: OFFICE, body: cisVoiding, changes: ['cis'], summary: 'Void a CIS payment' },
+    { who: OFFICE, body: cisVoiding, changes: [TOPIC.cis], summary: 'Void a CIS payment' },
     ({ store, params, body }) => voidPayment(store, params.id, body.reason),
   ),
   route(

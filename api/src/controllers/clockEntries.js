@@ -1,7 +1,7 @@
 import * as z from 'zod';
+import { date, id, optional, paging, yesOrNo } from '../../../rules/basics/fields.js';
 import { APPROVERS, EVERYONE } from '../../../rules/basics/roles.js';
 import { approval, clockInTap, clockOutTap, dismissal, entryEdit, rejection } from '../../../rules/hours/schemas.js';
-import { date, id, optional, paging, yesOrNo } from '../../../rules/basics/fields.js';
 import { STATUSES } from '../../../rules/hours/shifts.js';
 import { route } from '../middleware/route.js';
 import { approveEntry, dismissEntry, editEntry, rejectEntry } from '../services/hours/approvals.js';
@@ -21,7 +21,7 @@ const filters = z.object({
 
 const TAP = { who: EVERYONE, leavers: true, replay: 'natural' };
 
-const onEntry =
+const forEntry =
   (change) =>
   ({ store, params, body }) =>
     change(store, params.id, body);
@@ -35,7 +35,7 @@ export default [
   route(
     'POST /clock-entries/:id/clock-out',
     { ...TAP, body: clockOutTap, summary: 'Clock out' },
-    onEntry(takeClockOut),
+    forEntry(takeClockOut),
   ),
   route(
     'GET /clock-entries',
@@ -45,27 +45,27 @@ export default [
   route(
     'GET /clock-entries/:id',
     { who: EVERYONE, summary: 'An entry, with those that it overlaps' },
-    onEntry(getEntryWithOverlaps),
+    forEntry(getEntryWithOverlaps),
   ),
   route(
     'PATCH /clock-entries/:id',
     { who: EVERYONE, body: entryEdit, summary: 'Edit an entry, or correct your own rejected one' },
-    onEntry(editEntry),
+    forEntry(editEntry),
   ),
   route(
     'POST /clock-entries/:id/approve',
     { who: APPROVERS, body: approval, summary: 'Approve an entry' },
-    onEntry(approveEntry),
+    forEntry(approveEntry),
   ),
   route(
     'POST /clock-entries/:id/reject',
     { who: APPROVERS, body: rejection, summary: 'Reject an entry' },
-    onEntry(rejectEntry),
+    forEntry(rejectEntry),
   ),
   route(
     'POST /clock-entries/:id/dismiss',
     { who: EVERYONE, body: dismissal, summary: 'Set aside a rejection or a late tap' },
-    onEntry(dismissEntry),
+    forEntry(dismissEntry),
   ),
   route(
     'GET /clock-plan',

@@ -1,5 +1,5 @@
 import { ADMIN, OFFICE } from '../../../rules/basics/roles.js';
-import { companyChange, newCompany } from '../../../rules/signIn/schemas.js';
+import { companyChange, newCompany } from '../../../rules/company/schemas.js';
 import { route } from '../middleware/route.js';
 import { changeCompany, createCompany, getCompany, setUpProgress } from '../services/company/companies.js';
 

@@ -1,31 +1,28 @@
 import * as z from 'zod';
-import { OFFICE } from '../../../rules/basics/roles.js';
-import { costChange, newCost, reportDates } from '../../../rules/jobs/costSchemas.js';
 import { paging } from '../../../rules/basics/fields.js';
+import { OFFICE } from '../../../rules/basics/roles.js';
+import { TOPIC } from '../../../rules/basics/topics.js';
+import { costChange, newCost, reportDates } from '../../../rules/jobs/costSchemas.js';
 import { route } from '../middleware/route.js';
-import { CostEntry } from '../models/CostEntry.js';
-import { getJob } from '../services/jobs/jobs.js';
+import { addCost, changeCost, listCosts, removeCost } from '../services/jobs/costs.js';
 import { profitOfJob, profitReport } from '../services/jobs/profit.js';
 
-const WRITE = { who: OFFICE, changes: ['costs'] };
-
-const takeCost = (store, id) => store(CostEntry).get(id, { lock: true });
+const WRITE = { who: OFFICE, changes: [TOPIC.costs] };
 
 export default [
   route(
     'GET /jobs/:id/costs',
     { who: OFFICE, query: z.object(paging), summary: 'A job’s costs, latest first' },
-    async ({ store, params, query }) =>
-      store(CostEntry).page({ job_id: (await getJob(store, params.id)).id }, query, { by: ['date'], descending: true }),
+    ({ store, params, query }) => listCosts(store, params.id, query),
   ),
-  route('POST /jobs/:id/costs', { ...WRITE, body: newCost, summary: 'Add a cost' }, async ({ store, params, body }) =>
-    store(CostEntry).create({ ...body, job_id: (await getJob(store, params.id)).id }),
+  route('POST /jobs/:id/costs', { ...WRITE, body: newCost, summary: 'Add a cost' }, ({ store, params, body }) =>
+    addCost(store, params.id, body),
   ),
-  route('PUT /costs/:id', { ...WRITE, body: costChange, summary: 'Correct a cost' }, async ({ store, params, body }) =>
-    store(CostEntry).update(await takeCost(store, params.id), body),
+  route('PUT /costs/:id', { ...WRITE, body: costChange, summary: 'Correct a cost' }, ({ store, params, body }) =>
+    changeCost(store, params.id, body),
   ),
-  route('DELETE /costs/:id', { ...WRITE, summary: 'Remove a cost' }, async ({ store, params }) =>
-    store(CostEntry).remove(await takeCost(store, params.id)),
+  route('DELETE /costs/:id', { ...WRITE, summary: 'Remove a cost' }, ({ store, params }) =>
+    removeCost(store, params.id),
   ),
   route(
     'GET /jobs/:id/profitability',

@@ -1,10 +1,11 @@
 import * as z from 'zod';
-import { EVERYONE, OFFICE } from '../../../rules/basics/roles.js';
-import { issueReturn, itemChange, newIssue, newItem } from '../../../rules/equipment/schemas.js';
 import { id, name, optional, paging, yesOrNo } from '../../../rules/basics/fields.js';
+import { EVERYONE, OFFICE } from '../../../rules/basics/roles.js';
+import { TOPIC } from '../../../rules/basics/topics.js';
+import { issueReturn, itemChange, newIssue, newItem } from '../../../rules/equipment/schemas.js';
 import { route } from '../middleware/route.js';
-import { EquipmentItem } from '../models/EquipmentItem.js';
 import {
+  addItem,
   changeItem,
   issueItem,
   listIssues,
@@ -17,14 +18,14 @@ import {
 const itemFilters = z.object({ ...paging, search: optional(name) });
 const issueFilters = itemFilters.extend({ user_id: optional(id), returned: yesOrNo.default(false) });
 
-const WRITE = { who: OFFICE, changes: ['equipment'] };
+const WRITE = { who: OFFICE, changes: [TOPIC.equipment] };
 
 export default [
   route('GET /equipment/items', { who: OFFICE, query: itemFilters, summary: 'The catalogue' }, ({ store, query }) =>
     listItems(store, query),
   ),
   route('POST /equipment/items', { ...WRITE, body: newItem, summary: 'Add an item' }, ({ store, body }) =>
-    store(EquipmentItem).create(body),
+    addItem(store, body),
   ),
   route(
     'PUT /equipment/items/:id',

@@ -1,9 +1,6 @@
-import { sql } from '../db/connection.js';
 import { route } from '../middleware/route.js';
+import { checkHealth } from '../services/plumbing/health.js';
 
 export default [
-  route('GET /healthz', { who: 'anyone', summary: 'Answers once the server and its database are ready' }, async () => {
-    await sql('SELECT 1');
-    return { ready: true };
-  }),
+  route('GET /healthz', { who: 'anyone', summary: 'Answers once the server and its database are ready' }, checkHealth),
 ];

@@ -1,7 +1,8 @@
 import * as z from 'zod';
-import { STAGES } from '../../../rules/jobs/jobs.js';
-import { APPROVERS, EVERYONE, OFFICE } from '../../../rules/basics/roles.js';
 import { name, optional, paging, yesOrNo } from '../../../rules/basics/fields.js';
+import { APPROVERS, EVERYONE, OFFICE } from '../../../rules/basics/roles.js';
+import { TOPIC } from '../../../rules/basics/topics.js';
+import { STAGES } from '../../../rules/jobs/jobs.js';
 import { jobChange, newJob, sitePin, stageMove } from '../../../rules/jobs/schemas.js';
 import { route } from '../middleware/route.js';
 import { addJob, changeJob, getJob, listJobs, moveJob, removeJob, restoreJob } from '../services/jobs/jobs.js';
@@ -23,7 +24,7 @@ export default [
     listJobs(store, query),
   ),
   route('GET /jobs/:id', { who: EVERYONE, summary: 'A job' }, ({ store, params }) => getJob(store, params.id)),
-  route('POST /jobs', { who: OFFICE, body: newJob, changes: ['jobs'], summary: 'Add a lead' }, ({ store, body }) =>
+  route('POST /jobs', { who: OFFICE, body: newJob, changes: [TOPIC.jobs], summary: 'Add a lead' }, ({ store, body }) =>
     addJob(store, body),
   ),
   route('PATCH /jobs/:id', { who: OFFICE, body: jobChange, summary: 'Change a job' }, onJob(changeJob)),

@@ -1,17 +1,16 @@
 import * as z from 'zod';
-import { OFFICE } from '../../../rules/basics/roles.js';
-import { newPayRun } from '../../../rules/hours/schemas.js';
 import { date, paging, yesOrNo } from '../../../rules/basics/fields.js';
+import { OFFICE } from '../../../rules/basics/roles.js';
+import { TOPIC } from '../../../rules/basics/topics.js';
+import { newPayRun } from '../../../rules/hours/schemas.js';
 import { route } from '../middleware/route.js';
-import { PayRun } from '../models/PayRun.js';
-import { downloadPayRun, makePayRun, previewPayRun } from '../services/payroll/payRuns.js';
+import { downloadPayRun, getPayRun, listPayRuns, makePayRun, previewPayRun } from '../services/payroll/payRuns.js';
 
 export default [
   route(
     'GET /pay-runs',
     { who: OFFICE, query: z.object(paging), summary: 'List pay runs, newest first' },
-    ({ store, query }) =>
-      store(PayRun).page({}, query, { by: ['to', 'created_at'], descending: true, without: ['rows'] }),
+    ({ store, query }) => listPayRuns(store, query),
   ),
   route(
     'GET /pay-runs/preview',
@@ -20,12 +19,10 @@ export default [
   ),
   route(
     'POST /pay-runs',
-    { who: OFFICE, body: newPayRun, changes: ['pay_runs'], summary: 'Make a pay run' },
+    { who: OFFICE, body: newPayRun, changes: [TOPIC.payRuns], summary: 'Make a pay run' },
     ({ store, body }) => makePayRun(store, body),
   ),
-  route('GET /pay-runs/:id', { who: OFFICE, summary: 'A pay run' }, ({ store, params }) =>
-    store(PayRun).get(params.id),
-  ),
+  route('GET /pay-runs/:id', { who: OFFICE, summary: 'A pay run' }, ({ store, params }) => getPayRun(store, params.id)),
   route(
     'GET /pay-runs/:id/export',
     { who: OFFICE, query: z.object({ detail: yesOrNo.optional() }), summary: 'A pay run as CSV' },

@@ -1,11 +1,12 @@
 import * as z from 'zod';
-import { OFFICE } from '../../../rules/basics/roles.js';
 import { paging } from '../../../rules/basics/fields.js';
+import { OFFICE } from '../../../rules/basics/roles.js';
+import { TOPIC } from '../../../rules/basics/topics.js';
 import { newQuote, quoteChange, quoteStatus } from '../../../rules/jobs/quoteSchemas.js';
 import { route } from '../middleware/route.js';
 import { addQuote, changeDraft, listQuotes, markQuote } from '../services/jobs/quotes.js';
 
-const WRITE = { who: OFFICE, changes: ['quotes'] };
+const WRITE = { who: OFFICE, changes: [TOPIC.quotes] };
 
 export default [
   route(

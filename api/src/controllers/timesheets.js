@@ -1,12 +1,13 @@
 import * as z from 'zod';
-import { APPROVERS, EVERYONE } from '../../../rules/basics/roles.js';
-import { bulkApproval } from '../../../rules/hours/schemas.js';
 import { date, datesInOrder, id, optional, paging, yesOrNo } from '../../../rules/basics/fields.js';
+import { APPROVERS, EVERYONE } from '../../../rules/basics/roles.js';
 import { today } from '../../../rules/basics/time.js';
+import { bulkApproval } from '../../../rules/hours/schemas.js';
 import { route } from '../middleware/route.js';
 import { approveEntries } from '../services/hours/approvals.js';
+import { loadExceptions } from '../services/hours/exceptions.js';
+import { countPending, loadBoard, loadWeek } from '../services/hours/timesheets.js';
 import { exportHours } from '../services/payroll/export.js';
-import { countPending, loadBoard, loadExceptions, loadWeek } from '../services/hours/timesheets.js';
 
 const week = optional(date).transform((given) => given ?? today());
 const boardQuery = z.object({ ...paging, week, tab: z.enum(['pending', 'rejected', 'approved']).default('pending') });

@@ -1,6 +1,7 @@
 import * as z from 'zod';
-import { ADMIN, APPROVERS, EVERYONE, OFFICE } from '../../../rules/basics/roles.js';
 import { name, optional, paging } from '../../../rules/basics/fields.js';
+import { ADMIN, APPROVERS, EVERYONE, OFFICE } from '../../../rules/basics/roles.js';
+import { TOPIC } from '../../../rules/basics/topics.js';
 import { dayOff, newPerson, personChange } from '../../../rules/people/schemas.js';
 import { route } from '../middleware/route.js';
 import { addPerson, changePerson, getPerson, listPeople } from '../services/people/people.js';
@@ -17,7 +18,12 @@ export default [
   ),
   route(
     'POST /users',
-    { who: ADMIN, body: newPerson, changes: ['people'], summary: 'Add a person, inviting them if they have an email' },
+    {
+      who: ADMIN,
+      body: newPerson,
+      changes: [TOPIC.people],
+      summary: 'Add a person, inviting them if they have an email',
+    },
     ({ store, body }) => addPerson(store, body),
   ),
   route(

@@ -58,17 +58,21 @@ export const inTransaction = () => Boolean(openTransaction());
 /** Runs `work` in a transaction, or in the one that is already open. */
 export const transaction = async (work, options = {}) => {
   if (inTransaction()) return work();
-  const tasks = [];
+  const [tasks, followUps] = [[], []];
   const result = await sequelize.transaction(options, () => {
-    context.getStore().set('afterCommit', tasks);
+    context.getStore().set('afterCommit', tasks).set('followUps', followUps);
     return work();
   });
   for (const task of tasks) task();
+  for (const task of followUps) await task();
   return result;
 };
 
 /** Sequelize's own hook of this name also runs when the commit fails. */
 export const afterCommit = (task) => (inTransaction() ? context.getStore().get('afterCommit').push(task) : task());
+
+/** Work for after the open transaction commits, which `transaction` waits for before it resolves. */
+export const followUp = (task) => context.getStore().get('followUps').push(task);
 
 const statementNames = new Map();
 
@@ -91,5 +95,8 @@ export const sql = async (statement, values) => {
   }
 };
 
-/** Waits for any other transaction, in any process, that has taken the same turn. */
-export const takeTurn = (name) => sql('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [name]);
+/** Holds a name until the transaction ends. Any other, in any process, that locks the same name waits. */
+export const lockName = (name) => sql('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [name]);
+
+/** Waits for `lockName` and holds it off, but is shared with others who call this. */
+export const shareName = (name) => sql('SELECT pg_advisory_xact_lock_shared(hashtextextended($1, 0))', [name]);

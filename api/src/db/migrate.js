@@ -1,7 +1,7 @@
 import { Umzug } from 'umzug';
 import { importFolder } from '../importFolder.js';
 import { StartupError } from '../startupError.js';
-import { sql, takeTurn, transaction } from './connection.js';
+import { lockName, sql, transaction } from './connection.js';
 
 const migrations = (await importFolder(new URL('./migrations/', import.meta.url))).map((file) => ({
   name: file.name,
@@ -23,7 +23,7 @@ const storage = {
 /** Each migration's default export is its SQL. All run in one transaction, by one process at a time. `only` names those to run. */
 export const migrate = (only) =>
   transaction(async () => {
-    await takeTurn('migrations');
+    await lockName('migrations');
     await sql('CREATE TABLE IF NOT EXISTS migrations (name text PRIMARY KEY)');
     if (!knowsMigrations(await appliedMigrations()))
       throw new StartupError('This database was last used by a newer Putlog. Install that version or a later one.');

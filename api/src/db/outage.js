@@ -10,3 +10,7 @@ export const isDiskFull = (error) => ['ENOSPC', 'EDQUOT', '53100'].includes(code
 
 export const isUnreachable = (error) =>
   error instanceof ConnectionError || LOST_CODES.test(codeOf(error)) || LOST_MESSAGES.test(error.message);
+
+export const breaksConstraint = (error) => /^23...$/.test(codeOf(error));
+
+export const isDeadlock = (error) => codeOf(error) === '40P01';

@@ -1,5 +1,5 @@
 import { invalid, notFound, Refusal, tooLarge, unavailable } from '../../../rules/basics/refusal.js';
-import { isDiskFull, isUnreachable } from '../db/outage.js';
+import { isDeadlock, isDiskFull, isUnreachable } from '../db/outage.js';
 import { constraintRefusals } from '../models/define.js';
 import { reportFault } from '../services/plumbing/faults.js';
 
@@ -8,7 +8,6 @@ const fromDatabase = ({ code, constraint }) => {
   if (code === '23503') return notFound();
   if (code === '23505' && constraint.endsWith('_pkey')) return invalid('That id is already in use.', 'id');
   if (/^22...$/.test(code)) return invalid('One of the values is out of range or in the wrong form.');
-  if (code === '40P01') return unavailable('Someone else was changing the same thing. Try again.');
   return null;
 };
 
@@ -19,6 +18,7 @@ const fromRequest = ({ type, status }) => {
 };
 
 const fromOutage = (error) => {
+  if (isDeadlock(error)) return unavailable('Someone else was changing the same thing. Try again.');
   if (isDiskFull(error)) return unavailable('The server’s disk is full. Try again when space has been freed.');
   if (isUnreachable(error)) return unavailable('The database cannot be reached. Try again shortly.');
   return new Refusal(500, 'fault', 'Something went wrong on the server. Try again.');

@@ -1,9 +1,18 @@
 import { isOffice } from '../../../rules/basics/roles.js';
 
-const OWN_PAY = new Set(['hourly_rate_pence', 'rate_pence', 'cost_pence', 'pay_pence']);
-const PERSONAL = new Set(['utr', 'cis_status', 'payroll_number', 'rates']);
+const OWN_PAY =
+  /^(hourly_rate|day_rate|rate|cost|pay|amount|premium|waiting|due|in_runs|gross|materials|deduction|net)_pence$|^pence$/;
+const PERSONAL = new Set([
+  'utr',
+  'cis_status',
+  'payroll_number',
+  'rates',
+  'pay_basis',
+  'overtime',
+  'verification_number',
+]);
 
-const isMoney = (key) => key.endsWith('_pence') || key === 'margin_pct';
+const isMoney = (key) => key.endsWith('pence') || key === 'margin_pct';
 
 const strip = (value, myId, inherited) => {
   if (Array.isArray(value)) return value.map((item) => strip(item, myId, inherited));
@@ -11,7 +20,7 @@ const strip = (value, myId, inherited) => {
   const mine = value.user_id ? value.user_id === myId : value.id === myId || inherited;
   const kept = {};
   for (const key in value) {
-    const hidden = (isMoney(key) && !(mine && OWN_PAY.has(key))) || (PERSONAL.has(key) && !mine);
+    const hidden = (isMoney(key) && !(mine && OWN_PAY.test(key))) || (PERSONAL.has(key) && !mine);
     if (!hidden) kept[key] = strip(value[key], myId, mine);
   }
   return kept;

@@ -1,8 +1,10 @@
-import { defineModel, INSTANT, INTEGER, TEXT, UUID } from './define.js';
+import { DATEONLY, defineModel, INSTANT, INTEGER, JSONB, TEXT, UUID } from './define.js';
 
 export const Gang = defineModel('gangs', 'gang', {
   name: TEXT,
   supervisor_id: UUID,
+  leads: JSONB,
   colour: INTEGER,
+  disbanded_on: DATEONLY,
   created_at: INSTANT,
 });

@@ -1,5 +1,5 @@
 import { invalid } from '../../../rules/basics/refusal.js';
-import { BIGINT, BOOLEAN, DATEONLY, defineModel, DOUBLE, INSTANT, TEXT } from './define.js';
+import { BIGINT, BOOLEAN, DATEONLY, defineModel, DOUBLE, INSTANT, JSONB, TEXT } from './define.js';
 
 export const Job = defineModel(
   'jobs',
@@ -14,6 +14,7 @@ export const Job = defineModel(
     agreed_value_pence: BIGINT,
     start_date: DATEONLY,
     archived: BOOLEAN,
+    closures: JSONB,
     created_at: INSTANT,
     updated_at: INSTANT,
   },

@@ -1,4 +1,4 @@
-import { DATEONLY, defineModel, INTEGER, TEXT, UUID } from './define.js';
+import { BOOLEAN, DATEONLY, defineModel, INTEGER, TEXT, UUID } from './define.js';
 
 export const JobAssignment = defineModel('job_assignments', 'assignment', {
   job_id: UUID,
@@ -7,4 +7,7 @@ export const JobAssignment = defineModel('job_assignments', 'assignment', {
   to: DATEONLY,
   stop_order: INTEGER,
   start_time: TEXT,
+  task: TEXT,
+  note: TEXT,
+  part_of_longer: BOOLEAN,
 });

@@ -1,6 +1,9 @@
-import { BIGINT, DATEONLY, defineModel, INSTANT, INTEGER, JSON_TEXT, UUID } from './define.js';
+import { BIGINT, BOOLEAN, DATEONLY, defineModel, INSTANT, INTEGER, JSON_TEXT, UUID } from './define.js';
 
 export const PayRun = defineModel('pay_runs', 'pay run', {
+  number: INTEGER,
+  format: INTEGER,
+  already_paid: BOOLEAN,
   to: DATEONLY,
   made_by: UUID,
   minutes: BIGINT,

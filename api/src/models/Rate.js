@@ -1,3 +1,9 @@
-import { DATEONLY, defineModel, INTEGER, UUID } from './define.js';
+import { BOOLEAN, DATEONLY, defineModel, INTEGER, TEXT, UUID } from './define.js';
 
-export const Rate = defineModel('rates', 'rate', { user_id: UUID, from: DATEONLY, rate_pence: INTEGER });
+export const Rate = defineModel('rates', 'rate', {
+  user_id: UUID,
+  from: DATEONLY,
+  basis: TEXT,
+  rate_pence: INTEGER,
+  overtime: BOOLEAN,
+});

@@ -1,5 +1,5 @@
 import { invalid } from '../../../rules/basics/refusal.js';
-import { BOOLEAN, defineModel, INSTANT, TEXT } from './define.js';
+import { BOOLEAN, defineModel, INSTANT, JSONB, TEXT } from './define.js';
 
 export const User = defineModel(
   'users',
@@ -15,6 +15,7 @@ export const User = defineModel(
     payroll_number: TEXT,
     active: BOOLEAN,
     left_at: INSTANT,
+    leavings: JSONB,
     signed_in_at: INSTANT,
     created_at: INSTANT,
   },

@@ -4,10 +4,8 @@ import { pick } from '../../../rules/basics/collections.js';
 import { notFound } from '../../../rules/basics/refusal.js';
 import { nowInstant } from '../../../rules/basics/time.js';
 import { sequelize, sql } from '../db/connection.js';
+import { recordAuditEvents } from './audit.js';
 import { pageOf, readCursor } from './paging.js';
-
-const RECORD_AUDIT = `
-  INSERT INTO audit_events (company_id, entity, entity_id, actor_id, action, reason, before, after) VALUES ($1, $2, $3, $4, $5, $6, $7, $8)`;
 
 /** A `where` for rows with `search` anywhere in one of `columns`, in any case. */
 export const matching = (search, columns) =>
@@ -56,21 +54,26 @@ class CompanyTable {
 
   async create(values) {
     const row = (
-      await this.Model.create({ ...values, id: values.id ?? randomUUID(), company_id: this.actor.company_id })
+      await this.Model.create({
+        created_at: nowInstant(),
+        ...values,
+        id: values.id ?? randomUUID(),
+        company_id: this.actor.company_id,
+      })
     ).get({ plain: true });
     await this.audit(row.id, 'created', { after: row });
     return row;
   }
 
-  /** Writes and audits only the values that differ from `row`. */
-  async update(row, values, { action = 'changed', reason } = {}) {
+  /** Writes and audits only the values that differ from `row`. `derived` are written with them, but not audited. */
+  async update(row, values, { action = 'changed', reason, derived } = {}) {
     const fields = Object.keys(values).filter(
       (field) => values[field] !== undefined && JSON.stringify(values[field]) !== JSON.stringify(row[field]),
     );
     if (!fields.length) return row;
     const stamp = 'updated_at' in row && { updated_at: nowInstant() };
     const [, [updated]] = await this.Model.update(
-      { ...pick(values, fields), ...stamp },
+      { ...pick(values, fields), ...derived, ...stamp },
       { where: this.scoped({ id: row.id }), returning: true },
     );
     if (!updated) throw notFound(this.Model.noun);
@@ -83,17 +86,9 @@ class CompanyTable {
     await this.audit(row.id, 'deleted', { before: row });
   }
 
-  audit(id, action, { before = null, after = null, reason = null }) {
-    return sql(RECORD_AUDIT, [
-      this.actor.company_id,
-      this.Model.noun.replaceAll(' ', '_'),
-      id,
-      this.actor.id,
-      action,
-      reason,
-      before,
-      after,
-    ]);
+  audit(id, action, event) {
+    const entity = this.Model.noun.replaceAll(' ', '_');
+    return recordAuditEvents(this.actor, [{ entity, entity_id: id, action, ...event }]);
   }
 }
 

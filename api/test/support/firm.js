@@ -42,3 +42,10 @@ export const workShift = async (who, job, inAt, outAt, more) =>
   who.post(`/clock-entries/${(await clockIn(who, job, inAt, more)).id}/clock-out`, { out_at: outAt });
 
 export const approve = (who, entry) => who.post(`/clock-entries/${entry.id}/approve`, { version: entry.version });
+
+/** Makes the people and gangs so far date from 2020, so that they are due on the days that tests use. Needs `startApi`. */
+export const backdate = async (server, firm) => {
+  for (const table of ['users', 'gangs'])
+    await server.sql(`UPDATE ${table} SET created_at = '2020-01-01' WHERE company_id = $1`, [firm.company.id]);
+  return firm;
+};

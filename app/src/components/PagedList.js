@@ -6,6 +6,7 @@ import { Column } from './Layout';
 import { LIST_TUNING } from './listTuning';
 import { Loaded } from './Loaded';
 import { OutOfDate } from './OutOfDate';
+import { usePullToRefresh } from './usePullToRefresh';
 
 const PADDING = { padding: sizes.gutter, paddingBottom: 96 };
 
@@ -30,6 +31,7 @@ export const PagedList = ({ list, rows = list.rows, renderRow, header, empty, ..
     ListEmptyComponent={<Loaded query={list}>{() => <EmptyState {...empty} />}</Loaded>}
     contentContainerStyle={PADDING}
     {...LIST_TUNING}
+    {...usePullToRefresh(list.refetch)}
     keyboardShouldPersistTaps="handled"
     tabIndex={0}
     {...props}

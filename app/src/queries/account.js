@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { invalid } from '../../../rules/basics/refusal.js';
+import { TOPIC } from '../../../rules/basics/topics.js';
 import { asSignedIn, request, requestSignedOut, write } from '../services/api';
 import { goToServer, requiresHttps } from '../services/device/host';
 import { callApi } from '../services/http.js';
@@ -42,10 +43,10 @@ export const useMyCompanies = () =>
     staleTime: 0,
   });
 
-export const useCompany = () => useRead('/company', { topics: ['company'] });
+export const useCompany = () => useRead('/company', { topics: [TOPIC.company] });
 
 export const useSaveCompany = () => {
-  const save = useWrite('company');
+  const save = useWrite(TOPIC.company);
   return (values) => save('PATCH', '/company', values);
 };
 
@@ -64,4 +65,4 @@ export const chooseServer = async (typed) => {
 };
 
 export const useSetUpProgress = () =>
-  useRead('/company/set-up', { topics: ['people', 'gangs', 'jobs', 'assignments'] });
+  useRead('/company/set-up', { topics: [TOPIC.people, TOPIC.gangs, TOPIC.jobs, TOPIC.assignments] });

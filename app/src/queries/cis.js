@@ -1,7 +1,8 @@
+import { TOPIC } from '../../../rules/basics/topics.js';
 import { useList, useRead, useWrite } from './core';
 import { shareCsv } from './downloads';
 
-const TOPICS = ['cis', 'people', 'company'];
+const TOPICS = [TOPIC.cis, TOPIC.people, TOPIC.company];
 
 export const useCisSummary = (date) => useRead('/cis/summary', { query: { date }, topics: TOPICS });
 
@@ -12,11 +13,11 @@ export const useCisPayments = (date) =>
 export const useCisPayment = (id) => useRead(`/cis/payments/${id}`, { topics: TOPICS });
 
 export const useCisActions = () => {
-  const write = useWrite('cis');
+  const write = useWrite(TOPIC.cis);
   return {
     record: (values) => write('POST', '/cis/payments', values),
     voidPayment: (id, values) => write('POST', `/cis/payments/${id}/void`, values),
   };
 };
 
-export const shareCisCsv = (name, date) => shareCsv(name, '/cis/summary/export', { date });
+export const shareCisCsv = (name, date) => shareCsv(`${name}.csv`, '/cis/summary/export', { date });

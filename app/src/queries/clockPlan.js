@@ -1,19 +1,21 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { byId, groupBy, sortBy } from '../../../rules/basics/collections.js';
-import { flagsAt } from '../../../rules/hours/flags.js';
 import { isOffice } from '../../../rules/basics/roles.js';
-import { gangIdsOn, stopsOn } from '../../../rules/rota/rota.js';
-import { ACTIVITIES } from '../../../rules/hours/shifts.js';
 import { londonDate, MINUTE } from '../../../rules/basics/time.js';
+import { ROTA_TOPICS, TOPIC } from '../../../rules/basics/topics.js';
+import { flagsAt } from '../../../rules/hours/flags.js';
+import { ACTIVITIES } from '../../../rules/hours/shifts.js';
+import { NO_RECORDS } from '../../../rules/rota/rota.js';
 import { runningEntry, withLocalTaps } from '../services/outbox/localEntries.js';
 import { useNow } from '../utils/useNow';
 import { readOptions, useMe, useRead } from './core';
 import { useOutbox } from './outbox';
+import { useRota } from './rota';
 
-const OPTIONS = { topics: ['entries', 'assignments', 'gangs', 'jobs', 'people'], keep: true };
+const OPTIONS = { topics: [TOPIC.entries, ...ROTA_TOPICS], keep: true };
 const WHOLE_COMPANY = '/clock-plan?whole_company=true';
-const NO_PLAN = { people: [], gangs: [], memberships: [], assignments: [], jobs: [], entries: [], sent_before: 0 };
+const NO_PLAN = { ...NO_RECORDS, entries: [], sent_before: 0 };
 
 /** A kept reply's entries with this phone's taps on top. */
 export const useWithLocalTaps = (entries, sentBefore) => {
@@ -31,6 +33,7 @@ export const useClockPlan = ({ wholeCompany } = {}) => {
   const plan = query.data ?? NO_PLAN;
   const known = useWithLocalTaps(plan.entries, plan.sent_before);
   const now = useNow(MINUTE);
+  const rota = useRota(plan, now);
 
   const derived = useMemo(() => {
     const date = londonDate(now);
@@ -42,8 +45,9 @@ export const useClockPlan = ({ wholeCompany } = {}) => {
       flags: flagsAt(entry, now),
     }));
     const placesOf = (gangIds) => {
-      const assignments = plan.assignments.filter((assignment) => gangIds.includes(assignment.gang_id));
-      const stops = stopsOn(assignments, date).map((stop) => ({ ...stop, ...jobs.get(stop.job_id) }));
+      const stops = gangIds
+        .flatMap((gangId) => rota.visitsOf(gangId, date))
+        .map((stop) => ({ ...stop, ...jobs.get(stop.job_id) }));
       const activities = me.company.activities_enabled ? Object.keys(ACTIVITIES) : [];
       return [...stops, ...activities.map((activity) => ({ id: activity, activity, gang_id: gangIds[0] ?? null }))];
     };
@@ -51,13 +55,15 @@ export const useClockPlan = ({ wholeCompany } = {}) => {
     const openEntryOf = (userId) => runningEntry(entriesOf.get(userId) ?? [], now);
     return {
       ...plan,
+      people: plan.people.filter((person) => !rota.hasLeft(person.id, date)),
       date,
       entries,
       placesOf,
       openEntryOf,
-      gangIdsOf: (userId) => gangIdsOn(plan.memberships, userId, date),
+      rota,
+      gangIdsOf: (userId) => rota.gangIdsOf(userId, date),
     };
-  }, [plan, known, now, me.company.activities_enabled]);
+  }, [plan, rota, known, now, me.company.activities_enabled]);
 
   return { ...derived, query, now };
 };

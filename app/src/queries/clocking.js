@@ -1,7 +1,7 @@
 import { v4 as uuid } from 'uuid';
 import { pick } from '../../../rules/basics/collections.js';
-import { checkTimes } from '../../../rules/hours/shifts.js';
 import { nowInstant } from '../../../rules/basics/time.js';
+import { checkTimes } from '../../../rules/hours/shifts.js';
 import { currentFix } from '../services/location';
 import { outboxOf } from '../services/outbox';
 import { clockInItem, clockOutItem, fixFor } from '../services/outbox/clockItems.js';
@@ -26,8 +26,11 @@ export const useClocking = () => {
   // The phone's position is only ever its holder's.
   const storeTaps = (items) => {
     const isMine = (item) => item.label.user_id === me.id;
-    const fix = items.some(isMine) && currentFix();
-    outbox.add(items, fix && fix.then((found) => (item) => fixFor(item, isMine(item) && found)));
+    const locate = async () => {
+      const fix = await currentFix();
+      return (item) => fixFor(item, isMine(item) ? fix : null);
+    };
+    outbox.add(items, items.some(isMine) ? locate() : null);
   };
 
   const refusedFinishesOf = (entry) =>

@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { TOPIC } from '../../../rules/basics/topics.js';
 import { request, useOnline } from '../services/api';
 import { watchNetwork } from '../services/device/network';
 import { followChanges } from '../services/live';
@@ -15,7 +16,7 @@ export { useOnline };
 const useFreshAccount = (userId) =>
   useQuery({
     queryKey: ['/me'],
-    meta: { topics: ['people', 'gangs', 'company'] },
+    meta: { topics: [TOPIC.people, TOPIC.gangs, TOPIC.company] },
     queryFn: async () => {
       const user = await request('/me', { owner: userId }).then(
         (reply) => reply.data,

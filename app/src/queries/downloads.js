@@ -8,5 +8,5 @@ const TIMEOUT_MS = 300_000;
 /** Fetches a CSV and shares or downloads it. Reading it as text drops the mark that Excel needs, so that goes back on. */
 export const shareCsv = async (name, path, query) => {
   const text = await request(withQuery(path, query), { accept: 'text/csv', timeout: TIMEOUT_MS });
-  await shareText({ name: `${name}.csv`, type: 'text/csv', text: BYTE_ORDER_MARK + text.replace(/^\ufeff/, '') });
+  await shareText({ name, type: 'text/csv', text: BYTE_ORDER_MARK + text.replace(/^\ufeff/, '') });
 };

@@ -1,8 +1,9 @@
 import { chunks, pick } from '../../../rules/basics/collections.js';
 import { LIMITS } from '../../../rules/basics/limits.js';
+import { TOPIC } from '../../../rules/basics/topics.js';
 import { useList, useRead, useWrite } from './core';
 
-const TOPICS = ['entries', 'gangs', 'people'];
+const TOPICS = [TOPIC.entries, TOPIC.gangs, TOPIC.people];
 const GANGS_PER_PAGE = 8;
 
 export const useEntry = (id) => useRead(`/clock-entries/${id}`, { topics: TOPICS });
@@ -10,7 +11,7 @@ export const useEntry = (id) => useRead(`/clock-entries/${id}`, { topics: TOPICS
 export const useEntries = (filters) => useList('/clock-entries', { query: filters, topics: TOPICS });
 
 export const useHistory = (id) =>
-  useList('/audit-events', { query: { entity_id: id }, topics: ['entries'], whole: true });
+  useList('/audit-events', { query: { entity_id: id }, topics: [TOPIC.entries], whole: true });
 
 /** With no `week`, the present one, which is kept for when there is no signal. */
 export const useWeek = (userId, week) =>
@@ -26,11 +27,14 @@ export const useBoard = (week, tab) =>
   });
 
 export const useExceptions = (week) =>
-  useRead('/timesheets/exceptions', { query: { week }, topics: [...TOPICS, 'assignments', 'days_off', 'company'] });
+  useRead('/timesheets/exceptions', {
+    query: { week },
+    topics: [...TOPICS, TOPIC.assignments, TOPIC.absences, TOPIC.company],
+  });
 
 /** Each decision carries the version of the entry that it is given, which is the one on screen. */
 export const useDecisions = () => {
-  const write = useWrite('entries');
+  const write = useWrite(TOPIC.entries);
   const deciding = (action) => (entry, more) =>
     write('POST', `/clock-entries/${entry.id}/${action}`, { version: entry.version, ...more });
   return {

@@ -1,13 +1,14 @@
+import { TOPIC } from '../../../rules/basics/topics.js';
 import { useList, useWrite } from './core';
 
 export const useItems = (search) =>
-  useList('/equipment/items', { query: { search }, topics: ['equipment'], whole: true });
+  useList('/equipment/items', { query: { search }, topics: [TOPIC.equipment], whole: true });
 
 export const useIssues = (filters) =>
-  useList('/equipment/issues', { query: filters, topics: ['equipment', 'people'], keep: !filters.search });
+  useList('/equipment/issues', { query: filters, topics: [TOPIC.equipment, TOPIC.people], keep: !filters.search });
 
 export const useEquipmentActions = () => {
-  const write = useWrite('equipment');
+  const write = useWrite(TOPIC.equipment);
   return {
     saveItem: (id, values) =>
       id ? write('PUT', `/equipment/items/${id}`, values) : write('POST', '/equipment/items', values),

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { isOffice } from '../../../rules/basics/roles.js';
+import { TOPIC } from '../../../rules/basics/topics.js';
 import { request } from '../services/api';
 import { readOptions, useMe, useRead, useWrite } from './core';
 
@@ -7,7 +8,7 @@ import { readOptions, useMe, useRead, useWrite } from './core';
 export const useMyNotices = () => {
   const me = useMe();
   return useQuery({
-    ...readOptions(me.id, '/notices', { topics: ['notices', 'vehicles'] }),
+    ...readOptions(me.id, '/notices', { topics: [TOPIC.notices, TOPIC.vehicles] }),
     enabled: isOffice(me) && me.active,
   });
 };
@@ -15,9 +16,9 @@ export const useMyNotices = () => {
 export const confirmDelivery = (notices, device) =>
   request('/notices/delivered', { method: 'POST', body: { ids: notices.map((notice) => notice.id), device } });
 
-export const useNoticeSettings = () => useRead('/notice-settings', { topics: ['notices'] });
+export const useNoticeSettings = () => useRead('/notice-settings', { topics: [TOPIC.notices] });
 
 export const useSaveNoticeSettings = () => {
-  const write = useWrite('notices');
+  const write = useWrite(TOPIC.notices);
   return (days) => write('PUT', '/notice-settings', { days_before: days });
 };

@@ -1,9 +1,10 @@
+import { TOPIC } from '../../../rules/basics/topics.js';
 import { useList, useWrite } from './core';
 
-export const useQuotes = (jobId) => useList(`/jobs/${jobId}/quotes`, { topics: ['quotes'], whole: true });
+export const useQuotes = (jobId) => useList(`/jobs/${jobId}/quotes`, { topics: [TOPIC.quotes], whole: true });
 
 export const useQuoteActions = (jobId) => {
-  const write = useWrite('quotes', 'jobs');
+  const write = useWrite(TOPIC.quotes, TOPIC.jobs);
   return {
     save: (id, values) => (id ? write('PUT', `/quotes/${id}`, values) : write('POST', `/jobs/${jobId}/quotes`, values)),
     mark: (quote, status) => write('POST', `/quotes/${quote.id}/status`, { status, total_pence: quote.total_pence }),

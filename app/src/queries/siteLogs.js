@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { TOPIC } from '../../../rules/basics/topics.js';
 import { fetchAttachment } from '../services/attachments';
 import { keepText, readText, uriOfKept } from '../services/device/files';
 import { outboxOf } from '../services/outbox';
@@ -29,7 +30,7 @@ const useAcceptedItems = () => {
 export const useSiteLogs = (jobId) => {
   const list = useList('/site-logs', {
     query: { job_id: jobId, limit: PAGE },
-    topics: ['site_logs'],
+    topics: [TOPIC.siteLogs],
     keep: true,
     placeholderData: undefined,
   });

@@ -1,12 +1,13 @@
+import { TOPIC } from '../../../rules/basics/topics.js';
 import { fetchAttachment, uploadAttachment } from '../services/attachments';
 import { openDocument } from '../services/device/documents';
 import { useList, useWrite } from './core';
 
 export const useDocuments = (vehicleId) =>
-  useList(`/vehicles/${vehicleId}/documents`, { topics: ['vehicles'], whole: true });
+  useList(`/vehicles/${vehicleId}/documents`, { topics: [TOPIC.vehicles], whole: true });
 
 export const useDocumentActions = (vehicleId) => {
-  const write = useWrite('vehicles');
+  const write = useWrite(TOPIC.vehicles);
   return {
     add: async (values, file) => {
       await uploadAttachment({ id: values.id, type: 'document', vehicle_id: vehicleId }, file);

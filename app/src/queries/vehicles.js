@@ -1,4 +1,5 @@
 import { addDays } from '../../../rules/basics/time.js';
+import { TOPIC } from '../../../rules/basics/topics.js';
 import { useList, useRead, useWrite } from './core';
 
 const FLEET = ['vehicles'];
@@ -28,7 +29,7 @@ export const useWeekOfBookings = (vehicleId, monday) =>
 export const useBooking = (id) => useRead(`/bookings/${id}`, { topics: BOOKINGS, enabled: Boolean(id), gcTime: 0 });
 
 export const useMaintenance = (vehicleId) =>
-  useList(`/vehicles/${vehicleId}/maintenance`, { topics: ['maintenance'], whole: true });
+  useList(`/vehicles/${vehicleId}/maintenance`, { topics: [TOPIC.maintenance], whole: true });
 
 const useRecordActions = (vehicleId, records, topic) => {
   const write = useWrite(topic);

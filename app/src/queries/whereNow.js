@@ -1,12 +1,13 @@
 import { useMemo } from 'react';
 import { byId } from '../../../rules/basics/collections.js';
 import { endOfDay, MINUTE, startOfDay } from '../../../rules/basics/time.js';
+import { TOPIC } from '../../../rules/basics/topics.js';
 import { placeEveryone } from '../../../rules/whereNow/whereNow.js';
 import { useWithLocalTaps } from './clockPlan';
 import { useOnline } from './connection';
 import { useRead } from './core';
 
-const TOPICS = ['entries', 'assignments', 'gangs', 'jobs', 'people', 'days_off', 'company'];
+const TOPICS = [TOPIC.entries, TOPIC.assignments, TOPIC.gangs, TOPIC.jobs, TOPIC.people, TOPIC.absences, TOPIC.company];
 const NONE = [];
 
 const draw = ({ roll, as_of: asOf }, known) => {
@@ -26,7 +27,7 @@ const draw = ({ roll, as_of: asOf }, known) => {
     ...placeEveryone({ ...roll, jobs: [...jobs.values()], entries }, asOf),
     jobs,
     date: roll.date,
-    company: roll.company,
+
     asOf,
   };
 };

@@ -2,6 +2,7 @@ import cis from './Cis/screens';
 import clock from './Clock/screens';
 import equipment from './Equipment/screens';
 import jobs from './Jobs/screens';
+import notices from './Notices/screens';
 import outbox from './Outbox/screens';
 import payroll from './Payroll/screens';
 import settings from './Settings/screens';
@@ -23,6 +24,7 @@ export const SCREENS = {
   ...vehicles,
   ...equipment,
   ...cis,
+  ...notices,
   ...outbox,
   ...settings,
 };

@@ -1,4 +1,5 @@
 import { Refusal } from '../../../rules/basics/refusal.js';
+import { RULES_VERSION, VERSION_HEADER } from '../../../rules/basics/version.js';
 
 const TIMEOUT_MS = 20_000;
 
@@ -48,6 +49,7 @@ export const callApi = async (
   const timer = setTimeout(stop, timeout);
   signal?.addEventListener('abort', stop);
   const headers = {
+    [VERSION_HEADER]: String(RULES_VERSION),
     ...(token && { Authorization: `Bearer ${token}` }),
     ...(body && { 'Content-Type': 'application/json' }),
     ...(key && { 'Idempotency-Key': key }),

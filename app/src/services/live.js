@@ -1,3 +1,4 @@
+import { TOPIC } from '../../../rules/basics/topics.js';
 import { request, useOnline } from './api';
 import { withQuery } from './http.js';
 
@@ -27,7 +28,7 @@ export const followChanges = (onChange) => {
         cursor = null;
         if (!(error.status < 500)) useOnline.setState(false, true);
         // Someone who has just been marked as a leaver learns of it this way.
-        if (error.status === 403) await onChange(['people']);
+        if (error.status === 403) await onChange([TOPIC.people]);
         await pause(RETRY_MS);
       }
     }

@@ -1,8 +1,13 @@
+import { RULES_VERSION } from '../../../rules/basics/version.js';
 import { storage } from './device/storage';
 
 const CACHE = 'cache/';
 
-const read = (key) => JSON.parse(storage.read(key));
+// A kept reply has the shape that one version of the rules expects, so an app with other rules fetches its own.
+const readKept = (key) => {
+  const kept = JSON.parse(storage.read(key));
+  return kept?.rules === RULES_VERSION ? kept.value : undefined;
+};
 
 const removeAll = (prefix) => {
   for (const key of storage.keys()) if (key.startsWith(prefix)) storage.remove(key);
@@ -24,10 +29,10 @@ export const stored = {
 
 /** Replies kept for opening with no signal. They belong to one person in one company. */
 export const cacheOf = (userId) => ({
-  read: (path) => read(`${CACHE}${userId}${path}`) ?? undefined,
+  read: (path) => readKept(`${CACHE}${userId}${path}`),
   write: (path, value) => {
     try {
-      storage.write(`${CACHE}${userId}${path}`, JSON.stringify(value));
+      storage.write(`${CACHE}${userId}${path}`, JSON.stringify({ rules: RULES_VERSION, value }));
     } catch {
       // Storage is full. The reply is still on screen; it only misses the next cold start.
     }

@@ -1,20 +1,34 @@
+import { notFound } from '../../../../rules/basics/refusal.js';
+import { RULES_VERSION } from '../../../../rules/basics/version.js';
 import { storeFor } from '../../models/store.js';
 import { getCompany } from '../company/companies.js';
 import { getPerson } from '../people/people.js';
 import { findSession, membershipsOf, startSession } from '../signIn/sessions.js';
 
-/** The signed-in person as the app knows them. */
-export const describeAccount = async ({ email, user }) => {
+/** The signed-in person as the app knows them. `outdated_rules` repeats the app's version of the rules if it is too old. */
+export const describeAccount = async ({ email, user }, appRules) => {
   if (!user) return { id: null, company_id: null, role: null, email };
   const store = storeFor(user);
   const { utr: _utr, ...company } = await getCompany(store);
-  return { ...(await getPerson(store, user.id)), led_gang_ids: user.led_gang_ids, company };
+  return {
+    ...(await getPerson(store, user.id)),
+    led_gang_ids: user.led_gang_ids,
+    company,
+    outdated_rules: appRules < RULES_VERSION ? appRules : null,
+  };
 };
 
-export const openCompany = async (email, membership) => {
+const openCompany = async (email, membership) => {
   const token = await startSession(email, membership);
   return { token, user: await describeAccount(await findSession(token)) };
 };
 
 /** For an email that has just been proved, by code or by passkey. */
 export const signIn = async (email) => openCompany(email, (await membershipsOf(email))[0]);
+
+/** With null, to no company, from where a new one can be made. */
+export const switchCompany = async (email, companyId) => {
+  const membership = (await membershipsOf(email)).find((each) => each.company_id === companyId);
+  if (companyId && !membership) throw notFound('company');
+  return openCompany(email, membership);
+};

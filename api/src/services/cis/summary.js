@@ -1,8 +1,7 @@
-import { forReturn, taxMonthOf } from '../../../../rules/cis/cis.js';
 import { sum } from '../../../../rules/basics/collections.js';
-import { twoPlaces } from '../../../../rules/basics/money.js';
+import { forReturn, taxMonthOf } from '../../../../rules/cis/cis.js';
 import { getCompany } from '../company/companies.js';
-import { csvDownload, figure } from '../plumbing/download.js';
+import { amount, csvDownload } from '../plumbing/download.js';
 
 const AMOUNTS = {
   gross_pence: 'Gross',
@@ -33,19 +32,17 @@ export const summariseMonth = async (store, date) => {
   }));
   // The embedded database would put Łukasz after Z.
   rows.sort((a, b) => a.name.localeCompare(b.name, 'en-GB'));
-  const totals = Object.fromEntries(Object.keys(AMOUNTS).map((amount) => [amount, sum(rows, (row) => row[amount])]));
+  const totals = Object.fromEntries(Object.keys(AMOUNTS).map((field) => [field, sum(rows, (row) => row[field])]));
   return { ...month, contractor: { name, utr }, rows, totals };
 };
 
-export const summaryAsCsv = ({ from, to, rows }) =>
-  csvDownload(
-    `cis-${from}-to-${to}.csv`,
-    ['Tax month ending', 'Subcontractor', 'UTR', 'Rate %', ...Object.values(AMOUNTS)],
-    rows.map((row) => [
-      to,
-      row.name,
-      row.utr,
-      row.rates_pct.join(' and '),
-      ...Object.keys(AMOUNTS).map((amount) => figure(twoPlaces(row[amount]))),
-    ]),
-  );
+export const summaryAsCsv = ({ from, to, rows }) => {
+  const columns = [
+    { heading: 'Tax month ending', value: () => to },
+    { heading: 'Subcontractor', value: (row) => row.name },
+    { heading: 'UTR', value: (row) => row.utr },
+    { heading: 'Rate %', value: (row) => row.rates_pct.join(' and ') },
+    ...Object.entries(AMOUNTS).map(([field, heading]) => ({ heading, value: (row) => amount(row[field]) })),
+  ];
+  return csvDownload(`cis-${from}-to-${to}.csv`, columns, rows);
+};

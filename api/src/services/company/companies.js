@@ -2,13 +2,22 @@ import { randomUUID } from 'node:crypto';
 import { pick } from '../../../../rules/basics/collections.js';
 import { invalid } from '../../../../rules/basics/refusal.js';
 import { nowInstant } from '../../../../rules/basics/time.js';
+import { TOPIC } from '../../../../rules/basics/topics.js';
+import { recordAuditEvents } from '../../models/audit.js';
 import { storeFor } from '../../models/store.js';
 import { User } from '../../models/User.js';
+import { reviewWeeks } from '../hours/review.js';
+import { holdPay } from '../pay/lines.js';
 import { announce, WHOLE_COMPANY } from '../plumbing/live.js';
+import { loadCalendarColumns } from '../rota/calendar.js';
 import { bindSession } from '../signIn/sessions.js';
+import { startNewCalendar } from './calendar.js';
 
-const COLUMNS = 'id, name, utr, working_days, start_time, activities_enabled, created_at';
-const AUDIT = `INSERT INTO audit_events (company_id, entity, entity_id, actor_id, action, before, after) VALUES ($1, 'company', $1, $2, $3, $4, $5)`;
+const COLUMNS =
+  'id, name, utr, working_days, start_time, nation, activities_enabled, restored_from, restore_checked, created_at';
+
+const audit = (store, action, before, after) =>
+  recordAuditEvents(store.actor, [{ entity: 'company', entity_id: store.actor.company_id, action, before, after }]);
 
 export const getCompany = async (store) => (await store.sql(`SELECT ${COLUMNS} FROM companies WHERE id = $1`))[0];
 
@@ -16,7 +25,7 @@ export const getCompany = async (store) => (await store.sql(`SELECT ${COLUMNS} F
 export const foundCompany = async ({ name, utr, owner_name: ownerName }, email) => {
   const store = storeFor({ id: randomUUID(), company_id: randomUUID(), role: 'admin', active: true, led_gang_ids: [] });
   await store.sql('INSERT INTO companies (id, name, utr) VALUES ($1, $2, $3)', [name, utr]);
-  await store.sql(AUDIT, [store.actor.id, 'created', null, { name, utr }]);
+  await audit(store, 'created', null, { name, utr });
   await store(User).create({
     id: store.actor.id,
     name: ownerName ?? email.split('@')[0],
@@ -34,16 +43,21 @@ export const createCompany = async (session, values) => {
   return getCompany(store);
 };
 
+/** `change` has passed the route's schema, so its keys are columns. */
 export const changeCompany = async (store, change) => {
-  const [before] = await store.sql(`SELECT ${COLUMNS} FROM companies WHERE id = $1 FOR NO KEY UPDATE`);
-  const after = { ...before, ...pick(change, Object.keys(change)) };
+  await holdPay(store);
+  const before = await getCompany(store);
+  const fields = Object.keys(change).filter((field) => change[field] !== undefined);
+  if (!fields.length) return before;
+  const calendarChanged = await startNewCalendar(store, change);
   await store.sql(
-    'UPDATE companies SET name = $2, utr = $3, working_days = $4, start_time = $5, activities_enabled = $6 WHERE id = $1',
-    [after.name, after.utr, after.working_days, after.start_time, after.activities_enabled],
+    `UPDATE companies SET (${fields}) = (SELECT ${fields} FROM json_populate_record(NULL::companies, $2)) WHERE id = $1`,
+    [change],
   );
-  await store.sql(AUDIT, [store.actor.id, 'changed', pick(before, Object.keys(change)), change]);
-  announce(before.id, 'company', WHOLE_COMPANY);
-  return after;
+  await audit(store, 'changed', pick(before, fields), change);
+  if (calendarChanged) await reviewWeeks(store, { from: (await loadCalendarColumns(store)).calendar_from });
+  announce(before.id, TOPIC.company, WHOLE_COMPANY);
+  return getCompany(store);
 };
 
 /** How far a new firm has got with setting up. */

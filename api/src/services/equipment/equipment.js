@@ -2,6 +2,7 @@ import { Op } from 'sequelize';
 import { byId } from '../../../../rules/basics/collections.js';
 import { forbidden, invalid } from '../../../../rules/basics/refusal.js';
 import { isOffice } from '../../../../rules/basics/roles.js';
+import { TOPIC } from '../../../../rules/basics/topics.js';
 import { EquipmentIssue } from '../../models/EquipmentIssue.js';
 import { EquipmentItem } from '../../models/EquipmentItem.js';
 import { matching } from '../../models/store.js';
@@ -22,8 +23,10 @@ export const listItems = async (store, query) => {
   return page.withRows(page.rows.map((item) => ({ ...item, qty_out: held.get(item.id)?.qty ?? 0 })));
 };
 
+export const addItem = (store, values) => store(EquipmentItem).create(values);
+
 export const changeItem = async (store, id, values) => {
-  announce(store.actor.company_id, 'equipment', WHOLE_COMPANY);
+  announce(store.actor.company_id, TOPIC.equipment, WHOLE_COMPANY);
   return store(EquipmentItem).update(await store(EquipmentItem).get(id, { lock: true }), { size: null, ...values });
 };
 
@@ -69,7 +72,7 @@ export const listIssues = async (store, query) => {
   );
 };
 
-const tellHolder = (store, issue) => announce(store.actor.company_id, 'equipment', [issue.user_id]);
+const tellHolder = (store, issue) => announce(store.actor.company_id, TOPIC.equipment, [issue.user_id]);
 
 export const issueItem = async (store, values) => {
   const item = await store(EquipmentItem).get(values.item_id, { lock: true });

@@ -1,14 +1,16 @@
-import { approve, dismiss, edit, reject } from '../../../../rules/hours/decisions.js';
 import { notFound, refusalOf } from '../../../../rules/basics/refusal.js';
+import { approve, dismiss, edit, reject } from '../../../../rules/hours/decisions.js';
 import { Job } from '../../models/Job.js';
-import { changeEntry } from './clocking.js';
-import { getEntry } from './entries.js';
-import { changeLedger } from './ledger/index.js';
+import { onEntry } from './clocking.js';
+import { getEntry, getPricedEntry } from './entries.js';
+import { takeDecision } from './ledger/index.js';
 
 const deciding = (rule) => async (store, entryId, body) => {
   const jobId = body.job_id ? (await store(Job).get(body.job_id)).id : (await getEntry(store, entryId)).job_id;
-  await changeEntry(store, { entryId, jobId, since: body.in_at }, (entry, context) => [rule(entry, body, context)]);
-  return getEntry(store, entryId, { justChanged: true });
+  const decide = onEntry(entryId, (entry, context) => [rule(entry, body, context)]);
+  const [outcome] = await takeDecision(store, { entryId, jobId, since: body.in_at }, decide);
+  if (!outcome) throw notFound('entry');
+  return getPricedEntry(store, entryId, { justChanged: true });
 };
 
 export const approveEntry = deciding(approve);
@@ -20,7 +22,7 @@ export const dismissEntry = deciding(dismiss);
 export const approveEntries = async (store, requested) => {
   const wanted = new Map(requested.map((request) => [request.id, request]));
   const errors = new Map([...wanted.keys()].map((id) => [id, notFound('entry').message]));
-  await changeLedger(store, { entryIds: [...wanted.keys()] }, ({ actor, person }) => {
+  await takeDecision(store, { entryIds: [...wanted.keys()] }, ({ actor, person }) => {
     // Each approval counts against the next, so that two overlapping entries in one request cannot both pass.
     const entries = [...person.entries];
     const steps = [];

@@ -1,34 +1,32 @@
 import { byId } from '../../../../rules/basics/collections.js';
 import { addDays, nowInstant, today, weekStart } from '../../../../rules/basics/time.js';
+import { loadMyRota, withJobsOf } from '../rota/records.js';
 import { BRIEF, findEntries, NAMED } from './entries.js';
-import { jobsOf, loadRota } from '../rota/rota.js';
 
-const DAYS_AROUND = 7;
+const DAYS_BEFORE = 7;
+const DAYS_AHEAD = 8;
 
-/** All that a phone needs to clock for a week with no signal: the rota, the caller's recent entries, and who in their crew is in. */
+const OWN = `${NAMED}, e.note`;
+
+/** All that a phone needs to clock for a week with no signal: the rota, the caller's recent entries, and their gangs' day. */
 export const loadClockPlan = async (store, { wholeCompany }) => {
   const [me, date] = [store.actor, today()];
-  const rota = await loadRota(store, {
-    from: addDays(date, -DAYS_AROUND),
-    to: addDays(date, DAYS_AROUND),
+  const rota = await loadMyRota(store, {
+    from: addDays(date, -DAYS_BEFORE),
+    to: addDays(date, DAYS_AHEAD),
     wholeCompany,
   });
-  const crewIds = rota.people.map((person) => person.id).filter((id) => id !== me.id);
+  const otherIds = rota.people.map((person) => person.id).filter((id) => id !== me.id);
+  const ofOthers = (bind) => `e.user_id = ANY (${bind(otherIds)})`;
   const groups = await Promise.all([
-    findEntries(store, { user_id: me.id, from: addDays(weekStart(date), -1) }, { columns: `${NAMED}, e.note` }),
+    findEntries(store, { user_id: me.id, from: addDays(weekStart(date), -1) }, { columns: OWN }),
     findEntries(
       store,
       { user_id: me.id, where: () => `e.status <> 'approved' AND e.status <> 'submitted' AND NOT e.dismissed` },
-      { columns: `${NAMED}, e.note` },
+      { columns: OWN },
     ),
-    crewIds.length
-      ? findEntries(
-          store,
-          { status: 'open', where: (bind) => `e.user_id = ANY (${bind(crewIds)})` },
-          { columns: BRIEF },
-        )
-      : [],
+    otherIds.length ? findEntries(store, { status: 'open', where: ofOthers }, { columns: BRIEF }) : [],
   ]);
   const entries = [...byId(groups.flat()).values()];
-  return { as_of: nowInstant(), ...rota, entries, jobs: await jobsOf(store, [...rota.assignments, ...entries]) };
+  return { as_of: nowInstant(), ...rota, entries, jobs: await withJobsOf(store, rota.jobs, entries) };
 };

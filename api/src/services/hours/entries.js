@@ -1,12 +1,12 @@
 // Reading entries. `findEntries` adds the caller's scope to every query, so no view or total can show more than the list does.
-import { maySee } from '../../../../rules/hours/decisions.js';
-import { flagsAt } from '../../../../rules/hours/flags.js';
 import { forbidden, notFound } from '../../../../rules/basics/refusal.js';
-import { isOffice } from '../../../../rules/basics/roles.js';
-import { overlap } from '../../../../rules/hours/shifts.js';
 import { endOfDay, startOfDay } from '../../../../rules/basics/time.js';
+import { entryScopeOf, maySee } from '../../../../rules/hours/access.js';
+import { flagsAt } from '../../../../rules/hours/flags.js';
+import { overlap } from '../../../../rules/hours/shifts.js';
 import { pageOf, readCursor } from '../../models/paging.js';
 import { binder } from '../../models/store.js';
+import { withPrices } from '../pay/prices.js';
 
 /** What a row, a cell or a bar needs. */
 export const BRIEF = `e.id, e.user_id, e.job_id, e.activity, e.gang_id, e.work_date, e.in_at, e.out_at, e.break_minutes, e.minutes,
@@ -14,29 +14,27 @@ export const BRIEF = `e.id, e.user_id, e.job_id, e.activity, e.gang_id, e.work_d
 
 const NAMES = `(SELECT name FROM users WHERE id = e.user_id) AS user_name, (SELECT site_address FROM jobs WHERE id = e.job_id)`;
 
-export const NAMED = `${BRIEF}, e.rejected_reason, e.edited, e.cost_pence, ${NAMES}`;
+export const NAMED = `${BRIEF}, e.rejected_reason, e.edited, ${NAMES}`;
 
 const WHOLE = `e.*, ${NAMES}, (SELECT ref FROM jobs WHERE id = e.job_id) AS job_ref, (SELECT name FROM gangs WHERE id = e.gang_id) AS gang_name,
   (SELECT name FROM users WHERE id = e.clocked_by) AS clocked_by_name`;
 
-export const present = ({
-  finish_taps: _taps,
-  checked: _checked,
-  paid_minutes: _minutes,
-  paid_pence: _pence,
-  unpaid: _unpaid,
-  ...entry
-}) => {
+export const present = ({ finish_taps: _taps, checked: _checked, needs_look: _look, ...entry }) => {
   entry.flags = flagsAt(entry, Date.now());
   return entry;
+};
+
+const inScope = (scope, bind) => {
+  if (scope.everyone) return 'true';
+  const own = `e.user_id = ${bind(scope.user_id)}`;
+  return scope.gang_ids.length ? `(${own} OR e.gang_id = ANY (${bind(scope.gang_ids)}))` : own;
 };
 
 /** SQL for the entries `e` that the caller may see and that match the filters. */
 export const entryConditions = (me, { from, to, ...filters }, bind) =>
   [
     'e.company_id = $1',
-    me.role === 'supervisor' && `(e.user_id = ${bind(me.id)} OR e.gang_id = ANY (${bind(me.led_gang_ids)}))`,
-    me.role !== 'supervisor' && !isOffice(me) && `e.user_id = ${bind(me.id)}`,
+    inScope(entryScopeOf(me), bind),
     from && `e.in_at >= ${bind(startOfDay(from))}`,
     to && `e.in_at < ${bind(endOfDay(to))}`,
     ...['user_id', 'job_id', 'gang_id', 'status'].map(
@@ -63,11 +61,13 @@ export const listEntries = async (store, { limit, cursor, ...filters }) => {
   const keys = ['in_at', 'id'];
   const last = cursor && readCursor(cursor, keys);
   const where = last && ((bind) => `(e.in_at, e.id) < (${bind(last[0])}, ${bind(last[1])})`);
-  return pageOf(
-    await findEntries(store, { ...filters, where }, { order: 'e.in_at DESC, e.id DESC', limit: limit + 1 }),
-    limit,
-    keys,
+  const entries = await findEntries(
+    store,
+    { ...filters, where },
+    { order: 'e.in_at DESC, e.id DESC', limit: limit + 1 },
   );
+  const page = pageOf(entries, limit, keys);
+  return page.withRows(await withPrices(store, page.rows));
 };
 
 /** `justChanged` lets an editor see the result of an edit that moved the entry to another gang. */
@@ -78,8 +78,11 @@ export const getEntry = async (store, id, { justChanged = false } = {}) => {
   return present(entry);
 };
 
+export const getPricedEntry = async (store, id, options) =>
+  (await withPrices(store, [await getEntry(store, id, options)]))[0];
+
 export const getEntryWithOverlaps = async (store, id) => {
-  const entry = await getEntry(store, id);
+  const entry = await getPricedEntry(store, id);
   const where = (bind) =>
     `e.status <> 'rejected' AND (e.out_at IS NULL OR e.out_at > ${bind(entry.in_at)}) AND e.id <> ${bind(id)}`;
   const clashes = entry.flags.includes('overlap') || entry.flags.includes('duplicate');

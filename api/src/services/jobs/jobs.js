@@ -1,35 +1,28 @@
 import { ForeignKeyConstraintError, Op } from 'sequelize';
 import { forbidden, stale } from '../../../../rules/basics/refusal.js';
 import { isOffice } from '../../../../rules/basics/roles.js';
+import { nowInstant } from '../../../../rules/basics/time.js';
+import { TOPIC } from '../../../../rules/basics/topics.js';
+import { isClosed } from '../../../../rules/jobs/jobs.js';
 import { directionOf, isDeletable } from '../../../../rules/jobs/stages.js';
-import { today } from '../../../../rules/basics/time.js';
+import { withSpell } from '../../../../rules/rota/spells.js';
 import { sql } from '../../db/connection.js';
 import { Job } from '../../models/Job.js';
 import { matching } from '../../models/store.js';
-import { crewOfJob } from '../rota/crews.js';
 import { announce } from '../plumbing/live.js';
-
-/** The jobs that a person's gangs were assigned to while they were in them. */
-const assignedJobIds = async (store) =>
-  (
-    await store.sql(
-      `SELECT DISTINCT a.job_id FROM gang_members m JOIN job_assignments a ON a.company_id = $1 AND a.gang_id = m.gang_id
-       WHERE m.user_id = $2 AND (m.left_on IS NULL OR (m.left_on >= $3::date - 14 AND a."from" <= m.left_on))`,
-      [store.actor.id, today()],
-    )
-  ).map((row) => row.job_id);
+import { jobIdsInReach, peopleOnJob } from '../rota/reach.js';
 
 /** The job, if the caller may see it. */
 export const getJob = async (store, id, options) => {
   const job = await store(Job).get(id, options);
-  if (!isOffice(store.actor) && !(await assignedJobIds(store)).includes(id))
+  if (!isOffice(store.actor) && !(await jobIdsInReach(store)).includes(id))
     throw forbidden('Your gang is not assigned to that job.');
   return job;
 };
 
 export const listJobs = async (store, query) => {
   const filters = [
-    isOffice(store.actor) ? {} : { id: await assignedJobIds(store) },
+    isOffice(store.actor) ? {} : { id: await jobIdsInReach(store) },
     query.stage ? { stage: query.stage } : {},
     { archived: query.archived },
     matching(query.search, ['client_name', 'site_address', 'ref']),
@@ -49,12 +42,13 @@ export const addJob = async (store, values) =>
   store(Job).create({ ...values, ref: values.ref ?? (await nextRef(store)) });
 
 /** Tells the office and the job's gangs to refetch `topic`. */
-export const announceForJob = async (store, jobId, topic = 'jobs') =>
-  announce(store.actor.company_id, topic, await crewOfJob(store, jobId));
+export const announceForJob = async (store, jobId, topic = TOPIC.jobs) =>
+  announce(store.actor.company_id, topic, await peopleOnJob(store, jobId));
 
 export const changeJob = async (store, job, values, options) => {
   await announceForJob(store, job.id);
-  return store(Job).update(job, { ...values, ref: values.ref ?? job.ref }, options);
+  const derived = { closures: withSpell(job.closures, isClosed({ ...job, ...values }), nowInstant()) };
+  return store(Job).update(job, { ...values, ref: values.ref ?? job.ref }, { ...options, derived });
 };
 
 /** `from` is the stage that was on screen. Without it, a step forward from an old screen could turn out to be a step back. */
@@ -80,7 +74,7 @@ const deleteUnlessHeld = async (store, job) => {
 export const removeJob = async (store, job) => {
   await announceForJob(store, job.id);
   const deleted = isDeletable(job.stage) && (await deleteUnlessHeld(store, job));
-  if (!deleted) await store(Job).update(job, { archived: true }, { action: 'archived' });
+  if (!deleted) await changeJob(store, job, { archived: true }, { action: 'archived' });
   return { id: job.id, deleted, archived: !deleted };
 };
 

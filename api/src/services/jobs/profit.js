@@ -1,8 +1,12 @@
+import { groupBy } from '../../../../rules/basics/collections.js';
 import { notFound } from '../../../../rules/basics/refusal.js';
-import { COST_KINDS } from '../../../../rules/jobs/costSchemas.js';
 import { endOfDay, startOfDay } from '../../../../rules/basics/time.js';
+import { totalMinutes, totalPay } from '../../../../rules/hours/shifts.js';
+import { COST_KINDS } from '../../../../rules/jobs/costSchemas.js';
+import { JOB_TOTALS } from '../../../../rules/pay/lines.js';
 import { pageOf, readCursor } from '../../models/paging.js';
 import { binder } from '../../models/store.js';
+import { withPrices } from '../pay/prices.js';
 
 // Read from running totals, so the work grows with the number of jobs and not with the hours and costs behind them.
 const figuresOf = (wanted) => `
@@ -11,7 +15,7 @@ const figuresOf = (wanted) => `
   FROM (
     SELECT *, labour_pence + hire_pence + accommodation_pence + other_pence AS cost_pence FROM (
       SELECT j.id, j.ref, j.client_name, j.site_address, j.stage, j.archived, j.agreed_value_pence,
-        coalesce(t.approved_minutes, 0) AS approved_minutes, coalesce(t.labour_pence, 0) AS labour_pence,
+        ${JOB_TOTALS.map((total) => `coalesce(t.${total}, 0) AS ${total}`)},
         ${COST_KINDS.map((kind) => `coalesce(c.${kind}_pence, 0) AS ${kind}_pence`)}
       FROM jobs j
       LEFT JOIN job_totals t ON t.job_id = j.id
@@ -22,16 +26,15 @@ const figuresOf = (wanted) => `
 
 const withUnapproved = async (store, jobs) => {
   const waiting = await store.sql(
-    `SELECT job_id, sum(minutes) AS minutes, coalesce(sum(cost_pence), 0) AS pence FROM clock_entries
-     WHERE company_id = $1 AND job_id = ANY ($2) AND status = 'submitted' GROUP BY job_id`,
+    `SELECT id, user_id, job_id, work_date, status, minutes FROM clock_entries
+     WHERE company_id = $1 AND job_id = ANY ($2) AND status = 'submitted'`,
     [jobs.map((job) => job.id)],
   );
-  const byJob = new Map(waiting.map((row) => [row.job_id, row]));
-  return jobs.map((job) => ({
-    ...job,
-    unapproved_minutes: byJob.get(job.id)?.minutes ?? 0,
-    unapproved_pence: byJob.get(job.id)?.pence ?? 0,
-  }));
+  const waitingOn = groupBy(await withPrices(store, waiting), (entry) => entry.job_id);
+  return jobs.map((job) => {
+    const entries = waitingOn.get(job.id) ?? [];
+    return { ...job, unapproved_minutes: totalMinutes(entries), unapproved_pence: totalPay(entries) };
+  });
 };
 
 /** With no agreed value there is no profit or margin: both are null. */

@@ -1,71 +1,116 @@
+// Putlog's own two files. Columns are only ever added at the end, and a run keeps those of the format that it was made in.
+import { pick, sum } from '../../../../rules/basics/collections.js';
 import { decimalHours, twoPlaces } from '../../../../rules/basics/money.js';
-import { ACTIVITIES } from '../../../../rules/hours/shifts.js';
 import { londonDate, londonTime } from '../../../../rules/basics/time.js';
-import { csvDownload, figure } from '../plumbing/download.js';
+import { isSubcontractor } from '../../../../rules/cis/cis.js';
+import { ACTIVITIES } from '../../../../rules/hours/shifts.js';
+import { isUnpricedLine, isWork } from '../../../../rules/pay/lines.js';
+import { ABSENCE_KINDS } from '../../../../rules/rota/absences.js';
+import { amount, csvDownload, figure } from '../plumbing/download.js';
 
-const PERSON = ['Name', 'Payroll number', 'Type'];
-const SUMMARY = [...PERSON, 'Approved hours', 'Rate', 'Pay at basic rate', 'Of which corrections'];
-const DETAIL = [
+export const RUN_FORMAT = 2;
+
+const hours = (minutes) => figure(decimalHours(minutes));
+const days = (halves) => (halves ? figure(halves / 2) : null);
+const total = (row, field, test = () => true) => sum(row.parts?.filter(test) ?? [], (part) => part[field]);
+
+const typeOf = (person) => person.cis_status && (isSubcontractor(person) ? 'CIS' : 'Employee');
+
+const PERSON = [
+  { heading: 'Name', value: (row) => row.name },
+  { heading: 'Payroll number', value: (row) => row.payroll_number },
+  { heading: 'Type', value: typeOf },
+];
+
+// Money that the caller may not see is left out of the row, and its cells stay empty.
+const money = (heading, penceOf) => ({ heading, value: (row) => (row.hides_pay ? null : amount(penceOf(row))) });
+
+const extrasOf = (row) => total(row, 'pence', (part) => part.kind === 'extra');
+
+const SUMMARY_1 = [
   ...PERSON,
-  'Date',
-  'Job',
-  'Site',
-  'Start',
-  'Finish',
-  'Break minutes',
-  'Paid minutes',
-  'Hours',
-  'Rate',
-  'Pay at basic rate',
-  'Line',
-  'Note',
+  { heading: 'Approved hours', value: (row) => hours(row.minutes) },
+  { heading: 'Rate', value: (row) => (row.hides_pay ? null : row.rates_pence.map(twoPlaces).join(' and ')) },
+  money('Pay at basic rate', (row) =>
+    isAllUnpriced(row) ? null : row.pay_pence - total(row, 'premium_pence') - extrasOf(row),
+  ),
+  money('Of which corrections', (row) => row.corrections_pence || null),
 ];
 
-// Only a minus sign could be taken for a formula, and marking every cell doubles the time that a long export takes.
-const number = (value) => (value < 0 ? figure(String(value)) : value);
-const amount = (pence) => (typeof pence === 'number' ? number(twoPlaces(pence)) : null);
-const personCells = (person) => [
-  person.name,
-  person.payroll_number,
-  person.cis_status && (person.cis_status === 'none' ? 'Employee' : 'CIS'),
+const isAllUnpriced = (row) => Boolean(row.parts?.length) && row.parts.every(isUnpricedLine);
+
+const hoursAt = (heading, test) => ({
+  heading,
+  value: (row) => hours(total(row, 'minutes', (part) => isWork(part) && test(part.pct))),
+});
+
+const absenceDays = (heading, kind) => ({
+  heading,
+  value: (row) => days(total(row, 'half_days', (part) => part.kind === 'absence' && part.description === kind)),
+});
+
+const SUMMARY_2 = [
+  ...SUMMARY_1,
+  money('Overtime premium', (row) => total(row, 'premium_pence')),
+  money('Extras', extrasOf),
+  money('Total pay', (row) => (isAllUnpriced(row) ? null : row.pay_pence)),
+  hoursAt('Basic hours', (pct) => pct === 100),
+  hoursAt('Hours at 150%', (pct) => pct === 150),
+  hoursAt('Hours at 200%', (pct) => pct === 200),
+  hoursAt('Other overtime hours', (pct) => ![100, 150, 200].includes(pct)),
+  { heading: 'Days at day rate', value: (row) => days(total(row, 'half_days', (part) => part.kind === 'day')) },
+  absenceDays('Holiday days', 'holiday'),
+  absenceDays('Sick days', 'sick'),
+  absenceDays('Rained-off days', 'weather'),
+  absenceDays('Training days', 'training'),
+  absenceDays('Other days off', 'other'),
 ];
 
-/** `people` are rows of { name, payroll_number, cis_status, minutes, rates_pence, pay_pence, corrections_pence }. What a caller may not see is left out of them. */
-export const summaryCsv = (name, people) =>
-  csvDownload(
-    `${name}-summary.csv`,
-    SUMMARY,
-    people.map((person) => [
-      ...personCells(person),
-      number(decimalHours(person.minutes)),
-      person.rates_pence?.map(twoPlaces).join(' and '),
-      amount(person.pay_pence),
-      amount(person.corrections_pence || null),
-    ]),
-  );
+const ofShift = (show) => (item) => (item.out_at ? show(item) : null);
 
-async function* detailRows(people, linesOf) {
-  for (const person of people) {
-    for await (const line of linesOf(person)) {
-      yield [
-        ...personCells(person),
-        londonDate(line.in_at),
-        line.job_ref,
-        ACTIVITIES[line.activity] ?? line.site_address,
-        londonTime(line.in_at),
-        londonTime(line.out_at),
-        line.break_minutes,
-        number(line.minutes),
-        number(decimalHours(line.minutes)),
-        amount(line.rate_pence),
-        amount(line.pay_pence),
-        line.correction ? 'Correction' : 'Shift',
-        line.note,
-      ];
-    }
+const lineName = (item) =>
+  item.correction ? 'Correction' : ({ extra: 'Extra', absence: 'Absence' }[item.kind] ?? 'Shift');
+
+const DETAIL_1 = [
+  ...PERSON,
+  { heading: 'Date', value: (item) => londonDate(item.in_at) },
+  { heading: 'Job', value: (item) => item.job_ref },
+  { heading: 'Site', value: (item) => ACTIVITIES[item.activity] ?? item.site_address },
+  { heading: 'Start', value: ofShift((item) => londonTime(item.in_at)) },
+  { heading: 'Finish', value: ofShift((item) => londonTime(item.out_at)) },
+  { heading: 'Break minutes', value: (item) => item.break_minutes },
+  { heading: 'Paid minutes', value: (item) => figure(item.minutes) },
+  { heading: 'Hours', value: (item) => hours(item.minutes) },
+  money('Rate', (item) => item.rate_pence),
+  money('Pay at basic rate', (item) => (item.kind === 'extra' ? 0 : item.pence && item.pence - item.premium_pence)),
+  { heading: 'Line', value: lineName },
+  { heading: 'Note', value: (item) => item.note },
+];
+
+const DETAIL_2 = [
+  ...DETAIL_1,
+  { heading: 'Finish date', value: ofShift((item) => londonDate(item.out_at)) },
+  { heading: 'Paid by', value: (item) => (isWork(item) ? item.kind : null) },
+  { heading: 'Percent', value: (item) => (item.kind === 'hour' ? item.pct : null) },
+  { heading: 'Days', value: (item) => days(item.half_days) },
+  {
+    heading: 'Description',
+    value: (item) => (item.kind === 'absence' ? ABSENCE_KINDS[item.description] : item.description),
+  },
+  money('Total pay', (item) => item.pence),
+];
+
+const COLUMNS = { 1: { summary: SUMMARY_1, detail: DETAIL_1 }, 2: { summary: SUMMARY_2, detail: DETAIL_2 } };
+
+export const summaryCsv = (name, rows, format = RUN_FORMAT) => csvDownload(name, COLUMNS[format].summary, rows);
+
+async function* detailRows(rows, itemsOf) {
+  for (const row of rows) {
+    const person = pick(row, ['name', 'payroll_number', 'cis_status', 'hides_pay']);
+    for await (const item of itemsOf(row)) yield Object.assign(item, person);
   }
 }
 
-/** `linesOf(person)` yields that person's lines, so that only a page of them is ever in memory. */
-export const detailCsv = (name, people, linesOf) =>
-  csvDownload(`${name}-detail.csv`, DETAIL, detailRows(people, linesOf));
+/** `itemsOf(row)` yields that person's items, so that only a page of them is ever in memory. */
+export const detailCsv = (name, rows, itemsOf, format = RUN_FORMAT) =>
+  csvDownload(name, COLUMNS[format].detail, detailRows(rows, itemsOf));

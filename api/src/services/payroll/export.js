@@ -1,43 +1,69 @@
 // The plain export: a report of approved hours between two dates. It records nothing.
-import { chunks, pick } from '../../../../rules/basics/collections.js';
+import { chunks } from '../../../../rules/basics/collections.js';
 import { isOffice } from '../../../../rules/basics/roles.js';
-import { daysBetween } from '../../../../rules/basics/time.js';
+import { addDays, daysBetween } from '../../../../rules/basics/time.js';
+import { AMOUNTS, isUnpricedLine } from '../../../../rules/pay/lines.js';
+import { hoursReportName } from '../../../../rules/payroll/fileNames.js';
+import { rowsFor } from '../../../../rules/payroll/run.js';
 import { binder } from '../../models/store.js';
 import { entryConditions } from '../hours/entries.js';
 import { detailCsv, summaryCsv } from './csv.js';
-import { FROM_ENTRY, givingWay, inPages, totalByPerson } from './lines.js';
+import { givingWay, ITEM_DETAILS, peopleByName, WITH_ENTRY } from './items.js';
 
 const PERSON_DAYS_PER_QUERY = 2000;
+const DAYS_PER_PAGE = 200;
 
-const approvedLines = (me, { from, to }, userIds) => {
+/** The lines that the caller may see: their own, and the hours of the gangs that they are in charge of. */
+const selectLines = (store, { from, to, userIds }, select, rest) => {
   const { bind, values } = binder();
-  const conditions = entryConditions(
-    me,
-    { from, to, status: 'approved', where: () => `e.user_id = ANY (${bind(userIds)})` },
-    bind,
-  );
-  return [
-    `SELECT ${FROM_ENTRY}, e.minutes, e.cost_pence AS pay_pence, false AS correction FROM clock_entries e WHERE ${conditions}`,
-    values,
-  ];
+  const visible = isOffice(store.actor)
+    ? 'true'
+    : `(l.user_id = ${bind(store.actor.id)} OR ${entryConditions(store.actor, {}, bind)})`;
+  const lines = `pay_lines l ${WITH_ENTRY}
+    WHERE l.company_id = $1 AND l.user_id = ANY (${bind(userIds)}) AND l.date BETWEEN ${bind(from)} AND ${bind(to)} AND l.standing AND ${visible}`;
+  return givingWay(() => store.sql(`SELECT ${select} FROM ${lines} ${rest}`, values));
 };
 
-export const exportHours = async (store, range) => {
-  const me = store.actor;
-  const maySeePay = (row) => isOffice(me) || row.user_id === me.id;
-  const everyone = (await store.sql('SELECT id FROM users WHERE company_id = $1 ORDER BY name, id')).map(
-    (user) => user.id,
-  );
-  const people = [];
-  for (const userIds of chunks(everyone, Math.ceil(PERSON_DAYS_PER_QUERY / (daysBetween(range.from, range.to) + 1)))) {
-    const totals = await givingWay(() => totalByPerson(store, ...approvedLines(me, range, userIds)));
-    people.push(...totals.map((person) => (maySeePay(person) ? person : pick(person, ['user_id', 'name', 'minutes']))));
-  }
+const GROUPED = 'l.user_id, l.kind, l.pct, l.rate_pence, l.description';
 
-  const name = `hours-${range.from}-to-${range.to}`;
-  if (!range.detail) return summaryCsv(name, people);
-  return detailCsv(name, people, async function* linesOf(person) {
-    for await (const line of inPages(store, ...approvedLines(me, range, [person.user_id])))
-      yield maySeePay(line) ? line : { ...line, rate_pence: null, pay_pence: null };
-  });
+const loadRows = async (store, range) => {
+  const people = await peopleByName(store);
+  const sums = AMOUNTS.map((field) => `sum(l.${field}) AS ${field}`);
+  const rows = [];
+  for (const some of chunks(people, Math.ceil(PERSON_DAYS_PER_QUERY / (daysBetween(range.from, range.to) + 1)))) {
+    const scope = { ...range, userIds: some.map((person) => person.id) };
+    const parts = await selectLines(
+      store,
+      scope,
+      `${GROUPED}, ${sums}, min(l.date) AS first, max(l.date) AS last`,
+      `GROUP BY ${GROUPED}`,
+    );
+    const datesOf = (row) =>
+      parts.filter((part) => part.user_id === row.user_id).flatMap((part) => [part.first, part.last]);
+    rows.push(...rowsFor(some, parts).map((row) => ({ ...row, dates: datesOf(row).sort() })));
+  }
+  const maySeePay = (row) => isOffice(store.actor) || row.user_id === store.actor.id;
+  return rows.map((row) =>
+    maySeePay(row) ? row : { ...row, payroll_number: null, cis_status: null, hides_pay: true },
+  );
+};
+
+async function* itemsOf(store, { user_id: userId, dates }) {
+  for (let from = dates[0]; from <= dates.at(-1); from = addDays(from, DAYS_PER_PAGE)) {
+    const [to] = [addDays(from, DAYS_PER_PAGE - 1), dates.at(-1)].sort();
+    const columns = `${GROUPED}, ${AMOUNTS.map((field) => `l.${field}`)}, ${ITEM_DETAILS}`;
+    const items = await selectLines(
+      store,
+      { from, to, userIds: [userId] },
+      columns,
+      'ORDER BY in_at, l.source_id, l.pct',
+    );
+    yield* items.map((item) => (isUnpricedLine(item) ? { ...item, pence: null } : item));
+  }
+}
+
+export const exportHours = async (store, range) => {
+  const rows = await loadRows(store, range);
+  const name = hoursReportName(range);
+  return range.detail ? detailCsv(name, rows, (row) => itemsOf(store, row)) : summaryCsv(name, rows);
 };

@@ -1,18 +1,17 @@
-import { groupBy, unique } from '../../../../rules/basics/collections.js';
+import { groupBy, sortByName, unique } from '../../../../rules/basics/collections.js';
 import { invalid, notFound } from '../../../../rules/basics/refusal.js';
 import { isApprover, isOffice } from '../../../../rules/basics/roles.js';
-import { today } from '../../../../rules/basics/time.js';
+import { nowInstant, today } from '../../../../rules/basics/time.js';
+import { TOPIC } from '../../../../rules/basics/topics.js';
+import { endSpell, FOR_NOW, spellAt, startSpell } from '../../../../rules/rota/spells.js';
 import { Gang } from '../../models/Gang.js';
 import { GangMember } from '../../models/GangMember.js';
 import { User } from '../../models/User.js';
 import { announce } from '../plumbing/live.js';
+import { presentMembers } from '../rota/reach.js';
 
 const withMembers = async (store, gangs) => {
-  const members = await store.sql(
-    `SELECT m.gang_id, u.id, u.name, u.role FROM gang_members m JOIN users u ON u.id = m.user_id
-     WHERE m.company_id = $1 AND m.gang_id = ANY ($2) AND m.left_on IS NULL AND u.active ORDER BY u.name`,
-    [gangs.map((gang) => gang.id)],
-  );
+  const members = sortByName(await presentMembers(store, { gangIds: gangs.map((gang) => gang.id) }));
   const membersOf = groupBy(members, (member) => member.gang_id);
   return gangs.map((gang) => {
     const crew = membersOf.get(gang.id) ?? [];
@@ -53,14 +52,23 @@ const setCrew = async (store, gang, crew, date) => {
     if (!present.some((member) => member.user_id === userId))
       await store(GangMember).create({ gang_id: gang.id, user_id: userId, joined_on: date });
   }
-  announce(gang.company_id, 'gangs', [...crew, ...present.map((member) => member.user_id)]);
+  announce(gang.company_id, TOPIC.gangs, [...crew, ...present.map((member) => member.user_id)]);
   return (await withMembers(store, [gang]))[0];
 };
 
 export const addGang = async (store, { member_ids: memberIds, ...values }) => {
   const crew = unique([values.supervisor_id, ...memberIds]);
   await checkCrew(store, values.supervisor_id, crew);
-  return setCrew(store, await store(Gang).create({ ...values, colour: await store(Gang).count() }), crew, null);
+  return setCrew(
+    store,
+    await store(Gang).create({
+      ...values,
+      colour: await store(Gang).count(),
+      leads: [{ user_id: values.supervisor_id, from: null, to: null }],
+    }),
+    crew,
+    null,
+  );
 };
 
 export const changeGang = async (store, id, { member_ids: memberIds, ...values }) => {
@@ -68,5 +76,21 @@ export const changeGang = async (store, id, { member_ids: memberIds, ...values }
   const supervisorId = values.supervisor_id ?? before.supervisor_id;
   const crew = unique([supervisorId, ...(memberIds ?? before.member_ids)]);
   await checkCrew(store, supervisorId, crew);
-  return setCrew(store, await store(Gang).update(before, values), crew, today());
+  const leads =
+    supervisorId === before.supervisor_id
+      ? before.leads
+      : startSpell(before.leads, nowInstant(), { user_id: supervisorId });
+  return setCrew(store, await store(Gang).update(before, values, { derived: { leads } }), crew, today());
+};
+
+/** Someone who leaves, or is made a worker, stops leading their gangs from now, and starts again if that is undone. */
+export const followSupervisor = async (store, person) => {
+  const now = nowInstant();
+  for (const gang of await store(Gang).all({ supervisor_id: person.id, disbanded_on: null })) {
+    const [leading, mayLead] = [Boolean(spellAt(gang.leads, FOR_NOW)), person.active && isApprover(person)];
+    if (leading === mayLead) continue;
+    await store(Gang).update(gang, {
+      leads: mayLead ? startSpell(gang.leads, now, { user_id: person.id }) : endSpell(gang.leads, now),
+    });
+  }
 };

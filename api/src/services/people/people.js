@@ -1,42 +1,43 @@
 import { Op } from 'sequelize';
-import { groupBy, sortBy } from '../../../../rules/basics/collections.js';
-import { rateOn } from '../../../../rules/basics/money.js';
+import { pick } from '../../../../rules/basics/collections.js';
 import { forbidden, invalid } from '../../../../rules/basics/refusal.js';
 import { isAdmin, isOffice } from '../../../../rules/basics/roles.js';
 import { nowInstant, today } from '../../../../rules/basics/time.js';
-import { afterCommit, takeTurn } from '../../db/connection.js';
-import { Rate } from '../../models/Rate.js';
+import { TOPIC } from '../../../../rules/basics/topics.js';
+import { asPersonFields } from '../../../../rules/pay/terms.js';
+import { withSpell } from '../../../../rules/rota/spells.js';
+import { afterCommit } from '../../db/connection.js';
 import { matching } from '../../models/store.js';
 import { User } from '../../models/User.js';
-import { crewAround, crewLedBy } from '../rota/crews.js';
+import { reviewWeeks } from '../hours/review.js';
+import { holdPay } from '../pay/lines.js';
+import { termsByPerson } from '../pay/weeks.js';
 import { reportFault } from '../plumbing/faults.js';
 import { announce } from '../plumbing/live.js';
 import { mailInvite } from '../plumbing/mail.js';
-import { setRate } from '../payroll/rates.js';
+import { peopleLedBy, withSupervisors } from '../rota/reach.js';
 import { endSessionsOf } from '../signIn/sessions.js';
+import { followSupervisor } from './gangs.js';
+import { changeTermsByFields, presentTerms, storeFirstTerms } from './terms.js';
 
-const ADMIN_ONLY = ['role', 'email', 'active', 'hourly_rate_pence'];
+const PAY_FIELDS = ['pay_basis', 'hourly_rate_pence', 'day_rate_pence', 'overtime'];
+const ADMIN_ONLY = ['role', 'email', 'active', ...PAY_FIELDS];
 
 const withRates = async (store, people) => {
-  const rows = await store.sql(
-    'SELECT user_id, "from", rate_pence FROM rates WHERE company_id = $1 AND user_id = ANY ($2)',
-    [people.map((person) => person.id)],
+  const termsOf = await termsByPerson(
+    store,
+    people.map((person) => person.id),
   );
-  const ratesOf = groupBy(
-    sortBy(rows, (rate) => rate.from ?? ''),
-    (rate) => rate.user_id,
-  );
-  const date = today();
   return people.map((person) => {
-    const rates = ratesOf.get(person.id) ?? [];
-    return { ...person, rates, hourly_rate_pence: rateOn(rates, date) };
+    const rates = termsOf.get(person.id) ?? [];
+    return { ...person, rates, ...asPersonFields(presentTerms(person, rates)) };
   });
 };
 
 export const getPerson = async (store, id) => (await withRates(store, [await store(User).get(id)]))[0];
 
 export const listPeople = async (store, query) => {
-  const visible = isOffice(store.actor) ? {} : { id: [store.actor.id, ...(await crewLedBy(store, store.actor))] };
+  const visible = isOffice(store.actor) ? {} : { id: [store.actor.id, ...(await peopleLedBy(store, store.actor))] };
   const page = await store(User).page({ [Op.and]: [visible, matching(query.search, ['name'])] }, query, {
     by: ['name'],
   });
@@ -50,9 +51,9 @@ const invite = async (store, person) => {
   afterCommit(() => mailInvite(person, company.name).catch((error) => reportFault(error, 'Sending an invite')));
 };
 
-export const addPerson = async (store, { hourly_rate_pence: rate = null, ...values }) => {
+export const addPerson = async (store, values) => {
   const person = await store(User).create(values);
-  if (rate !== null) await store(Rate).create({ user_id: person.id, from: null, rate_pence: rate });
+  await storeFirstTerms(store, person, values);
   await invite(store, person);
   return getPerson(store, person.id);
 };
@@ -63,23 +64,22 @@ const checkAnAdminRemains = async (store) => {
 };
 
 export const changePerson = async (store, id, change) => {
-  const { hourly_rate_pence: rate, rate_from: rateFrom, ...values } = change;
-  await takeTurn(`people of ${store.actor.company_id}`);
+  await holdPay(store);
   const before = await getPerson(store, id);
   const changes = (field) => change[field] !== undefined && change[field] !== before[field];
-  if (!isAdmin(store.actor) && (ADMIN_ONLY.some(changes) || rateFrom))
+  if (!isAdmin(store.actor) && (ADMIN_ONLY.some(changes) || change.rate_from))
     throw forbidden('Only an admin can change roles, rates, emails or who has left.');
-  if (rate === null && before.rates.length)
-    throw invalid('A rate cannot be removed. Enter a new one instead.', 'hourly_rate_pence');
 
+  const values = pick(change, Object.keys(User.getAttributes()));
   if (changes('active')) values.left_at = change.active ? null : nowInstant();
   if (changes('email')) values.signed_in_at = null;
-  const after = await store(User).update(before, values);
+  const leavings = withSpell(before.leavings, !(change.active ?? before.active), nowInstant());
+  const after = await store(User).update(before, values, { derived: { leavings } });
   await checkAnAdminRemains(store);
   if (changes('email')) await Promise.all([endSessionsOf(store, id), invite(store, after)]);
-  const newRate = rate ?? before.hourly_rate_pence;
-  if (newRate !== null && (changes('hourly_rate_pence') || rateFrom))
-    await setRate(store, before, newRate, rateFrom ?? today());
-  announce(before.company_id, 'people', await crewAround(store, id));
+  if (changes('role') || changes('active')) await followSupervisor(store, after);
+  if (changes('active')) await reviewWeeks(store, { userIds: [id], from: today() });
+  await changeTermsByFields(store, before, after, change);
+  announce(before.company_id, TOPIC.people, await withSupervisors(store, [id]));
   return getPerson(store, id);
 };

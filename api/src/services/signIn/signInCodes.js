@@ -1,7 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { LIMITS } from '../../../../rules/basics/limits.js';
 import { invalid, tooMany, unavailable } from '../../../../rules/basics/refusal.js';
-import { sql, takeTurn, transaction } from '../../db/connection.js';
+import { lockName, sql, transaction } from '../../db/connection.js';
 import { digest } from '../plumbing/digest.js';
 import { reportFault } from '../plumbing/faults.js';
 import { mailCode } from '../plumbing/mail.js';
@@ -9,8 +9,8 @@ import { mailCode } from '../plumbing/mail.js';
 /** The limits are counted in the database, so that they hold across API processes. */
 export const issueCode = (email, address) =>
   transaction(async () => {
-    await takeTurn(`codes to ${email}`);
-    await takeTurn(`codes from ${address}`);
+    await lockName(`codes to ${email}`);
+    await lockName(`codes from ${address}`);
     const [recent] = await sql(
       `SELECT (SELECT count(*) FROM sign_in_codes WHERE email = $1 AND created_at > now() - interval '15 minutes') AS for_email,
               (SELECT count(*) FROM sign_in_codes WHERE address = $2 AND created_at > now() - interval '1 hour') AS for_address`,

@@ -1,15 +1,16 @@
 import path from 'node:path';
-import { ATTACHMENT_TYPES, checkFileSize } from '../../../../rules/siteLogs/attachments.js';
 import { LIMITS } from '../../../../rules/basics/limits.js';
 import { forbidden, invalid, Refusal } from '../../../../rules/basics/refusal.js';
 import { isOffice } from '../../../../rules/basics/roles.js';
-import { takeTurn, transaction } from '../../db/connection.js';
+import { TOPIC } from '../../../../rules/basics/topics.js';
+import { ATTACHMENT_TYPES, checkFileSize } from '../../../../rules/siteLogs/attachments.js';
+import { lockName, transaction } from '../../db/connection.js';
 import { Attachment } from '../../models/Attachment.js';
 import { SiteLog } from '../../models/SiteLog.js';
-import { Download } from '../plumbing/download.js';
-import { formatOf } from './fileFormats.js';
-import { removeFile, saveFile, streamFile } from '../plumbing/fileStore.js';
 import { announceForJob, getJob } from '../jobs/jobs.js';
+import { Download } from '../plumbing/download.js';
+import { removeFile, saveFile, streamFile } from '../plumbing/fileStore.js';
+import { formatOf } from './fileFormats.js';
 
 const parentOf = (attachment) => attachment.site_log_id ?? attachment.vehicle_id;
 
@@ -40,11 +41,11 @@ const admitUpload = async (store, values) => {
 // Admitted a second time, in turn: a twin or a twenty-first photo may have arrived while the file was being written.
 const record = (store, values) =>
   transaction(async () => {
-    await takeTurn(`attachments ${parentOf(values)}`);
+    await lockName(`attachments ${parentOf(values)}`);
     const twin = await admitUpload(store, values);
     if (twin) return twin;
     if (values.site_log_id)
-      await announceForJob(store, (await store(SiteLog).get(values.site_log_id)).job_id, 'site_logs');
+      await announceForJob(store, (await store(SiteLog).get(values.site_log_id)).job_id, TOPIC.siteLogs);
     return store(Attachment).create({ ...values, uploader_id: store.actor.id });
   });
 

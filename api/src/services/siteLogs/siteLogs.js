@@ -1,4 +1,5 @@
 import { byId, groupBy } from '../../../../rules/basics/collections.js';
+import { TOPIC } from '../../../../rules/basics/topics.js';
 import { Attachment } from '../../models/Attachment.js';
 import { SiteLog } from '../../models/SiteLog.js';
 import { User } from '../../models/User.js';
@@ -15,7 +16,7 @@ const present = (log, author, attachments = []) => ({
 export const addSiteLog = async (store, values) => {
   const job = await getJob(store, values.job_id);
   const log = await store(SiteLog).create({ ...values, author_id: store.actor.id });
-  await announceForJob(store, job.id, 'site_logs');
+  await announceForJob(store, job.id, TOPIC.siteLogs);
   return present(log, store.actor);
 };
 

@@ -1,11 +1,12 @@
 import { groupBy } from '../../../../rules/basics/collections.js';
 import { invalid } from '../../../../rules/basics/refusal.js';
+import { TOPIC } from '../../../../rules/basics/topics.js';
 import { REQUIRED_DOCUMENTS } from '../../../../rules/vehicles/vehicles.js';
 import { Vehicle } from '../../models/Vehicle.js';
 import { VehicleDocument } from '../../models/VehicleDocument.js';
 import { announce, WHOLE_COMPANY } from '../plumbing/live.js';
-import { sendDueNotices } from '../notices/notices.js';
 import { EXPIRIES } from './expiries.js';
+import { sendDueNotices } from './expiryNotices.js';
 
 const withExpiries = async (store, vehicles) => {
   const rows = await store.sql(`SELECT * FROM ${EXPIRIES} e WHERE vehicle_id = ANY ($2)`, [
@@ -25,7 +26,7 @@ export const listVehicles = async (store, query) => {
   return page.withRows(await withExpiries(store, page.rows));
 };
 
-export const announceFleet = (store) => announce(store.actor.company_id, 'vehicles', WHOLE_COMPANY);
+export const announceFleet = (store) => announce(store.actor.company_id, TOPIC.vehicles, WHOLE_COMPANY);
 
 /** A date that is already close gets its notice now, not at the next scheduled run. */
 export const expiriesChanged = (store) => {

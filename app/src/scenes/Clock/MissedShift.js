@@ -1,15 +1,14 @@
 import { useState } from 'react';
 import { v4 as uuid } from 'uuid';
-import { stopsOn } from '../../../../rules/rota/rota.js';
 import { clockInTap } from '../../../../rules/hours/schemas.js';
 import { placeOf } from '../../../../rules/hours/shifts.js';
 import { EditOrCreate } from '../../components/form/EditOrCreate';
 import { FormScreen } from '../../components/form/FormScreen';
+import { ReasonField } from '../../components/form/ReasonField';
 import { toast } from '../../components/prompts';
 import { useClocking } from '../../queries/clocking';
 import { useClockPlan } from '../../queries/clockPlan';
 import { useMe } from '../../queries/core';
-import { ReasonField } from '../../components/form/ReasonField';
 import { ShiftFields } from '../Timesheets/ShiftFields';
 import { readShift, shiftAsTyped } from '../Timesheets/shiftTimes';
 import { PlaceField } from './PlaceField';
@@ -19,11 +18,7 @@ import { WhoField } from './WhoField';
 const REASONS = ['Forgot to clock in', 'Phone was flat', 'No phone on site'];
 
 const likelyPlace = (plan, userId, date) => {
-  const gangIds = plan.gangIdsOf(userId);
-  const [stop] = stopsOn(
-    plan.assignments.filter((assignment) => gangIds.includes(assignment.gang_id)),
-    date,
-  );
+  const [stop] = plan.rota.gangIdsOf(userId, date).flatMap((gangId) => plan.rota.visitsOf(gangId, date));
   return stop && { job_id: stop.job_id, site_address: plan.jobs.find((job) => job.id === stop.job_id).site_address };
 };
 

@@ -12,6 +12,7 @@ import { ActiveJobs } from './ActiveJobs';
 import { PendingTimesheets } from './PendingTimesheets';
 import { Rejections } from './Rejections';
 import { SetUp } from './SetUp';
+import { UpdatePrompt } from './UpdatePrompt';
 
 export const Home = ({ navigation }) => {
   const me = useMe();
@@ -22,6 +23,7 @@ export const Home = ({ navigation }) => {
 
   return (
     <Screen title={`Hello, ${firstName(me.name)}`} note={dayName(clock.plan.date)}>
+      <UpdatePrompt />
       {isOffice(me) && <SetUp />}
       <Rejections entries={clock.entries.filter((entry) => entry !== clock.open)} />
       {clocks && <ClockPanel clock={clock} />}

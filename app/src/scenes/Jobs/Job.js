@@ -1,5 +1,5 @@
-import { siteName } from '../../../../rules/jobs/jobs.js';
 import { isOffice } from '../../../../rules/basics/roles.js';
+import { siteName } from '../../../../rules/basics/siteName.js';
 import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';

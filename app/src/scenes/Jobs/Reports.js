@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { siteName } from '../../../../rules/jobs/jobs.js';
 import { pounds } from '../../../../rules/basics/money.js';
+import { siteName } from '../../../../rules/basics/siteName.js';
 import { hoursAndMinutes } from '../../../../rules/basics/time.js';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';

@@ -19,8 +19,14 @@ export const PayRun = ({ route }) => {
       </Small>
       <PayTotals run={run} />
       <Across $wrap>
-        <Button grow Icon={Download} label="Summary CSV" onPress={() => sharePayRun(run, false)} />
-        <Button grow Icon={Download} look="secondary" label="Detail CSV" onPress={() => sharePayRun(run, true)} />
+        <Button grow Icon={Download} label="Summary CSV" onPress={() => sharePayRun(run, {})} />
+        <Button
+          grow
+          Icon={Download}
+          look="secondary"
+          label="Detail CSV"
+          onPress={() => sharePayRun(run, { detail: true })}
+        />
       </Across>
     </>
   );

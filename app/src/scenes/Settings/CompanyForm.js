@@ -1,5 +1,5 @@
 import { pick } from '../../../../rules/basics/collections.js';
-import { companyChange } from '../../../../rules/signIn/schemas.js';
+import { companyChange } from '../../../../rules/company/schemas.js';
 import { EditOrCreate } from '../../components/form/EditOrCreate';
 import { Field } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';

@@ -1,4 +1,4 @@
-import { newCompany } from '../../../../rules/signIn/schemas.js';
+import { newCompany } from '../../../../rules/company/schemas.js';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/form/Field';
 import { InlineForm } from '../../components/form/InlineForm';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { v4 as uuid } from 'uuid';
-import { siteName } from '../../../../rules/jobs/jobs.js';
-import { signedSiteLog } from '../../../../rules/siteLogs/schemas.js';
+import { siteName } from '../../../../rules/basics/siteName.js';
 import { today } from '../../../../rules/basics/time.js';
+import { signedSiteLog } from '../../../../rules/siteLogs/schemas.js';
 import { Field } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
 import { toast } from '../../components/prompts';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { LONG_SHIFT } from '../../../../rules/hours/flags.js';
 import { refusalOf } from '../../../../rules/basics/refusal.js';
-import { paidMinutes } from '../../../../rules/hours/shifts.js';
 import { hoursAndMinutes, toMs } from '../../../../rules/basics/time.js';
 import { readTime } from '../../../../rules/basics/typed.js';
+import { LONG_SHIFT } from '../../../../rules/hours/flags.js';
+import { workedMinutes } from '../../../../rules/hours/shifts.js';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { useFormState } from '../../components/form/context';
@@ -63,7 +63,7 @@ export const ShiftFields = ({ entry, finishOnly }) => {
       {shift && (
         <Banner
           tone={isLong ? 'warn' : 'good'}
-          title={`${timesOf(shift)} · ${hoursAndMinutes(paidMinutes(shift))} paid`}
+          title={`${timesOf(shift)} · ${hoursAndMinutes(workedMinutes(shift))} paid`}
           message={isLong && 'That is over 16 hours. For an afternoon finish, type it as 16:30 or 4.30pm.'}
         />
       )}

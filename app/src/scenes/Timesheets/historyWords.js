@@ -1,8 +1,8 @@
-import { FLAG_WORDS } from '../../../../rules/hours/flags.js';
-import { siteName } from '../../../../rules/jobs/jobs.js';
 import { pounds } from '../../../../rules/basics/money.js';
-import { ACTIVITIES } from '../../../../rules/hours/shifts.js';
+import { siteName } from '../../../../rules/basics/siteName.js';
 import { hoursAndMinutes } from '../../../../rules/basics/time.js';
+import { FLAG_WORDS } from '../../../../rules/hours/flags.js';
+import { ACTIVITIES } from '../../../../rules/hours/shifts.js';
 import { timesOf } from '../../utils/entryWords';
 import { dateAndTime } from '../../utils/format';
 

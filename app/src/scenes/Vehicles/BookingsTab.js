@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { siteName } from '../../../../rules/jobs/jobs.js';
 import { isOffice } from '../../../../rules/basics/roles.js';
+import { siteName } from '../../../../rules/basics/siteName.js';
 import { addDays, today, weekStart } from '../../../../rules/basics/time.js';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Layout';

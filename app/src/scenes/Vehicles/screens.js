@@ -1,6 +1,5 @@
 import { Truck } from 'lucide-react-native';
 import { APPROVERS } from '../../../../rules/basics/roles.js';
-import { NotificationSettings } from '../Notices/NotificationSettings';
 import { BookingForm } from './BookingForm';
 import { DocumentForm } from './DocumentForm';
 import { MaintenanceForm } from './MaintenanceForm';
@@ -15,5 +14,4 @@ export default {
   BookingForm: { component: BookingForm },
   DocumentForm: { component: DocumentForm },
   MaintenanceForm: { component: MaintenanceForm },
-  NotificationSettings: { component: NotificationSettings },
 };

@@ -2,10 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { groupBy, sortBy } from '../../../../rules/basics/collections.js';
-import { instantsAt, londonTime, toMs } from '../../../../rules/basics/time.js';
+import { londonTime, nearestInstant, toMs } from '../../../../rules/basics/time.js';
 import { EmptyState } from '../../components/EmptyState';
-import { Strong, Tiny } from '../../components/Type';
 import { LIST_TUNING } from '../../components/listTuning';
+import { Strong, Tiny } from '../../components/Type';
 import { shortener } from '../../utils/shortNames';
 import { colours, gangColour, sizes } from '../../utils/theme';
 import { useSheetWidth, useWide } from '../../utils/useWide';
@@ -48,7 +48,7 @@ export const DayView = ({ view, people, stale, empty, onSelect }) => {
         name={name}
         scale={scale}
         left={left}
-        dueAt={toMs(instantsAt(view.date, gang?.stop?.start_time ?? view.company.start_time)[0] ?? scale.midnight)}
+        dueAt={gang?.stop ? toMs(nearestInstant(view.date, gang.stop.start_time)) : scale.midnight}
         date={view.date}
         colour={stale ? colours.slate : gangColour(gang)}
         onPress={() => onSelect(person.user_id)}

@@ -1,5 +1,5 @@
 import { groupBy, sortBy, unique } from '../../../../rules/basics/collections.js';
-import { siteName } from '../../../../rules/jobs/jobs.js';
+import { siteName } from '../../../../rules/basics/siteName.js';
 import { dotted } from '../../utils/format';
 
 const OFF_SITE = [

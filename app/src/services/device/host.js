@@ -12,3 +12,6 @@ export const defaultServer = requiresHttps && !builtFor.startsWith('https://') ?
 export const goToServer = () => false;
 
 export const takeSignInLink = () => null;
+
+/** The phone app is updated through its store. */
+export const takeUpdate = undefined;

@@ -15,3 +15,9 @@ export const takeSignInLink = () => {
   window.history.replaceState(null, '', window.location.pathname);
   return link;
 };
+
+export const takeUpdate = async () => {
+  const registration = await navigator.serviceWorker?.getRegistration();
+  await registration?.unregister();
+  window.location.reload();
+};

@@ -1,47 +1,38 @@
 import { byId, groupBy, pick } from '../../../../rules/basics/collections.js';
+import { refusalOf } from '../../../../rules/basics/refusal.js';
+import { MINUTE, toMs } from '../../../../rules/basics/time.js';
 import { settle } from '../../../../rules/hours/settle.js';
 import { startsInside } from '../../../../rules/hours/shifts.js';
-import { MINUTE, toMs } from '../../../../rules/basics/time.js';
+import { finishEntry, startEntry } from '../../../../rules/hours/taps.js';
 import { isClockItem } from './clockItems.js';
 
-const applyItem = (entry, { kind, body, label, state }) => {
-  const refused = state === 'refused';
-  if (kind === 'clock_in') {
-    const fresh = {
-      job_id: null,
-      out_at: null,
-      break_minutes: 0,
-      flags: [],
-      version: 0,
-      status: body.out_at ? 'submitted' : 'open',
-      ...label,
-      ...body,
-    };
-    return { ...(entry ?? fresh), pending: !refused, not_accepted: refused };
+// The phone cannot know all that the server will check, so it runs the same rules with what it has.
+const contextOf = (item) => ({
+  actor: { id: item.label.user_id, active: true },
+  placement: { job: item.body.job_id && { id: item.body.job_id }, gang_id: item.label.gang_id },
+  now: item.body.out_at ?? item.body.in_at,
+});
+
+const applyItem = (entry, item) => {
+  const refused = item.state === 'refused';
+  let after = entry;
+  if (item.kind === 'clock_in') {
+    refusalOf(
+      () => (after ??= { ...startEntry(item.body, contextOf(item)).entry, ...item.label, flags: [], version: 0 }),
+    );
+    return after && { ...after, pending: !refused, not_accepted: refused };
   }
   // A refused clock-out leaves an accepted entry open, as the office sees it.
   if (!entry || (refused && !entry.not_accepted)) return entry;
-  const finish = entry.out_at
-    ? {}
-    : {
-        status: 'submitted',
-        out_at: body.out_at,
-        break_minutes: body.break_minutes ?? 0,
-        note: body.note ?? entry.note,
-      };
-  return { ...entry, ...finish, pending: !refused };
+  refusalOf(() => (after = finishEntry({ ...entry, finish_taps: [] }, item.body, contextOf(item)).entry));
+  return { ...after, pending: !refused };
 };
 
 // The entry that made an old clock-in a duplicate may not be on this phone, so the server's word on that stands.
 const isKnownDuplicate = (entry) => entry.status === 'rejected' && !entry.out_at;
 
 const settled = (entries) => {
-  const outcomes = byId(
-    settle(
-      entries.filter((entry) => !isKnownDuplicate(entry)),
-      [],
-    ),
-  );
+  const outcomes = byId(settle(entries.filter((entry) => !isKnownDuplicate(entry))));
   return entries.map((entry) => ({
     ...entry,
     ...pick(outcomes.get(entry.id) ?? {}, ['status', 'minutes', 'work_date']),

@@ -24,12 +24,20 @@ const spreadRefusals = (items) => {
   });
 };
 
+// Reading a newer app's items as our own could send them wrongly, and saving would overwrite them.
+const parse = (text) => {
+  const document = JSON.parse(text);
+  if (document.format > FORMAT)
+    throw new Error('A newer Putlog left unsent work on this phone. Update the app to send it.');
+  return document;
+};
+
 export const openQueue = (storage, key, onChange) => {
   let text;
   let document;
   const read = () => {
     const latest = storage.read(key) ?? EMPTY;
-    if (latest !== text) [text, document] = [latest, JSON.parse(latest)];
+    if (latest !== text) [text, document] = [latest, parse(latest)];
     return document;
   };
   const change = (changesTo) => {

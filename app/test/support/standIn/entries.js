@@ -1,12 +1,16 @@
-import { clockIn, clockOut } from '../../../../rules/hours/clocking.js';
 import { byId, sortBy } from '../../../../rules/basics/collections.js';
-import { approve, edit, maySee, reject } from '../../../../rules/hours/decisions.js';
-import { flagsAt } from '../../../../rules/hours/flags.js';
 import { invalid, notFound } from '../../../../rules/basics/refusal.js';
 import { inChargeOf } from '../../../../rules/basics/roles.js';
+import { nowInstant } from '../../../../rules/basics/time.js';
+import { maySee } from '../../../../rules/hours/access.js';
+import { clockIn, clockOut } from '../../../../rules/hours/clocking.js';
+import { approve, edit, reject } from '../../../../rules/hours/decisions.js';
+import { flagsAt } from '../../../../rules/hours/flags.js';
 import * as schemas from '../../../../rules/hours/schemas.js';
 import { changesFrom } from '../../../../rules/hours/settle.js';
-import { nowInstant } from '../../../../rules/basics/time.js';
+import { priceFrom } from '../../../../rules/pay/lines.js';
+import { priceExpected } from '../../../../rules/pay/priceWeek.js';
+import { NO_RECORDS } from '../../../../rules/rota/rota.js';
 
 const parse = (schema, body) => {
   const parsed = schema.safeParse(body);
@@ -33,6 +37,9 @@ export const entryRoutes = (data) => {
     const person = {
       ...user,
       assignments: data.assignments,
+      loans: [],
+      terms: [{ basis: 'hour', rate_pence: user.hourly_rate_pence }],
+      absencesOn: () => [],
       memberships: memberships().filter((membership) => membership.user_id === userId),
       entries: data.entries.filter((entry) => entry.user_id === userId),
     };
@@ -43,9 +50,10 @@ export const entryRoutes = (data) => {
       job: byId(data.jobs).get(jobId),
       now: nowInstant(),
     });
-    const changes = changesFrom(person.entries, [steps].flat(), [{ rate_pence: user.hourly_rate_pence }]);
+    const changes = changesFrom(person, [steps].flat());
     data.entries = [...byId([...data.entries, ...changes.map(({ after }) => after)]).values()];
-    return present(byId(data.entries).get(entryId));
+    const entry = byId(data.entries).get(entryId);
+    return { ...present(entry), ...priceFrom(priceExpected({ entries: [entry], terms: person.terms }).lines) };
   };
 
   const onEntry =
@@ -75,6 +83,7 @@ export const entryRoutes = (data) => {
       const gangs = data.gangs.filter((gang) => crew.some((membership) => membership.gang_id === gang.id));
       const assignments = data.assignments.filter((assignment) => byId(gangs).has(assignment.gang_id));
       return {
+        ...NO_RECORDS,
         as_of: nowInstant(),
         memberships: crew,
         people: data.users.filter((user) => user === me || crew.some((membership) => membership.user_id === user.id)),

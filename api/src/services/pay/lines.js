@@ -1,0 +1,75 @@
+// The one way that stored lines change, and with them each job's totals.
+import { groupBy } from '../../../../rules/basics/collections.js';
+import { TOPIC } from '../../../../rules/basics/topics.js';
+import {
+  isWork,
+  JOB_TOTALS,
+  jobTotalMoves,
+  LINE_KEY,
+  LINE_VALUES,
+  priceFrom,
+  reconcile,
+} from '../../../../rules/pay/lines.js';
+import { priceApproved } from '../../../../rules/pay/priceWeek.js';
+import { lockName, shareName } from '../../db/connection.js';
+import { announce } from '../plumbing/live.js';
+import { storedLinesOf } from './weeks.js';
+
+const KEY = ['user_id', ...LINE_KEY];
+const WRITTEN = [...KEY, ...LINE_VALUES, 'corrects'];
+
+const SAVE = `
+  WITH written AS (
+    INSERT INTO pay_lines (company_id, ${WRITTEN}) SELECT $1, ${WRITTEN} FROM json_populate_recordset(NULL::pay_lines, $2)
+    ON CONFLICT (${KEY}) DO UPDATE SET ${LINE_VALUES.map((column) => `${column} = excluded.${column}`)}
+  ), removed AS (
+    DELETE FROM pay_lines l USING json_populate_recordset(NULL::pay_lines, $3) gone
+    WHERE l.company_id = $1 AND ${KEY.map((column) => `l.${column} = gone.${column}`).join(' AND ')}
+  )
+  INSERT INTO job_totals AS total (company_id, job_id, ${JOB_TOTALS})
+  SELECT $1, job_id, ${JOB_TOTALS} FROM json_populate_recordset(NULL::job_totals, $4) ORDER BY job_id
+  ON CONFLICT (job_id) DO UPDATE SET ${JOB_TOTALS.map((column) => `${column} = total.${column} + excluded.${column}`)}`;
+
+const payOf = (store) => `pay of ${store.actor.company_id}`;
+
+/** For a pay run, or a change to what prices depend on. Take it before locking any row. */
+export const holdPay = (store) => lockName(payOf(store));
+
+/** For pricing weeks, which may go on together but never during `holdPay`. Take it before locking any row. */
+export const sharePay = (store) => shareName(payOf(store));
+
+const byPerson = (rows) => groupBy(rows, (row) => row.user_id);
+
+export const pricesByEntry = (lines) => {
+  const linesOf = groupBy(
+    lines.filter((line) => isWork(line) && line.standing !== false),
+    (line) => line.source_id,
+  );
+  return (entryId) => priceFrom(linesOf.get(entryId));
+};
+
+/**
+ * Prices weeks from `loadWeeks` and stores what differs. Their people's ledgers must be locked.
+ * Returns functions that give an entry's price `before` and `after`.
+ */
+export const storeLines = async (store, weeks) => {
+  const stored = weeks.length ? await storedLinesOf(store, weeks) : [];
+  const priced = weeks.flatMap((week) => priceApproved(week).lines.map((line) => ({ ...line, user_id: week.user_id })));
+  const [storedOf, pricedOf] = [byPerson(stored), byPerson(priced)];
+  const edits = [...byPerson(weeks).keys()].map((userId) =>
+    reconcile(storedOf.get(userId) ?? [], pricedOf.get(userId) ?? []),
+  );
+  const [write, remove] = [edits.flatMap((edit) => edit.write), edits.flatMap((edit) => edit.remove)];
+  if (write.length || remove.length) {
+    await store.sql(
+      SAVE,
+      [write, remove, jobTotalMoves(stored, priced)].map((rows) => JSON.stringify(rows)),
+    );
+    announce(
+      store.actor.company_id,
+      TOPIC.pay,
+      [...write, ...remove].map((line) => line.user_id),
+    );
+  }
+  return { before: pricesByEntry(stored), after: pricesByEntry(priced) };
+};

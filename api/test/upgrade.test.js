@@ -1,0 +1,127 @@
+// What release 0.1.0 stored for a firm with paid, corrected, pending and open entries, and what it answered about them.
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { test } from 'node:test';
+import { fileURLToPath } from 'node:url';
+import { brotliDecompressSync } from 'node:zlib';
+import { parse } from 'csv-parse/sync';
+import { byId, sortBy } from '../../rules/basics/collections.js';
+import { EMBEDDED_ONLY } from './support/database.js';
+import { freshInstall } from './support/process.js';
+import { SimulatedPhone } from './support/simulatedPhone.js';
+
+const fixture = (name) => fileURLToPath(new URL(`./fixtures/firm-0.1.0/${name}`, import.meta.url));
+const { replies, files } = JSON.parse(readFileSync(fixture('answers.json')));
+
+/** `now`, cut down to the fields that `then` had. A rejected entry no longer shows a price, nor an open one a rate. */
+const asThen = (now, then) => {
+  if (Array.isArray(then)) return now.map((item, index) => asThen(item, then[index]));
+  if (!then || typeof then !== 'object') return now;
+  const unpriced = ['rejected', 'open'].includes(then.status) ? ['rate_pence', 'cost_pence'] : [];
+  return Object.fromEntries(
+    Object.keys(then).map((field) => [
+      field,
+      [...unpriced, 'signed_in_at'].includes(field) ? then[field] : asThen(now[field], then[field]),
+    ]),
+  );
+};
+
+// Names with accents used to sort after Z.
+const inOneOrder = (reply) => {
+  if (reply.rows) return { ...reply, rows: sortBy(reply.rows, (row) => row.user_id) };
+  return Array.isArray(reply) ? sortBy(reply, (row) => row.id) : reply;
+};
+
+const checkFiguresAndFiles = async (owner) => {
+  for (const [path, then] of Object.entries(replies))
+    assert.deepEqual(asThen(inOneOrder(await owner.get(path)), inOneOrder(then)), inOneOrder(then), path);
+  for (const [path, then] of Object.entries(files)) {
+    const now = String(await owner.get(path));
+    if (path.startsWith('/pay-runs')) assert.equal(now, then, path);
+    const [rowsNow, rowsThen] = [now, then].map((text) => parse(text, { bom: true }));
+    assert.deepEqual(rowsNow.map((row) => row.slice(0, rowsThen[0].length)).sort(), rowsThen.sort(), path);
+  }
+};
+
+const checkNextRun = async (owner) => {
+  assert.deepEqual(
+    (await owner.get('/pay-runs')).map((run) => run.number),
+    [2, 1],
+  );
+  const run = await owner.post('/pay-runs', { id: randomUUID(), to: '2026-12-31' });
+  assert.deepEqual(
+    run.rows.map((row) => [row.name, row.minutes, row.pay_pence]),
+    [
+      ['Łukasz Wrona', 450, 17_438],
+      ['Will Work', -15, -463],
+    ],
+  );
+  assert.deepEqual((await owner.get('/pay-runs/preview?to=2026-12-31')).rows, []);
+};
+
+const checkOutbox = async (will) => {
+  const phone = new SimulatedPhone(will);
+  phone.stored.set('outbox', readFileSync(fixture('outbox.json'), 'utf8'));
+  phone.restart();
+  await phone.sync();
+  assert.deepEqual(phone.items, []);
+  const entries = await will.get('/clock-entries?from=2026-12-29&to=2026-12-30');
+  assert.deepEqual(
+    entries.map((entry) => [entry.status, entry.minutes, entry.note]),
+    [
+      ['submitted', 270, null],
+      ['submitted', 450, 'Gate code 1234'],
+    ],
+  );
+};
+
+// The job was closed, Nat left, and the supervisor and the working days were changed, all on 6 January 2027.
+const checkThePast = async (owner) => {
+  const { roll } = await owner.get('/where-now?date=2027-01-06');
+  const users = await owner.get('/users');
+  const [gang] = (await owner.get('/gangs')).filter((each) => each.member_ids.length);
+  assert.deepEqual(
+    gang.leads.map((lead) => [byId(users).get(lead.user_id).name, Boolean(lead.to)]),
+    [
+      ['Dee Second', true],
+      ['Sue Lead', false],
+    ],
+  );
+  assert.equal(roll.gangs.find(({ id }) => id === gang.id).stops[0].start_time, '07:00');
+  const before = (await owner.get('/where-now?date=2026-12-19')).roll.gangs.find(({ id }) => id === gang.id);
+  assert.deepEqual(
+    before.stops.map((stop) => [stop.start_time, stop.due]),
+    [
+      ['07:30', false],
+      ['07:30', false],
+    ],
+  );
+  assert.equal(users.find((user) => user.name === 'Nat New').leavings.length, 1);
+};
+
+const checkFirm = async (server) => {
+  const owner = await server.signIn('owner@example.com');
+  await checkFiguresAndFiles(owner);
+  await checkThePast(owner);
+  await checkNextRun(owner);
+  await checkOutbox(await server.signIn('will@example.com'));
+  assert.doesNotMatch(server.output(), /^ +at /m);
+};
+
+test('its backup restores with every figure the same, and nothing is paid again', async (t) => {
+  const install = await freshInstall(t);
+  const { status, output } = await install.run('restore', fixture('firm.backup'));
+  assert.equal(status, 0, output);
+  await checkFirm(await install.start());
+});
+
+test('its embedded database opens with every figure the same, and nothing is paid again', EMBEDDED_ONLY, async (t) => {
+  const install = await freshInstall(t);
+  execFileSync('tar', ['-xf', '-'], {
+    cwd: install.pathOf(),
+    input: brotliDecompressSync(readFileSync(fixture('database.tar.br'))),
+  });
+  await checkFirm(await install.start());
+});

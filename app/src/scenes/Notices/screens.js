@@ -1,0 +1,3 @@
+import { NotificationSettings } from './NotificationSettings';
+
+export default { NotificationSettings: { component: NotificationSettings } };

@@ -1,0 +1,72 @@
+// A stored line also has what pay runs have taken of it, as `taken_minutes` and so on.
+import { groupBy, pick, sum, unique } from '../basics/collections.js';
+import { lacksRate, PAY_BASES } from './terms.js';
+
+/** What a line measures, and so what a run takes. */
+export const AMOUNTS = ['minutes', 'half_days', 'pence', 'premium_pence'];
+
+export const LINE_KEY = ['source_id', 'date', 'kind', 'pct'];
+export const LINE_VALUES = [...AMOUNTS, 'job_id', 'rate_pence', 'description', 'standing'];
+
+const NOTHING = Object.fromEntries(AMOUNTS.map((field) => [field, 0]));
+
+export const isWork = (line) => line.kind in PAY_BASES;
+
+export const isUnpricedLine = (line) => isWork(line) && lacksRate({ basis: line.kind, rate_pence: line.rate_pence });
+
+export const totalPence = (lines) => sum(lines, (line) => line.pence);
+
+/** Lines that agree in `fields`, each group added up into one. */
+export const addUp = (lines, fields) =>
+  [...groupBy(lines, (line) => JSON.stringify(pick(line, fields))).values()].map((alike) => ({
+    ...pick(alike[0], fields),
+    ...Object.fromEntries(AMOUNTS.map((field) => [field, sum(alike, (line) => line[field])])),
+  }));
+
+/** An entry's rate and cost from its lines. Neither is known while it has no lines, or no rate. */
+export const priceFrom = (lines = []) => ({
+  rate_pence: lines[0]?.rate_pence ?? null,
+  cost_pence: lines.length && !lines.some(isUnpricedLine) ? totalPence(lines) : null,
+});
+
+const keyOf = (line) => LINE_KEY.map((field) => line[field]).join(' ');
+
+/**
+ * What to write and what to delete, so that `stored` become `priced`.
+ * A line that has gone is kept, empty, for as long as a run has something of it to take back.
+ */
+export const reconcile = (stored, priced) => {
+  const storedByKey = new Map(stored.map((line) => [keyOf(line), line]));
+  const pricedKeys = new Set(priced.map(keyOf));
+  const inRuns = new Set(stored.filter((line) => line.corrects && isWork(line)).map((line) => line.source_id));
+  const gone = stored.filter((line) => !pricedKeys.has(keyOf(line)));
+  const wasTaken = (line) => AMOUNTS.some((field) => line[`taken_${field}`]);
+
+  const wanted = [
+    ...priced.map((line) => ({ ...line, standing: true, corrects: inRuns.has(line.source_id) })),
+    ...gone.filter(wasTaken).map((line) => ({ ...line, ...NOTHING, job_id: null, standing: false })),
+  ];
+  const differs = (line) => LINE_VALUES.some((field) => line[field] !== storedByKey.get(keyOf(line))?.[field]);
+  return { write: wanted.filter(differs), remove: gone.filter((line) => !wasTaken(line)) };
+};
+
+const labourOf = (lines) => ({
+  approved_minutes: sum(lines, (line) => line.minutes),
+  labour_pence: totalPence(lines),
+  premium_pence: sum(lines, (line) => line.premium_pence),
+  unpriced_minutes: sum(lines.filter(isUnpricedLine), (line) => line.minutes),
+});
+
+export const JOB_TOTALS = Object.keys(labourOf([]));
+
+/** How far each job's totals move when `before` are replaced by `after`. */
+export const jobTotalMoves = (before, after) => {
+  const [was, is] = [before, after].map((lines) => groupBy(lines, (line) => line.job_id));
+  return unique([...was.keys(), ...is.keys()])
+    .filter(Boolean)
+    .map((jobId) => {
+      const [old, fresh] = [labourOf(was.get(jobId) ?? []), labourOf(is.get(jobId) ?? [])];
+      return { job_id: jobId, ...Object.fromEntries(JOB_TOTALS.map((total) => [total, fresh[total] - old[total]])) };
+    })
+    .filter((move) => JOB_TOTALS.some((total) => move[total]));
+};

@@ -1,0 +1,38 @@
+// How much of a day is paid, before any question of the rate.
+import { clamp, sortBy, sum } from '../basics/collections.js';
+import { minuteOf } from '../basics/time.js';
+
+/** Minutes before the time due come off, if the day's first clock-in was within the allowance and no approver set it. */
+const earlyMinutesOf = (entry, first, dueAt, allowance) => {
+  if (!dueAt || first.start_edited || minuteOf(dueAt) - minuteOf(first.in_at) > allowance) return 0;
+  return clamp(minuteOf(dueAt) - minuteOf(entry.in_at), 0, entry.minutes);
+};
+
+const restTaken = (entries) => {
+  const gaps = entries
+    .slice(1)
+    .map((entry, index) => Math.max(0, minuteOf(entry.in_at) - minuteOf(entries[index].out_at)));
+  return sum(entries, (entry) => entry.break_minutes) + sum(gaps, (gap) => gap);
+};
+
+// Never more than the day is over its threshold, so that a longer day never pays less.
+const standardBreakDue = (entries, worked, standard) => {
+  if (!standard || entries.some((entry) => entry.break_waived)) return 0;
+  return Math.max(0, Math.min(standard.minutes - restTaken(entries), worked - standard.after_minutes));
+};
+
+/** For one day's entries in time order: { entry, minutes, early_minutes, standard_break_minutes }. */
+export const paidTimeOf = (entries, rules, dueAt) => {
+  const stints = entries.map((entry) => {
+    const early = earlyMinutesOf(entry, entries[0], dueAt, rules.early_minutes);
+    return { entry, minutes: entry.minutes - early, early_minutes: early, standard_break_minutes: 0 };
+  });
+  const worked = sum(stints, (stint) => stint.minutes);
+  let owed = standardBreakDue(entries, worked, rules.standard_break);
+  for (const stint of sortBy(stints, (each) => -each.minutes)) {
+    stint.standard_break_minutes = Math.min(owed, stint.minutes);
+    stint.minutes -= stint.standard_break_minutes;
+    owed -= stint.standard_break_minutes;
+  }
+  return stints;
+};

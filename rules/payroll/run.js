@@ -1,0 +1,59 @@
+// A run takes the difference between the lines as they stand and what earlier runs took, so nothing is paid twice.
+import { groupBy, pick, sortBy, sum, unique } from '../basics/collections.js';
+import { addUp, AMOUNTS, isWork, totalPence } from '../pay/lines.js';
+
+/** Lines that agree in these make one part of a person's pay. */
+export const PART = ['kind', 'pct', 'rate_pence', 'description', 'correction'];
+
+const KINDS_IN_ORDER = ['hour', 'day', 'price', 'extra', 'absence'];
+
+export const holdsSomething = (item) => AMOUNTS.some((field) => item[field]);
+
+/** What a run would take of a stored line, or of several added together. */
+export const untakenOf = (line) => ({
+  ...line,
+  ...Object.fromEntries(AMOUNTS.map((field) => [field, line[field] - line[`taken_${field}`]])),
+  correction: line.corrects,
+});
+
+/** A run's items. An entry that has only moved to another date makes none. */
+export const itemsFor = (lines) => {
+  const identity = (line) => [line.source_id, line.kind, line.pct, isWork(line) ? '' : line.date].join(' ');
+  return [...groupBy(lines.map(untakenOf), identity).values()]
+    .map((alike) => ({ ...(alike.find((line) => line.standing) ?? alike[0]), ...addUp(alike, [])[0] }))
+    .filter(holdsSomething);
+};
+
+export const partsOf = (items) =>
+  sortBy(
+    addUp(items, PART).filter(holdsSomething),
+    (part) => Boolean(part.correction),
+    (part) => KINDS_IN_ORDER.indexOf(part.kind),
+    (part) => part.pct,
+    (part) => part.rate_pence,
+    (part) => part.description,
+  );
+
+const rowFor = (person, items) => ({
+  user_id: person.id,
+  ...pick(person, ['name', 'payroll_number', 'cis_status']),
+  minutes: sum(items, (item) => item.minutes),
+  rates_pence: sortBy(
+    unique(items.map((item) => item.rate_pence)).filter((rate) => rate !== null),
+    (rate) => rate,
+  ),
+  pay_pence: totalPence(items),
+  corrections_pence: totalPence(items.filter((item) => item.correction)),
+  parts: partsOf(items),
+});
+
+/** A row for each of `people`, in their order, who has any items. */
+export const rowsFor = (people, items) => {
+  const itemsOf = groupBy(items, (item) => item.user_id);
+  return people.filter((person) => itemsOf.has(person.id)).map((person) => rowFor(person, itemsOf.get(person.id)));
+};
+
+export const totalsOf = (rows) => ({
+  minutes: sum(rows, (row) => row.minutes),
+  pay_pence: sum(rows, (row) => row.pay_pence),
+});

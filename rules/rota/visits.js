@@ -1,0 +1,20 @@
+// A visit is a gang at a job between two dates. The API and the tables call it an assignment.
+import { sortBy } from '../basics/collections.js';
+
+export const TASKS = ['erect', 'adapt', 'strike', 'other'];
+
+const NIGHTS_START = '16:00';
+
+export const isNightStart = (time) => time >= NIGHTS_START;
+
+/** What is left of a longer visit after a change is still expected on working days only. */
+export const isExpectedAnyDay = (visit) => visit.from === visit.to && !visit.part_of_longer;
+
+export const inStopOrder = (visits) =>
+  sortBy(
+    visits,
+    (visit) => visit.stop_order,
+    (visit) => visit.start_time ?? '',
+    (visit) => visit.job_id,
+    (visit) => visit.id,
+  );

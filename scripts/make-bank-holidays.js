@@ -1,0 +1,23 @@
+// Writes the server's table of bank holidays from date-holidays, which is too large to ship or to keep in memory.
+import { writeFileSync } from 'node:fs';
+import Holidays from 'date-holidays';
+import { weekday } from '../rules/basics/time.js';
+
+const STATES = { england: 'ENG', scotland: 'SCT', northern_ireland: 'NIR' };
+const YEARS = Array.from({ length: 80 }, (_, index) => 2020 + index);
+const NOT_IN_LIBRARY = { scotland: { '2026-06-15': 'World Cup bank holiday' } };
+
+// A holiday that falls at a weekend is listed twice. Only its substitute is the bank holiday.
+const holidaysOf = (state) => {
+  const source = new Holidays('GB', state);
+  return YEARS.flatMap((year) => source.getHolidays(year))
+    .filter((holiday) => holiday.type === 'public')
+    .map((holiday) => [holiday.date.slice(0, 10), holiday.name])
+    .filter(([date]) => weekday(date) <= 5);
+};
+
+const table = Object.entries(STATES).map(([nation, state]) => [
+  nation,
+  { ...Object.fromEntries(holidaysOf(state)), ...NOT_IN_LIBRARY[nation] },
+]);
+writeFileSync('api/src/services/rota/bankHolidays.json', JSON.stringify(Object.fromEntries(table)));
