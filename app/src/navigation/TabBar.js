@@ -1,39 +1,57 @@
+import { Platform } from 'react-native';
 import styled from 'styled-components/native';
 import { Tap } from '../components/Tap';
 import { PageTitle, Strong, Tiny } from '../components/Type';
 import { colours, sizes } from '../utils/theme';
 import { TABS } from './tabs';
 
-/** Along the bottom of a phone, and down the side of a wide screen. */
-export const TabBar = ({ state, navigation, insets, wide }) => {
+const SIDE_PADDING = 12;
+
+// Only a browser knows `aria-current`, and it does not allow `aria-selected` on a link.
+const currentMark = (isCurrent) =>
+  Platform.OS === 'web' ? { 'aria-current': isCurrent && 'page' } : { 'aria-selected': isCurrent };
+
+const clearOf = (insets, wide) =>
+  wide
+    ? {
+        width: sizes.sideBar + insets.left,
+        paddingTop: SIDE_PADDING + insets.top,
+        paddingLeft: SIDE_PADDING + insets.left,
+        paddingBottom: insets.bottom,
+      }
+    : { paddingLeft: insets.left, paddingRight: insets.right, paddingBottom: insets.bottom };
+
+/** Along the bottom of a phone, and down the side of a wide screen. A screen with `tabBarHidden` is left out. */
+export const TabBar = ({ state, descriptors, navigation, insets, wide }) => {
   // A tab's own stack hears this event, and goes back to its first screen if the tab is already open.
   const open = (route, isCurrent) => {
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
     if (!isCurrent) navigation.navigate(route.name);
   };
   const [Bar, Item] = wide ? [SideBar, SideItem] : [BottomBar, BottomItem];
+  const shown = state.routes.filter((route) => !descriptors[route.key].options.tabBarHidden);
   return (
-    <Bar role="navigation" style={{ paddingBottom: insets.bottom }}>
+    <Bar role="navigation" style={clearOf(insets, wide)}>
       {wide && (
         <Brand role="none" aria-level={undefined} tone="good">
           Putlog
         </Brand>
       )}
-      {state.routes.map((route, index) => {
-        const { name, Icon } = TABS[index];
-        const isCurrent = state.index === index;
+      {shown.map((route) => {
+        const { name, label = name, Icon } = TABS.find((tab) => route.name === `${tab.name}Tab`);
+        const isCurrent = state.routes[state.index].key === route.key;
         const tone = isCurrent ? 'good' : 'muted';
         return (
           <Item
             key={route.key}
             role="link"
-            aria-label={name}
-            aria-current={isCurrent && 'page'}
+            aria-label={label}
+            {...currentMark(isCurrent)}
             $on={isCurrent}
             onPress={() => open(route, isCurrent)}
           >
             <Icon size={24} color={colours[tone]} strokeWidth={isCurrent ? 2.6 : 1.8} />
-            {wide ? <Strong tone={tone}>{name}</Strong> : <Tiny tone={tone}>{name.toUpperCase()}</Tiny>}
+            {wide ? <Strong tone={tone}>{label}</Strong> : <Tiny tone={tone}>{label.toUpperCase()}</Tiny>}
           </Item>
         );
       })}
@@ -59,8 +77,7 @@ const BottomItem = styled(Tap)`
 `;
 
 const SideBar = styled.View`
-  width: ${sizes.sideBar}px;
-  padding: 12px;
+  padding: ${SIDE_PADDING}px;
   gap: 4px;
   background-color: ${colours.card};
 `;
