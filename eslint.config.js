@@ -11,7 +11,14 @@ const APP_LAYERS = ['navigation', 'scenes', 'queries', 'services', 'utils'];
 const above = (layers, layer) => layers.slice(0, layers.indexOf(layer));
 
 const DEVICE_LIBRARIES = {
-  group: ['react-native-*', '@react-native-*/*', '@sentry/*', '!react-native-svg', '!react-native-safe-area-context'],
+  group: [
+    'react-native-*',
+    '@react-native-*/*',
+    '@sentry/*',
+    '!react-native-svg',
+    '!react-native-calendars',
+    '!react-native-safe-area-context',
+  ],
   message: 'Reach device libraries through an adapter in services/device.',
 };
 

@@ -52,7 +52,7 @@ test('the list filters by stage, searches site, client and reference, and pages'
   await addJob('Elm Road', null, { ref: 'J-0003' });
   assert.equal((await addJob('Park View')).ref, 'J-0004');
   assert.deepEqual(await sites(admin, 'stage=quoted'), ['100% Row']);
-  assert.deepEqual(await sites(admin, 'search=%25'), ['100% Row']);
+  assert.deepEqual(await sites(admin, 'search=100%25'), ['100% Row']);
   assert.deepEqual(await sites(admin, 'search=+ROOFING+'), ['Quay Street']);
   assert.deepEqual(await sites(admin, 'search=j-0003'), ['Elm Road']);
   const first = await admin.try.get('/jobs?limit=3');

@@ -42,3 +42,12 @@ const NAME_ORDER = new Intl.Collator('en-GB', { numeric: true });
 /** As people expect, whatever the case or the accents: Adam, dave, Éamon, Łukasz, Zoe. */
 export const sortByName = (items, nameOf = (item) => item.name) =>
   [...items].sort((a, b) => NAME_ORDER.compare(nameOf(a), nameOf(b)));
+
+const inKeyOrder = (key, value) => {
+  if (!value || typeof value !== 'object' || Array.isArray(value)) return value;
+  const given = Object.entries(value).filter(([, each]) => each !== null);
+  return Object.fromEntries(sortBy(given, ([name]) => name));
+};
+
+/** A text that is the same for the same content, whatever the order of keys, and whether a null is given or left out. */
+export const contentOf = (value) => JSON.stringify(value ?? null, inKeyOrder);

@@ -3,7 +3,7 @@ import isEmail from 'validator/lib/isEmail.js';
 import * as z from 'zod';
 import { LIMITS } from './limits.js';
 import { pounds } from './money.js';
-import { toInstant } from './time.js';
+import { addDays, today, toInstant } from './time.js';
 import { isUtr, tidyUtr } from './utr.js';
 
 const EXPECTED = {
@@ -61,6 +61,19 @@ const inOurCentury = (value) => value >= '2000' && value < '2100';
 const CENTURY = 'Use a date between 2000 and 2099.';
 
 export const date = z.iso.date(unlessMissing('Use a real date, written as YYYY-MM-DD.')).refine(inOurCentury, CENTURY);
+
+const DAYS_AHEAD = 31;
+
+/** The date of something done or paid. One far ahead is a mistyped year, and would miss its return or its report. */
+export const recordDate = date.refine(
+  (value) => value <= addDays(today(), DAYS_AHEAD),
+  `That is more than ${DAYS_AHEAD} days ahead. Check the date and its year.`,
+);
+export const dateSoFar = date.refine(
+  (value) => value <= today(),
+  'That day has not come yet. Check the date and its year.',
+);
+
 export const time = z.iso.time({ precision: -1, ...unlessMissing('Use a time written as HH:MM.') });
 
 const INSTANT = unlessMissing('Use a real date and time with its offset, such as 2027-01-05T07:30:00Z.');

@@ -1,6 +1,17 @@
 // Readers for what people type into fields. Each returns the clean value or refuses with the cause.
+import { sortBy } from './collections.js';
 import { invalid } from './refusal.js';
-import { addDays, instantsAt, isSummerTime, londonDate, londonInstant, londonTime, today, toMs } from './time.js';
+import {
+  addDays,
+  daysBetween,
+  instantsAt,
+  isSummerTime,
+  londonDate,
+  londonInstant,
+  londonTime,
+  today,
+  toMs,
+} from './time.js';
 
 const pad = (number) => String(number).padStart(2, '0');
 
@@ -62,20 +73,33 @@ const NEARBY_DAYS = new Map([
   ['tomorrow', 1],
 ]);
 
-/** Day first, as in Britain. With no year, this year. */
-export const readDate = (text, now = today()) => {
+const exists = (date) => new Date(date).toJSON()?.slice(0, 10) === date;
+
+/** The dates that the text could mean: one if it has a year, or else that day last year, this year and next. */
+const datesMeant = (text, now) => {
   const plain = text.trim().toLowerCase();
-  if (NEARBY_DAYS.has(plain)) return addDays(now, NEARBY_DAYS.get(plain));
+  if (NEARBY_DAYS.has(plain)) return [addDays(now, NEARBY_DAYS.get(plain))];
   const dayFirst = plain
     .replace(/^(\d{4})[-/](\d\d?)[-/](\d\d?)$/, '$3/$2/$1')
     .replace(/^(mon|tue|wed|thu|fri|sat|sun)[a-z]*,?\s+/, '');
   const match = /^(\d\d?)(?:st|nd|rd|th)?[\s/.-]+(\d\d?|[a-z]{3,})(?:[\s/.,-]+(\d{4}|\d\d))?$/.exec(dayFirst);
   if (!match) throw invalid('Type a date such as 5/1/27 or 5 Jan 2027.');
   const month = Number(match[2]) || MONTHS.findIndex((name) => name.startsWith(match[2])) + 1;
-  const date = `${match[3]?.padStart(4, '20') ?? now.slice(0, 4)}-${pad(month)}-${pad(match[1])}`;
-  if (new Date(date).toJSON()?.slice(0, 10) !== date)
-    throw invalid('There is no such date. Put the day first, then the month.');
-  return date;
+  const thisYear = Number(now.slice(0, 4));
+  const years = match[3] ? [match[3].padStart(4, '20')] : [thisYear - 1, thisYear, thisYear + 1];
+  const dates = years.map((year) => `${year}-${pad(month)}-${pad(match[1])}`).filter(exists);
+  if (!dates.length) throw invalid('There is no such date. Put the day first, then the month.');
+  return dates;
+};
+
+/** Day first, as in Britain. With no year it is the nearest such date, so "28/12" in January is last December. */
+export const readDate = (text, now = today()) =>
+  sortBy(datesMeant(text, now), (date) => Math.abs(daysBetween(now, date)))[0];
+
+/** With no year it is the next such date. */
+export const readExpiry = (text, now = today()) => {
+  const dates = datesMeant(text, now);
+  return dates.find((date) => date >= now) ?? dates.pop();
 };
 
 const splitZone = (text) => {

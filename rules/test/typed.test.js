@@ -4,6 +4,7 @@ import * as fields from '../basics/fields.js';
 import {
   readCoordinates,
   readDate,
+  readExpiry,
   readFinish,
   readInstant,
   readMoney,
@@ -54,6 +55,17 @@ test('dates are day first', () => {
   ]);
   assertRefuses(read, /no such date/, ['29/2/27', '1/13/27', '0/1/27']);
   assertRefuses(read, /Type a date/, ['', '5', 'soon']);
+});
+
+test('a date with no year is the nearest, and an expiry the next', () => {
+  assertReads((text) => readDate(text, '2027-01-06'), '2026-12-28', ['28/12', '28 Dec']);
+  assert.equal(readDate('3/1', '2026-12-28'), '2027-01-03');
+  assert.equal(readDate('1 June', '2027-01-06'), '2027-06-01');
+  assert.equal(readDate('29/2', '2028-03-10'), '2028-02-29');
+  assert.equal(readExpiry('28/12', '2027-01-06'), '2027-12-28');
+  assert.equal(readExpiry('6/1', '2027-01-06'), '2027-01-06');
+  assert.equal(readExpiry('5/1', '2027-01-06'), '2028-01-05');
+  assert.equal(readExpiry('5/1/27', '2027-01-06'), '2027-01-05');
 });
 
 test('a time in the skipped or the repeated hour names its cause, and reads back once its zone is given', () => {

@@ -9,13 +9,15 @@ import { profitOfJob, profitReport } from '../services/jobs/profit.js';
 
 const WRITE = { who: OFFICE, changes: [TOPIC.costs] };
 
+const amend = ({ store, body }) => changeCost(store, body.id, body);
+
 export default [
   route(
     'GET /jobs/:id/costs',
     { who: OFFICE, query: z.object(paging), summary: 'A job’s costs, latest first' },
     ({ store, params, query }) => listCosts(store, params.id, query),
   ),
-  route('POST /jobs/:id/costs', { ...WRITE, body: newCost, summary: 'Add a cost' }, ({ store, params, body }) =>
+  route('POST /jobs/:id/costs', { ...WRITE, body: newCost, amend, summary: 'Add a cost' }, ({ store, params, body }) =>
     addCost(store, params.id, body),
   ),
   route('PUT /costs/:id', { ...WRITE, body: costChange, summary: 'Correct a cost' }, ({ store, params, body }) =>

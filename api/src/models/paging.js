@@ -1,3 +1,4 @@
+import { sortBy, sortByName } from '../../../rules/basics/collections.js';
 import { invalid } from '../../../rules/basics/refusal.js';
 
 export class Page {
@@ -30,4 +31,16 @@ export const readCursor = (cursor, keys) => {
     // Refused below, like any other cursor that is not ours.
   }
   throw invalid('That cursor did not come from this list.', 'cursor');
+};
+
+const NAME_KEYS = ['name', 'id'];
+
+/** One page of all these { id, name } rows. */
+export const pageInNameOrder = (rows, { limit, cursor }) => {
+  const [name, id] = cursor ? readCursor(cursor, NAME_KEYS) : [];
+  // The last row given may since have gone or been renamed, so a stand-in marks its place.
+  const mark = cursor ? [{ id, name }] : [];
+  const inOrder = sortByName(sortBy([...rows, ...mark], (row) => row.id));
+  const start = inOrder.indexOf(mark[0]) + 1;
+  return pageOf(inOrder.slice(start, start + limit + 1), limit, NAME_KEYS);
 };

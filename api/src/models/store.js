@@ -1,17 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { literal, Op } from 'sequelize';
-import { pick } from '../../../rules/basics/collections.js';
+import { byId, pick } from '../../../rules/basics/collections.js';
 import { notFound } from '../../../rules/basics/refusal.js';
+import { searchPatterns } from '../../../rules/basics/search.js';
 import { nowInstant } from '../../../rules/basics/time.js';
 import { sequelize, sql } from '../db/connection.js';
 import { recordAuditEvents } from './audit.js';
-import { pageOf, readCursor } from './paging.js';
+import { pageInNameOrder, pageOf, readCursor } from './paging.js';
 
-/** A `where` for rows with `search` anywhere in one of `columns`, in any case. */
-export const matching = (search, columns) =>
-  search
-    ? { [Op.or]: columns.map((column) => ({ [column]: { [Op.iLike]: `%${search.replace(/[\\%_]/g, '\\$&')}%` } })) }
-    : {};
+/** A `where` for rows whose `columns` hold every word of `search`, as `matcherFor` would find them. */
+export const matching = (search, columns) => {
+  const text = `concat_ws(chr(10), "${columns.join('", "')}")`;
+  return { [Op.and]: searchPatterns(search).map((pattern) => literal(`${text} ~ ${sequelize.escape(pattern)}`)) };
+};
 
 /** One table, as one company sees it. Rows are plain objects, and every write leaves an audit event. */
 class CompanyTable {
@@ -41,6 +42,7 @@ class CompanyTable {
 
   /** `by` are columns that are never null. `without` are columns to leave unread. */
   async page(where, { limit, cursor }, { by, descending = false, without = [] }) {
+    if (by[0] === 'name') return this.pageByName(where, { limit, cursor });
     const keys = [...by, 'id'];
     const values = cursor && readCursor(cursor, keys).map((value) => sequelize.escape(value));
     const after = values ? literal(`("${keys.join('", "')}") ${descending ? '<' : '>'} (${values.join(', ')})`) : {};
@@ -50,6 +52,13 @@ class CompanyTable {
       { attributes: { exclude: without }, order, limit: limit + 1 },
     );
     return pageOf(rows, limit, keys);
+  }
+
+  // The two databases order text differently, and neither as people expect, so names are put in order here.
+  async pageByName(where, paging) {
+    const page = pageInNameOrder(await this.all(where, { attributes: ['id', 'name'] }), paging);
+    const whole = byId(await this.all({ id: page.rows.map((row) => row.id) }));
+    return page.withRows(page.rows.map((row) => whole.get(row.id)).filter(Boolean));
   }
 
   async create(values) {

@@ -1,11 +1,12 @@
 // Every read names the topics that it depends on. A write, or word from the server, refetches the reads on screen for those topics.
 import { keepPreviousData, QueryClient, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
-import { request, write } from '../services/api';
+import { useEffect, useMemo, useState } from 'react';
+import { request } from '../services/api';
 import { withQuery } from '../services/http.js';
 import { outboxOf } from '../services/outbox';
 import { useSession } from '../services/session';
 import { cacheOf } from '../services/stored';
+import { createWriter } from '../services/writer';
 import { useOnScreen } from '../utils/useOnScreen';
 
 const PAGE = 50;
@@ -68,16 +69,17 @@ export const useList = (path, { query, topics, whole, keep, ...options }) => {
     subscribed: useOnScreen(),
     ...options,
   });
-  const { data, error, hasNextPage, isFetching, isPlaceholderData, fetchNextPage, refetch } = list;
+  const { data, dataUpdatedAt, error, hasNextPage, isFetching, isPlaceholderData, fetchNextPage, refetch } = list;
   useEffect(() => {
     if (whole && hasNextPage && !isFetching && !error) fetchNextPage();
   }, [whole, hasNextPage, isFetching, error, fetchNextPage]);
   const rows = useMemo(() => data?.pages.flatMap((page) => page.data) ?? [], [data]);
-  return { data, rows, error, hasNextPage, isFetching, isPlaceholderData, fetchNextPage, refetch };
+  return { url, data, dataUpdatedAt, rows, error, hasNextPage, isFetching, isPlaceholderData, fetchNextPage, refetch };
 };
 
-/** Returns `(method, path, body) => data`. Reads of `topics` are refetched afterwards, whatever the outcome. */
+/** Returns `(method, path, body) => data` (see `createWriter`). Reads of `topics` are refetched afterwards, whatever the outcome. */
 export const useWrite = (...topics) => {
   const client = useQueryClient();
+  const [write] = useState(() => createWriter(request));
   return (method, path, body) => write(method, path, body).finally(() => refetchTopics(client, topics));
 };

@@ -1,8 +1,8 @@
-import { v4 as uuid } from 'uuid';
 import { create } from 'zustand';
 import { Refusal, signedOut } from '../../../rules/basics/refusal.js';
-import { callApi, isFinal, NoSignal } from './http.js';
+import { callApi, NoSignal } from './http.js';
 import { ownerOf, tokenOf, updateSession, useSession } from './session';
+import { createWriter } from './writer';
 
 /** Whether the last request reached the server. */
 export const useOnline = create(() => true);
@@ -34,18 +34,5 @@ export const request = (path, { owner, ...options } = {}) =>
 export const requestSignedOut = async (path, body) =>
   (await callApi(useSession.getState().server + path, { method: 'POST', body })).data;
 
-const unanswered = new Map();
-
-/** A write that needs the server now. If its reply is lost, saving the same thing again reuses the key, so it still acts once. */
-export const write = async (method, path, body) => {
-  const [target, content] = [`${method} ${path}`, JSON.stringify(body ?? null)];
-  if (unanswered.get(target)?.content !== content) unanswered.set(target, { content, key: uuid() });
-  try {
-    const { data } = await request(path, { method, body, key: unanswered.get(target).key });
-    unanswered.delete(target);
-    return data;
-  } catch (error) {
-    if (isFinal(error)) unanswered.delete(target);
-    throw error;
-  }
-};
+/** For the account's own writes. A screen has a writer of its own, from `useWrite`. */
+export const write = createWriter(request);

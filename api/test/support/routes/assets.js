@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addDocument, addVan, inDays, uploadFor } from '../fleet.js';
 import { at } from '../hours.js';
-import { APPROVERS, OFFICE } from './who.js';
+import { APPROVERS, OFFICE, SIGNED_IN } from './who.js';
 
 const DATE = '2025-02-03';
 const page = { limit: 200, cursor: '' };
@@ -44,6 +44,7 @@ const anIssue = (more) => async (firm) => ({
 });
 
 export default {
+  'POST /writes/settle': [SIGNED_IN, () => ({ body: { key: randomUUID() } })],
   'GET /vehicles': [APPROVERS, () => ({ query: page })],
   'GET /vehicles/:id': [APPROVERS, aVan()],
   'POST /vehicles': [OFFICE, () => ({ body: { id: randomUUID(), ...vanFields() } })],

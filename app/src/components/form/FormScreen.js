@@ -1,55 +1,67 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { getIn } from 'formik';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { warnBeforeUnload } from '../../services/device/leaving';
-import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { ask } from '../prompts';
 import { Screen } from '../Screen';
 import { FormContext } from './context';
+import { noticeFor } from './notices';
 import { useForm } from './useForm';
 
-const DISCARD = {
-  title: 'Leave without saving?',
-  message: 'What you typed will be lost.',
-  yes: 'Leave',
-  no: 'Keep editing',
-  danger: true,
+const LEAVE = { yes: 'Leave', no: 'Keep editing', danger: true };
+const DISCARD = { ...LEAVE, title: 'Leave without saving?', message: 'What you typed will be lost.' };
+const LEAVE_IN_DOUBT = {
+  ...LEAVE,
+  title: 'Leave without knowing if it saved?',
+  message: 'When you have signal, look for it before you enter it again.',
 };
 
 /**
  * A screen that is one form (see `useForm`). Save is in the header, unless `submitLabel` names a big button instead.
  * After `onSave`, it goes back, or calls `onSaved` with the result.
+ * `remove` is { label, question, onRemove }: a button that asks, removes the record and goes back.
  */
-export const FormScreen = ({ title, submitLabel, onSave, onSaved, footer, children, ...options }) => {
+export const FormScreen = ({ title, submitLabel, onSave, onSaved, remove, footer, children, ...options }) => {
   const navigation = useNavigation();
-  const saved = useRef(false);
+  const finished = useRef(false);
+  const [removing, setRemoving] = useState(false);
   const form = useForm({
     ...options,
     onSave: async (...values) => {
       const result = await onSave(...values);
-      saved.current = true;
+      finished.current = true;
       (onSaved ?? (() => navigation.goBack()))(result);
     },
   });
-  usePreventRemove(form.isChanged, async ({ data }) => {
-    if (saved.current || (await ask(DISCARD))) navigation.dispatch(data.action);
-  });
-  useEffect(() => (form.isChanged ? warnBeforeUnload() : undefined), [form.isChanged]);
 
-  // A wrong field may be scrolled out of sight, so it is also named at the top.
-  const wrong = [...form.fields].filter(([name]) => getIn(form.errors, name)).map(([, field]) => `“${field.label}”`);
-  const complaint = form.failure ?? (wrong.length > 0 && `Check ${wrong.join(', ')}.`);
+  const confirmRemove = async () => {
+    if (!(await ask({ yes: 'Remove', danger: true, ...remove.question }))) return;
+    setRemoving(true);
+    await remove.onRemove().catch((error) => {
+      setRemoving(false);
+      throw error;
+    });
+    finished.current = true;
+    navigation.goBack();
+  };
+
+  const isInDoubt = form.lostReply === 'unknown';
+  const hasUnsaved = (form.isChanged || isInDoubt) && !form.removed;
+  usePreventRemove(hasUnsaved, async ({ data }) => {
+    if (finished.current || (await ask(isInDoubt ? LEAVE_IN_DOUBT : DISCARD))) navigation.dispatch(data.action);
+  });
+  useEffect(() => (hasUnsaved ? warnBeforeUnload() : undefined), [hasUnsaved]);
 
   return (
     <FormContext.Provider value={form}>
       <Screen
         title={title}
         action={!submitLabel && { label: 'Save', onPress: form.submit }}
-        pinned={complaint && <Banner role="alert" tone="danger" title="Not saved" message={complaint} />}
+        pinned={!removing && noticeFor(form, { nameFields: true })}
       >
         {typeof children === 'function' ? children(form) : children}
         {Boolean(submitLabel) && <Button label={submitLabel} onPress={form.submit} />}
+        {Boolean(remove) && !form.removed && <Button label={remove.label} look="danger" onPress={confirmRemove} />}
         {footer}
       </Screen>
     </FormContext.Provider>

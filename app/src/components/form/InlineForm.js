@@ -1,6 +1,6 @@
 import { Button } from '../Button';
-import { Banner } from '../Banner';
 import { FormContext } from './context';
+import { noticeFor } from './notices';
 import { useForm } from './useForm';
 
 /** A short form inside a screen or a sheet (see `useForm`), with its own button. */
@@ -9,7 +9,7 @@ export const InlineForm = ({ submitLabel, children, ...options }) => {
   return (
     <FormContext.Provider value={form}>
       {typeof children === 'function' ? children(form) : children}
-      {Boolean(form.failure) && <Banner role="alert" tone="danger" message={form.failure} />}
+      {noticeFor(form)}
       <Button label={submitLabel} onPress={form.submit} />
     </FormContext.Provider>
   );

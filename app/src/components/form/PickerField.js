@@ -1,6 +1,9 @@
 import { ChevronDown } from 'lucide-react-native';
 import { useState } from 'react';
 import styled from 'styled-components/native';
+import { groupBy } from '../../../../rules/basics/collections.js';
+import { matcherFor } from '../../../../rules/basics/search.js';
+import { dotted } from '../../utils/format';
 import { colours, sizes } from '../../utils/theme';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
@@ -14,8 +17,18 @@ import { useBinding } from './context';
 import { Box } from './Field';
 import { Labelled } from './Labelled';
 
+// Namesakes are listed with their `more`, and named with all that tells them apart once chosen.
+const tellApart = (options) => {
+  const withTitle = groupBy(options, (option) => option.title);
+  return options.map((option) => {
+    if (withTitle.get(option.title).length === 1) return { ...option, name: option.title };
+    const detail = dotted(option.detail, option.more);
+    return { ...option, detail, name: detail ? `${option.title} (${detail})` : option.title };
+  });
+};
+
 /**
- * Chooses from a long list. `options` are { id, title, detail? }, and `list` is the query that they came from.
+ * Chooses from a long list. `options` are { id, title, detail?, more? }, and `list` is the query that they came from.
  * With `onSearch` the server does the searching. `many` makes the value an array; `optional` lets a second tap clear it.
  */
 export const PickerField = ({
@@ -23,7 +36,7 @@ export const PickerField = ({
   label,
   hint,
   list,
-  options,
+  options: given,
   onSearch,
   onPick,
   many,
@@ -31,12 +44,18 @@ export const PickerField = ({
   initialTitle,
   emptyMessage,
 }) => {
-  const { value, error, change } = useBinding(name, label);
+  const options = tellApart(given);
+  const namesOf = (ids) =>
+    options
+      .filter((option) => [ids].flat().includes(option.id))
+      .map((option) => option.name)
+      .join(', ');
+  const { value, error, change } = useBinding(name, label, null, (ids) => namesOf(ids) || 'something else');
   const [search, setSearch] = useState(null);
   const [lastTitle, setLastTitle] = useState(initialTitle);
   const chosen = [value ?? []].flat();
-  const titles = options.filter((option) => chosen.includes(option.id)).map((option) => option.title);
-  const summary = titles.join(', ') || (chosen.length && lastTitle) || 'Choose…';
+  const matches = matcherFor(search);
+  const summary = namesOf(chosen) || (chosen.length && lastTitle) || 'Choose…';
 
   const searchFor = (text) => {
     setSearch(text);
@@ -44,7 +63,7 @@ export const PickerField = ({
   };
   const choose = (option, ticked) => {
     if (many) return change(ticked ? [...chosen, option.id] : chosen.filter((id) => id !== option.id));
-    setLastTitle(option.title);
+    setLastTitle(option.name);
     onPick?.(option.id);
     change(ticked || !optional ? option.id : null);
     return searchFor(null);
@@ -67,23 +86,20 @@ export const PickerField = ({
           </Padded>
           <PagedList
             list={list}
-            rows={
-              onSearch
-                ? options
-                : options.filter((option) => option.title.toLowerCase().includes(search.trim().toLowerCase()))
-            }
+            rows={onSearch ? options : options.filter((option) => matches(option.title, option.detail))}
+            search={search}
             extraData={value}
             empty={{
               title: search ? 'Nothing matches' : 'Nothing to choose from',
               message: search ? null : emptyMessage,
             }}
-            renderRow={({ id, title, detail }) => (
+            renderRow={(option) => (
               <TickRow
-                title={title}
-                detail={detail}
+                title={option.title}
+                detail={option.detail}
                 role={many ? 'checkbox' : 'radio'}
-                ticked={chosen.includes(id)}
-                onChange={(on) => choose({ id, title }, on)}
+                ticked={chosen.includes(option.id)}
+                onChange={(on) => choose(option, on)}
               />
             )}
           />

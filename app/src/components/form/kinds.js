@@ -1,11 +1,26 @@
 import { Platform } from 'react-native';
 import { twoPlaces } from '../../../../rules/basics/money.js';
 import { addDays, today } from '../../../../rules/basics/time.js';
-import { readCoordinates, readDate, readMoney, readNumber, readTime } from '../../../../rules/basics/typed.js';
+import {
+  readCoordinates,
+  readDate,
+  readExpiry,
+  readMoney,
+  readNumber,
+  readTime,
+} from '../../../../rules/basics/typed.js';
 import { dayName } from '../../utils/format';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
 const DIGITS_AND_MARKS = { ...VERBATIM, keyboardType: Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default' };
+
+const DATE = {
+  read: (text) => readDate(text),
+  show: (date) => dayName(date, 'ddd D MMM YYYY'),
+  step: { unit: 'day', by: (date, direction) => (date ? addDays(date, direction) : today()) },
+  calendar: true,
+  input: { ...DIGITS_AND_MARKS, placeholder: 'dd/mm/yy', selectTextOnFocus: true },
+};
 
 /** How each kind of field reads its text, shows its value and, if it has arrows, steps. */
 export const KINDS = {
@@ -21,10 +36,6 @@ export const KINDS = {
   number: { read: readNumber, input: { inputMode: 'decimal' } },
   time: { read: readTime, input: { ...DIGITS_AND_MARKS, placeholder: 'hh:mm' } },
   coordinates: { read: readCoordinates, show: ({ lat, lng }) => `${lat}, ${lng}`, input: DIGITS_AND_MARKS },
-  date: {
-    read: (text) => readDate(text),
-    show: (date) => dayName(date, 'ddd D MMM YYYY'),
-    step: { unit: 'day', by: (date, direction) => (date ? addDays(date, direction) : today()) },
-    input: { ...DIGITS_AND_MARKS, placeholder: 'dd/mm/yy', selectTextOnFocus: true },
-  },
+  date: DATE,
+  expiry: { ...DATE, read: (text) => readExpiry(text) },
 };
