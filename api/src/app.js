@@ -1,10 +1,10 @@
 import express from 'express';
 import helmet from 'helmet';
 import morgan from 'morgan';
-import { LIMITS } from '../../rules/basics/limits.js';
 import { config } from './config.js';
 import { importFolder } from './importFolder.js';
 import { browserApp } from './middleware/browserApp.js';
+import { requestDeadline } from './middleware/deadline.js';
 import { replyWithError, unknownRoute } from './middleware/errors.js';
 import { describeApi } from './middleware/openapi.js';
 import { mount } from './middleware/route.js';
@@ -40,9 +40,9 @@ export const createApp = () => {
   app.set('etag', false);
   app.set('x-powered-by', false);
   if (config.TRUST_PROXY) app.set('trust proxy', Number(config.TRUST_PROXY) || config.TRUST_PROXY);
-  if (config.REQUEST_LOG) app.use(morgan(':method :path :status :response-time[0] ms'));
+  if (config.REQUEST_LOG) app.use(morgan(':date[iso] :method :path :status :response-time[0] ms'));
   app.use(securityHeaders());
-  app.use(express.json({ limit: LIMITS.jsonBytes }));
+  app.use(requestDeadline);
   for (const route of routes) mount(app, route);
   app.get('/openapi.json', (request, response) => response.json(describeApi(routes)));
   app.get('/', (request, response) => response.redirect('/app/'));

@@ -18,11 +18,15 @@ const settings = z.object({
   PORT: z.coerce.number({ error: 'must be a number from 0 to 65535' }).int().min(0).max(65535).default(3000),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().default(envPaths('putlog', { suffix: '' }).data),
+  BACKUP_DIR: z.string().optional(),
   DATABASE_URL: address(/^postgres(ql)?$/, 'postgres://user:password@host/putlog'),
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.com'),
   MAIL_FROM: z.string().default('Putlog <putlog@localhost>'),
   PUBLIC_URL: address(/^https?$/, 'https://putlog.example.com'),
   TRUST_PROXY: z.string().optional(),
+  SIGN_UP: z.enum(['open', 'closed'], { error: 'must be open or closed' }).default('open'),
+  FILES_GB_PER_PERSON: z.coerce.number({ error: 'must be a number above 0' }).positive().default(2),
+  CLOCK_IS_RIGHT: z.iso.date({ error: 'must be today’s date, as in 2027-01-06' }).optional(),
   REQUEST_LOG: z.stringbool({ error: 'must be on or off' }).default(false),
   SENTRY_DSN: address(/^https?$/, 'https://key@sentry.example.com/1'),
   PHONE_APP_ID: z.string().default('uk.putlog.app'),
@@ -41,5 +45,6 @@ if (!parsed.success)
 export const config = {
   ...parsed.data,
   DATA_DIR: path.resolve(parsed.data.DATA_DIR),
+  BACKUP_DIR: path.resolve(parsed.data.BACKUP_DIR ?? path.join(parsed.data.DATA_DIR, 'backups')),
   PUBLIC_URL: parsed.data.PUBLIC_URL?.replace(/\/+$/, ''),
 };

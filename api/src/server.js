@@ -1,10 +1,17 @@
 import { once } from 'node:events';
+import { createServer } from 'node:http';
 import { createApp } from './app.js';
+import { dailyBackup } from './backup/automatic.js';
 import { offerBackups } from './backup/socket.js';
 import { config } from './config.js';
 import { closeDatabase, openDatabase } from './db/open.js';
+import { databaseName } from './db/whereabouts.js';
+import { log, logTrouble } from './log.js';
+import { watchClock } from './services/plumbing/clock.js';
 import { startLiveUpdates } from './services/plumbing/live.js';
 import { startSchedule } from './services/plumbing/schedule.js';
+import { stopSendingInvites } from './services/signIn/invites.js';
+import { byName } from './services/signIn/passkeys/site.js';
 import { StartupError } from './startupError.js';
 
 // Only Express knows which forms of TRUST_PROXY it takes.
@@ -18,7 +25,8 @@ const makeApp = () => {
 };
 
 const listen = async (app) => {
-  const server = app.listen(config.PORT, config.HOST);
+  // middleware/deadline.js times requests.
+  const server = createServer({ requestTimeout: 0, headersTimeout: 60_000 }, app).listen(config.PORT, config.HOST);
   await once(server, 'listening').catch((error) => {
     const cause =
       error.code === 'EADDRINUSE' ? 'the port is in use. Stop the other program or set PORT' : error.message;
@@ -27,22 +35,23 @@ const listen = async (app) => {
   return server;
 };
 
-/** `prepare` runs once the database is ready, before any request. */
-export const startServer = async ({ prepare } = {}) => {
+/** `prepare` runs once the database is ready, before any request. Tests that move the clock about turn off `watchesClock`. */
+export const startServer = async ({ prepare, watchesClock = true } = {}) => {
   await openDatabase();
+  const stopWatchingClock = watchesClock ? await watchClock() : null;
   const stopLiveUpdates = await startLiveUpdates();
   await prepare?.();
   const server = await listen(makeApp());
   const url = `http://${config.HOST.includes(':') ? `[${config.HOST}]` : config.HOST}:${server.address().port}`;
-  config.PUBLIC_URL ??= url;
+  config.PUBLIC_URL ??= byName(url).origin;
   const stopBackups = await offerBackups();
-  const stopSchedule = await startSchedule();
+  const stopSchedule = await startSchedule(dailyBackup);
 
   const stop = async () => {
     const closed = new Promise((resolve) => server.close(resolve));
-    await Promise.all([stopLiveUpdates(), stopSchedule(), stopBackups()]);
     const sweep = setInterval(() => server.closeIdleConnections(), 50);
     const deadline = setTimeout(() => server.closeAllConnections(), 5000);
+    await Promise.all([stopLiveUpdates(), stopSchedule(), stopBackups(), stopSendingInvites(), stopWatchingClock?.()]);
     await closed;
     clearInterval(sweep);
     clearTimeout(deadline);
@@ -51,10 +60,21 @@ export const startServer = async ({ prepare } = {}) => {
   return { url, stop };
 };
 
+const describeStart = (url) => {
+  const local = byName(url).origin;
+  log(`Serving ${databaseName()} on ${new URL(url).host}. Daily backups go to ${config.BACKUP_DIR}.`);
+  if (config.PUBLIC_URL !== local) log(`People open ${config.PUBLIC_URL}/app/`);
+  if (config.PUBLIC_URL.startsWith('https:') && !config.SMTP_URL)
+    logTrouble('Warning: SMTP_URL is not set. No mail is sent, and whoever reads this log can sign in as anyone.');
+  if (config.PUBLIC_URL.startsWith('https:') && !config.TRUST_PROXY)
+    logTrouble('Warning: TRUST_PROXY is not set, so everyone behind the proxy shares one allowance for signing in.');
+  console.log(`Putlog is running at ${local}/app/`);
+};
+
 export const serve = async (options) => {
   const { url, stop } = await startServer(options);
   let stopping;
   for (const signal of ['SIGINT', 'SIGTERM'])
     process.on(signal, () => (stopping ??= stop().then(() => process.exit(0))));
-  console.log(`Putlog is running at ${url}/app/`);
+  describeStart(url);
 };

@@ -69,7 +69,7 @@ test('a file that is too big, empty or not what it claims is refused, and the lo
   for (const [status, message, ...sent] of [
     [413, /photo is larger than 2 MB/, jpeg(2 * MB + 1), 'photo'],
     [413, /voice note is larger than 10 MB/, m4a(10 * MB + 1), 'voice'],
-    [413, /larger than 15 MB/, jpeg(15 * MB + 1), 'photo'],
+    [413, /larger than 15 MB/, pdf(15 * MB + 1), 'document'],
     [422, /empty file/, Buffer.alloc(0), 'photo'],
     [422, /Send one file/, null, 'photo'],
     [422, /not a JPEG, PNG or WebP/, Buffer.from('<html><script>alert(1)</script>'), 'photo'],

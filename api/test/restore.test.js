@@ -12,7 +12,7 @@ import { readStored } from './support/stored.js';
 const RELEASES = fileURLToPath(new URL('./fixtures/backups/', import.meta.url));
 const MIGRATIONS = readdirSync(new URL('../src/db/migrations', import.meta.url)).map((file) => path.parse(file).name);
 
-const header = { type: 'putlog-backup', format: 1, migrations: ['001-core'] };
+const header = { type: 'putlog-backup', format: 1, made_at: '2026-06-08T01:20:00.000Z', migrations: ['001-core'] };
 const company = { type: 'rows', table: 'companies', columns: ['id', 'name'], rows: [[randomUUID(), 'Old Firm']] };
 const end = { type: 'end' };
 const pack = (...records) => gzipSync(records.map((record) => `${JSON.stringify(record)}\n`).join(''));
@@ -41,7 +41,7 @@ for (const release of readdirSync(RELEASES))
       [entry.status, entry.minutes, entry.cost_pence, entry.note],
       ['approved', 510, 17_000, 'Łukasz on the top lift'],
     );
-    assert.deepEqual((await owner.post('/pay-runs', { id: randomUUID(), to: entry.work_date })).rows, []);
+    assert.deepEqual((await owner.get(`/pay-runs/preview?to=${entry.work_date}`)).rows, []);
     const [log] = await owner.get(`/site-logs?job_id=${entry.job_id}`);
     assert.equal((await owner.get(`/attachments/${log.attachments[0].id}`)).length, 200);
   });

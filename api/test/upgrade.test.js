@@ -114,7 +114,9 @@ test('its backup restores with every figure the same, and nothing is paid again'
   const install = await freshInstall(t);
   const { status, output } = await install.run('restore', fixture('firm.backup'));
   assert.equal(status, 0, output);
-  await checkFirm(await install.start());
+  const server = await install.start();
+  await (await server.signIn('owner@example.com')).post('/company/restore-checked');
+  await checkFirm(server);
 });
 
 test('its embedded database opens with every figure the same, and nothing is paid again', EMBEDDED_ONLY, async (t) => {

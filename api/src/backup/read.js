@@ -22,7 +22,7 @@ export async function* readBackup(file) {
   if (last?.type !== 'end') throw damaged(file);
 }
 
-/** Reads the whole file before anything is changed. Returns the names of the migrations that it was made with. */
+/** Reads the whole file before anything is changed. Returns its first record. */
 export const checkBackup = async (file, progress) => {
   let header;
   for await (const record of readBackup(file)) {
@@ -30,8 +30,9 @@ export const checkBackup = async (file, progress) => {
     if (header?.type !== 'putlog-backup') throw damaged(file);
     if (header.format !== FORMAT || !knowsMigrations(header.migrations))
       throw new StartupError(`${file} was made by a newer Putlog. Install that version or a later one.`);
+    if (!Date.parse(header.made_at)) throw damaged(file);
     if (record.type === 'file' && !staysInside(record.name)) throw damaged(file);
     progress.add(record);
   }
-  return header.migrations;
+  return header;
 };

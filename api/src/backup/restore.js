@@ -1,11 +1,16 @@
+import { londonDate, londonTime, nowInstant } from '../../../rules/basics/time.js';
+import { config } from '../config.js';
 import { listDataTables, listForeignKeys, quoted } from '../db/catalogue.js';
-import { lockName, sql, transaction } from '../db/connection.js';
+import { isEmbedded, lockName, sql, transaction } from '../db/connection.js';
 import { appliedMigrations, migrate } from '../db/migrate.js';
 import { closeDatabase, connectDatabase } from '../db/open.js';
+import { updateServerState } from '../db/serverState.js';
+import { databaseName, noteMoveToPostgres, refuseIfMoved } from '../db/whereabouts.js';
 import { StartupError } from '../startupError.js';
+import { beginMove } from './move.js';
 import { trackProgress } from './progress.js';
 import { checkBackup, damaged, readBackup } from './read.js';
-import { loadUpload } from './uploads.js';
+import { dropRemovedDocuments, loadUpload } from './uploads.js';
 
 const ELSEWHERE = 'Nothing was restored. Set DATA_DIR to a new folder, or DATABASE_URL to a new database.';
 
@@ -54,23 +59,43 @@ const loadRecords = async (file, tables, progress) => {
   }
 };
 
-/** One transaction makes the tables as the backup had them, fills them and migrates them forward, so a failure leaves no rows. */
+// Phones watch `restored_at`, which differs even when one backup is restored twice.
+const noteLostWork = async (madeAt) => {
+  await sql('UPDATE companies SET restored_from = $1, restore_checked = false', [madeAt]);
+  await updateServerState({ restored_at: nowInstant() });
+};
+
+/** Makes the tables as the backup had them, fills them and migrates them forward. Returns whether work may have been lost. */
+const load = async (file, header, move, progress) => {
+  await createTablesOf(header.migrations);
+  const tables = await listDataTables();
+  await withoutKeysOrTriggers(tables, () => loadRecords(file, tables, progress));
+  await sql(`ANALYZE ${tables.map(({ name }) => quoted(name))}`);
+  const isWhole = await move?.losesNothing();
+  await migrate();
+  await dropRemovedDocuments();
+  if (!isWhole) await noteLostWork(header.made_at);
+  if (!isEmbedded) noteMoveToPostgres();
+  return !isWhole;
+};
+
+const AFTER_A_LOSS =
+  'Work done since then is not in it. Phones send their taps of the last 14 days again. ' +
+  'Pay runs wait until an admin has opened Home and accounted for any that were made since.';
+
+/** One transaction does it all, so a failure leaves no rows. */
 export const restore = async (file) => {
+  refuseIfMoved();
   const checking = trackProgress('Checking');
-  const migrations = await checkBackup(file, checking);
+  const header = await checkBackup(file, checking);
   checking.finish();
+  const move = await beginMove();
   const progress = trackProgress('Restoring');
   await connectDatabase();
-  try {
-    await transaction(async () => {
-      await createTablesOf(migrations);
-      const tables = await listDataTables();
-      await withoutKeysOrTriggers(tables, () => loadRecords(file, tables, progress));
-      await sql(`ANALYZE ${tables.map(({ name }) => quoted(name))}`);
-      await migrate();
-    });
-  } finally {
-    await closeDatabase();
-  }
-  console.log(`Restored ${progress.finish()} from ${file}.`);
+  const mayHaveLost = await transaction(() => load(file, header, move, progress)).finally(closeDatabase);
+
+  console.log(`Restored ${progress.finish()} from ${file} into ${databaseName()}.`);
+  console.log(`The backup was made on ${londonDate(header.made_at)} at ${londonTime(header.made_at)}, London time.`);
+  console.log(mayHaveLost ? AFTER_A_LOSS : 'Nothing had changed since, so nothing is lost.');
+  if (move) console.log(`The embedded database in ${config.DATA_DIR} will no longer be served or backed up.`);
 };

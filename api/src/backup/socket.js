@@ -6,6 +6,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { config } from '../config.js';
 import { isEmbedded } from '../db/connection.js';
+import { logTrouble } from '../log.js';
 import { reportFault } from '../services/plumbing/faults.js';
 import { StartupError } from '../startupError.js';
 import { dumpDatabase } from './dump.js';
@@ -39,7 +40,7 @@ export const offerBackups = async () => {
   });
   await rm(SOCKET, { force: true });
   await withAddress((address) => once(server.listen(address), 'listening')).catch((error) =>
-    console.error(`Backups cannot be made while this server runs: ${error.message}.`),
+    logTrouble(`Backups cannot be made while this server runs: ${error.message}.`),
   );
   return async () => {
     server.close();

@@ -1,5 +1,6 @@
 import { VERSION_HEADER } from '../../../rules/basics/version.js';
 import { codeRequest, companyChoice, signInProof } from '../../../rules/signIn/schemas.js';
+import { addressOf } from '../middleware/address.js';
 import { route } from '../middleware/route.js';
 import { Page } from '../models/paging.js';
 import { describeAccount, signIn, switchCompany } from '../services/account/account.js';
@@ -12,7 +13,7 @@ export default [
     'POST /auth/code',
     { who: 'anyone', body: codeRequest, replay: 'never', summary: 'Email a sign-in code' },
     async ({ body, request }) => {
-      await sendCode(body.email, request.ip);
+      await sendCode(body.email, addressOf(request));
       return { sent: true };
     },
   ),
@@ -20,9 +21,9 @@ export default [
   route(
     'POST /auth/verify',
     { who: 'anyone', body: signInProof, replay: 'never', summary: 'Sign in by code or passkey' },
-    async ({ body }) => {
+    async ({ body, request }) => {
       if (body.passkey) return signIn(await redeemPasskey(body.passkey));
-      await redeemCode(body.email, body.code);
+      await redeemCode(body.email, body.code, addressOf(request));
       return signIn(body.email);
     },
   ),

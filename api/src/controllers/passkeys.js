@@ -1,4 +1,5 @@
 import { newPasskey } from '../../../rules/signIn/schemas.js';
+import { addressOf } from '../middleware/address.js';
 import { route } from '../middleware/route.js';
 import { Page } from '../models/paging.js';
 import { Download } from '../services/plumbing/download.js';
@@ -16,7 +17,7 @@ export default [
   route(
     'POST /auth/challenge',
     { who: 'anyone', replay: 'never', summary: 'Start signing in with a passkey' },
-    ({ request }) => askToSignIn(request.ip),
+    ({ request }) => askToSignIn(addressOf(request)),
   ),
   route(
     'GET /passkeys',
@@ -26,7 +27,7 @@ export default [
   route(
     'POST /passkeys/challenge',
     { who: 'signed-in', replay: 'never', summary: 'Start adding a passkey' },
-    ({ session, request }) => askToAdd(session.email, request.ip),
+    ({ session, request }) => askToAdd(session.email, addressOf(request)),
   ),
   route('POST /passkeys', { who: 'signed-in', body: newPasskey, summary: 'Add a passkey' }, ({ session, body }) =>
     addPasskey(session.email, body),

@@ -12,7 +12,10 @@ export const listTables = () =>
     FROM pg_class c JOIN pg_attribute a ON a.attrelid = c.oid AND a.attnum > 0 AND NOT a.attisdropped AND a.attgenerated = ''
     WHERE c.relnamespace = ${HERE} AND c.relkind = 'r' GROUP BY c.relname ORDER BY c.relname`);
 
-export const listDataTables = async () => (await listTables()).filter((table) => table.name !== 'migrations');
+const ABOUT_THE_INSTALLATION = ['migrations', 'server_state'];
+
+export const listDataTables = async () =>
+  (await listTables()).filter(({ name }) => !ABOUT_THE_INSTALLATION.includes(name));
 
 export const listSequences = () =>
   sql(

@@ -26,7 +26,7 @@ Sequelize.useCLS({
 export const isEmbedded = !config.DATABASE_URL;
 
 /** Without these, a PostgreSQL host that vanishes would be waited on for ever. */
-export const NETWORK = { keepAlive: true, connectionTimeoutMillis: 10_000 };
+export const NETWORK = { keepAlive: true, keepAliveInitialDelayMillis: 10_000, connectionTimeoutMillis: 10_000 };
 
 const common = {
   dialect: 'postgres',
@@ -97,6 +97,18 @@ export const sql = async (statement, values) => {
 
 /** Holds a name until the transaction ends. Any other, in any process, that locks the same name waits. */
 export const lockName = (name) => sql('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [name]);
+
+/** Runs `work`, outside any transaction, unless another process is doing so under this name. Not for the embedded database. */
+export const unlessTaken = async (name, work) => {
+  const connection = await sequelize.connectionManager.getConnection();
+  try {
+    const { rows } = await connection.query('SELECT pg_try_advisory_lock(hashtextextended($1, 0)) AS held', [name]);
+    if (rows[0].held) await work();
+  } finally {
+    // The lock goes with the connection.
+    await sequelize.connectionManager.destroyConnection(connection);
+  }
+};
 
 /** Waits for `lockName` and holds it off, but is shared with others who call this. */
 export const shareName = (name) => sql('SELECT pg_advisory_xact_lock_shared(hashtextextended($1, 0))', [name]);

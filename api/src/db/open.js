@@ -1,9 +1,11 @@
+import { existsSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 import { config } from '../config.js';
 import { StartupError } from '../startupError.js';
 import { isEmbedded, sequelize, sql } from './connection.js';
-import { startEmbedded, stopEmbedded } from './embedded/engine.js';
+import { EMBEDDED_FOLDER, startEmbedded, stopEmbedded } from './embedded/engine.js';
 import { migrate } from './migrate.js';
+import { noteMoveToPostgres, refuseIfMoved } from './whereabouts.js';
 
 const checkPostgres = async () => {
   const [found] = await sql(`
@@ -21,6 +23,7 @@ const checkPostgres = async () => {
 
 /** Connects, and leaves the tables as they are. */
 export const connectDatabase = async () => {
+  refuseIfMoved();
   process.umask(0o077);
   await mkdir(config.DATA_DIR, { recursive: true }).catch((error) => {
     throw new StartupError(`Cannot use DATA_DIR ${config.DATA_DIR}: ${error.message}.`);
@@ -28,9 +31,14 @@ export const connectDatabase = async () => {
   await (isEmbedded ? startEmbedded() : checkPostgres());
 };
 
+// An embedded database is given up only for a PostgreSQL with a firm in it, not for one that was named by mistake.
+const isNowOnPostgres = async () =>
+  !isEmbedded && (!existsSync(EMBEDDED_FOLDER) || (await sql('SELECT FROM companies LIMIT 1')).length > 0);
+
 export const openDatabase = async () => {
   await connectDatabase();
   await migrate();
+  if (await isNowOnPostgres()) noteMoveToPostgres();
 };
 
 export const closeDatabase = async () => {

@@ -11,8 +11,8 @@ const fromDatabase = ({ code, constraint }) => {
   return null;
 };
 
-const fromRequest = ({ type, status }) => {
-  if (type === 'entity.too.large') return tooLarge('That request is larger than 256 kB.');
+const fromRequest = ({ type, status, limit }) => {
+  if (type === 'entity.too.large') return tooLarge(`That request is larger than ${limit / 1024} kB.`);
   if (status >= 400 && status < 500) return invalid('The request could not be read. Send valid JSON in UTF-8.');
   return null;
 };

@@ -1,5 +1,7 @@
-import { notFound } from '../../../rules/basics/refusal.js';
+import express from 'express';
 import { id } from '../../../rules/basics/fields.js';
+import { LIMITS } from '../../../rules/basics/limits.js';
+import { notFound } from '../../../rules/basics/refusal.js';
 import { transaction } from '../db/connection.js';
 import { storeFor } from '../models/store.js';
 import { announce } from '../services/plumbing/live.js';
@@ -8,6 +10,7 @@ import { compress } from './compress.js';
 import { actOnce, replayKeyOf } from './replay.js';
 import { reply } from './reply.js';
 import { validate } from './validate.js';
+import { heedClock } from './wrongClock.js';
 
 /**
  * Declares a route, as in `route('POST /jobs', { who: OFFICE, body: newJob, summary }, handler)`.
@@ -15,7 +18,8 @@ import { validate } from './validate.js';
  * who      the roles that may call it; or 'anyone'; or 'signed-in', which needs no company
  * leavers  whether a recent leaver may call it too
  * body, query   zod schemas. Path parameters are always ids
- * receive  reads a body that is not JSON, once the caller is let in
+ * bodyBytes     the most JSON that it takes, if more than usual
+ * receive  reads a body that is not JSON, once the caller is let in. It also gets { me, finished }, the last a promise
  * changes  the topics that office screens should refetch afterwards
  * replay   'stored' (the default) runs a write in a transaction and keeps its reply for a repeat;
  *          'natural' is for a handler that is atomic and recognises a repeat by itself;
@@ -26,7 +30,8 @@ import { validate } from './validate.js';
 export const route = (signature, options, handler) => {
   if (!options.who) throw new Error(`${signature} must say who may call it.`);
   const [method, path] = signature.split(' ');
-  return { signature, method: method.toLowerCase(), path, replay: 'stored', changes: [], ...options, handler };
+  const usual = { replay: 'stored', changes: [], bodyBytes: LIMITS.jsonBytes };
+  return { signature, method: method.toLowerCase(), path, ...usual, ...options, handler };
 };
 
 const readParams = (params) =>
@@ -50,27 +55,24 @@ const carryOut = (definition, call) => {
   return definition.replay === 'natural' ? run() : transaction(run);
 };
 
-export const mount = (app, definition) =>
-  app[definition.method](
-    definition.path,
-    ...(definition.method === 'get' ? [compress] : []),
-    async (request, response) => {
-      const session = await admit(definition, request);
-      const me = session?.user;
-      const params = readParams(request.params);
-      await definition.receive?.(request, response);
-      const query = definition.query && validate(definition.query, request.query);
-      const body = definition.body && validate(definition.body, request.body ?? {});
-      const result = await carryOut(definition, {
-        me,
-        session,
-        store: me && storeFor(me),
-        params,
-        query,
-        body,
-        request,
-        response,
-      });
-      await reply(response, result, me);
-    },
-  );
+const answer = async (definition, request, response, finished) => {
+  const session = await admit(definition, request);
+  const me = session?.user;
+  const params = readParams(request.params);
+  await definition.receive?.(request, response, { me, finished });
+  const query = definition.query && validate(definition.query, request.query);
+  const body = definition.body && validate(definition.body, request.body ?? {});
+  if (me && definition.method !== 'get') await heedClock(definition.signature);
+  const store = me && storeFor(me);
+  const result = await carryOut(definition, { me, session, store, params, query, body, request, response });
+  await reply(response, result, me);
+};
+
+export const mount = (app, definition) => {
+  const first = definition.method === 'get' ? compress : express.json({ limit: definition.bodyBytes });
+  app[definition.method](definition.path, first, (request, response) => {
+    let finish;
+    const finished = new Promise((resolve) => (finish = resolve));
+    return answer(definition, request, response, finished).finally(finish);
+  });
+};

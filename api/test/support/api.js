@@ -18,7 +18,7 @@ export const startApi = async (settings = {}) => {
   const { startServer } = await import('../../src/server.js');
   const { issueCode } = await import('../../src/services/signIn/signInCodes.js');
   const { sql } = await import('../../src/db/connection.js');
-  const { url, stop } = await startServer();
+  const { url, stop } = await startServer({ watchesClock: false });
   after(async () => {
     await stop().then(storage.remove);
     assert.deepEqual(faults, []);

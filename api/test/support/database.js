@@ -30,6 +30,7 @@ export const emptyStorage = async ({ embedded = !POSTGRES_URL } = {}) => {
       DATABASE_URL: embedded ? '' : new URL(name, POSTGRES_URL).href,
       PORT: '0',
       HOST: '127.0.0.1',
+      BACKUP_DIR: '',
       SMTP_URL: '',
       SENTRY_DSN: '',
     },

@@ -37,7 +37,8 @@ export const spawnServer = async (env, options) => {
     }
     return pattern.exec(output().slice(from));
   };
-  const [, url] = await printed(/running at (\S+)\/app\//);
+  const [, printedUrl] = await printed(/running at (\S+)\/app\//);
+  const url = printedUrl.replace('localhost', '127.0.0.1');
 
   /** The code that is printed for `email` as a result of `ask`. */
   const codeFor = async (email, ask) => {

@@ -30,6 +30,7 @@ export class SimulatedPhone {
   stored = new Map();
   plan = { entries: [], sentBefore: 0 };
   network = () => 'lostRequest';
+  asksOfRestores = false;
   skew = 0;
   taps = [];
 
@@ -43,7 +44,8 @@ export class SimulatedPhone {
     const post = (path, body) =>
       callApi(this.owner.url + path, { method: 'POST', token: this.owner.token, body, send: NETWORK[this.network()] });
     const send = (item) => sendClockItem(item, post, () => toInstant(Date.now() + this.skew * MINUTE));
-    this.outbox = createOutbox({ storage, key: 'outbox', send });
+    const lastRestore = async () => this.asksOfRestores && (await this.owner.get('/server/last-restore')).restored_at;
+    this.outbox = createOutbox({ storage, key: 'outbox', send, lastRestore });
   }
 
   get items() {

@@ -12,12 +12,16 @@ export const readStored = async (env, read) => {
   return read(async (statement) => (await database.query(statement)).rows).finally(() => database.close());
 };
 
-/** A digest of every table's rows, with the keys, triggers and sequences. It shares no code with the backup. */
+const ROW = `(to_jsonb(whole) - 'restored_from' - 'restore_checked')::text`;
+
+/** A digest of every row, less the marks that a restore leaves, with the keys, triggers and sequences. It shares no code with the backup. */
 export const fingerprint = async (query) => {
   const tables = {};
-  for (const { tablename: name } of await query(`SELECT tablename FROM pg_tables WHERE schemaname = 'public'`))
+  for (const { tablename: name } of await query(
+    `SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'server_state'`,
+  ))
     [tables[name]] = await query(
-      `SELECT count(*)::int AS rows, md5(string_agg(whole::text, '' ORDER BY whole::text COLLATE "C")) FROM ${name} whole`,
+      `SELECT count(*)::int AS rows, md5(string_agg(${ROW}, '' ORDER BY ${ROW} COLLATE "C")) FROM ${name} whole`,
     );
   return {
     tables,

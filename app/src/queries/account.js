@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { invalid } from '../../../rules/basics/refusal.js';
 import { TOPIC } from '../../../rules/basics/topics.js';
 import { asSignedIn, request, requestSignedOut, write } from '../services/api';
@@ -6,12 +6,33 @@ import { goToServer, requiresHttps } from '../services/device/host';
 import { callApi } from '../services/http.js';
 import { beginSession, forgetSession, ownerOf, tokenOf, updateSession, useSession } from '../services/session';
 import { cacheOf } from '../services/stored';
-import { useRead, useWrite } from './core';
+import { refetchTopics, useRead, useWrite } from './core';
 
-export const askForCode = (email) => requestSignedOut('/auth/code', { email });
+/** Resolves with null; or, if the email has had too many and the last one should be used, with a sentence that says so. */
+export const askForCode = (email) =>
+  requestSignedOut('/auth/code', { email }).then(
+    () => null,
+    (error) => error.fields?.code ?? Promise.reject(error),
+  );
 
 /** `proof` is { email, code } or { passkey }. */
-export const signIn = async (proof) => beginSession(await requestSignedOut('/auth/verify', proof));
+export const signIn = async (proof) => {
+  await beginSession(await requestSignedOut('/auth/verify', proof));
+  updateSession({ codeAsked: null });
+};
+
+/** Signs in with the person's new email, and stays in this company whatever others that email has. */
+export const useProveEmail = () => {
+  const client = useQueryClient();
+  return async (proof) => {
+    const { server, user } = useSession.getState();
+    const { token } = await requestSignedOut('/auth/verify', proof);
+    const post = (path, body) => callApi(server + path, { method: 'POST', token, body });
+    await beginSession((await post('/auth/switch', { company_id: user.company_id })).data);
+    post('/auth/sign-out').catch(() => {});
+    await refetchTopics(client, null);
+  };
+};
 
 export const createCompany = async (values) => {
   await write('POST', '/companies', values);

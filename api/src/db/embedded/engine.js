@@ -61,11 +61,15 @@ export const startEmbedded = async () => {
   });
 };
 
-export const stopEmbedded = async () => {
+/** Ends the thread, and leaves the folder locked. */
+export const stopEngine = async () => {
   const worker = await running?.catch(() => null);
-  if (worker) {
-    worker.postMessage('close');
-    await once(worker, 'exit');
-  }
+  if (!worker) return;
+  worker.postMessage('close');
+  await once(worker, 'exit');
+};
+
+export const stopEmbedded = async () => {
+  await stopEngine();
   unlock();
 };

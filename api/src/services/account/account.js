@@ -1,13 +1,16 @@
 import { notFound } from '../../../../rules/basics/refusal.js';
 import { RULES_VERSION } from '../../../../rules/basics/version.js';
+import { transaction } from '../../db/connection.js';
 import { storeFor } from '../../models/store.js';
 import { getCompany } from '../company/companies.js';
 import { getPerson } from '../people/people.js';
+import { takeProvedEmail } from '../signIn/ownEmail.js';
 import { findSession, membershipsOf, startSession } from '../signIn/sessions.js';
+import { isSignUpOpen } from '../signIn/signUp.js';
 
 /** The signed-in person as the app knows them. `outdated_rules` repeats the app's version of the rules if it is too old. */
 export const describeAccount = async ({ email, user }, appRules) => {
-  if (!user) return { id: null, company_id: null, role: null, email };
+  if (!user) return { id: null, company_id: null, role: null, email, may_create_company: isSignUpOpen() };
   const store = storeFor(user);
   const { utr: _utr, ...company } = await getCompany(store);
   return {
@@ -19,12 +22,21 @@ export const describeAccount = async ({ email, user }, appRules) => {
 };
 
 const openCompany = async (email, membership) => {
-  const token = await startSession(email, membership);
+  const token = await transaction(async () => {
+    if (membership?.unproved) await takeProvedEmail(email, membership);
+    return startSession(email, membership);
+  });
   return { token, user: await describeAccount(await findSession(token)) };
 };
 
-/** For an email that has just been proved, by code or by passkey. */
-export const signIn = async (email) => openCompany(email, (await membershipsOf(email))[0]);
+/** For an email that has just been proved, by code or by passkey. Someone with only invites, and several, has to choose. */
+export const signIn = async (email) => {
+  const [first, second] = await membershipsOf(email);
+  const mustChoose = Boolean(second?.active) && !first.opened;
+  if (!mustChoose) return openCompany(email, first);
+  const { token, user } = await openCompany(email, null);
+  return { token, user: { ...user, must_choose: true } };
+};
 
 /** With null, to no company, from where a new one can be made. */
 export const switchCompany = async (email, companyId) => {

@@ -1,5 +1,6 @@
 import { PRIVATE_REPORTING } from '../../../../rules/basics/crashReports.js';
 import { config } from '../../config.js';
+import { logTrouble } from '../../log.js';
 
 const sentry = config.SENTRY_DSN ? await import('@sentry/node') : null;
 
@@ -12,6 +13,6 @@ sentry?.initWithoutDefaultIntegrations({
 
 /** Reports a fault that is not the caller's. The log gets only the message and the stack: a database error also carries its values. */
 export const reportFault = (error, where) => {
-  console.error(`${where}: ${error.message}\n${error.stack}`);
+  logTrouble(`${where}: ${error.message}\n${error.stack}`);
   sentry?.captureException(error, { tags: { where, code: (error.parent ?? error).code } });
 };

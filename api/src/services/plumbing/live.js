@@ -99,5 +99,7 @@ export const waitForChanges = async (me, cursor, response) => {
   const missed = changesSince(me, cursor);
   if (missed.everything || missed.topics.length || !broadcast) return missed;
   await nextChange(me, response);
-  return changesSince(me, cursor);
+  const heard = changesSince(me, cursor);
+  // While this process cannot hear, apps refetch after each wait instead.
+  return broadcast?.isListening() === false ? { ...heard, everything: true } : heard;
 };

@@ -24,10 +24,26 @@ export const mailCode = (email, code) =>
     printed: `Sign-in code for ${email}: ${code}`,
   });
 
-export const mailInvite = (person, companyName) =>
+const LONGEST_NAME = 60;
+
+// Anyone can name a company, and mail programs make a link of anything like an address or a phone number.
+const asPlainName = (name) =>
+  name
+    .replace(/[^\p{L}\p{N}\p{M}&'’(),-]+/gu, ' ')
+    .replace(/\p{N}[\p{N} (),-]{5,}\p{N}/gu, '…')
+    .slice(0, LONGEST_NAME)
+    .trim();
+
+/** The company's name is the only part that its sender chooses. */
+export const mailInvite = ({ email }, companyName) =>
   send({
-    to: person.email,
-    subject: `${companyName} has added you to Putlog`,
-    text: `Hello ${person.name},\n\n${companyName} uses Putlog for clocking in and timesheets. Sign in with this email address at ${config.PUBLIC_URL}/app/\n\nIn the phone app, the server address is ${config.PUBLIC_URL}`,
-    printed: `Invite for ${person.email}: ${config.PUBLIC_URL}/app/`,
+    to: email,
+    subject: `${asPlainName(companyName)} has added you to Putlog`,
+    text: [
+      `A firm named “${asPlainName(companyName)}” has added you to Putlog, for clocking in and timesheets.`,
+      `Sign in with this email address at ${config.PUBLIC_URL}/app/`,
+      `In the phone app, the server address is ${config.PUBLIC_URL}`,
+      'If you do not know the firm, ignore this email.',
+    ].join('\n\n'),
+    printed: `Invite for ${email}: ${config.PUBLIC_URL}/app/`,
   });

@@ -2,6 +2,7 @@
 import { isEmbedded, sql } from '../../db/connection.js';
 
 export const when = '*/2 * * * *';
+export const whateverTheClock = true;
 
 export const run = async () => {
   if (!isEmbedded) return;

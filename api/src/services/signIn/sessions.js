@@ -3,6 +3,7 @@ import { LIMITS } from '../../../../rules/basics/limits.js';
 import { DAY, HOUR, toMs } from '../../../../rules/basics/time.js';
 import { prepared, sql, transaction } from '../../db/connection.js';
 import { inBatches } from '../plumbing/batches.js';
+import { isClockInDoubt, timeBeforeJump } from '../plumbing/clock.js';
 import { digest } from '../plumbing/digest.js';
 
 // `LIMIT 1` holds the plan to one index probe for each token, however many the planner expects.
@@ -15,7 +16,8 @@ const FIND = prepared(`
 
 const lookUp = inBatches((tokenHashes) => sql(FIND, [JSON.stringify(tokenHashes)]));
 
-const age = (instant) => Date.now() - toMs(instant);
+// Time stands still for sessions while the clock is in doubt, so that phones go on sending their taps.
+const age = (instant) => toMs(timeBeforeJump() ?? Date.now()) - toMs(instant);
 
 /** { tokenHash, email, user }, with no user until the person has a company; or null. */
 export const findSession = async (token) => {
@@ -23,30 +25,41 @@ export const findSession = async (token) => {
   const row = await lookUp('sessions', tokenHash);
   if (!row.email || age(row.last_used_at) > LIMITS.sessionDays * DAY) return null;
   if (row.id && !row.active && age(row.left_at) > LIMITS.leaverDays * DAY) return null;
-  if (age(row.last_used_at) > HOUR)
+  if (age(row.last_used_at) > HOUR && !isClockInDoubt())
     await sql('UPDATE sessions SET last_used_at = now() WHERE token_hash = $1', [tokenHash]);
   return { tokenHash, email: row.email, user: row.id ? row : null };
 };
 
-/** The companies that an email may open, the last used first. One just left comes last: it only takes unsent taps. */
+/**
+ * The companies that an email may open, the last used first. One just left comes last: it only takes unsent taps.
+ * One never opened has `invited_by`, its first admin's email, as anyone can copy a firm's name.
+ * `unproved` marks a person who is changing their own email to this one.
+ */
 export const membershipsOf = (email) =>
   sql(
-    `SELECT u.id AS user_id, u.company_id, c.name, u.role, u.active FROM users u JOIN companies c ON c.id = u.company_id
-     WHERE u.email = $1 AND (u.active OR u.left_at > now() - make_interval(days => $2))
-     ORDER BY u.active DESC, u.signed_in_at DESC NULLS LAST, u.created_at DESC`,
-    [email, LIMITS.leaverDays],
+    `WITH reachable AS (
+       SELECT id, signed_in_at AS opened_at, false AS unproved FROM users WHERE email = $1
+       UNION ALL
+       SELECT user_id, NULL, true FROM unproved_emails e WHERE email = $1 AND created_at > now() - make_interval(mins => $4)
+         AND NOT EXISTS (SELECT FROM users WHERE email = $1 AND company_id = e.company_id)
+     )
+     SELECT u.id AS user_id, u.company_id, c.name, u.role, u.active, r.opened_at IS NOT NULL AS opened, r.unproved,
+       (SELECT email FROM users WHERE r.opened_at IS NULL AND company_id = c.id AND role = 'admin' AND active
+          AND signed_in_at IS NOT NULL ORDER BY created_at LIMIT 1) AS invited_by
+     FROM reachable r JOIN users u USING (id) JOIN companies c ON c.id = u.company_id
+     WHERE u.active OR u.left_at > coalesce($3, now()) - make_interval(days => $2)
+     ORDER BY u.active DESC, r.opened_at DESC NULLS LAST, u.created_at`,
+    [email, LIMITS.leaverDays, timeBeforeJump(), LIMITS.newEmailMinutes],
   );
 
 export const startSession = (email, membership) =>
   transaction(async () => {
     const token = randomBytes(32).toString('base64url');
     if (membership) await sql('UPDATE users SET signed_in_at = now() WHERE id = $1', [membership.user_id]);
-    await sql('INSERT INTO sessions (token_hash, email, company_id, user_id) VALUES ($1, $2, $3, $4)', [
-      digest(token),
-      email,
-      membership?.company_id,
-      membership?.user_id,
-    ]);
+    await sql(
+      'INSERT INTO sessions (token_hash, email, company_id, user_id, last_used_at) VALUES ($1, $2, $3, $4, coalesce($5, now()))',
+      [digest(token), email, membership?.company_id, membership?.user_id, timeBeforeJump()],
+    );
     return token;
   });
 

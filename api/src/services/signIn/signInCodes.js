@@ -1,25 +1,40 @@
+// One network address can use only part of an email's allowance of codes and guesses, so it cannot shut the owner out.
+// The limits are counted in the database, so that they hold across API processes.
 import { randomInt, randomUUID } from 'node:crypto';
+import { unique } from '../../../../rules/basics/collections.js';
 import { LIMITS } from '../../../../rules/basics/limits.js';
-import { invalid, tooMany, unavailable } from '../../../../rules/basics/refusal.js';
+import { invalid, Refusal, tooMany, unavailable } from '../../../../rules/basics/refusal.js';
 import { lockName, sql, transaction } from '../../db/connection.js';
 import { digest } from '../plumbing/digest.js';
 import { reportFault } from '../plumbing/faults.js';
 import { mailCode } from '../plumbing/mail.js';
 
-/** The limits are counted in the database, so that they hold across API processes. */
+const WINDOW_MINUTES = 15;
+
+// A code that is dated in the future was made while the clock was wrong, and counts for nothing.
+const madeInLast = (minutes) =>
+  `created_at > now() - make_interval(mins => ${minutes}) AND created_at < clock_timestamp() + interval '1 minute'`;
+
+const checkRoomForCode = async (email, address) => {
+  const [recent] = await sql(
+    `SELECT count(*) AS to_email, count(*) FILTER (WHERE address = $2) AS to_email_from_here,
+       (SELECT count(*) FROM sign_in_codes WHERE address = $2 AND ${madeInLast(60)}) AS from_here
+     FROM sign_in_codes WHERE email = $1 AND ${madeInLast(WINDOW_MINUTES)}`,
+    [email, address],
+  );
+  if (recent.to_email_from_here >= LIMITS.codesPerEmail || recent.to_email >= LIMITS.codesPerEmailFromAnywhere) {
+    const message = 'Too many codes have been sent to that email. Use the last one, or wait 15 minutes.';
+    throw new Refusal(429, 'too_many', message, { code: message });
+  }
+  if (recent.from_here >= LIMITS.codesPerAddress)
+    throw tooMany('Too many codes have been asked for from this network. Try again in an hour.');
+};
+
 export const issueCode = (email, address) =>
   transaction(async () => {
     await lockName(`codes to ${email}`);
     await lockName(`codes from ${address}`);
-    const [recent] = await sql(
-      `SELECT (SELECT count(*) FROM sign_in_codes WHERE email = $1 AND created_at > now() - interval '15 minutes') AS for_email,
-              (SELECT count(*) FROM sign_in_codes WHERE address = $2 AND created_at > now() - interval '1 hour') AS for_address`,
-      [email, address],
-    );
-    if (recent.for_email >= LIMITS.codesPerEmail)
-      throw tooMany('Too many codes have been sent to that email. Use the last one, or wait 15 minutes.');
-    if (recent.for_address >= LIMITS.codesPerAddress)
-      throw tooMany('Too many codes have been asked for from this network. Try again in an hour.');
+    await checkRoomForCode(email, address);
     const [id, code] = [randomUUID(), String(randomInt(1_000_000)).padStart(6, '0')];
     await sql('INSERT INTO sign_in_codes (id, email, address, code_hash) VALUES ($1, $2, $3, $4)', [
       id,
@@ -41,15 +56,49 @@ export const sendCode = async (email, address) => {
   }
 };
 
-/** Only the newest code counts. One statement takes the guess, so guesses made at once cannot pass the limit. */
-export const redeemCode = async (email, code) => {
-  const [attempt] = await sql(
-    `UPDATE sign_in_codes SET guesses = guesses + 1, used = (code_hash = $2)
-     WHERE id = (SELECT id FROM sign_in_codes WHERE email = $1 ORDER BY created_at DESC LIMIT 1)
-       AND NOT used AND guesses < $3 AND created_at > now() - make_interval(mins => $4)
-     RETURNING used`,
-    [email, digest(email + code), LIMITS.codeGuesses, LIMITS.codeMinutes],
+/** A code takes five guesses from the address that asked for it, and five from all others together. */
+const takesGuessFrom = (address, code) => {
+  const isAsker = (other) => other === code.address;
+  const misses = code.missed_from.filter((other) => isAsker(other) === isAsker(address));
+  return code.live && misses.length < LIMITS.codeGuesses;
+};
+
+const guessesLeft = (address, codes) => {
+  const misses = codes.flatMap((code) => code.missed_from);
+  const fromHere = misses.filter((other) => other === address);
+  return Math.min(LIMITS.guessesPerEmail - fromHere.length, LIMITS.guessesPerEmailFromAnywhere - misses.length);
+};
+
+/** Returns the refusal, if any: throwing it would undo the count of wrong guesses. */
+const takeGuess = async (email, guess, address) => {
+  await lockName(`codes to ${email}`);
+  // Far enough back that a guess made in a code's last moment still counts for the whole window.
+  const codes = await sql(
+    `SELECT id, address, code_hash, missed_from, NOT used AND ${madeInLast(LIMITS.codeMinutes)} AS live
+     FROM sign_in_codes WHERE email = $1 AND ${madeInLast(LIMITS.codeMinutes + WINDOW_MINUTES)} ORDER BY seq DESC`,
+    [email],
   );
-  if (!attempt) throw invalid('That code no longer works. Ask for a new one.', 'code');
-  if (!attempt.used) throw invalid('That code is not right. Check the newest email.', 'code');
+  const newest = unique([codes.find((code) => code.address === address), codes[0]]).filter(Boolean);
+  const open = newest.filter((code) => takesGuessFrom(address, code));
+  if (!open.length) return invalid('That code no longer works. Ask for a new one.', 'code');
+  const left = guessesLeft(address, codes);
+  if (left <= 0) return tooMany('Too many wrong codes have been tried. Use a passkey, or wait 25 minutes.');
+
+  const tried = open.slice(0, left);
+  const right = tried.find((code) => code.code_hash === digest(email + guess));
+  if (right) {
+    await sql('UPDATE sign_in_codes SET used = true WHERE id = $1', [right.id]);
+    return null;
+  }
+  await sql('UPDATE sign_in_codes SET missed_from = array_append(missed_from, $2) WHERE id = ANY ($1)', [
+    tried.map((code) => code.id),
+    address,
+  ]);
+  return invalid('That code is not right. Check the newest email.', 'code');
+};
+
+/** The newest code works, and so does the newest that was asked for from `address`. */
+export const redeemCode = async (email, guess, address) => {
+  const refusal = await transaction(() => takeGuess(email, guess, address));
+  if (refusal) throw refusal;
 };

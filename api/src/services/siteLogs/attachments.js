@@ -10,6 +10,7 @@ import { SiteLog } from '../../models/SiteLog.js';
 import { announceForJob, getJob } from '../jobs/jobs.js';
 import { Download } from '../plumbing/download.js';
 import { removeFile, saveFile, streamFile } from '../plumbing/fileStore.js';
+import { checkFileAllowance } from './allowance.js';
 import { formatOf } from './fileFormats.js';
 
 const parentOf = (attachment) => attachment.site_log_id ?? attachment.vehicle_id;
@@ -54,6 +55,7 @@ export const addAttachment = async (store, { file, ...values }) => {
   const earlier = await admitUpload(store, values);
   if (earlier) return earlier;
   checkFileSize(values.type, file.length);
+  await checkFileAllowance(store, file.length);
   const { ext, mime } = await formatOf(values.type, file);
   const key = await saveFile(file, ext);
   const attachment = await record(store, {

@@ -59,5 +59,14 @@ export default {
     }),
   ],
   'GET /company/set-up': [OFFICE],
+  'POST /company/restore-checked': [ADMIN],
+  'GET /server': [OFFICE],
+  'GET /server/last-restore': [[...STAFF, 'leaver']],
+  'GET /users/:id/email': [OFFICE, ({ colleague }) => ({ id: colleague.id })],
+  'POST /users/:id/invite': [
+    ADMIN,
+    async ({ admin }) => ({ id: (await admin.post('/users', { name: 'Nat', role: 'worker', email: anEmail() })).id }),
+  ],
+  'DELETE /me/unproved-email': [ADMIN],
   'GET /changes': [STAFF, () => ({ query: { cursor: '' } })],
 };

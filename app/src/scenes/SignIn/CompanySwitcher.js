@@ -11,6 +11,11 @@ const WARNING = {
   no: 'Stay here',
 };
 
+const noteOn = (active, invitedBy) => {
+  if (!active) return ' (you have left)';
+  return invitedBy ? ` (run by ${invitedBy})` : '';
+};
+
 /** A button for each other company of this email, and one to start another. It also works for someone with no company open. */
 export const CompanySwitcher = () => {
   const me = useMe();
@@ -24,10 +29,10 @@ export const CompanySwitcher = () => {
         <Column $gap={8}>
           {all
             .filter((company) => company.company_id !== me.company_id)
-            .map(({ company_id: id, name, active }) => (
+            .map(({ company_id: id, name, active, invited_by: invitedBy }) => (
               <Button
                 key={id}
-                label={`Switch to ${name}${active ? '' : ' (you have left)'}`}
+                label={`Switch to ${name}${noteOn(active, invitedBy)}`}
                 look="secondary"
                 onPress={() => open(id)}
               />

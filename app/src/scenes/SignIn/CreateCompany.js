@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { newCompany } from '../../../../rules/company/schemas.js';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/form/Field';
@@ -7,18 +8,38 @@ import { Body } from '../../components/Type';
 import { createCompany, signOut } from '../../queries/account';
 import { useMe } from '../../queries/core';
 import { CompanySwitcher } from './CompanySwitcher';
+import { Invitations } from './Invitations';
 
-export const CreateCompany = () => (
-  <Screen title="Create company">
-    <Body tone="muted">
-      Joining a firm that already uses Putlog? Ask its owner to add {useMe()?.email}, then sign in again.
-    </Body>
-    <InlineForm schema={newCompany} initial={{}} onSave={createCompany} submitLabel="Create company">
-      <Field name="name" label="Company name" kind="name" />
-      <Field name="owner_name" label="Your name" kind="name" />
-      <Field name="utr" label="Company UTR (optional)" kind="capitals" />
-    </InlineForm>
-    <CompanySwitcher />
-    <Button label="Sign out" look="quiet" onPress={signOut} />
-  </Screen>
-);
+/** For someone who is signed in and has no company open. */
+export const CreateCompany = () => {
+  const me = useMe();
+  const [startingOwn, setStartingOwn] = useState(false);
+  const mayCreate = me?.may_create_company !== false;
+  const leave = <Button label="Sign out" look="quiet" onPress={signOut} />;
+
+  if (me?.must_choose && !startingOwn)
+    return (
+      <Screen title="Choose your firm">
+        <Invitations />
+        {mayCreate && <Button label="Start a company of my own" look="quiet" onPress={() => setStartingOwn(true)} />}
+        {leave}
+      </Screen>
+    );
+
+  return (
+    <Screen title={mayCreate ? 'Create company' : 'Join your firm'}>
+      <Body tone="muted">
+        Joining a firm that already uses Putlog? Ask its owner to add {me?.email}, then sign in again.
+      </Body>
+      {mayCreate && (
+        <InlineForm schema={newCompany} initial={{}} onSave={createCompany} submitLabel="Create company">
+          <Field name="name" label="Company name" kind="name" />
+          <Field name="owner_name" label="Your name" kind="name" />
+          <Field name="utr" label="Company UTR (optional)" kind="capitals" />
+        </InlineForm>
+      )}
+      <CompanySwitcher />
+      {leave}
+    </Screen>
+  );
+};

@@ -13,11 +13,14 @@ import { useSession } from '../../services/session';
 import { firstName } from '../../utils/format';
 import { PasskeyButton } from './PasskeyButton';
 import { ServerAddress } from './ServerAddress';
+import { useCodeStep } from './useCodeStep';
 
 export const SignIn = ({ navigation }) => {
   const { server, user: waiting } = useSession();
-  const [email, setEmail] = useState(waiting?.email);
-  const [sent, setSent] = useState(false);
+  const [sentTo, awaitCodeFor] = useCodeStep();
+  const [email, setEmail] = useState(sentTo ?? waiting?.email);
+  const [whyNoNewCode, setWhyNoNewCode] = useState(null);
+  const sent = Boolean(sentTo);
 
   useEffect(() => {
     const link = takeSignInLink();
@@ -25,9 +28,9 @@ export const SignIn = ({ navigation }) => {
   }, []);
 
   const sendCode = async (values) => {
-    await askForCode(values.email);
+    setWhyNoNewCode(await askForCode(values.email));
     setEmail(values.email);
-    setSent(true);
+    awaitCodeFor(values.email);
   };
 
   return (
@@ -58,10 +61,11 @@ export const SignIn = ({ navigation }) => {
       {sent && (
         <>
           <Body tone="muted">We sent a code to {email}. It works for 10 minutes.</Body>
+          {Boolean(whyNoNewCode) && <Banner message={whyNoNewCode} />}
           <InlineForm schema={codeAnswer} initial={{ email }} onSave={signIn} submitLabel="Sign in">
             <Field name="code" label="Code" kind="code" autoFocus />
           </InlineForm>
-          <Button label="Get a new code or change the email" look="quiet" onPress={() => setSent(false)} />
+          <Button label="Get a new code or change the email" look="quiet" onPress={() => awaitCodeFor(null)} />
         </>
       )}
       {!sent && <ServerAddress server={server} />}

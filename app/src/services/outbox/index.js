@@ -19,6 +19,7 @@ const open = (userId) => {
       await (item.file ? sendUpload(item, { owner: userId, onProgress }) : post(item.path, item.body));
       return null;
     },
+    lastRestore: async () => (await request('/server/last-restore', { owner: userId })).data.restored_at,
     onFailed: reportFailedSync,
     onGone: (item) => item.file && dropUpload(item),
   });

@@ -1,5 +1,9 @@
+import { LIMITS } from '../../../../rules/basics/limits.js';
+import { DAY, toMs } from '../../../../rules/basics/time.js';
 import { isFinal, NoSignal } from '../http.js';
+import { isClockItem } from './clockItems.js';
 import { openQueue } from './queue.js';
+import { openSentTaps } from './sentTaps.js';
 
 const ATTEMPTS = 5;
 const OFFLINE_RETRY_MS = 3000;
@@ -10,8 +14,9 @@ const LONGEST_HOLD_MS = 6000;
 /**
  * Sends stored writes. Each lane goes one item at a time, in order, and no lane waits for another.
  * `send(item, onProgress)` resolves with a receipt, if it has one, or throws what `callApi` throws.
+ * `lastRestore()` resolves with when the server was last restored from a backup, or null.
  */
-export const createOutbox = ({ storage, key, send, onFailed, onGone }) => {
+export const createOutbox = ({ storage, key, send, lastRestore, onFailed, onGone }) => {
   const listeners = new Set();
   const retryAt = new Map();
   const busyLanes = new Map();
@@ -31,7 +36,8 @@ export const createOutbox = ({ storage, key, send, onFailed, onGone }) => {
     snapshot = { ...queue.read(), progress };
     if (!quietTimer) tell();
   };
-  const queue = openQueue(storage, key, refresh);
+  const sentTaps = openSentTaps(storage, key);
+  const queue = openQueue(sentTaps.givingWay, key, refresh);
   refresh();
 
   // A hold is stored, so that the app's other tabs respect it. One left by a restart has nobody to end it.
@@ -50,7 +56,8 @@ export const createOutbox = ({ storage, key, send, onFailed, onGone }) => {
   };
 
   const noteFailure = (item, error) => {
-    if (isFinal(error)) return queue.update(item.id, () => ({ state: 'refused', error: error.message }));
+    if (isFinal(error))
+      return queue.update(item.id, () => ({ state: 'refused', error: error.message, unknown: error.status === 404 }));
     // Neither being offline nor being signed out uses up an attempt.
     if (error instanceof NoSignal || error.status === 401)
       return retryAt.set(item.id, performance.now() + OFFLINE_RETRY_MS);
@@ -70,7 +77,9 @@ export const createOutbox = ({ storage, key, send, onFailed, onGone }) => {
       refresh();
     };
     try {
-      queue.complete(item.id, await send(item, showProgress));
+      const receipt = await send(item, showProgress);
+      if (isClockItem(item)) sentTaps.keep(item, queue.read().sent);
+      queue.complete(item.id, receipt);
       retryAt.delete(item.id);
       onGone?.(item);
     } catch (error) {
@@ -91,6 +100,22 @@ export const createOutbox = ({ storage, key, send, onFailed, onGone }) => {
       busyLanes.set(lane, draining);
     }
     await Promise.allSettled(busyLanes.values());
+  };
+
+  const isClockLane = (lane) => queue.read().items.some((item) => item.lane === lane && isClockItem(item));
+
+  // An entry that a refused clock-out needs may come back later from another phone, so that is tried again for 14 days.
+  const makeGoodRestore = async () => {
+    const restoredAt = await lastRestore?.().catch(() => null);
+    if (!restoredAt) return;
+    // A tap that is on its way may yet be refused.
+    await Promise.allSettled([...busyLanes].filter(([lane]) => isClockLane(lane)).map(([, draining]) => draining));
+    const { restored_at: known, items } = queue.read();
+    const isRecent = Date.now() - toMs(restoredAt) < LIMITS.resendDays * DAY;
+    if (restoredAt !== known) queue.afterRestore(restoredAt, sentTaps.all());
+    else if (isRecent && items.some((item) => item.unknown)) queue.afterRestore(restoredAt, []);
+    else return;
+    await flush();
   };
 
   const replace = (oldIds, items) => {
@@ -124,10 +149,10 @@ export const createOutbox = ({ storage, key, send, onFailed, onGone }) => {
       return extra.then(release).then(flush, flush);
     },
 
-    /** Tries everything now, failed items too. */
-    retry: () => {
+    /** Tries everything now, failed items too, and finds out whether the server has lost any to a restore. */
+    retry: async () => {
       retryAt.clear();
-      return flush();
+      await Promise.all([flush(), makeGoodRestore()]);
     },
   };
 };

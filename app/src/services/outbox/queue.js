@@ -1,12 +1,15 @@
 // The stored half of the outbox: one JSON document, read afresh before every change because a browser's tabs share it.
 //
 // An item is { id, kind, lane, path, body, label, needs?, unordered?, file?, held?, state, attempts, error }.
-// `state` is 'pending', 'failed' or 'refused'. `needs` names an item that must be accepted first.
+// `state` is 'pending', 'failed' or 'refused', and `unknown` marks a refusal for want of a record. `needs` names an item that must be accepted first.
+// `restored_at` is the server's last restore that this phone has made good.
 // A receipt is the server's copy of an entry just sent. It stands in for the item until the screens' own data catches up.
 
 export const FORMAT = 1;
 const RECEIPTS_KEPT = 150;
 const EMPTY = JSON.stringify({ format: FORMAT, sent: 0, items: [], receipts: [] });
+
+const asPending = (item) => ({ ...item, state: 'pending', attempts: 0, error: null });
 
 const withDependants = (items, ids) => {
   const found = new Set(ids);
@@ -55,8 +58,18 @@ export const openQueue = (storage, key, onChange) => {
     swap: (oldIds, newItems) =>
       change(({ items }) => {
         const gone = withDependants(items, oldIds);
-        const added = newItems.map((item) => ({ ...item, state: 'pending', attempts: 0, error: null }));
+        const added = newItems.map(asPending);
         return { items: spreadRefusals([...items.filter((item) => !gone.has(item.id)), ...added]) };
+      }),
+
+    /** Puts `sentItems` back ahead of the rest, and gives another try to what was refused for want of a record. */
+    afterRestore: (restoredAt, sentItems) =>
+      change(({ items }) => {
+        const unknown = items.filter((item) => item.state === 'refused' && item.unknown).map((item) => item.id);
+        const again = withDependants(items, unknown);
+        const putBack = sentItems.filter((sent) => !items.some((item) => item.id === sent.id)).map(asPending);
+        const rest = items.map((item) => (again.has(item.id) ? asPending(item) : item));
+        return { restored_at: restoredAt, items: [...putBack, ...rest] };
       }),
 
     update: (id, changesTo) =>

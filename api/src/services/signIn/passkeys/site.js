@@ -9,9 +9,14 @@ const androidOrigin = (fingerprint) =>
   `android:apk-key-hash:${Buffer.from(fingerprint.replaceAll(':', ''), 'hex').toString('base64url')}`;
 
 /** Browsers make no passkey for an IP address, so a server on this machine goes by localhost. */
-export const passkeySite = () => {
-  const url = new URL(config.PUBLIC_URL);
+export const byName = (address) => {
+  const url = new URL(address);
   if (THIS_MACHINE.includes(url.hostname)) url.hostname = 'localhost';
+  return url;
+};
+
+export const passkeySite = () => {
+  const url = byName(config.PUBLIC_URL);
   if (isIP(url.hostname.replace(/[[\]]/g, '')))
     throw invalid('Passkeys need the server to have a domain name. Sign in with a code instead.');
   // An iPhone app gives the domain without its port.

@@ -1,0 +1,85 @@
+// The daily backup, as a scheduled task.
+import { mkdir, readdir, rm } from 'node:fs/promises';
+import path from 'node:path';
+import { DAY, HOUR, londonTime, nowInstant, today, toMs } from '../../../rules/basics/time.js';
+import { config } from '../config.js';
+import { isEmbedded, sql, unlessTaken } from '../db/connection.js';
+import { isDiskFull } from '../db/outage.js';
+import { readServerState, updateServerState } from '../db/serverState.js';
+import { databaseName } from '../db/whereabouts.js';
+import { roomIn } from '../diskRoom.js';
+import { log } from '../log.js';
+import { dumpDatabase } from './dump.js';
+import { countRecords } from './progress.js';
+import { writeBackup } from './write.js';
+
+const KEPT = 7;
+const QUIET_HOUR = '02';
+
+// Numbered, so that which are the oldest does not depend on the clock.
+const NAME = /^daily-(\d{5,})-\d{4}-\d\d-\d\d\.backup$/;
+const DRAFT = /^daily-.*\.part$/;
+
+const numberOf = (name) => Number(NAME.exec(name)[1]);
+
+const listBackups = async () =>
+  (await readdir(config.BACKUP_DIR)).filter((name) => NAME.test(name)).sort((a, b) => numberOf(a) - numberOf(b));
+
+const remove = (names) => Promise.all(names.map((name) => rm(path.join(config.BACKUP_DIR, name), { force: true })));
+
+// A backup of nothing would be the newest, and in time the only kind, after a start on the wrong folder.
+const isDue = async () => {
+  if (!(await sql('SELECT FROM companies LIMIT 1')).length) return false;
+  const age = Math.abs(Date.now() - toMs((await readServerState()).backed_up_at));
+  return age > (londonTime(Date.now()).startsWith(QUIET_HOUR) ? 12 * HOUR : DAY);
+};
+
+const checkRoom = async (folder, bytes = 0) => {
+  if ((await roomIn(folder)) < bytes)
+    throw Object.assign(new Error(`There is too little free space in ${folder}`), { code: 'ENOSPC' });
+};
+
+// The embedded database copies its changeable rows aside while they are written out.
+const checkRoomForSnapshot = async () => {
+  const [{ bytes }] = await sql(
+    `SELECT sum(pg_table_size(relid)) AS bytes FROM pg_stat_user_tables WHERE relname <> 'audit_events'`,
+  );
+  await checkRoom(config.DATA_DIR, bytes);
+};
+
+/** Returns when it began. */
+const backUp = async (signal) => {
+  await mkdir(config.BACKUP_DIR, { recursive: true, mode: 0o700 });
+  await remove((await readdir(config.BACKUP_DIR)).filter((name) => DRAFT.test(name)));
+  if (isEmbedded) await checkRoomForSnapshot();
+
+  const earlier = await listBackups();
+  const number = earlier.length ? numberOf(earlier.at(-1)) + 1 : 1;
+  const file = path.join(config.BACKUP_DIR, `daily-${String(number).padStart(5, '0')}-${today()}.backup`);
+  const [startedAt, count] = [nowInstant(), countRecords()];
+  await writeBackup(file, dumpDatabase, async (record) => {
+    signal.throwIfAborted();
+    await checkRoom(config.BACKUP_DIR, record.content?.length);
+    count.add(record);
+  });
+  await remove((await listBackups()).slice(0, -KEPT));
+  log(`Backed up ${count.tally()} of ${databaseName()} to ${file}.`);
+  return startedAt;
+};
+
+const backUpAndRecord = async (signal) => {
+  try {
+    if (await isDue()) await updateServerState({ backed_up_at: await backUp(signal), backup_failure: null });
+  } catch (error) {
+    if (signal.aborted) return;
+    await updateServerState({ backup_failure: isDiskFull(error) ? 'no_room' : 'fault' });
+    throw error;
+  }
+};
+
+export const dailyBackup = {
+  name: 'dailyBackup',
+  when: '20 * * * *',
+  whateverTheClock: true,
+  run: (signal) => (isEmbedded ? backUpAndRecord(signal) : unlessTaken('daily backup', () => backUpAndRecord(signal))),
+};

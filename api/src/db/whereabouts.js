@@ -1,0 +1,31 @@
+// Which database this is. DATA_DIR remembers going with a PostgreSQL, as a shell or a cron job can lack DATABASE_URL.
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { config } from '../config.js';
+import { StartupError } from '../startupError.js';
+import { syncPath } from '../syncPath.js';
+import { isEmbedded } from './connection.js';
+
+const NOTE = path.join(config.DATA_DIR, 'uses-postgresql');
+
+/** In words, with no password. */
+export const databaseName = () => {
+  if (isEmbedded) return `the embedded database in ${config.DATA_DIR}`;
+  const { host, pathname } = new URL(config.DATABASE_URL);
+  return `the PostgreSQL database ${pathname.slice(1)} at ${host}`;
+};
+
+export const hasMovedToPostgres = () => existsSync(NOTE);
+
+export const noteMoveToPostgres = () => {
+  writeFileSync(NOTE, `${databaseName()}\n`, { flush: true });
+  syncPath(config.DATA_DIR);
+};
+
+export const refuseIfMoved = () => {
+  if (!isEmbedded || !hasMovedToPostgres()) return;
+  throw new StartupError(
+    `The data for ${config.DATA_DIR} has moved to ${readFileSync(NOTE, 'utf8').trim()}, and DATABASE_URL is not set. ` +
+      'Set it. To leave PostgreSQL, restore a backup of it into a new DATA_DIR.',
+  );
+};

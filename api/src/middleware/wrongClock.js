@@ -1,0 +1,20 @@
+import { unavailable } from '../../../rules/basics/refusal.js';
+import { today } from '../../../rules/basics/time.js';
+import { isClockInDoubt, noteWrite } from '../services/plumbing/clock.js';
+
+// These date a rate, a leaving, a gang's members, the working week or a job's closing from the server's "today".
+const DATED_FROM_TODAY = [
+  /^PATCH \/(users\/:id|company)$/,
+  /^\w+ \/(gangs|rates|users\/:id\/(rates|terms)|assignments|loans|imports)\b/,
+  /^POST \/jobs\/:id\/(stage|restore)$/,
+  /^DELETE \/jobs\/:id$/,
+];
+
+/** For each write by someone in a company. */
+export const heedClock = (signature) => {
+  if (isClockInDoubt() && DATED_FROM_TODAY.some((pattern) => pattern.test(signature)))
+    throw unavailable(
+      `The server’s clock says ${today()}, which looks wrong, so this was not saved. Tell whoever runs the server.`,
+    );
+  return noteWrite();
+};
