@@ -42,7 +42,8 @@ export const createCompany = async (values) => {
 /** Ends the present session once `leave` has. With no signal the server's side lapses by itself, and its token is gone from this phone. */
 const endSessionAfter = async (leave) => {
   const { server, user } = useSession.getState();
-  const token = await tokenOf(ownerOf(user));
+  // Signing out is the cure for a keychain that cannot be read, so it must work without the token.
+  const token = await tokenOf(ownerOf(user)).catch(() => null);
   await leave(user);
   callApi(`${server}/auth/sign-out`, { method: 'POST', token }).catch(() => {});
 };

@@ -26,18 +26,20 @@ const whileMoving = async (transfer, onProgress) => {
 };
 
 /**
- * Sends a file now, and resolves with the attachment. `fields` are those of POST /attachments.
+ * Posts a file with `fields` now, and resolves with the reply's data.
  * `uri` is a file: address on a phone and a blob: address in a browser. `onProgress` gets a fraction from 0 to 1.
  */
-export const uploadAttachment = (fields, { uri }, { owner, onProgress } = {}) =>
+export const uploadFile = (path, fields, { uri }, { owner, onProgress } = {}) =>
   asSignedIn(async ({ server, token }) => {
     const pairs = Object.entries(fields).map(([name, value]) => [name, String(value ?? '')]);
     const reply = await whileMoving(
-      (watch) => postFile(`${server}/attachments`, { token, fields: pairs, uri, ...watch }),
+      (watch) => postFile(server + path, { token, fields: pairs, uri, ...watch }),
       onProgress,
     );
     return readReply(reply.status, reply.text).data;
   }, owner);
+
+export const uploadAttachment = (fields, file, options) => uploadFile('/attachments', fields, file, options);
 
 /** A local URI for a stored attachment. It is downloaded once. */
 export const fetchAttachment = async ({ id, object_key: name }) =>

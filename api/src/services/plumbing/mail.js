@@ -24,6 +24,18 @@ export const mailCode = (email, code) =>
     printed: `Sign-in code for ${email}: ${code}`,
   });
 
+export const mailReminder = (email, { title, body }) =>
+  send({
+    to: email,
+    subject: title,
+    text: `${body}\n\n${config.PUBLIC_URL}/app/\n\nTo stop these emails, open Menu, Settings, Notifications.`,
+    printed: `Reminder for ${email}: ${title}`,
+  });
+
+const INSTALL_FIRST =
+  'On an iPhone, open that address in Safari, tap Share and then Add to Home Screen. ' +
+  'Sign in from the new icon: it keeps your clock-ins safe when there is no signal.';
+
 const LONGEST_NAME = 60;
 
 // Anyone can name a company, and mail programs make a link of anything like an address or a phone number.
@@ -42,6 +54,7 @@ export const mailInvite = ({ email }, companyName) =>
     text: [
       `A firm named “${asPlainName(companyName)}” has added you to Putlog, for clocking in and timesheets.`,
       `Sign in with this email address at ${config.PUBLIC_URL}/app/`,
+      INSTALL_FIRST,
       `In the phone app, the server address is ${config.PUBLIC_URL}`,
       'If you do not know the firm, ignore this email.',
     ].join('\n\n'),

@@ -9,7 +9,8 @@ const ATTEMPTS = 5;
 const OFFLINE_RETRY_MS = 3000;
 const FAILED_RETRY_MS = 60_000;
 const QUIET_MS = 250;
-const LONGEST_HOLD_MS = 6000;
+// Long enough for the question about location to be answered, and then for a fix.
+const LONGEST_HOLD_MS = 30_000;
 
 /**
  * Sends stored writes. Each lane goes one item at a time, in order, and no lane waits for another.
