@@ -37,20 +37,26 @@ const openScratchFile = async (finished) => {
   return file;
 };
 
-/** Returns the size. A `type` that came before the file has its own limit applied at once. */
-const copyWithinLimit = async (stream, scratch, type) => {
+// A `type` that came before the file has its own limit applied at once.
+const checkSizeForType = (size, { type }) => Object.hasOwn(ATTACHMENT_TYPES, type) && checkFileSize(type, size);
+
+/** Returns the size. */
+const copyWithinLimit = async (stream, scratch, checkSize) => {
   let size = 0;
   for await (const chunk of stream.iterator({ destroyOnReturn: false })) {
     size += chunk.length;
-    if (Object.hasOwn(ATTACHMENT_TYPES, type)) checkFileSize(type, size);
+    checkSize(size);
     await scratch.appendFile(chunk);
   }
   return size;
 };
 
-const storageIn = (scratch) => ({
+const storageIn = (scratch, checkSize) => ({
   _handleFile: (request, { stream }, done) =>
-    copyWithinLimit(stream, scratch, request.body.type).then((size) => done(null, { size }), done),
+    copyWithinLimit(stream, scratch, (size) => checkSize(size, request.body)).then(
+      (size) => done(null, { size }),
+      done,
+    ),
   _removeFile: (request, file, done) => done(null),
 });
 
@@ -60,23 +66,26 @@ const asRefusal = (error) => {
   return invalid('The upload could not be read. Send a multipart form with one file, in the field named file.');
 };
 
-const readForm = async (request, response, scratch) => {
+const readForm = async (request, response, storage) => {
   const streamHandler = (source, parser) => {
     source.pipe(parser);
     allowWhileMoving(source);
   };
-  const read = promisify(multer({ limits, storage: storageIn(scratch), streamHandler }).single('file'));
+  const read = promisify(multer({ limits, storage, streamHandler }).single('file'));
   await read(request, response).catch((error) => Promise.reject(asRefusal(error)));
 };
 
-/** Reads a multipart form into `request.body`, with the bytes of its one file as `file`. `finished` resolves when the call is over. */
-export const receiveUpload = async (request, response, { me, finished }) => {
+/**
+ * Reads a multipart form into `request.body`, with the bytes of its one file as `file`. `finished` resolves when the call is over.
+ * `checkSize(bytes, fields)` throws a refusal once too much has arrived.
+ */
+export const receiveUpload = async (request, response, { me, finished, checkSize = checkSizeForType }) => {
   countUpload(me, finished);
   await checkDiskRoom(config.DATA_DIR);
   const scratch = await openScratchFile(finished);
   // The form's reader would wait for ever for a sender who has already gone.
   if (request.socket.destroyed) throw invalid('The upload was broken off.');
-  await readForm(request, response, scratch);
+  await readForm(request, response, storageIn(scratch, checkSize));
   request.body = { ...request.body, file: undefined };
   if (!request.file) return;
   await takeTurn(finished);
