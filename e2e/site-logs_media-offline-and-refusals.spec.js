@@ -1,17 +1,12 @@
 import { button, fill, goTo, openFromMenu, readyForOffline, tap, text } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
-import { addPhotos, cameraPhoto, recordFor, sign } from './support/siteLogs.js';
+import { addPhotos, cameraPhoto, keptFiles, recordFor, sign } from './support/siteLogs.js';
 
 const PROGRESS = 'Third lift boarded out & tied in <east side>';
 const ALLOWED = { permissions: ['camera', 'microphone'] };
 
 const timeline = (job) => ({ path: `jobs/job?id=${job.id}&tab=logs` });
 const logsOf = ({ office, job }) => office.get(`/site-logs?job_id=${job.id}`);
-const keptFiles = (page) =>
-  page.evaluate(async () => {
-    const result = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    return result((await result(indexedDB.open('keyval-store'))).transaction('keyval').objectStore('keyval').count());
-  });
 
 const writeFullLog = async (page, seconds) => {
   await fill(page, 'Progress', PROGRESS);

@@ -55,7 +55,7 @@ test('Acceptance check 9: Booking overlap', async ({ firm, open }) => {
   await expect(page.getByRole('textbox', { name: 'From' })).toHaveValue('12:00');
   await expect(page.getByRole('textbox', { name: 'Until' })).toHaveValue('14:00');
   await saveWithDriver(page, 'Sue Lead');
-  await expect(text(page, 'Vehicle already booked')).toBeVisible();
+  await expect(text(page, /^Vehicle already booked by Will Work, Mon .* 09:00 to 17:00/)).toBeVisible();
   expect(await booked()).toEqual([[at(MONDAY, '09:00'), at(MONDAY, '17:00')]]);
 
   await fill(page, 'From', '5pm');

@@ -101,3 +101,12 @@ test('only this company’s office issues and takes back', async () => {
   await assertRefused(office.try.post('/equipment/issues', issueOf(stranger)), 404);
   assert.deepEqual(await stranger.get('/equipment/issues'), []);
 });
+
+test('a return recorded in error is undone, and can then be recorded again', async () => {
+  const { office, worker, issueTo } = await stockedFirm();
+  const issue = await issueTo(worker);
+  await giveBack(office, issue, WEDNESDAY);
+  await office.delete(`/equipment/issues/${issue.id}/return`);
+  assertHas((await office.get('/equipment/issues?search=harness+will'))[0], { id: issue.id, returned_on: null });
+  assertHas((await giveBack(office, issue, FRIDAY)).data, { returned_on: FRIDAY });
+});

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { startApi } from './support/api.js';
 import { emptyFirm, smallFirm } from './support/firm.js';
+import { inDays } from './support/fleet.js';
 import { approvedDay, assertHas, assertRefused, at, historyOf, MONDAY, tap, workDay } from './support/hours.js';
 
 const server = await startApi();
@@ -143,4 +144,33 @@ test('prices and costs reach only this company’s office', async () => {
     assert.match(seen, /Mill Lane/);
     assert.doesNotMatch(seen, /_pence/);
   }
+});
+
+test('a reference belongs to one job in any case, and emptying it gives the next number', async () => {
+  const { admin, addJob } = await emptyFirm(server);
+  const [first, second] = [await addJob('Mill Lane'), await addJob('Quay Street', null, { ref: 'j-0002' })];
+  await assertRefused(
+    admin.try.post('/jobs', { client_name: 'A', site_address: 'B', ref: 'j-0001' }),
+    422,
+    /already has/,
+  );
+  await assertRefused(admin.try.patch(`/jobs/${second.id}`, { ref: 'j-0001' }), 422, /already has/);
+  assertHas(await admin.patch(`/jobs/${first.id}`, { ref: 'j-0001' }), { ref: 'j-0001' });
+  assertHas(await admin.patch(`/jobs/${first.id}`, { client_name: 'Other' }), { ref: 'j-0001' });
+  assertHas(await admin.patch(`/jobs/${first.id}`, { ref: '' }), { ref: 'J-0003' });
+});
+
+test('a phone is given its person’s jobs for a week either side, and where the office clocked them in', async () => {
+  const { admin, worker, gang, addJob } = await smallFirm(server);
+  for (const days of [-8, -7, 7, 8]) {
+    const job = await addJob(`Day ${days}`);
+    await admin.post(`/jobs/${job.id}/assignments`, { gang_id: gang.id, from: inDays(days), to: inDays(days) });
+  }
+  await addJob('Nobody’s');
+  await admin.post(
+    '/clock-entries',
+    tap(await addJob('Call-out'), new Date().toISOString(), { user_id: worker.id, reason: 'Cover' }),
+  );
+  const inHand = await worker.get('/jobs-in-hand');
+  assert.deepEqual(inHand.map((job) => job.site_address).sort(), ['Call-out', 'Day -7', 'Day 7', 'Mill Lane, Leeds']);
 });

@@ -42,7 +42,7 @@ test('profit is the agreed value less labour and every kind of cost', async () =
   await addCost(office, job, 'other', 900_000);
   const loss = await profitOf(office, job);
   assertHas(loss, { accommodation_pence: 45_050, other_pence: 900_000, profit_pence: -125_050, margin_pct: -12.5 });
-  assert.deepEqual(await office.get('/reports/profitability'), [loss]);
+  assert.deepEqual(await office.get('/reports/profitability'), [{ ...loss, standing: 'earning' }]);
 });
 
 test('only approved hours are labour; submitted ones are shown beside it', async () => {
@@ -107,6 +107,39 @@ test('costs added, corrected and removed at the same moment still add up', async
   });
 });
 
+const moveThrough = async (who, job, stages) => {
+  for (const stage of stages) await who.post(`/jobs/${job.id}/stage`, { stage });
+};
+
+test('work that was not won earns nothing, and jobs with no hours or costs are listed apart', async () => {
+  const { admin, addJob } = await emptyFirm(server);
+  const add = async (site, value, cost, ...stages) => {
+    const job = await addJob(site, null, { agreed_value_pence: value });
+    if (cost) await addCost(admin, job, 'hire', cost);
+    await moveThrough(admin, job, stages);
+    return job;
+  };
+  await add('Lost at once', 5_000_000, 0, 'lost');
+  await add('Not started', 100_000, 0, 'quoted', 'won');
+  const lost = await add('Won then lost', 140_000, 65_000, 'quoted', 'won', 'quoted', 'lost');
+  await add('Surveyed lead', 900_000, 5000);
+  await add('Losing money', 10_000, 30_000, 'quoted', 'won');
+  const report = await admin.get('/reports/profitability');
+  assert.deepEqual(
+    report.map((job) => [job.site_address, job.standing, job.profit_pence, job.margin_pct]),
+    [
+      ['Losing money', 'earning', -20_000, -200],
+      ['Surveyed lead', 'not_won', -5000, null],
+      ['Won then lost', 'not_won', -65_000, null],
+      ['Lost at once', 'not_started', null, null],
+      ['Not started', 'not_started', null, null],
+    ],
+  );
+  assertHas(await profitOf(admin, lost), { profit_pence: -65_000, margin_pct: null });
+  const { next_cursor: cursor } = await admin.try.get('/reports/profitability?limit=2');
+  assert.deepEqual(await admin.get(`/reports/profitability?cursor=${cursor}`), report.slice(2));
+});
+
 test('the report runs from best margin to worst and then none, across pages, with archived jobs', async () => {
   const { admin, addJob } = await emptyFirm(server);
   const jobs = {
@@ -119,6 +152,7 @@ test('the report runs from best margin to worst and then none, across pages, wit
   };
   for (const [site, [value, cost]] of Object.entries(jobs)) {
     const job = await addJob(site, null, { agreed_value_pence: value });
+    await moveThrough(admin, job, ['quoted', 'won']);
     await addCost(admin, job, 'hire', cost);
     if (site === 'Best') await admin.delete(`/jobs/${job.id}`);
   }

@@ -109,3 +109,12 @@ test('a quote that is sent twice at once is made once', async () => {
   await Promise.all([1, 2].map(() => admin.post(`/jobs/${job.id}/quotes`, body)));
   assert.equal((await admin.get(`/jobs/${job.id}/quotes`)).length, 1);
 });
+
+test('accepting a revised quote replaces the agreed value only when asked', async () => {
+  const job = await addJob('Mill Lane', null, { agreed_value_pence: 60_000 });
+  const kept = await mark(await draft(job, line(1, 70_000)), 'accepted');
+  assertHas(await reread(job), { agreed_value_pence: 60_000 });
+  await mark(kept, 'rejected');
+  await tryMark(await draft(job, line(1, 80_000)), 'accepted', { replace_value: true });
+  assertHas(await reread(job), { agreed_value_pence: 80_000 });
+});

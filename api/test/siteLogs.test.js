@@ -2,8 +2,10 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { startApi } from './support/api.js';
-import { emptyFirm, smallFirm } from './support/firm.js';
+import { clockIn, emptyFirm, smallFirm } from './support/firm.js';
+import { inDays } from './support/fleet.js';
 import { addSecondGang, assertHas, assertRefused, MONDAY, TUESDAY, WEDNESDAY } from './support/hours.js';
+import { jpeg, uploadOf } from './support/uploads.js';
 
 const api = await startApi();
 
@@ -54,7 +56,28 @@ test('logs are read and written only by those who may see the job', async () => 
   }
 });
 
-test('progress text is needed, up to 10,000 characters', async () => {
+test('a log of files alone says how many are still to come', async () => {
+  const { worker, office, job } = await smallFirm(api);
+  const log = await worker.post('/site-logs', logFor(job, { progress: null, file_count: 2 }));
+  await worker.post('/attachments', uploadOf(jpeg(), { type: 'photo', site_log_id: log.id }));
+  assertHas((await office.get(`/site-logs?job_id=${job.id}`))[0], { progress: '', files_to_come: 1 });
+});
+
+test('a log is never dated in the future', async () => {
+  const { worker, job } = await smallFirm(api);
+  await worker.post('/site-logs', logFor(job, { date: inDays(0) }));
+  await assertRefused(worker.try.post('/site-logs', logFor(job, { date: inDays(1) })), 422, /has not come yet/);
+});
+
+test('a worker whom the office clocked in on another gang’s job can write its log', async () => {
+  const { worker, office, addJob } = await smallFirm(api);
+  const job = await addJob('Quay Street');
+  await assertRefused(worker.try.post('/site-logs', logFor(job)), 403);
+  await clockIn(office, job, new Date().toISOString(), { user_id: worker.id, reason: 'Call-out' });
+  assertHas(await worker.post('/site-logs', logFor(job)), { job_id: job.id });
+});
+
+test('with no files, progress text is needed, up to 10,000 characters', async () => {
   const { worker, job } = await smallFirm(api);
   await assertRefused(worker.try.post('/site-logs', logFor(job, { progress: '  ' })), 422, /progress. Fill this in/);
   await assertRefused(

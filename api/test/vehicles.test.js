@@ -30,7 +30,46 @@ test('the list pages with retired vehicles last', async () => {
   assert.deepEqual([first.data[0].reg, second.data[0].reg, second.next_cursor], ['B2', 'A1', null]);
 });
 
-test('the latest expiry of each kind counts, in whatever order documents are added', async () => {
+test('the date given most recently counts, whether typed or with a document', async () => {
+  const { admin } = await emptyFirm(api);
+  const van = await addVan(admin, { mot_expiry: inDays(280) });
+  const shown = async () => (await admin.get(`/vehicles/${van.id}`)).mot_expiry;
+  await addDocument(admin, van, { kind: 'mot', expiry: inDays(14) });
+  assert.equal(await shown(), inDays(14));
+  assert.deepEqual(
+    (await admin.get('/expiring-documents')).map((row) => row.expiry),
+    [inDays(14)],
+  );
+  await admin.patch(`/vehicles/${van.id}`, { mot_expiry: inDays(280) });
+  assert.equal(await shown(), inDays(280));
+  await addDocument(admin, van, { kind: 'mot' });
+  assert.deepEqual(
+    (await admin.get(`/vehicles/${van.id}/documents`)).map((row) => [row.expiry, row.expiry_in_force]),
+    [
+      [null, inDays(280)],
+      [inDays(14), inDays(280)],
+    ],
+  );
+});
+
+test('a cost, maintenance or kit record is at most 31 days ahead', async () => {
+  const { office, worker, job } = await smallFirm(api);
+  const van = await addVan(office);
+  const item = await office.post('/equipment/items', { name: 'Harness', category: 'ppe' });
+  const kit = { item_id: item.id, user_id: worker.id, qty: 1 };
+  const issue = await office.post('/equipment/issues', { ...kit, issued_on: inDays(0) });
+  for (const [path, field, body] of [
+    [`/jobs/${job.id}/costs`, 'date', { kind: 'hire', description: 'Hoist', amount_pence: 1 }],
+    [`/vehicles/${van.id}/maintenance`, 'date', { work: 'Tyres', cost_pence: 1 }],
+    ['/equipment/issues', 'issued_on', kit],
+    [`/equipment/issues/${issue.id}/return`, 'returned_on', {}],
+  ]) {
+    assert.match((await office.try.post(path, { ...body, [field]: inDays(32) })).fields[field], /31 days ahead/);
+    await office.post(path, { ...body, [field]: inDays(31) });
+  }
+});
+
+test('an expired certificate, filed after its renewal, does not count', async () => {
   const { admin } = await emptyFirm(api);
   const van = await addVan(admin, { mot_expiry: '2027-02-01' });
   const renewal = await addDocument(admin, van, { kind: 'mot', expiry: '2028-02-01' });
@@ -46,7 +85,7 @@ test('removing a document with a wrong date removes its file and its effect, eve
   const wrong = await addDocument(admin, van, { kind: 'mot', expiry: '2082-02-01' });
   await admin.patch(`/vehicles/${van.id}`, { ...(await admin.get(`/vehicles/${van.id}`)), make_model: 'Iveco Daily' });
   assert.match(
-    (await admin.try.patch(`/vehicles/${van.id}`, { mot_expiry: '2028-02-01' })).fields.mot_expiry,
+    (await admin.try.patch(`/vehicles/${van.id}`, { mot_expiry: null })).fields.mot_expiry,
     /Remove that document/,
   );
 

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
-import { describeRange, hourAt, placeOn, rangeBetween } from '../src/scenes/Vehicles/calendar';
+import { describeRange } from '../../rules/vehicles/bookings.js';
+import { bookingAt, hourAt, placeOn, rangeBetween } from '../src/scenes/Vehicles/calendar';
 import { openDocument, pickDocument } from '../src/services/device/documents';
 import { blobUtil, files } from './support/blobUtil';
 
@@ -26,6 +27,13 @@ test('a booking is drawn on each day that it touches, even outside the hours sho
     { left: '0%', width: '50%' },
     null,
   ]);
+});
+
+test('a tap opens the booking under the finger, also when two share an hour', () => {
+  const monday = (from, to) => ({ starts_at: `2027-03-22T${from}:00.000Z`, ends_at: `2027-03-22T${to}:00.000Z` });
+  const bookings = [monday('08:00', '09:15'), monday('09:15', '12:00'), monday('21:00', '23:00')];
+  const tapped = (hour) => bookings.indexOf(bookingAt(point(0, hour), FRAME, bookings));
+  expect([9.1, 9.5, 13, 19.9].map(tapped)).toEqual([0, 1, -1, 2]);
 });
 
 test('a picked document is a copy of our own, with its real size', async () => {

@@ -16,10 +16,12 @@ export const button = (page, name) => page.getByRole('button', { name, exact: ty
 
 export const tap = (page, name) => button(page, name).click();
 
-export const fill = (page, label, value) => {
+export const field = (page, label) => {
   const named = { name: label, exact: true };
-  return page.getByRole('textbox', named).or(page.getByRole('searchbox', named)).fill(value);
+  return page.getByRole('textbox', named).or(page.getByRole('searchbox', named));
 };
+
+export const fill = (page, label, value) => field(page, label).fill(value);
 
 /** Text on the screen in front. Screens behind it stay in the page. */
 export const text = (page, content) =>

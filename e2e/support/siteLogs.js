@@ -62,3 +62,9 @@ export const recordFor = async (page, seconds) => {
   await stop.click();
   await expect(button(page, /^Play voice note/)).toBeVisible();
 };
+
+export const keptFiles = (page) =>
+  page.evaluate(async () => {
+    const result = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    return result((await result(indexedDB.open('keyval-store'))).transaction('keyval').objectStore('keyval').count());
+  });

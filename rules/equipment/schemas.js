@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { date, id, name, optional, text } from '../basics/fields.js';
+import { id, name, optional, recordDate, text } from '../basics/fields.js';
 
 export const CATEGORIES = ['tool', 'ppe', 'workwear'];
 
@@ -15,7 +15,7 @@ export const newIssue = z.object({
   user_id: id,
   qty: z.int().min(1).max(10_000),
   size,
-  issued_on: date,
+  issued_on: recordDate,
 });
 
-export const issueReturn = z.object({ returned_on: date });
+export const issueReturn = z.object({ id: id.optional(), returned_on: recordDate });

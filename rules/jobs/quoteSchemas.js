@@ -1,8 +1,8 @@
 import * as z from 'zod';
+import { id, note, pence } from '../basics/fields.js';
 import { LIMITS } from '../basics/limits.js';
 import { pounds } from '../basics/money.js';
 import { isExactQuantity, QUOTE_MOVES, quoteTotal } from './quotes.js';
-import { id, note, pence } from '../basics/fields.js';
 
 export const linePrice = z.object({
   qty: z.number().positive().max(1_000_000).refine(isExactQuantity, 'Use at most four decimal places.'),
@@ -22,4 +22,8 @@ export const quoteChange = z.object({ lines });
 
 export const newQuote = quoteChange.extend({ id: id.optional() });
 
-export const quoteStatus = z.object({ status: z.enum(Object.keys(QUOTE_MOVES)), total_pence: pence.optional() });
+export const quoteStatus = z.object({
+  status: z.enum(Object.keys(QUOTE_MOVES)),
+  total_pence: pence.optional(),
+  replace_value: z.boolean().optional(),
+});

@@ -21,8 +21,8 @@ export const lineTotal = (line) => scale(partsOf(line.qty), line.unit_pence, PAR
 
 export const quoteTotal = (lines) => sum(lines, lineTotal);
 
-/** What changes on a job when its quote is given `status`, or a refusal. */
-export const effectOnJob = (job, quote, status) => {
+/** What changes on a job when its quote is given `status`, or a refusal. An agreed value stays unless `replaceValue`. */
+export const effectOnJob = (job, quote, status, replaceValue) => {
   if (!QUOTE_MOVES[quote.status].includes(status))
     throw invalid(`This quote is ${quote.status}, so it cannot be marked ${status}. Revise it to make a new version.`);
   if (status === 'rejected') return {};
@@ -30,6 +30,6 @@ export const effectOnJob = (job, quote, status) => {
   if (status === 'sent') return job.stage === 'lead' ? { stage: 'quoted' } : {};
   return {
     stage: isNotYetWon(job.stage) ? 'won' : job.stage,
-    agreed_value_pence: job.agreed_value_pence ?? quote.total_pence,
+    agreed_value_pence: replaceValue ? quote.total_pence : (job.agreed_value_pence ?? quote.total_pence),
   };
 };

@@ -1,15 +1,31 @@
 import * as z from 'zod';
-import { ATTACHMENT_TYPES } from './attachments.js';
+import { dateSoFar, id, name, optional, text } from '../basics/fields.js';
 import { LIMITS } from '../basics/limits.js';
-import { date, id, name, optional, text } from '../basics/fields.js';
+import { ATTACHMENT_TYPES } from './attachments.js';
 
-export const newSiteLog = z.object({ id, job_id: id, date, progress: text(LIMITS.progress) });
+const MOST_FILES = LIMITS.photosPerLog + 2;
+
+/** `file_count` is how many attachments will follow. A log with some needs no text. */
+export const newSiteLog = z
+  .object({
+    id,
+    job_id: id,
+    date: dateSoFar,
+    progress: optional(text(LIMITS.progress)),
+    file_count: z.int().min(0).max(MOST_FILES).optional(),
+  })
+  .refine((log) => log.progress || log.file_count, {
+    path: ['progress'],
+    error: 'Fill this in, or add a photo or a voice note.',
+  });
+
+export const logRedirection = z.object({ job_id: id, date: dateSoFar });
 
 const SIGNER_NEEDED = { path: ['signer_name'], error: 'A signature needs the name of the person who signed.' };
 
 /** The editor's form: the log, and the signature that will follow it as an attachment. */
 export const signedSiteLog = newSiteLog
-  .extend({ signature: z.string().nullable(), signer_name: optional(name) })
+  .safeExtend({ signature: z.string().nullable(), signer_name: optional(name) })
   .refine((log) => !log.signature || log.signer_name, SIGNER_NEEDED);
 
 // Multipart fields are all text.

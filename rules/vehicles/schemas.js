@@ -1,6 +1,6 @@
 import * as z from 'zod';
+import { date, id, instant, name, note, optional, pence, recordDate, text } from '../basics/fields.js';
 import { DOCUMENT_KINDS, NOTICE_DAYS, tidyReg } from './vehicles.js';
-import { date, id, instant, name, note, optional, pence, text } from '../basics/fields.js';
 
 const reg = text(20)
   .overwrite(tidyReg)
@@ -32,7 +32,7 @@ export const newDocument = z
   });
 
 export const maintenanceChange = z.object({
-  date,
+  date: recordDate,
   work: note,
   mileage: optional(z.int().min(0).max(9_999_999)),
   cost_pence: pence,

@@ -13,6 +13,7 @@ import {
   removeIssue,
   removeItem,
   returnIssue,
+  undoReturn,
 } from '../services/equipment/equipment.js';
 
 const itemFilters = z.object({ ...paging, search: optional(name) });
@@ -20,12 +21,21 @@ const issueFilters = itemFilters.extend({ user_id: optional(id), returned: yesOr
 
 const WRITE = { who: OFFICE, changes: [TOPIC.equipment] };
 
+const amendItem = ({ store, body }) => changeItem(store, body.id, body);
+
+const amendIssue = ({ store, body }) => removeIssue(store, body.id).then(() => issueItem(store, body));
+
+const amendReturn = ({ store, params, body }) =>
+  undoReturn(store, params.id).then(() => returnIssue(store, params.id, body));
+
 export default [
   route('GET /equipment/items', { who: OFFICE, query: itemFilters, summary: 'The catalogue' }, ({ store, query }) =>
     listItems(store, query),
   ),
-  route('POST /equipment/items', { ...WRITE, body: newItem, summary: 'Add an item' }, ({ store, body }) =>
-    addItem(store, body),
+  route(
+    'POST /equipment/items',
+    { ...WRITE, body: newItem, amend: amendItem, summary: 'Add an item' },
+    ({ store, body }) => addItem(store, body),
   ),
   route(
     'PUT /equipment/items/:id',
@@ -44,13 +54,18 @@ export default [
   ),
   route(
     'POST /equipment/issues',
-    { ...WRITE, body: newIssue, summary: 'Issue an item to a person' },
+    { ...WRITE, body: newIssue, amend: amendIssue, summary: 'Issue an item to a person' },
     ({ store, body }) => issueItem(store, body),
   ),
   route(
     'POST /equipment/issues/:id/return',
-    { ...WRITE, body: issueReturn, summary: 'Record a return' },
+    { ...WRITE, body: issueReturn, amend: amendReturn, summary: 'Record a return' },
     ({ store, params, body }) => returnIssue(store, params.id, body),
+  ),
+  route(
+    'DELETE /equipment/issues/:id/return',
+    { ...WRITE, summary: 'Undo a return recorded by mistake' },
+    ({ store, params }) => undoReturn(store, params.id),
   ),
   route('DELETE /equipment/issues/:id', { ...WRITE, summary: 'Remove an issue made by mistake' }, ({ store, params }) =>
     removeIssue(store, params.id),

@@ -5,6 +5,7 @@ import { TOPIC } from '../../../rules/basics/topics.js';
 import { STAGES } from '../../../rules/jobs/jobs.js';
 import { jobChange, newJob, sitePin, stageMove } from '../../../rules/jobs/schemas.js';
 import { route } from '../middleware/route.js';
+import { listJobsInHand } from '../services/jobs/inHand.js';
 import { addJob, changeJob, getJob, listJobs, moveJob, removeJob, restoreJob } from '../services/jobs/jobs.js';
 
 const filters = z.object({
@@ -19,13 +20,22 @@ const onJob =
   async ({ store, params, body }) =>
     act(store, await getJob(store, params.id, { lock: true }), body);
 
+const amend = async ({ store, body }) => changeJob(store, await getJob(store, body.id, { lock: true }), body);
+
 export default [
   route('GET /jobs', { who: EVERYONE, query: filters, summary: 'List jobs, newest first' }, ({ store, query }) =>
     listJobs(store, query),
   ),
+  route(
+    'GET /jobs-in-hand',
+    { who: EVERYONE, summary: 'The caller’s own jobs, a week either side of today' },
+    ({ store }) => listJobsInHand(store),
+  ),
   route('GET /jobs/:id', { who: EVERYONE, summary: 'A job' }, ({ store, params }) => getJob(store, params.id)),
-  route('POST /jobs', { who: OFFICE, body: newJob, changes: [TOPIC.jobs], summary: 'Add a lead' }, ({ store, body }) =>
-    addJob(store, body),
+  route(
+    'POST /jobs',
+    { who: OFFICE, body: newJob, amend, changes: [TOPIC.jobs], summary: 'Add a lead' },
+    ({ store, body }) => addJob(store, body),
   ),
   route('PATCH /jobs/:id', { who: OFFICE, body: jobChange, summary: 'Change a job' }, onJob(changeJob)),
   route('PUT /jobs/:id/pin', { who: APPROVERS, body: sitePin, summary: 'Set or clear the site pin' }, onJob(changeJob)),

@@ -13,6 +13,8 @@ import {
 
 const write = { who: OFFICE, changes: [TOPIC.maintenance] };
 
+const amend = ({ store, body }) => changeMaintenance(store, body.id, body);
+
 export default [
   route(
     'GET /vehicles/:id/maintenance',
@@ -21,7 +23,7 @@ export default [
   ),
   route(
     'POST /vehicles/:id/maintenance',
-    { ...write, body: newMaintenance, summary: 'Log work on a vehicle' },
+    { ...write, body: newMaintenance, amend, summary: 'Log work on a vehicle' },
     ({ store, params, body }) => addMaintenance(store, params.id, body),
   ),
   route(

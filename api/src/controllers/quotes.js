@@ -8,14 +8,18 @@ import { addQuote, changeDraft, listQuotes, markQuote } from '../services/jobs/q
 
 const WRITE = { who: OFFICE, changes: [TOPIC.quotes] };
 
+const amend = ({ store, body }) => changeDraft(store, body.id, body);
+
 export default [
   route(
     'GET /jobs/:id/quotes',
     { who: OFFICE, query: z.object(paging), summary: 'A job’s quotes, newest first' },
     ({ store, params, query }) => listQuotes(store, params.id, query),
   ),
-  route('POST /jobs/:id/quotes', { ...WRITE, body: newQuote, summary: 'Draft a quote' }, ({ store, params, body }) =>
-    addQuote(store, params.id, body),
+  route(
+    'POST /jobs/:id/quotes',
+    { ...WRITE, body: newQuote, amend, summary: 'Draft a quote' },
+    ({ store, params, body }) => addQuote(store, params.id, body),
   ),
   route('PUT /quotes/:id', { ...WRITE, body: quoteChange, summary: 'Change a draft' }, ({ store, params, body }) =>
     changeDraft(store, params.id, body),

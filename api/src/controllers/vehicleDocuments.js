@@ -1,9 +1,11 @@
 import * as z from 'zod';
-import { OFFICE } from '../../../rules/basics/roles.js';
 import { paging } from '../../../rules/basics/fields.js';
+import { OFFICE } from '../../../rules/basics/roles.js';
 import { newDocument } from '../../../rules/vehicles/schemas.js';
 import { route } from '../middleware/route.js';
-import { addDocument, listDocuments, removeDocument } from '../services/vehicles/documents.js';
+import { addDocument, changeDocument, listDocuments, removeDocument } from '../services/vehicles/documents.js';
+
+const amend = ({ store, body }) => changeDocument(store, body);
 
 export default [
   route(
@@ -13,7 +15,7 @@ export default [
   ),
   route(
     'POST /vehicles/:id/documents',
-    { who: OFFICE, body: newDocument, summary: 'Give an uploaded file its kind and expiry' },
+    { who: OFFICE, body: newDocument, amend, summary: 'Give an uploaded file its kind and expiry' },
     ({ store, params, body }) => addDocument(store, params.id, body),
   ),
   route(

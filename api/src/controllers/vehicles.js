@@ -1,13 +1,15 @@
 import * as z from 'zod';
-import { APPROVERS, OFFICE } from '../../../rules/basics/roles.js';
 import { paging } from '../../../rules/basics/fields.js';
-import { newVehicle, vehicleChange } from '../../../rules/vehicles/schemas.js';
+import { APPROVERS, OFFICE } from '../../../rules/basics/roles.js';
 import { addDays, today } from '../../../rules/basics/time.js';
+import { newVehicle, vehicleChange } from '../../../rules/vehicles/schemas.js';
 import { WARNING_DAYS } from '../../../rules/vehicles/vehicles.js';
 import { route } from '../middleware/route.js';
 import { Page } from '../models/paging.js';
 import { expiringBy } from '../services/vehicles/expiries.js';
 import { addVehicle, changeVehicle, getVehicle, listVehicles } from '../services/vehicles/fleet.js';
+
+const amend = ({ store, body }) => changeVehicle(store, body.id, body);
 
 export default [
   route(
@@ -18,7 +20,7 @@ export default [
   route('GET /vehicles/:id', { who: APPROVERS, summary: 'A vehicle' }, ({ store, params }) =>
     getVehicle(store, params.id),
   ),
-  route('POST /vehicles', { who: OFFICE, body: newVehicle, summary: 'Add a vehicle' }, ({ store, body }) =>
+  route('POST /vehicles', { who: OFFICE, body: newVehicle, amend, summary: 'Add a vehicle' }, ({ store, body }) =>
     addVehicle(store, body),
   ),
   route(

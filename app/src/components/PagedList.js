@@ -5,7 +5,7 @@ import { sizes } from '../utils/theme';
 import { EmptyState } from './EmptyState';
 import { Column } from './Layout';
 import { LIST_TUNING } from './listTuning';
-import { Loaded } from './Loaded';
+import { isWithdrawn, Loaded } from './Loaded';
 import { OutOfDate } from './OutOfDate';
 import { usePullToRefresh } from './usePullToRefresh';
 
@@ -23,14 +23,14 @@ export const PagedList = ({ list, rows = list.rows, renderRow, header, empty, se
   return (
     <FlashList
       ref={view}
-      data={rows}
+      data={isWithdrawn(list) ? [] : rows}
       keyExtractor={(row) => row.id}
       renderItem={({ item }) => <Spaced>{renderRow(item)}</Spaced>}
       onEndReached={() => list.hasNextPage && !list.isFetching && list.fetchNextPage()}
       onEndReachedThreshold={1}
       ListHeaderComponent={
         <>
-          {Boolean(list.error && list.data) && (
+          {Boolean(list.error && list.data) && !isWithdrawn(list) && (
             <Spaced>
               <OutOfDate query={list} />
             </Spaced>
@@ -38,7 +38,11 @@ export const PagedList = ({ list, rows = list.rows, renderRow, header, empty, se
           {Boolean(header) && <Spaced>{header}</Spaced>}
         </>
       }
-      ListEmptyComponent={<Loaded query={list}>{() => <EmptyState {...empty} />}</Loaded>}
+      ListEmptyComponent={
+        <Loaded tellsAge query={list}>
+          {() => <EmptyState {...empty} />}
+        </Loaded>
+      }
       contentContainerStyle={PADDING}
       {...LIST_TUNING}
       {...usePullToRefresh(list.refetch)}

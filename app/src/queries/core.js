@@ -1,19 +1,26 @@
 // Every read names the topics that it depends on. A write, or word from the server, refetches the reads on screen for those topics.
-import { keepPreviousData, QueryClient, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
-import { request } from '../services/api';
+import { QueryClient, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { request, useOnline } from '../services/api';
 import { withQuery } from '../services/http.js';
 import { outboxOf } from '../services/outbox';
 import { useSession } from '../services/session';
 import { cacheOf } from '../services/stored';
 import { createWriter } from '../services/writer';
 import { useOnScreen } from '../utils/useOnScreen';
+import { useToday } from '../utils/useToday';
 
 const PAGE = 50;
 
 // The network's own word on being offline is unreliable, so requests are always tried. Live updates bring failed reads back.
-export const createQueryClient = () =>
-  new QueryClient({ defaultOptions: { queries: { networkMode: 'always', retry: false, staleTime: 60_000 } } });
+export const createQueryClient = () => {
+  const client = new QueryClient({
+    defaultOptions: { queries: { networkMode: 'always', retry: false, staleTime: 60_000 } },
+  });
+  // With no signal nothing tells of a change. Trying each read again makes it fail, and so say that it is old.
+  useOnline.subscribe((online) => online || client.invalidateQueries(undefined, { cancelRefetch: false }));
+  return client;
+};
 
 /** With null, refetches everything. */
 export const refetchTopics = (client, topics) =>
@@ -23,8 +30,11 @@ export const refetchTopics = (client, topics) =>
 
 export const useMe = () => useSession((session) => session.user);
 
-/** `keep` stores the reply on the phone, for opening with no signal. `sent_before` then says how much of the outbox it reflects. */
-export const readOptions = (userId, url, { topics, keep }) => ({
+/**
+ * `keep` stores the reply on the phone, for opening with no signal. `sent_before` then says how much of the outbox it reflects.
+ * Until one has been kept, `standIn()` may find the same data elsewhere on the phone.
+ */
+export const readOptions = (userId, url, { topics, keep, standIn }) => ({
   queryKey: [url],
   meta: { topics },
   queryFn: async ({ signal }) => {
@@ -35,25 +45,47 @@ export const readOptions = (userId, url, { topics, keep }) => ({
     cacheOf(userId).write(url, kept);
     return kept;
   },
-  initialData: keep ? () => cacheOf(userId).read(url) : undefined,
+  initialData: keep ? () => cacheOf(userId).read(url) ?? standIn?.() : undefined,
   initialDataUpdatedAt: 0,
 });
 
+// Replies and the words around them depend on the date, so both are renewed at midnight.
+const useRenewedDaily = (url) => {
+  const client = useQueryClient();
+  const date = useToday();
+  const fetchedOn = useRef(date);
+  useEffect(() => {
+    if (fetchedOn.current !== date) client.invalidateQueries({ queryKey: [url] });
+    fetchedOn.current = date;
+  }, [client, url, date]);
+};
+
 /** One reply. Other options are React Query's. */
-export const useRead = (path, { query, topics, keep, ...options }) =>
-  useQuery({
-    ...readOptions(useMe().id, withQuery(path, query), { topics, keep }),
+export const useRead = (path, { query, topics, keep, standIn, ...options }) => {
+  const url = withQuery(path, query);
+  useRenewedDaily(url);
+  return useQuery({
+    ...readOptions(useMe().id, url, { topics, keep, standIn }),
     subscribed: useOnScreen(),
     ...options,
   });
+};
 
-/** A paged list, with the pages so far as `rows`. `whole` fetches every page; `keep` stores the first. */
-export const useList = (path, { query, topics, whole, keep, ...options }) => {
+const asOnePage = (rows) =>
+  rows?.length ? { pages: [{ data: rows, next_cursor: null }], pageParams: [null] } : undefined;
+
+/**
+ * A paged list, with the pages so far as `rows`. `whole` fetches every page; `keep` stores the first.
+ * While a search is typed the last rows stay. Under any other new filter they would mislead, so they go.
+ */
+export const useList = (path, { query, topics, whole, keep, standIn, ...options }) => {
   const cache = cacheOf(useMe().id);
   const url = withQuery(path, { limit: whole ? null : PAGE, ...query });
+  const filter = withQuery(path, { ...query, search: null });
+  useRenewedDaily(url);
   const list = useInfiniteQuery({
     queryKey: [url, 'pages'],
-    meta: { topics },
+    meta: { topics, filter },
     queryFn: async ({ pageParam, signal }) => {
       const page = await request(withQuery(path, { limit: whole ? null : PAGE, ...query, cursor: pageParam }), {
         signal,
@@ -63,9 +95,9 @@ export const useList = (path, { query, topics, whole, keep, ...options }) => {
     },
     initialPageParam: null,
     getNextPageParam: (page) => page.next_cursor,
-    initialData: keep ? () => cache.read(url) : undefined,
+    initialData: keep ? () => cache.read(url) ?? asOnePage(standIn?.()) : undefined,
     initialDataUpdatedAt: 0,
-    placeholderData: keepPreviousData,
+    placeholderData: (rows, before) => (before?.meta.filter === filter ? rows : undefined),
     subscribed: useOnScreen(),
     ...options,
   });

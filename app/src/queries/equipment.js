@@ -15,6 +15,7 @@ export const useEquipmentActions = () => {
     removeItem: (id) => write('DELETE', `/equipment/items/${id}`),
     issue: (values) => write('POST', '/equipment/issues', values),
     takeBack: (id, values) => write('POST', `/equipment/issues/${id}/return`, values),
+    undoReturn: (id) => write('DELETE', `/equipment/issues/${id}/return`),
     removeIssue: (id) => write('DELETE', `/equipment/issues/${id}`),
   };
 };

@@ -1,11 +1,45 @@
+import { useQuery } from '@tanstack/react-query';
+import { isApprover } from '../../../rules/basics/roles.js';
 import { TOPIC } from '../../../rules/basics/topics.js';
-import { useList, useRead, useWrite } from './core';
+import { cacheOf } from '../services/stored';
+import { useToday } from '../utils/useToday';
+import { readOptions, useList, useMe, useRead, useWrite } from './core';
 
 const TOPICS = [TOPIC.jobs, TOPIC.assignments, TOPIC.gangs];
 
-export const useJobs = (filters = {}) => useList('/jobs', { query: filters, topics: TOPICS, keep: !filters.search });
+const IN_HAND = '/jobs-in-hand';
 
-export const useJob = (id) => useRead(`/jobs/${id}`, { topics: TOPICS, keep: true, enabled: Boolean(id) });
+const keptInHand = (userId) => cacheOf(userId).read(IN_HAND);
+
+/** Keeps the person's jobs of the past and coming week on the phone, so that each opens with no signal. */
+export const useJobsInHand = () => {
+  const me = useMe();
+  // The office may clock a worker in anywhere. Others hear of too many entries to ask at each.
+  const topics = isApprover(me) ? TOPICS : [...TOPICS, TOPIC.entries];
+  const date = useToday();
+  useQuery({
+    ...readOptions(me.id, IN_HAND, { topics, keep: true }),
+    queryKey: [IN_HAND, date],
+    notifyOnChangeProps: [],
+  });
+};
+
+export const useJobs = (filters = {}) => {
+  const me = useMe();
+  const isWholeList = !Object.values(filters).some(Boolean);
+  return useList('/jobs', {
+    query: filters,
+    topics: TOPICS,
+    keep: !filters.search,
+    standIn: () => (isWholeList ? keptInHand(me.id) : undefined),
+  });
+};
+
+export const useJob = (id) => {
+  const me = useMe();
+  const standIn = () => keptInHand(me.id)?.find((job) => job.id === id);
+  return useRead(`/jobs/${id}`, { topics: TOPICS, keep: true, standIn, enabled: Boolean(id) });
+};
 
 export const useSaveJob = (id) => {
   const write = useWrite(TOPIC.jobs);

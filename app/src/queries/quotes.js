@@ -7,6 +7,11 @@ export const useQuoteActions = (jobId) => {
   const write = useWrite(TOPIC.quotes, TOPIC.jobs);
   return {
     save: (id, values) => (id ? write('PUT', `/quotes/${id}`, values) : write('POST', `/jobs/${jobId}/quotes`, values)),
-    mark: (quote, status) => write('POST', `/quotes/${quote.id}/status`, { status, total_pence: quote.total_pence }),
+    mark: (quote, status, replaceValue) =>
+      write('POST', `/quotes/${quote.id}/status`, {
+        status,
+        total_pence: quote.total_pence,
+        replace_value: replaceValue,
+      }),
   };
 };

@@ -1,12 +1,17 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { refusalOf } from '../../../rules/basics/refusal.js';
 import { TOPIC } from '../../../rules/basics/topics.js';
+import { checkFileSize } from '../../../rules/siteLogs/attachments.js';
 import { fetchAttachment } from '../services/attachments';
 import { keepText, readText, uriOfKept } from '../services/device/files';
+import { hasDraft } from '../services/drafts';
 import { outboxOf } from '../services/outbox';
-import { logItems, withUnsent } from '../services/outbox/logItems';
+import { itemsOfLog, logItems, redirected, withUnsent } from '../services/outbox/logItems';
 import { dropUpload } from '../services/outbox/uploads';
 import { useList, useMe } from './core';
+import { useDraft } from './drafts';
 import { useOutbox } from './outbox';
 
 // Few at a time, since each log brings its photos with it.
@@ -32,7 +37,6 @@ export const useSiteLogs = (jobId) => {
     query: { job_id: jobId, limit: PAGE },
     topics: [TOPIC.siteLogs],
     keep: true,
-    placeholderData: undefined,
   });
   return {
     ...list,
@@ -58,33 +62,55 @@ export const usePicture = (attachment) =>
     },
   });
 
-/** The files gathered while a log is written. `hold` each as it is kept; those that `save` has not queued go when the editor closes. */
-export const useLogDraft = () => {
-  const outbox = outboxOf(useMe().id);
-  const [draft] = useState(() => ({ held: new Set(), closed: false }));
-  useEffect(
-    () => () => {
-      draft.closed = true;
-      for (const file of draft.held) dropUpload({ file });
-    },
-    [draft],
-  );
+const draftNameOf = (jobId) => `site-log/${jobId}`;
 
-  const hold = (file) => {
-    if (draft.closed) dropUpload({ file });
-    else draft.held.add(file);
-    return file;
+const filesIn = ({ photos, voice }) => (voice ? [...photos, voice.file] : photos);
+
+export const useLogDraft = (jobId) => useDraft(draftNameOf(jobId), filesIn);
+
+export const useHasLogDraft = (jobId) => {
+  const me = useMe();
+  return useIsFocused() && hasDraft(me.id, draftNameOf(jobId));
+};
+
+/** Returns `accept(type, file)`: true if a newly kept file can go in the log. Otherwise it is deleted, with a refusal if too big. */
+export const useNewFiles = () => {
+  const isOpen = useRef(true);
+  useEffect(() => {
+    isOpen.current = true;
+    return () => {
+      isOpen.current = false;
+    };
+  }, []);
+  return (type, file) => {
+    const refusal = refusalOf(() => checkFileSize(type, file.size));
+    if (refusal || !isOpen.current) dropUpload({ file });
+    if (refusal) throw refusal;
+    return isOpen.current;
   };
-  const save = async (log, { photos, voice, signature, signerName }, site) => {
-    const files = [
-      ...photos.map((file) => ({ type: 'photo', file })),
-      ...(signature
-        ? [{ type: 'signature', signer_name: signerName, file: hold(await keepText(signature, 'svg')) }]
-        : []),
-      ...(voice ? [{ type: 'voice', ...voice }] : []),
-    ];
+};
+
+export const useQueueLog = () => {
+  const outbox = outboxOf(useMe().id);
+  return async (log, { photos, voice, signature, signerName }, site) => {
+    const files = photos.map((file) => ({ type: 'photo', file }));
+    if (signature) files.push({ type: 'signature', signer_name: signerName, file: await keepText(signature, 'svg') });
+    if (voice) files.push({ type: 'voice', ...voice });
     outbox.add(logItems(log, files, site));
-    for (const { file } of files) draft.held.delete(file);
   };
-  return { hold, save };
+};
+
+/** A refused log as it was when first asked for, and `sendAgain({ job_id, date }, site)`. */
+export const useRefusedLog = (id) => {
+  const me = useMe();
+  const outbox = outboxOf(me.id);
+  const [items] = useState(() => itemsOfLog(outbox.getSnapshot().items, id));
+  const [text] = items;
+  if (text?.kind !== 'site_log' || text.state !== 'refused') return {};
+  const [log] = withUnsent([], items, { jobId: text.body.job_id, author: me, accepted: [] });
+  return {
+    log: { ...log, unsent: [] },
+    error: text.error,
+    sendAgain: (change, site) => outbox.replace([text.id], redirected(items, change, site)),
+  };
 };

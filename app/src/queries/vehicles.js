@@ -1,9 +1,12 @@
 import { addDays } from '../../../rules/basics/time.js';
 import { TOPIC } from '../../../rules/basics/topics.js';
+import { bookingWarnings } from '../../../rules/vehicles/bookings.js';
+import { request } from '../services/api';
+import { withQuery } from '../services/http.js';
 import { useList, useRead, useWrite } from './core';
 
-const FLEET = ['vehicles'];
-const BOOKINGS = ['vehicles', 'people', 'jobs'];
+const FLEET = [TOPIC.vehicles];
+const BOOKINGS = [TOPIC.vehicles, TOPIC.people, TOPIC.jobs];
 
 export const useVehicles = () => useList('/vehicles', { topics: FLEET, keep: true });
 
@@ -21,12 +24,21 @@ export const useWeekOfBookings = (vehicleId, monday) =>
     query: { from: monday, to: addDays(monday, 6) },
     topics: BOOKINGS,
     whole: true,
-    // Another week's bookings would make this one look free.
-    placeholderData: undefined,
   });
 
-// Never from the cache, as the form keeps the values that it opens with.
-export const useBooking = (id) => useRead(`/bookings/${id}`, { topics: BOOKINGS, enabled: Boolean(id), gcTime: 0 });
+export const useBooking = (id) => useRead(`/bookings/${id}`, { topics: BOOKINGS, enabled: Boolean(id) });
+
+export const useFutureBookings = (filters) => useList('/bookings', { query: filters, topics: BOOKINGS, whole: true });
+
+/** Asks the server now, for what is odd about a booking that is about to be saved. */
+export const fetchBookingWarnings = async (vehicleId, booking) => {
+  const during = { driver_id: booking.driver_id, after: booking.starts_at, before: booking.ends_at };
+  const [vehicle, others] = await Promise.all([
+    request(`/vehicles/${vehicleId}`),
+    request(withQuery('/bookings', during)),
+  ]);
+  return bookingWarnings(booking, vehicle.data, others.data);
+};
 
 export const useMaintenance = (vehicleId) =>
   useList(`/vehicles/${vehicleId}/maintenance`, { topics: [TOPIC.maintenance], whole: true });
@@ -40,6 +52,6 @@ const useRecordActions = (vehicleId, records, topic) => {
   };
 };
 
-export const useBookingActions = (vehicleId) => useRecordActions(vehicleId, 'bookings', 'vehicles');
+export const useBookingActions = (vehicleId) => useRecordActions(vehicleId, 'bookings', TOPIC.vehicles);
 
-export const useMaintenanceActions = (vehicleId) => useRecordActions(vehicleId, 'maintenance', 'maintenance');
+export const useMaintenanceActions = (vehicleId) => useRecordActions(vehicleId, 'maintenance', TOPIC.maintenance);

@@ -1,10 +1,7 @@
-import dayjs from 'dayjs';
+import { dayName, fullDate } from '../../../rules/basics/dayNames.js';
 import { daysBetween, londonDate, londonTime, today } from '../../../rules/basics/time.js';
 
-/** A YYYY-MM-DD date in a dayjs pattern: "Tue 5 Jan" unless given. */
-export const dayName = (date, pattern = 'ddd D MMM') => dayjs(`${date}T12:00`).format(pattern);
-
-export const fullDate = (date) => dayName(date, 'D MMM YYYY');
+export { dayName, fullDate };
 
 export const dateAndTime = (instant) => `${dayName(londonDate(instant))} ${londonTime(instant)}`;
 

@@ -37,9 +37,13 @@ export const removeItem = async (store, id) => {
   await store(EquipmentItem).remove(item);
 };
 
+// Each word may be in the item's name or the person's, as in "will harness".
 const namedLike = async (store, search) => {
-  const named = async (Model) => idsOf(await store(Model).all(matching(search, ['name']), { attributes: ['id'] }));
-  return { [Op.or]: [{ item_id: await named(EquipmentItem) }, { user_id: await named(User) }] };
+  const named = async (Model, word) => idsOf(await store(Model).all(matching(word, ['name']), { attributes: ['id'] }));
+  const either = async (word) => ({
+    [Op.or]: [{ item_id: await named(EquipmentItem, word) }, { user_id: await named(User, word) }],
+  });
+  return { [Op.and]: await Promise.all(search.split(/\s+/).map(either)) };
 };
 
 /** Office sees everyone's. Anyone else sees their own. */
@@ -89,12 +93,14 @@ const takeIssue = async (store, id) => {
   return issue;
 };
 
-export const returnIssue = async (store, id, values) => {
+export const returnIssue = async (store, id, { returned_on: date }) => {
   const issue = await takeIssue(store, id);
   if (issue.returned_on) throw invalid('This has already been returned.');
-  if (values.returned_on < issue.issued_on)
-    throw invalid('It cannot be returned before the day it was issued.', 'returned_on');
-  return store(EquipmentIssue).update(issue, values, { action: 'returned' });
+  if (date < issue.issued_on) throw invalid('It cannot be returned before the day it was issued.', 'returned_on');
+  return store(EquipmentIssue).update(issue, { returned_on: date }, { action: 'returned' });
 };
+
+export const undoReturn = async (store, id) =>
+  store(EquipmentIssue).update(await takeIssue(store, id), { returned_on: null }, { action: 'return_undone' });
 
 export const removeIssue = async (store, id) => store(EquipmentIssue).remove(await takeIssue(store, id));

@@ -11,6 +11,7 @@ import { Job } from '../../models/Job.js';
 import { matching } from '../../models/store.js';
 import { announce } from '../plumbing/live.js';
 import { jobIdsInReach, peopleOnJob } from '../rota/reach.js';
+import { takeReference } from './references.js';
 
 /** The job, if the caller may see it. */
 export const getJob = async (store, id, options) => {
@@ -30,16 +31,8 @@ export const listJobs = async (store, query) => {
   return store(Job).page({ [Op.and]: filters }, query, { by: ['created_at'], descending: true });
 };
 
-const nextRef = async (store) => {
-  const [{ number }] = await store.sql(
-    'UPDATE companies SET last_job_number = last_job_number + 1 WHERE id = $1 RETURNING last_job_number AS number',
-  );
-  const ref = `J-${String(number).padStart(4, '0')}`;
-  return (await store(Job).count({ ref })) ? nextRef(store) : ref;
-};
-
 export const addJob = async (store, values) =>
-  store(Job).create({ ...values, ref: values.ref ?? (await nextRef(store)) });
+  store(Job).create({ ...values, ref: await takeReference(store, values.ref) });
 
 /** Tells the office and the job's gangs to refetch `topic`. */
 export const announceForJob = async (store, jobId, topic = TOPIC.jobs) =>
@@ -48,7 +41,9 @@ export const announceForJob = async (store, jobId, topic = TOPIC.jobs) =>
 export const changeJob = async (store, job, values, options) => {
   await announceForJob(store, job.id);
   const derived = { closures: withSpell(job.closures, isClosed({ ...job, ...values }), nowInstant()) };
-  return store(Job).update(job, { ...values, ref: values.ref ?? job.ref }, { ...options, derived });
+  const keepsRef = values.ref === undefined || values.ref === job.ref;
+  const ref = keepsRef ? job.ref : await takeReference(store, values.ref, job.id);
+  return store(Job).update(job, { ...values, ref }, { ...options, derived });
 };
 
 /** `from` is the stage that was on screen. Without it, a step forward from an old screen could turn out to be a step back. */

@@ -8,10 +8,13 @@ import { pageOf, readCursor } from '../../models/paging.js';
 import { binder } from '../../models/store.js';
 import { withPrices } from '../pay/prices.js';
 
+// A lost job earns nothing, whatever value it was given.
+const PROFIT = `CASE WHEN stage = 'lost' THEN nullif(-cost_pence, 0) ELSE agreed_value_pence - cost_pence END`;
+
 // Read from running totals, so the work grows with the number of jobs and not with the hours and costs behind them.
 const figuresOf = (wanted) => `
-  SELECT *, agreed_value_pence - cost_pence AS profit_pence,
-    round((agreed_value_pence - cost_pence) * 100.0 / nullif(agreed_value_pence, 0), 1) AS margin_pct
+  SELECT *, ${PROFIT} AS profit_pence,
+    CASE WHEN stage <> 'lost' THEN round((agreed_value_pence - cost_pence) * 100.0 / nullif(agreed_value_pence, 0), 1) END AS margin_pct
   FROM (
     SELECT *, labour_pence + hire_pence + accommodation_pence + other_pence AS cost_pence FROM (
       SELECT j.id, j.ref, j.client_name, j.site_address, j.stage, j.archived, j.agreed_value_pence,
@@ -51,23 +54,38 @@ const activeBetween = (from, to, bind) => `(
         AND status <> 'rejected' ORDER BY in_at LIMIT 1)
 )`;
 
-const ORDER = ['place', 'ref'];
+const STANDINGS = ['earning', 'not_won', 'not_started'];
 
-/** Best margin first, and jobs with none last. The dates choose the jobs; the figures are always for the whole job. */
+// A job with approved hours is being worked, even if nobody has moved its stage on.
+const STANDING = `CASE
+  WHEN cost_pence = 0 AND approved_minutes = 0 THEN ${STANDINGS.indexOf('not_started')}
+  WHEN stage = 'lost' OR (stage IN ('lead', 'quoted') AND approved_minutes = 0) THEN ${STANDINGS.indexOf('not_won')}
+  ELSE ${STANDINGS.indexOf('earning')} END`;
+
+const ORDER = ['section', 'place', 'ref'];
+
+const asReported = ({ section, place, ...job }) => {
+  const standing = STANDINGS[section];
+  if (standing === 'earning') return { ...job, standing };
+  return { ...job, standing, profit_pence: standing === 'not_won' ? -job.cost_pence : null, margin_pct: null };
+};
+
+/**
+ * Best margin first, and jobs with none after them. Then work that was not won, and last jobs with no hours or costs.
+ * The dates choose the jobs; the figures are always for the whole job.
+ */
 export const profitReport = async (store, { from, to, limit, cursor }) => {
   const { bind, values } = binder();
   const wanted = from || to ? activeBetween(from ?? '2000-01-01', to ?? '2099-12-31', bind) : 'true';
   const after = cursor ? `(${ORDER}) > (${readCursor(cursor, ORDER).map(bind)})` : 'true';
   const rows = await store.sql(
-    `SELECT * FROM (SELECT *, coalesce(-margin_pct, 'Infinity') AS place FROM (${figuresOf(wanted)}) figures) ranked
+    `SELECT * FROM (
+       SELECT *, CASE section WHEN 0 THEN coalesce(-margin_pct, 'Infinity') ELSE cost_pence END AS place
+       FROM (SELECT *, ${STANDING} AS section FROM (${figuresOf(wanted)}) figures) sectioned
+     ) ranked
      WHERE ${after} ORDER BY ${ORDER} LIMIT ${bind(limit + 1)}`,
     values,
   );
   const page = pageOf(rows, limit, ORDER);
-  return page.withRows(
-    await withUnapproved(
-      store,
-      page.rows.map(({ place, ...job }) => job),
-    ),
-  );
+  return page.withRows(await withUnapproved(store, page.rows.map(asReported)));
 };

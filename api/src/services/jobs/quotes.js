@@ -1,7 +1,7 @@
 import { groupBy } from '../../../../rules/basics/collections.js';
-import { effectOnJob, quoteTotal } from '../../../../rules/jobs/quotes.js';
 import { invalid, stale } from '../../../../rules/basics/refusal.js';
 import { nowInstant } from '../../../../rules/basics/time.js';
+import { effectOnJob, quoteTotal } from '../../../../rules/jobs/quotes.js';
 import { Quote } from '../../models/Quote.js';
 import { changeJob, getJob } from './jobs.js';
 
@@ -53,12 +53,12 @@ export const changeDraft = async (store, id, { lines }) => {
 };
 
 /** `total_pence` is the total that was on screen, so that nobody agrees a price they did not see. */
-export const markQuote = async (store, id, { status, total_pence: seen }) => {
+export const markQuote = async (store, id, { status, total_pence: seen, replace_value: replaceValue }) => {
   const { job, quote } = await takeQuote(store, id);
   if (seen !== undefined && seen !== quote.total_pence)
     throw stale('Someone else has just changed this quote. Check its total and try again.');
   if (status === quote.status) return whole(store, quote);
-  await changeJob(store, job, effectOnJob(job, quote, status), {
+  await changeJob(store, job, effectOnJob(job, quote, status, replaceValue), {
     action: `quote_${status}`,
     reason: `Quote ${quote.version} ${status}`,
   });

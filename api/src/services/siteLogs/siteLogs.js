@@ -11,11 +11,12 @@ const present = (log, author, attachments = []) => ({
   author_name: author.name,
   sync_state: 'synced',
   attachments,
+  files_to_come: Math.max(0, log.file_count - attachments.length),
 });
 
 export const addSiteLog = async (store, values) => {
   const job = await getJob(store, values.job_id);
-  const log = await store(SiteLog).create({ ...values, author_id: store.actor.id });
+  const log = await store(SiteLog).create({ ...values, progress: values.progress ?? '', author_id: store.actor.id });
   await announceForJob(store, job.id, TOPIC.siteLogs);
   return present(log, store.actor);
 };

@@ -1,8 +1,9 @@
 import { Op } from 'sequelize';
-import { byId } from '../../../../rules/basics/collections.js';
-import { invalid } from '../../../../rules/basics/refusal.js';
+import { byId, pick } from '../../../../rules/basics/collections.js';
+import { invalid, Refusal } from '../../../../rules/basics/refusal.js';
 import { isOffice } from '../../../../rules/basics/roles.js';
-import { endOfDay, startOfDay } from '../../../../rules/basics/time.js';
+import { endOfDay, nowInstant, startOfDay } from '../../../../rules/basics/time.js';
+import { describeRange } from '../../../../rules/vehicles/bookings.js';
 import { Job } from '../../models/Job.js';
 import { User } from '../../models/User.js';
 import { Vehicle } from '../../models/Vehicle.js';
@@ -18,6 +19,7 @@ const withNames = async (store, bookings) => {
   return bookings.map((booking) => ({
     ...booking,
     driver_name: drivers.get(booking.driver_id).name,
+    driver_active: drivers.get(booking.driver_id).active,
     site_address: jobs.get(booking.job_id)?.site_address ?? null,
   }));
 };
@@ -34,7 +36,36 @@ export const listBookings = async (store, vehicleId, { from, to, ...paging }) =>
   return page.withRows(await withNames(store, page.rows));
 };
 
-// The database refuses an overlap. Holding the vehicle makes two bookings at once queue for that check rather than deadlock in it.
+const overlapping = ({ starts_at: start, ends_at: end }) => ({
+  ends_at: { [Op.gt]: start },
+  ...(end && { starts_at: { [Op.lt]: end } }),
+});
+
+/** Across the fleet, for one driver or one vehicle: bookings that run at some time after `after`, and before `before`. */
+export const findBookings = async (store, { after = nowInstant(), before, ...query }) => {
+  const where = { ...pick(query, ['driver_id', 'vehicle_id']), ...overlapping({ starts_at: after, ends_at: before }) };
+  const page = await store(VehicleBooking).page(where, query, { by: ['starts_at'] });
+  const vehicles = byId(await store(Vehicle).all({ id: page.rows.map((booking) => booking.vehicle_id) }));
+  const named = await withNames(store, page.rows);
+  return page.withRows(named.map((booking) => ({ ...booking, reg: vehicles.get(booking.vehicle_id).reg })));
+};
+
+// The database refuses an overlap too, but cannot say with what. `error` stays the fixed phrase that programs look for.
+const checkFree = async (store, booking) => {
+  const others = await store(VehicleBooking).all(
+    { vehicle_id: booking.vehicle_id, ...overlapping(booking) },
+    { order: ['starts_at'] },
+  );
+  const [clash] = await withNames(
+    store,
+    others.filter((other) => other.id !== booking.id),
+  );
+  if (!clash) return;
+  const detail = `Vehicle already booked by ${clash.driver_name}, ${describeRange(clash)}.`;
+  throw new Refusal(422, 'invalid', 'Vehicle already booked', { vehicle_id: detail });
+};
+
+// Holding the vehicle makes two bookings at once take turns.
 const holdVehicle = async (store, id) => {
   const vehicle = await store(Vehicle).get(id, { lock: true });
   if (vehicle.retired) throw invalid('That vehicle is no longer in use.');
@@ -49,6 +80,7 @@ const checkDriver = async (store, id) => {
 export const book = async (store, vehicleId, values) => {
   await holdVehicle(store, vehicleId);
   await checkDriver(store, values.driver_id);
+  await checkFree(store, { ...values, vehicle_id: vehicleId });
   return store(VehicleBooking).create({ ...values, vehicle_id: vehicleId });
 };
 
@@ -56,6 +88,7 @@ export const changeBooking = async (store, id, values) => {
   const booking = await store(VehicleBooking).get(id, { lock: true });
   await holdVehicle(store, booking.vehicle_id);
   if (values.driver_id !== booking.driver_id) await checkDriver(store, values.driver_id);
+  await checkFree(store, { ...booking, ...values });
   return store(VehicleBooking).update(booking, { job_id: null, ...values });
 };
 

@@ -7,24 +7,40 @@ import { Vehicle } from '../../models/Vehicle.js';
 import { VehicleDocument } from '../../models/VehicleDocument.js';
 import { reportFault } from '../plumbing/faults.js';
 import { removeFile } from '../plumbing/fileStore.js';
+import { expiriesOf } from './expiries.js';
 import { expiriesChanged } from './fleet.js';
 
 export const listDocuments = async (store, vehicleId, query) => {
   await store(Vehicle).get(vehicleId);
-  return store(VehicleDocument).page({ vehicle_id: vehicleId }, query, { by: ['created_at'], descending: true });
+  const page = await store(VehicleDocument).page({ vehicle_id: vehicleId }, query, {
+    by: ['created_at'],
+    descending: true,
+  });
+  const expiries = await expiriesOf(store, [vehicleId]);
+  const inForceFor = ({ kind, name }) =>
+    expiries.find((row) => row.kind === kind && row.name.toLowerCase() === name.toLowerCase())?.expiry ?? null;
+  return page.withRows(page.rows.map((document) => ({ ...document, expiry_in_force: inForceFor(document) })));
 };
+
+const nameOf = ({ kind, name }) => REQUIRED_DOCUMENTS[kind] ?? name;
 
 export const addDocument = async (store, vehicleId, values) => {
   await store(Vehicle).get(vehicleId);
   const file = await store(Attachment).get(values.id);
   if (file.vehicle_id !== vehicleId) throw invalid('That file was not uploaded for this vehicle.', 'id');
-  const name = REQUIRED_DOCUMENTS[values.kind] ?? values.name;
   const document = await store(VehicleDocument).create({
     ...values,
-    name,
+    name: nameOf(values),
     vehicle_id: vehicleId,
     ...pick(file, ['object_key', 'content_type']),
   });
+  await expiriesChanged(store);
+  return document;
+};
+
+export const changeDocument = async (store, values) => {
+  const before = await store(VehicleDocument).get(values.id, { lock: true });
+  const document = await store(VehicleDocument).update(before, { expiry: null, ...values, name: nameOf(values) });
   await expiriesChanged(store);
   return document;
 };

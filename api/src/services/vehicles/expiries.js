@@ -1,19 +1,30 @@
 import { REQUIRED_DOCUMENTS } from '../../../../rules/vehicles/vehicles.js';
 
-const typedOnVehicle = Object.entries(REQUIRED_DOCUMENTS).map(
+const TYPED_ON_VEHICLES = Object.entries(REQUIRED_DOCUMENTS).map(
   ([kind, name]) =>
-    `SELECT id AS vehicle_id, '${kind}' AS kind, '${name}' AS name, ${kind}_expiry AS expiry FROM vehicles WHERE company_id = $1`,
+    `SELECT id AS vehicle_id, '${kind}' AS kind, '${name}' AS name, ${kind}_expiry AS expiry, ${kind}_given_at AS given_at
+     FROM vehicles WHERE company_id = $1`,
 );
 
+// Last year's certificate, filed after this year's, is only a record.
+const GIVEN_WITH_FILES = `
+  SELECT vehicle_id, kind, name, expiry, created_at FROM (
+    SELECT *, max(expiry) OVER (PARTITION BY vehicle_id, kind, lower(name)) AS last_expiry
+    FROM vehicle_documents WHERE company_id = $1
+  ) documents WHERE expiry = last_expiry OR expiry >= (created_at AT TIME ZONE 'UTC')::date`;
+
 /**
- * A subquery for the latest expiry of each of a vehicle's documents, whether typed on the vehicle or given with a file.
+ * A subquery for the expiry in force for each of a vehicle's documents: the one given last, typed or with a file.
  * It is worked out on each read, so removing a document with a wrong date also removes its effect.
  */
 export const EXPIRIES = `(
-  SELECT vehicle_id, kind, min(name) AS name, lower(name) AS document, max(expiry) AS expiry
-  FROM (${typedOnVehicle.join(' UNION ALL ')} UNION ALL SELECT vehicle_id, kind, name, expiry FROM vehicle_documents WHERE company_id = $1) dates
-  WHERE expiry IS NOT NULL GROUP BY vehicle_id, kind, lower(name)
+  SELECT DISTINCT ON (vehicle_id, kind, lower(name)) vehicle_id, kind, name, lower(name) AS document, expiry
+  FROM (${[...TYPED_ON_VEHICLES, GIVEN_WITH_FILES].join(' UNION ALL ')}) dates
+  WHERE expiry IS NOT NULL ORDER BY vehicle_id, kind, lower(name), given_at DESC NULLS LAST, expiry DESC
 )`;
+
+export const expiriesOf = (store, vehicleIds) =>
+  store.sql(`SELECT * FROM ${EXPIRIES} e WHERE vehicle_id = ANY ($2)`, [vehicleIds]);
 
 /** What has expired, or will by `date`, on vehicles still in use: soonest first. */
 export const expiringBy = (store, date) =>

@@ -1,21 +1,23 @@
 import { groupBy } from '../../../../rules/basics/collections.js';
 import { invalid } from '../../../../rules/basics/refusal.js';
+import { nowInstant } from '../../../../rules/basics/time.js';
 import { TOPIC } from '../../../../rules/basics/topics.js';
 import { REQUIRED_DOCUMENTS } from '../../../../rules/vehicles/vehicles.js';
 import { Vehicle } from '../../models/Vehicle.js';
 import { VehicleDocument } from '../../models/VehicleDocument.js';
 import { announce, WHOLE_COMPANY } from '../plumbing/live.js';
-import { EXPIRIES } from './expiries.js';
+import { expiriesOf } from './expiries.js';
 import { sendDueNotices } from './expiryNotices.js';
 
 const withExpiries = async (store, vehicles) => {
-  const rows = await store.sql(`SELECT * FROM ${EXPIRIES} e WHERE vehicle_id = ANY ($2)`, [
+  const expiries = await expiriesOf(
+    store,
     vehicles.map((vehicle) => vehicle.id),
-  ]);
-  const expiriesOf = groupBy(rows, (row) => row.vehicle_id);
+  );
+  const byVehicle = groupBy(expiries, (row) => row.vehicle_id);
   return vehicles.map((vehicle) => {
-    const latest = (kind) => expiriesOf.get(vehicle.id)?.find((row) => row.kind === kind)?.expiry ?? null;
-    return { ...vehicle, mot_expiry: latest('mot'), insurance_expiry: latest('insurance') };
+    const inForce = (kind) => byVehicle.get(vehicle.id)?.find((row) => row.kind === kind)?.expiry ?? null;
+    return { ...vehicle, mot_expiry: inForce('mot'), insurance_expiry: inForce('insurance') };
   });
 };
 
@@ -35,7 +37,11 @@ export const expiriesChanged = (store) => {
 };
 
 export const addVehicle = async (store, values) => {
-  const vehicle = await store(Vehicle).create(values);
+  const vehicle = await store(Vehicle).create({
+    ...values,
+    mot_given_at: nowInstant(),
+    insurance_given_at: nowInstant(),
+  });
   await expiriesChanged(store);
   return vehicle;
 };
@@ -49,8 +55,9 @@ export const changeVehicle = async (store, id, change) => {
     const field = `${kind}_expiry`;
     // A date sent back as it was shown may be a document's, and must not outlive that document.
     if (values[field] === undefined || values[field] === shown[field]) delete values[field];
-    else if (documents.some((document) => document.kind === kind && document.expiry > (values[field] ?? '')))
-      throw invalid('An uploaded document runs to a later date. Remove that document if its date is wrong.', field);
+    else if (values[field]) values[`${kind}_given_at`] = nowInstant();
+    else if (documents.some((document) => document.kind === kind && document.expiry))
+      throw invalid('An uploaded document has a date. Remove that document if its date is wrong.', field);
   }
   await store(Vehicle).update(row, values);
   await expiriesChanged(store);

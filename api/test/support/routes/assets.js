@@ -56,6 +56,18 @@ export default {
     async (firm) => ({ id: (await book(firm)).vehicle_id, query: { ...page, from: DATE, to: DATE } }),
   ],
   'POST /vehicles/:id/bookings': [OFFICE, (firm) => aVan({ body: { id: randomUUID(), ...booking(firm) } })(firm)],
+  'GET /bookings': [
+    OFFICE,
+    async (firm) => ({
+      query: {
+        ...page,
+        vehicle_id: (await book(firm)).vehicle_id,
+        driver_id: firm.colleague.id,
+        after: at('08:00'),
+        before: at('18:00'),
+      },
+    }),
+  ],
   'GET /bookings/:id': [OFFICE, aBooking],
   'PUT /bookings/:id': [OFFICE, async (firm) => ({ ...(await aBooking(firm)), body: booking(firm) })],
   'DELETE /bookings/:id': [OFFICE, aBooking],
@@ -106,5 +118,6 @@ export default {
   ],
   'POST /equipment/issues': [OFFICE, async (firm) => ({ body: await issue(firm) })],
   'POST /equipment/issues/:id/return': [OFFICE, anIssue({ body: { returned_on: DATE } })],
+  'DELETE /equipment/issues/:id/return': [OFFICE, anIssue()],
   'DELETE /equipment/issues/:id': [OFFICE, anIssue()],
 };

@@ -43,6 +43,7 @@ const madePayment = (more) => async (firm) => ({
 
 export default {
   'GET /jobs': [STAFF, () => ({ query: { ...page, stage: 'lead', search: 'Mill', archived: false } })],
+  'GET /jobs-in-hand': [STAFF],
   'GET /jobs/:id': [ON_THE_JOB, theJob()],
   'POST /jobs': [OFFICE, () => ({ body: { id: randomUUID(), ...jobFields() } })],
   'PATCH /jobs/:id': [OFFICE, (firm) => spareJob({ body: jobFields() })(firm)],

@@ -15,7 +15,7 @@ export const useFormState = () => useContext(FormContext);
  */
 export const useBinding = (name, label, problem, describe) => {
   const form = useFormState();
-  const { fields, everShown } = form;
+  const { fields, everShown, setProblemCount } = form;
   const describer = useRef();
   describer.current = describe;
   useEffect(() => {
@@ -23,6 +23,13 @@ export const useBinding = (name, label, problem, describe) => {
     everShown.add(name);
     return () => fields.delete(name);
   }, [fields, everShown, name, label, problem]);
+  // Text that cannot be read, or a recording under way, is unsaved work too.
+  const hasProblem = Boolean(problem);
+  useEffect(() => {
+    if (!hasProblem) return undefined;
+    setProblemCount((count) => count + 1);
+    return () => setProblemCount((count) => count - 1);
+  }, [hasProblem, setProblemCount]);
   const error = getIn(form.errors, name);
   return {
     value: getIn(form.values, name),

@@ -6,8 +6,8 @@ import { changedBetween, reconcile, same } from './changes';
  * Keeps a form level with a stored record, whose values arrive as `initial`. A field that the user has not touched follows it.
  * One that both have changed is in `clashes` until the user chooses. `base` is what is stored; in a new record, what it began as.
  */
-export const useColleagues = ({ formik, initial, follow, sent }) => {
-  const [base, setBase] = useState(initial);
+export const useColleagues = ({ formik, initial, resume, follow, sent }) => {
+  const [base, setBase] = useState(resume?.base ?? initial);
   const [clashed, setClashed] = useState([]);
   const takeFrom = (source, names) => names.forEach((name) => formik.setFieldValue(name, source[name] ?? null));
 

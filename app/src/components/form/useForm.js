@@ -14,7 +14,7 @@ const takesAnyPart = (schema) => schema.safeParse({}).success;
 /**
  * Formik, checked by the same zod schema as the route. Values are clean (pence, ISO dates); a field whose text cannot be read
  * says so in `fields`. `toRequest` reshapes the values before the schema, and may throw a Refusal that names a field.
- * `resume` are values from an earlier sitting, to start from in place of `initial`.
+ * `resume` is the { id, values, base } of an earlier sitting, to carry on from.
  *
  * - A schema with an `id` gets the form's own, so saving again after a lost reply cannot make a second record.
  * - A field that is no longer shown goes back to what it was.
@@ -23,9 +23,10 @@ const takesAnyPart = (schema) => schema.safeParse({}).success;
 export const useForm = ({ initial, resume, schema, toRequest = (values) => values, onSave }) => {
   const stored = useContext(StoredRecord);
   const [{ fields, everShown, sent }] = useState(() => ({ fields: new Map(), everShown: new Set(), sent: [] }));
-  const [id, setId] = useState(uuid);
+  const [id, setId] = useState(() => resume?.id ?? uuid());
   const [failure, setFailure] = useState(null);
-  const [opening] = useState(resume ?? initial);
+  const [opening] = useState(resume?.values ?? initial);
+  const [problemCount, setProblemCount] = useState(0);
   const lostReply = useLostReply();
 
   const show = (problems, fallback) => {
@@ -88,7 +89,7 @@ export const useForm = ({ initial, resume, schema, toRequest = (values) => value
     validateOnChange: false,
     validateOnBlur: false,
   });
-  const colleagues = useColleagues({ formik, initial, follow: Boolean(stored), sent });
+  const colleagues = useColleagues({ formik, initial, resume, follow: Boolean(stored), sent });
   // Saving first reads the stored record again, and must go on from what that brought.
   const latestSave = useRef();
   latestSave.current = save;
@@ -98,13 +99,14 @@ export const useForm = ({ initial, resume, schema, toRequest = (values) => value
     if (getIn(formik.errors, name)) formik.setFieldError(name, undefined);
   };
   const lastSaved = lostReply.outcome === 'saved' && !stored ? lostReply.values : colleagues.base;
-  const isChanged =
-    changedBetween(formik.values, lastSaved).length > 0 || [...fields.values()].some((field) => field.problem);
+  const isChanged = changedBetween(formik.values, lastSaved).length > 0 || problemCount > 0;
   return {
     ...formik,
     ...colleagues,
+    id,
     fields,
     everShown,
+    setProblemCount,
     failure,
     lostReply: lostReply.outcome,
     removed: Boolean(stored?.removed),

@@ -1,10 +1,8 @@
-import { CATEGORIES, itemChange } from '../../../../rules/equipment/schemas.js';
-import { Button } from '../../components/Button';
+import { CATEGORIES, itemChange, newItem } from '../../../../rules/equipment/schemas.js';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { EditOrCreate } from '../../components/form/EditOrCreate';
 import { Field } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
-import { ask } from '../../components/prompts';
 import { useEquipmentActions, useItems } from '../../queries/equipment';
 import { CATEGORY_LOOKS } from './wording';
 
@@ -13,23 +11,20 @@ const OPTIONS = CATEGORIES.map((value) => ({ value, label: CATEGORY_LOOKS[value]
 const REMOVE = {
   title: 'Remove this item?',
   message: 'Only an item that was never issued can be removed.',
-  yes: 'Remove',
-  danger: true,
 };
 
-export const ItemForm = ({ navigation, route }) => {
+export const ItemForm = ({ route }) => {
   const id = route.params?.id;
   const { saveItem, removeItem } = useEquipmentActions();
-  const confirmRemove = async () => (await ask(REMOVE)) && removeItem(id).then(navigation.goBack);
   return (
     <EditOrCreate query={useItems()} id={id} find>
       {(item) => (
         <FormScreen
           title={item ? 'Edit item' : 'New item'}
-          schema={itemChange}
+          schema={item ? itemChange : newItem}
           initial={item ?? { category: 'tool' }}
           onSave={(values) => saveItem(id, values)}
-          footer={item?.qty_out === 0 && <Button label="Remove item" look="danger" onPress={confirmRemove} />}
+          remove={item?.qty_out === 0 && { label: 'Remove item', question: REMOVE, onRemove: () => removeItem(id) }}
         >
           <Field name="name" label="Name" />
           <ChoiceField name="category" label="Category" options={OPTIONS} />

@@ -1,34 +1,29 @@
-import { COST_KINDS, costChange } from '../../../../rules/jobs/costSchemas.js';
 import { today } from '../../../../rules/basics/time.js';
-import { Button } from '../../components/Button';
+import { COST_KINDS, costChange, newCost } from '../../../../rules/jobs/costSchemas.js';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { EditOrCreate } from '../../components/form/EditOrCreate';
 import { Field } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
-import { ask } from '../../components/prompts';
 import { useCostActions, useCosts } from '../../queries/costs';
 import { optionsFrom } from '../../utils/format';
 
 const REMOVE = {
   title: 'Remove this cost?',
   message: 'The job’s profit will no longer count it.',
-  yes: 'Remove',
-  danger: true,
 };
 
-export const CostForm = ({ navigation, route }) => {
+export const CostForm = ({ route }) => {
   const { jobId, id } = route.params;
   const { save, remove } = useCostActions(jobId);
-  const confirmRemove = async () => (await ask(REMOVE)) && remove(id).then(navigation.goBack);
   return (
     <EditOrCreate query={useCosts(jobId)} id={id} find>
       {(cost) => (
         <FormScreen
           title={cost ? 'Edit cost' : 'New cost'}
-          schema={costChange}
+          schema={cost ? costChange : newCost}
           initial={cost ?? { kind: 'hire', date: today() }}
           onSave={(values) => save(id, values)}
-          footer={cost && <Button label="Remove cost" look="danger" onPress={confirmRemove} />}
+          remove={cost && { label: 'Remove cost', question: REMOVE, onRemove: () => remove(id) }}
         >
           <ChoiceField name="kind" label="Kind" options={optionsFrom(COST_KINDS)} />
           <Field name="description" label="Description" />

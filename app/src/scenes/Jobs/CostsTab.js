@@ -3,7 +3,6 @@ import { pounds } from '../../../../rules/basics/money.js';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { Loaded } from '../../components/Loaded';
-import { OutOfDate } from '../../components/OutOfDate';
 import { useCosts, useProfit } from '../../queries/costs';
 import { dotted, inWords } from '../../utils/format';
 import { ProfitPanel } from './ProfitPanel';
@@ -15,7 +14,6 @@ export const CostsTab = ({ job }) => {
   const open = (id) => navigation.navigate('CostForm', { jobId: job.id, ...(id && { id }) });
   return (
     <>
-      <OutOfDate query={profit} />
       <Loaded query={profit}>{(figures) => <ProfitPanel figures={figures} />}</Loaded>
       <Button label="Add a cost" onPress={() => open()} />
       <Loaded query={costs}>

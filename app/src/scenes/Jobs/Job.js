@@ -1,7 +1,7 @@
 import { isOffice } from '../../../../rules/basics/roles.js';
 import { siteName } from '../../../../rules/basics/siteName.js';
 import { EmptyState } from '../../components/EmptyState';
-import { Loaded } from '../../components/Loaded';
+import { isWithdrawn, Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { useMe } from '../../queries/core';
 import { useJob } from '../../queries/jobs';
@@ -23,7 +23,7 @@ export const Job = ({ navigation, route }) => {
   const tab = Object.keys(tabs).includes(route.params.tab) ? route.params.tab : 'overview';
   const Tab = tabs[tab];
   // Without this, the copy kept for working offline would go on showing a job that is deleted, or no longer theirs.
-  const gone = [403, 404].includes(query.error?.status);
+  const gone = isWithdrawn(query);
   return (
     <Screen
       title={query.data ? siteName(query.data.site_address) : 'Job'}

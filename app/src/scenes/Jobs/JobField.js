@@ -3,8 +3,8 @@ import { PickerField } from '../../components/form/PickerField';
 import { useJobs } from '../../queries/jobs';
 import { dotted } from '../../utils/format';
 
-/** Picks from the jobs that the user may see. */
-export const JobField = (props) => {
+/** Picks from the jobs that the user may see. `onJob` gets the one chosen. */
+export const JobField = ({ onJob, ...props }) => {
   const [search, setSearch] = useState('');
   const jobs = useJobs({ search });
   const options = jobs.rows.map((job) => ({
@@ -12,5 +12,13 @@ export const JobField = (props) => {
     title: job.site_address,
     detail: dotted(job.ref, job.client_name),
   }));
-  return <PickerField list={jobs} options={options} onSearch={setSearch} {...props} />;
+  return (
+    <PickerField
+      list={jobs}
+      options={options}
+      onSearch={setSearch}
+      onPick={(id) => onJob?.(jobs.rows.find((job) => job.id === id))}
+      {...props}
+    />
+  );
 };

@@ -1,6 +1,5 @@
-import { useState } from 'react';
 import { pick } from '../../../../rules/basics/collections.js';
-import { newJob } from '../../../../rules/jobs/schemas.js';
+import { jobChange, newJob } from '../../../../rules/jobs/schemas.js';
 import { EditOrCreate } from '../../components/form/EditOrCreate';
 import { Field } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -11,24 +10,14 @@ const FIELDS = ['client_name', 'site_address', 'ref', 'agreed_value_pence', 'sta
 export const JobForm = ({ navigation, route }) => {
   const id = route.params?.id;
   const save = useSaveJob(id);
-  const query = useJob(id);
-  const [opened, setOpened] = useState(null);
-  if (query.data && !opened) setOpened(query.data);
-  // Only what was changed is sent, so a value agreed while the form was open is not wiped.
-  const changedIn = (values) =>
-    pick(
-      values,
-      FIELDS.filter((field) => values[field] !== opened[field]),
-    );
-
   return (
-    <EditOrCreate query={query} id={id}>
+    <EditOrCreate query={useJob(id)} id={id}>
       {(job) => (
         <FormScreen
           title={job ? 'Edit job' : 'New job'}
-          schema={newJob}
-          initial={pick(opened ?? {}, FIELDS)}
-          onSave={(values) => save(job ? changedIn(values) : values)}
+          schema={job ? jobChange : newJob}
+          initial={pick(job ?? {}, FIELDS)}
+          onSave={save}
           onSaved={job ? undefined : (added) => navigation.replace('Job', { id: added.id })}
         >
           <Field name="client_name" label="Client" kind="name" />

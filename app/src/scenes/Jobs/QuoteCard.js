@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { pounds } from '../../../../rules/basics/money.js';
-import { lineTotal, QUOTE_MOVES } from '../../../../rules/jobs/quotes.js';
 import { londonDate } from '../../../../rules/basics/time.js';
+import { lineTotal, QUOTE_MOVES } from '../../../../rules/jobs/quotes.js';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
@@ -16,11 +16,11 @@ const TONES = { sent: 'warn', accepted: 'good', rejected: 'danger' };
 
 const questionsAbout = (job, quote) => {
   const agreed = job.agreed_value_pence;
-  const valueStays = agreed !== null && `The agreed value stays at ${pounds(agreed)}. Change it with Edit.`;
+  const valueStays = agreed !== null && `The agreed value stays at ${pounds(agreed)}.`;
   return {
     accepted: {
       title: `Accept quote ${quote.version}?`,
-      message: valueStays || `The agreed value becomes ${pounds(quote.total_pence)}.`,
+      message: agreed === null && `The agreed value becomes ${pounds(quote.total_pence)}.`,
       yes: 'Accept',
     },
     rejected: {
@@ -32,6 +32,16 @@ const questionsAbout = (job, quote) => {
   };
 };
 
+const offerNewValue = ({ agreed_value_pence: agreed }, { total_pence: total }) =>
+  agreed !== null &&
+  agreed !== total &&
+  ask({
+    title: 'Update the agreed value?',
+    message: 'Profit is worked out from the agreed value.',
+    yes: `Change it to ${pounds(total)}`,
+    no: `Keep ${pounds(agreed)}`,
+  });
+
 export const QuoteCard = ({ job, quote, mayAccept }) => {
   const navigation = useNavigation();
   const { mark } = useQuoteActions(job.id);
@@ -39,7 +49,8 @@ export const QuoteCard = ({ job, quote, mayAccept }) => {
   const isDraft = quote.status === 'draft';
   const confirmMark = async (status) => {
     const question = questionsAbout(job, quote)[status];
-    if (!question || (await ask(question))) await mark(quote, status);
+    if (question && !(await ask(question))) return;
+    await mark(quote, status, status === 'accepted' && (await offerNewValue(job, quote)));
   };
 
   return (

@@ -5,23 +5,21 @@ import { pounds } from '../../../../rules/basics/money.js';
 import { quoteTotal } from '../../../../rules/jobs/quotes.js';
 import { linePrice } from '../../../../rules/jobs/quoteSchemas.js';
 import { Button } from '../../components/Button';
-import { useFormState } from '../../components/form/context';
+import { useBinding } from '../../components/form/context';
 import { Field } from '../../components/form/Field';
 import { IconButton } from '../../components/IconButton';
 import { Across, Card, Grow } from '../../components/Layout';
-import { Strong } from '../../components/Type';
+import { Small, Strong } from '../../components/Type';
 import { Amount } from './Amount';
 
 const totalSoFar = (lines) => pounds(quoteTotal(lines.filter((line) => linePrice.safeParse(line).success)));
 
+const describeLines = (lines) =>
+  lines.map((line) => `${line.description} (${line.qty} × ${pounds(line.unit_pence)})`).join(', ');
+
 export const QuoteLines = () => {
-  const { values, change } = useFormState();
-  const { lines } = values;
-  const remove = (line) =>
-    change(
-      'lines',
-      lines.filter((other) => other !== line),
-    );
+  const { value: lines, error, change } = useBinding('lines', 'Lines', null, describeLines);
+  const remove = (line) => change(lines.filter((other) => other !== line));
   return (
     <>
       {lines.map((line, index) => (
@@ -51,8 +49,13 @@ export const QuoteLines = () => {
           look="secondary"
           Icon={Plus}
           label="Add a line"
-          onPress={() => change('lines', [...lines, { id: uuid(), qty: 1 }])}
+          onPress={() => change([...lines, { id: uuid(), qty: 1 }])}
         />
+      )}
+      {Boolean(error) && (
+        <Small bold tone="danger" role="alert">
+          {error}
+        </Small>
       )}
       <Amount bold label="Total" value={totalSoFar(lines)} />
     </>

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { reportDates } from '../../../../rules/jobs/costSchemas.js';
 import { addDays, today } from '../../../../rules/basics/time.js';
+import { reportDates } from '../../../../rules/jobs/costSchemas.js';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Choices } from '../../components/Choices';
-import { Field } from '../../components/form/Field';
+import { DateRangeFields } from '../../components/form/DateRangeFields';
 import { InlineForm } from '../../components/form/InlineForm';
 import { optionsFrom } from '../../utils/format';
 
@@ -45,8 +45,7 @@ export const ReportDates = ({ dates, onChange }) => {
             onSave={(range) => show('choose_dates', range)}
             submitLabel="Show jobs"
           >
-            <Field name="from" label="First day" kind="date" />
-            <Field name="to" label="Last day" kind="date" />
+            <DateRangeFields />
           </InlineForm>
         </BottomSheet>
       )}

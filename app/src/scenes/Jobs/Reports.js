@@ -4,7 +4,7 @@ import { siteName } from '../../../../rules/basics/siteName.js';
 import { hoursAndMinutes } from '../../../../rules/basics/time.js';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { Body, Small } from '../../components/Type';
+import { Body, Heading, Small } from '../../components/Type';
 import { useProfitReport } from '../../queries/costs';
 import { dotted, fullDate, inWords } from '../../utils/format';
 import { useWide } from '../../utils/useWide';
@@ -24,6 +24,8 @@ const WORKINGS = [
 ];
 
 const WIDE_COLUMNS = [...WORKINGS, ...RESULTS.map((column) => ({ ...column, width: column.width + 26 }))];
+
+const APART = { not_won: 'Not won, so earning nothing', not_started: 'No approved hours or costs yet' };
 
 const scopeOf = ({ from, to }) =>
   ['Jobs with hours or costs', from && `from ${fullDate(from)}`, to && `to ${fullDate(to)}`].filter(Boolean).join(' ');
@@ -46,22 +48,28 @@ export const Reports = ({ navigation }) => {
     </>
   );
 
+  const headingOver = (job) =>
+    report.rows.find((other) => other.standing === job.standing) === job && APART[job.standing];
+
   const renderRow = (job) => (
-    <ReportLine
-      title={<Body bold>{siteName(job.site_address)}</Body>}
-      columns={columns}
-      onPress={() => navigation.navigate('Job', { id: job.id, tab: 'costs' })}
-      renderCell={({ text, tone }) => (
-        <Small bold={Boolean(tone)} tone={tone?.(job) ?? 'text'}>
-          {text(job)}
-        </Small>
-      )}
-    >
-      <Small>{dotted(job.ref, inWords(job.stage), job.archived && 'archived')}</Small>
-      {job.unapproved_minutes > 0 && (
-        <Small tone="warn">{hoursAndMinutes(job.unapproved_minutes)} hours unapproved</Small>
-      )}
-    </ReportLine>
+    <>
+      {Boolean(headingOver(job)) && <Heading>{headingOver(job)}</Heading>}
+      <ReportLine
+        title={<Body bold>{siteName(job.site_address)}</Body>}
+        columns={columns}
+        onPress={() => navigation.navigate('Job', { id: job.id, tab: 'costs' })}
+        renderCell={({ text, tone }) => (
+          <Small bold={Boolean(tone)} tone={tone?.(job) ?? 'text'}>
+            {text(job)}
+          </Small>
+        )}
+      >
+        <Small>{dotted(job.ref, inWords(job.stage), job.archived && 'archived')}</Small>
+        {job.unapproved_minutes > 0 && (
+          <Small tone="warn">{hoursAndMinutes(job.unapproved_minutes)} hours unapproved</Small>
+        )}
+      </ReportLine>
+    </>
   );
 
   return (

@@ -1,6 +1,7 @@
 import { MapPin } from 'lucide-react-native';
 import { useState } from 'react';
 import * as z from 'zod';
+import { metresBetween } from '../../../../rules/basics/distance.js';
 import { isApprover } from '../../../../rules/basics/roles.js';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
@@ -8,11 +9,24 @@ import { Detail } from '../../components/Detail';
 import { Field } from '../../components/form/Field';
 import { InlineForm } from '../../components/form/InlineForm';
 import { Across } from '../../components/Layout';
+import { ask } from '../../components/prompts';
 import { useMe } from '../../queries/core';
 import { useSetSitePin } from '../../queries/jobs';
 import { currentFix } from '../../services/location';
 
 const schema = z.object({ pin: z.object({ lat: z.number(), lng: z.number() }).nullable() });
+
+// A pin is judged against at every clock-in, so a rough one would flag them all.
+const WORST_FIX_M = 100;
+
+const distanceText = (metres) => (metres < 1000 ? `${Math.ceil(metres)} m` : `${(metres / 1000).toFixed(1)} km`);
+
+const askToMove = (pin, fix) =>
+  ask({
+    title: 'Move the site pin?',
+    message: `You are ${distanceText(metresBetween(pin, fix))} from the present one. Clock-ins will be checked against the new one.`,
+    yes: 'Move the pin',
+  });
 
 export const SitePin = ({ job }) => {
   const me = useMe();
@@ -24,7 +38,11 @@ export const SitePin = ({ job }) => {
   const pinHere = async () => {
     const fix = await currentFix();
     if (!fix) throw new Error('Your location could not be read. Allow location for Putlog, or type the coordinates.');
-    await setPin(fix);
+    if (fix.accuracy > WORST_FIX_M)
+      throw new Error(
+        `Your location is only known to ${distanceText(fix.accuracy)}. Try again in the open, or type the coordinates.`,
+      );
+    if (!pin || (await askToMove(pin, fix))) await setPin(fix);
   };
   return (
     <>

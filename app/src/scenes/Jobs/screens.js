@@ -5,6 +5,7 @@ import { CostForm } from './CostForm';
 import { Job } from './Job';
 import { JobForm } from './JobForm';
 import { QuoteForm } from './QuoteForm';
+import { RefusedLog } from './RefusedLog';
 import { Reports } from './Reports';
 
 export default {
@@ -13,5 +14,6 @@ export default {
   AssignmentForm: { component: AssignmentForm },
   QuoteForm: { component: QuoteForm },
   CostForm: { component: CostForm },
+  RefusedLog: { component: RefusedLog },
   Reports: { component: Reports, menu: { label: 'Reports', Icon: ChartColumn, who: OFFICE } },
 };

@@ -1,9 +1,10 @@
 import { useState } from 'react';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { DateBlock } from '../../components/DateBlock';
 import { Across, Card, Grow } from '../../components/Layout';
 import { Body, Small, Strong } from '../../components/Type';
-import { recently } from '../../utils/format';
+import { counted, firstName, recently } from '../../utils/format';
 import { Photo } from './Photo';
 import { Signature } from './Signature';
 import { SyncState } from './SyncState';
@@ -25,7 +26,7 @@ export const LogCard = ({ log }) => {
           {Boolean(log.created_at) && <Small>Received {recently(log.created_at)}</Small>}
         </Grow>
       </Across>
-      <Body selectable>{log.progress}</Body>
+      {Boolean(log.progress) && <Body selectable>{log.progress}</Body>}
       {photos.length > 0 && (
         <Across $wrap $gap={8}>
           {photos.slice(0, shown).map((photo, index) => (
@@ -42,6 +43,12 @@ export const LogCard = ({ log }) => {
       {ofType('signature').map((signature) => (
         <Signature key={signature.id} signature={signature} />
       ))}
+      {log.files_to_come > 0 && !log.unsent.length && (
+        <Banner
+          title={`${counted(log.files_to_come, 'file')} still to come`}
+          message={`Not yet received from ${firstName(log.author_name)}’s phone.`}
+        />
+      )}
       {log.unsent.length > 0 && <SyncState unsent={log.unsent} />}
     </Card>
   );

@@ -3,20 +3,24 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
 import { OutOfDate } from '../../components/OutOfDate';
-import { useSiteLogs } from '../../queries/siteLogs';
+import { useHasLogDraft, useSiteLogs } from '../../queries/siteLogs';
 import { LogCard } from './LogCard';
 
 export const LogsTab = ({ job }) => {
   const navigation = useNavigation();
   const logs = useSiteLogs(job.id);
+  const hasDraft = useHasLogDraft(job.id);
   return (
     <>
-      <Button label="Add a site log" onPress={() => navigation.navigate('SiteLogEditor', { jobId: job.id })} />
+      <Button
+        label={hasDraft ? 'Carry on with your site log' : 'Add a site log'}
+        onPress={() => navigation.navigate('SiteLogEditor', { jobId: job.id })}
+      />
       <OutOfDate query={logs} />
       {logs.rows.map((log) => (
         <LogCard key={log.id} log={log} />
       ))}
-      <Loaded query={logs}>
+      <Loaded tellsAge query={logs}>
         {() =>
           !logs.rows.length && (
             <EmptyState

@@ -1,11 +1,11 @@
 import { Camera, Images } from 'lucide-react-native';
-import { useState } from 'react';
-import { checkFileSize } from '../../../../rules/siteLogs/attachments.js';
+import { useRef, useState } from 'react';
 import { LIMITS } from '../../../../rules/basics/limits.js';
 import { Button } from '../../components/Button';
 import { useBinding } from '../../components/form/context';
 import { Labelled } from '../../components/form/Labelled';
 import { Across } from '../../components/Layout';
+import { useNewFiles } from '../../queries/siteLogs';
 import { mayUse } from '../../services/device/permissions';
 import { choosePhotos, keepPhoto, takePhoto } from '../../services/device/photos';
 import { counted } from '../../utils/format';
@@ -14,7 +14,8 @@ import { Photo } from './Photo';
 
 const MOST = LIMITS.photosPerLog;
 
-export const PhotosField = ({ hold }) => {
+export const PhotosField = () => {
+  const accept = useNewFiles();
   const [adding, setAdding] = useState(false);
   const [denied, setDenied] = useState(false);
   const [leftOut, setLeftOut] = useState('');
@@ -23,11 +24,13 @@ export const PhotosField = ({ hold }) => {
     error,
     change,
   } = useBinding('photos', 'Photos', adding && 'Wait for the photos to be added, then save.');
+  // Photos can be removed while others are still being added.
+  const latest = useRef();
+  latest.current = photos;
   const room = MOST - photos.length;
 
   // One at a time, as each fills much of a phone's memory while it is shrunk. A bad one does not cost the others.
   const add = async (picked) => {
-    const added = [];
     const problems =
       picked.length > room
         ? [`A log holds ${MOST} photos, so this leaves out ${counted(picked.length - room, 'photo')}.`]
@@ -35,14 +38,14 @@ export const PhotosField = ({ hold }) => {
     setAdding(true);
     for (const photo of picked.slice(0, room)) {
       try {
-        const file = hold(await keepPhoto(photo));
-        checkFileSize('photo', file.size);
-        added.push(file);
+        const file = await keepPhoto(photo);
+        if (!accept('photo', file)) return;
+        latest.current = [...latest.current, file];
+        change(latest.current);
       } catch (problem) {
         problems.push(problem.message);
       }
     }
-    change([...photos, ...added]);
     setLeftOut(problems.join(' '));
     setAdding(false);
   };

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Across } from '../../components/Layout';
@@ -19,6 +20,7 @@ const DISCARD = {
 /** How far a log that is not yet wholly on the server has got. `unsent` are its outbox items. */
 export const SyncState = ({ unsent }) => {
   const outbox = useOutbox();
+  const navigation = useNavigation();
   const refused = unsent.filter((item) => item.state === 'refused');
   const failed = unsent.find((item) => item.state === 'failed');
   const moving = unsent.map((item) => outbox.progress[item.id]).find((fraction) => fraction !== undefined);
@@ -53,6 +55,14 @@ export const SyncState = ({ unsent }) => {
       <Across $wrap>
         {refused.length > 0 && (
           <Button grow look="secondary" label="Send again" onPress={() => outbox.replace(ids(refused), refused)} />
+        )}
+        {refused.length > 0 && !isTextSent && (
+          <Button
+            grow
+            look="secondary"
+            label="Send to another job"
+            onPress={() => navigation.navigate('RefusedLog', { id: refused[0].body.id })}
+          />
         )}
         <Button grow look="danger" label={question.yes} onPress={remove} />
       </Across>

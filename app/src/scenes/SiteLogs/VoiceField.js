@@ -1,22 +1,22 @@
 import { Mic, Square, Trash2 } from 'lucide-react-native';
 import { useState } from 'react';
-import { checkFileSize } from '../../../../rules/siteLogs/attachments.js';
 import { Button } from '../../components/Button';
 import { useBinding } from '../../components/form/context';
 import { Labelled } from '../../components/form/Labelled';
 import { IconButton } from '../../components/IconButton';
 import { Across } from '../../components/Layout';
+import { useNewFiles } from '../../queries/siteLogs';
 import { mayUse } from '../../services/device/permissions';
 import { minutesAndSeconds } from './minutesAndSeconds';
 import { PermissionNotice } from './PermissionNotice';
 import { useRecorder } from './useRecorder';
 import { VoiceNote } from './VoiceNote';
 
-export const VoiceField = ({ hold }) => {
+export const VoiceField = () => {
+  const accept = useNewFiles();
   const [denied, setDenied] = useState(false);
   const { seconds, start, finish } = useRecorder((file, duration) => {
-    checkFileSize('voice', hold(file).size);
-    change({ file, duration_s: duration });
+    if (accept('voice', file)) change({ file, duration_s: duration });
   });
   const recording = seconds !== null;
   const {

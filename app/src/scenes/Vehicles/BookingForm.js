@@ -1,11 +1,11 @@
-import { bookingChange } from '../../../../rules/vehicles/schemas.js';
-import { Button } from '../../components/Button';
+import { invalid } from '../../../../rules/basics/refusal.js';
+import { bookingChange, newBooking } from '../../../../rules/vehicles/schemas.js';
 import { EditOrCreate } from '../../components/form/EditOrCreate';
 import { Field } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
 import { KINDS } from '../../components/form/kinds';
 import { ask } from '../../components/prompts';
-import { useBooking, useBookingActions } from '../../queries/vehicles';
+import { fetchBookingWarnings, useBooking, useBookingActions } from '../../queries/vehicles';
 import { JobField } from '../Jobs/JobField';
 import { PersonField } from '../Workforce/PersonField';
 import { timesAsTyped, withInstants } from './bookingTimes';
@@ -15,27 +15,31 @@ const CANCEL = {
   message: 'The vehicle will be free at that time.',
   yes: 'Yes, cancel it',
   no: 'Keep it',
-  danger: true,
 };
 
 // Read on saving, together with its day.
 const TYPED_TIME = { input: KINDS.time.input };
 
+const confirmWarnings = async (vehicleId, booking) => {
+  const message = (await fetchBookingWarnings(vehicleId, booking)).join('\n');
+  if (message && !(await ask({ title: 'Book it anyway?', message, yes: 'Book it anyway', no: 'Change it' })))
+    throw invalid(message);
+};
+
 /** Opens with a booking's `id`, a dragged `starts_at` and `ends_at`, or just a `date`. */
-export const BookingForm = ({ navigation, route }) => {
+export const BookingForm = ({ route }) => {
   const { vehicleId, id, date, ...dragged } = route.params;
   const { save, remove } = useBookingActions(vehicleId);
-  const confirmCancel = async () => (await ask(CANCEL)) && remove(id).then(navigation.goBack);
   return (
     <EditOrCreate query={useBooking(id)} id={id}>
       {(booking) => (
         <FormScreen
           title={booking ? 'Edit booking' : 'New booking'}
-          schema={bookingChange}
+          schema={booking ? bookingChange : newBooking}
           initial={date ? { first_day: date } : { ...booking, ...timesAsTyped(booking ?? dragged) }}
           toRequest={withInstants}
-          onSave={(values) => save(id, values)}
-          footer={booking && <Button label="Cancel booking" look="danger" onPress={confirmCancel} />}
+          onSave={(values) => confirmWarnings(vehicleId, values).then(() => save(id, values))}
+          remove={booking && { label: 'Cancel booking', question: CANCEL, onRemove: () => remove(id) }}
         >
           <PersonField name="driver_id" label="Driver" initialTitle={booking?.driver_name} />
           <Field name="first_day" label="Day" kind="date" />

@@ -3,7 +3,9 @@ import { useState } from 'react';
 import { isOffice } from '../../../../rules/basics/roles.js';
 import { siteName } from '../../../../rules/basics/siteName.js';
 import { addDays, today, weekStart } from '../../../../rules/basics/time.js';
+import { describeRange } from '../../../../rules/vehicles/bookings.js';
 import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
 import { Column } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Loaded } from '../../components/Loaded';
@@ -12,7 +14,6 @@ import { Small } from '../../components/Type';
 import { useMe } from '../../queries/core';
 import { useWeekOfBookings } from '../../queries/vehicles';
 import { dotted, fullDate } from '../../utils/format';
-import { describeRange } from './calendar';
 import { WeekCalendar } from './WeekCalendar';
 
 export const BookingsTab = ({ vehicle }) => {
@@ -35,12 +36,13 @@ export const BookingsTab = ({ vehicle }) => {
         {() => (
           <>
             <WeekCalendar monday={monday} bookings={bookings.rows} onChoose={canBook && openForm} onOpen={open} />
-            {!bookings.rows.length && <Small centred>Free all week.</Small>}
+            {!bookings.rows.length && !bookings.error && <Small centred>Free all week.</Small>}
             {bookings.rows.map((booking) => (
               <ListRow
                 key={booking.id}
                 title={dotted(booking.driver_name, booking.site_address && siteName(booking.site_address))}
                 detail={describeRange(booking)}
+                end={booking.driver_active ? undefined : <Chip label="Driver has left" tone="warn" />}
                 onPress={office ? () => open(booking) : undefined}
               />
             ))}

@@ -31,7 +31,12 @@ export const DocumentForm = ({ route }) => {
             <Field name="name" label="Name" hint="Give a renewal the same name, and it takes over." />
           )}
           <FileField name="file" label="File" />
-          <Field name="expiry" label="Expiry (optional)" kind="date" hint="The last day on which it is valid." />
+          <Field
+            name="expiry"
+            label="Expiry (optional)"
+            kind="expiry"
+            hint="The last day on which it is valid. Without it, any warning stays."
+          />
         </>
       )}
     </FormScreen>

@@ -19,6 +19,14 @@ const REMOVE = {
   danger: true,
 };
 
+/** Why the badge or the warning does not follow this document, if it does not. */
+const whyOverruled = ({ expiry, expiry_in_force: inForce }) => {
+  if (!inForce || expiry === inForce) return null;
+  return expiry
+    ? `No longer counts. The date in force is ${fullDate(inForce)}.`
+    : `It has no expiry, so warnings still go by ${fullDate(inForce)}. Add it again with its new date.`;
+};
+
 export const DocumentsTab = ({ vehicle }) => {
   const navigation = useNavigation();
   const { remove } = useDocumentActions(vehicle.id);
@@ -35,6 +43,7 @@ export const DocumentsTab = ({ vehicle }) => {
                 `added ${fullDate(londonDate(document.created_at))}`,
               )}
             </Small>
+            {Boolean(whyOverruled(document)) && <Small tone="warn">{whyOverruled(document)}</Small>}
             <Across>
               <Button
                 grow

@@ -1,9 +1,13 @@
 import { newVehicle, vehicleChange } from '../../../../rules/vehicles/schemas.js';
+import { useFormState } from '../../components/form/context';
 import { EditOrCreate } from '../../components/form/EditOrCreate';
 import { Field } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TickField } from '../../components/form/TickField';
 import { useSaveVehicle, useVehicle } from '../../queries/vehicles';
+import { FutureBookings } from '../Workforce/FutureBookings';
+
+const BookingsIfRetired = ({ vehicle }) => useFormState().values.retired && <FutureBookings vehicleId={vehicle.id} />;
 
 export const VehicleForm = ({ route }) => {
   const id = route.params?.id;
@@ -19,8 +23,8 @@ export const VehicleForm = ({ route }) => {
         >
           <Field name="reg" label="Registration" kind="capitals" />
           <Field name="make_model" label="Make and model" kind="name" />
-          <Field name="mot_expiry" label="MOT expiry (optional)" kind="date" />
-          <Field name="insurance_expiry" label="Insurance expiry (optional)" kind="date" />
+          <Field name="mot_expiry" label="MOT expiry (optional)" kind="expiry" />
+          <Field name="insurance_expiry" label="Insurance expiry (optional)" kind="expiry" />
           {vehicle && (
             <TickField
               name="retired"
@@ -28,6 +32,7 @@ export const VehicleForm = ({ route }) => {
               hint="Stops its warnings and new bookings. Its records are kept."
             />
           )}
+          {vehicle && <BookingsIfRetired vehicle={vehicle} />}
         </FormScreen>
       )}
     </EditOrCreate>

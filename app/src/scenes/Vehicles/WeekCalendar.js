@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import styled from 'styled-components/native';
 import { daysFrom, today } from '../../../../rules/basics/time.js';
+import { describeRange } from '../../../../rules/vehicles/bookings.js';
 import { Across, Column, Grow } from '../../components/Layout';
 import { Small, Tiny } from '../../components/Type';
-import { colours, sizes } from '../../utils/theme';
 import { dayName } from '../../utils/format';
-import { describeRange, FIRST_HOUR, hourAt, HOURS_SHOWN, overlaps, rangeBetween } from './calendar';
+import { colours, sizes } from '../../utils/theme';
+import { bookingAt, FIRST_HOUR, hourAt, HOURS_SHOWN, rangeBetween } from './calendar';
 import { DayRow } from './DayRow';
 import { DragArea } from './DragArea';
 
@@ -22,9 +23,8 @@ export const WeekCalendar = ({ monday, bookings, onChoose, onOpen }) => {
   const days = daysFrom(monday, 7);
 
   const tap = (point) => {
-    const hour = hourAt(point, frame);
-    const booking = bookings.find((other) => overlaps(other, hour));
-    return booking ? onOpen(booking) : onChoose(hour);
+    const booking = bookingAt(point, frame, bookings);
+    return booking ? onOpen(booking) : onChoose(hourAt(point, frame));
   };
   const drop = (from, to) => {
     setDragged(null);

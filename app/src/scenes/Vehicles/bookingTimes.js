@@ -1,13 +1,14 @@
 // The form holds a booking's ends as days and typed times; the API takes instants.
 import { invalid } from '../../../../rules/basics/refusal.js';
-import { londonDate } from '../../../../rules/basics/time.js';
+import { addDays, londonDate, londonTime } from '../../../../rules/basics/time.js';
 import { readInstant, timeAsTyped } from '../../../../rules/basics/typed.js';
+import { endsAtMidnight, lastDayOf } from '../../../../rules/vehicles/bookings.js';
 
-export const timesAsTyped = ({ starts_at: start, ends_at: end }) => ({
-  first_day: londonDate(start),
-  starts_at: timeAsTyped(start),
-  last_day: londonDate(end) === londonDate(start) ? null : londonDate(end),
-  ends_at: timeAsTyped(end),
+export const timesAsTyped = (booking) => ({
+  first_day: londonDate(booking.starts_at),
+  starts_at: timeAsTyped(booking.starts_at),
+  last_day: lastDayOf(booking) === londonDate(booking.starts_at) ? null : lastDayOf(booking),
+  ends_at: endsAtMidnight(booking) ? '24:00' : timeAsTyped(booking.ends_at),
 });
 
 export const withInstants = (values) => {
@@ -19,9 +20,13 @@ export const withInstants = (values) => {
       throw invalid(error.message, field);
     }
   };
+  const lastDay = values.last_day ?? values.first_day;
+  const end = read(lastDay, 'ends_at');
+  // Until midnight means to the end of that day, however it is typed.
+  const isMidnight = Boolean(end) && londonTime(end) === '00:00';
   return {
     ...values,
     starts_at: read(values.first_day, 'starts_at'),
-    ends_at: read(values.last_day ?? values.first_day, 'ends_at'),
+    ends_at: isMidnight ? read(addDays(lastDay, 1), 'ends_at') : end,
   };
 };

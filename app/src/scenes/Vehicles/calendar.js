@@ -1,6 +1,5 @@
 // The week is drawn with a row for each day and the hours running across. A point is { x, y } in pixels from the top left of the rows.
 import { addDays, endOfDay, londonDate, londonInstant, londonTime, startOfDay } from '../../../../rules/basics/time.js';
-import { dateAndTime } from '../../utils/format';
 
 export const FIRST_HOUR = 6;
 export const HOURS_SHOWN = 14;
@@ -41,12 +40,26 @@ const across = (instant, date) => {
   return clamp((hours + minutes / 60 - FIRST_HOUR) / HOURS_SHOWN, 0, 1);
 };
 
-/** Where a range lies in one day's row, as a style, or null if it misses that day. */
-export const placeOn = (date, range) => {
+/** Where a range lies in one day's row, as fractions of its width, or null if it misses that day. */
+const extentOn = (date, range) => {
   if (!overlaps(range, { starts_at: startOfDay(date), ends_at: endOfDay(date) })) return null;
   const left = Math.min(across(range.starts_at, date), 1 - SLIVER);
-  return { left: `${left * 100}%`, width: `${Math.max(across(range.ends_at, date) - left, SLIVER) * 100}%` };
+  return { left, width: Math.max(across(range.ends_at, date) - left, SLIVER) };
 };
 
-export const describeRange = ({ starts_at: start, ends_at: end }) =>
-  `${dateAndTime(start)} to ${londonDate(start) === londonDate(end) ? londonTime(end) : dateAndTime(end)}`;
+/** The same, as a style. */
+export const placeOn = (date, range) => {
+  const extent = extentOn(date, range);
+  return extent && { left: `${extent.left * 100}%`, width: `${extent.width * 100}%` };
+};
+
+/** The booking drawn under a point: of two, the later, which is on top. Failing that, one in the same hour. */
+export const bookingAt = (point, frame, bookings) => {
+  const { date } = locate(point, frame);
+  const fraction = point.x / frame.width;
+  const isUnder = (booking) => {
+    const extent = extentOn(date, booking);
+    return extent && extent.left <= fraction && fraction <= extent.left + extent.width;
+  };
+  return bookings.filter(isUnder).pop() ?? bookings.find((booking) => overlaps(booking, hourAt(point, frame)));
+};

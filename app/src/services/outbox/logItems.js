@@ -1,8 +1,8 @@
 // A site log as outbox items: one for its text, and one for each file, which waits for the text but for no other file.
 import { v4 as uuid } from 'uuid';
-import { ATTACHMENT_TYPES } from '../../../../rules/siteLogs/attachments.js';
 import { sortBy } from '../../../../rules/basics/collections.js';
-import { dayName, dotted, inWords } from '../../utils/format';
+import { ATTACHMENT_TYPES } from '../../../../rules/siteLogs/attachments.js';
+import { counted, dayName, dotted, inWords } from '../../utils/format';
 
 /** `files` are { file, type, signer_name?, duration_s? }. The label holds the whole text, so that it can be read even if the job has gone. */
 export const logItems = (log, files, site) => {
@@ -14,10 +14,10 @@ export const logItems = (log, files, site) => {
     unordered: true,
     path: '/site-logs',
     body: log,
-    label: { title: dotted('Site log', about), detail: log.progress },
+    label: { title: dotted('Site log', about), detail: log.progress ?? counted(files.length, 'file') },
   };
   const uploads = files.map(({ file, ...fields }) => {
-    const id = uuid();
+    const id = fields.id ?? uuid();
     return {
       id: `file ${id}`,
       kind: 'attachment',
@@ -33,6 +33,16 @@ export const logItems = (log, files, site) => {
   return [text, ...uploads];
 };
 
+export const itemsOfLog = (items, id) => items.filter((item) => item.id === `log ${id}` || item.needs === `log ${id}`);
+
+/** The same items, for another job or date. */
+export const redirected = ([text, ...uploads], change, site) =>
+  logItems(
+    { ...text.body, ...change },
+    uploads.map(({ body, file }) => ({ ...body, file })),
+    site,
+  );
+
 /**
  * A job's logs, newest first, with what is still on this phone laid over what the server has.
  * `accepted` are items just sent, which stand in for their logs until the list catches up.
@@ -45,7 +55,7 @@ export const withUnsent = (logs, items, { jobId, author, accepted }) => {
     .filter(isNew(logs))
     .map((item) => ({ ...item.body, author_name: author.name, attachments: [] }));
   return sortBy([...local.reverse(), ...logs], (log) => -Date.parse(log.date)).map((log) => {
-    const unsent = items.filter((item) => item.id === `log ${log.id}` || item.needs === `log ${log.id}`);
+    const unsent = itemsOfLog(items, log.id);
     const waiting = unsent.filter((item) => item.file).filter(isNew(log.attachments));
     return {
       ...log,

@@ -1,0 +1,44 @@
+import { addVan, inDays } from '../api/test/support/fleet.js';
+import { endOfDay, MINUTE, today, toMs } from '../rules/basics/time.js';
+import { tap, text } from './support/app.js';
+import { expect, test } from './support/fixtures.js';
+
+test('with no signal, the booking calendar does not call a van free', async ({ firm, open }) => {
+  const van = await addVan(firm.office);
+  const page = await open(firm.office, { path: `menu/vehicle?id=${van.id}` });
+  await expect(text(page, 'Free all week')).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(text(page, 'Showing what was last loaded')).toHaveCount(1);
+  await expect(text(page, 'Free all week')).toHaveCount(0);
+  await page.context().setOffline(false);
+  await expect(text(page, 'Free all week')).toBeVisible();
+  await expect(text(page, 'Showing what was last loaded')).toHaveCount(0);
+});
+
+test('Reports shows no rows of the last filter while the next loads', async ({ firm, open }) => {
+  const page = await open(firm.office, { path: 'menu/reports' });
+  await expect(text(page, 'No approved hours or costs yet')).toBeVisible();
+  await expect(text(page, 'Mill Lane')).toBeVisible();
+  await page.route('**/reports/profitability?*from=*', () => {});
+  await page.getByRole('radio', { name: 'Last month' }).click();
+  await expect(text(page, /^Jobs with hours or costs from/)).toBeVisible();
+  await expect(text(page, 'Mill Lane')).toHaveCount(0);
+});
+
+test('badges and Home turn over at midnight', async ({ firm, open }) => {
+  await addVan(firm.office, { mot_expiry: inDays(0) });
+  for (const path of ['menu/vehicles', '']) {
+    const page = await open(firm.office, { path });
+    await expect(text(page, 'MOT expires today')).toBeVisible();
+    await page.clock.setSystemTime(toMs(endOfDay(today())) + MINUTE);
+    await expect(text(page, /^MOT expired/)).toBeVisible();
+  }
+});
+
+test('a page that is no longer someone’s to see is taken off the screen', async ({ firm, open }) => {
+  const page = await open(firm.office, { path: 'menu/workforce' });
+  await tap(page, /^Will Work/);
+  await expect(text(page, /£20\.00/).first()).toBeVisible();
+  await firm.admin.patch(`/users/${firm.office.id}`, { role: 'worker' });
+  await expect(page.getByText(/£20\.00/).filter({ visible: true })).toHaveCount(0);
+});
