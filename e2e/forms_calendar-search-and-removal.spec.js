@@ -1,3 +1,4 @@
+import { CIS_OPTIONS } from '../app/src/scenes/Workforce/cisOptions.js';
 import { dayName } from '../rules/basics/dayNames.js';
 import { addDays, today } from '../rules/basics/time.js';
 import { button, field, fill, tap, text } from './support/app.js';
@@ -68,9 +69,9 @@ test('a record that a colleague removes says so, and keeps what was typed', asyn
 
 test('a field that is hidden again is not sent', async ({ firm, open }) => {
   const page = await open(firm.admin, { path: `menu/person-form?id=${firm.worker.id}` });
-  await page.getByRole('radio', { name: /20%/ }).click();
+  await page.getByRole('radio', { name: CIS_OPTIONS.at(-1).label }).click();
   await fill(page, 'UTR', 'not a UTR');
-  await page.getByRole('radio', { name: /Employee/ }).click();
+  await page.getByRole('radio', { name: CIS_OPTIONS[0].label }).click();
   await fill(page, 'Phone', '07700 900123');
   await tap(page, 'Save');
   await expect

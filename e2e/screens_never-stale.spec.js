@@ -29,7 +29,7 @@ test('badges and Home turn over at midnight', async ({ firm, open }) => {
   await addVan(firm.office, { mot_expiry: inDays(0) });
   for (const path of ['menu/vehicles', '']) {
     const page = await open(firm.office, { path });
-    await expect(text(page, 'MOT expires today')).toBeVisible();
+    await expect(text(page, /^MOT expires today/)).toBeVisible();
     await page.clock.setSystemTime(toMs(endOfDay(today())) + MINUTE);
     await expect(text(page, /^MOT expired/)).toBeVisible();
   }

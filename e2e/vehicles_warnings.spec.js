@@ -53,6 +53,6 @@ test('a renewal with no expiry says why the warning stays', async ({ firm, open 
   const van = await addVan(firm.office, { mot_expiry: inDays(5) });
   await addDocument(firm.office, van, { kind: 'mot' });
   const page = await open(firm.office, { path: `menu/vehicle?id=${van.id}&tab=documents` });
-  await expect(text(page, 'MOT expires in 5 days')).toBeVisible();
+  await expect(text(page, /^MOT expires in 5 days/)).toBeVisible();
   await expect(text(page, /It has no expiry, so warnings still go by/)).toBeVisible();
 });
