@@ -1,12 +1,13 @@
 import * as z from 'zod';
 import { paging } from '../../../rules/basics/fields.js';
+import { LIMITS } from '../../../rules/basics/limits.js';
 import { OFFICE } from '../../../rules/basics/roles.js';
 import { TOPIC } from '../../../rules/basics/topics.js';
 import { newQuote, quoteChange, quoteStatus } from '../../../rules/jobs/quoteSchemas.js';
 import { route } from '../middleware/route.js';
 import { addQuote, changeDraft, listQuotes, markQuote } from '../services/jobs/quotes.js';
 
-const WRITE = { who: OFFICE, changes: [TOPIC.quotes] };
+const WRITE = { who: OFFICE, changes: [TOPIC.quotes], bodyBytes: LIMITS.quoteBytes };
 
 const amend = ({ store, body }) => changeDraft(store, body.id, body);
 
