@@ -1,6 +1,6 @@
 import { addVan, inDays } from '../api/test/support/fleet.js';
 import { endOfDay, MINUTE, today, toMs } from '../rules/basics/time.js';
-import { tap, text } from './support/app.js';
+import { text } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 
 test('with no signal, the booking calendar does not call a van free', async ({ firm, open }) => {
@@ -35,10 +35,18 @@ test('badges and Home turn over at midnight', async ({ firm, open }) => {
   }
 });
 
-test('a page that is no longer someone’s to see is taken off the screen', async ({ firm, open }) => {
-  const page = await open(firm.office, { path: 'menu/workforce' });
-  await tap(page, /^Will Work/);
-  await expect(text(page, /£20\.00/).first()).toBeVisible();
+test('someone who is demoted loses the page that was open', async ({ firm, open }) => {
+  await firm.admin.post(`/jobs/${firm.job.id}/costs`, {
+    kind: 'hire',
+    description: 'Hoist',
+    amount_pence: 77_700,
+    date: today(),
+  });
+  const pages = [
+    [await open(firm.office, { path: `menu/person?id=${firm.worker.id}` }), /£20\.00/],
+    [await open(firm.office, { path: 'menu/reports' }), /£777\.00/],
+  ];
+  for (const [page, money] of pages) await expect(text(page, money).first()).toBeVisible();
   await firm.admin.patch(`/users/${firm.office.id}`, { role: 'worker' });
-  await expect(page.getByText(/£20\.00/).filter({ visible: true })).toHaveCount(0);
+  for (const [page, money] of pages) await expect(text(page, money)).toHaveCount(0);
 });

@@ -19,6 +19,11 @@ export const createQueryClient = () => {
   });
   // With no signal nothing tells of a change. Trying each read again makes it fail, and so say that it is old.
   useOnline.subscribe((online) => online || client.invalidateQueries(undefined, { cancelRefetch: false }));
+  // What was loaded under another role may no longer be theirs to see.
+  useSession.subscribe(
+    ({ user }, before) =>
+      user?.id === before.user?.id && user?.role !== before.user?.role && client.invalidateQueries(),
+  );
   return client;
 };
 

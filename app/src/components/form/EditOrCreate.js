@@ -45,7 +45,7 @@ export const EditOrCreate = ({ id, query, find, children }) => {
   if (isGone && !last.removed) setLast({ ...last, removed: true });
 
   if (!id) return children(null);
-  if (!last.record)
+  if (!last.record || query.error?.status === 403)
     return (
       <Screen title="Edit">
         {last.removed ? <Removed /> : <Loaded query={{ error: query.error, refetch: query.refetch }} />}
