@@ -99,6 +99,7 @@ test('a stalled or abandoned backup holds up no request', EMBEDDED_ONLY, async (
   assert.deepEqual([records.includes(firm.job.id), records.includes(job.id)], [true, false]);
   assert.match(fault.mock.calls[0].arguments[0], /^\S+Z Making a backup/);
   assert.deepEqual(await api.sql(`SELECT name FROM pg_cursors WHERE is_holdable`), []);
+  assert.match(await eventually(() => api.faults.pop()), /Making a backup/);
 });
 
 test('a server whose DATA_DIR is too deep for a socket’s address is still backed up', EMBEDDED_ONLY, async (t) => {

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { startApi } from './support/api.js';
 import { clockIn, smallFirm } from './support/firm.js';
-import { addSecondGang, assertHas, assertRefused, at, tap } from './support/hours.js';
+import { addSecondGang, approvedDay, assertHas, assertRefused, at, FRIDAY, tap } from './support/hours.js';
 
 const server = await startApi();
 
@@ -43,6 +43,7 @@ test('someone who was away catches up on what they may see, and on nothing else'
   const other = await addSecondGang(firm);
   const mate = await firm.addPerson('Mo Mate', 'worker');
   await firm.admin.patch(`/gangs/${firm.gang.id}`, { member_ids: [firm.worker.id, mate.id] });
+  await approvedDay(firm, FRIDAY);
   await quietCursor(stranger);
   const cursor = await quietCursor(firm);
 

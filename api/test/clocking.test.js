@@ -72,7 +72,7 @@ describe('clocking out', () => {
     assertHas(await reread(worker, entry), { status: 'open', flags: ['no_location', 'over_16h'] });
     assertHas(await clockOut(worker, entry, '2025-10-27T07:00Z'), {
       minutes: 38 * 60,
-      flags: ['no_location', 'over_16h'],
+      flags: ['no_location', 'over_16h', 'overnight'],
     });
     assertHas(await workShift(worker, job, at('06:00'), at('22:00')), { flags: ['no_location'] });
   });
@@ -150,7 +150,7 @@ describe('clocking for others', () => {
   test('two clock-outs with different breaks are put before the approver', async () => {
     const { supervisor, worker, job } = await smallFirm(server);
     const entry = await clockIn(worker, job, at('08:00'));
-    await clockOut(supervisor, entry, at('16:00'));
+    await clockOut(supervisor, entry, at('16:00'), { break_minutes: 0 });
     assertHas(await clockOut(worker, entry, at('16:02'), { break_minutes: 30 }), {
       minutes: 480,
       flags: ['no_location', 'second_finish'],

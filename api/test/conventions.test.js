@@ -14,6 +14,7 @@ import {
   MONDAY,
   reread,
   tap,
+  TUESDAY,
   workDay,
 } from './support/hours.js';
 
@@ -66,7 +67,8 @@ describe('a write sent twice acts once', () => {
     const run = { id: randomUUID(), to: MONDAY };
     for (const reply of await fiveAtOnce(() => firm.office.post('/pay-runs', run)))
       assertHas(reply, { id: run.id, minutes: 480 });
-    await assertRefused(firm.admin.try.post('/pay-runs', run), 422, /already in use/);
+    await approvedDay(firm, TUESDAY);
+    await assertRefused(firm.admin.try.post('/pay-runs', { ...run, to: TUESDAY }), 422, /already in use/);
     assert.equal((await firm.office.get('/pay-runs')).length, 1);
   });
 

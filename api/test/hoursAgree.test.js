@@ -148,7 +148,7 @@ const checkEntry = async (admin, entry, entries) => {
 
 const checkEverything = async ({ admin, people, jobs, rates }) => {
   const entries = (await admin.get('/clock-entries')).map((entry) => workOut(entry, rates));
-  await admin.post('/pay-runs', { id: randomUUID(), to: SUNDAY });
+  await admin.try.post('/pay-runs', { id: randomUUID(), to: SUNDAY });
   const runs = await Promise.all((await admin.get('/pay-runs')).map((run) => admin.get(`/pay-runs/${run.id}`)));
   const tabs = await Promise.all(
     ['pending', 'approved'].map((tab) => admin.get(`/timesheets/board?week=${MONDAY}&tab=${tab}`)),

@@ -132,7 +132,7 @@ describe('pay runs', () => {
     await approvedDay(firm, TUESDAY);
     await approvedDay(firm, WEDNESDAY);
     assertHas((await payRun(office, TUESDAY)).rows[0], { user_id: worker.id, minutes: 480, pay_pence: 16000 });
-    assert.deepEqual((await payRun(office, TUESDAY)).rows, []);
+    await assertRefused(office.try.post('/pay-runs', { id: randomUUID(), to: TUESDAY }), 422, /already in a pay run/);
     await approve(office, late);
     assertHas(await payRun(office), { minutes: 960, pay_pence: 32000 });
   });

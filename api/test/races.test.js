@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { byId, chunks, pick, sum } from '../../rules/basics/collections.js';
 import { addDays } from '../../rules/basics/time.js';
-import { changesFrom } from '../../rules/hours/settle.js';
+import { changesFrom } from '../../rules/hours/changes.js';
 import { startApi } from './support/api.js';
 import { approve, smallFirm } from './support/firm.js';
 import { at, clockOut, edit, historyOf, labourOn, MONDAY, reread, tap, workDay } from './support/hours.js';

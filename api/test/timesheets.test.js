@@ -8,12 +8,16 @@ import {
   assertHas,
   assertRefused,
   at,
+  FRIDAY,
   labourOn,
+  MONDAY,
   readCsv,
   reject,
+  THURSDAY,
+  TUESDAY,
+  WEDNESDAY,
   workDay,
 } from './support/hours.js';
-import { FRIDAY, MONDAY, THURSDAY, TUESDAY, WEDNESDAY } from './support/hours.js';
 
 const server = await startApi({ TZ: 'Pacific/Honolulu' });
 
@@ -125,7 +129,7 @@ test('exceptions are flagged entries, forgotten clock-outs of any week, and work
   await server.sql(`UPDATE users SET created_at = '2025-01-01' WHERE company_id = $1`, [company.id]);
   await workDay(worker, job, MONDAY);
   const long = await workShift(worker, job, at('05:00', TUESDAY), at('22:00', TUESDAY));
-  await supervisor.put(`/users/${worker.id}/day-off`, { date: WEDNESDAY, off: true });
+  await supervisor.post('/absences', { user_id: worker.id, kind: 'other', from: WEDNESDAY, to: WEDNESDAY });
   const forgotten = await clockIn(worker, job, at('08:00', '2025-03-03'));
 
   const { entries, missing } = await supervisor.get(`/timesheets/exceptions?week=${MONDAY}`);

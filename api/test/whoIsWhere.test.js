@@ -101,10 +101,11 @@ test('a supervisor marks one of their own gang off for a day, and back on', asyn
   const firm = await backdate(server, await smallFirm(server));
   const { supervisor, worker, job } = firm;
   const other = await addSecondGang(firm);
-  await assertRefused(supervisor.try.put(`/users/${other.worker.id}/day-off`, { date: MONDAY, off: true }), 403);
-  await supervisor.put(`/users/${worker.id}/day-off`, { date: MONDAY, off: true });
+  const dayOff = { kind: 'other', from: MONDAY, to: MONDAY };
+  await assertRefused(supervisor.try.post('/absences', { ...dayOff, user_id: other.worker.id }), 403);
+  const absence = await supervisor.post('/absences', { ...dayOff, user_id: worker.id });
   await assertPlaces(worker, MONDAY, []);
   await assertPlaces(worker, TUESDAY, [[job, worker, 'not_seen']]);
-  await supervisor.put(`/users/${worker.id}/day-off`, { date: MONDAY, off: false });
+  await supervisor.delete(`/absences/${absence.id}`);
   await assertPlaces(worker, MONDAY, [[job, worker, 'not_seen']]);
 });

@@ -60,6 +60,8 @@ export const weekStart = (date) => addDays(date, 1 - weekday(date));
 export const weekOf = (date) => ({ from: weekStart(date), to: addDays(weekStart(date), 6) });
 export const daysFrom = (date, count) => Array.from({ length: count }, (_, index) => addDays(date, index));
 
+export const datesBetween = (from, to) => daysFrom(from, daysBetween(from, to) + 1);
+
 /** Both ends count, and a missing end is open. */
 export const dateWithin = (date, from, to) => (!from || from <= date) && (!to || date <= to);
 

@@ -6,8 +6,10 @@ export const newCisPayment = z.object({
   user_id: id,
   job_id: optional(id),
   paid_on: date,
-  gross_pence: pence,
+  gross_pence: pence.min(1, 'A payment must be more than nothing.'),
   materials_pence: optional(pence),
 });
 
 export const cisVoiding = z.object({ reason: note });
+
+export const cisCorrection = newCisPayment.extend({ reason: note, use_present_rate: z.boolean().optional() });

@@ -1,5 +1,7 @@
 import * as z from 'zod';
 import { name, optional, time, utr } from '../basics/fields.js';
+import { employerReference } from '../basics/taxReferences.js';
+import { NATIONS } from '../rota/calendar.js';
 
 export const newCompany = z.object({ name, utr: optional(utr), owner_name: optional(name) });
 
@@ -9,6 +11,8 @@ export const companyChange = z
     utr: optional(utr),
     working_days: z.array(z.int().min(1).max(7)).max(7),
     start_time: time,
+    nation: z.enum(Object.keys(NATIONS)),
+    employer_reference: optional(employerReference),
     activities_enabled: z.boolean(),
   })
   .partial();

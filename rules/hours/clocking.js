@@ -1,25 +1,48 @@
-// Who may clock whom, and where. `person` is a user with their `memberships`, their gangs' `assignments` and their `entries`.
+// Who may clock whom, and where. `person` is a user with their `memberships`, `loans`, the `assignments` in question and their `entries`.
 import { forbidden, invalid, notFound, Refusal } from '../basics/refusal.js';
 import { inChargeOf, isOffice } from '../basics/roles.js';
-import { toMs } from '../basics/time.js';
-import { gangsFor } from '../rota/gangs.js';
-import { finishEntry, startEntry } from './taps.js';
+import { dateWithin, inForceOn, londonDate, londonTime, toMs } from '../basics/time.js';
+import { gangsFor, usedToLead, visitTo } from '../rota/gangs.js';
+import { spellAt } from '../rota/spells.js';
+import { isNightStart } from '../rota/visits.js';
+import { chooseBreak, finishEntry, startEntry, writeNote } from './taps.js';
 
 const checkStillEmployed = (person, instant) => {
   if (!person.active && toMs(instant) > toMs(person.left_at))
     throw forbidden(`${person.name} had left the company by then.`);
 };
 
-const checkMayClock = (actor, person) => {
-  if (actor.id !== person.id && !actor.active)
-    throw forbidden('You have left this company, so only your own hours can be sent.');
+/** A supervisor's tap is judged by who led the gang when it was made. */
+const mayTapIn = (gangId, instant, { actor, person, now }) => {
+  if (actor.id === person.id || (actor.active && inChargeOf(actor, gangId))) return true;
+  const gang = [...person.memberships, ...person.loans].find((spell) => spell.gang_id === gangId && spell.leads);
+  return usedToLead(actor, gang, instant, now);
 };
 
-const placeTap = (tap, { actor, company, person, job }) => {
-  const mayClockIn = (gangId) => actor.id === person.id || inChargeOf(actor, gangId);
+const notYours = (actor, message) =>
+  forbidden(actor.active ? message : 'You have left this company, so only your own hours can be sent.');
+
+/** What the plan says of a shift that starts at `instant`. A stop with no time of its own follows the gang's night start. */
+export const planFor = ({ job, gang_id: gangId }, instant, { company, person }) => {
+  const date = londonDate(instant);
+  const startTime = job && visitTo(person.assignments, { gangId, jobId: job.id, date })?.start_time;
+  const isOnNights = (visit) =>
+    visit.gang_id === gangId && dateWithin(date, visit.from, visit.to) && isNightStart(visit.start_time);
+  const followsNights = isNightStart(londonTime(instant)) && person.assignments.some(isOnNights);
+  return {
+    night_visit: startTime
+      ? isNightStart(startTime)
+      : followsNights || isNightStart(inForceOn(company.calendars, date).start_time),
+    job_closed: Boolean(job && spellAt(job.closures ?? [], instant)),
+  };
+};
+
+const placeTap = (tap, context) => {
+  const { actor, company, person, job } = context;
+  const mayClockIn = (gangId) => mayTapIn(gangId, tap.in_at, context);
   const [homeGang = null] = gangsFor(person, null, tap.in_at).filter(mayClockIn);
   if (!homeGang && !mayClockIn(null))
-    throw forbidden('You can clock only yourself and the people in a gang that you lead.');
+    throw notYours(actor, 'You can clock only yourself and the people in a gang that you lead.');
 
   const jobExists = job && !job.deleted;
   const [gangId] = jobExists ? gangsFor(person, job.id, tap.in_at).filter(mayClockIn) : [];
@@ -29,10 +52,8 @@ const placeTap = (tap, { actor, company, person, job }) => {
 
   if (tap.activity) throw invalid('Your company has not turned on Yard and Travel time.');
   if (!jobExists) throw new Refusal(404, 'not_found', 'That job has been deleted.');
-  if (!isOffice(actor))
-    throw invalid(
-      `${actor.id === person.id ? 'Your' : `${person.name}’s`} gang was not assigned to that job on that day.`,
-    );
+  const whose = actor.id === person.id ? 'Your' : `${person.name}’s`;
+  if (!isOffice(actor)) throw invalid(`${whose} gang was not assigned to that job on that day.`);
   if (!tap.reason)
     throw invalid(
       `${person.name} is not assigned to that job on that day. Give a reason to clock in anyway.`,
@@ -44,21 +65,28 @@ const placeTap = (tap, { actor, company, person, job }) => {
 /** Returns the steps that a clock-in or missed shift makes: none for a replay. `job.deleted` marks a job that the company once had. */
 export const clockIn = (tap, context) => {
   const { actor, person, job, now } = context;
-  checkMayClock(actor, person);
   const existing = person.entries.find((entry) => entry.id === tap.id);
   if (existing && existing.clocked_by !== actor.id) throw forbidden('That entry was sent by someone else.');
   if (existing) return [];
   if (tap.job_id && !job) throw notFound('job');
-  const placement = placeTap(tap, context);
-  checkStillEmployed(person, tap.out_at ?? tap.in_at);
-  return [startEntry(tap, { actor, placement, now })];
+  const placed = placeTap(tap, context);
+  for (const who of [person, actor]) checkStillEmployed(who, tap.out_at ?? tap.in_at);
+  return [startEntry(tap, { actor, now, placement: { ...placed, ...planFor(placed, tap.in_at, context) } })];
 };
 
-export const clockOut = (entry, tap, { actor, person, now }) => {
-  checkMayClock(actor, person);
-  if (![entry.user_id, entry.clocked_by].includes(actor.id) && !inChargeOf(actor, entry.gang_id))
-    throw forbidden('That entry is not yours to clock out.');
-  checkStillEmployed(actor, tap.out_at);
-  const step = finishEntry(entry, tap, { actor, now });
+const onOpenShift = (rule, doing) => (entry, tap, context) => {
+  const { actor, now } = context;
+  const instant = tap.out_at ?? tap.at ?? now;
+  const startedIt = actor.active && entry.clocked_by === actor.id;
+  if (!startedIt && !mayTapIn(entry.gang_id, instant, context))
+    throw notYours(actor, `That entry is not yours to ${doing}.`);
+  checkStillEmployed(actor, instant);
+  const step = rule(entry, tap, context);
   return step ? [step] : [];
 };
+
+export const clockOut = onOpenShift(finishEntry, 'clock out');
+
+export const setBreak = onOpenShift(chooseBreak, 'change');
+
+export const setNote = onOpenShift(writeNote, 'change');

@@ -1,5 +1,5 @@
 import { unique } from '../basics/collections.js';
-import { HOUR, toMs } from '../basics/time.js';
+import { HOUR, londonDate, MINUTE, toMs } from '../basics/time.js';
 
 export const FLAG_WORDS = {
   no_location: 'No location',
@@ -9,9 +9,13 @@ export const FLAG_WORDS = {
   clock_skew: 'A wrong clock, or a time in the future',
   claimed: 'Times claimed, not tapped on the day',
   unassigned: 'Not assigned to this job',
-  second_finish: 'Two clock-outs that disagree',
+  second_finish: 'Finishes or breaks that disagree',
   far_from_site: 'Clocked in away from the site',
   no_rate: 'No pay rate set',
+  absent: 'Marked off that day',
+  overnight: 'Ran past midnight',
+  job_closed: 'The job was already closed',
+  queried: 'Queried by the worker',
 };
 
 /** Any of these keeps an entry out of "approve all clean". */
@@ -29,6 +33,11 @@ export const setFlags = (flags, switches) => {
 /** Adds those given as true, and removes none. */
 export const raiseFlags = (flags, conditions) => unique([...flags, ...setFlags([], conditions)]).sort();
 
+export const lengthFlags = ({ in_at: start, out_at: finish, night_visit: onNights }) => ({
+  over_16h: Boolean(finish) && toMs(finish) - toMs(start) > LONG_SHIFT,
+  overnight: Boolean(finish) && !onNights && londonDate(toMs(finish) - MINUTE) > londonDate(start),
+});
+
 /** An open entry passes 16 hours with no write to notice it, so that flag is added when it is read. */
 export const flagsAt = (entry, now) =>
   entry.status === 'open' && toMs(now) - toMs(entry.in_at) > LONG_SHIFT
@@ -41,14 +50,14 @@ export const flagInWords = (flag, entry) =>
 /** What an approver should look at in this entry, in plain words. */
 export const warningsOf = (entry) => [
   ...entry.flags.filter((flag) => WARNING_FLAGS.includes(flag)).map((flag) => flagInWords(flag, entry)),
-  ...(entry.late_tap ? ['A clock-out arrived after this was checked'] : []),
+  ...(entry.late_tap ? ['A tap arrived after this was checked'] : []),
 ];
 
 export const isClean = (entry) => entry.status === 'submitted' && !warningsOf(entry).length;
 
 /** Whether the entry is waiting for an approver's eye. A rejection is with its worker, unless it is an unanswered duplicate. */
 export const isException = (entry) => {
-  if (entry.late_tap) return true;
+  if (entry.late_tap || entry.flags.includes('queried')) return true;
   if (entry.status === 'rejected') return !entry.dismissed && entry.flags.includes('duplicate');
   return entry.status !== 'approved' && warningsOf(entry).length > 0;
 };

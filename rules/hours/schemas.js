@@ -1,9 +1,11 @@
 import * as z from 'zod';
+import { anyInstant, id, instant, latitude, longitude, name, note, optional } from '../basics/fields.js';
 import { LIMITS } from '../basics/limits.js';
 import { ACTIVITIES } from './shifts.js';
-import { anyInstant, date, id, instant, latitude, longitude, note, optional } from '../basics/fields.js';
 
 const breakMinutes = z.int().min(0).max(1_000_000);
+const dayBreakMinutes = z.int().min(0).max(720);
+const activity = z.enum(Object.keys(ACTIVITIES));
 const version = z.int().min(1);
 
 export const clockInTap = z
@@ -11,7 +13,8 @@ export const clockInTap = z
     id,
     user_id: optional(id),
     job_id: optional(id),
-    activity: optional(z.enum(Object.keys(ACTIVITIES))),
+    activity: optional(activity),
+    place_words: optional(name),
     in_at: instant,
     out_at: optional(instant),
     break_minutes: optional(breakMinutes),
@@ -20,13 +23,17 @@ export const clockInTap = z
     in_accuracy_m: optional(z.number().min(0).max(40_000_000)),
     note: optional(note),
     reason: optional(note),
+    claimed: z.boolean().optional(),
     sent_at: optional(anyInstant),
   })
   .refine((tap) => !(tap.job_id && tap.activity), {
     path: ['activity'],
     error: 'Choose a job or an activity, not both.',
   })
-  .refine((tap) => tap.job_id || tap.activity, { path: ['job_id'], error: 'Choose where the hours were worked.' })
+  .refine((tap) => tap.job_id || tap.activity || (tap.out_at && tap.place_words), {
+    path: ['job_id'],
+    error: 'Choose where the hours were worked.',
+  })
   .refine((tap) => !tap.out_at || tap.reason, { path: ['reason'], error: 'Say why this shift was not clocked.' });
 
 export const clockOutTap = z.object({
@@ -34,22 +41,35 @@ export const clockOutTap = z.object({
   out_lat: optional(latitude),
   out_lng: optional(longitude),
   break_minutes: optional(breakMinutes),
+  day_break_minutes: optional(dayBreakMinutes),
   note: optional(note),
   claimed: z.boolean().optional(),
   sent_at: optional(anyInstant),
 });
 
-export const entryEdit = z.object({
-  version,
-  reason: note,
-  in_at: instant.optional(),
-  out_at: instant.optional(),
-  break_minutes: breakMinutes.optional(),
-  job_id: id.optional(),
-});
+export const breakTap = z.object({ break_minutes: dayBreakMinutes, at: optional(instant) });
+
+/** A null or empty note takes the sender's away. */
+export const noteTap = z.object({ note: optional(note), at: optional(instant) });
+
+export const entryEdit = z
+  .object({
+    version,
+    reason: note,
+    in_at: instant.optional(),
+    out_at: instant.optional(),
+    break_minutes: breakMinutes.optional(),
+    job_id: id.optional(),
+    activity: activity.optional(),
+  })
+  .refine((change) => !(change.job_id && change.activity), {
+    path: ['activity'],
+    error: 'Choose a job or an activity, not both.',
+  });
 
 export const approval = z.object({ version, job_id: optional(id) });
-export const rejection = z.object({ version, reason: note });
+export const reasoned = z.object({ version, reason: note });
+export const breakWaiver = reasoned.extend({ waived: z.boolean().default(true) });
+export const question = z.object({ reason: note });
 export const dismissal = z.object({ version });
 export const bulkApproval = z.object({ entries: z.array(z.object({ id, version })).max(LIMITS.bulkApproval) });
-export const newPayRun = z.object({ id, to: date });

@@ -1,25 +1,60 @@
-import { byId, pick, sortBy } from '../basics/collections.js';
+// Works out all that follows from one person's taps: each shift's finish, break and note, which entry is open, and the flags.
+import { byId, sortBy, unique } from '../basics/collections.js';
 import { londonDate, toMs } from '../basics/time.js';
-import { lacksRate, termsOn } from '../pay/terms.js';
-import { isException, LONG_SHIFT, setFlags } from './flags.js';
-import { overlap, startsInside, workedMinutes } from './shifts.js';
+import { FOR_NOW } from '../rota/spells.js';
+import { breaksOf, lastSayOfEach } from './breaks.js';
+import { lengthFlags, setFlags } from './flags.js';
+import { joinTaps } from './joinTaps.js';
+import { isFrozen, overlap, startsInside, workedMinutes } from './shifts.js';
+import { TOLERANCE } from './taps.js';
 
 const DUPLICATE_REASON = 'There was already a clock-in covering this time.';
+const TWIN_REASON = 'Someone else clocked this same shift, which is paid once.';
 
-/** The fields that an audit event records. A change to any of them raises the entry's version. */
-export const AUDITED_FIELDS = [
-  ...['status', 'in_at', 'out_at', 'break_minutes', 'minutes', 'work_date', 'job_id', 'activity', 'gang_id', 'note'],
-  ...['flags', 'rejected_reason', 'dismissed', 'late_tap', 'break_waived'],
-];
-
-const settleUnfinished = (entries) => {
-  const finished = entries.filter((entry) => entry.out_at && entry.status !== 'rejected');
-  const inContention = (entry) => !entry.out_at && !entry.dismissed;
-  const [open] = sortBy(
-    entries.filter((entry) => inContention(entry) && !finished.some((other) => startsInside(entry, other))),
-    (entry) => toMs(entry.in_at),
-    (entry) => entry.id,
+export const joinNotes = (notes) =>
+  notes.reduce(
+    (joined, note) => (!note || joined?.includes(note) ? joined : [joined, note].filter(Boolean).join('\n')),
+    null,
   );
+
+const fromTaps = (shift, breakTaken) => {
+  const { entry, taps, finishes } = shift;
+  const [finish] = finishes;
+  const fix = finishes.find((tap) => tap.fix && toMs(tap.at) - toMs(finish.at) <= TOLERANCE)?.fix;
+  const flags = unique([...entry.flags, ...finishes.flatMap((tap) => tap.flags ?? [])]);
+  return {
+    ...entry,
+    ...(finish && { status: 'submitted', rejected_reason: null }),
+    twin_of: null,
+    dismissed: false,
+    out_at: finish?.at ?? null,
+    out_lat: fix?.[0] ?? null,
+    out_lng: fix?.[1] ?? null,
+    break_minutes: breakTaken.minutes,
+    note: joinNotes([...lastSayOfEach(taps, 'note'), ...finishes].map((tap) => tap.note)),
+    flags: setFlags(flags, { second_finish: shift.disputed || breakTaken.disputed }),
+  };
+};
+
+const asTwin = (twin, shift) => ({
+  ...twin,
+  twin_of: shift.id,
+  status: 'rejected',
+  rejected_reason: TWIN_REASON,
+  dismissed: true,
+  out_at: shift.out_at > twin.in_at ? shift.out_at : null,
+  break_minutes: 0,
+  flags: setFlags(twin.flags, { second_finish: false }),
+});
+
+// Typed times never stop a running shift: both stand, and are flagged as overlapping.
+const covers = (other, entry) =>
+  startsInside(entry, other) && !other.missed && !(other.edited && entry.status === 'open');
+
+const settleUnfinished = (entries, isInReach) => {
+  const finished = entries.filter((entry) => entry.out_at && entry.status !== 'rejected');
+  const inContention = (entry) => !entry.out_at && !entry.dismissed && isInReach(entry);
+  const [open] = entries.filter((entry) => inContention(entry) && !finished.some((other) => covers(other, entry)));
   return entries.map((entry) => {
     if (!inContention(entry)) return entry;
     return entry === open
@@ -31,73 +66,50 @@ const settleUnfinished = (entries) => {
 // In start order, an entry overlaps an earlier one only if it overlaps the one that ends last.
 const overlappingIds = (entries) => {
   const ids = new Set();
-  const end = (entry) => (entry.out_at ? toMs(entry.out_at) : Infinity);
-  const standing = entries.filter((entry) => entry.status !== 'rejected');
+  const end = (entry) => entry.out_at ?? FOR_NOW;
   let longest = null;
-  for (const entry of sortBy(standing, (each) => each.in_at)) {
+  for (const entry of entries.filter((each) => each.status !== 'rejected')) {
     if (longest && overlap(longest, entry)) ids.add(longest.id).add(entry.id);
     if (!longest || end(entry) > end(longest)) longest = entry;
   }
   return ids;
 };
 
-/** Works out all that follows from one person's entries: which is open, their minutes, and the flags that they give each other. */
-export const settle = (unsettled) => {
-  const entries = settleUnfinished(unsettled);
+/**
+ * Returns the `entries` in start order, and the `shifts` that they make.
+ * Entries that had ended by `since` are there as evidence only: what else bears on them may not be among these.
+ */
+export const settle = (unsettled, since = '') => {
+  const stored = byId(unsettled);
+  const isInReach = ({ id }) => (stored.get(id).out_at ?? stored.get(id).in_at) >= since;
+  const shifts = joinTaps(unsettled);
+  const breaks = breaksOf(shifts);
+  const joined = shifts.flatMap((shift) => {
+    const entry = isFrozen(shift.entry) ? shift.entry : fromTaps(shift, breaks.get(shift));
+    return [entry, ...shift.twins.map((twin) => asTwin(twin, entry))];
+  });
+  const current = joined.map((entry) => (isInReach(entry) ? entry : stored.get(entry.id)));
+  const entries = settleUnfinished(
+    sortBy(
+      current,
+      (entry) => entry.in_at,
+      (entry) => entry.id,
+    ),
+    isInReach,
+  );
+
   const overlapping = overlappingIds(entries);
-  return entries.map((entry) => ({
+  const finish = (entry) => ({
     ...entry,
     work_date: londonDate(entry.in_at),
     minutes: workedMinutes(entry),
     flags: setFlags(entry.flags, {
-      duplicate: !entry.out_at && entry.status === 'rejected',
+      duplicate:
+        Boolean(entry.twin_of) ||
+        (!entry.out_at && entry.status === 'rejected' && entry.rejected_reason === DUPLICATE_REASON),
       overlap: overlapping.has(entry.id),
-      over_16h: Boolean(entry.out_at) && toMs(entry.out_at) - toMs(entry.in_at) > LONG_SHIFT,
+      ...(entry.status !== 'approved' && lengthFlags(entry)),
     }),
-  }));
-};
-
-/** The flags that come from the person's terms. */
-const withDayFlags = (entry, { terms }) => ({
-  ...entry,
-  flags: setFlags(entry.flags, { no_rate: lacksRate(termsOn(terms, londonDate(entry.in_at))) }),
-});
-
-const differs = (before, after) => AUDITED_FIELDS.some((field) => String(before[field]) !== String(after[field]));
-
-const knockOnAction = (before, after) => {
-  if (before.status === after.status) return 'flags_changed';
-  return after.status === 'open' ? 'reopened' : 'marked_duplicate';
-};
-
-const changeOf = (before, entry, step) => ({
-  before,
-  after: { ...entry, version: (before?.version ?? 0) + 1, needs_look: isException(entry) },
-  action: step?.action ?? knockOnAction(before, entry),
-  reason: step?.reason ?? null,
-  detail: step?.detail ?? null,
-});
-
-/**
- * Applies steps ({ entry, action, reason?, detail? }) to one person's entries and settles them.
- * Returns a change ({ before, after, action, reason, detail }) for each step, and for every other entry that it touched.
- */
-export const changesFrom = (person, steps) => {
-  const previous = byId(person.entries);
-  const stepFor = new Map(steps.map((step) => [step.entry.id, step]));
-  const current = byId([...person.entries, ...steps.map((step) => withDayFlags(step.entry, person))]);
-  return settle([...current.values()]).flatMap((entry) => {
-    const [before = null, step] = [previous.get(entry.id), stepFor.get(entry.id)];
-    return step || differs(before, entry) ? changeOf(before, entry, step) : [];
   });
+  return { entries: entries.map(finish), shifts };
 };
-
-/** The change, if any, that new terms or absences make to an entry's flags. */
-export const reflagged = (entry, day) => {
-  const flagged = withDayFlags(entry, day);
-  return differs(entry, flagged) ? changeOf(entry, flagged) : null;
-};
-
-const IN_EVENTS = [...AUDITED_FIELDS, 'version', 'rate_pence', 'cost_pence'];
-
-export const auditedValues = (entry) => entry && pick(entry, IN_EVENTS);

@@ -1,11 +1,20 @@
-// What a clock-in, a missed shift and a clock-out do to an entry. The phone, the server and the test stand-in all use these.
+// What a tap does to an entry. An entry keeps its taps, and its finish, break and note are then worked out from them (see
+// joinTaps.js), so the order in which phones sync decides nothing. The phone and the server both run these.
+//
+// A kept tap is { kind, by, at } and, by kind: a finish's break_minutes, day_break_minutes, note, fix and flags;
+// a break's break_minutes; a note's note.
+import { pick } from '../basics/collections.js';
 import { metresBetween } from '../basics/distance.js';
-import { MINUTE, minuteOf, toMs } from '../basics/time.js';
-import { raiseFlags, setFlags } from './flags.js';
-import { checkTimes } from './shifts.js';
+import { invalid } from '../basics/refusal.js';
+import { MINUTE, toMs } from '../basics/time.js';
+import { setFlags } from './flags.js';
+import { checkTimes, isFrozen } from './shifts.js';
 
-const TOLERANCE = 5 * MINUTE;
+export const TOLERANCE = 5 * MINUTE;
+
 const SITE_RADIUS_M = 300;
+const MOST_FINISHES = 10;
+const MOST_VERSIONS = 200;
 
 /** Whether the sender's clock was out, or a time has not happened yet. */
 export const isSkewed = (tap, now) =>
@@ -20,27 +29,36 @@ export const measureFromSite = (entry, job) => {
   const distance = known
     ? metresBetween({ lat: entry.in_lat, lng: entry.in_lng }, { lat: job.site_lat, lng: job.site_lng })
     : null;
-  return {
-    ...entry,
-    distance_m: distance,
-    flags: setFlags(entry.flags, { far_from_site: distance > SITE_RADIUS_M + (entry.in_accuracy_m ?? 0) }),
-  };
+  const tooFar = distance > SITE_RADIUS_M + (entry.in_accuracy_m ?? 0);
+  return { ...entry, distance_m: distance, flags: setFlags(entry.flags, { far_from_site: tooFar }) };
 };
 
-/** `placement` is { job, gang_id, unassigned }, as `placeTap` found it. Returns a step for `changesFrom`. */
+const finishOf = (tap, actor, more) => ({
+  kind: 'finish',
+  by: actor.id,
+  at: tap.out_at,
+  ...(typeof tap.break_minutes === 'number' && { break_minutes: tap.break_minutes }),
+  ...(tap.day_break_minutes > 0 && { day_break_minutes: tap.day_break_minutes }),
+  ...more,
+});
+
+/** `placement` is { job, gang_id, unassigned, night_visit, job_closed }, as `placeTap` found it. Returns a step for `changesFrom`. */
 export const startEntry = (tap, { actor, placement, now }) => {
   const { job } = placement;
   const userId = tap.user_id ?? actor.id;
+  const missed = Boolean(tap.out_at);
   const fix = userId === actor.id && hasFix(tap.in_lat, tap.in_lng) ? { lat: tap.in_lat, lng: tap.in_lng } : null;
   const entry = {
     id: tap.id,
     user_id: userId,
     job_id: job?.id ?? null,
     activity: tap.activity ?? null,
+    place_words: tap.place_words ?? null,
     gang_id: placement.gang_id,
+    night_visit: Boolean(placement.night_visit),
     in_at: tap.in_at,
     out_at: tap.out_at ?? null,
-    break_minutes: (tap.out_at && tap.break_minutes) || 0,
+    break_minutes: (missed && tap.break_minutes) || 0,
     in_lat: fix?.lat ?? null,
     in_lng: fix?.lng ?? null,
     in_accuracy_m: (fix && tap.in_accuracy_m) ?? null,
@@ -48,9 +66,16 @@ export const startEntry = (tap, { actor, placement, now }) => {
     out_lng: null,
     note: tap.note ?? null,
     reason: tap.reason ?? null,
-    status: tap.out_at ? 'submitted' : 'open',
+    status: missed ? 'submitted' : 'open',
     rejected_reason: null,
-    finish_taps: [],
+    query: null,
+    answer: null,
+    taps: [
+      ...(tap.note ? [{ kind: 'note', by: actor.id, at: tap.in_at, note: tap.note }] : []),
+      ...(missed ? [finishOf(tap, actor)] : []),
+    ],
+    twin_of: null,
+    missed,
     checked: false,
     edited: false,
     start_edited: false,
@@ -62,64 +87,59 @@ export const startEntry = (tap, { actor, placement, now }) => {
     flags: setFlags([], {
       no_location: !fix,
       clock_skew: isSkewed(tap, now),
-      claimed: Boolean(tap.out_at) || !actor.active,
+      claimed: missed || tap.claimed || !actor.active,
       unassigned: placement.unassigned,
+      job_closed: placement.job_closed,
     }),
   };
   checkTimes(entry);
-  return { entry: measureFromSite(entry, job), action: tap.out_at ? 'claimed' : 'clocked_in', reason: tap.reason };
+  return { entry: measureFromSite(entry, job), action: missed ? 'claimed' : 'clocked_in', reason: tap.reason };
 };
 
-const withNote = (note, addition) =>
-  !addition || note?.includes(addition) ? note : [note, addition].filter(Boolean).join('\n');
+const isSameFinish = (a, b) =>
+  a.by === b.by &&
+  a.at === b.at &&
+  ['break_minutes', 'day_break_minutes'].every((field) => (a[field] ?? 0) === (b[field] ?? 0));
 
-// Equal times go to the shorter break, so that the order of arrival never decides.
-const beats = (finish, entry) =>
-  (toMs(finish.out_at) - toMs(entry.out_at) || finish.break_minutes - entry.break_minutes) < 0;
-
-const agrees = (finish, entry) =>
-  Boolean(entry.out_at) &&
-  minuteOf(finish.out_at) === minuteOf(entry.out_at) &&
-  finish.break_minutes === entry.break_minutes;
+export const finishesOf = (entry) => entry.taps.filter((tap) => tap.kind === 'finish');
 
 /** Returns a step for `changesFrom`, or null when this very tap has been taken already. */
 export const finishEntry = (entry, tap, { actor, now }) => {
-  const tapKey = `${actor.id} ${tap.out_at} ${tap.break_minutes ?? 0}`;
-  if (entry.finish_taps.includes(tapKey)) return null;
+  const flags = setFlags([], { clock_skew: isSkewed(tap, now), claimed: tap.claimed || !actor.active });
+  const finish = finishOf(tap, actor, {
+    ...(tap.note && { note: tap.note }),
+    ...(entry.user_id === actor.id && hasFix(tap.out_lat, tap.out_lng) && { fix: [tap.out_lat, tap.out_lng] }),
+    ...(flags.length > 0 && { flags }),
+  });
+  const earlier = finishesOf(entry);
+  if (earlier.some((other) => isSameFinish(other, finish))) return null;
+  if (earlier.length >= MOST_FINISHES)
+    throw invalid(`This shift has been clocked out ${MOST_FINISHES} times. Ask an approver to edit it.`);
+  if (!isFrozen(entry)) checkTimes({ in_at: entry.in_at, out_at: tap.out_at, break_minutes: tap.break_minutes ?? 0 });
 
-  // An unfinished entry has a break only if an approver gave it one, and that stands.
-  const finish = {
-    out_at: tap.out_at,
-    break_minutes: (!entry.out_at && entry.break_minutes) || (tap.break_minutes ?? 0),
-  };
-  const frozen = entry.dismissed || (entry.checked && Boolean(entry.out_at));
-  if (!frozen) checkTimes({ ...entry, ...finish });
-  const stands = !frozen && (!entry.out_at || beats(finish, entry));
-  const fix = entry.user_id === actor.id && hasFix(tap.out_lat, tap.out_lng);
-  const finishes = [entry.out_at ?? finish.out_at, ...entry.finish_taps.map((key) => key.split(' ')[1])];
-  // One of two different breaks would otherwise be dropped, and paid, with nobody told.
-  const breaksDiffer = !frozen && Boolean(entry.out_at) && entry.break_minutes !== finish.break_minutes;
-  const raised = {
-    clock_skew: isSkewed(tap, now),
-    claimed: tap.claimed || !actor.active,
-    second_finish: breaksDiffer || finishes.some((other) => Math.abs(toMs(other) - toMs(finish.out_at)) > TOLERANCE),
-  };
+  const isFirst = !earlier.length && !isFrozen(entry) && (!entry.out_at || Boolean(entry.twin_of));
   return {
-    action: !entry.out_at && stands ? 'clocked_out' : 'clocked_out_again',
-    detail: { ...finish, stands },
-    entry: {
-      ...entry,
-      ...(stands && {
-        ...finish,
-        status: 'submitted',
-        rejected_reason: null,
-        out_lat: fix ? tap.out_lat : null,
-        out_lng: fix ? tap.out_lng : null,
-      }),
-      note: withNote(entry.note, tap.note),
-      finish_taps: [...entry.finish_taps, tapKey],
-      flags: raiseFlags(entry.flags, raised),
-      late_tap: entry.late_tap || (frozen && !agrees(finish, entry)),
-    },
+    action: isFirst ? 'clocked_out' : 'clocked_out_again',
+    detail: { out_at: tap.out_at, ...pick(finish, ['break_minutes', 'day_break_minutes']) },
+    tap: finish,
+    entry: { ...entry, taps: [...entry.taps, finish] },
   };
 };
+
+// Each person has one say. One from before their last is a repeat, or was overtaken on its way.
+const choosing =
+  (kind, field, action) =>
+  (entry, tap, { actor, now }) => {
+    const chosen = { kind, by: actor.id, at: tap.at ?? now, [field]: tap[field] ?? null };
+    const last = entry.taps.find((other) => other.kind === kind && other.by === actor.id);
+    if (last && (last.at > chosen.at || (last[field] === chosen[field] && (!tap.at || last.at === chosen.at))))
+      return null;
+    if (entry.version >= MOST_VERSIONS)
+      throw invalid('This shift has been changed too many times. Ask an approver to edit it.');
+    const taps = [...entry.taps.filter((other) => other !== last), chosen];
+    return { action, detail: pick(chosen, [field]), tap: chosen, entry: { ...entry, taps } };
+  };
+
+export const chooseBreak = choosing('break', 'break_minutes', 'break_chosen');
+
+export const writeNote = choosing('note', 'note', 'noted');

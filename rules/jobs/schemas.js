@@ -1,18 +1,6 @@
 import * as z from 'zod';
+import { date, id, latitude, longitude, name, note, optional, pence, text } from '../basics/fields.js';
 import { STAGES } from './jobs.js';
-import {
-  date,
-  datesInOrder,
-  id,
-  latitude,
-  longitude,
-  name,
-  note,
-  optional,
-  pence,
-  text,
-  time,
-} from '../basics/fields.js';
 
 const pin = { site_lat: optional(latitude), site_lng: optional(longitude) };
 
@@ -37,14 +25,3 @@ export const jobChange = jobFields.partial().refine(...wholePin);
 export const stageMove = z.object({ stage: z.enum(STAGES), from: z.enum(STAGES).optional(), reason: optional(note) });
 
 export const sitePin = z.object({ site_lat: latitude.nullable(), site_lng: longitude.nullable() }).refine(...wholePin);
-
-const assignmentFields = z.object({
-  from: date,
-  to: optional(date),
-  start_time: optional(time),
-  stop_order: optional(z.int().min(1).max(1000)),
-});
-
-export const newAssignment = assignmentFields.extend({ id: id.optional(), gang_id: id }).refine(...datesInOrder);
-
-export const assignmentChange = assignmentFields.refine(...datesInOrder);

@@ -1,5 +1,6 @@
 // A stored line also has what pay runs have taken of it, as `taken_minutes` and so on.
 import { groupBy, pick, sum, unique } from '../basics/collections.js';
+import { BASIC } from './payRules.js';
 import { lacksRate, PAY_BASES } from './terms.js';
 
 /** What a line measures, and so what a run takes. */
@@ -15,6 +16,18 @@ export const isWork = (line) => line.kind in PAY_BASES;
 export const isUnpricedLine = (line) => isWork(line) && lacksRate({ basis: line.kind, rate_pence: line.rate_pence });
 
 export const totalPence = (lines) => sum(lines, (line) => line.pence);
+
+/** Paid time by how it is paid. */
+export const hoursIn = (lines) => {
+  const minutesOf = (test) => sum(lines.filter(test), (line) => line.minutes);
+  return {
+    basic_minutes: minutesOf((line) => line.kind === 'hour' && line.pct === BASIC),
+    overtime_minutes: minutesOf((line) => line.pct !== BASIC),
+    price_minutes: minutesOf((line) => line.kind === 'price'),
+    unpriced_minutes: minutesOf(isUnpricedLine),
+    half_days: sum(lines.filter(isWork), (line) => line.half_days),
+  };
+};
 
 /** Lines that agree in `fields`, each group added up into one. */
 export const addUp = (lines, fields) =>

@@ -1,5 +1,6 @@
 // A run takes the difference between the lines as they stand and what earlier runs took, so nothing is paid twice.
 import { groupBy, pick, sortBy, sum, unique } from '../basics/collections.js';
+import { isSubcontractor } from '../cis/cis.js';
 import { addUp, AMOUNTS, isWork, totalPence } from '../pay/lines.js';
 
 /** Lines that agree in these make one part of a person's pay. */
@@ -57,3 +58,15 @@ export const totalsOf = (rows) => ({
   minutes: sum(rows, (row) => row.minutes),
   pay_pence: sum(rows, (row) => row.pay_pence),
 });
+
+/** A run's `employees`, its `cis` subcontractors, or with no group everyone. */
+export const rowsIn = (rows, group) => rows.filter((row) => !group || isSubcontractor(row) === (group === 'cis'));
+
+const UNUSUAL_PCT = 40;
+const UNUSUAL_PENCE = 10_000;
+
+/** Whether someone's pay, corrections aside, is far from their usual week. A row of corrections alone is not a week. */
+export const isUnusual = ({ pay_pence: pay, corrections_pence: corrections, usual_pence: usual }) =>
+  Boolean(usual) &&
+  pay !== corrections &&
+  Math.abs(pay - corrections - usual) > Math.max(UNUSUAL_PENCE, (usual * UNUSUAL_PCT) / 100);

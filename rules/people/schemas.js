@@ -1,11 +1,12 @@
 import * as z from 'zod';
+import { date, email, id, name, optional, phone, text, utr } from '../basics/fields.js';
 import { LIMITS } from '../basics/limits.js';
 import { EVERYONE } from '../basics/roles.js';
-import { date, email, id, name, optional, pence, phone, text, utr } from '../basics/fields.js';
+import { verificationNumber } from '../basics/taxReferences.js';
+import { rate } from '../pay/schemas.js';
+import { PAY_BASES } from '../pay/terms.js';
 
 const CIS_STATUSES = ['none', 'gross', 'registered', 'unregistered'];
-
-const MAX_RATE = 1_000_000;
 
 export const newPerson = z.object({
   id: id.optional(),
@@ -13,9 +14,13 @@ export const newPerson = z.object({
   email: optional(email),
   phone: optional(phone),
   role: z.enum(EVERYONE),
-  hourly_rate_pence: optional(pence.max(MAX_RATE, 'An hourly rate cannot be more than £10,000.')),
+  pay_basis: z.enum(Object.keys(PAY_BASES)).optional(),
+  hourly_rate_pence: optional(rate),
+  day_rate_pence: optional(rate),
+  overtime: z.boolean().optional(),
   cis_status: z.enum(CIS_STATUSES).optional(),
   utr: optional(utr),
+  verification_number: optional(verificationNumber),
   payroll_number: optional(text(40)),
 });
 
@@ -32,5 +37,3 @@ export const newGang = z.object({
 });
 
 export const gangChange = newGang.omit({ id: true }).partial();
-
-export const dayOff = z.object({ date, off: z.boolean() });

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { byId, pick, sortBy } from '../basics/collections.js';
+import { changesFrom } from '../hours/changes.js';
 import { isClean } from '../hours/flags.js';
-import { changesFrom } from '../hours/settle.js';
 import { finishEntry, startEntry } from '../hours/taps.js';
 
 const RUNS = { seed: 20270105, numRuns: 500 };
@@ -13,15 +13,23 @@ const RATES = [{ from: null, rate_pence: 2000 }];
 // Twenty-second steps in a short stretch, so that ties, touching ends and shared minutes are common.
 const instant = (step) => new Date(Date.UTC(2025, 1, 3, 8) + step * 20_000).toISOString();
 
-const aFinish = fc.record({
-  by: fc.constantFrom('worker', 'supervisor'),
-  length: fc.integer({ min: 1, max: 30 }),
-  takesBreak: fc.boolean(),
-});
-const someShifts = fc.array(fc.record({ start: fc.nat(60), finishes: fc.array(aFinish, { maxLength: 3 }) }), {
-  minLength: 1,
-  maxLength: 7,
-});
+const shiftsTappedBy = (...people) => {
+  const by = fc.constantFrom(...people);
+  const aFinish = fc.record({
+    by,
+    length: fc.integer({ min: 1, max: 30 }),
+    takesBreak: fc.boolean(),
+    gangBreak: fc.constantFrom(0, 0, 2),
+  });
+  const aShift = fc.record({
+    by,
+    job: fc.constantFrom('mill', 'quay'),
+    start: fc.nat(60),
+    finishes: fc.array(aFinish, { maxLength: 3 }),
+  });
+  return fc.array(aShift, { minLength: 1, maxLength: 7 });
+};
+const [ownShifts, someShifts] = [shiftsTappedBy('worker'), shiftsTappedBy('worker', 'supervisor')];
 const anOrder = fc.array(fc.nat(100), { minLength: 28, maxLength: 28 });
 
 /** Delivers every tap, in the order that `order` picks. A clock-in always goes before its own clock-outs. */
@@ -31,8 +39,8 @@ const sync = (shifts, order) => {
   for (let turn = 0; ready.length; turn++) {
     const [{ id, shift, finish }] = ready.splice(order[turn] % ready.length, 1);
     const context = {
-      actor: { id: finish?.by ?? 'worker', active: true },
-      placement: { job: { id: 'job' }, gang_id: 'gang' },
+      actor: { id: (finish ?? shift).by, active: true },
+      placement: { job: { id: shift.job }, gang_id: 'gang' },
       now: NOW,
     };
     if (!finish) ready.push(...shift.finishes.map((each) => ({ id, shift, finish: each })));
@@ -42,10 +50,11 @@ const sync = (shifts, order) => {
           {
             out_at: instant(shift.start + finish.length),
             break_minutes: Number(finish.takesBreak && finish.length > 3),
+            day_break_minutes: finish.gangBreak,
           },
           context,
         )
-      : startEntry({ id, in_at: instant(shift.start) }, context);
+      : startEntry({ id, user_id: 'worker', in_at: instant(shift.start) }, context);
     const changes = changesFrom(
       { entries: [...entries.values()], terms: RATES, absencesOn: () => [] },
       step ? [step] : [],
@@ -68,7 +77,7 @@ test('times, statuses and flags do not depend on the order in which taps arrive'
   );
 });
 
-test('every clock-in is kept, its earliest finish stands, and the earliest that is free is the one open entry', () => {
+test('with one person tapping, every clock-in is kept, its earliest finish stands, and the earliest that is free is the one open entry', () => {
   const check = (shifts, order) => {
     const entries = sync(shifts, order);
     const earliest = ({ start, finishes }) =>
@@ -90,7 +99,7 @@ test('every clock-in is kept, its earliest finish stands, and the earliest that 
       assert.equal(entry.flags.includes('duplicate'), entry.status === 'rejected');
     }
   };
-  fc.assert(fc.property(someShifts, anOrder, check), RUNS);
+  fc.assert(fc.property(ownShifts, anOrder, check), RUNS);
 });
 
 test('an entry is flagged as overlapping exactly when it shares a shown minute with another that stands', () => {
@@ -118,6 +127,10 @@ test('every flag but no_location keeps an entry out of "approve all clean"', () 
     'second_finish',
     'far_from_site',
     'no_rate',
+    'absent',
+    'overnight',
+    'job_closed',
+    'queried',
   ];
   const clean = ['no_location', ...warnings].filter((flag) => isClean({ status: 'submitted', flags: [flag] }));
   assert.deepEqual(clean, ['no_location']);

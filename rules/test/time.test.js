@@ -1,4 +1,3 @@
-/* global Intl */
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {

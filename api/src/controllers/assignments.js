@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { paging } from '../../../rules/basics/fields.js';
 import { EVERYONE, OFFICE } from '../../../rules/basics/roles.js';
-import { assignmentChange, newAssignment } from '../../../rules/jobs/schemas.js';
+import { assignmentChange, newAssignment } from '../../../rules/planning/schemas.js';
 import { route } from '../middleware/route.js';
 import { bookVisit, changeVisit, listVisitsOfJob, removeVisit } from '../services/planning/visits.js';
 
@@ -18,7 +18,7 @@ export default [
   ),
   route(
     'PUT /assignments/:id',
-    { who: OFFICE, body: assignmentChange, summary: 'Change an assignment' },
+    { who: OFFICE, body: assignmentChange, summary: 'Change an assignment; a running one from a day on' },
     ({ store, params, body }) => changeVisit(store, params.id, body),
   ),
   route(

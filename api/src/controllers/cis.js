@@ -1,11 +1,11 @@
 import * as z from 'zod';
 import { date, optional, paging } from '../../../rules/basics/fields.js';
-import { OFFICE } from '../../../rules/basics/roles.js';
+import { EVERYONE, OFFICE } from '../../../rules/basics/roles.js';
 import { TOPIC } from '../../../rules/basics/topics.js';
-import { cisVoiding, newCisPayment } from '../../../rules/cis/schemas.js';
+import { cisCorrection, cisVoiding, newCisPayment } from '../../../rules/cis/schemas.js';
 import { route } from '../middleware/route.js';
-import { getPayment, listPayments, recordPayment, voidPayment } from '../services/cis/payments.js';
-import { summariseMonth, summaryAsCsv } from '../services/cis/summary.js';
+import { correctPayment, getPayment, listPayments, recordPayment, voidPayment } from '../services/cis/payments.js';
+import { myStatement, summariseMonth, summaryAsCsv } from '../services/cis/summary.js';
 
 const taxMonth = z.object({ date });
 const filters = z.object({ ...paging, date: optional(date) });
@@ -38,5 +38,15 @@ export default [
     'GET /cis/summary/export',
     { who: OFFICE, query: taxMonth, summary: 'A tax month’s summary as CSV' },
     async ({ store, query }) => summaryAsCsv(await summariseMonth(store, query.date)),
+  ),
+  route(
+    'POST /cis/payments/:id/correct',
+    { who: OFFICE, body: cisCorrection, summary: 'Void a CIS payment and record another in its place' },
+    ({ store, params, body }) => correctPayment(store, params.id, body),
+  ),
+  route(
+    'GET /cis/statement',
+    { who: EVERYONE, query: taxMonth, summary: 'Your own payment and deduction statement' },
+    ({ store, query }) => myStatement(store, query.date),
   ),
 ];

@@ -1,11 +1,32 @@
 import * as z from 'zod';
 import { date, id, optional, paging, yesOrNo } from '../../../rules/basics/fields.js';
-import { APPROVERS, EVERYONE } from '../../../rules/basics/roles.js';
-import { approval, clockInTap, clockOutTap, dismissal, entryEdit, rejection } from '../../../rules/hours/schemas.js';
+import { ADMIN, APPROVERS, EVERYONE } from '../../../rules/basics/roles.js';
+import {
+  approval,
+  breakTap,
+  breakWaiver,
+  clockInTap,
+  clockOutTap,
+  dismissal,
+  entryEdit,
+  noteTap,
+  question,
+  reasoned,
+} from '../../../rules/hours/schemas.js';
 import { STATUSES } from '../../../rules/hours/shifts.js';
 import { route } from '../middleware/route.js';
-import { approveEntry, dismissEntry, editEntry, rejectEntry } from '../services/hours/approvals.js';
-import { takeClockIn, takeClockOut } from '../services/hours/clocking.js';
+import {
+  answerEntry,
+  approveEntry,
+  dismissEntry,
+  editEntry,
+  previewEdit,
+  queryEntry,
+  rejectEntry,
+  waiveBreakOn,
+  withdrawEntry,
+} from '../services/hours/approvals.js';
+import { takeBreak, takeClockIn, takeClockOut, takeNote } from '../services/hours/clocking.js';
 import { loadClockPlan } from '../services/hours/clockPlan.js';
 import { getEntryWithOverlaps, listEntries } from '../services/hours/entries.js';
 
@@ -38,6 +59,16 @@ export default [
     forEntry(takeClockOut),
   ),
   route(
+    'POST /clock-entries/:id/break',
+    { ...TAP, body: breakTap, summary: 'Choose a shift’s unpaid break' },
+    forEntry(takeBreak),
+  ),
+  route(
+    'POST /clock-entries/:id/note',
+    { ...TAP, body: noteTap, summary: 'Write your note on a shift' },
+    forEntry(takeNote),
+  ),
+  route(
     'GET /clock-entries',
     { who: EVERYONE, query: filters, summary: 'List entries, newest first' },
     ({ store, query }) => listEntries(store, query),
@@ -59,13 +90,38 @@ export default [
   ),
   route(
     'POST /clock-entries/:id/reject',
-    { who: APPROVERS, body: rejection, summary: 'Reject an entry' },
+    { who: APPROVERS, body: reasoned, summary: 'Reject an entry' },
     forEntry(rejectEntry),
   ),
   route(
     'POST /clock-entries/:id/dismiss',
     { who: EVERYONE, body: dismissal, summary: 'Set aside a rejection or a late tap' },
     forEntry(dismissEntry),
+  ),
+  route(
+    'POST /clock-entries/:id/preview',
+    { who: ADMIN, body: entryEdit, replay: 'never', summary: 'What an edit would make of an entry' },
+    forEntry(previewEdit),
+  ),
+  route(
+    'POST /clock-entries/:id/withdraw',
+    { who: ADMIN, body: reasoned, summary: 'Take back an approval' },
+    forEntry(withdrawEntry),
+  ),
+  route(
+    'POST /clock-entries/:id/waive-break',
+    { who: APPROVERS, body: breakWaiver, summary: 'Waive the standard break on an entry’s day' },
+    forEntry(waiveBreakOn),
+  ),
+  route(
+    'POST /clock-entries/:id/query',
+    { who: EVERYONE, body: question, summary: 'Ask about one of your own entries' },
+    forEntry(queryEntry),
+  ),
+  route(
+    'POST /clock-entries/:id/answer',
+    { who: APPROVERS, body: reasoned, summary: 'Answer a worker’s query' },
+    forEntry(answerEntry),
   ),
   route(
     'GET /clock-plan',

@@ -1,9 +1,9 @@
 import * as z from 'zod';
-import { APPROVERS, OFFICE } from '../../../rules/basics/roles.js';
 import { paging } from '../../../rules/basics/fields.js';
+import { APPROVERS, OFFICE } from '../../../rules/basics/roles.js';
 import { gangChange, newGang } from '../../../rules/people/schemas.js';
 import { route } from '../middleware/route.js';
-import { addGang, changeGang, listGangs } from '../services/people/gangs.js';
+import { addGang, changeGang, disbandGang, listGangs } from '../services/people/gangs.js';
 
 export default [
   route(
@@ -18,5 +18,8 @@ export default [
     'PATCH /gangs/:id',
     { who: OFFICE, body: gangChange, summary: 'Change a gang; joins and leaves date from today' },
     ({ store, params, body }) => changeGang(store, params.id, body),
+  ),
+  route('DELETE /gangs/:id', { who: OFFICE, summary: 'Disband a gang, keeping its past' }, ({ store, params }) =>
+    disbandGang(store, params.id),
   ),
 ];

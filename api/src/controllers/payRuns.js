@@ -1,10 +1,19 @@
 import * as z from 'zod';
-import { date, paging, yesOrNo } from '../../../rules/basics/fields.js';
+import { date, paging } from '../../../rules/basics/fields.js';
 import { OFFICE } from '../../../rules/basics/roles.js';
 import { TOPIC } from '../../../rules/basics/topics.js';
-import { newPayRun } from '../../../rules/hours/schemas.js';
+import { newPayRun, packageChoice, packageQuery, runCisPayments, runFile } from '../../../rules/payroll/schemas.js';
 import { route } from '../middleware/route.js';
-import { downloadPayRun, getPayRun, listPayRuns, makePayRun, previewPayRun } from '../services/payroll/payRuns.js';
+import { changeCompany } from '../services/company/companies.js';
+import {
+  describePackageOfRun,
+  downloadPayRun,
+  getPayRun,
+  listPayRuns,
+  makePayRun,
+  recordCisOfRun,
+} from '../services/payroll/payRuns.js';
+import { previewPayRun } from '../services/payroll/preview.js';
 
 export default [
   route(
@@ -25,7 +34,22 @@ export default [
   route('GET /pay-runs/:id', { who: OFFICE, summary: 'A pay run' }, ({ store, params }) => getPayRun(store, params.id)),
   route(
     'GET /pay-runs/:id/export',
-    { who: OFFICE, query: z.object({ detail: yesOrNo.optional() }), summary: 'A pay run as CSV' },
+    { who: OFFICE, query: runFile, summary: 'A pay run as CSV' },
     ({ store, params, query }) => downloadPayRun(store, params.id, query),
+  ),
+  route(
+    'GET /pay-runs/:id/package',
+    { who: OFFICE, query: packageQuery, summary: 'What a payroll package will make of a run’s file' },
+    ({ store, params, query }) => describePackageOfRun(store, params.id, query.layout),
+  ),
+  route(
+    'PUT /payroll-package',
+    { who: OFFICE, body: packageChoice, summary: 'Remember the firm’s payroll package' },
+    ({ store, body }) => changeCompany(store, body),
+  ),
+  route(
+    'POST /pay-runs/:id/cis-payments',
+    { who: OFFICE, body: runCisPayments, changes: [TOPIC.cis], summary: 'Record a run’s subcontractor pay under CIS' },
+    ({ store, params, body }) => recordCisOfRun(store, params.id, body),
   ),
 ];

@@ -6,7 +6,8 @@ import { bulkApproval } from '../../../rules/hours/schemas.js';
 import { route } from '../middleware/route.js';
 import { approveEntries } from '../services/hours/approvals.js';
 import { loadExceptions } from '../services/hours/exceptions.js';
-import { countPending, loadBoard, loadWeek } from '../services/hours/timesheets.js';
+import { loadWeek } from '../services/hours/personWeek.js';
+import { countPending, loadBoard } from '../services/hours/timesheets.js';
 import { exportHours } from '../services/payroll/export.js';
 
 const week = optional(date).transform((given) => given ?? today());

@@ -1,11 +1,10 @@
 import * as z from 'zod';
 import { name, optional, paging } from '../../../rules/basics/fields.js';
-import { ADMIN, APPROVERS, EVERYONE, OFFICE } from '../../../rules/basics/roles.js';
+import { ADMIN, EVERYONE, OFFICE } from '../../../rules/basics/roles.js';
 import { TOPIC } from '../../../rules/basics/topics.js';
-import { dayOff, newPerson, personChange } from '../../../rules/people/schemas.js';
+import { newPerson, personChange } from '../../../rules/people/schemas.js';
 import { route } from '../middleware/route.js';
 import { addPerson, changePerson, getPerson, listPeople } from '../services/people/people.js';
-import { setDayOff } from '../services/whereNow/whereNow.js';
 
 export default [
   route(
@@ -30,10 +29,5 @@ export default [
     'PATCH /users/:id',
     { who: OFFICE, body: personChange, summary: 'Change a person' },
     ({ store, params, body }) => changePerson(store, params.id, body),
-  ),
-  route(
-    'PUT /users/:id/day-off',
-    { who: APPROVERS, body: dayOff, summary: 'Mark a person off for a day, or back on' },
-    ({ store, params, body }) => setDayOff(store, params.id, body),
   ),
 ];

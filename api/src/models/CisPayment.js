@@ -11,5 +11,7 @@ export const CisPayment = defineModel('cis_payments', 'payment', {
   net_pence: BIGINT,
   utr: TEXT,
   void_reason: TEXT,
+  pay_run_id: UUID,
+  replaces_id: UUID,
   created_at: INSTANT,
 });

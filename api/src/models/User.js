@@ -12,6 +12,7 @@ export const User = defineModel(
     role: TEXT,
     cis_status: TEXT,
     utr: TEXT,
+    verification_number: TEXT,
     payroll_number: TEXT,
     active: BOOLEAN,
     left_at: INSTANT,

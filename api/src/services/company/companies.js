@@ -13,10 +13,10 @@ import { loadCalendarColumns } from '../rota/calendar.js';
 import { bindSession } from '../signIn/sessions.js';
 import { startNewCalendar } from './calendar.js';
 
-const COLUMNS =
-  'id, name, utr, working_days, start_time, nation, activities_enabled, restored_from, restore_checked, created_at';
+const COLUMNS = `id, name, utr, employer_reference, working_days, start_time, nation, activities_enabled,
+  payroll_package, sage_numbers, restored_from, restore_checked, created_at`;
 
-const audit = (store, action, before, after) =>
+export const auditCompany = (store, action, before, after) =>
   recordAuditEvents(store.actor, [{ entity: 'company', entity_id: store.actor.company_id, action, before, after }]);
 
 export const getCompany = async (store) => (await store.sql(`SELECT ${COLUMNS} FROM companies WHERE id = $1`))[0];
@@ -25,7 +25,7 @@ export const getCompany = async (store) => (await store.sql(`SELECT ${COLUMNS} F
 export const foundCompany = async ({ name, utr, owner_name: ownerName }, email) => {
   const store = storeFor({ id: randomUUID(), company_id: randomUUID(), role: 'admin', active: true, led_gang_ids: [] });
   await store.sql('INSERT INTO companies (id, name, utr) VALUES ($1, $2, $3)', [name, utr]);
-  await audit(store, 'created', null, { name, utr });
+  await auditCompany(store, 'created', null, { name, utr });
   await store(User).create({
     id: store.actor.id,
     name: ownerName ?? email.split('@')[0],
@@ -43,7 +43,7 @@ export const createCompany = async (session, values) => {
   return getCompany(store);
 };
 
-/** `change` has passed the route's schema, so its keys are columns. */
+/** The keys of `change` are columns, so it must come from a schema or from code. */
 export const changeCompany = async (store, change) => {
   await holdPay(store);
   const before = await getCompany(store);
@@ -54,7 +54,7 @@ export const changeCompany = async (store, change) => {
     `UPDATE companies SET (${fields}) = (SELECT ${fields} FROM json_populate_record(NULL::companies, $2)) WHERE id = $1`,
     [change],
   );
-  await audit(store, 'changed', pick(before, fields), change);
+  await auditCompany(store, 'changed', pick(before, fields), change);
   if (calendarChanged) await reviewWeeks(store, { from: (await loadCalendarColumns(store)).calendar_from });
   announce(before.id, TOPIC.company, WHOLE_COMPANY);
   return getCompany(store);
@@ -67,5 +67,6 @@ export const setUpProgress = async (store) =>
       SELECT (SELECT count(*) > 1 FROM (SELECT FROM users WHERE company_id = $1 LIMIT 2) two) AS people,
         EXISTS (SELECT FROM gangs WHERE company_id = $1) AS gang,
         EXISTS (SELECT FROM job_assignments WHERE company_id = $1) AS assigned,
+        EXISTS (SELECT FROM pay_rules WHERE company_id = $1) AS pay_rules,
         (SELECT id FROM jobs WHERE company_id = $1 ORDER BY created_at DESC LIMIT 1) AS job_id`)
   )[0];

@@ -6,7 +6,9 @@ import { BRIEF, findEntries, NAMED } from './entries.js';
 const DAYS_BEFORE = 7;
 const DAYS_AHEAD = 8;
 
-const OWN = `${NAMED}, e.note`;
+const ANSWERS_SHOWN_FROM = 90;
+
+const OWN = `${NAMED}, e.note, e.query, e.answer`;
 
 /** All that a phone needs to clock for a week with no signal: the rota, the caller's recent entries, and their gangs' day. */
 export const loadClockPlan = async (store, { wholeCompany }) => {
@@ -26,6 +28,12 @@ export const loadClockPlan = async (store, { wholeCompany }) => {
       { columns: OWN },
     ),
     otherIds.length ? findEntries(store, { status: 'open', where: ofOthers }, { columns: BRIEF }) : [],
+    otherIds.length ? findEntries(store, { from: date, where: ofOthers }, { columns: BRIEF }) : [],
+    findEntries(
+      store,
+      { user_id: me.id, from: addDays(date, -ANSWERS_SHOWN_FROM), where: () => 'e.answer IS NOT NULL' },
+      { columns: OWN },
+    ),
   ]);
   const entries = [...byId(groups.flat()).values()];
   return { as_of: nowInstant(), ...rota, entries, jobs: await withJobsOf(store, rota.jobs, entries) };

@@ -1,6 +1,7 @@
-import { byId } from '../../../../rules/basics/collections.js';
+import { byId, unique } from '../../../../rules/basics/collections.js';
 import { notFound, Refusal } from '../../../../rules/basics/refusal.js';
-import { clockIn, clockOut } from '../../../../rules/hours/clocking.js';
+import { maySee } from '../../../../rules/hours/access.js';
+import { clockIn, clockOut, setBreak, setNote } from '../../../../rules/hours/clocking.js';
 import { withPriceAlone } from '../pay/prices.js';
 import { present } from './entries.js';
 import { takeTap } from './ledger/index.js';
@@ -12,9 +13,14 @@ export const onEntry = (entryId, rule) => (context) =>
     context,
   );
 
-const entryAfter = ({ person, changes }, entryId) => {
+/** `others` are the person's entries that the tap also changed, and the shift of which it is a twin. */
+const entryAfter = (actor, { person, changes }, entryId) => {
   const entries = byId([...person.entries, ...changes.map((change) => change.after)]);
-  return present(withPriceAlone(entries.get(entryId), person.terms));
+  const entry = entries.get(entryId);
+  const others = unique([entry.twin_of, ...changes.map((change) => change.after.id)])
+    .filter((id) => id !== entryId && entries.has(id) && maySee(actor, entries.get(id)))
+    .map((id) => present(entries.get(id)));
+  return { ...present(withPriceAlone(entry, person.terms)), ...(others.length > 0 && { others }) };
 };
 
 const wasDeleted = async (store, jobId) => {
@@ -26,7 +32,13 @@ const wasDeleted = async (store, jobId) => {
 };
 
 export const takeClockIn = async (store, tap) => {
-  const target = { userId: tap.user_id ?? store.actor.id, entryId: tap.id, since: tap.in_at, jobId: tap.job_id };
+  const target = {
+    userId: tap.user_id ?? store.actor.id,
+    entryId: tap.id,
+    since: tap.in_at,
+    jobId: tap.job_id,
+    tapperId: store.actor.id,
+  };
   const take = (deletedJob) =>
     takeTap(store, target, (context) => clockIn(tap, { ...context, job: context.job ?? deletedJob }));
   const outcome = await take(null).catch(async (error) => {
@@ -35,17 +47,20 @@ export const takeClockIn = async (store, tap) => {
     throw error;
   });
   if (!outcome) throw notFound('person');
-  return entryAfter(outcome, tap.id);
+  return entryAfter(store.actor, outcome, tap.id);
 };
 
 const tapping = (rule) => async (store, entryId, tap) => {
+  const target = { entryId, tapperId: store.actor.id, wholeDay: tap.day_break_minutes > 0 };
   const outcome = await takeTap(
     store,
-    { entryId },
+    target,
     onEntry(entryId, (entry, context) => rule(entry, tap, context)),
   );
   if (!outcome) throw notFound('entry');
-  return entryAfter(outcome, entryId);
+  return entryAfter(store.actor, outcome, entryId);
 };
 
 export const takeClockOut = tapping(clockOut);
+export const takeBreak = tapping(setBreak);
+export const takeNote = tapping(setNote);

@@ -1,6 +1,6 @@
 // Reading entries. `findEntries` adds the caller's scope to every query, so no view or total can show more than the list does.
 import { forbidden, notFound } from '../../../../rules/basics/refusal.js';
-import { endOfDay, startOfDay } from '../../../../rules/basics/time.js';
+import { addDays, endOfDay, startOfDay } from '../../../../rules/basics/time.js';
 import { entryScopeOf, maySee } from '../../../../rules/hours/access.js';
 import { flagsAt } from '../../../../rules/hours/flags.js';
 import { overlap } from '../../../../rules/hours/shifts.js';
@@ -10,16 +10,16 @@ import { withPrices } from '../pay/prices.js';
 
 /** What a row, a cell or a bar needs. */
 export const BRIEF = `e.id, e.user_id, e.job_id, e.activity, e.gang_id, e.work_date, e.in_at, e.out_at, e.break_minutes, e.minutes,
-  e.status, e.flags, e.version, e.late_tap, e.dismissed, e.distance_m`;
+  e.status, e.flags, e.version, e.late_tap, e.dismissed, e.distance_m, e.night_visit, e.twin_of`;
 
 const NAMES = `(SELECT name FROM users WHERE id = e.user_id) AS user_name, (SELECT site_address FROM jobs WHERE id = e.job_id)`;
 
-export const NAMED = `${BRIEF}, e.rejected_reason, e.edited, ${NAMES}`;
+export const NAMED = `${BRIEF}, e.rejected_reason, e.edited, e.missed, e.place_words, e.break_waived, ${NAMES}`;
 
 const WHOLE = `e.*, ${NAMES}, (SELECT ref FROM jobs WHERE id = e.job_id) AS job_ref, (SELECT name FROM gangs WHERE id = e.gang_id) AS gang_name,
   (SELECT name FROM users WHERE id = e.clocked_by) AS clocked_by_name`;
 
-export const present = ({ finish_taps: _taps, checked: _checked, needs_look: _look, ...entry }) => {
+export const present = ({ taps, checked, needs_look, shared, ...entry }) => {
   entry.flags = flagsAt(entry, Date.now());
   return entry;
 };
@@ -85,10 +85,12 @@ export const getEntryWithOverlaps = async (store, id) => {
   const entry = await getPricedEntry(store, id);
   const where = (bind) =>
     `e.status <> 'rejected' AND (e.out_at IS NULL OR e.out_at > ${bind(entry.in_at)}) AND e.id <> ${bind(id)}`;
-  const clashes = entry.flags.includes('overlap') || entry.flags.includes('duplicate');
+  const clashes = !entry.twin_of && (entry.flags.includes('overlap') || entry.flags.includes('duplicate'));
   const later = clashes
     ? await findEntries(store, { user_id: entry.user_id, where }, { columns: NAMED, limit: 20 })
     : [];
   const cover = (other) => (entry.status === 'rejected' ? other.in_at <= entry.in_at : overlap(entry, other));
-  return { ...entry, overlaps: later.filter(cover) };
+  const around = { user_id: entry.user_id, from: addDays(entry.work_date, -1), to: addDays(entry.work_date, 1) };
+  const twins = await findEntries(store, { ...around, where: (bind) => `e.twin_of = ${bind(id)}` });
+  return { ...entry, overlaps: later.filter(cover), twins };
 };

@@ -3,7 +3,7 @@
 import { chunks, unique } from '../../../../rules/basics/collections.js';
 import { endOfDay, startOfDay } from '../../../../rules/basics/time.js';
 import { TOPIC } from '../../../../rules/basics/topics.js';
-import { reflagged } from '../../../../rules/hours/settle.js';
+import { reflagged } from '../../../../rules/hours/changes.js';
 import { followUp, transaction } from '../../db/connection.js';
 import { sharePay } from '../pay/lines.js';
 import { entriesOfWeeks, loadWeeks, weekKey, weekOfEntry } from '../pay/weeks.js';
@@ -49,8 +49,8 @@ const reflag = async (store, weeks) => {
   const entries = await entriesOfWeeks(store, weeks, '*');
   const changes = entries.flatMap((entry) => {
     const week = weekFor.get(weekKey(weekOfEntry(entry)));
-    const absences = week.days_off.filter((absence) => absence.date === entry.work_date);
-    const change = reflagged(entry, { terms: week.terms, absences });
+    const absencesOn = (date) => week.days_off.filter((absence) => absence.date === date);
+    const change = reflagged(entry, { terms: week.terms, absencesOn });
     return change ? { ...change, actor_id: week.actor_id } : [];
   });
   if (changes.length) await saveChanges(store, changes);

@@ -1,30 +1,13 @@
-import { groupBy, sortBy, sum } from '../../../../rules/basics/collections.js';
-import { forbidden } from '../../../../rules/basics/refusal.js';
+import { byId, groupBy, sortBy, sum, unique } from '../../../../rules/basics/collections.js';
 import { isAdmin, isOffice } from '../../../../rules/basics/roles.js';
-import { endOfDay, startOfDay, weekOf, weekStart } from '../../../../rules/basics/time.js';
-import { totalMinutes, totalPay } from '../../../../rules/hours/shifts.js';
+import { daysFrom, endOfDay, nowInstant, startOfDay, weekOf, weekStart } from '../../../../rules/basics/time.js';
+import { hoursIn, totalPence } from '../../../../rules/pay/lines.js';
+import { readRota } from '../../../../rules/rota/rota.js';
 import { pageOf, readCursor } from '../../models/paging.js';
 import { binder } from '../../models/store.js';
-import { User } from '../../models/User.js';
-import { withPrices } from '../pay/prices.js';
+import { loadMyRota, loadRotaRecords } from '../rota/records.js';
 import { entryConditions, findEntries, NAMED } from './entries.js';
-
-export const loadWeek = async (store, { week, user_id: userId }) => {
-  const me = store.actor;
-  if (userId && userId !== me.id) {
-    await store(User).get(userId);
-    if (me.role === 'worker') throw forbidden('You can see only your own hours.');
-  }
-  const entries = await withPrices(store, await findEntries(store, { ...weekOf(week), user_id: userId }));
-  const owner = userId ?? (me.role === 'worker' ? me.id : null);
-  return {
-    week_start: weekStart(week),
-    user_id: owner,
-    minutes: totalMinutes(entries),
-    pay_pence: totalPay(entries),
-    entries,
-  };
-};
+import { absencesIn, loadWeekSheets } from './weekSheets.js';
 
 /** Submitted entries that the caller can decide on, counted by week. */
 export const countPending = async (store) => {
@@ -51,6 +34,46 @@ const IN_TAB = {
 
 const NO_GANG = '00000000-0000-0000-0000-000000000000';
 
+/** Gives each gang its `entries`, and its `people`: those with hours in it, and those who were in it on any day of the week. */
+const withPeople = async (store, gangs, found, monday) => {
+  const gangIds = gangs.map((gang) => gang.id);
+  const range = weekOf(monday);
+  const records = await (isOffice(store.actor)
+    ? loadRotaRecords(store, { ...range, gangIds })
+    : loadMyRota(store, range));
+  const rota = readRota(records, nowInstant());
+  const dates = daysFrom(monday, 7);
+  const gangIdsOf = (id) =>
+    unique(dates.filter((date) => rota.isOnBooks(id, date)).flatMap((date) => rota.gangIdsOf(id, date)));
+  const inGangs = [
+    ...found.map((entry) => ({ id: entry.user_id, name: entry.user_name, gang_id: entry.gang_id ?? NO_GANG })),
+    ...records.people.flatMap(({ id, name }) => gangIdsOf(id).map((gangId) => ({ id, name, gang_id: gangId }))),
+  ].filter((person) => gangIds.includes(person.gang_id));
+
+  const { entries, sheetOf } = await loadWeekSheets(store, {
+    monday,
+    userIds: [...byId(inGangs).keys()],
+    entries: found,
+  });
+  const describe = ({ id, name }) => {
+    const { lines, hints } = sheetOf(id);
+    return {
+      id,
+      user_id: id,
+      name,
+      hints,
+      ...hoursIn(lines),
+      pay_pence: totalPence(lines),
+      absences: absencesIn(rota, id, monday),
+    };
+  };
+  return gangs.map((gang) => ({
+    ...gang,
+    entries: entries.filter((entry) => (entry.gang_id ?? NO_GANG) === gang.id),
+    people: [...byId(inGangs.filter((person) => person.gang_id === gang.id)).values()].map(describe),
+  }));
+};
+
 /** A page of the gangs that have entries in the tab, each with all of its entries for the week. */
 export const loadBoard = async (store, { week, tab, limit, cursor }) => {
   const me = store.actor;
@@ -69,9 +92,10 @@ export const loadBoard = async (store, { week, tab, limit, cursor }) => {
   const page = pageOf(gangs, limit, keys);
   const ids = page.rows.map((gang) => gang.id);
   const where = (bind) => `e.gang_id = ANY (${bind(ids)})${ids.includes(NO_GANG) ? ' OR e.gang_id IS NULL' : ''}`;
-  const entriesOf = groupBy(
-    await withPrices(store, await findEntries(store, { from, to, where }, { columns: NAMED })),
-    (entry) => entry.gang_id ?? NO_GANG,
+  const found = await findEntries(
+    store,
+    { from, to, where: (bind) => `(${where(bind)}) AND e.twin_of IS NULL` },
+    { columns: NAMED },
   );
-  return page.withRows(page.rows.map((gang) => ({ ...gang, entries: entriesOf.get(gang.id) ?? [] })));
+  return page.withRows(await withPeople(store, page.rows, found, from));
 };

@@ -1,60 +1,66 @@
 import { pick } from '../../../../rules/basics/collections.js';
-import { endOfDay } from '../../../../rules/basics/time.js';
+import { pounds } from '../../../../rules/basics/money.js';
+import { forbidden, invalid, notFound, stale } from '../../../../rules/basics/refusal.js';
+import { isAdmin } from '../../../../rules/basics/roles.js';
 import { TOPIC } from '../../../../rules/basics/topics.js';
 import { AMOUNTS } from '../../../../rules/pay/lines.js';
 import { payRunFileName } from '../../../../rules/payroll/fileNames.js';
-import { holdsSomething, itemsFor, PART, rowsFor, totalsOf, untakenOf } from '../../../../rules/payroll/run.js';
+import { itemsFor, PART, rowsFor, rowsIn, totalsOf } from '../../../../rules/payroll/run.js';
 import { PayRun } from '../../models/PayRun.js';
+import { paymentsOfRun, recordPayment } from '../cis/payments.js';
+import { changeCompany, getCompany } from '../company/companies.js';
 import { finishReviews } from '../hours/review.js';
 import { holdPay } from '../pay/lines.js';
 import { announce } from '../plumbing/live.js';
 import { detailCsv, RUN_FORMAT, summaryCsv } from './csv.js';
 import { ITEM_DETAILS, itemsOfRun, peopleByName, WITH_ENTRY } from './items.js';
-
-const UNTAKEN = 'l.company_id = $1 AND l.date <= $2 AND l.untaken';
-
-const GROUPED = 'user_id, kind, pct, rate_pence, description, corrects';
-const SUMS = AMOUNTS.flatMap((field) => [field, `taken_${field}`]).map((field) => `sum(${field}) AS ${field}`);
+import { describePackageFile, downloadPackageFile } from './packageFiles.js';
+import { UNTAKEN, withUsualPay } from './preview.js';
 
 const ITEM = [
   ...['user_id', 'source_id', ...PART, ...AMOUNTS],
   ...['job_ref', 'site_address', 'activity', 'in_at', 'out_at', 'break_minutes', 'note'],
 ];
 
-const withTotals = (rows) => ({ rows, ...totalsOf(rows) });
-
-/** What a run up to `to` would take, and what it would leave behind. */
-export const previewPayRun = async (store, to) => {
-  const [left] = await store.sql(
-    `SELECT count(*) FILTER (WHERE status = 'open') AS open, count(*) FILTER (WHERE status = 'submitted') AS submitted,
-       count(*) FILTER (WHERE status = 'rejected') AS rejected
-     FROM clock_entries WHERE company_id = $1 AND status <> 'approved' AND in_at < $2 AND NOT dismissed`,
-    [endOfDay(to)],
-  );
-  const lines = await store.sql(`SELECT ${GROUPED}, ${SUMS} FROM pay_lines l WHERE ${UNTAKEN} GROUP BY ${GROUPED}`, [
-    to,
-  ]);
-  return { to, left, ...withTotals(rowsFor(await peopleByName(store), lines.map(untakenOf).filter(holdsSomething))) };
-};
-
 const nextNumber = async (store) =>
   (await store.sql('SELECT coalesce(max(number), 0) + 1 AS number FROM pay_runs WHERE company_id = $1'))[0].number;
 
-export const makePayRun = async (store, { id, to }) => {
+// A restored backup knows nothing of runs made after it, so the next run would pay their hours again.
+const checkAgainstRestore = async (store, alreadyPaid) => {
+  const company = await getCompany(store);
+  if (!alreadyPaid && !company.restore_checked)
+    throw invalid(
+      'Putlog was restored from a backup. An admin must first confirm that no pay run was made after it, or make that run again as already paid.',
+    );
+  if (!alreadyPaid) return;
+  if (!isAdmin(store.actor)) throw forbidden('Only an admin can mark a run as already paid.');
+  if (!company.restored_from)
+    throw invalid('A run is marked as already paid only to replace one that a restore lost.', 'already_paid');
+  await changeCompany(store, { restore_checked: true });
+};
+
+export const makePayRun = async (store, { id, to, expected_pence: expected, already_paid: alreadyPaid = false }) => {
   await holdPay(store);
+  await checkAgainstRestore(store, alreadyPaid);
   await finishReviews(store);
   const items = itemsFor(
     await store.sql(`SELECT l.*, ${ITEM_DETAILS} FROM pay_lines l ${WITH_ENTRY} WHERE ${UNTAKEN}`, [to]),
   );
-  const totals = withTotals(rowsFor(await peopleByName(store), items));
-  const run = await store(PayRun).create({
-    id,
-    to,
+  const rows = await withUsualPay(store, rowsFor(await peopleByName(store), items), to);
+  const totals = totalsOf(rows);
+  if (typeof expected === 'number' && expected !== totals.pay_pence)
+    throw stale(
+      `This run has changed since you checked it, and now comes to ${pounds(totals.pay_pence)}. Nothing was made.`,
+    );
+  if (!rows.length) throw invalid('Everything approved up to this date is already in a pay run.', 'to');
+
+  const made = {
     number: await nextNumber(store),
     format: RUN_FORMAT,
     made_by: store.actor.id,
-    ...totals,
-  });
+    already_paid: alreadyPaid,
+  };
+  const run = await store(PayRun).create({ id, to, rows, ...totals, ...made });
   await store.sql(
     `WITH taken AS (
        UPDATE pay_lines l SET ${AMOUNTS.map((field) => `taken_${field} = ${field}`)}, corrects = true, last_run_id = $3 WHERE ${UNTAKEN}
@@ -66,19 +72,52 @@ export const makePayRun = async (store, { id, to }) => {
   announce(
     store.actor.company_id,
     TOPIC.pay,
-    run.rows.map((row) => row.user_id),
+    rows.map((row) => row.user_id),
   );
-  return run;
+  return { ...run, cis_payments: [] };
 };
 
 export const listPayRuns = (store, query) =>
   store(PayRun).page({}, query, { by: ['number'], descending: true, without: ['rows'] });
 
-export const getPayRun = (store, id) => store(PayRun).get(id);
+export const getPayRun = async (store, id) => ({
+  ...(await store(PayRun).get(id)),
+  cis_payments: await paymentsOfRun(store, id),
+});
+
+export const describePackageOfRun = async (store, id, layout) =>
+  describePackageFile(store, await store(PayRun).get(id), layout);
 
 export const downloadPayRun = async (store, id, file) => {
+  const run = await store(PayRun).get(id);
+  if (file.layout) return downloadPackageFile(store, run, file);
+  const [name, rows] = [payRunFileName(run, file), rowsIn(run.rows, file.group)];
+  if (!file.detail) return summaryCsv(name, rows, run.format);
+  return detailCsv(name, rows, (row) => itemsOfRun(store, id, row.user_id), run.format);
+};
+
+/** A run's subcontractor pay becomes CIS payments, once. `changes` give other amounts, and an amount of nothing makes no payment. */
+export const recordCisOfRun = async (store, id, { paid_on: paidOn, rows: changes }) => {
+  await holdPay(store);
   const run = await getPayRun(store, id);
-  const name = payRunFileName(run, file);
-  if (!file.detail) return summaryCsv(name, run.rows, run.format);
-  return detailCsv(name, run.rows, (row) => itemsOfRun(store, id, row.user_id), run.format);
+  if (run.cis_payments.length) throw stale(`The CIS payments for pay run ${run.number} have already been recorded.`);
+  const rows = rowsIn(run.rows, 'cis');
+  const changeFor = new Map(changes.map((change) => [change.user_id, change]));
+  if ([...changeFor.keys()].some((userId) => !rows.some((row) => row.user_id === userId)))
+    throw notFound('subcontractor');
+
+  for (const row of rows) {
+    const { gross_pence: gross, materials_pence: materials } = changeFor.get(row.user_id) ?? {};
+    const payment = {
+      user_id: row.user_id,
+      paid_on: paidOn,
+      gross_pence: gross ?? row.pay_pence,
+      materials_pence: materials,
+      pay_run_id: id,
+    };
+    if (payment.gross_pence > 0) await recordPayment(store, payment, { formerStatus: row.cis_status });
+  }
+  const payments = await paymentsOfRun(store, id);
+  if (!payments.length) throw invalid('This run has nothing to pay to a subcontractor.');
+  return payments;
 };

@@ -1,4 +1,4 @@
-import { groupBy, sortByName, unique } from '../../../../rules/basics/collections.js';
+import { byId, groupBy, sortByName, unique } from '../../../../rules/basics/collections.js';
 import { invalid, notFound } from '../../../../rules/basics/refusal.js';
 import { isApprover, isOffice } from '../../../../rules/basics/roles.js';
 import { nowInstant, today } from '../../../../rules/basics/time.js';
@@ -7,18 +7,23 @@ import { endSpell, FOR_NOW, spellAt, startSpell } from '../../../../rules/rota/s
 import { Gang } from '../../models/Gang.js';
 import { GangMember } from '../../models/GangMember.js';
 import { User } from '../../models/User.js';
+import { reviewWeeks } from '../hours/review.js';
+import { holdPay } from '../pay/lines.js';
+import { getLiveGang } from '../planning/aftermath.js';
+import { endLoansTo } from '../planning/loans.js';
+import { endVisitsOf } from '../planning/visits.js';
 import { announce } from '../plumbing/live.js';
-import { presentMembers } from '../rota/reach.js';
+import { presentMembers, withSupervisors } from '../rota/reach.js';
 
 const withMembers = async (store, gangs) => {
   const members = sortByName(await presentMembers(store, { gangIds: gangs.map((gang) => gang.id) }));
   const membersOf = groupBy(members, (member) => member.gang_id);
   return gangs.map((gang) => {
-    const crew = membersOf.get(gang.id) ?? [];
-    const others = crew.filter((member) => member.id !== gang.supervisor_id);
+    const everyone = membersOf.get(gang.id) ?? [];
+    const others = everyone.filter((member) => member.id !== gang.supervisor_id);
     return {
       ...gang,
-      supervisor_name: crew.find((member) => member.id === gang.supervisor_id && isApprover(member))?.name ?? null,
+      supervisor_name: everyone.find((member) => member.id === gang.supervisor_id && isApprover(member))?.name ?? null,
       member_ids: others.map((member) => member.id),
       member_names: others.map((member) => member.name),
     };
@@ -26,61 +31,94 @@ const withMembers = async (store, gangs) => {
 };
 
 export const listGangs = async (store, query) => {
-  const page = await store(Gang).page(isOffice(store.actor) ? {} : { id: store.actor.led_gang_ids }, query, {
-    by: ['name'],
-  });
+  const visible = isOffice(store.actor) ? {} : { id: store.actor.led_gang_ids };
+  const page = await store(Gang).page({ ...visible, disbanded_on: null }, query, { by: ['name'] });
   return page.withRows(await withMembers(store, page.rows));
 };
 
-const checkCrew = async (store, supervisorId, crew) => {
-  const people = await store(User).all({ id: crew });
-  if (people.length < crew.length) throw notFound('person');
-  const leaver = people.find((person) => !person.active);
-  if (leaver)
-    throw invalid(`${leaver.name} has left the company.`, leaver.id === supervisorId ? 'supervisor_id' : 'member_ids');
-  const supervisor = people.find((person) => person.id === supervisorId);
+const checkName = async (store, name) => {
+  const gangs = await store(Gang).all({ disbanded_on: null });
+  if (gangs.some((gang) => gang.name.toLowerCase() === name.toLowerCase()))
+    throw invalid('Another gang already has that name.', 'name');
+};
+
+const checkSupervisor = async (store, id) => {
+  const supervisor = await store(User).get(id);
+  if (!supervisor.active) throw invalid(`${supervisor.name} has left the company.`, 'supervisor_id');
   if (!isApprover(supervisor))
     throw invalid(`${supervisor.name} is a worker. An admin can make them a supervisor first.`, 'supervisor_id');
 };
 
-/** `date` is null for a gang's first members, who count from the beginning. */
-const setCrew = async (store, gang, crew, date) => {
-  const present = await store(GangMember).all({ gang_id: gang.id, left_on: null });
-  for (const member of present)
-    if (!crew.includes(member.user_id)) await store(GangMember).update(member, { left_on: date });
-  for (const userId of crew) {
-    if (!present.some((member) => member.user_id === userId))
-      await store(GangMember).create({ gang_id: gang.id, user_id: userId, joined_on: date });
+const checkMembers = async (store, ids) => {
+  const people = await store(User).all({ id: ids });
+  if (people.length < unique(ids).length) throw notFound('person');
+  const leaver = people.find((person) => !person.active);
+  if (leaver) throw invalid(`${leaver.name} has left the company.`, 'member_ids');
+};
+
+/** Someone who joins a gang leaves the others, but for those that they lead. */
+const moveOutOfOthers = async (store, userIds) => {
+  const spells = await store(GangMember).all({ user_id: userIds, left_on: null });
+  const gangs = byId(await store(Gang).all({ id: spells.map((spell) => spell.gang_id) }));
+  for (const spell of spells) {
+    if (gangs.get(spell.gang_id).supervisor_id !== spell.user_id)
+      await store(GangMember).update(spell, { left_on: today() });
   }
-  announce(gang.company_id, TOPIC.gangs, [...crew, ...present.map((member) => member.user_id)]);
+};
+
+/** `joinedOn` is null for a gang's first members, who count from the beginning. */
+const setMembers = async (store, gang, userIds, joinedOn) => {
+  const present = await store(GangMember).all({ gang_id: gang.id, left_on: null });
+  const going = present.filter((spell) => !userIds.includes(spell.user_id));
+  const coming = userIds.filter((id) => !present.some((spell) => spell.user_id === id));
+  const toTell = await withSupervisors(store, unique([...userIds, ...present.map((spell) => spell.user_id)]));
+
+  for (const spell of going) await store(GangMember).update(spell, { left_on: today() });
+  await moveOutOfOthers(store, coming);
+  for (const id of coming) await store(GangMember).create({ gang_id: gang.id, user_id: id, joined_on: joinedOn });
+  announce(gang.company_id, TOPIC.gangs, toTell);
+  await reviewWeeks(store, { userIds: [...coming, ...going.map((spell) => spell.user_id)], from: today() });
   return (await withMembers(store, [gang]))[0];
 };
 
 export const addGang = async (store, { member_ids: memberIds, ...values }) => {
-  const crew = unique([values.supervisor_id, ...memberIds]);
-  await checkCrew(store, values.supervisor_id, crew);
-  return setCrew(
-    store,
-    await store(Gang).create({
-      ...values,
-      colour: await store(Gang).count(),
-      leads: [{ user_id: values.supervisor_id, from: null, to: null }],
-    }),
-    crew,
-    null,
-  );
+  await holdPay(store);
+  await checkSupervisor(store, values.supervisor_id);
+  await checkMembers(store, memberIds);
+  await checkName(store, values.name);
+  const leads = [{ user_id: values.supervisor_id, from: null, to: null }];
+  const gang = await store(Gang).create({ ...values, leads, colour: await store(Gang).count() });
+  return setMembers(store, gang, unique([values.supervisor_id, ...memberIds]), null);
 };
 
+/** With no `member_ids`, a supervisor who is replaced stays as a member. */
 export const changeGang = async (store, id, { member_ids: memberIds, ...values }) => {
-  const [before] = await withMembers(store, [await store(Gang).get(id, { lock: true })]);
-  const supervisorId = values.supervisor_id ?? before.supervisor_id;
-  const crew = unique([supervisorId, ...(memberIds ?? before.member_ids)]);
-  await checkCrew(store, supervisorId, crew);
-  const leads =
-    supervisorId === before.supervisor_id
-      ? before.leads
-      : startSpell(before.leads, nowInstant(), { user_id: supervisorId });
-  return setCrew(store, await store(Gang).update(before, values, { derived: { leads } }), crew, today());
+  await holdPay(store);
+  const [before] = await withMembers(store, [await getLiveGang(store, id)]);
+  const { supervisor_id: supervisorId = before.supervisor_id, name = before.name } = values;
+  const replaced = supervisorId !== before.supervisor_id;
+  if (replaced) await checkSupervisor(store, supervisorId);
+  if (memberIds) await checkMembers(store, memberIds);
+  if (name.toLowerCase() !== before.name.toLowerCase()) await checkName(store, name);
+
+  const staying = memberIds ?? (await presentMembers(store, { gangIds: [id] })).map((member) => member.id);
+  const leads = replaced ? startSpell(before.leads, nowInstant(), { user_id: supervisorId }) : before.leads;
+  const gang = await store(Gang).update(before, values, { derived: { leads } });
+  return setMembers(store, gang, unique([supervisorId, ...staying]), today());
+};
+
+/** From today it has no people, visits or loans. Its past stays, and its supervisor still approves the hours worked in it. */
+export const disbandGang = async (store, id) => {
+  await holdPay(store);
+  const gang = await getLiveGang(store, id);
+  await endVisitsOf(store, id);
+  await endLoansTo(store, id);
+  return setMembers(
+    store,
+    await store(Gang).update(gang, { disbanded_on: today() }, { action: 'disbanded' }),
+    [],
+    today(),
+  );
 };
 
 /** Someone who leaves, or is made a worker, stops leading their gangs from now, and starts again if that is undone. */

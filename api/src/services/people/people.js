@@ -1,10 +1,11 @@
 import { Op } from 'sequelize';
-import { pick } from '../../../../rules/basics/collections.js';
-import { forbidden, invalid } from '../../../../rules/basics/refusal.js';
+import { groupBy, pick, sortByName } from '../../../../rules/basics/collections.js';
+import { forbidden, invalid, stale } from '../../../../rules/basics/refusal.js';
 import { isAdmin, isOffice } from '../../../../rules/basics/roles.js';
-import { nowInstant, today } from '../../../../rules/basics/time.js';
+import { inDateOrder, nowInstant, today } from '../../../../rules/basics/time.js';
 import { TOPIC } from '../../../../rules/basics/topics.js';
-import { asPersonFields } from '../../../../rules/pay/terms.js';
+import { asPersonFields, sameTerms } from '../../../../rules/pay/terms.js';
+import { payrollKey } from '../../../../rules/people/payrollNumbers.js';
 import { withSpell } from '../../../../rules/rota/spells.js';
 import { afterCommit } from '../../db/connection.js';
 import { matching } from '../../models/store.js';
@@ -15,33 +16,33 @@ import { termsByPerson } from '../pay/weeks.js';
 import { reportFault } from '../plumbing/faults.js';
 import { announce } from '../plumbing/live.js';
 import { mailInvite } from '../plumbing/mail.js';
-import { peopleLedBy, withSupervisors } from '../rota/reach.js';
+import { peopleLedBy, presentMembers, withSupervisors } from '../rota/reach.js';
 import { endSessionsOf } from '../signIn/sessions.js';
 import { followSupervisor } from './gangs.js';
-import { changeTermsByFields, presentTerms, storeFirstTerms } from './terms.js';
+import { changeTermsByFields, presentTerms, storeFirstTerms, storeTerms } from './terms.js';
 
 const PAY_FIELDS = ['pay_basis', 'hourly_rate_pence', 'day_rate_pence', 'overtime'];
 const ADMIN_ONLY = ['role', 'email', 'active', ...PAY_FIELDS];
 
-const withRates = async (store, people) => {
-  const termsOf = await termsByPerson(
-    store,
-    people.map((person) => person.id),
-  );
+const withTermsAndGangs = async (store, people) => {
+  const userIds = people.map((person) => person.id);
+  const termsOf = await termsByPerson(store, userIds);
+  const gangsOf = groupBy(await presentMembers(store, { userIds }), (member) => member.id);
   return people.map((person) => {
     const rates = termsOf.get(person.id) ?? [];
-    return { ...person, rates, ...asPersonFields(presentTerms(person, rates)) };
+    const gangs = (gangsOf.get(person.id) ?? []).map((member) => ({ id: member.gang_id, name: member.gang_name }));
+    return { ...person, gangs: sortByName(gangs), rates, ...asPersonFields(presentTerms(person, rates)) };
   });
 };
 
-export const getPerson = async (store, id) => (await withRates(store, [await store(User).get(id)]))[0];
+export const getPerson = async (store, id) => (await withTermsAndGangs(store, [await store(User).get(id)]))[0];
 
 export const listPeople = async (store, query) => {
   const visible = isOffice(store.actor) ? {} : { id: [store.actor.id, ...(await peopleLedBy(store, store.actor))] };
   const page = await store(User).page({ [Op.and]: [visible, matching(query.search, ['name'])] }, query, {
     by: ['name'],
   });
-  return page.withRows(await withRates(store, page.rows));
+  return page.withRows(await withTermsAndGangs(store, page.rows));
 };
 
 // Signing in does not depend on the invite, so a dead mail server does not undo the change.
@@ -51,7 +52,19 @@ const invite = async (store, person) => {
   afterCommit(() => mailInvite(person, company.name).catch((error) => reportFault(error, 'Sending an invite')));
 };
 
+// Not a constraint, since numbers that already clashed have to stay until someone mends them.
+const checkPayrollNumber = async (store, number, id) => {
+  const people = await store(User).all(
+    { payroll_number: { [Op.ne]: null } },
+    { attributes: ['id', 'name', 'payroll_number'] },
+  );
+  const holder = people.find((person) => person.id !== id && payrollKey(person.payroll_number) === payrollKey(number));
+  if (holder) throw invalid(`${holder.name} already has payroll number ${holder.payroll_number}.`, 'payroll_number');
+};
+
 export const addPerson = async (store, values) => {
+  await holdPay(store);
+  if (values.payroll_number) await checkPayrollNumber(store, values.payroll_number);
   const person = await store(User).create(values);
   await storeFirstTerms(store, person, values);
   await invite(store, person);
@@ -70,6 +83,8 @@ export const changePerson = async (store, id, change) => {
   if (!isAdmin(store.actor) && (ADMIN_ONLY.some(changes) || change.rate_from))
     throw forbidden('Only an admin can change roles, rates, emails or who has left.');
 
+  if (changes('payroll_number') && change.payroll_number) await checkPayrollNumber(store, change.payroll_number, id);
+
   const values = pick(change, Object.keys(User.getAttributes()));
   if (changes('active')) values.left_at = change.active ? null : nowInstant();
   if (changes('email')) values.signed_in_at = null;
@@ -81,5 +96,17 @@ export const changePerson = async (store, id, change) => {
   if (changes('active')) await reviewWeeks(store, { userIds: [id], from: today() });
   await changeTermsByFields(store, before, after, change);
   announce(before.company_id, TOPIC.people, await withSupervisors(store, [id]));
+  return getPerson(store, id);
+};
+
+export const changeTerms = async (store, id, { terms, seen }) => {
+  await holdPay(store);
+  const { rates } = await getPerson(store, id);
+  const isAsSeen =
+    rates.length === seen.length &&
+    rates.every((row) => seen.some((other) => other.from === row.from && sameTerms(other, row)));
+  if (!isAsSeen) throw stale('Someone else has just changed these terms. Check them and try again.');
+  await storeTerms(store, id, inDateOrder(terms));
+  announce(store.actor.company_id, TOPIC.people, [id]);
   return getPerson(store, id);
 };

@@ -1,8 +1,16 @@
-import { byId } from '../../../../rules/basics/collections.js';
+import { randomUUID } from 'node:crypto';
+import { Op } from 'sequelize';
+import { byId, pick, unique } from '../../../../rules/basics/collections.js';
+import { Refusal, stale } from '../../../../rules/basics/refusal.js';
+import { today } from '../../../../rules/basics/time.js';
 import { TOPIC } from '../../../../rules/basics/topics.js';
+import { booking, changingFrom, replacingFrom, VISIT_FIELDS } from '../../../../rules/planning/changes.js';
 import { Gang } from '../../models/Gang.js';
 import { JobAssignment } from '../../models/JobAssignment.js';
-import { announceForJob, getJob } from '../jobs/jobs.js';
+import { getJob } from '../jobs/jobs.js';
+import { holdPay } from '../pay/lines.js';
+import { loadPayRules } from '../pay/weeks.js';
+import { getLiveGang, planChanged } from './aftermath.js';
 
 export const listVisitsOfJob = async (store, jobId, query) => {
   await getJob(store, jobId);
@@ -11,40 +19,111 @@ export const listVisitsOfJob = async (store, jobId, query) => {
   return page.withRows(page.rows.map((visit) => ({ ...visit, gang_name: gangs.get(visit.gang_id).name })));
 };
 
-const nextStop = async (store, { gang_id: gangId, from }) => {
-  const [{ last }] = await store.sql(
-    'SELECT coalesce(max(stop_order), 0) AS last FROM job_assignments WHERE company_id = $1 AND gang_id = $2 AND coalesce("to" >= $3, true)',
-    [gangId, from],
-  );
-  return Math.min(last + 1, 1000);
+const EMPTY = { to: null, start_time: null, task: null, note: null, part_of_longer: false };
+
+const alongside = (store, visit) =>
+  store(JobAssignment).all({
+    id: { [Op.ne]: visit.id },
+    gang_id: visit.gang_id,
+    ...(visit.to && { from: { [Op.lte]: visit.to } }),
+    [Op.or]: [{ to: null }, { to: { [Op.gte]: visit.from } }],
+  });
+
+// Another change may have moved it down the day's order, which is no reason to refuse this one.
+const findAsSeen = async (store, seen) => {
+  const stored = await store(JobAssignment)
+    .get(seen.id)
+    .catch((error) => {
+      throw error.status === 404
+        ? new Refusal(404, 'not_found', 'That visit has just been removed by someone else.')
+        : error;
+    });
+  const compared = VISIT_FIELDS.filter((field) => field !== 'stop_order');
+  if (compared.some((field) => stored[field] !== (seen[field] ?? EMPTY[field])))
+    throw stale('Someone else has just changed that visit. Check the plan and try again.');
+  return stored;
+};
+
+const apply = async (store, { before, after }) => {
+  const stored = before && (await findAsSeen(store, before));
+  if (!after) {
+    await store(JobAssignment).remove(stored);
+    return { before: stored, after: null };
+  }
+  if (after.gang_id !== stored?.gang_id) await getLiveGang(store, after.gang_id);
+  const values = { ...EMPTY, ...pick(after, VISIT_FIELDS) };
+  values.stop_order ??= Math.max(0, ...(await alongside(store, values)).map((other) => other.stop_order)) + 1;
+  return {
+    before: stored,
+    after: await (stored ? store(JobAssignment).update(stored, values) : store(JobAssignment).create(values)),
+  };
+};
+
+/** Two stops never share a place in a day: the one that was there moves down, and so on. */
+const makeWayFor = async (store, visitId) => {
+  const [visit] = await store(JobAssignment).all({ id: visitId });
+  const changes = [];
+  for (const other of visit ? await alongside(store, visit) : []) {
+    if (other.stop_order !== visit.stop_order) continue;
+    changes.push({
+      before: other,
+      after: await store(JobAssignment).update(other, { stop_order: other.stop_order + 1 }),
+    });
+    changes.push(...(await makeWayFor(store, other.id)));
+  }
+  return changes;
+};
+
+/** Makes all the changes or none, and returns what was done, which can be sent back swapped to undo it. */
+export const changePlan = async (store, changes) => {
+  await holdPay(store);
+  const done = [];
+  for (const change of changes) done.push(await apply(store, change));
+  for (const { after } of done.filter((change) => change.after)) done.push(...(await makeWayFor(store, after.id)));
+
+  const visits = done.flatMap(({ before, after }) => [before, after]).filter(Boolean);
+  const gangIds = unique(visits.map((visit) => visit.gang_id));
+  // Only the early allowance makes pay depend on a visit, so without one no earlier day needs reviewing.
+  const reachesBack = (await loadPayRules(store)).some((rules) => rules.early_minutes > 0);
+  const from = reachesBack ? visits.map((visit) => visit.from).sort()[0] : today();
+  await planChanged(store, TOPIC.assignments, { gangIds, from, to: today() });
+  return done.map(({ before, after }) => ({
+    before: before && pick(before, VISIT_FIELDS),
+    after: after && pick(after, VISIT_FIELDS),
+  }));
 };
 
 export const bookVisit = async (store, jobId, values) => {
   await getJob(store, jobId);
-  await store(Gang).get(values.gang_id);
-  const visit = await store(JobAssignment).create({
-    ...values,
-    job_id: jobId,
-    stop_order: values.stop_order ?? (await nextStop(store, values)),
-  });
-  await announceForJob(store, jobId, TOPIC.assignments);
-  return visit;
+  const id = values.id ?? randomUUID();
+  await changePlan(store, booking({ ...values, id, job_id: jobId }));
+  return store(JobAssignment).get(id);
 };
 
 const holdVisit = async (store, id) => {
-  const visit = await store(JobAssignment).get(id, { lock: true });
-  await announceForJob(store, visit.job_id, TOPIC.assignments);
-  return visit;
+  await holdPay(store);
+  return store(JobAssignment).get(id);
 };
 
-export const changeVisit = async (store, id, values) => {
+/** Returns the visit as it goes on, which is a new one if it was running. */
+export const changeVisit = async (store, id, { applies_from: day, ...values }) => {
   const visit = await holdVisit(store, id);
-  return store(JobAssignment).update(visit, {
-    to: null,
-    start_time: null,
-    ...values,
-    stop_order: values.stop_order ?? visit.stop_order,
-  });
+  const wanted = { to: null, start_time: null, ...values, stop_order: values.stop_order ?? visit.stop_order };
+  const changes = changingFrom(visit, day ?? today(), wanted, randomUUID());
+  await changePlan(store, changes);
+  return store(JobAssignment).get(changes.at(-1).after.id);
 };
 
-export const removeVisit = async (store, id) => store(JobAssignment).remove(await holdVisit(store, id));
+export const removeVisit = async (store, id) => {
+  await changePlan(store, [{ before: await holdVisit(store, id), after: null }]);
+};
+
+/** Ends a gang's visits with yesterday, and removes those that had not begun. */
+export const endVisitsOf = async (store, gangId) => {
+  const visits = await alongside(store, { id: gangId, gang_id: gangId, from: today() });
+  if (visits.length)
+    await changePlan(
+      store,
+      visits.flatMap((visit) => replacingFrom(visit, today(), null)),
+    );
+};

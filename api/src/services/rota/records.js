@@ -111,7 +111,11 @@ export const rotaColumnsFor = ({ user, since, job }) => `
     SELECT l.gang_id, l.user_id, l."from", l."to", l.created_at, g.supervisor_id, g.leads
     FROM loans l, LATERAL (SELECT * FROM gangs WHERE id = l.gang_id LIMIT 1) g WHERE l.user_id = ${user} AND l."to" >= ${since}
   ) l) AS loans,
-  (SELECT json_agg(a) FROM (SELECT gang_id, job_id, "from", "to", start_time FROM job_assignments WHERE job_id = ${job}) a) AS assignments,
+  (SELECT json_agg(a) FROM (
+    SELECT gang_id, job_id, "from", "to", start_time FROM job_assignments WHERE job_id = ${job}
+    UNION ALL SELECT gang_id, job_id, "from", "to", start_time FROM job_assignments
+    WHERE company_id = $1 AND start_time >= '16:00' AND coalesce("to" >= ${since}, true)
+  ) a) AS assignments,
   (SELECT json_agg(b) FROM (
     SELECT user_id, gang_id, kind, "from", "to", half FROM absences WHERE user_id = ${user} AND "to" >= ${since}
     UNION ALL SELECT user_id, gang_id, kind, "from", "to", half FROM absences

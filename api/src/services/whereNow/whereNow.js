@@ -1,20 +1,14 @@
 import { byId, pick, unique } from '../../../../rules/basics/collections.js';
-import { forbidden } from '../../../../rules/basics/refusal.js';
 import { isOffice } from '../../../../rules/basics/roles.js';
 import { addDays, endOfDay, nowInstant, startOfDay } from '../../../../rules/basics/time.js';
-import { TOPIC } from '../../../../rules/basics/topics.js';
 import { maySee } from '../../../../rules/hours/access.js';
 import { readRota } from '../../../../rules/rota/rota.js';
 import { callRoll } from '../../../../rules/whereNow/roll.js';
 import { placeEveryone } from '../../../../rules/whereNow/whereNow.js';
-import { Absence } from '../../models/Absence.js';
 import { binder } from '../../models/store.js';
 import { User } from '../../models/User.js';
 import { BRIEF } from '../hours/entries.js';
-import { holdPay } from '../pay/lines.js';
 import { inBatches, Shared } from '../plumbing/batches.js';
-import { announce } from '../plumbing/live.js';
-import { peopleLedBy, withSupervisors } from '../rota/reach.js';
 import { loadMyRota, withJobsOf } from '../rota/records.js';
 
 // Started that day, or running into it from the day before, or still open from any earlier day.
@@ -83,16 +77,3 @@ export const whereNow = (store, date) =>
   isOffice(store.actor)
     ? describeForOffice(`${store.actor.company_id} ${date}`, { store, date })
     : describeDay(store, date);
-
-export const setDayOff = async (store, userId, { date, off }) => {
-  const me = store.actor;
-  await holdPay(store);
-  await store(User).get(userId);
-  if (!isOffice(me) && !(await peopleLedBy(store, me)).includes(userId))
-    throw forbidden('You can mark off only the people in a gang that you lead.');
-  const [marked] = await store(Absence).all({ user_id: userId, from: date });
-  if (off && !marked) await store(Absence).create({ user_id: userId, kind: 'other', from: date, to: date });
-  if (!off && marked) await store(Absence).remove(marked);
-  announce(me.company_id, TOPIC.absences, await withSupervisors(store, [userId]));
-  return { user_id: userId, date, off };
-};

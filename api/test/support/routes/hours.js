@@ -5,6 +5,7 @@ import { at, reject, tap, workDay } from '../hours.js';
 import { ADMIN, APPROVERS, CONCERNED, IN_CHARGE, OFFICE, STAFF } from './who.js';
 
 let days = 0;
+let numbers = 1;
 const freeDay = () => addDays('2021-01-04', days++);
 
 const submitted = ({ subject, job }, more) => workDay(subject, job, freeDay(), more);
@@ -12,19 +13,22 @@ const rejected = async (firm) => reject(firm.admin, await submitted(firm));
 const approved = async (firm) => approve(firm.admin, await submitted(firm));
 const colleagueDay = async (firm) => (await approved({ ...firm, subject: firm.colleague })).work_date;
 
+const choice = (entry, more) => ({ id: entry.id, body: { at: entry.out_at, ...more } });
 const decision = (entry, more) => ({ id: entry.id, body: { version: entry.version, ...more } });
-const payRun = async (firm) => ({ id: randomUUID(), to: await colleagueDay(firm) });
-const madeRun = async (firm) => ({ id: (await firm.admin.post('/pay-runs', await payRun(firm))).id });
 
 const details = () => ({
   name: 'Nat New',
   phone: '07700 900123',
   cis_status: 'gross',
   utr: '2234567890',
-  payroll_number: 'P1',
+  payroll_number: `P${numbers++}`,
 });
 const newPerson = () => ({ id: randomUUID(), ...details(), email: anEmail(), role: 'worker', hourly_rate_pence: 1850 });
-const newGang = ({ callers }) => ({ name: 'Gang C', supervisor_id: callers.office.id, member_ids: [callers.admin.id] });
+const newGang = ({ callers }) => ({
+  name: `Gang ${numbers++}`,
+  supervisor_id: callers.office.id,
+  member_ids: [callers.admin.id],
+});
 
 const page = { limit: 200, cursor: '' };
 
@@ -39,16 +43,14 @@ export default {
       body: caller === admin ? { ...newPerson(), id: undefined, active: false, rate_from: '2025-01-01' } : details(),
     }),
   ],
-  'PUT /users/:id/day-off': [
-    IN_CHARGE,
-    ({ colleague }) => ({ id: colleague.id, body: { date: freeDay(), off: true } }),
-  ],
   'GET /gangs': [APPROVERS, () => ({ query: page })],
   'POST /gangs': [OFFICE, (firm) => ({ body: { id: randomUUID(), ...newGang(firm) } })],
   'PATCH /gangs/:id': [
     OFFICE,
     async (firm) => ({ id: (await firm.admin.post('/gangs', newGang(firm))).id, body: newGang(firm) }),
   ],
+
+  'DELETE /gangs/:id': [OFFICE, async (firm) => ({ id: (await firm.admin.post('/gangs', newGang(firm))).id })],
 
   'POST /clock-entries': [
     [...CONCERNED, 'leaver'],
@@ -123,6 +125,37 @@ export default {
     async (firm) => decision(await submitted(firm), { reason: 'Left early' }),
   ],
   'POST /clock-entries/:id/dismiss': [CONCERNED, async (firm) => decision(await rejected(firm))],
+  'POST /clock-entries/:id/break': [
+    [...CONCERNED, 'leaver'],
+    async (firm) => choice(await submitted(firm), { break_minutes: 30 }),
+  ],
+  'POST /clock-entries/:id/note': [
+    [...CONCERNED, 'leaver'],
+    async (firm) => choice(await submitted(firm), { note: 'Wet' }),
+  ],
+  'POST /clock-entries/:id/preview': [
+    ADMIN,
+    async (firm) => decision(await approved(firm), { reason: 'Checked', break_minutes: 30, job_id: firm.job.id }),
+  ],
+  'POST /clock-entries/:id/withdraw': [
+    ADMIN,
+    async (firm) => decision(await approved(firm), { reason: 'Not on site' }),
+  ],
+  'POST /clock-entries/:id/waive-break': [
+    IN_CHARGE,
+    async (firm) => decision(await submitted(firm), { reason: 'Worked through', waived: true }),
+  ],
+  'POST /clock-entries/:id/answer': [
+    IN_CHARGE,
+    async (firm) =>
+      decision(await firm.subject.post(`/clock-entries/${(await submitted(firm)).id}/query`, { reason: 'Why?' }), {
+        reason: 'Because',
+      }),
+  ],
+  'POST /clock-entries/:id/query': [
+    ['worker'],
+    async (firm) => ({ id: (await submitted(firm)).id, body: { reason: 'I stayed till five' }, sender: firm.subject }),
+  ],
   'GET /clock-plan': [STAFF, () => ({ query: { whole_company: true } })],
   'GET /audit-events': [CONCERNED, async (firm) => ({ query: { ...page, entity_id: (await approved(firm)).id } })],
   'GET /where-now': [STAFF, async (firm) => ({ query: { date: await colleagueDay(firm) } })],
@@ -151,9 +184,4 @@ export default {
     STAFF,
     async (firm) => ({ query: { from: '2021-01-01', to: await colleagueDay(firm), detail: true } }),
   ],
-  'GET /pay-runs': [OFFICE, () => ({ query: page })],
-  'GET /pay-runs/preview': [OFFICE, () => ({ query: { to: '2025-01-01' } })],
-  'POST /pay-runs': [OFFICE, async (firm) => ({ body: await payRun(firm) })],
-  'GET /pay-runs/:id': [OFFICE, madeRun],
-  'GET /pay-runs/:id/export': [OFFICE, async (firm) => ({ ...(await madeRun(firm)), query: { detail: true } })],
 };

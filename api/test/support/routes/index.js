@@ -5,8 +5,9 @@ import account from './account.js';
 import assets from './assets.js';
 import hours from './hours.js';
 import jobs from './jobs.js';
+import pay from './pay.js';
 
-export const SECTIONS = { account, hours, jobs, assets };
+export const SECTIONS = { account, hours, pay, jobs, assets };
 export const ROUTE_TABLE = Object.assign({}, ...Object.values(SECTIONS));
 
 /**

@@ -1,5 +1,5 @@
-import { assignmentChange, newAssignment } from '../../../../rules/jobs/schemas.js';
 import { today } from '../../../../rules/basics/time.js';
+import { assignmentChange, newAssignment } from '../../../../rules/planning/schemas.js';
 import { Button } from '../../components/Button';
 import { EditOrCreate } from '../../components/form/EditOrCreate';
 import { Field } from '../../components/form/Field';

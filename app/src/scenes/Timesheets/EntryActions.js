@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { may } from '../../../../rules/hours/decisions.js';
-import { approval, rejection } from '../../../../rules/hours/schemas.js';
+import { approval, reasoned } from '../../../../rules/hours/schemas.js';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { InlineForm } from '../../components/form/InlineForm';
+import { ReasonField } from '../../components/form/ReasonField';
 import { Across } from '../../components/Layout';
 import { ask, toast } from '../../components/prompts';
 import { Small } from '../../components/Type';
 import { useMe } from '../../queries/core';
 import { useDecisions } from '../../queries/entries';
 import { JobField } from '../Jobs/JobField';
-import { ReasonField } from '../../components/form/ReasonField';
 
 const REASONS = ['Wrong start time', 'Wrong finish time', 'Break not taken off', 'Wrong job', 'Not on site'];
 const DISMISS = {
@@ -69,7 +69,7 @@ export const EntryActions = ({ entry }) => {
       {rejecting && (
         <BottomSheet title="Reject these hours" onClose={() => setRejecting(false)}>
           <InlineForm
-            schema={rejection}
+            schema={reasoned}
             initial={{ version: entry.version }}
             onSave={(values) => reject(entry, values).then(done('Sent back to be corrected'))}
             submitLabel="Send back"

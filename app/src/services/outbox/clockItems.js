@@ -2,14 +2,16 @@
 import { pick } from '../../../../rules/basics/collections.js';
 import { nowInstant } from '../../../../rules/basics/time.js';
 
-const LABEL = ['user_id', 'user_name', 'site_address', 'activity', 'gang_id'];
+const KINDS = ['clock_in', 'clock_out', 'break', 'note'];
+
+const LABEL = ['user_id', 'user_name', 'site_address', 'activity', 'place_words', 'gang_id', 'night_visit'];
 
 const IN_RECEIPT = [
   ...['id', 'user_id', 'job_id', 'activity', 'gang_id', 'work_date', 'in_at', 'out_at', 'break_minutes', 'minutes'],
-  ...['status', 'flags', 'version', 'note', 'cost_pence', 'rejected_reason', 'dismissed'],
+  ...['status', 'flags', 'version', 'note', 'rejected_reason', 'dismissed', 'twin_of', 'missed', 'night_visit'],
 ];
 
-export const isClockItem = (item) => item.kind === 'clock_in' || item.kind === 'clock_out';
+export const isClockItem = (item) => KINDS.includes(item.kind);
 
 /** Also a missed shift, when the tap has `out_at`. */
 export const clockInItem = (tap, label) => ({
@@ -22,26 +24,33 @@ export const clockInItem = (tap, label) => ({
   label: pick(label, LABEL),
 });
 
-export const clockOutItem = (entry, tap) => ({
-  id: `out ${entry.id} ${tap.out_at}`,
-  kind: 'clock_out',
+const itemOn = (entry, { id, kind, route, body }) => ({
+  id,
+  kind,
   lane: `clock ${entry.user_id}`,
   needs: `in ${entry.id}`,
   entry_id: entry.id,
-  path: `/clock-entries/${entry.id}/clock-out`,
-  body: tap,
+  path: `/clock-entries/${entry.id}/${route}`,
+  body,
   label: pick(entry, LABEL),
 });
 
+export const clockOutItem = (entry, tap) =>
+  itemOn(entry, { id: `out ${entry.id} ${tap.out_at}`, kind: 'clock_out', route: 'clock-out', body: tap });
+
+/** `kind` is 'break' or 'note'. The tap's `at` says which of two is the later, however they arrive. */
+export const choiceItem = (entry, kind, tap) =>
+  itemOn(entry, { id: `${kind} ${entry.id} ${tap.at}`, kind, route: kind, body: tap });
+
 export const fixFor = (item, fix) => {
   if (!fix) return {};
-  return item.kind === 'clock_in'
-    ? { in_lat: fix.lat, in_lng: fix.lng, in_accuracy_m: fix.accuracy }
-    : { out_lat: fix.lat, out_lng: fix.lng };
+  if (item.kind === 'clock_in') return { in_lat: fix.lat, in_lng: fix.lng, in_accuracy_m: fix.accuracy };
+  return { out_lat: fix.lat, out_lng: fix.lng };
 };
 
-/** `post(path, body)` resolves with the API's reply. Returns the receipt. */
+/** `post(path, body)` resolves with the API's reply. Returns the receipt, with the person's `others` that the tap bears on. */
 export const sendClockItem = async (item, post, now = nowInstant) => {
   const { data } = await post(item.path, { ...item.body, sent_at: now() });
-  return { ...item.label, ...pick(data, IN_RECEIPT) };
+  const others = data.others?.map((other) => ({ ...pick(item.label, ['user_name']), ...pick(other, IN_RECEIPT) }));
+  return { ...item.label, ...pick(data, IN_RECEIPT), ...(others && { others }) };
 };

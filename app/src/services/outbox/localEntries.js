@@ -1,41 +1,69 @@
+// The phone cannot know all that the server will check, so it runs the same rules on what it has.
 import { byId, groupBy, pick } from '../../../../rules/basics/collections.js';
 import { refusalOf } from '../../../../rules/basics/refusal.js';
 import { MINUTE, toMs } from '../../../../rules/basics/time.js';
 import { settle } from '../../../../rules/hours/settle.js';
 import { startsInside } from '../../../../rules/hours/shifts.js';
-import { finishEntry, startEntry } from '../../../../rules/hours/taps.js';
+import { chooseBreak, finishEntry, startEntry, writeNote } from '../../../../rules/hours/taps.js';
 import { isClockItem } from './clockItems.js';
 
-// The phone cannot know all that the server will check, so it runs the same rules with what it has.
-const contextOf = (item) => ({
-  actor: { id: item.label.user_id, active: true },
-  placement: { job: item.body.job_id && { id: item.body.job_id }, gang_id: item.label.gang_id },
-  now: item.body.out_at ?? item.body.in_at,
-});
+const THIS_PHONE = { id: 'this phone', active: true };
+
+const RULES = { clock_out: finishEntry, break: chooseBreak, note: writeNote };
+
+/** A finished entry is the server's last word. A running one goes on from its present break and note. */
+const withTaps = (entry) => {
+  const said = (kind, field) => (entry[field] ? [{ kind, by: THIS_PHONE.id, at: '', [field]: entry[field] }] : []);
+  return {
+    checked: Boolean(entry.out_at),
+    taps: [...said('break', 'break_minutes'), ...said('note', 'note')],
+    ...entry,
+  };
+};
+
+const entryFrom = ({ body, label }) => {
+  const placement = { job: body.job_id && { id: body.job_id }, ...label };
+  // Its times are shown as they are, even if the server will refuse them.
+  const { entry } = startEntry({ ...body, out_at: null }, { actor: THIS_PHONE, placement, now: body.in_at });
+  const typed = body.out_at && {
+    ...pick(body, ['out_at', 'break_minutes']),
+    status: 'submitted',
+    missed: true,
+    checked: true,
+  };
+  return { ...entry, ...label, ...typed, flags: [] };
+};
 
 const applyItem = (entry, item) => {
   const refused = item.state === 'refused';
-  let after = entry;
-  if (item.kind === 'clock_in') {
-    refusalOf(
-      () => (after ??= { ...startEntry(item.body, contextOf(item)).entry, ...item.label, flags: [], version: 0 }),
-    );
-    return after && { ...after, pending: !refused, not_accepted: refused };
-  }
-  // A refused clock-out leaves an accepted entry open, as the office sees it.
+  if (item.kind === 'clock_in') return { ...(entry ?? entryFrom(item)), pending: !refused, not_accepted: refused };
+  // A refused tap leaves an accepted entry as the office sees it.
   if (!entry || (refused && !entry.not_accepted)) return entry;
-  refusalOf(() => (after = finishEntry({ ...entry, finish_taps: [] }, item.body, contextOf(item)).entry));
-  return { ...after, pending: !refused };
+  let step = null;
+  refusalOf(
+    () =>
+      (step = RULES[item.kind](withTaps(entry), item.body, {
+        actor: THIS_PHONE,
+        now: item.body.out_at ?? item.body.at,
+      })),
+  );
+  return { ...(step?.entry ?? entry), pending: !refused };
 };
 
-// The entry that made an old clock-in a duplicate may not be on this phone, so the server's word on that stands.
-const isKnownDuplicate = (entry) => entry.status === 'rejected' && !entry.out_at;
+// What made an entry a duplicate or a twin may not be on this phone, so the server's word on that stands.
+const isSetAside = (entry) => entry.status === 'rejected' && (!entry.out_at || entry.dismissed) && !entry.taps?.length;
+
+const SETTLED = ['status', 'out_at', 'break_minutes', 'minutes', 'work_date', 'note', 'dismissed', 'twin_of'];
 
 const settled = (entries) => {
-  const outcomes = byId(settle(entries.filter((entry) => !isKnownDuplicate(entry))));
+  const outcomes = byId(settle(entries.filter((entry) => !isSetAside(entry)).map(withTaps)).entries);
+  const waitingTwins = new Set(
+    entries.filter((entry) => entry.pending).map((entry) => outcomes.get(entry.id)?.twin_of),
+  );
   return entries.map((entry) => ({
     ...entry,
-    ...pick(outcomes.get(entry.id) ?? {}, ['status', 'minutes', 'work_date']),
+    ...pick(outcomes.get(entry.id) ?? {}, SETTLED),
+    ...(waitingTwins.has(entry.id) && { pending: true }),
   }));
 };
 
@@ -46,19 +74,22 @@ const settled = (entries) => {
 export const withLocalTaps = (entries, sentBefore, { items, receipts }) => {
   const known = byId(entries);
   const touched = new Set();
-  for (const { number, entry } of receipts) {
-    if (number <= sentBefore || known.get(entry.id)?.version >= entry.version) continue;
-    known.set(entry.id, { ...known.get(entry.id), ...entry });
-    touched.add(entry.user_id);
+  for (const { number, entry: receipt } of receipts) {
+    if (number <= sentBefore) continue;
+    for (const { others, ...entry } of [receipt, ...(receipt.others ?? [])]) {
+      if (known.get(entry.id)?.version >= entry.version) continue;
+      known.set(entry.id, { ...known.get(entry.id), ...entry });
+      touched.add(entry.user_id);
+    }
   }
   for (const item of items.filter(isClockItem)) {
-    const entry = applyItem(known.get(item.entry_id), item);
+    const tapped = known.get(item.entry_id);
+    const entry = applyItem((item.kind !== 'clock_in' && known.get(tapped?.twin_of)) || tapped, item);
     if (entry) known.set(entry.id, entry);
     touched.add(item.label.user_id);
   }
-  return [...groupBy(known.values(), (entry) => (entry.not_accepted ? entry.id : entry.user_id)).values()].flatMap(
-    (own) => (touched.has(own[0].user_id) ? settled(own) : own),
-  );
+  const groups = groupBy(known.values(), (entry) => (entry.not_accepted ? entry.id : entry.user_id));
+  return [...groups.values()].flatMap((own) => (touched.has(own[0].user_id) ? settled(own) : own));
 };
 
 const CLOCK_DIFFERENCE = 10 * MINUTE;

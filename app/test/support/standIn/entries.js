@@ -3,11 +3,11 @@ import { invalid, notFound } from '../../../../rules/basics/refusal.js';
 import { inChargeOf } from '../../../../rules/basics/roles.js';
 import { nowInstant } from '../../../../rules/basics/time.js';
 import { maySee } from '../../../../rules/hours/access.js';
-import { clockIn, clockOut } from '../../../../rules/hours/clocking.js';
+import { changesFrom } from '../../../../rules/hours/changes.js';
+import { clockIn, clockOut, setBreak, setNote } from '../../../../rules/hours/clocking.js';
 import { approve, edit, reject } from '../../../../rules/hours/decisions.js';
 import { flagsAt } from '../../../../rules/hours/flags.js';
 import * as schemas from '../../../../rules/hours/schemas.js';
-import { changesFrom } from '../../../../rules/hours/settle.js';
 import { priceFrom } from '../../../../rules/pay/lines.js';
 import { priceExpected } from '../../../../rules/pay/priceWeek.js';
 import { NO_RECORDS } from '../../../../rules/rota/rota.js';
@@ -28,7 +28,7 @@ export const entryRoutes = (data) => {
         left_on: null,
       })),
     );
-  const present = (entry) => ({ ...entry, flags: flagsAt(entry, Date.now()) });
+  const present = ({ taps, checked, ...entry }) => ({ ...entry, flags: flagsAt(entry, Date.now()) });
   const visibleTo = (me) => data.entries.filter((entry) => maySee(me, entry)).map(present);
 
   const change = ({ me, userId, entryId, jobId }, decide) => {
@@ -46,7 +46,7 @@ export const entryRoutes = (data) => {
     const steps = decide({
       actor: me,
       person,
-      company: byId(data.companies).get(me.company_id),
+      company: { ...NO_RECORDS, ...byId(data.companies).get(me.company_id) },
       job: byId(data.jobs).get(jobId),
       now: nowInstant(),
     });
@@ -71,8 +71,10 @@ export const entryRoutes = (data) => {
       );
     },
     'POST /clock-entries/:id/clock-out': onEntry(schemas.clockOutTap, clockOut),
+    'POST /clock-entries/:id/break': onEntry(schemas.breakTap, setBreak),
+    'POST /clock-entries/:id/note': onEntry(schemas.noteTap, setNote),
     'POST /clock-entries/:id/approve': onEntry(schemas.approval, approve),
-    'POST /clock-entries/:id/reject': onEntry(schemas.rejection, reject),
+    'POST /clock-entries/:id/reject': onEntry(schemas.reasoned, reject),
     'PATCH /clock-entries/:id': onEntry(schemas.entryEdit, edit),
     'GET /clock-entries': ({ me }) => sortBy(visibleTo(me), (entry) => entry.in_at).reverse(),
     'GET /clock-plan': ({ me }) => {

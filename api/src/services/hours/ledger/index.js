@@ -2,7 +2,7 @@
 import { refusalOf } from '../../../../../rules/basics/refusal.js';
 import { nowInstant } from '../../../../../rules/basics/time.js';
 import { TOPIC } from '../../../../../rules/basics/topics.js';
-import { changesFrom } from '../../../../../rules/hours/settle.js';
+import { changesFrom } from '../../../../../rules/hours/changes.js';
 import { inTransaction, transaction } from '../../../db/connection.js';
 import { breaksConstraint } from '../../../db/outage.js';
 import { sharePay } from '../../pay/lines.js';

@@ -5,36 +5,51 @@ import { prepared } from '../../../db/connection.js';
 import { CALENDAR_COLUMNS, calendarRecords, calendarsOf } from '../../rota/calendar.js';
 import { rotaColumnsFor } from '../../rota/records.js';
 
-// Enough of a person's entries to settle them: the unfinished, those that end after the earliest one in question starts,
-// and those already flagged as overlapping, which brings in both halves of every pair.
+// Enough of a person's entries to settle them: those that reach the earliest one in question or the open one, and those
+// already flagged as overlapping, which brings in both halves of every pair.
+//
+// Where someone else has tapped, or there is a gang's break, a tap can alter any entry of its day. So that day is settled
+// too (`since`), with the day before it as evidence (`earliest`).
+const A_DAY = `interval '30 hours'`;
+
 const ledgersOf = (wanted) => `
-  SELECT u.id, u.name, u.active, u.left_at, u.ledger_version,
+  SELECT u.id, u.name, u.active, u.left_at, u.ledger_version, horizon.since,
     (SELECT to_json(c) FROM (SELECT activities_enabled, ${CALENDAR_COLUMNS} FROM companies WHERE id = $1) c) AS company,
     (SELECT json_agg(r) FROM (SELECT "from", basis, rate_pence, overtime FROM rates WHERE user_id = u.id) r) AS terms,
     ${rotaColumnsFor({ user: 'u.id', since: 'horizon.since::date - 1', job: 'wanted.job_id' })},
     (SELECT to_json(j) FROM (SELECT id, site_lat, site_lng, closures FROM jobs WHERE company_id = $1 AND id = wanted.job_id) j) AS job,
     (SELECT json_agg(e) FROM (
-      SELECT * FROM clock_entries WHERE user_id = u.id AND out_at IS NULL
-      UNION ALL SELECT * FROM clock_entries WHERE user_id = u.id AND out_at >= horizon.since
-      UNION ALL SELECT * FROM clock_entries WHERE user_id = u.id AND 'overlap' = ANY (flags) AND (out_at < horizon.since) IS TRUE
+      SELECT * FROM clock_entries WHERE user_id = u.id AND out_at IS NULL AND in_at >= horizon.earliest
+      UNION ALL SELECT * FROM clock_entries WHERE user_id = u.id AND out_at >= horizon.earliest
+      UNION ALL SELECT * FROM clock_entries WHERE user_id = u.id AND 'overlap' = ANY (flags) AND (out_at < horizon.earliest) IS TRUE
     ) e) AS entries
   FROM (${wanted}) wanted
   LEFT JOIN LATERAL (SELECT * FROM users WHERE id = wanted.user_id LIMIT 1) u ON u.company_id = $1
   CROSS JOIN LATERAL (
-    SELECT least(wanted.since, (array_agg(in_at ORDER BY in_at))[1]) AS since FROM clock_entries WHERE user_id = u.id AND out_at IS NULL AND NOT dismissed
+    SELECT least(wanted.since, (SELECT in_at FROM clock_entries WHERE user_id = u.id AND status = 'open' LIMIT 1)) AS start OFFSET 0
+  ) own
+  CROSS JOIN LATERAL (
+    SELECT own.start - margin AS since, own.start - 2 * margin AS earliest FROM (
+      SELECT CASE WHEN wanted.whole_day OR wanted.tapper_id <> u.id OR EXISTS (
+        SELECT FROM clock_entries WHERE user_id = u.id AND shared AND coalesce(out_at, in_at) >= own.start - ${A_DAY}
+      ) THEN ${A_DAY} ELSE interval '0' END AS margin OFFSET 0
+    ) widened
   ) horizon ORDER BY wanted.position`;
 
 // Its plan is kept, and may be made while the tables are tiny. `LIMIT 1` holds each look-up to the primary key.
 const OF_EACH_TARGET = prepared(
   ledgersOf(`
-    SELECT position, coalesce("userId", e.user_id) AS user_id, least(since, e.in_at) AS since, "jobId" AS job_id
-    FROM ROWS FROM (json_to_recordset($2) AS ("userId" uuid, "entryId" uuid, since timestamptz, "jobId" uuid))
-      WITH ORDINALITY target ("userId", "entryId", since, "jobId", position)
+    SELECT position, coalesce("userId", e.user_id) AS user_id, least(since, e.in_at) AS since, "jobId" AS job_id,
+      "tapperId" AS tapper_id, "wholeDay" AS whole_day
+    FROM ROWS FROM (
+      json_to_recordset($2) AS ("userId" uuid, "entryId" uuid, since timestamptz, "jobId" uuid, "tapperId" uuid, "wholeDay" boolean)
+    ) WITH ORDINALITY target ("userId", "entryId", since, "jobId", "tapperId", "wholeDay", position)
     LEFT JOIN LATERAL (SELECT company_id, user_id, in_at FROM clock_entries WHERE id = "entryId" LIMIT 1) e ON e.company_id = $1`),
 );
 
 const HOLDING_ENTRIES = ledgersOf(`
-  SELECT user_id AS position, user_id, min(in_at) AS since, NULL::uuid AS job_id FROM clock_entries
+  SELECT user_id AS position, user_id, min(in_at) AS since, NULL::uuid AS job_id, NULL::uuid AS tapper_id, false AS whole_day
+  FROM clock_entries
   WHERE company_id = $1 AND id = ANY ($2) GROUP BY user_id`);
 
 const readEntry = (entry) =>
@@ -71,7 +86,7 @@ const readLedger = ({ job, company, ...found }) => {
   return { job, person, company: { activities_enabled: company.activities_enabled, calendars: calendarsOf(company) } };
 };
 
-/** A ledger for each target ({ userId or entryId, since?, jobId? }), or null where the company has no such person or entry. */
+/** A ledger for each target ({ userId or entryId, since?, jobId?, tapperId?, wholeDay? }), or null where the company has no such person or entry. */
 export const loadLedgerOfEach = async (store, targets) =>
   (await store.sql(OF_EACH_TARGET, [JSON.stringify(targets)])).map(readLedger);
 

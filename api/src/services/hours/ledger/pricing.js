@@ -29,7 +29,9 @@ export const repriceWeeks = async (store, weeks) =>
 /** Prices the weeks whose approved hours `changes` touch. Returns the changes, with those entries' prices before and after. */
 export const priceChanges = async (store, changes) => {
   const entries = changes.map((change) => change.after);
-  const weeks = await loadWeeks(store, distinctWeeks(changes.flatMap(approvedSidesOf).map(weekOfEntry)), entries);
+  const weeks = await loadWeeks(store, distinctWeeks(changes.flatMap(approvedSidesOf).map(weekOfEntry)), {
+    changedEntries: entries,
+  });
   const prices = await storeLines(store, weeks);
   await recordRepricing(store, weeks, prices, byId(entries));
   return changes.map((change) => {

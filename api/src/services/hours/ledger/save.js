@@ -1,14 +1,26 @@
 import { pick } from '../../../../../rules/basics/collections.js';
-import { AUDITED_FIELDS, auditedValues } from '../../../../../rules/hours/settle.js';
+import { AUDITED_FIELDS, auditedValues } from '../../../../../rules/hours/changes.js';
 import { prepared } from '../../../db/connection.js';
 import { insertAuditEvents } from '../../../models/audit.js';
 import { binder } from '../../../models/store.js';
 
 const CHANGING = [
   ...AUDITED_FIELDS,
-  ...['version', 'out_lat', 'out_lng', 'distance_m', 'finish_taps', 'checked', 'edited', 'start_edited', 'needs_look'],
+  ...['version', 'out_lat', 'out_lng', 'distance_m', 'taps', 'night_visit', 'query', 'answer'],
+  ...['checked', 'edited', 'start_edited', 'needs_look', 'shared'],
 ];
-const FIXED = ['id', 'user_id', 'in_lat', 'in_lng', 'in_accuracy_m', 'reason', 'clocked_by', 'received_at'];
+const FIXED = [
+  'id',
+  'user_id',
+  'in_lat',
+  'in_lng',
+  'in_accuracy_m',
+  'reason',
+  'place_words',
+  'missed',
+  'clocked_by',
+  'received_at',
+];
 const EVERY = [...FIXED, ...CHANGING];
 
 const entriesIn = (json) => `json_populate_recordset(NULL::clock_entries, ${json}) given`;

@@ -1,0 +1,61 @@
+import * as z from 'zod';
+import { ADMIN, OFFICE } from '../../../rules/basics/roles.js';
+import {
+  bankHolidayChange,
+  newExtra,
+  newExtras,
+  payChange,
+  payRules,
+  termsChange,
+} from '../../../rules/pay/schemas.js';
+import { route } from '../middleware/route.js';
+import { listBankHolidays, setBankHoliday } from '../services/company/bankHolidays.js';
+import { addExtra, addExtras, removeExtra } from '../services/payroll/extras.js';
+import { previewPayChange } from '../services/payroll/payChanges.js';
+import { cancelPayRules, listPayRules, setPayRules } from '../services/payroll/payRules.js';
+import { changeTerms } from '../services/people/people.js';
+
+const year = z.object({ year: z.coerce.number().int().min(2000).max(2099) });
+
+export default [
+  route('GET /pay-rules', { who: OFFICE, summary: 'The firm’s pay rules, oldest first' }, ({ store }) =>
+    listPayRules(store),
+  ),
+  route(
+    'PUT /pay-rules',
+    { who: ADMIN, body: payRules, summary: 'Set the pay rules from a Monday' },
+    ({ store, body }) => setPayRules(store, body),
+  ),
+  route('DELETE /pay-rules/:id', { who: ADMIN, summary: 'Cancel the pay rules from one Monday' }, ({ store, params }) =>
+    cancelPayRules(store, params.id),
+  ),
+  route(
+    'PUT /users/:id/terms',
+    { who: ADMIN, body: termsChange, summary: 'Replace a person’s dated terms' },
+    ({ store, params, body }) => changeTerms(store, params.id, body),
+  ),
+  route('GET /bank-holidays', { who: OFFICE, query: year, summary: 'A year’s bank holidays' }, ({ store, query }) =>
+    listBankHolidays(store, query.year),
+  ),
+  route(
+    'PUT /bank-holidays',
+    { who: ADMIN, body: bankHolidayChange, summary: 'Add a bank holiday, or remove one' },
+    ({ store, body }) => setBankHoliday(store, body),
+  ),
+  route(
+    'POST /pay-changes/preview',
+    { who: ADMIN, body: payChange, replay: 'never', summary: 'How many people and pounds a change would move' },
+    ({ store, body }) => previewPayChange(store, body),
+  ),
+  route('POST /extras', { who: OFFICE, body: newExtra, summary: 'Add an extra for a person' }, ({ store, body }) =>
+    addExtra(store, body),
+  ),
+  route(
+    'POST /extras/several',
+    { who: OFFICE, body: newExtras, summary: 'Add the same extra for several people' },
+    ({ store, body }) => addExtras(store, body),
+  ),
+  route('DELETE /extras/:id', { who: OFFICE, summary: 'Remove an extra' }, ({ store, params }) =>
+    removeExtra(store, params.id),
+  ),
+];

@@ -1,0 +1,45 @@
+import * as z from 'zod';
+import { date, optional } from '../../../rules/basics/fields.js';
+import { APPROVERS, OFFICE } from '../../../rules/basics/roles.js';
+import { today } from '../../../rules/basics/time.js';
+import { newAbsence, newLoan, planChanges } from '../../../rules/planning/schemas.js';
+import { route } from '../middleware/route.js';
+import { addAbsence, removeAbsence } from '../services/planning/absences.js';
+import { endLoan, lend } from '../services/planning/loans.js';
+import { changePlan } from '../services/planning/visits.js';
+import { loadPlannedWeek } from '../services/planning/week.js';
+
+export default [
+  route(
+    'GET /rota',
+    {
+      who: APPROVERS,
+      query: z.object({ week: optional(date) }),
+      summary: 'A week’s gangs, visits, loans and absences',
+    },
+    ({ store, query }) => loadPlannedWeek(store, query.week ?? today()),
+  ),
+  route(
+    'POST /rota/changes',
+    { who: OFFICE, body: planChanges, summary: 'Book, change and remove visits, all or none' },
+    ({ store, body }) => changePlan(store, body.changes),
+  ),
+  route('POST /loans', { who: APPROVERS, body: newLoan, summary: 'Lend a person to another gang' }, ({ store, body }) =>
+    lend(store, body),
+  ),
+  route(
+    'DELETE /loans/:id',
+    { who: APPROVERS, summary: 'End a loan from today, or remove one that is not running' },
+    ({ store, params }) => endLoan(store, params.id),
+  ),
+  route(
+    'POST /absences',
+    { who: APPROVERS, body: newAbsence, summary: 'Mark a person or a gang off' },
+    ({ store, body }) => addAbsence(store, body),
+  ),
+  route(
+    'DELETE /absences/:id',
+    { who: APPROVERS, query: z.object({ date: optional(date) }), summary: 'Undo an absence, or one day of it' },
+    ({ store, params, query }) => removeAbsence(store, params.id, query),
+  ),
+];

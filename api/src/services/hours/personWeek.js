@@ -1,0 +1,75 @@
+import { pick, sum, unique } from '../../../../rules/basics/collections.js';
+import { forbidden } from '../../../../rules/basics/refusal.js';
+import { isOffice } from '../../../../rules/basics/roles.js';
+import { nowInstant, weekOf, weekStart } from '../../../../rules/basics/time.js';
+import { totalMinutes, totalPay } from '../../../../rules/hours/shifts.js';
+import { totalPence } from '../../../../rules/pay/lines.js';
+import { readRota } from '../../../../rules/rota/rota.js';
+import { User } from '../../models/User.js';
+import { withPrices } from '../pay/prices.js';
+import { loadMyRota, loadRotaRecords } from '../rota/records.js';
+import { findEntries } from './entries.js';
+import { absencesIn, loadWeekSheets } from './weekSheets.js';
+
+const untakenPence = (line) => line.pence - line.taken_pence;
+
+/** What the next runs hold for a person, over every week. */
+const loadOutstanding = async (store, userId) => {
+  const [totals] = await store.sql(
+    `SELECT coalesce(sum(greatest(pence, 0)), 0) AS due_pence, coalesce(sum(least(pence, 0)), 0) AS back_pence FROM (
+       SELECT sum(pence - taken_pence) AS pence FROM pay_lines WHERE company_id = $1 AND user_id = $2 AND untaken GROUP BY date_trunc('week', date)
+     ) weeks`,
+    [userId],
+  );
+  return totals;
+};
+
+const payOf = async (store, userId, { lines, stored }) => {
+  const runIds = unique(stored.map((line) => line.last_run_id)).filter(Boolean);
+  return {
+    pay_pence: totalPence(lines),
+    pay: {
+      waiting_pence: totalPence(lines) - totalPence(stored),
+      due_pence: sum(stored, untakenPence),
+      in_runs_pence: sum(stored, (line) => line.taken_pence),
+    },
+    runs: await store.sql(
+      'SELECT number, created_at FROM pay_runs WHERE company_id = $1 AND id = ANY ($2) ORDER BY number',
+      [runIds],
+    ),
+    outstanding: await loadOutstanding(store, userId),
+  };
+};
+
+const loadPersonWeek = async (store, userId, monday, found) => {
+  const me = store.actor;
+  const { entries, sheetOf } = await loadWeekSheets(store, { monday, userIds: [userId], entries: found });
+  const sheet = sheetOf(userId);
+  const seesPay = isOffice(me) || userId === me.id;
+  const range = weekOf(monday);
+  const rota = readRota(
+    await (seesPay ? loadRotaRecords(store, { ...range, userIds: [userId] }) : loadMyRota(store, range)),
+    nowInstant(),
+  );
+  return {
+    entries,
+    ...pick(sheet, ['lines', 'hints']),
+    absences: absencesIn(rota, userId, monday),
+    ...(seesPay && (await payOf(store, userId, sheet))),
+  };
+};
+
+/** A week's entries and totals. For one person, also their lines of pay and where those have got to. */
+export const loadWeek = async (store, { week, user_id: userId }) => {
+  const me = store.actor;
+  if (userId && userId !== me.id) {
+    await store(User).get(userId);
+    if (me.role === 'worker') throw forbidden('You can see only your own hours.');
+  }
+  const found = await findEntries(store, { ...weekOf(week), user_id: userId });
+  const owner = userId ?? (me.role === 'worker' ? me.id : null);
+  const totals = { week_start: weekStart(week), user_id: owner, minutes: totalMinutes(found) };
+  if (owner) return { ...totals, ...(await loadPersonWeek(store, owner, weekStart(week), found)) };
+  const entries = await withPrices(store, found);
+  return { ...totals, pay_pence: totalPay(entries), entries };
+};

@@ -1,0 +1,76 @@
+// Weeks as timesheets show them: each entry's price and what came off it, and each person's lines, absences and hints.
+import { byId, pick } from '../../../../rules/basics/collections.js';
+import { isOffice } from '../../../../rules/basics/roles.js';
+import { addDays, daysFrom, startOfDay, toInstant } from '../../../../rules/basics/time.js';
+import { AVERAGED_WEEKS, hintsFor } from '../../../../rules/hours/hints.js';
+import { priceExpected } from '../../../../rules/pay/priceWeek.js';
+import { pricesByEntry } from '../pay/lines.js';
+import { loadWeeks, storedLinesOf } from '../pay/weeks.js';
+
+const WORKED = `status IN ('submitted', 'approved')`;
+
+const loadHistories = (store, userIds, monday) =>
+  store.sql(
+    `SELECT person AS id,
+       (SELECT sum(minutes) FROM clock_entries WHERE company_id = $1 AND user_id = person AND in_at >= $3 AND in_at < $5 AND ${WORKED}) AS minutes,
+       (SELECT to_json(e) FROM (
+         SELECT in_at, out_at, work_date FROM clock_entries
+         WHERE company_id = $1 AND user_id = person AND in_at >= $3 AND in_at < $4 AND ${WORKED} ORDER BY in_at DESC LIMIT 1
+       ) e) AS last_before
+     FROM unnest($2::uuid[]) person`,
+    [
+      userIds,
+      startOfDay(addDays(monday, -7 * (AVERAGED_WEEKS - 1))),
+      startOfDay(monday),
+      startOfDay(addDays(monday, 7)),
+    ],
+  );
+
+const hintsOf = (week, { minutes, last_before: last }) => {
+  const worked = week.entries.filter((entry) => entry.status === 'submitted' || entry.status === 'approved');
+  return hintsFor([...(last ? [{ ...last, in_at: toInstant(last.in_at) }] : []), ...worked], minutes ?? 0);
+};
+
+/** Each day's absences of one person, from a rota that the caller may see. */
+export const absencesIn = (rota, userId, monday) =>
+  daysFrom(monday, 7).flatMap((date) =>
+    rota
+      .absencesOf(userId, date)
+      .map((absence) => ({ date, ...pick(absence, ['id', 'kind', 'half', 'gang_id', 'from', 'to']) })),
+  );
+
+/**
+ * Prices one week for `userIds`. `entries` are theirs that the caller may see.
+ * Returns those entries with their prices, and `sheetOf(userId)`: { lines, stored, hints }.
+ */
+export const loadWeekSheets = async (store, { monday, userIds, entries }) => {
+  const wanted = userIds.map((userId) => ({ user_id: userId, week_start: monday }));
+  const weeks = await loadWeeks(store, wanted);
+  const stored = await storedLinesOf(store, wanted);
+  const histories = byId(await loadHistories(store, userIds, monday));
+  const expected = new Map(weeks.map((week) => [week.user_id, { week, ...priceExpected(week) }]));
+
+  const [storedPrice, expectedPrice] = [stored, [...expected.values()].flatMap(({ lines }) => lines)].map(
+    pricesByEntry,
+  );
+  const stints = new Map(
+    [...expected.values()].flatMap((priced) => priced.stints).map((stint) => [stint.entry.id, stint]),
+  );
+  const priced = entries.map((entry) => ({
+    ...entry,
+    ...(entry.status === 'approved' ? storedPrice : expectedPrice)(entry.id),
+    ...pick(stints.get(entry.id) ?? {}, ['early_minutes', 'standard_break_minutes']),
+  }));
+
+  const seen = byId(entries);
+  const sheetOf = (userId) => {
+    const { week, lines } = expected.get(userId);
+    const seesAll = isOffice(store.actor) || userId === store.actor.id;
+    return {
+      lines: lines.filter((line) => seesAll || seen.has(line.source_id)),
+      stored: stored.filter((line) => line.user_id === userId),
+      hints: hintsOf(week, histories.get(userId)),
+    };
+  };
+  return { entries: priced, sheetOf };
+};

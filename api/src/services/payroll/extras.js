@@ -1,0 +1,38 @@
+import { unique } from '../../../../rules/basics/collections.js';
+import { Extra } from '../../models/Extra.js';
+import { Job } from '../../models/Job.js';
+import { User } from '../../models/User.js';
+import { reviewWeeks } from '../hours/review.js';
+import { holdPay } from '../pay/lines.js';
+
+const extrasChanged = (store, userIds, date) => reviewWeeks(store, { userIds, from: date, to: date });
+
+const storeExtra = async (store, values) => {
+  await store(User).get(values.user_id);
+  if (values.job_id) await store(Job).get(values.job_id);
+  return store(Extra).create(values);
+};
+
+export const addExtra = async (store, values) => {
+  await holdPay(store);
+  const extra = await storeExtra(store, values);
+  await extrasChanged(store, [extra.user_id], extra.date);
+  return extra;
+};
+
+/** The same extra for each of several people. The first has the request's id. */
+export const addExtras = async (store, { user_ids: userIds, id, ...values }) => {
+  await holdPay(store);
+  const extras = [];
+  for (const userId of unique(userIds))
+    extras.push(await storeExtra(store, { ...values, user_id: userId, id: extras.length ? undefined : id }));
+  await extrasChanged(store, userIds, values.date);
+  return extras;
+};
+
+export const removeExtra = async (store, id) => {
+  await holdPay(store);
+  const extra = await store(Extra).get(id);
+  await store(Extra).remove(extra);
+  await extrasChanged(store, [extra.user_id], extra.date);
+};

@@ -1,0 +1,121 @@
+// Gathers one person's entries into shifts, whoever tapped them. A shift is { entry, twins, taps, finishes, disputed }.
+import { sortBy } from '../basics/collections.js';
+import { HOUR, MINUTE, minuteOf, toMs } from '../basics/time.js';
+import { FOR_NOW } from '../rota/spells.js';
+import { isFrozen } from './shifts.js';
+import { TOLERANCE } from './taps.js';
+
+const TWINS_START_WITHIN = 2 * HOUR;
+
+/** A clock-out this soon after someone else moved the person on may be about the same moment. A later one is about the next site. */
+const SAME_MOMENT = 30 * MINUTE;
+
+const samePlace = (a, b) => a.job_id === b.job_id && a.activity === b.activity;
+
+const gap = (earlier, later) => toMs(later) - toMs(earlier);
+
+const earliestFinish = (taps) =>
+  taps
+    .filter((tap) => tap.kind === 'finish')
+    .map((tap) => tap.at)
+    .sort()[0] ?? FOR_NOW;
+
+const couldBeTwins = (shift, other) =>
+  samePlace(shift, other) &&
+  shift.clocked_by !== other.clocked_by &&
+  !shift.missed &&
+  !other.missed &&
+  !other.checked &&
+  Math.abs(gap(shift.in_at, other.in_at)) <= TWINS_START_WITHIN;
+
+// A frozen shift keeps its twins, unless it was thrown out as a mistaken clock-in. Only an entry that has just arrived
+// can join it, so that an edit never swallows a neighbour.
+const belongsToFrozen = (entry, shift) => {
+  if (entry.twin_of === shift.id) return Boolean(shift.out_at);
+  const overlaps = entry.in_at < shift.out_at && shift.in_at < earliestFinish(entry.taps);
+  return entry.version === undefined && !shift.dismissed && couldBeTwins(shift, entry) && overlaps;
+};
+
+const joins = (entry, shift) =>
+  entry.in_at < earliestFinish(shift.taps) &&
+  couldBeTwins(shift.entry, entry) &&
+  shift.twins.every((twin) => twin.clocked_by !== entry.clocked_by);
+
+/**
+ * Sorts out the finishes that came over five minutes after the first. When the first was a move, a phone that had not
+ * heard of it was still showing this site: its clock-out is passed on to the entry that the move began.
+ */
+const weighFinishes = (shift, entries, passOn) => {
+  const members = [shift.entry, ...shift.twins];
+  const begunBy = (tap) =>
+    entries.find(
+      (entry) =>
+        entry.clocked_by === tap.by &&
+        minuteOf(entry.in_at) === minuteOf(tap.at) &&
+        !entry.missed &&
+        !members.includes(entry),
+    );
+
+  const finishes = sortBy(
+    shift.taps.filter((tap) => tap.kind === 'finish'),
+    (tap) => tap.at,
+    (tap) => tap.break_minutes ?? 0,
+    (tap) => tap.by,
+  );
+  const isLate = (tap) => gap(finishes[0].at, tap.at) > TOLERANCE;
+  const onward =
+    finishes.some(isLate) &&
+    finishes
+      .filter((tap) => !isLate(tap))
+      .map(begunBy)
+      .find(Boolean);
+  const isSameMove = (tap) =>
+    Boolean(begunBy(tap)) && samePlace(begunBy(tap), onward) && tap.at < earliestFinish(onward.taps);
+
+  shift.finishes = finishes.filter((tap) => {
+    if (!isLate(tap) || (onward && isSameMove(tap))) return true;
+    const passed = Boolean(onward) && tap.by !== onward.clocked_by && passOn(tap, onward);
+    shift.disputed ||= !passed || gap(finishes[0].at, tap.at) <= SAME_MOMENT;
+    return !passed;
+  });
+};
+
+export const joinTaps = (entries) => {
+  const inOrder = sortBy(
+    entries,
+    (entry) => entry.in_at,
+    (entry) => entry.id,
+  );
+  const frozen = inOrder.filter(isFrozen);
+  const frozenShiftOf = new Map(
+    inOrder
+      .filter((entry) => !isFrozen(entry))
+      .map((entry) => [entry, frozen.find((shift) => belongsToFrozen(entry, shift))]),
+  );
+  const waiting = new Set(inOrder.filter((entry) => !frozenShiftOf.get(entry)));
+  const passedOn = new Map();
+  const tapsOf = (entry) => [...entry.taps, ...(passedOn.get(entry) ?? [])];
+
+  const passOn = (tap, begun) => {
+    const receiver = frozenShiftOf.get(begun) ?? begun;
+    if (waiting.has(receiver)) passedOn.set(receiver, [...(passedOn.get(receiver) ?? []), tap]);
+    return waiting.has(receiver);
+  };
+
+  const shifts = [];
+  for (const entry of waiting) {
+    waiting.delete(entry);
+    const shift = { entry, twins: [], taps: tapsOf(entry), disputed: false };
+    const candidates = isFrozen(entry) ? frozenShiftOf.keys() : waiting;
+    for (const other of candidates) {
+      const isTwin = isFrozen(entry) ? frozenShiftOf.get(other) === entry : !isFrozen(other) && joins(other, shift);
+      if (!isTwin) continue;
+      waiting.delete(other);
+      shift.twins.push(other);
+      shift.taps.push(...tapsOf(other));
+    }
+    weighFinishes(shift, inOrder, passOn);
+    shifts.push(shift);
+  }
+  return shifts;
+};

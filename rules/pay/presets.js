@@ -1,0 +1,17 @@
+const hours = (count) => count * 60;
+const band = (afterHours, pct) => ({ after_minutes: hours(afterHours), pct });
+const basicFor = (count) => [band(count, 150), band(count + 4, 200)];
+
+/** Starting points for a firm's pay rules. The 39-hour week follows a common pattern in the trade, and claims no compliance. */
+export const PAY_PRESETS = {
+  flat: { name: 'Flat rate', days: {}, week: null },
+  week39: {
+    name: '39-hour week',
+    days: {
+      ...{ mon: basicFor(8), tue: basicFor(8), wed: basicFor(8), thu: basicFor(8), fri: basicFor(7) },
+      ...{ sat: basicFor(0), sun: [band(0, 200)], bank_holiday: [band(0, 200)] },
+    },
+    week: null,
+  },
+  over40: { name: 'Over 40 hours', days: {}, week: band(40, 150) },
+};
