@@ -11,6 +11,7 @@ import { holdPay } from '../pay/lines.js';
 import { announce, WHOLE_COMPANY } from '../plumbing/live.js';
 import { loadCalendarColumns } from '../rota/calendar.js';
 import { bindSession } from '../signIn/sessions.js';
+import { checkMayStartCompany } from '../signIn/signUp.js';
 import { startNewCalendar } from './calendar.js';
 
 const COLUMNS = `id, name, utr, employer_reference, working_days, start_time, nation, activities_enabled,
@@ -37,6 +38,7 @@ export const foundCompany = async ({ name, utr, owner_name: ownerName }, email) 
 };
 
 export const createCompany = async (session, values) => {
+  await checkMayStartCompany(session.email);
   const store = await foundCompany(values, session.email);
   if (!(await bindSession(session, store.actor)))
     throw invalid('You are already signed in to a company. Switch company to start another.');

@@ -7,16 +7,15 @@ import { TOPIC } from '../../../../rules/basics/topics.js';
 import { asPersonFields, sameTerms } from '../../../../rules/pay/terms.js';
 import { payrollKey } from '../../../../rules/people/payrollNumbers.js';
 import { withSpell } from '../../../../rules/rota/spells.js';
-import { afterCommit } from '../../db/connection.js';
 import { matching } from '../../models/store.js';
 import { User } from '../../models/User.js';
 import { reviewWeeks } from '../hours/review.js';
 import { holdPay } from '../pay/lines.js';
 import { termsByPerson } from '../pay/weeks.js';
-import { reportFault } from '../plumbing/faults.js';
 import { announce } from '../plumbing/live.js';
-import { mailInvite } from '../plumbing/mail.js';
 import { peopleLedBy, presentMembers, withSupervisors } from '../rota/reach.js';
+import { invite } from '../signIn/invites.js';
+import { holdBackOwnEmail } from '../signIn/ownEmail.js';
 import { endSessionsOf } from '../signIn/sessions.js';
 import { followSupervisor } from './gangs.js';
 import { changeTermsByFields, presentTerms, storeFirstTerms, storeTerms } from './terms.js';
@@ -45,13 +44,6 @@ export const listPeople = async (store, query) => {
   return page.withRows(await withTermsAndGangs(store, page.rows));
 };
 
-// Signing in does not depend on the invite, so a dead mail server does not undo the change.
-const invite = async (store, person) => {
-  if (!person.email) return;
-  const [company] = await store.sql('SELECT name FROM companies WHERE id = $1');
-  afterCommit(() => mailInvite(person, company.name).catch((error) => reportFault(error, 'Sending an invite')));
-};
-
 // Not a constraint, since numbers that already clashed have to stay until someone mends them.
 const checkPayrollNumber = async (store, number, id) => {
   const people = await store(User).all(
@@ -76,9 +68,10 @@ const checkAnAdminRemains = async (store) => {
     throw invalid('The company needs an admin who can sign in. Make someone else an admin first.');
 };
 
-export const changePerson = async (store, id, change) => {
+export const changePerson = async (store, id, given) => {
   await holdPay(store);
   const before = await getPerson(store, id);
+  const change = isAdmin(store.actor) ? await holdBackOwnEmail(store, before, given) : given;
   const changes = (field) => change[field] !== undefined && change[field] !== before[field];
   if (!isAdmin(store.actor) && (ADMIN_ONLY.some(changes) || change.rate_from))
     throw forbidden('Only an admin can change roles, rates, emails or who has left.');

@@ -11,6 +11,7 @@ import { LiveStrip } from '../WhereNow/LiveStrip';
 import { ActiveJobs } from './ActiveJobs';
 import { PendingTimesheets } from './PendingTimesheets';
 import { Rejections } from './Rejections';
+import { ServerWarnings } from './ServerWarnings';
 import { SetUp } from './SetUp';
 import { UpdatePrompt } from './UpdatePrompt';
 
@@ -24,6 +25,7 @@ export const Home = ({ navigation }) => {
   return (
     <Screen title={`Hello, ${firstName(me.name)}`} note={dayName(clock.plan.date)}>
       <UpdatePrompt />
+      {isOffice(me) && <ServerWarnings />}
       {isOffice(me) && <SetUp />}
       <Rejections entries={clock.entries.filter((entry) => entry !== clock.open)} />
       {clocks && <ClockPanel clock={clock} />}

@@ -1,13 +1,14 @@
 import { Bell, Building2, KeyRound, UserPlus } from 'lucide-react-native';
-import { ADMIN, EVERYONE, OFFICE } from '../../../../rules/basics/roles.js';
+import { ADMIN, EVERYONE, isAdmin, OFFICE } from '../../../../rules/basics/roles.js';
 import { Detail } from '../../components/Detail';
 import { Column } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { useMe } from '../../queries/core';
 import { dotted, inWords } from '../../utils/format';
-import { SignOutButton } from '../SignIn/SignOutButton';
 import { CompanySwitcher } from '../SignIn/CompanySwitcher';
+import { SignOutButton } from '../SignIn/SignOutButton';
+import { LastBackup } from './LastBackup';
 
 const ROWS = [
   {
@@ -44,6 +45,7 @@ export const Settings = ({ navigation }) => {
           <ListRow key={screen} {...row} onPress={() => navigation.navigate(screen)} />
         ))}
       </Column>
+      {isAdmin(me) && <LastBackup />}
       <CompanySwitcher />
       <SignOutButton />
     </Screen>

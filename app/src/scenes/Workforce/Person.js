@@ -6,17 +6,13 @@ import { Screen } from '../../components/Screen';
 import { usePerson } from '../../queries/workforce';
 import { fullDate, inWords } from '../../utils/format';
 import { CIS_OPTIONS } from './cisOptions';
+import { PersonEmail } from './PersonEmail';
 
 const rateHistory = (rates) =>
   [...rates]
     .reverse()
     .map((rate) => `${pounds(rate.rate_pence)} an hour from ${rate.from ? fullDate(rate.from) : 'the start'}`)
     .join('\n');
-
-const signInState = (person) => {
-  if (!person.email) return 'None. Their supervisor clocks for them.';
-  return person.signed_in_at ? person.email : `${person.email} (invited, not signed in yet)`;
-};
 
 export const Person = ({ navigation, route }) => {
   const { id } = route.params;
@@ -30,7 +26,7 @@ export const Person = ({ navigation, route }) => {
         {(person) => (
           <>
             <Detail label="Role" value={inWords(person.role) + (person.active ? '' : ' (has left)')} />
-            <Detail label="Email" value={signInState(person)} />
+            <PersonEmail person={person} />
             <Detail label="Phone" value={person.phone} />
             <Detail
               label="Rate"
