@@ -5,9 +5,14 @@ import { pathOf } from './files';
 
 const unlessCancelled = (error) => (error.code === errorCodes.OPERATION_CANCELED ? [] : Promise.reject(error));
 
-/** Lets the person choose a PDF or a picture. Resolves with { uri, name, size }, or null if they back out. */
-export const pickDocument = async () => {
-  const [picked] = await pick({ type: [types.pdf, types.images] }).catch(unlessCancelled);
+const KINDS = {
+  document: [types.pdf, types.images],
+  spreadsheet: [types.csv, types.xlsx, types.xls, types.plainText].flat(),
+};
+
+/** Lets the person choose a PDF or a picture, or a spreadsheet. Resolves with { uri, name, size }, or null if they back out. */
+export const pickDocument = async (kind = 'document') => {
+  const [picked] = await pick({ type: KINDS[kind] }).catch(unlessCancelled);
   if (!picked) return null;
   // The picker's own address is lent only briefly, and on Android is not a file.
   const [copy] = await keepLocalCopy({

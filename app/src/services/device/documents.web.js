@@ -1,8 +1,10 @@
-export const pickDocument = () =>
+const KINDS = { document: 'application/pdf,image/*', spreadsheet: '.csv,.tsv,.txt,.xlsx' };
+
+export const pickDocument = (kind = 'document') =>
   new Promise((resolve) => {
     const input = Object.assign(document.createElement('input'), {
       type: 'file',
-      accept: 'application/pdf,image/*',
+      accept: KINDS[kind],
       hidden: true,
     });
     const finish = () => {
