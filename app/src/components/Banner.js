@@ -5,12 +5,21 @@ import { sizes, tones } from '../utils/theme';
 import { Grow } from './Layout';
 import { Tap } from './Tap';
 import { Body, Small } from './Type';
+import { useAnnouncement } from './useAnnouncement';
 
 /** Something that needs attention. With `onPress` it is a button, and `action` names what that does. */
 export const Banner = ({ title, message, tone = 'warn', action, onPress, children, ...props }) => {
   const ink = { color: tones[tone].text };
+  const isSpoken = props.role === 'alert' || 'aria-live' in props;
+  useAnnouncement(isSpoken && [title, message].filter(Boolean).join('. '));
   return (
-    <Frame as={onPress ? Tap : View} onPress={onPress} $fill={tones[tone].fill} {...props}>
+    <Frame
+      as={onPress ? Tap : View}
+      aria-live={isSpoken ? 'polite' : undefined}
+      onPress={onPress}
+      $fill={tones[tone].fill}
+      {...props}
+    >
       <Grow>
         {Boolean(title) && <Body bold>{title}</Body>}
         {Boolean(message) && <Small style={ink}>{message}</Small>}

@@ -1,26 +1,23 @@
-import { BottomSheet } from './BottomSheet';
-import { Button } from './Button';
+import { SheetModal, SHEETS_ASK } from './BottomSheet';
 import { usePrompts } from './prompts';
+import { Question } from './Question';
+import { QUESTION, useIsAnySheetOpen, useSheetTurn } from './sheetStack';
 import { Toast } from './Toast';
-import { Body } from './Type';
+
+const QuestionSheet = ({ question }) => (
+  <SheetModal turn={useSheetTurn(QUESTION)} title={question.title} onClose={() => question.answer(false)}>
+    <Question question={question} />
+  </SheetModal>
+);
 
 /** Draws what `ask` and `toast` were last given. */
 export const Dialogs = () => {
   const question = usePrompts((prompts) => prompts.question);
+  const isLeftToSheet = useIsAnySheetOpen() && SHEETS_ASK;
   return (
     <>
       <Toast />
-      {question && (
-        <BottomSheet title={question.title} onClose={() => question.answer(false)}>
-          {Boolean(question.message) && <Body>{question.message}</Body>}
-          <Button
-            label={question.yes}
-            look={question.danger ? 'danger' : 'primary'}
-            onPress={() => question.answer(true)}
-          />
-          <Button label={question.no} look="secondary" onPress={() => question.answer(false)} />
-        </BottomSheet>
-      )}
+      {question && !isLeftToSheet && <QuestionSheet question={question} />}
     </>
   );
 };

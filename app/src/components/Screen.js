@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext } from 'react';
+import { useContext, useState } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
@@ -8,6 +8,7 @@ import { useWide } from '../utils/useWide';
 import { AddButton } from './AddButton';
 import { PillTabs } from './PillTabs';
 import { ScreenHeader } from './ScreenHeader';
+import { ScrollHold } from './scrollHold';
 
 /**
  * The green header and the white sheet.
@@ -21,6 +22,9 @@ export const Screen = ({ title, action, note, tabs, add, pinned, list, wide, chi
   const clearOfHomeBar = !useWide() && hasTabBar;
   // An iPhone's scroll view makes its own room for the keyboard, and only then brings the field into view.
   const padsForKeyboard = Boolean(list) || Platform.OS !== 'ios';
+  // Android and browsers stop scrolling by themselves once a view has taken a drag.
+  const [isHeld, setHeld] = useState(false);
+  const scrolls = !isHeld || Platform.OS !== 'ios';
   const width = wide ? styles.full : styles.column;
   return (
     <KeyboardAvoidingView
@@ -39,11 +43,12 @@ export const Screen = ({ title, action, note, tabs, add, pinned, list, wide, chi
         ) : (
           <ScrollView
             tabIndex={0}
+            scrollEnabled={scrolls}
             automaticallyAdjustKeyboardInsets
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[width, styles.content, add && styles.clearOfButton]}
           >
-            {children}
+            <ScrollHold.Provider value={setHeld}>{children}</ScrollHold.Provider>
           </ScrollView>
         )}
         {Boolean(add) && <AddButton {...add} />}

@@ -1,39 +1,41 @@
-import { useEffect, useId } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
-import { create } from 'zustand';
+import { keyboardHeight, watchKeyboard } from '../services/device/keyboard';
 import { colours, sizes } from '../utils/theme';
 import { usePrompts } from './prompts';
+import { useIsOnTop } from './sheetStack';
 import { Body } from './Type';
+import { useAnnouncement } from './useAnnouncement';
 
 const TOAST_MS = { good: 3000, danger: 7000 };
 
-const usePlaces = create(() => ({ ids: [] }));
+const ABOVE_TAB_BAR = 76;
 
-/** Draws what `toast` was last given. A sheet covers the whole app, so it has one of these too, and only the newest draws. */
-export const Toast = () => {
-  const id = useId();
+const Message = ({ message, tone }) => {
   const insets = useSafeAreaInsets();
-  const isNewest = usePlaces(({ ids }) => ids[ids.length - 1] === id);
-  const toast = usePrompts((prompts) => isNewest && prompts.toast);
-  useEffect(() => {
-    usePlaces.setState(({ ids }) => ({ ids: [...ids, id] }));
-    return () => usePlaces.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
-  }, [id]);
+  const keyboard = useSyncExternalStore(watchKeyboard, keyboardHeight);
+  const bottom = Math.max(insets.bottom + ABOVE_TAB_BAR, keyboard + sizes.gutter);
+  useAnnouncement(message);
+  return (
+    <Bubble role="alert" aria-live="polite" $danger={tone === 'danger'} style={{ bottom }}>
+      <Body bold tone="onBrand">
+        {message}
+      </Body>
+    </Bubble>
+  );
+};
+
+/** Draws what `toast` was last given. A sheet covers the whole app, so it has one of these too, and only the top one draws. */
+export const Toast = ({ sheetId }) => {
+  const isOnTop = useIsOnTop(sheetId);
+  const toast = usePrompts((prompts) => isOnTop && prompts.toast);
   useEffect(() => {
     const timer = toast && setTimeout(() => usePrompts.setState({ toast: null }), TOAST_MS[toast.tone]);
     return () => clearTimeout(timer);
   }, [toast]);
 
-  return (
-    toast && (
-      <Bubble role="alert" aria-live="polite" $danger={toast.tone === 'danger'} style={{ bottom: insets.bottom + 76 }}>
-        <Body bold tone="onBrand">
-          {toast.message}
-        </Body>
-      </Bubble>
-    )
-  );
+  return toast && <Message {...toast} />;
 };
 
 const Bubble = styled.View`

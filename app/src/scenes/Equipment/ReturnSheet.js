@@ -1,5 +1,5 @@
-import { issueReturn } from '../../../../rules/equipment/schemas.js';
 import { today } from '../../../../rules/basics/time.js';
+import { issueReturn } from '../../../../rules/equipment/schemas.js';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/form/Field';
@@ -19,10 +19,8 @@ const REMOVE = {
 
 export const ReturnSheet = ({ issue, onClose }) => {
   const { takeBack, removeIssue } = useEquipmentActions();
-  // The sheet closes first, as an iPhone shows only one at a time.
   const confirmRemove = async () => {
-    onClose();
-    if (await ask(REMOVE)) await removeIssue(issue.id);
+    if (await ask(REMOVE)) await removeIssue(issue.id).then(onClose);
   };
   return (
     <BottomSheet title={whatWasIssued(issue)} onClose={onClose}>

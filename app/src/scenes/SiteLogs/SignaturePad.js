@@ -1,5 +1,5 @@
-import { useRef, useState } from 'react';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import styled from 'styled-components/native';
 import { BottomSheet } from '../../components/BottomSheet';
@@ -21,28 +21,29 @@ const no = () => false;
 /** In a sheet of its own, so that drawing cannot scroll the form or swipe back from it. `onDone` gets the SVG's text. */
 export const SignaturePad = ({ onDone, onClose }) => {
   const [path, setPath] = useState('');
-  const scale = useRef(1);
+  const [space, setSpace] = useState({ width: WIDTH, height: HEIGHT });
   // On a phone held sideways, the pad shrinks to leave room for the buttons.
-  const maxWidth = (useWindowDimensions().height - 210) * (WIDTH / HEIGHT);
+  const zoom = Math.min(space.width / WIDTH, space.height / HEIGHT);
   const pointOf = ({ nativeEvent }) =>
-    `${Math.round(nativeEvent.locationX * scale.current)} ${Math.round(nativeEvent.locationY * scale.current)}`;
+    `${Math.round(nativeEvent.locationX / zoom)} ${Math.round(nativeEvent.locationY / zoom)}`;
   const draw = (step) => setPath((before) => before + step);
 
   return (
     <BottomSheet list title="Signature" onClose={onClose}>
       <Room>
-        <Paper
-          role="img"
-          aria-label="Signature pad"
-          style={[styles.pad, { maxWidth }]}
-          onLayout={({ nativeEvent }) => (scale.current = WIDTH / nativeEvent.layout.width)}
-          onStartShouldSetResponder={yes}
-          onResponderTerminationRequest={no}
-          onResponderGrant={(touch) => draw(`M${pointOf(touch)}l0 1`)}
-          onResponderMove={(touch) => draw(`L${pointOf(touch)}`)}
-        >
-          <View style={styles.ink}>{Boolean(path) && <SvgXml xml={svgOf(path)} width="100%" height="100%" />}</View>
-        </Paper>
+        <Space onLayout={({ nativeEvent }) => setSpace(nativeEvent.layout)}>
+          <Paper
+            role="img"
+            aria-label="Signature pad"
+            style={[styles.pad, { width: WIDTH * zoom }]}
+            onStartShouldSetResponder={yes}
+            onResponderTerminationRequest={no}
+            onResponderGrant={(touch) => draw(`M${pointOf(touch)}l0 1`)}
+            onResponderMove={(touch) => draw(`L${pointOf(touch)}`)}
+          >
+            <View style={styles.ink}>{Boolean(path) && <SvgXml xml={svgOf(path)} width="100%" height="100%" />}</View>
+          </Paper>
+        </Space>
         <Small centred>Sign in the box with a finger.</Small>
         <Across $wrap>
           <Button grow look="secondary" label="Clear" disabled={!path} onPress={() => setPath('')} />
@@ -54,7 +55,14 @@ export const SignaturePad = ({ onDone, onClose }) => {
 };
 
 const Room = styled(Column)`
-  padding: 0px ${sizes.gutter}px;
+  flex: 1;
+  padding: 0px ${sizes.gutter}px ${sizes.gutter}px;
+`;
+
+const Space = styled.View`
+  flex: 1;
+  justify-content: center;
+  overflow: hidden;
 `;
 
 const styles = StyleSheet.create({

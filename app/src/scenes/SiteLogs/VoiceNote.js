@@ -5,7 +5,7 @@ import { create } from 'zustand';
 import { Button } from '../../components/Button';
 import { toast } from '../../components/prompts';
 import { uriOfAttachment } from '../../queries/siteLogs';
-import { play } from '../../services/device/sound';
+import { play, readyToPlay } from '../../services/device/sound';
 import { dotted } from '../../utils/format';
 import { minutesAndSeconds } from './minutesAndSeconds';
 
@@ -34,7 +34,10 @@ export const VoiceNote = ({ note, ...props }) => {
     }, [player, uri]),
   );
 
-  const start = async () => usePlaying.setState({ player, uri: await uriOfAttachment(note) });
+  const start = async () => {
+    readyToPlay();
+    usePlaying.setState({ player, uri: await uriOfAttachment(note) });
+  };
   const label = dotted(`${uri ? 'Stop' : 'Play'} voice note`, note.duration_s && minutesAndSeconds(note.duration_s));
   return <Button look="secondary" Icon={uri ? Square : Play} label={label} onPress={uri ? stop : start} {...props} />;
 };

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { LIMITS } from '../../../../rules/basics/limits.js';
 import { toast } from '../../components/prompts';
+import { keepScreenOn } from '../../services/device/awake';
 import { record } from '../../services/device/sound';
 
 // The last second is left for the recorder to stop in.
@@ -34,6 +35,9 @@ export const useRecorder = (onRecorded) => {
     setSeconds(0);
     if (take.closed) finish();
   };
+
+  const isRecording = seconds !== null;
+  useEffect(() => (isRecording ? keepScreenOn() : undefined), [isRecording]);
 
   const latestFinish = useRef();
   latestFinish.current = finish;

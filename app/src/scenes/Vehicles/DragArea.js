@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { useScrollHold } from '../../components/scrollHold';
 
 const SLOP = 8;
 
@@ -9,6 +10,7 @@ const SLOP = 8;
  */
 export const DragArea = ({ onTap, onDrag, onDrop, onCancel }) => {
   const press = useRef(null);
+  const holdScroll = useScrollHold();
 
   const begin = ({ nativeEvent: { locationX, locationY, pageX, pageY, type } }) => {
     press.current = {
@@ -36,6 +38,14 @@ export const DragArea = ({ onTap, onDrag, onDrop, onCancel }) => {
     press.current.intent = press.current.isMouse || Math.abs(dx) > Math.abs(dy) ? 'drag' : 'scroll';
     return press.current.intent === 'drag';
   };
+  const takeDrag = () => {
+    holdScroll(true);
+    return true;
+  };
+  const endDrag = (listener) => (event) => {
+    holdScroll(false);
+    listener(event);
+  };
   const finishTap = (event) => {
     if (press.current.intent !== 'tap') return;
     // A browser would follow the touch with a click, on whatever screen the tap opens.
@@ -48,11 +58,11 @@ export const DragArea = ({ onTap, onDrag, onDrop, onCancel }) => {
     <View
       style={styles.cover}
       onMoveShouldSetResponder={startsDragging}
-      onResponderGrant={() => true}
+      onResponderGrant={takeDrag}
       onResponderMove={report(onDrag)}
-      onResponderRelease={report(onDrop)}
+      onResponderRelease={endDrag(report(onDrop))}
       onResponderTerminationRequest={() => false}
-      onResponderTerminate={onCancel}
+      onResponderTerminate={endDrag(onCancel)}
     >
       <View
         style={styles.cover}

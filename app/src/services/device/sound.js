@@ -4,6 +4,9 @@ import { keepFile } from './files';
 
 const SPEECH = { AudioChannels: 1, AudioSamplingRate: 44_100, AudioEncodingBitRate: VOICE_BITS_PER_SECOND };
 
+/** Call during the tap. Only a browser needs it. */
+export const readyToPlay = () => {};
+
 /** Returns the way to stop it. */
 export const play = (uri, { onEnd, onFailure }) => {
   const player = createSound();
