@@ -32,6 +32,8 @@ export default defineConfig({
   },
   server: { proxy: { '^/(?!app/)': process.env.PUTLOG_SERVER ?? 'http://127.0.0.1:3000' } },
   build: {
+    // index.html names these to anyone with an older browser.
+    target: ['safari16.4', 'chrome109', 'firefox120'],
     chunkSizeWarningLimit: 2000,
     rolldownOptions: {
       moduleTypes: JSX_IN_JS,
@@ -56,7 +58,12 @@ export default defineConfig({
         lang: 'en-GB',
         theme_color: '#226854',
         background_color: '#226854',
-        icons: [{ src: 'icon.svg', sizes: 'any', type: 'image/svg+xml' }],
+        icons: [
+          { src: 'icon.svg', sizes: 'any', type: 'image/svg+xml' },
+          { src: 'icon-192.png', sizes: '192x192', type: 'image/png' },
+          { src: 'icon-512.png', sizes: '512x512', type: 'image/png' },
+          { src: 'icon-maskable.png', sizes: '512x512', type: 'image/png', purpose: 'maskable' },
+        ],
       },
     }),
     compression({ include: /\.(js|css)$/ }),

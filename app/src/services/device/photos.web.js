@@ -1,5 +1,5 @@
-import { PHOTO_PIXELS } from '../../../../rules/siteLogs/attachments.js';
 import { LIMITS } from '../../../../rules/basics/limits.js';
+import { PHOTO_PIXELS } from '../../../../rules/siteLogs/attachments.js';
 import { keepFile } from './files';
 
 const pick = (attributes) =>
@@ -13,11 +13,7 @@ const pick = (attributes) =>
     document.body.appendChild(input).click();
   });
 
-export const takePhoto = async () => {
-  // A browser opens the camera only straight after a tap, and its own question may have outlasted that.
-  if (!navigator.userActivation.isActive) throw new Error('The camera is ready. Tap “Take photo” again.');
-  return pick({ capture: 'environment' });
-};
+export const takePhoto = () => pick({ capture: 'environment' });
 
 export const choosePhotos = () => pick({ multiple: '' });
 

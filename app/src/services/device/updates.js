@@ -1,0 +1,2 @@
+// The phone app is updated through its store.
+export const takeUpdatesWhen = () => undefined;
