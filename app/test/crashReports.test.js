@@ -23,7 +23,8 @@ test('a failed sync is reported by its kind alone, and what the phone adds to an
   expect(sentry.captureException.mock.calls).toEqual([[FAULT, { tags }]]);
 
   expect(sentry.init).toHaveBeenCalledTimes(1);
-  const [[{ beforeSend }]] = sentry.init.mock.calls;
+  const [[{ beforeSend, enableNative }]] = sentry.init.mock.calls;
+  expect(enableNative).toBe(false);
   const frame = { filename: 'app:///index.bundle', lineno: 1, colno: 9 };
   const sent = beforeSend({
     tags,

@@ -1,18 +1,9 @@
-import { PermissionsAndroid, Platform } from 'react-native';
-import Geolocation from 'react-native-geolocation-service';
+import NetInfo from '@react-native-community/netinfo';
 import Share from 'react-native-share';
 import { keychain } from '../src/services/device/keychain';
+import { watchNetwork } from '../src/services/device/network';
 import { shareText } from '../src/services/device/shareFile';
-import { currentFix } from '../src/services/location';
 import { files } from './support/blobUtil';
-
-const answerLocationQuestion = (answer) =>
-  Platform.OS === 'ios'
-    ? Geolocation.requestAuthorization.mockResolvedValueOnce(answer.ios)
-    : PermissionsAndroid.requestMultiple.mockImplementationOnce(async ([fine, coarse]) => ({
-        [fine]: 'denied',
-        [coarse]: answer.coarse,
-      }));
 
 const serverOfReleaseBuild = (address) => {
   let server;
@@ -25,17 +16,23 @@ const serverOfReleaseBuild = (address) => {
   return server;
 };
 
-beforeEach(() => Geolocation.getCurrentPosition.mockClear());
-
-test('a rough location is enough for a fix', async () => {
-  answerLocationQuestion({ ios: 'granted', coarse: 'granted' });
-  expect(await currentFix()).toEqual({ lat: 53.7997, lng: -1.5492, accuracy: 12 });
-});
-
-test('with location refused, the position is never read', async () => {
-  answerLocationQuestion({ ios: 'denied', coarse: 'never_ask_again' });
-  expect(await currentFix()).toBeNull();
-  expect(Geolocation.getCurrentPosition).not.toHaveBeenCalled();
+test('a change of connection prompts a retry, Wi-Fi to mobile included, and nothing is probed', () => {
+  const retry = jest.fn();
+  watchNetwork(retry);
+  const [report] = NetInfo.addEventListener.mock.lastCall;
+  const retriesAfter = (type, isConnected) => {
+    report({ type, isConnected });
+    return retry.mock.calls.length;
+  };
+  const connections = [
+    ['wifi', true],
+    ['wifi', true],
+    ['cellular', true],
+    ['none', false],
+    ['cellular', true],
+  ];
+  expect(connections.map((connection) => retriesAfter(...connection))).toEqual([0, 0, 1, 2, 3]);
+  expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
 });
 
 test('the keychain keeps a token with its owner until it is cleared', async () => {

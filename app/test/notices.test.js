@@ -7,7 +7,10 @@ import { Stack } from '../src/navigation/stack';
 import { useNotices } from '../src/scenes/Notices/useNotices';
 import { ExpiringDocuments } from '../src/scenes/Vehicles/ExpiringDocuments';
 import { createLocalChannel } from '../src/services/push/localChannel';
+import { noticesThrough } from '../src/services/push/notices';
+import { createPhoneChannel } from '../src/services/push/phoneChannel';
 import { beginSession } from '../src/services/session';
+import { centre } from './support/notificationCentre';
 
 const MOT = {
   id: 'notice',
@@ -18,7 +21,7 @@ const MOT = {
   delivered_to: null,
 };
 
-const Listener = ({ channel }) => useNotices(channel) ?? null;
+const Listener = ({ deliver }) => useNotices(deliver);
 
 const openApp = async (changes) => {
   const channel = { ...createLocalChannel(jest.fn()), ...changes };
@@ -31,7 +34,7 @@ const openApp = async (changes) => {
   const client = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
   render(
     <QueryClientProvider client={client}>
-      <Listener channel={channel} />
+      <Listener deliver={noticesThrough(channel)} />
       <NavigationContainer>
         <Stack.Navigator>
           <Stack.Screen name="Home" component={ExpiringDocuments} />
@@ -74,4 +77,21 @@ test('if registration fails, the warning still shows and the notice stays on the
   await waitFor(() => expect(channel.register).toHaveBeenCalled());
   expect(await screen.findByText('MOT expires in 20 days')).toBeOnTheScreen();
   expect(receipts).toEqual([]);
+});
+
+test('a notice is one of the phone’s own notifications, and is not confirmed if that fails', async () => {
+  centre.failure = new Error('The notification service died');
+  const { receipts, refetch } = await openApp({ showLocal: createPhoneChannel(jest.fn()).showLocal });
+  await waitFor(() => expect(centre.failure).toBeNull());
+  expect(receipts).toEqual([]);
+  await refetch();
+  await waitFor(() => expect(receipts).toHaveLength(1));
+  expect(centre.showing()).toMatchObject([{ title: 'A vehicle document needs renewing' }]);
+});
+
+test('where notifications are refused, a notice shows in the app', async () => {
+  centre.permission = 'refused';
+  const showInApp = jest.fn();
+  await createPhoneChannel(showInApp).showLocal('Title', 'Body');
+  expect(showInApp).toHaveBeenCalledWith('Title', 'Body');
 });

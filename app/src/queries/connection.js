@@ -47,7 +47,7 @@ export const useConnection = (userId) => {
       live.stop,
       () => clearInterval(timer),
       () => foreground.remove(),
-      watchNetwork(useSession.getState().server, wake),
+      watchNetwork(wake),
       useOnline.subscribe((online) => online && outbox.retry()),
     ];
     return () => stops.forEach((stop) => stop());

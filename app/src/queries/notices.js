@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { isOffice } from '../../../rules/basics/roles.js';
 import { TOPIC } from '../../../rules/basics/topics.js';
-import { request } from '../services/api';
 import { readOptions, useMe, useRead, useWrite } from './core';
 
 /** Follows the person's notices whichever screen is in front. */
@@ -12,9 +11,6 @@ export const useMyNotices = () => {
     enabled: isOffice(me) && me.active,
   });
 };
-
-export const confirmDelivery = (notices, device) =>
-  request('/notices/delivered', { method: 'POST', body: { ids: notices.map((notice) => notice.id), device } });
 
 export const useNoticeSettings = () => useRead('/notice-settings', { topics: [TOPIC.notices] });
 

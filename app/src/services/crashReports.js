@@ -1,14 +1,8 @@
 import { PRIVATE_REPORTING } from '../../../rules/basics/crashReports.js';
 import { loadSentry } from './device/sentry';
 
-// Sentry's native halves would send these by themselves, past the filter.
-const NATIVE_REPORTS_OFF = {
-  enableNativeCrashHandling: false,
-  enableNdk: false,
-  enableAppHangTracking: false,
-  enableWatchdogTerminationTracking: false,
-  enableAutoSessionTracking: false,
-};
+// Sentry's native halves send reports by themselves, past the filter, and no option here stops Android's about freezes.
+const NATIVE_REPORTS_OFF = { enableNative: false, enableNativeNagger: false, enableAutoSessionTracking: false };
 
 let started;
 

@@ -39,10 +39,15 @@ export const withQuery = (path, query = {}) => {
     : path;
 };
 
+let sendByDefault = (url, options) => fetch(url, options);
+
+/** The phone app sends through something other than `fetch`. */
+export const sendWith = (send) => (sendByDefault = send);
+
 /** Returns the reply; or, with `accept`, the text of a file of that type. */
 export const callApi = async (
   url,
-  { method = 'GET', token, body, key, accept, signal, timeout = TIMEOUT_MS, send = fetch } = {},
+  { method = 'GET', token, body, key, accept, signal, timeout = TIMEOUT_MS, send = sendByDefault } = {},
 ) => {
   const abort = new AbortController();
   const stop = () => abort.abort();

@@ -26,10 +26,15 @@ export const updateSession = (change) => {
 
 export const ownerOf = (user) => user.id ?? user.email;
 
-/** This person's token, never whoever signed in since. A keychain read can come back empty once, so it is tried twice. */
+const UNREADABLE = 'Your sign-in could not be read from this phone. Unlock it and try again, or sign out and in again.';
+
+// A read can fail or come back empty once. One that fails again, as a locked keychain does, is not a sign-out.
+const readSecret = async () =>
+  (await keychain.read().catch(() => null)) ?? keychain.read().catch(() => Promise.reject(new Error(UNREADABLE)));
+
+/** This person's token, never whoever signed in since. */
 export const tokenOf = async (owner) => {
-  const read = () => keychain.read().catch(() => null);
-  secret ??= (await read()) ?? (await read());
+  secret ??= await readSecret();
   return secret?.owner === owner ? secret.token : null;
 };
 

@@ -1,9 +1,10 @@
 // Stand-ins for the libraries that need a phone, so that the app's own adapters in services/device run as written.
 // A test changes what one does by importing the library: `launchCamera.mockResolvedValueOnce(…)`.
-import { PermissionsAndroid } from 'react-native';
 import 'react-native-gesture-handler/jestSetup.js';
 import '@shopify/flash-list/jestSetup.js';
 import '../../../node_modules/@react-native-documents/picker/jest/build/jest/setup.js';
+import './gps';
+import './notificationCentre';
 
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock.js'));
 jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
@@ -24,19 +25,12 @@ jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: je
 jest.mock('react-native-keychain/lib/commonjs/NativeKeychainManager', () => {
   const secrets = new Map();
   return {
-    getGenericPasswordForOptions: async ({ service }) => secrets.get(service) ?? false,
+    getGenericPasswordForOptions: jest.fn(async ({ service }) => secrets.get(service) ?? false),
     setGenericPasswordForOptions: async ({ service }, username, password) =>
       secrets.set(service, { username, password }) && { service },
     resetGenericPasswordForOptions: async ({ service }) => secrets.delete(service),
   };
 });
-
-jest.mock('react-native-geolocation-service', () => ({
-  requestAuthorization: jest.fn(async () => 'granted'),
-  getCurrentPosition: jest.fn((onFix) =>
-    onFix({ coords: { latitude: 53.7997, longitude: -1.5492, accuracy: 12 }, timestamp: Date.now() }),
-  ),
-}));
 
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(async () => ({ didCancel: true })),
@@ -60,9 +54,8 @@ jest.mock('react-native-nitro-modules', () => {
   return { NitroModules: { createHybridObject: () => sound } };
 });
 
-jest
-  .spyOn(PermissionsAndroid, 'requestMultiple')
-  .mockImplementation(async (names) => Object.fromEntries(names.map((name) => [name, 'granted'])));
+// awake.js's way to the iPhone's AppDelegate.
+jest.mock('react-native/Libraries/Settings/Settings', () => ({ default: { set: jest.fn() } }));
 
 // React Navigation's stack reads this deprecated module as it loads, which would print a warning in every test file.
 Object.defineProperty(require('react-native'), 'InteractionManager', {

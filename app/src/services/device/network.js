@@ -1,11 +1,14 @@
 import NetInfo from '@react-native-community/netinfo';
 
-/** Calls `listener(connected)` whenever the connection changes. It is only a hint that a request is worth trying. */
-export const watchNetwork = (server, listener) => {
-  // Left alone, NetInfo would probe a Google address.
-  NetInfo.configure({ reachabilityUrl: `${server}/healthz`, reachabilityTest: async (response) => response.ok });
-  let last = true;
-  return NetInfo.addEventListener(({ isConnected }) => {
-    if (isConnected !== null && isConnected !== last) listener((last = isConnected));
+// Left alone, NetInfo would probe a Google address every minute.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+/** Calls `listener` when the connection comes, goes or changes kind, as from Wi-Fi to mobile. It is only a hint to try again. */
+export const watchNetwork = (listener) => {
+  let last;
+  return NetInfo.addEventListener(({ type, isConnected }) => {
+    const connection = `${type} ${isConnected}`;
+    if (last && connection !== last) listener();
+    last = connection;
   });
 };

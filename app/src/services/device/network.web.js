@@ -1,5 +1,5 @@
-export const watchNetwork = (server, listener) => {
-  const onChange = (event) => listener(event.type === 'online');
-  for (const type of ['online', 'offline']) window.addEventListener(type, onChange);
-  return () => ['online', 'offline'].forEach((type) => window.removeEventListener(type, onChange));
+export const watchNetwork = (listener) => {
+  const listening = new AbortController();
+  for (const type of ['online', 'offline']) window.addEventListener(type, listener, { signal: listening.signal });
+  return () => listening.abort();
 };

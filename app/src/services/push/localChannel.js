@@ -19,6 +19,6 @@ export const createLocalChannel = (showLocal) => {
       return () => handlers.delete(handler);
     },
     showLocal,
-    fire: (message) => handlers.forEach((handler) => handler(message)),
+    fire: (message) => Promise.all([...handlers].map((handler) => handler(message))),
   };
 };

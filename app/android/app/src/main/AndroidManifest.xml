@@ -2,7 +2,7 @@
 
   <uses-permission android:name="android.permission.INTERNET" />
 
-  <!-- Read once, at a clock tap or when pinning a site. Never in the background. -->
+  <!-- Read for a few seconds, at a clock tap or when pinning a site. Never in the background. -->
   <uses-permission android:name="android.permission.ACCESS_COARSE_LOCATION" />
   <uses-permission android:name="android.permission.ACCESS_FINE_LOCATION" />
 
@@ -14,6 +14,11 @@
   <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
   <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
   <uses-permission android:name="android.permission.DOWNLOAD_WITHOUT_NOTIFICATION" tools:node="remove" />
+
+  <!-- Reminders to clock. They may come a few minutes late, so they need no exact alarm. -->
+  <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
+  <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:node="remove" />
+  <uses-permission android:name="android.permission.ACCESS_NOTIFICATION_POLICY" tools:node="remove" />
 
   <!-- The permissions above would otherwise keep the app off devices without this hardware. -->
   <uses-feature android:name="android.hardware.camera" android:required="false" />

@@ -1,0 +1,10 @@
+// Only a push vendor can wake a page. Notices show inside the app, and the server emails "Still on site?".
+const never = async () => false;
+
+export const hasNotifications = false;
+export const hasStandingNotice = false;
+export const mayNotify = never;
+export const askToNotify = never;
+export const showNotification = never;
+export const setStandingNotice = never;
+export const setReminders = never;

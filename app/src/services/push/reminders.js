@@ -1,0 +1,44 @@
+import { siteName } from '../../../../rules/basics/siteName.js';
+import { londonTime, nowInstant } from '../../../../rules/basics/time.js';
+import { remindersFor } from '../../../../rules/reminders/reminders.js';
+import { request } from '../api';
+import { mayNotify, setReminders, setStandingNotice } from '../device/notifications';
+
+export const NO_REMINDERS = { reminders: [], standing: null };
+
+/** What the phone should hold for `person`, who is as `remindersFor` takes them. */
+export const planReminders = (person, now) => {
+  const { open, rota, settings } = person;
+  const address = open?.site_address ?? rota.jobs.get(open?.job_id)?.site_address;
+  const standing = open && {
+    title: `Clocked in since ${londonTime(open.in_at)}`,
+    body: address ? `${siteName(address)}. Tap to open Putlog.` : 'Tap to open Putlog.',
+    since: open.in_at,
+  };
+  return { reminders: remindersFor(person, now), standing: (settings.clocked_in && standing) || null };
+};
+
+let toldOf;
+
+/** Until the server hears this, it will email the reminder. A failure is made good the next time. */
+const tellServer = async (reminders) => {
+  const reminder = reminders.find(({ kind, at }) => kind === 'still_on_site' && at > nowInstant());
+  if (!reminder) toldOf = null;
+  if (!reminder || toldOf === JSON.stringify(reminder)) return;
+  await request('/reminders/set-on-phone', { method: 'POST' });
+  toldOf = JSON.stringify(reminder);
+};
+
+let lastChange = Promise.resolve();
+
+/** Changes take turns, so that a slow one cannot bring back a reminder that a later tap removed. */
+export const holdReminders = async (plan) => {
+  const change = async () => {
+    const { reminders, standing } = (await mayNotify()) ? plan : NO_REMINDERS;
+    await setReminders(reminders);
+    await setStandingNotice(standing);
+    return reminders;
+  };
+  lastChange = lastChange.then(change, change);
+  await tellServer(await lastChange).catch(() => {});
+};
