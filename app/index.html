@@ -44,7 +44,8 @@
   </head>
   <body>
     <p id="too-old">
-      This browser is too old for Putlog, which needs iOS or Safari 16.4, Chrome 109 or Firefox 120. Update it, or ask your supervisor to clock you in.
+      This browser is too old for Putlog, which needs iOS or Safari 16.4, Chrome 109 or Firefox 120. Update it, or ask
+      your supervisor to clock you in.
     </p>
     <div id="root"></div>
     <script type="module" src="/index.web.js"></script>

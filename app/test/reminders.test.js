@@ -137,6 +137,15 @@ test('a tap is sent as the app is put away, with the fix so far and with no time
   expect(api.data.entries).toMatchObject([{ in_accuracy_m: 90 }]);
 });
 
+test('a first tap has its location, though the question takes ten seconds to answer', async () => {
+  await openApp();
+  const answer = new Promise((resolve) => setTimeout(resolve, 10_000, 'precise'));
+  Object.assign(gps, { permission: 'unasked', answer });
+  await press('Clock in');
+  await pass(8000);
+  expect(api.data.entries).toMatchObject([{ in_lat: 53.7997 }]);
+});
+
 test('a screen reader hears which tab is open', async () => {
   await openApp();
   expect(screen.getByRole('link', { selected: true })).toHaveAccessibleName('Home');

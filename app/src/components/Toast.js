@@ -10,12 +10,12 @@ import { useAnnouncement } from './useAnnouncement';
 
 const TOAST_MS = { good: 3000, danger: 7000 };
 
-const ABOVE_TAB_BAR = 76;
+const ABOVE_ADD_BUTTON = 156;
 
 const Message = ({ message, tone }) => {
   const insets = useSafeAreaInsets();
   const keyboard = useSyncExternalStore(watchKeyboard, keyboardHeight);
-  const bottom = Math.max(insets.bottom + ABOVE_TAB_BAR, keyboard + sizes.gutter);
+  const bottom = Math.max(insets.bottom + ABOVE_ADD_BUTTON, keyboard + sizes.gutter);
   useAnnouncement(message);
   return (
     <Bubble role="alert" aria-live="polite" $danger={tone === 'danger'} style={{ bottom }}>

@@ -8,6 +8,7 @@ import { ask } from '../../components/prompts';
 import { Body } from '../../components/Type';
 import { useEquipmentActions } from '../../queries/equipment';
 import { dotted } from '../../utils/format';
+import { UndoReturn } from './UndoReturn';
 import { datesOf, whatWasIssued } from './wording';
 
 const REMOVE = {
@@ -35,6 +36,7 @@ export const ReturnSheet = ({ issue, onClose }) => {
           <Field name="returned_on" label="Returned on" kind="date" />
         </InlineForm>
       )}
+      {Boolean(issue.returned_on) && <UndoReturn issue={issue} onDone={onClose} />}
       <Button label="Remove record" look="danger" onPress={confirmRemove} />
     </BottomSheet>
   );

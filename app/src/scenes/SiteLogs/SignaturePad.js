@@ -5,6 +5,7 @@ import styled from 'styled-components/native';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { Across, Column } from '../../components/Layout';
+import { ask } from '../../components/prompts';
 import { Small } from '../../components/Type';
 import { colours, sizes } from '../../utils/theme';
 import { Paper } from './Paper';
@@ -14,6 +15,8 @@ const PEN = `fill="none" stroke="${colours.brandDark}" stroke-width="5" stroke-l
 
 const svgOf = (path) =>
   `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${WIDTH} ${HEIGHT}"><path d="${path}" ${PEN}/></svg>`;
+
+const DISCARD = { title: 'Throw this signature away?', yes: 'Throw away', no: 'Keep signing', danger: true };
 
 const yes = () => true;
 const no = () => false;
@@ -27,9 +30,10 @@ export const SignaturePad = ({ onDone, onClose }) => {
   const pointOf = ({ nativeEvent }) =>
     `${Math.round(nativeEvent.locationX / zoom)} ${Math.round(nativeEvent.locationY / zoom)}`;
   const draw = (step) => setPath((before) => before + step);
+  const close = async () => (!path || (await ask(DISCARD))) && onClose();
 
   return (
-    <BottomSheet list title="Signature" onClose={onClose}>
+    <BottomSheet list title="Signature" onClose={close}>
       <Room>
         <Space onLayout={({ nativeEvent }) => setSpace(nativeEvent.layout)}>
           <Paper
