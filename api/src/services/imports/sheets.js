@@ -1,0 +1,47 @@
+// A file's bytes as sheets of cells. What kind of file it is comes from its content, never from its name.
+import { text as textFrom } from 'node:stream/consumers';
+import AutoDetectDecoderStream from 'autodetect-decoder-stream';
+import { unzipSync } from 'fflate';
+import { fileTypeFromBuffer } from 'file-type';
+import Papa from 'papaparse';
+import readExcelFile from 'read-excel-file/universal';
+import { invalid, Refusal } from '../../../../rules/basics/refusal.js';
+import { IMPORT_LIMITS, sheetTooLarge } from '../../../../rules/imports/limits.js';
+import { withCellsAsShown } from './asShown.js';
+
+// Failing these, Papa takes commas. As a rival they would often win wrongly, since addresses and amounts hold them.
+const SEPARATORS = ['\t', ';', '|'];
+
+const unreadable = () => invalid('That file could not be read. Save it as xlsx or CSV, with no password.', 'file');
+
+/** From the archive's own list, with nothing unpacked. No part is ever unpacked beyond the size listed for it. */
+const unpackedSizeOf = (bytes) => {
+  let total = 0;
+  unzipSync(bytes, { filter: (part) => void (total += part.originalSize) });
+  return total;
+};
+
+const readWorkbook = async (bytes) => {
+  if (unpackedSizeOf(bytes) > IMPORT_LIMITS.unpackedBytes) throw sheetTooLarge();
+  return (await readExcelFile(withCellsAsShown(bytes))).map(({ sheet, data }) => ({ name: sheet, rows: data }));
+};
+
+const readText = async (bytes) => {
+  const text = await textFrom(new AutoDetectDecoderStream({ defaultEncoding: 'windows-1252' }).end(bytes));
+  const lines = text.split(/\r\n|\r|\n/);
+  const filled = lines.slice(0, lines.findLastIndex(Boolean) + 1);
+  const { data, errors } = Papa.parse(filled.join('\n'), { delimitersToGuess: SEPARATORS });
+  const unclosed = errors.find((error) => error.type === 'Quotes');
+  if (unclosed) throw invalid(`Row ${unclosed.row + 1} has a quotation mark out of place. Take it out.`, 'file');
+  return [{ name: null, rows: data }];
+};
+
+/** Resolves with [{ name, rows }]. A CSV is one sheet, with no name. */
+export const sheetsIn = async (bytes) => {
+  try {
+    const format = await fileTypeFromBuffer(bytes);
+    return await (format ? readWorkbook(bytes) : readText(bytes));
+  } catch (error) {
+    throw error instanceof Refusal ? error : unreadable();
+  }
+};

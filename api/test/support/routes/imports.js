@@ -1,0 +1,13 @@
+import { randomUUID } from 'node:crypto';
+import { ADMIN, OFFICE } from './who.js';
+
+const sheet = (heading, columns) => () => ({
+  query: { preview: false },
+  body: { id: randomUUID(), columns },
+  file: Buffer.from(`${heading}\nMill ${randomUUID()},Red`),
+});
+
+export default {
+  'POST /imports/people': [ADMIN, sheet('Name,Notes', 'name,')],
+  'POST /imports/jobs': [OFFICE, sheet('Site,Client', 'address,client')],
+};

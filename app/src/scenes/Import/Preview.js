@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { sortBy } from '../../../../rules/basics/collections.js';
+import { Banner } from '../../components/Banner';
+import { Loaded } from '../../components/Loaded';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { Heading, Small } from '../../components/Type';
+import { useImportPreview } from '../../queries/imports';
+import { Columns } from './Columns';
+import { Confirm } from './Confirm';
+import { OutcomeRow } from './OutcomeRow';
+import { OUTCOMES, summaryOf, WORDING } from './wording';
+
+// What needs a look comes first, so that it is not lost among thousands of rows.
+const inOrderOfInterest = (rows) =>
+  sortBy(
+    rows,
+    (row) => row.outcome !== 'problem',
+    (row) => !row.notes.length,
+    (row) => Object.keys(OUTCOMES).indexOf(row.outcome),
+  );
+
+export const Preview = ({ kind, source, onStartAgain, onImported }) => {
+  const [choices, setChoices] = useState({ has_headings: true });
+  const query = useImportPreview(kind, source, choices);
+  const choose = (more) => setChoices({ ...choices, ...more });
+
+  const header = (preview) => (
+    <>
+      <Small>{source.name}</Small>
+      {!preview.layout.error && <Heading>{summaryOf(preview)}</Heading>}
+      <Columns kind={kind} layout={preview.layout} choices={choices} onChoose={choose} />
+      {preview.notes.map((note) => (
+        <Banner key={note} message={note} />
+      ))}
+      {!preview.layout.error && (
+        <Confirm
+          kind={kind}
+          source={source}
+          query={query}
+          choices={choices}
+          onChoose={choose}
+          onImported={onImported}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen list title={WORDING[kind].title} action={{ label: 'Start again', onPress: onStartAgain }}>
+      <Loaded query={query}>
+        {(preview) => (
+          <PagedList
+            list={query}
+            rows={inOrderOfInterest(preview.rows)}
+            keyExtractor={(row) => String(row.row)}
+            header={header(preview)}
+            renderRow={(row) => <OutcomeRow {...row} />}
+            empty={{ title: 'The rows will appear once the columns are matched' }}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+};

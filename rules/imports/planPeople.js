@@ -1,0 +1,119 @@
+// Works out what importing people would do. `firm` is { people, gangs, actor, date, newId }.
+import { pick, sortBy } from '../basics/collections.js';
+import { LIMITS } from '../basics/limits.js';
+import { invalid } from '../basics/refusal.js';
+import { isOffice } from '../basics/roles.js';
+import { codeKeyOf } from './codes.js';
+import { matchPeople } from './matchPeople.js';
+import { inPlaceOf, outcomeOf } from './outcomes.js';
+import { planGangs } from './planGangs.js';
+import { planPay } from './planPay.js';
+import { addsNothingTo, keyOf, nameKeyOf, wordsOf } from './words.js';
+
+const LABELS = {
+  name: 'Name',
+  role: 'Role',
+  email: 'Email',
+  phone: 'Phone',
+  cis_status: 'CIS',
+  utr: 'UTR',
+  payroll_number: 'Payroll number',
+};
+const FIELDS = Object.keys(LABELS);
+
+/** These decide who can sign in and what they see, so they change only when asked. */
+const GUARDED = ['role', 'email'];
+
+const digitsOf = (phone) => keyOf(phone).replace(/^440?/, '0');
+
+/** Ways in which a sheet may write what is already stored. */
+const SAME = {
+  name: (stored, given) => nameKeyOf(stored) === nameKeyOf(given) || addsNothingTo(stored, given),
+  phone: (stored, given) => digitsOf(stored) === digitsOf(given),
+  payroll_number: (stored, given) => codeKeyOf(stored) === codeKeyOf(given),
+};
+
+const differs = (field, stored, given) =>
+  given !== undefined && given !== stored && !(stored && SAME[field]?.(stored, given));
+
+const sharesAWord = (one, other) => wordsOf(one).some((word) => wordsOf(other).includes(word));
+
+const adding = ({ values: given, has_namesake: hasNamesake }, { date, newId }) => {
+  if (!given.name) throw invalid('This row has no name.');
+  const values = { role: 'worker', ...pick(given, FIELDS) };
+  const pay = planPay(given, null, date);
+  const facts = FIELDS.filter((field) => field !== 'name' && values[field]);
+  return {
+    outcome: 'added',
+    details: [...facts.map((field) => inPlaceOf(LABELS[field], null, values[field])), ...pay.details],
+    notes: [...pay.notes, ...(hasNamesake ? ['Someone of this name, with another payroll number, is in Putlog.'] : [])],
+    step: { id: newId(), is_new: true, values, pay: pay.fields },
+    gang_ids: [],
+  };
+};
+
+const changing = ({ values: given, person }, { actor, date }, mayChangeGuarded) => {
+  const different = FIELDS.filter((field) => differs(field, person[field], given[field]));
+  const guarded = different.filter((field) => GUARDED.includes(field));
+  // The admin who imports stays an admin who can sign in, so the firm always has one.
+  const isActor = person.id === actor.id;
+  const held = mayChangeGuarded && !isActor ? [] : guarded;
+  const fields = different.filter((field) => !held.includes(field));
+  const pay = planPay(given, person, date);
+  const notes = [...pay.notes, ...held.map((field) => `${LABELS[field]} is not changed to ${given[field]}.`)];
+  if (fields.includes('name') && !sharesAWord(person.name, given.name))
+    notes.push(`Check that this is the same person as ${person.name}.`);
+  return {
+    title: person.name,
+    outcome: fields.length || pay.fields ? 'changed' : 'unchanged',
+    details: [...fields.map((field) => inPlaceOf(LABELS[field], person[field], given[field])), ...pay.details],
+    notes,
+    step: { id: person.id, values: pick(given, fields), pay: pay.fields },
+    gang_ids: person.gang_ids,
+    is_guarded: guarded.length > 0 && !isActor,
+  };
+};
+
+const planPerson = (row, firm, choices) => {
+  const { person } = row;
+  if (person && !person.active)
+    return { title: person.name, outcome: 'unchanged', notes: ['They have left, so they are not changed.'] };
+  const plan = person ? changing(row, firm, choices.change_roles_and_emails) : adding(row, firm);
+  const { values } = plan.step;
+  const after = { ...person, ...values };
+  return {
+    ...plan,
+    role: after.role,
+    gang_name: row.values.gang,
+    can_be_invited: Boolean(values.email || (after.email && !after.signed_in_at && !after.was_invited)),
+    given_the_office: (values.role || values.email) && isOffice(after) && pick(after, ['name', 'role', 'email']),
+  };
+};
+
+const leadsNewGang = (step) => step.gang?.is_new && step.gang.supervisor_id === step.id;
+
+/** Returns each row's outcome, the `steps` to take, the `invitees`' ids, and the `offers`: what the admin may choose or must be asked. */
+export const planPeople = (table, firm, choices) => {
+  const planned = matchPeople(table.rows, firm.people).map((row) =>
+    outcomeOf(row, () => planPerson(row, firm, choices)),
+  );
+  const { rows, notes } = planGangs(planned, firm);
+  const steps = rows
+    .filter((row) => ['added', 'changed'].includes(row.outcome))
+    .map(({ row, outcome, step }) => ({ row, outcome, ...step }));
+  const uninvited = rows.filter((row) => row.can_be_invited).map((row) => row.step.id);
+  const invitees = uninvited.slice(0, LIMITS.invitesPerDay);
+  return {
+    rows,
+    notes,
+    // A gang's supervisor must be stored before the gang is.
+    steps: sortBy(steps, (step) => !leadsNewGang(step)),
+    invitees: choices.invite ? invitees : [],
+    offers: {
+      invites: invitees.length,
+      invites_for_later: uninvited.length - invitees.length,
+      roles_and_emails: rows.filter((row) => row.is_guarded).length,
+      office: rows.flatMap((row) => row.given_the_office || []),
+    },
+  };
+};
