@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { startApi } from './support/api.js';
 import { softPasskey } from './support/authenticator.js';
-import { approve, emptyFirm, smallFirm, workShift } from './support/firm.js';
+import { anEmail, approve, emptyFirm, smallFirm, workShift } from './support/firm.js';
 
 const SITE = 'https://putlog.example.com';
 const api = await startApi({ PUBLIC_URL: SITE });
@@ -38,6 +38,14 @@ test('of two admins who leave at once, one stays for the staff', async () => {
   const refused = replies.findIndex((reply) => reply.status === 422);
   assert.match(replies[refused].error, /only admin of Northgate Scaffolding/);
   assert.equal((await admins[refused].get('/me')).email, admins[refused].email);
+});
+
+test('an address that was about to replace the deleted one opens nothing', async () => {
+  const { admin } = await emptyFirm(api);
+  const email = anEmail();
+  await admin.patch(`/users/${admin.id}`, { email });
+  await admin.delete('/me');
+  assert.deepEqual(await (await api.signIn(email)).get('/auth/companies'), []);
 });
 
 test('an owner with no staff to sign in can delete their account', async () => {

@@ -7,7 +7,7 @@ import { User } from '../../models/User.js';
 import { holdPay } from '../pay/lines.js';
 import { announce } from '../plumbing/live.js';
 
-const SIGN_IN_TABLES = ['sessions', 'passkeys', 'passkey_challenges'];
+const SIGN_IN_TABLES = ['sessions', 'passkeys', 'passkey_challenges', 'invites', 'unproved_emails'];
 
 const checkColleaguesKeepAnAdmin = async (store) => {
   const [{ name, roles }] = await store.sql(
@@ -27,6 +27,7 @@ const removeContactDetails = async (person) => {
     'UPDATE users SET email = NULL, phone = NULL, signed_in_at = NULL WHERE company_id = $1 AND id = $2',
     [person.id],
   );
+  await store.sql('DELETE FROM unproved_emails WHERE company_id = $1 AND user_id = $2', [person.id]);
   await store(User).audit(person.id, 'account_deleted', {});
   await checkColleaguesKeepAnAdmin(store);
   announce(person.company_id, TOPIC.people);

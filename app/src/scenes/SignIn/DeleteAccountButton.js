@@ -7,8 +7,8 @@ import { outboxOf } from '../../services/outbox';
 const WARNING = {
   title: 'Delete your account?',
   message:
-    'Your email, phone number and passkeys are removed, and you can no longer sign in to any company. ' +
-    'Each company keeps your name, hours and pay as its wage records. ' +
+    'You are signed out everywhere, and your email, phone number and passkeys are taken off your account. ' +
+    'Each company keeps its wage records: your name, hours, pay and their history. ' +
     'A company in which only you can sign in can never be opened again.',
   yes: 'Delete my account',
   no: 'Keep it',
