@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { STAGES } from '../../../../rules/jobs/jobs.js';
 import { isOffice } from '../../../../rules/basics/roles.js';
+import { STAGES } from '../../../../rules/jobs/jobs.js';
 import { Choices } from '../../components/Choices';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
@@ -33,6 +33,7 @@ export const Jobs = ({ navigation }) => {
     <Screen
       list
       title="Jobs"
+      action={office && { label: 'Import', onPress: () => navigation.navigate('ImportJobs') }}
       add={office && { label: 'New job', onPress: newJob }}
       pinned={
         <>

@@ -12,7 +12,7 @@ import { Across } from '../../components/Layout';
 import { ask } from '../../components/prompts';
 import { useMe } from '../../queries/core';
 import { useSetSitePin } from '../../queries/jobs';
-import { currentFix } from '../../services/location';
+import { preciseFix } from '../../services/location';
 
 const schema = z.object({ pin: z.object({ lat: z.number(), lng: z.number() }).nullable() });
 
@@ -36,7 +36,7 @@ export const SitePin = ({ job }) => {
   if (!isApprover(me)) return null;
 
   const pinHere = async () => {
-    const fix = await currentFix();
+    const fix = await preciseFix();
     if (!fix) throw new Error('Your location could not be read. Allow location for Putlog, or type the coordinates.');
     if (fix.accuracy > WORST_FIX_M)
       throw new Error(

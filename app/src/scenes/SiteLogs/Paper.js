@@ -3,8 +3,7 @@ import { colours } from '../../utils/theme';
 
 /** What a signature is drawn and shown on. It is white in dark mode too, as the ink is part of the stored file. */
 export const Paper = styled.View`
-  width: 100%;
-  max-width: ${({ $small }) => ($small ? '200px' : '100%')};
+  width: ${({ $small }) => ($small ? '200px' : '100%')};
   aspect-ratio: 1.5;
   justify-content: center;
   overflow: hidden;
