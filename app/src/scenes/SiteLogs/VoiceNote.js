@@ -5,12 +5,12 @@ import { create } from 'zustand';
 import { Button } from '../../components/Button';
 import { toast } from '../../components/prompts';
 import { uriOfAttachment } from '../../queries/siteLogs';
-import { play, readyToPlay } from '../../services/device/sound';
+import { readyToPlay } from '../../services/device/sound';
 import { dotted } from '../../utils/format';
 import { minutesAndSeconds } from './minutesAndSeconds';
 
 // Shared, so that one note plays at a time.
-const usePlaying = create(() => ({ player: null, uri: null }));
+const usePlaying = create(() => ({ player: null, uri: null, play: null }));
 
 const stop = () => usePlaying.setState({ player: null });
 
@@ -26,7 +26,7 @@ export const VoiceNote = ({ note, ...props }) => {
   useFocusEffect(
     useCallback(() => {
       if (!uri) return undefined;
-      const silence = play(uri, { onEnd: stop, onFailure });
+      const silence = usePlaying.getState().play(uri, { onEnd: stop, onFailure });
       return () => {
         silence();
         if (usePlaying.getState().player === player) stop();
@@ -35,8 +35,8 @@ export const VoiceNote = ({ note, ...props }) => {
   );
 
   const start = async () => {
-    readyToPlay();
-    usePlaying.setState({ player, uri: await uriOfAttachment(note) });
+    const play = readyToPlay();
+    usePlaying.setState({ player, play, uri: await uriOfAttachment(note) });
   };
   const label = dotted(`${uri ? 'Stop' : 'Play'} voice note`, note.duration_s && minutesAndSeconds(note.duration_s));
   return <Button look="secondary" Icon={uri ? Square : Play} label={label} onPress={uri ? stop : start} {...props} />;

@@ -4,16 +4,16 @@ import { keepFile } from './files';
 
 const SPEECH = { AudioChannels: 1, AudioSamplingRate: 44_100, AudioEncodingBitRate: VOICE_BITS_PER_SECOND };
 
-/** Call during the tap. Only a browser needs it. */
-export const readyToPlay = () => {};
-
 /** Returns the way to stop it. */
-export const play = (uri, { onEnd, onFailure }) => {
+const play = (uri, { onEnd, onFailure }) => {
   const player = createSound();
   player.addPlaybackEndListener(onEnd);
   const started = player.startPlayer(uri).catch(onFailure);
   return () => started.then(() => player.stopPlayer());
 };
+
+/** Call during the tap, for a browser's sake. Returns `play`. */
+export const readyToPlay = () => play;
 
 /** Resolves with the way to stop, which in turn resolves with the kept file. `onSeconds` gets the length so far. */
 export const record = async (onSeconds) => {

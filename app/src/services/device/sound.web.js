@@ -4,18 +4,14 @@ import { keepFile } from './files';
 // AAC first, since every phone can play it.
 const FORMATS = ['audio/mp4;codecs=mp4a.40.2', 'audio/webm'];
 
-let unlocked;
-
 // Safari plays only through an element that was loaded during a tap, and a slow download outlasts the tap.
 export const readyToPlay = () => {
-  unlocked = new Audio();
-  unlocked.load();
-};
-
-export const play = (uri, { onEnd, onFailure }) => {
-  const player = Object.assign(unlocked, { src: uri, onended: onEnd });
-  const started = player.play().catch(onFailure);
-  return () => started.then(() => player.pause());
+  const player = new Audio();
+  player.load();
+  return (uri, { onEnd, onFailure }) => {
+    const started = Object.assign(player, { src: uri, onended: onEnd }).play().catch(onFailure);
+    return () => started.then(() => player.pause());
+  };
 };
 
 export const record = async (onSeconds) => {
