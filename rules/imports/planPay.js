@@ -1,9 +1,6 @@
-import { optional } from '../basics/fields.js';
 import { pounds } from '../basics/money.js';
 import { invalid } from '../basics/refusal.js';
-import { rate } from '../pay/schemas.js';
 import { asPersonFields, lacksRate, termsOn } from '../pay/terms.js';
-import { checked } from './cells.js';
 import { inPlaceOf } from './outcomes.js';
 
 /** More than a scaffolder earns in an hour, and less than in a day. */
@@ -35,7 +32,6 @@ export const planPay = (values, person, date) => {
   if (lacksRate(wanted) && !lacksRate(present)) throw invalid(`Give their rate by the ${basis}.`);
 
   const { overtime, ...fields } = asPersonFields(wanted);
-  checked(optional(rate), wanted.rate_pence);
   if (!person || lacksRate(wanted)) return { fields, details: [inWords(wanted) ?? `by the ${basis}`], notes };
   if (person.rates.every(lacksRate))
     return { fields, details: [inPlaceOf('Pay', null, inWords(wanted))], notes: [...notes, FIRST_RATE] };

@@ -1,5 +1,5 @@
 // Works out what importing people would do. `firm` is { people, gangs, actor, date, newId }.
-import { pick, sortBy } from '../basics/collections.js';
+import { pick } from '../basics/collections.js';
 import { LIMITS } from '../basics/limits.js';
 import { invalid } from '../basics/refusal.js';
 import { isOffice } from '../basics/roles.js';
@@ -107,7 +107,7 @@ export const planPeople = (table, firm, choices) => {
     rows,
     notes,
     // A gang's supervisor must be stored before the gang is.
-    steps: sortBy(steps, (step) => !leadsNewGang(step)),
+    steps: [...steps.filter(leadsNewGang), ...steps.filter((step) => !leadsNewGang(step))],
     invitees: choices.invite ? invitees : [],
     offers: {
       invites: invitees.length,

@@ -1,6 +1,7 @@
 // Turns a table's records into people, as { row, title, values, errors }. Nothing here knows who is in the firm.
-import { name, pence } from '../basics/fields.js';
+import { name } from '../basics/fields.js';
 import { invalid, refusalOf } from '../basics/refusal.js';
+import { rate as rateSchema } from '../pay/schemas.js';
 import { newPerson } from '../people/schemas.js';
 import { checked, oneLine, readAmount, readCells, readCode, spellings, textOf } from './cells.js';
 import { IMPORT_KINDS } from './fields.js';
@@ -59,7 +60,7 @@ const readRate = (text) => {
   if (basisOf(text) === 'price' && !/\d/.test(text)) return { basis: 'price' };
   const [, amount, unit] = /^(.*\d)([^\d]*)$/s.exec(text) ?? [];
   const basis = unit && basisOf(unit);
-  return { rate_pence: checked(pence, readAmount(basis ? amount : text)), basis };
+  return { rate_pence: checked(rateSchema, readAmount(basis ? amount : text)), basis };
 };
 
 const readCisStatus = (text, cells) => {

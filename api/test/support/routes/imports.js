@@ -4,7 +4,7 @@ import { ADMIN, OFFICE } from './who.js';
 const sheet = (heading, columns) => () => ({
   query: { preview: false },
   body: { id: randomUUID(), columns },
-  file: Buffer.from(`${heading}\nMill ${randomUUID()},Red`),
+  file: Buffer.from(`${heading}\nMill ${randomUUID().slice(0, 8)},Red`),
 });
 
 export default {
