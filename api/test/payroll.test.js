@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 import { sum } from '../../rules/basics/collections.js';
+import { datesBetween } from '../../rules/basics/time.js';
 import { startApi } from './support/api.js';
 import { approve, clockIn, smallFirm, workShift } from './support/firm.js';
 import {
@@ -169,29 +170,30 @@ describe('pay runs', () => {
   test('runs made at the same moment take each hour once between them', async () => {
     const firm = await smallFirm(server);
     for (const date of [MONDAY, TUESDAY]) await approvedDay(firm, date);
-    const runs = await Promise.all([firm.admin, firm.office, firm.admin, firm.office].map((who) => payRun(who)));
-    assert.deepEqual(runs.map((run) => run.minutes).sort(), [0, 0, 0, 960]);
+    const replies = await Promise.all([firm.admin, firm.office, firm.admin, firm.office].map((who) => payRun(who.try)));
+    assert.deepEqual(replies.map((reply) => reply.status).sort(), [200, 422, 422, 422]);
+    assert.equal(replies.find((reply) => reply.ok).data.minutes, 960);
   });
 
   test('a run made while hours are being corrected and repriced loses nothing', async () => {
     const firm = await smallFirm(server);
     let entry = await approvedDay(firm, MONDAY);
-    const runs = [];
     for (const [round, time] of ['15:00', '17:00', '14:00', '18:00'].entries()) {
-      runs.push((await Promise.all([payRun(firm.office), edit(firm.admin, entry, { out_at: at(time) })]))[0]);
+      await Promise.all([payRun(firm.office.try), edit(firm.admin, entry, { out_at: at(time) })]);
       const rate = { hourly_rate_pence: 2100 + round * 100, rate_from: MONDAY };
-      runs.push((await Promise.all([payRun(firm.office), firm.admin.patch(`/users/${firm.worker.id}`, rate)]))[0]);
+      await Promise.all([payRun(firm.office.try), firm.admin.patch(`/users/${firm.worker.id}`, rate)]);
       entry = await reread(firm.admin, entry);
     }
-    runs.push(await payRun(firm.office));
+    await payRun(firm.office.try);
+    const runs = await firm.office.get('/pay-runs');
     assert.deepEqual([sum(runs, (run) => run.minutes), sum(runs, (run) => run.pay_pence)], [600, 24000]);
   });
 
   test('totals pass 32 bits in the job, the export and the run', async () => {
     const { admin, worker, job } = await smallFirm(server);
     await admin.patch(`/users/${worker.id}`, { hourly_rate_pence: 1_000_000, rate_from: '2023-01-01' });
-    for (const month of [1, 3, 5])
-      await approve(admin, await workShift(worker, job, `2023-0${month}-01T00:00Z`, `2023-0${month + 1}-03T08:00Z`));
+    for (const date of datesBetween('2023-04-01', '2023-07-29'))
+      await approve(admin, await workShift(worker, job, `${date}T01:00Z`, `${date}T21:00Z`));
     assert.equal(await labourOn(admin, job), 2_400_000_000);
     assert.equal(
       (await readCsv(admin, '/timesheets/export?from=2023-01-01&to=2023-12-31'))[0]['Pay at basic rate'],

@@ -77,3 +77,6 @@ export const minuteOf = (instant) => Math.floor(toMs(instant) / MINUTE);
 
 export const hoursAndMinutes = (minutes) =>
   `${minutes < 0 ? '-' : ''}${Math.floor(Math.abs(minutes) / 60)}:${String(Math.abs(minutes) % 60).padStart(2, '0')}`;
+
+/** `date` if it is in the week of `monday`, or else that week's nearest day. */
+export const dayInWeek = (monday, date) => [monday, date, addDays(monday, 6)].sort()[1];

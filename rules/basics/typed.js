@@ -131,3 +131,12 @@ export const readCoordinates = (text) => {
     throw invalid('Type latitude then longitude, such as 53.4808, -2.2426.');
   return { lat: match[1] * (/s/i.test(match[2] ?? '') ? -1 : 1), lng: match[3] * (/w/i.test(match[4] ?? '') ? -1 : 1) };
 };
+
+/** A length of time in minutes, from hours typed as 8, 7.5 or 7:30. */
+export const readHours = (text) => {
+  const [, hours, minutes] = text.trim().match(/^(\d+):([0-5]\d)$/) ?? [];
+  if (hours) return hours * 60 + Number(minutes);
+  if (/^\s*\d+\.(15|30|45)\s*$/.test(text))
+    throw invalid('That could be minutes or a decimal. Type it as 7:30 or 7.5.');
+  return Math.round(readNumber(text) * 60);
+};

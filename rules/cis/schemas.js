@@ -1,11 +1,11 @@
 import * as z from 'zod';
-import { date, id, note, optional, pence } from '../basics/fields.js';
+import { id, note, optional, pence, recordDate } from '../basics/fields.js';
 
 export const newCisPayment = z.object({
   id: id.optional(),
   user_id: id,
   job_id: optional(id),
-  paid_on: date,
+  paid_on: recordDate,
   gross_pence: pence.min(1, 'A payment must be more than nothing.'),
   materials_pence: optional(pence),
 });

@@ -61,3 +61,12 @@ export const isException = (entry) => {
   if (entry.status === 'rejected') return !entry.dismissed && entry.flags.includes('duplicate');
   return entry.status !== 'approved' && warningsOf(entry).length > 0;
 };
+
+const LONGEST_NIGHT = 14 * HOUR;
+const LONGEST_UNPLANNED_NIGHT = 6 * HOUR;
+
+/** Whether an open entry looks like an earlier shift that was never clocked out of, rather than a night shift. */
+export const looksForgotten = (entry, now) => {
+  const overMidnight = entry.night_visit ? LONGEST_NIGHT : LONGEST_UNPLANNED_NIGHT;
+  return toMs(now) - toMs(entry.in_at) > (entry.work_date < londonDate(now) ? overMidnight : LONG_SHIFT);
+};

@@ -3,7 +3,7 @@ import { anyInstant, id, instant, latitude, longitude, name, note, optional } fr
 import { LIMITS } from '../basics/limits.js';
 import { ACTIVITIES } from './shifts.js';
 
-const breakMinutes = z.int().min(0).max(1_000_000);
+export const breakMinutes = z.int().min(0).max(1_000_000);
 const dayBreakMinutes = z.int().min(0).max(720);
 const activity = z.enum(Object.keys(ACTIVITIES));
 const version = z.int().min(1);

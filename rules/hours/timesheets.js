@@ -10,11 +10,12 @@ export const weekGrid = (
   people = entries.map((entry) => ({ id: entry.user_id, name: entry.user_name })),
 ) => {
   const entriesOf = groupBy(entries, (entry) => entry.user_id);
-  return sortByName([...byId(people).values()]).map(({ id, name }) => {
+  return sortByName([...byId(people).values()]).map(({ id, name, absences = [] }) => {
     const own = entriesOf.get(id) ?? [];
     const days = daysFrom(monday, 7).map((date) => {
       const onDay = own.filter((entry) => entry.work_date === date);
-      return { date, entries: onDay, minutes: totalMinutes(onDay), needsLook: onDay.some(isException) };
+      const off = absences.filter((absence) => absence.date === date);
+      return { date, entries: onDay, absences: off, minutes: totalMinutes(onDay), needsLook: onDay.some(isException) };
     });
     return { user_id: id, name, minutes: totalMinutes(own), days };
   });

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { sortBy, unique } from '../basics/collections.js';
-import { date, id, name, optional, pence } from '../basics/fields.js';
+import { date, id, name, optional, pence, recordDate } from '../basics/fields.js';
 import { LIMITS } from '../basics/limits.js';
 import { weekday } from '../basics/time.js';
 import { BASIC, DAY_KEYS, NO_PAY_RULES } from './payRules.js';
@@ -81,7 +81,7 @@ export const payChange = z
 
 const extraFields = z.object({
   id: id.optional(),
-  date,
+  date: recordDate,
   description: name,
   amount_pence: pence.min(1, 'The amount must be more than nothing.'),
   job_id: optional(id),

@@ -1,13 +1,13 @@
 import * as z from 'zod';
 import { unique } from '../basics/collections.js';
-import { date, id, optional, pence, yesOrNo } from '../basics/fields.js';
+import { id, optional, pence, recordDate, yesOrNo } from '../basics/fields.js';
 import { PACKAGES, SAGE_ELEMENTS } from './packages.js';
 
 const layout = z.enum(Object.keys(PACKAGES));
 
 export const newPayRun = z.object({
   id,
-  to: date,
+  to: recordDate,
   expected_pence: optional(z.int()),
   already_paid: z.boolean().optional(),
 });
@@ -31,7 +31,7 @@ export const sageNumbers = z
 export const packageChoice = z.object({ payroll_package: layout.nullable(), sage_numbers: sageNumbers.optional() });
 
 export const runCisPayments = z.object({
-  paid_on: date,
+  paid_on: recordDate,
   rows: z
     .array(z.object({ user_id: id, gross_pence: optional(pence), materials_pence: optional(pence) }))
     .max(5000)

@@ -1,8 +1,9 @@
 // Turns a day's roll into who is where. The server and the phone both run it, so the phone can add its own unsent taps.
 import { byId, groupBy, sortBy, unique } from '../basics/collections.js';
 import { nearestInstant } from '../basics/time.js';
-import { flagsAt, isException, warningsOf } from '../hours/flags.js';
+import { flagsAt, isException, looksForgotten, warningsOf } from '../hours/flags.js';
 import { fillTheDay } from '../rota/absences.js';
+import { isNightStart } from '../rota/visits.js';
 
 /** The stop where most of the gang is clocked in, or else its first. */
 const currentStop = (gang, openEntries) => {
@@ -13,11 +14,29 @@ const currentStop = (gang, openEntries) => {
   )[0];
 };
 
+/** The stop that someone who has clocked out is still due at: today's, if they finished last night's shift before it, or tonight's. */
+const stopStillToCome = (gang, last, date) =>
+  [gang?.stop, ...(gang?.stops ?? [])].find(
+    (stop) =>
+      stop?.due &&
+      nearestInstant(date, stop.start_time) >= last.out_at &&
+      (last.work_date < date || isNightStart(stop.start_time)),
+  );
+
+const AFTERNOON = { starts: '12:00', dueBy: '13:00' };
+
+const isOffAt = (absences, date, now) => {
+  const isAfternoon = now >= nearestInstant(date, AFTERNOON.starts);
+  return fillTheDay(absences) || (absences[0]?.half === 'am' && !isAfternoon);
+};
+
 const placePerson = (person, entries, { roll, gangs, now }) => {
   const open = entries.find((entry) => entry.status === 'open');
   const last = open ?? entries.filter((entry) => entry.out_at).pop();
   const own = person.gang_ids.map((id) => gangs.get(id)).filter(Boolean);
-  const gang = gangs.get(last?.gang_id) ?? own.find((each) => each.stop) ?? own[0];
+  const isTodays = open || last?.work_date === roll.date;
+  const gang =
+    (isTodays && gangs.get(last.gang_id)) || (own.find((each) => each.stop) ?? own[0] ?? gangs.get(last?.gang_id));
   const placed = {
     user_id: person.id,
     name: person.name,
@@ -31,24 +50,27 @@ const placePerson = (person, entries, { roll, gangs, now }) => {
     activity: last?.activity ?? null,
     pending: entries.some((entry) => entry.pending),
     warnings: unique(entries.filter(isException).flatMap(warningsOf)),
+    absences: person.absences ?? [],
+    loan: person.loan ?? null,
+    left_on: Boolean(open) && open.work_date < roll.date && looksForgotten(open, now),
     late: false,
   };
   if (open) return { ...placed, state: 'in' };
   if (person.elsewhere) return { ...placed, state: 'elsewhere', job_id: null };
-  if (last) return { ...placed, state: 'finished' };
-  if (fillTheDay(person.absences ?? [])) return { ...placed, state: 'off' };
-  if (!gang?.stop) return { ...placed, state: 'unassigned' };
-  return {
-    ...placed,
-    state: 'not_seen',
-    job_id: gang.stop.job_id,
-    late: now >= nearestInstant(roll.date, gang.stop.start_time),
-  };
+  const stop = last ? stopStillToCome(gang, last, roll.date) : gang?.stop;
+  if (last && !stop) return { ...placed, state: 'finished' };
+
+  const absent = { ...placed, entry: null, in_at: null, job_id: null, activity: null };
+  if (isOffAt(placed.absences, roll.date, now)) return { ...absent, state: 'off' };
+  if (!stop) return { ...absent, state: 'unassigned' };
+  const dueTime = placed.absences[0]?.half === 'am' ? [stop.start_time, AFTERNOON.dueBy].sort()[1] : stop.start_time;
+  const dueAt = nearestInstant(roll.date, dueTime);
+  return { ...absent, state: 'not_seen', job_id: stop.job_id, due_at: dueAt, late: now >= dueAt };
 };
 
 const describeSite = (jobId, people, { gangs, jobs }) => {
   const present = people.filter((person) => person.state !== 'finished');
-  const clockedIn = present.filter((person) => person.state === 'in').length;
+  const clockedIn = present.filter((person) => person.state === 'in' && !person.left_on).length;
   const gangsHere = unique(present.map((person) => gangs.get(person.gang_id))).filter(Boolean);
   const laterStops = (gang) => gang.stops.slice(gang.stops.findIndex((stop) => stop.job_id === jobId) + 1);
   return {
@@ -59,7 +81,7 @@ const describeSite = (jobId, people, { gangs, jobs }) => {
     expected: present.length,
     late: present.filter((person) => person.late).length,
     to_check: present.filter((person) => person.warnings.length).length,
-    deserted: !clockedIn && present.some((person) => person.late),
+    deserted: !clockedIn && present.some((person) => person.late || person.left_on),
     next: unique(gangsHere.flatMap(laterStops).map((stop) => jobs.get(stop.job_id))),
   };
 };
@@ -72,7 +94,7 @@ export const placeEveryone = (roll, now) => {
   );
   const entriesOf = groupBy(entries, (entry) => entry.user_id);
   const openIn = groupBy(
-    entries.filter((entry) => entry.status === 'open'),
+    entries.filter((entry) => entry.status === 'open' && !looksForgotten(entry, now)),
     (entry) => entry.gang_id,
   );
   const gangs = byId(roll.gangs.map((gang) => ({ ...gang, stop: currentStop(gang, openIn.get(gang.id) ?? []) })));

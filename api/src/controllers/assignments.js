@@ -5,6 +5,8 @@ import { assignmentChange, newAssignment } from '../../../rules/planning/schemas
 import { route } from '../middleware/route.js';
 import { bookVisit, changeVisit, listVisitsOfJob, removeVisit } from '../services/planning/visits.js';
 
+const amend = ({ store, params, body }) => removeVisit(store, body.id).then(() => bookVisit(store, params.id, body));
+
 export default [
   route(
     'GET /jobs/:id/assignments',
@@ -13,7 +15,7 @@ export default [
   ),
   route(
     'POST /jobs/:id/assignments',
-    { who: OFFICE, body: newAssignment, summary: 'Assign a gang' },
+    { who: OFFICE, body: newAssignment, amend, summary: 'Assign a gang' },
     ({ store, params, body }) => bookVisit(store, params.id, body),
   ),
   route(

@@ -5,13 +5,15 @@ import { gangChange, newGang } from '../../../rules/people/schemas.js';
 import { route } from '../middleware/route.js';
 import { addGang, changeGang, disbandGang, listGangs } from '../services/people/gangs.js';
 
+const amend = ({ store, body: { id, ...values } }) => changeGang(store, id, values);
+
 export default [
   route(
     'GET /gangs',
     { who: APPROVERS, query: z.object(paging), summary: 'List gangs with their members' },
     ({ store, query }) => listGangs(store, query),
   ),
-  route('POST /gangs', { who: OFFICE, body: newGang, summary: 'Form a gang' }, ({ store, body }) =>
+  route('POST /gangs', { who: OFFICE, body: newGang, amend, summary: 'Form a gang' }, ({ store, body }) =>
     addGang(store, body),
   ),
   route(

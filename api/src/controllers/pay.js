@@ -10,12 +10,14 @@ import {
 } from '../../../rules/pay/schemas.js';
 import { route } from '../middleware/route.js';
 import { listBankHolidays, setBankHoliday } from '../services/company/bankHolidays.js';
-import { addExtra, addExtras, removeExtra } from '../services/payroll/extras.js';
+import { addExtra, addExtras, removeExtra, replaceExtras } from '../services/payroll/extras.js';
 import { previewPayChange } from '../services/payroll/payChanges.js';
 import { cancelPayRules, listPayRules, setPayRules } from '../services/payroll/payRules.js';
 import { changeTerms } from '../services/people/people.js';
 
 const year = z.object({ year: z.coerce.number().int().min(2000).max(2099) });
+
+const amend = ({ store, body, earlier }) => replaceExtras(store, [earlier].flat(), body);
 
 export default [
   route('GET /pay-rules', { who: OFFICE, summary: 'The firm’s pay rules, oldest first' }, ({ store }) =>
@@ -47,12 +49,14 @@ export default [
     { who: ADMIN, body: payChange, replay: 'never', summary: 'How many people and pounds a change would move' },
     ({ store, body }) => previewPayChange(store, body),
   ),
-  route('POST /extras', { who: OFFICE, body: newExtra, summary: 'Add an extra for a person' }, ({ store, body }) =>
-    addExtra(store, body),
+  route(
+    'POST /extras',
+    { who: OFFICE, body: newExtra, amend, summary: 'Add an extra for a person' },
+    ({ store, body }) => addExtra(store, body),
   ),
   route(
     'POST /extras/several',
-    { who: OFFICE, body: newExtras, summary: 'Add the same extra for several people' },
+    { who: OFFICE, body: newExtras, amend, summary: 'Add the same extra for several people' },
     ({ store, body }) => addExtras(store, body),
   ),
   route('DELETE /extras/:id', { who: OFFICE, summary: 'Remove an extra' }, ({ store, params }) =>

@@ -5,9 +5,13 @@ import { today } from '../../../rules/basics/time.js';
 import { newAbsence, newLoan, planChanges } from '../../../rules/planning/schemas.js';
 import { route } from '../middleware/route.js';
 import { addAbsence, removeAbsence } from '../services/planning/absences.js';
-import { endLoan, lend } from '../services/planning/loans.js';
+import { endLoan, lend, removeLoan } from '../services/planning/loans.js';
 import { changePlan } from '../services/planning/visits.js';
 import { loadPlannedWeek } from '../services/planning/week.js';
+
+const amendLoan = ({ store, body }) => removeLoan(store, body.id).then(() => lend(store, body));
+
+const amendAbsence = ({ store, body }) => removeAbsence(store, body.id, {}).then(() => addAbsence(store, body));
 
 export default [
   route(
@@ -24,8 +28,10 @@ export default [
     { who: OFFICE, body: planChanges, summary: 'Book, change and remove visits, all or none' },
     ({ store, body }) => changePlan(store, body.changes),
   ),
-  route('POST /loans', { who: APPROVERS, body: newLoan, summary: 'Lend a person to another gang' }, ({ store, body }) =>
-    lend(store, body),
+  route(
+    'POST /loans',
+    { who: APPROVERS, body: newLoan, amend: amendLoan, summary: 'Lend a person to another gang' },
+    ({ store, body }) => lend(store, body),
   ),
   route(
     'DELETE /loans/:id',
@@ -34,7 +40,7 @@ export default [
   ),
   route(
     'POST /absences',
-    { who: APPROVERS, body: newAbsence, summary: 'Mark a person or a gang off' },
+    { who: APPROVERS, body: newAbsence, amend: amendAbsence, summary: 'Mark a person or a gang off' },
     ({ store, body }) => addAbsence(store, body),
   ),
   route(

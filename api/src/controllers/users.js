@@ -4,7 +4,7 @@ import { ADMIN, EVERYONE, OFFICE } from '../../../rules/basics/roles.js';
 import { TOPIC } from '../../../rules/basics/topics.js';
 import { newPerson, personChange } from '../../../rules/people/schemas.js';
 import { route } from '../middleware/route.js';
-import { addPerson, changePerson, getPerson, listPeople } from '../services/people/people.js';
+import { addPerson, amendPerson, changePerson, getPerson, listPeople } from '../services/people/people.js';
 
 export default [
   route(
@@ -20,6 +20,7 @@ export default [
     {
       who: ADMIN,
       body: newPerson,
+      amend: ({ store, body }) => amendPerson(store, body),
       changes: [TOPIC.people],
       summary: 'Add a person, inviting them if they have an email',
     },

@@ -5,6 +5,7 @@ import fc from 'fast-check';
 import { choiceItem, clockInItem, clockOutItem } from '../../../app/src/services/outbox/clockItems.js';
 import { sum } from '../../../rules/basics/collections.js';
 import { addDays, MINUTE, startOfDay, toInstant, toMs, weekday } from '../../../rules/basics/time.js';
+import { looksForgotten } from '../../../rules/hours/flags.js';
 import { NETWORK, SimulatedPhone } from './simulatedPhone.js';
 
 const oneIn = (count) => fc.nat(count - 1).map((number) => number === count - 1);
@@ -40,7 +41,7 @@ const clockInAt = (person, job, at) =>
 /** Clocks in, moves or clocks out. False if the screen would not offer it. */
 const tapFor = async (phone, person, { arriving, job, at, dayBreak }) => {
   const open = phone.openEntryOf(person);
-  if (arriving ? open : !open || open.job_id === job?.id) return false;
+  if (arriving ? open : !open || open.job_id === job?.id || looksForgotten(open, at)) return false;
   const leaving = open ? [clockOutItem(open, { out_at: at, day_break_minutes: dayBreak })] : [];
   await add(phone, ...leaving, ...(job ? [clockInAt(person, job, at)] : []));
   return true;

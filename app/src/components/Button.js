@@ -18,7 +18,7 @@ export const Button = ({ label, onPress, look = 'primary', Icon, grow, ...props 
   const [run, busy] = useAction(onPress);
   const { fill, edge, tone } = LOOKS[look];
   return (
-    <Frame onPress={run} aria-label={label} aria-busy={busy} $fill={fill} $edge={edge} $grow={grow} {...props}>
+    <Frame onPress={() => run()} aria-label={label} aria-busy={busy} $fill={fill} $edge={edge} $grow={grow} {...props}>
       {busy ? (
         <ActivityIndicator aria-hidden color={colours[tone]} />
       ) : (

@@ -5,11 +5,11 @@ import { toast } from './prompts';
 export const useAction = (action) => {
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
-  const run = async () => {
+  const run = async (...given) => {
     if (running.current) return;
     running.current = true;
     try {
-      const result = action();
+      const result = action(...given);
       if (!result?.then) return;
       setBusy(true);
       await result;

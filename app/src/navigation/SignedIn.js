@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useClockPlanInHand } from '../queries/clockPlan';
 import { useConnection } from '../queries/connection';
 import { useMe } from '../queries/core';
+import { useJobsInHand } from '../queries/jobs';
 import { useNotices } from '../scenes/Notices/useNotices';
 import { Leaver } from '../scenes/SignIn/Leaver';
 import { useWide } from '../utils/useWide';
@@ -27,6 +28,7 @@ export const SignedIn = () => {
   const wide = useWide();
   useConnection(me.id);
   useClockPlanInHand();
+  useJobsInHand();
   useNotices();
 
   if (!me.active) {
@@ -41,8 +43,13 @@ export const SignedIn = () => {
       tabBar={(props) => <TabBar {...props} wide={wide} />}
       screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
     >
-      {TABS.map(({ name }) => (
-        <Tabs.Screen key={name} name={`${name}Tab`} component={TabStack} />
+      {TABS.map(({ name, inSideBarFor }) => (
+        <Tabs.Screen
+          key={name}
+          name={`${name}Tab`}
+          component={TabStack}
+          options={{ tabBarHidden: Boolean(inSideBarFor) && !(wide && inSideBarFor.includes(me.role)) }}
+        />
       ))}
     </Tabs.Navigator>
   );

@@ -87,4 +87,4 @@ export const chooseServer = async (typed) => {
 };
 
 export const useSetUpProgress = () =>
-  useRead('/company/set-up', { topics: [TOPIC.people, TOPIC.gangs, TOPIC.jobs, TOPIC.assignments] });
+  useRead('/company/set-up', { topics: [TOPIC.people, TOPIC.gangs, TOPIC.jobs, TOPIC.assignments, TOPIC.pay] });

@@ -1,4 +1,6 @@
 import { TOPIC } from '../../../rules/basics/topics.js';
+import { request } from '../services/api';
+import { withQuery } from '../services/http.js';
 import { useList, useRead, useWrite } from './core';
 import { shareCsv } from './downloads';
 
@@ -6,16 +8,21 @@ const TOPICS = [TOPIC.cis, TOPIC.people, TOPIC.company];
 
 export const useCisSummary = (date) => useRead('/cis/summary', { query: { date }, topics: TOPICS });
 
-// Another month's payments must not stand in while these load.
-export const useCisPayments = (date) =>
-  useList('/cis/payments', { query: { date }, topics: TOPICS, placeholderData: undefined });
+export const useCisPayments = (date) => useList('/cis/payments', { query: { date }, topics: TOPICS });
 
-export const useCisPayment = (id) => useRead(`/cis/payments/${id}`, { topics: TOPICS });
+export const useCisPayment = (id) => useRead(`/cis/payments/${id}`, { topics: TOPICS, enabled: Boolean(id) });
+
+export const useMyStatement = (date) => useRead('/cis/statement', { query: { date }, topics: TOPICS });
+
+/** One person's payments in the tax month of `paid_on`. */
+export const fetchPaymentsOn = async ({ user_id: userId, paid_on: date }) =>
+  (await request(withQuery('/cis/payments', { user_id: userId, date }))).data;
 
 export const useCisActions = () => {
   const write = useWrite(TOPIC.cis);
   return {
     record: (values) => write('POST', '/cis/payments', values),
+    correct: (id, values) => write('POST', `/cis/payments/${id}/correct`, values),
     voidPayment: (id, values) => write('POST', `/cis/payments/${id}/void`, values),
   };
 };

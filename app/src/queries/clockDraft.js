@@ -1,21 +1,25 @@
-import { useState } from 'react';
+import { create } from 'zustand';
 import { stored } from '../services/stored';
 import { useMe } from './core';
 
-/** The note and break for the person's next tap. They are stored, so they last the shift and show on Home and Clock alike. */
-export const useClockDraft = () => {
+const NOTHING = { place_id: null, note: null, entry_id: null, break_minutes: 0 };
+
+const useRedraws = create(() => 0);
+
+/**
+ * What a person has chosen today and no tap has taken yet: where they will clock in, and a note as they type it.
+ * It is stored and shared, so that Home and Clock agree and a closed app loses nothing.
+ */
+export const useClockDraft = (date) => {
   const key = `clock-draft/${useMe().id}`;
-  const [, redraw] = useState(null);
-  const draft = { note: null, break_minutes: 0, ...JSON.parse(stored.read(key)) };
-  return {
-    draft,
-    change: (values) => {
-      stored.write(key, JSON.stringify({ ...draft, ...values }));
-      redraw({});
-    },
-    clear: () => {
-      stored.remove(key);
-      redraw({});
-    },
+  useRedraws();
+  const read = () => {
+    const kept = { ...NOTHING, date, ...JSON.parse(stored.read(key)) };
+    return kept.date === date || kept.entry_id ? kept : NOTHING;
   };
+  const change = (values) => {
+    stored.write(key, JSON.stringify({ ...read(), ...values, date }));
+    useRedraws.setState((count) => count + 1, true);
+  };
+  return { draft: read(), change, clear: () => change(NOTHING) };
 };

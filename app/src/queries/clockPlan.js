@@ -1,15 +1,17 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
-import { byId, groupBy, sortBy } from '../../../rules/basics/collections.js';
+import { byId, groupBy, pick, sortBy } from '../../../rules/basics/collections.js';
 import { isOffice } from '../../../rules/basics/roles.js';
 import { londonDate, MINUTE } from '../../../rules/basics/time.js';
 import { ROTA_TOPICS, TOPIC } from '../../../rules/basics/topics.js';
 import { flagsAt } from '../../../rules/hours/flags.js';
 import { ACTIVITIES } from '../../../rules/hours/shifts.js';
 import { NO_RECORDS } from '../../../rules/rota/rota.js';
+import { isExpectedAnyDay, isNightStart } from '../../../rules/rota/visits.js';
 import { runningEntry, withLocalTaps } from '../services/outbox/localEntries.js';
 import { useNow } from '../utils/useNow';
 import { readOptions, useMe, useRead } from './core';
+import { ownWeekOptions } from './entries';
 import { useOutbox } from './outbox';
 import { useRota } from './rota';
 
@@ -37,38 +39,53 @@ export const useClockPlan = ({ wholeCompany } = {}) => {
 
   const derived = useMemo(() => {
     const date = londonDate(now);
-    const jobs = byId(plan.jobs);
+    const siteOf = (jobId) => pick(rota.jobs.get(jobId) ?? {}, ['site_address', 'site_name', 'site_lat', 'site_lng']);
     const entries = sortBy(known, (entry) => entry.in_at).map((entry) => ({
-      site_address: jobs.get(entry.job_id)?.site_address,
       ...entry,
-      job_ref: jobs.get(entry.job_id)?.ref,
+      ...siteOf(entry.job_id),
+      job_ref: rota.jobs.get(entry.job_id)?.ref,
       flags: flagsAt(entry, now),
     }));
-    const placesOf = (gangIds) => {
-      const stops = gangIds
-        .flatMap((gangId) => rota.visitsOf(gangId, date))
-        .map((stop) => ({ ...stop, ...jobs.get(stop.job_id) }));
-      const activities = me.company.activities_enabled ? Object.keys(ACTIVITIES) : [];
-      return [...stops, ...activities.map((activity) => ({ id: activity, activity, gang_id: gangIds[0] ?? null }))];
-    };
-    const entriesOf = groupBy(entries, (entry) => entry.user_id);
-    const openEntryOf = (userId) => runningEntry(entriesOf.get(userId) ?? [], now);
+
+    const stopsOf = (gangIds, day = date) =>
+      [
+        ...byId(
+          gangIds
+            .flatMap((gangId) => rota.visitsOf(gangId, day))
+            .map((visit) => ({ ...visit, id: visit.job_id }))
+            .reverse(),
+        ).values(),
+      ]
+        .reverse()
+        .map((stop, _, stops) => ({
+          ...stop,
+          ...siteOf(stop.job_id),
+          job_ref: rota.jobs.get(stop.job_id)?.ref,
+          night_visit: isNightStart(rota.startTimeOf(stop.start_time ? stop : stops[0], day)),
+        }));
+    const activities = me.company.activities_enabled ? Object.keys(ACTIVITIES) : [];
+    const placesOf = (gangIds) => [
+      ...stopsOf(gangIds),
+      ...activities.map((activity) => ({ id: activity, activity, gang_id: gangIds[0] ?? null })),
+    ];
+
+    const byPerson = groupBy(entries, (entry) => entry.user_id);
+    const entriesOf = (userId) => byPerson.get(userId) ?? [];
     return {
       ...plan,
+      ...{ date, rota, entries, entriesOf, stopsOf, placesOf },
       people: plan.people.filter((person) => !rota.hasLeft(person.id, date)),
-      date,
-      entries,
-      placesOf,
-      openEntryOf,
-      rota,
+      openEntryOf: (userId) => runningEntry(entriesOf(userId), now),
       gangIdsOf: (userId) => rota.gangIdsOf(userId, date),
+      dueStopsOf: (userId, day) =>
+        stopsOf(rota.gangIdsOf(userId, day), day).filter((stop) => rota.isWorkingDay(day) || isExpectedAnyDay(stop)),
     };
   }, [plan, rota, known, now, me.company.activities_enabled]);
 
   return { ...derived, query, now };
 };
 
-/** Stores the plan as soon as someone signs in, whichever screen they open, so that it is there when the signal is not. */
+/** Stores the plan and the person's week as soon as they sign in, whichever screen they open, for when there is no signal. */
 export const useClockPlanInHand = () => {
   const client = useQueryClient();
   const me = useMe();
@@ -76,5 +93,6 @@ export const useClockPlanInHand = () => {
   useEffect(() => {
     for (const url of office ? ['/clock-plan', WHOLE_COMPANY] : ['/clock-plan'])
       client.prefetchQuery(readOptions(me.id, url, OPTIONS));
+    client.prefetchQuery(ownWeekOptions(me.id));
   }, [client, me.id, office]);
 };

@@ -4,33 +4,56 @@ import { nowInstant } from '../../../rules/basics/time.js';
 import { checkTimes } from '../../../rules/hours/shifts.js';
 import { currentFix } from '../services/location';
 import { outboxOf } from '../services/outbox';
-import { clockInItem, clockOutItem, fixFor } from '../services/outbox/clockItems.js';
+import { choiceItem, clockInItem, clockOutItem, fixFor } from '../services/outbox/clockItems.js';
 import { useMe } from './core';
 
 const labelFor = (person, place) => ({ ...place, user_id: person.id, user_name: person.name });
 
 const inItem = (person, place, tap) =>
-  clockInItem({ id: uuid(), ...pick(place, ['job_id', 'activity']), ...tap }, labelFor(person, place));
+  clockInItem({ id: uuid(), ...pick(place, ['job_id', 'activity', 'place_words']), ...tap }, labelFor(person, place));
 
 const outItem = (entry, tap) => {
   // A finish before the start means that the phone's clock was changed. That tap is still stored, and comes back as not accepted.
-  if (tap.out_at > entry.in_at) checkTimes({ ...entry, break_minutes: 0, ...tap });
+  if (tap.out_at > entry.in_at)
+    checkTimes({ ...entry, ...(tap.day_break_minutes >= 0 && { break_minutes: 0 }), ...tap });
   return clockOutItem(entry, tap);
 };
 
-/** Every clock write. Each is stored on the phone, with the time of the tap, before the call returns. */
+const ANSWER_WITHIN_MS = 15_000;
+
+/** Resolves with 'sent', with 'pending' if there is no answer soon, or with the item that was not accepted. */
+const outcomeOf = (outbox, items) =>
+  new Promise((resolve) => {
+    const finish = (outcome) => {
+      clearTimeout(timer);
+      stop();
+      resolve(outcome);
+    };
+    const timer = setTimeout(finish, ANSWER_WITHIN_MS, 'pending');
+    const stop = outbox.subscribe(() => {
+      const left = outbox.getSnapshot().items.filter((item) => items.some(({ id }) => id === item.id));
+      const refused = left.find((item) => item.state === 'refused');
+      if (refused || !left.length) finish(refused ?? 'sent');
+    });
+  });
+
+/**
+ * Every clock write. Each is stored on the phone, with the time of the tap, before the call returns.
+ * A clock-in, clock-out or missed shift returns a function that waits for its outcome.
+ */
 export const useClocking = () => {
   const me = useMe();
   const outbox = outboxOf(me.id);
 
-  // The phone's position is only ever its holder's.
+  // The phone's position is only ever its holder's, and only for a tap made now.
   const storeTaps = (items) => {
-    const isMine = (item) => item.label.user_id === me.id;
+    const isMine = (item) => item.label.user_id === me.id && !item.body.claimed;
     const locate = async () => {
       const fix = await currentFix();
       return (item) => fixFor(item, isMine(item) ? fix : null);
     };
     outbox.add(items, items.some(isMine) ? locate() : null);
+    return () => outcomeOf(outbox, items);
   };
 
   const refusedFinishesOf = (entry) =>
@@ -38,21 +61,35 @@ export const useClocking = () => {
       .getSnapshot()
       .items.filter((item) => item.entry_id === entry.id && item.kind === 'clock_out' && item.state === 'refused');
 
+  // No earlier than the clock-in, which another phone's clock may have put a little ahead.
+  const choose = (entry, kind, values) => {
+    outbox.add([
+      choiceItem({ user_name: me.name, ...entry }, kind, { ...values, at: [nowInstant(), entry.in_at].sort()[1] }),
+    ]);
+  };
+
   return {
     refusedFinishesOf,
 
-    clockIn: (people, place, more) => {
-      const now = nowInstant();
-      storeTaps(people.map((person) => inItem(person, place, { in_at: now, ...more })));
+    /** `typedAt` is an earlier time that was typed, which the approver then checks. */
+    clockIn: (people, place, { typedAt, ...more } = {}) => {
+      const time = typedAt ? { in_at: typedAt, claimed: true } : { in_at: nowInstant() };
+      return storeTaps(people.map((person) => inItem(person, place, { ...time, ...more })));
     },
 
     /** With `nextPlace` it is a move: out and in again at one instant, stored together. */
-    clockOut: (entries, more, nextPlace) => {
-      const now = nowInstant();
+    clockOut: (entries, { typedAt, nextPlace, ...more } = {}) => {
+      const [at, claimed] = [typedAt ?? nowInstant(), typedAt && { claimed: true }];
       const moveOn = (entry) =>
-        nextPlace ? [inItem({ id: entry.user_id, name: entry.user_name }, nextPlace, { in_at: now })] : [];
-      storeTaps(entries.flatMap((entry) => [outItem(entry, { out_at: now, ...more }), ...moveOn(entry)]));
+        nextPlace ? [inItem({ id: entry.user_id, name: entry.user_name }, nextPlace, { in_at: at, ...claimed })] : [];
+      return storeTaps(
+        entries.flatMap((entry) => [outItem(entry, { out_at: at, ...claimed, ...more }), ...moveOn(entry)]),
+      );
     },
+
+    chooseBreak: (entry, minutes) => choose(entry, 'break', { break_minutes: minutes }),
+
+    writeNote: (entry, note) => choose(entry, 'note', { note }),
 
     /** A finish that was typed. It takes the place of any clock-out of that entry that was not accepted. */
     claimFinish: (entry, tap) => {
@@ -62,10 +99,11 @@ export const useClocking = () => {
       );
     },
 
-    /** A missed shift. Given the id of a clock-in that was not accepted, it takes that one's place. */
-    claimShift: (person, place, tap) => {
-      const item = inItem(person, place, tap);
-      outbox.replace([item.id], [item]);
+    /** A missed shift for each of `people`. Given the id of a clock-in that was not accepted, the first takes its place. */
+    claimShift: (people, place, { id, ...tap }) => {
+      const items = people.map((person, index) => inItem(person, place, { ...tap, ...(index === 0 && { id }) }));
+      outbox.replace([items[0].id], items);
+      return () => outcomeOf(outbox, items);
     },
   };
 };

@@ -120,3 +120,9 @@ export const useWrite = (...topics) => {
   const [write] = useState(() => createWriter(request));
   return (method, path, body) => write(method, path, body).finally(() => refetchTopics(client, topics));
 };
+
+/** What was kept as the present week may be last week by now. */
+export const onlyForWeek = (query, monday) =>
+  query.data && query.data.week_start !== monday
+    ? { data: undefined, error: query.error, refetch: query.refetch }
+    : query;

@@ -1,29 +1,39 @@
 import { chunks, pick } from '../../../rules/basics/collections.js';
 import { LIMITS } from '../../../rules/basics/limits.js';
+import { daysBetween, today, weekStart } from '../../../rules/basics/time.js';
 import { TOPIC } from '../../../rules/basics/topics.js';
-import { useList, useRead, useWrite } from './core';
+import { request } from '../services/api';
+import { withQuery } from '../services/http.js';
+import { onlyForWeek, readOptions, useList, useMe, useRead, useWrite } from './core';
 
 const TOPICS = [TOPIC.entries, TOPIC.gangs, TOPIC.people];
+const SHEET_TOPICS = [...TOPICS, TOPIC.pay, TOPIC.absences, TOPIC.company];
 const GANGS_PER_PAGE = 8;
 
-export const useEntry = (id) => useRead(`/clock-entries/${id}`, { topics: TOPICS });
+export const useEntry = (id) => useRead(`/clock-entries/${id}`, { topics: SHEET_TOPICS });
 
 export const useEntries = (filters) => useList('/clock-entries', { query: filters, topics: TOPICS });
 
 export const useHistory = (id) =>
   useList('/audit-events', { query: { entity_id: id }, topics: [TOPIC.entries], whole: true });
 
-/** With no `week`, the present one, which is kept for when there is no signal. */
-export const useWeek = (userId, week) =>
-  useRead('/timesheets', { query: { user_id: userId, week }, topics: TOPICS, keep: !week });
+const weekUrl = (userId, week) =>
+  withQuery('/timesheets', { user_id: userId, week: week === weekStart(today()) ? null : week });
+
+export const ownWeekOptions = (userId) => readOptions(userId, weekUrl(userId), { topics: SHEET_TOPICS, keep: true });
+
+/** The user's own present week and the one before are kept, for when there is no signal. */
+export const useWeek = (userId, week) => {
+  const keep = userId === useMe().id && daysBetween(week, today()) < 14;
+  return onlyForWeek(useRead(weekUrl(userId, week), { topics: SHEET_TOPICS, keep }), week);
+};
 
 export const usePendingCount = () => useRead('/timesheets/pending', { topics: TOPICS, keep: true });
 
 export const useBoard = (week, tab) =>
   useList('/timesheets/board', {
     query: { week, tab, limit: GANGS_PER_PAGE },
-    topics: TOPICS,
-    placeholderData: undefined,
+    topics: SHEET_TOPICS,
   });
 
 export const useExceptions = (week) =>
@@ -34,13 +44,18 @@ export const useExceptions = (week) =>
 
 /** Each decision carries the version of the entry that it is given, which is the one on screen. */
 export const useDecisions = () => {
-  const write = useWrite(TOPIC.entries);
+  const write = useWrite(TOPIC.entries, TOPIC.pay);
   const deciding = (action) => (entry, more) =>
     write('POST', `/clock-entries/${entry.id}/${action}`, { version: entry.version, ...more });
   return {
     approve: deciding('approve'),
     reject: deciding('reject'),
     dismiss: deciding('dismiss'),
+    withdraw: deciding('withdraw'),
+    waiveBreak: (entry, more) => deciding('waive-break')(entry, { ...more, waived: true }),
+    restoreBreak: (entry, more) => deciding('waive-break')(entry, { ...more, waived: false }),
+    query: deciding('query'),
+    answer: deciding('answer'),
     edit: (entry, change) => write('PATCH', `/clock-entries/${entry.id}`, change),
     approveAll: async (entries) => {
       const outcomes = [];
@@ -55,3 +70,6 @@ export const useDecisions = () => {
     },
   };
 };
+
+export const previewEdit = async (entry, change) =>
+  (await request(`/clock-entries/${entry.id}/preview`, { method: 'POST', body: change })).data;

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
-import { byId } from '../../../rules/basics/collections.js';
+import { byId, pick } from '../../../rules/basics/collections.js';
+import { withSiteNames } from '../../../rules/basics/siteName.js';
 import { endOfDay, MINUTE, startOfDay } from '../../../rules/basics/time.js';
 import { TOPIC } from '../../../rules/basics/topics.js';
 import { placeEveryone } from '../../../rules/whereNow/whereNow.js';
@@ -17,12 +18,12 @@ const draw = ({ roll, as_of: asOf }, known) => {
   const named = known
     .filter((entry) => entry.job_id)
     .map((entry) => ({ id: entry.job_id, site_address: entry.site_address ?? 'Another site' }));
-  const jobs = byId([...named, ...roll.jobs]);
+  const jobs = byId(withSiteNames([...byId([...named, ...roll.jobs]).values()]));
   const entries = known
     .filter(
       (entry) => onRoll.has(entry.id) || (!entry.not_accepted && entry.in_at < end && (entry.out_at ?? end) > start),
     )
-    .map((entry) => ({ ...entry, site_address: jobs.get(entry.job_id)?.site_address }));
+    .map((entry) => ({ ...entry, ...pick(jobs.get(entry.job_id) ?? {}, ['site_address', 'site_name']) }));
   return {
     ...placeEveryone({ ...roll, jobs: [...jobs.values()], entries }, asOf),
     jobs,

@@ -5,6 +5,7 @@ import jobs from './Jobs/screens';
 import notices from './Notices/screens';
 import outbox from './Outbox/screens';
 import payroll from './Payroll/screens';
+import planning from './Planning/screens';
 import settings from './Settings/screens';
 import siteLogs from './SiteLogs/screens';
 import timesheets from './Timesheets/screens';
@@ -12,9 +13,10 @@ import vehicles from './Vehicles/screens';
 import whereNow from './WhereNow/screens';
 import workforce from './Workforce/screens';
 
-/** Every screen but the five tabs, by name: { component, menu?: { label, Icon, who } }. The Menu lists them in this order. */
+/** Every screen but the tabs, by name: { component, menu?: { label, Icon, who, when? } }. The Menu lists them in this order. */
 export const SCREENS = {
   ...whereNow,
+  ...planning,
   ...workforce,
   ...clock,
   ...timesheets,

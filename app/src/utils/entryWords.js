@@ -1,5 +1,5 @@
-import { warningsOf } from '../../../rules/hours/flags.js';
 import { daysBetween, hoursAndMinutes, londonDate, londonTime } from '../../../rules/basics/time.js';
+import { warningsOf } from '../../../rules/hours/flags.js';
 import { dateAndTime, dotted } from './format';
 
 const finishOf = ({ in_at: start, out_at: finish, status }) => {
@@ -28,8 +28,16 @@ const STATUS = {
 export const statusOf = (entry) => {
   if (entry.not_accepted) return { label: 'Not accepted', tone: 'danger' };
   if (entry.pending) return { label: 'Pending', tone: 'warn' };
+  if (entry.twin_of) return { label: 'Same shift', tone: 'plain' };
   if (entry.dismissed) return { label: 'Dismissed', tone: 'plain' };
   return STATUS[entry.status];
 };
 
 export const warningWords = (entry) => warningsOf(entry).join(' · ');
+
+/** What the firm's pay rules took off an entry. */
+export const deductionsOf = ({ early_minutes: early, standard_break_minutes: standard }) =>
+  dotted(
+    early > 0 && `${early} min before the start not paid`,
+    standard > 0 && `${standard} min standard break taken off`,
+  );

@@ -1,10 +1,14 @@
 import { groupBy } from '../../../rules/basics/collections.js';
 import { firstName } from './format';
 
-const withInitial = (name) => `${firstName(name)} ${[...name.split(/\s+/).pop()][0]}`;
+const surnameOf = (name) => [...(name.split(/\s+/).slice(1).pop() ?? '')];
 
-/** Returns a function that gives the shortest form of a name that tells it from the others: "Tom", "Tom B" or all of it. */
+const withLetters = (count) => (name) => `${firstName(name)} ${surnameOf(name).slice(0, count).join('')}`.trim();
+
+const FORMS = [firstName, ...[1, 2, 3, 4].map(withLetters)];
+
+/** Returns a function that gives the shortest form of a name that tells it from the others: "Tom", "Tom B", "Tom Ba" or all of it. */
 export const shortener = (names) => {
-  const forms = [firstName, withInitial].map((form) => [form, groupBy(new Set(names), form)]);
+  const forms = FORMS.map((form) => [form, groupBy(new Set(names), form)]);
   return (name) => forms.find(([form, sharing]) => sharing.get(form(name))?.length === 1)?.[0](name) ?? name;
 };

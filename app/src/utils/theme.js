@@ -16,6 +16,8 @@ const LIGHT = {
   wall: '#e9e4d8',
   workwear: '#39424e',
   steel: '#74818f',
+  rain: '#bcd2e6',
+  umbrella: '#1d6fb8',
 };
 
 const DARK = {
@@ -34,7 +36,11 @@ const DARK = {
   wall: '#37352f',
   workwear: '#8793a3',
   steel: '#93a0ae',
+  rain: '#34495e',
+  umbrella: '#7db8ee',
 };
+
+const isDark = Appearance.getColorScheme() === 'dark';
 
 /** Chosen once, when the app opens. */
 export const colours = {
@@ -48,7 +54,7 @@ export const colours = {
   timber: '#c8973f',
   slate: '#5b6168',
   shade: 'rgba(12, 18, 16, 0.55)',
-  ...(Appearance.getColorScheme() === 'dark' ? DARK : LIGHT),
+  ...(isDark ? DARK : LIGHT),
 };
 
 /** Text and fill for chips and banners. */
@@ -60,9 +66,15 @@ export const tones = {
 };
 
 // Each carries white text at 4.5:1 or better.
-const GANG_COLOURS = ['#1d6fb8', '#7a3fb0', '#0e7f63', '#b8480f', '#be185d', '#4353c9', '#5f7211', '#0b7285'];
+const GANG_COLOURS = ['#1d6fb8', '#7a3fb0', '#0e7f63', '#3b4f7a', '#be185d', '#4353c9', '#5f7211', '#0b7285'];
 
 export const gangColour = (gang) => GANG_COLOURS[gang?.colour % GANG_COLOURS.length] ?? colours.slate;
+
+const GANG_COLOURS_ON_DARK = ['#7db8ee', '#c39bea', '#5fd0b0', '#9fb2dc', '#f58cb6', '#9aa5f5', '#b7cc5e', '#62c6d9'];
+
+/** The same colour for thin lines, which need it lighter on a dark ground. */
+export const gangInk = (gang) =>
+  isDark ? (GANG_COLOURS_ON_DARK[gang?.colour % GANG_COLOURS.length] ?? colours.steel) : gangColour(gang);
 
 const face = (name, weight) =>
   Platform.OS === 'web' ? { fontFamily: 'Figtree, sans-serif', fontWeight: weight } : { fontFamily: `Figtree-${name}` };

@@ -1,6 +1,8 @@
 import { notFound } from '../../../../rules/basics/refusal.js';
 import { RULES_VERSION } from '../../../../rules/basics/version.js';
+import { isSubcontractor } from '../../../../rules/cis/cis.js';
 import { transaction } from '../../db/connection.js';
+import { CisPayment } from '../../models/CisPayment.js';
 import { storeFor } from '../../models/store.js';
 import { getCompany } from '../company/companies.js';
 import { getPerson } from '../people/people.js';
@@ -13,8 +15,10 @@ export const describeAccount = async ({ email, user }, appRules) => {
   if (!user) return { id: null, company_id: null, role: null, email, may_create_company: isSignUpOpen() };
   const store = storeFor(user);
   const { utr: _utr, ...company } = await getCompany(store);
+  const person = await getPerson(store, user.id);
   return {
-    ...(await getPerson(store, user.id)),
+    ...person,
+    has_cis_statements: isSubcontractor(person) || (await store(CisPayment).count({ user_id: user.id })) > 0,
     led_gang_ids: user.led_gang_ids,
     company,
     outdated_rules: appRules < RULES_VERSION ? appRules : null,

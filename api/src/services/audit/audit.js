@@ -3,8 +3,10 @@ import { isOffice } from '../../../../rules/basics/roles.js';
 import { pageOf, readCursor } from '../../models/paging.js';
 import { getEntry } from '../hours/entries.js';
 
-const siteIn = (side) =>
-  `(SELECT site_address FROM jobs WHERE company_id = $1 AND id = (a.${side} ->> 'job_id')::uuid) AS ${side}_site`;
+const ofJobIn = (side, column) =>
+  `(SELECT ${column} FROM jobs WHERE company_id = $1 AND id = (a.${side} ->> 'job_id')::uuid)`;
+
+const siteIn = (side) => `${ofJobIn(side, 'site_address')} AS ${side}_site, ${ofJobIn(side, 'ref')} AS ${side}_ref`;
 
 /** An entry's history is open to whoever may see the entry. Any other record's is for the office. */
 export const listAuditEvents = async (store, { entity_id: entityId, limit, cursor }) => {

@@ -1,4 +1,5 @@
 import { byId } from '../../../../rules/basics/collections.js';
+import { isOffice } from '../../../../rules/basics/roles.js';
 import { addDays, nowInstant, today, weekStart } from '../../../../rules/basics/time.js';
 import { loadMyRota, withJobsOf } from '../rota/records.js';
 import { BRIEF, findEntries, NAMED } from './entries.js';
@@ -9,6 +10,15 @@ const DAYS_AHEAD = 8;
 const ANSWERS_SHOWN_FROM = 90;
 
 const OWN = `${NAMED}, e.note, e.query, e.answer`;
+
+/** Those of `userIds` who are clocked in. A supervisor may know that much of someone who is with another gang. */
+const clockedIn = async (store, userIds) => {
+  const open = await store.sql(
+    `SELECT user_id FROM clock_entries WHERE company_id = $1 AND status = 'open' AND user_id = ANY ($2)`,
+    [userIds],
+  );
+  return open.map((entry) => entry.user_id);
+};
 
 /** All that a phone needs to clock for a week with no signal: the rota, the caller's recent entries, and their gangs' day. */
 export const loadClockPlan = async (store, { wholeCompany }) => {
@@ -36,5 +46,8 @@ export const loadClockPlan = async (store, { wholeCompany }) => {
     ),
   ]);
   const entries = [...byId(groups.flat()).values()];
-  return { as_of: nowInstant(), ...rota, entries, jobs: await withJobsOf(store, rota.jobs, entries) };
+  const seenIn = entries.filter((entry) => entry.status === 'open').map((entry) => entry.user_id);
+  const unseenIds = isOffice(me) ? [] : otherIds.filter((id) => !seenIn.includes(id));
+  const elsewhere = unseenIds.length ? await clockedIn(store, unseenIds) : [];
+  return { as_of: nowInstant(), ...rota, entries, elsewhere, jobs: await withJobsOf(store, rota.jobs, entries) };
 };

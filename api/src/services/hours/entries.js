@@ -6,17 +6,18 @@ import { flagsAt } from '../../../../rules/hours/flags.js';
 import { overlap } from '../../../../rules/hours/shifts.js';
 import { pageOf, readCursor } from '../../models/paging.js';
 import { binder } from '../../models/store.js';
-import { withPrices } from '../pay/prices.js';
+import { withLines, withPrices } from '../pay/prices.js';
 
 /** What a row, a cell or a bar needs. */
 export const BRIEF = `e.id, e.user_id, e.job_id, e.activity, e.gang_id, e.work_date, e.in_at, e.out_at, e.break_minutes, e.minutes,
   e.status, e.flags, e.version, e.late_tap, e.dismissed, e.distance_m, e.night_visit, e.twin_of`;
 
-const NAMES = `(SELECT name FROM users WHERE id = e.user_id) AS user_name, (SELECT site_address FROM jobs WHERE id = e.job_id)`;
+const NAMES = `(SELECT name FROM users WHERE id = e.user_id) AS user_name, (SELECT site_address FROM jobs WHERE id = e.job_id),
+  (SELECT ref FROM jobs WHERE id = e.job_id) AS job_ref`;
 
 export const NAMED = `${BRIEF}, e.rejected_reason, e.edited, e.missed, e.place_words, e.break_waived, ${NAMES}`;
 
-const WHOLE = `e.*, ${NAMES}, (SELECT ref FROM jobs WHERE id = e.job_id) AS job_ref, (SELECT name FROM gangs WHERE id = e.gang_id) AS gang_name,
+const WHOLE = `e.*, ${NAMES}, (SELECT name FROM gangs WHERE id = e.gang_id) AS gang_name,
   (SELECT name FROM users WHERE id = e.clocked_by) AS clocked_by_name`;
 
 export const present = ({ taps, checked, needs_look, shared, ...entry }) => {
@@ -82,7 +83,7 @@ export const getPricedEntry = async (store, id, options) =>
   (await withPrices(store, [await getEntry(store, id, options)]))[0];
 
 export const getEntryWithOverlaps = async (store, id) => {
-  const entry = await getPricedEntry(store, id);
+  const entry = await withLines(store, await getEntry(store, id));
   const where = (bind) =>
     `e.status <> 'rejected' AND (e.out_at IS NULL OR e.out_at > ${bind(entry.in_at)}) AND e.id <> ${bind(id)}`;
   const clashes = !entry.twin_of && (entry.flags.includes('overlap') || entry.flags.includes('duplicate'));

@@ -1,5 +1,6 @@
+import { pick } from '../../../../rules/basics/collections.js';
 import { priceFrom } from '../../../../rules/pay/lines.js';
-import { priceExpected } from '../../../../rules/pay/priceWeek.js';
+import { priceApproved, priceExpected } from '../../../../rules/pay/priceWeek.js';
 import { pricesByEntry } from './lines.js';
 import { distinctWeeks, loadWeeks, storedLinesOf, weekOfEntry } from './weeks.js';
 
@@ -21,3 +22,12 @@ export const withPriceAlone = (entry, terms) => ({
   ...entry,
   ...priceFrom(priceExpected({ entries: [entry], terms }).lines),
 });
+
+/** One entry with its price, its `lines`, and what the pay rules took off it. */
+export const withLines = async (store, entry) => {
+  const [week] = await loadWeeks(store, [weekOfEntry(entry)]);
+  const priced = (entry.status === 'approved' ? priceApproved : priceExpected)(week);
+  const lines = priced.lines.filter((line) => line.source_id === entry.id);
+  const stint = priced.stints.find((each) => each.entry.id === entry.id) ?? {};
+  return { ...entry, ...priceFrom(lines), lines, ...pick(stint, ['early_minutes', 'standard_break_minutes']) };
+};

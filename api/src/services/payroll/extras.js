@@ -36,3 +36,9 @@ export const removeExtra = async (store, id) => {
   await store(Extra).remove(extra);
   await extrasChanged(store, [extra.user_id], extra.date);
 };
+
+/** The same form, saved again with other values. `earlier` are the extras that it made before. */
+export const replaceExtras = async (store, earlier, values) => {
+  for (const extra of earlier) await removeExtra(store, extra.id);
+  return values.user_ids ? addExtras(store, values) : addExtra(store, values);
+};

@@ -18,7 +18,7 @@ import { invite } from '../signIn/invites.js';
 import { holdBackOwnEmail } from '../signIn/ownEmail.js';
 import { endSessionsOf } from '../signIn/sessions.js';
 import { followSupervisor } from './gangs.js';
-import { changeTermsByFields, presentTerms, storeFirstTerms, storeTerms } from './terms.js';
+import { changeTermsByFields, firstTerms, presentTerms, storeFirstTerms, storeTerms } from './terms.js';
 
 const PAY_FIELDS = ['pay_basis', 'hourly_rate_pence', 'day_rate_pence', 'overtime'];
 const ADMIN_ONLY = ['role', 'email', 'active', ...PAY_FIELDS];
@@ -101,5 +101,13 @@ export const changeTerms = async (store, id, { terms, seen }) => {
   if (!isAsSeen) throw stale('Someone else has just changed these terms. Check them and try again.');
   await storeTerms(store, id, inDateOrder(terms));
   announce(store.actor.company_id, TOPIC.people, [id]);
+  return getPerson(store, id);
+};
+
+/** The same form, saved again with other values. Its terms replace the first ones. */
+export const amendPerson = async (store, { id, ...values }) => {
+  const details = Object.entries(values).filter(([field]) => !PAY_FIELDS.includes(field));
+  const person = await changePerson(store, id, Object.fromEntries(details));
+  await storeTerms(store, id, firstTerms(person, values));
   return getPerson(store, id);
 };

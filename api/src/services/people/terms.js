@@ -28,10 +28,14 @@ export const storeTerms = async (store, userId, terms) => {
 export const presentTerms = (person, terms) =>
   terms.length ? termsOn(terms, today()) : { ...termsOn(terms), overtime: overtimeByDefault(person) };
 
-export const storeFirstTerms = async (store, person, fields) => {
+export const firstTerms = (person, fields) => {
   const unset = presentTerms(person, []);
   const terms = fromPersonFields(fields, unset);
-  if (!sameTerms(terms, unset)) await store(Rate).create({ ...terms, user_id: person.id, from: null });
+  return sameTerms(terms, unset) ? [] : [{ ...terms, from: null }];
+};
+
+export const storeFirstTerms = async (store, person, fields) => {
+  for (const terms of firstTerms(person, fields)) await store(Rate).create({ ...terms, user_id: person.id });
 };
 
 /** Starts the terms that a person's `fields` ask for, on `rate_from` or today. */

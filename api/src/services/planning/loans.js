@@ -52,15 +52,25 @@ export const lend = async (store, values) => {
   return loan;
 };
 
-/** A loan that is running keeps the days that have passed. */
-export const endLoan = async (store, id) => {
+const holdLoan = async (store, id) => {
   await holdPay(store);
   const loan = await store(Loan).get(id);
   await rotaToLend(store, loan);
-  if (loan.from < today() && today() <= loan.to)
-    await store(Loan).update(loan, { to: addDays(today(), -1) }, { action: 'ended' });
-  else await store(Loan).remove(loan);
+  return loan;
+};
+
+export const removeLoan = async (store, id) => {
+  const loan = await holdLoan(store, id);
+  await store(Loan).remove(loan);
   await loanChanged(store, loan);
+};
+
+/** A loan that is running keeps the days that have passed. */
+export const endLoan = async (store, id) => {
+  const loan = await holdLoan(store, id);
+  if (loan.from >= today() || loan.to < today()) return removeLoan(store, id);
+  await store(Loan).update(loan, { to: addDays(today(), -1) }, { action: 'ended' });
+  return loanChanged(store, loan);
 };
 
 export const endLoansTo = async (store, gangId) => {

@@ -57,7 +57,10 @@ export default {
     OFFICE,
     (firm) => spareJob({ body: { id: randomUUID(), gang_id: firm.gang.id, ...assignment } })(firm),
   ],
-  'PUT /assignments/:id': [OFFICE, spare('assignments', assignment, { body: assignment })],
+  'PUT /assignments/:id': [
+    OFFICE,
+    (firm) => spare('assignments', assignment, { body: { ...assignment, gang_id: firm.gang.id } })(firm),
+  ],
   'DELETE /assignments/:id': [OFFICE, spare('assignments', assignment)],
 
   'GET /jobs/:id/quotes': [OFFICE, theJob({ query: page })],
@@ -94,7 +97,7 @@ export default {
     },
   ],
 
-  'GET /cis/payments': [OFFICE, () => ({ query: { ...page, date: DATE } })],
+  'GET /cis/payments': [OFFICE, ({ colleague }) => ({ query: { ...page, date: DATE, user_id: colleague.id } })],
   'GET /cis/payments/:id': [OFFICE, madePayment()],
   'POST /cis/payments': [OFFICE, (firm) => ({ body: payment(firm) })],
   'POST /cis/payments/:id/void': [OFFICE, madePayment({ body: { reason: 'Entered twice' } })],

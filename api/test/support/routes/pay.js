@@ -22,7 +22,7 @@ const payRun = async ({ admin, colleague, job }) => {
 };
 const madeRun = async (firm) => made(firm.admin, '/pay-runs', await payRun(firm));
 
-const oneDay = (date = freeTuesday()) => ({ from: date, to: date });
+const oneDay = (date = addDays('2040-01-03', 7 * weeks++)) => ({ from: date, to: date });
 const loan = async ({ admin, colleague }) => {
   const gangs = await admin.get('/gangs');
   return {

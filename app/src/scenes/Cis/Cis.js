@@ -1,20 +1,20 @@
 import { useState } from 'react';
-import { taxMonthOf } from '../../../../rules/cis/cis.js';
 import { date } from '../../../../rules/basics/fields.js';
-import { addDays, today } from '../../../../rules/basics/time.js';
+import { today } from '../../../../rules/basics/time.js';
+import { taxMonthOf } from '../../../../rules/cis/cis.js';
 import { Screen } from '../../components/Screen';
 import { Stepper } from '../../components/Stepper';
 import { optionsFrom } from '../../utils/format';
 import { PaymentsTab } from './PaymentsTab';
 import { SummaryTab } from './SummaryTab';
-import { monthName } from './wording';
+import { dayBeside, monthName } from './wording';
 
 const TABS = optionsFrom(['summary', 'payments']);
 
 export const Cis = ({ navigation, route }) => {
   const [tab, setTab] = useState('summary');
   const month = taxMonthOf(date.safeParse(route.params?.date).data ?? today());
-  const step = (direction) => navigation.setParams({ date: addDays(direction < 0 ? month.from : month.to, direction) });
+  const step = (direction) => navigation.setParams({ date: dayBeside(month, direction) });
   return (
     <Screen
       title="CIS & Finance"

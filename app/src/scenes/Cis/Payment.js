@@ -26,6 +26,9 @@ export const Payment = ({ navigation, route }) => {
               <Figures of={payment} rate={`${payment.rate_pct}%`} />
             </Card>
             {!payment.void_reason && (
+              <Button label="Correct this payment" onPress={() => navigation.navigate('CisPaymentForm', { id })} />
+            )}
+            {!payment.void_reason && (
               <Button
                 label="Void this payment"
                 look="danger"

@@ -15,7 +15,8 @@ export const VoidForm = ({ route }) => {
       onSave={(values) => voidPayment(route.params.id, values)}
     >
       <Body tone="muted">
-        It stays on record, and leaves the summary. This cannot be undone: record the right payment afterwards.
+        It stays on record, and leaves the summary. This cannot be undone. To change an amount, correct the payment
+        instead.
       </Body>
       <Field name="reason" label="Reason" kind="long" />
     </FormScreen>

@@ -1,5 +1,6 @@
 // What the screen and the PDF both say about a tax month.
 import { pounds } from '../../../../rules/basics/money.js';
+import { addDays } from '../../../../rules/basics/time.js';
 import { dayName, fullDate } from '../../utils/format';
 
 export const monthName = ({ from, to }) =>
@@ -18,3 +19,6 @@ export const ROUNDING =
   'The return takes each subcontractor’s gross and materials rounded down to whole pounds, and the deduction with its pence.';
 
 export const wholePounds = (pence) => pounds(pence).replace(/\.00$/, '');
+
+/** The day before a tax month (-1), or the day after it (1). */
+export const dayBeside = (month, direction) => addDays(direction < 0 ? month.from : month.to, direction);

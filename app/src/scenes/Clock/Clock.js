@@ -14,7 +14,7 @@ import { WeekSoFar } from './WeekSoFar';
 export const Clock = ({ navigation }) => {
   const me = useMe();
   const clock = useMyClock();
-  const { open, draft } = clock;
+  const { open } = clock;
   const working = Boolean(open) && !clock.forgotten;
   const nextPlaces = working ? placesAfter(clock.places, open) : [];
 
@@ -26,11 +26,9 @@ export const Clock = ({ navigation }) => {
       <ClockPanel clock={clock} />
       <Across $wrap>
         {nextPlaces.length > 0 && <MoveButton places={nextPlaces} onMove={clock.clockOut} />}
-        {(working || (!open && Boolean(clock.place))) && (
-          <NoteButton note={draft.note} onChange={(note) => clock.changeDraft({ note })} />
-        )}
+        <NoteButton clock={clock} />
       </Across>
-      <Detail label="Note for your next tap" value={draft.note} />
+      <Detail label="Note on this shift" value={clock.note} />
       <WeekSoFar entries={clock.entries} date={clock.plan.date} now={clock.plan.now} />
       <Across $wrap>
         <Button grow look="quiet" label="Add a missed shift" onPress={() => navigation.navigate('MissedShift')} />

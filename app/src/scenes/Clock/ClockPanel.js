@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { LogIn } from 'lucide-react-native';
 import styled from 'styled-components/native';
+import { startOfDay } from '../../../../rules/basics/time.js';
 import { placeOf } from '../../../../rules/hours/shifts.js';
 import { Choices } from '../../components/Choices';
 import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Layout';
 import { Loaded } from '../../components/Loaded';
-import { Heading, Small } from '../../components/Type';
+import { Body, Heading, Small } from '../../components/Type';
+import { useMe } from '../../queries/core';
 import { dotted, recently } from '../../utils/format';
+import { describeAbsences, taskName } from '../../utils/planWords';
 import { colours } from '../../utils/theme';
 import { BigButton } from './BigButton';
 import { BreakChoices } from './BreakChoices';
@@ -41,12 +44,13 @@ const buttonFor = (clock, navigation) => {
 /** The job, the big button and where the taps have got to. `clock` is from `useMyClock`. */
 export const ClockPanel = ({ clock }) => {
   const navigation = useNavigation();
+  const me = useMe();
   const { plan, open, place, places } = clock;
   const here = open ?? place;
   if (!here) {
     return (
       <>
-        <Loaded query={plan.query}>
+        <Loaded tellsAge query={plan.query}>
           {() => (
             <EmptyState
               title="No job for you today"
@@ -60,13 +64,30 @@ export const ClockPanel = ({ clock }) => {
   }
 
   const gang = plan.gangs.find((each) => each.id === here.gang_id);
-  const lastOut = clock.entries.filter((entry) => entry.out_at >= plan.date).pop()?.out_at;
+  const visit = places.find((each) => each.job_id && each.job_id === here.job_id);
+  const absences = plan.rota.absencesOf(me.id, plan.date);
+  const lastOut = clock.entries
+    .filter((entry) => entry.out_at >= startOfDay(plan.date) && !entry.dismissed)
+    .pop()?.out_at;
   const when = open ? `in since ${recently(open.in_at)}` : lastOut && `out at ${recently(lastOut)}`;
   return (
     <Centred $gap={6}>
       <Centred $gap={0}>
         <SiteName centred>{placeOf(here)}</SiteName>
-        <Small centred>{dotted(here.job_ref ?? here.ref, gang?.name, when)}</Small>
+        <Small centred>
+          {dotted(
+            taskName(visit?.task),
+            when ?? (visit && plan.rota.startTimeOf(visit, plan.date)),
+            gang?.name,
+            here.job_ref,
+          )}
+        </Small>
+        {Boolean(visit?.note) && <Body centred>{visit.note}</Body>}
+        {absences.length > 0 && (
+          <Small centred tone="warn">
+            Marked off today: {describeAbsences(absences).toLowerCase()}
+          </Small>
+        )}
       </Centred>
       <BigButton {...buttonFor(clock, navigation)} />
       <SyncStatus whenSent={when && !clock.forgotten && 'Sent · the office has it'} />
@@ -80,12 +101,7 @@ export const ClockPanel = ({ clock }) => {
         />
       )}
       {!open && <Small centred>Location is read only at a tap, as proof of site.</Small>}
-      {Boolean(open) && !clock.forgotten && (
-        <BreakChoices
-          value={clock.draft.break_minutes}
-          onChange={(minutes) => clock.changeDraft({ break_minutes: minutes })}
-        />
-      )}
+      {Boolean(open) && !clock.forgotten && <BreakChoices value={open.break_minutes} onChange={clock.chooseBreak} />}
     </Centred>
   );
 };

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { clockOutTap } from '../../../../rules/hours/schemas.js';
 import { placeOf } from '../../../../rules/hours/shifts.js';
@@ -7,46 +8,64 @@ import { TickField } from '../../components/form/TickField';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Body } from '../../components/Type';
-import { useClockDraft } from '../../queries/clockDraft';
 import { useClocking } from '../../queries/clocking';
 import { useClockPlan } from '../../queries/clockPlan';
 import { useMe } from '../../queries/core';
+import { useOutbox } from '../../queries/outbox';
 import { firstName, recently } from '../../utils/format';
 import { ShiftFields } from '../Timesheets/ShiftFields';
 import { readShift, shiftAsTyped } from '../Timesheets/shiftTimes';
 
 const schema = clockOutTap.partial();
 
+const AlreadyFinished = ({ entryId }) => {
+  const navigation = useNavigation();
+  const { refusedFinishesOf } = useClocking();
+  const { discard } = useOutbox();
+  const openShift = () => {
+    discard(refusedFinishesOf({ id: entryId }).map((item) => item.id));
+    navigation.replace('Entry', { id: entryId });
+  };
+  return (
+    <EmptyState
+      title="This shift already has a finish"
+      message="Open it to check the time. If it is wrong, query it."
+      action={{ label: 'Open the shift', onPress: openShift }}
+    />
+  );
+};
+
 export const FinishForm = ({ route }) => {
   const me = useMe();
   const plan = useClockPlan({ wholeCompany: true });
   const { claimFinish, clockOut, refusedFinishesOf } = useClocking();
-  const { draft, clear } = useClockDraft();
   // Held from when it was found, so that the form stays as it is while it saves and closes.
   const held = useRef(null);
   held.current ??= plan.entries.find((entry) => entry.id === route.params.id && !entry.out_at);
   if (!held.current) {
     return (
       <Screen title="Finish time">
-        <Loaded query={plan.query}>{() => <EmptyState title="This shift already has a finish" />}</Loaded>
+        <Loaded tellsAge query={plan.query}>
+          {() => <AlreadyFinished entryId={route.params.id} />}
+        </Loaded>
       </Screen>
     );
   }
 
-  const mine = held.current.user_id === me.id;
   const entry = { user_name: plan.people.find((person) => person.id === held.current.user_id)?.name, ...held.current };
-  const { note, break_minutes: breakMinutes } = refusedFinishesOf(entry).pop()?.body ?? (mine ? draft : {});
-  const save = (tap) => {
-    if (tap.out_at) claimFinish(entry, { ...tap, note });
-    else clockOut([entry], { ...tap, note });
-    if (mine) clear();
+  const { note, break_minutes: breakMinutes = entry.break_minutes } = refusedFinishesOf(entry).pop()?.body ?? {};
+  const save = ({ break_minutes: minutes, ...finish }) => {
+    // A break that was not touched is not named, so that it cannot disagree with one chosen on another phone.
+    const tap = { ...finish, note, ...(minutes !== entry.break_minutes && { break_minutes: minutes }) };
+    if (tap.out_at) claimFinish(entry, tap);
+    else clockOut([entry], tap);
   };
   // Finishing now is a tap like any other, so it has no typed finish.
   const toRequest = (values) =>
-    values.finishing_now ? { break_minutes: values.break_minutes } : readShift(values, entry);
+    values.finishing_now ? { break_minutes: values.break_minutes ?? 0 } : readShift(values, entry);
   return (
     <FormScreen
-      title={`When did ${mine ? 'you' : firstName(entry.user_name)} finish?`}
+      title={`When did ${entry.user_id === me.id ? 'you' : firstName(entry.user_name)} finish?`}
       schema={schema}
       initial={{ ...shiftAsTyped(entry), break_minutes: breakMinutes ?? 0 }}
       toRequest={toRequest}

@@ -6,7 +6,7 @@ import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { useClockPlan } from '../../queries/clockPlan';
 import { useMe } from '../../queries/core';
-import { CrewList } from './CrewList';
+import { GangTap } from './GangTap';
 
 const MODES = [
   { value: 'in', label: 'In' },
@@ -26,16 +26,17 @@ export const GangClock = () => {
 
   return (
     <Screen
+      list
       title="Clock my gang"
       tabs={{ options: MODES, value: mode, onChange: setMode }}
       pinned={
         gangs.length > 1 && <Choices scrolls label="Gang" options={options} value={gang.id} onChange={chooseGang} />
       }
     >
-      <Loaded query={plan.query}>
+      <Loaded tellsAge query={plan.query}>
         {() =>
           gang ? (
-            <CrewList key={`${gang.id} ${mode}`} plan={plan} gang={gang} mode={mode} />
+            <GangTap key={`${gang.id} ${mode}`} plan={plan} gang={gang} mode={mode} />
           ) : (
             <EmptyState title="No gang to clock" message="The office forms gangs in Workforce." />
           )

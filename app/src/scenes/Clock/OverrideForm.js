@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import * as z from 'zod';
-import { invalid } from '../../../../rules/basics/refusal.js';
 import { id, name, note } from '../../../../rules/basics/fields.js';
+import { invalid } from '../../../../rules/basics/refusal.js';
 import { FormScreen } from '../../components/form/FormScreen';
-import { toast } from '../../components/prompts';
+import { ReasonField } from '../../components/form/ReasonField';
 import { Body } from '../../components/Type';
 import { useClocking } from '../../queries/clocking';
 import { useClockPlan } from '../../queries/clockPlan';
 import { useMe } from '../../queries/core';
-import { ReasonField } from '../../components/form/ReasonField';
 import { PlaceField } from './PlaceField';
+import { tellOutcome } from './tellOutcome';
 import { WhoField } from './WhoField';
 
 const schema = z.object({ user_id: id, job_id: name, reason: note });
@@ -25,8 +25,7 @@ export const OverrideForm = ({ route }) => {
     const person = plan.people.find((each) => each.id === userId) ?? { id: userId };
     if (plan.openEntryOf(userId))
       throw invalid(`${person.name} is already clocked in. Clock them out first.`, 'user_id');
-    clockIn([person], place, { reason });
-    toast('Pending · saved on this phone');
+    tellOutcome(clockIn([person], place, { reason }));
   };
 
   return (

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { byId } from '../../../../rules/basics/collections.js';
+import { matcherFor } from '../../../../rules/basics/search.js';
 import { ACTIVITIES } from '../../../../rules/hours/shifts.js';
 import { PickerField } from '../../components/form/PickerField';
 import { useMe } from '../../queries/core';
@@ -10,7 +11,7 @@ export const PlaceField = ({ plan, onPlace, ...props }) => {
   const { company } = useMe();
   const [search, setSearch] = useState('');
   const jobs = useJobs({ search });
-  const inHand = plan.jobs.filter((job) => job.site_address.toLowerCase().includes(search.trim().toLowerCase()));
+  const inHand = plan.jobs.filter((job) => matcherFor(search)(job.site_address, job.ref));
   const options = [
     ...[...byId([...inHand, ...jobs.rows]).values()].map((job) => ({
       id: job.id,

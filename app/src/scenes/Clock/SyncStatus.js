@@ -6,20 +6,21 @@ import { useOutbox } from '../../queries/outbox';
 import { isClockItem } from '../../services/outbox/clockItems.js';
 import { sizes } from '../../utils/theme';
 
-/** Where the taps are. `whenSent` is what to say once the office has them all, if anything. */
+/** Where this phone's taps and site logs are. `whenSent` is what to say once the office has them all, if anything. */
 export const SyncStatus = ({ whenSent }) => {
   const navigation = useNavigation();
   const outbox = useOutbox();
-  const states = outbox.items.filter(isClockItem).map((item) => item.state);
   const openOutbox = () => navigation.navigate('Outbox');
+  const has = (state) => outbox.items.some((item) => item.state === state);
+  const onlyLogsWait = !outbox.items.some((item) => item.state === 'pending' && isClockItem(item));
   const status =
-    (states.includes('failed') && {
-      label: 'Saved on this phone · failed, tap to retry',
-      tone: 'danger',
-      onPress: outbox.retry,
+    (has('refused') && { label: 'Not accepted · tap to sort out', tone: 'danger', onPress: openOutbox }) ||
+    (has('failed') && { label: 'Saved on this phone · failed, tap to retry', tone: 'danger', onPress: outbox.retry }) ||
+    (has('pending') && {
+      label: `${onlyLogsWait ? 'Site log pending' : 'Pending'} · saved on this phone`,
+      tone: 'warn',
+      onPress: openOutbox,
     }) ||
-    (states.includes('pending') && { label: 'Pending · saved on this phone', tone: 'warn', onPress: openOutbox }) ||
-    (states.includes('refused') && { label: 'Not accepted · tap to sort out', tone: 'danger', onPress: openOutbox }) ||
     (whenSent && { label: whenSent, tone: 'good', onPress: openOutbox });
   return (
     Boolean(status) && (

@@ -1,10 +1,10 @@
 import { sum } from '../../../../rules/basics/collections.js';
-import { totalMinutes } from '../../../../rules/hours/shifts.js';
 import { hoursAndMinutes, minuteOf, weekStart } from '../../../../rules/basics/time.js';
+import { looksForgotten } from '../../../../rules/hours/flags.js';
+import { totalMinutes } from '../../../../rules/hours/shifts.js';
 import { Across, Column } from '../../components/Layout';
 import { Heading, Small, Strong } from '../../components/Type';
 import { EntryRow } from '../Timesheets/EntryRow';
-import { looksForgotten } from './shiftState';
 
 export const WeekSoFar = ({ entries, date, now }) => {
   const week = entries.filter((entry) => entry.work_date >= weekStart(date) && !entry.dismissed).reverse();

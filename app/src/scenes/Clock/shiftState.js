@@ -1,13 +1,5 @@
-import { LONG_SHIFT } from '../../../../rules/hours/flags.js';
 import { placeOf } from '../../../../rules/hours/shifts.js';
-import { HOUR, londonDate, toMs } from '../../../../rules/basics/time.js';
 import { dotted } from '../../utils/format';
-
-const LONGEST_NIGHT = 12 * HOUR;
-
-/** Whether an open entry looks like an earlier shift that was never clocked out of, rather than a night shift. */
-export const looksForgotten = (entry, now) =>
-  now - toMs(entry.in_at) > (entry.work_date < londonDate(now) ? LONGEST_NIGHT : LONG_SHIFT);
 
 export const placeIdOf = (entry) => entry?.job_id ?? entry?.activity;
 

@@ -1,23 +1,31 @@
-import { useState } from 'react';
+import { looksForgotten } from '../../../../rules/hours/flags.js';
 import { useClockDraft } from '../../queries/clockDraft';
 import { useClocking } from '../../queries/clocking';
 import { useClockPlan } from '../../queries/clockPlan';
 import { useMe } from '../../queries/core';
-import { looksForgotten } from './shiftState';
 
 /** The signed-in person's own clock: where they are, where they could be, and their taps. */
 export const useMyClock = () => {
   const me = useMe();
   const plan = useClockPlan();
   const clocking = useClocking();
-  const { draft, change, clear } = useClockDraft();
-  const [chosenId, choose] = useState(null);
+  const { draft, change, clear } = useClockDraft(plan.date);
 
-  const entries = plan.entries.filter((entry) => entry.user_id === me.id);
+  const entries = plan.entriesOf(me.id);
   const open = plan.openEntryOf(me.id);
   const places = plan.placesOf(plan.gangIdsOf(me.id));
   const lastJobToday = entries.filter((entry) => entry.work_date === plan.date && entry.job_id).pop()?.job_id;
-  const place = [chosenId, lastJobToday].map((id) => places.find((each) => each.id === id)).find(Boolean) ?? places[0];
+  const place =
+    [draft.place_id, lastJobToday].map((id) => places.find((each) => each.id === id)).find(Boolean) ?? places[0];
+
+  /** Hands what was typed to its shift. With none yet, it waits for the clock-in, whoever taps that. */
+  const saveDraft = () => {
+    const entry = draft.entry_id ? entries.find(({ id }) => id === draft.entry_id) : open;
+    if (!entry) return draft.entry_id && plan.query.data && clear();
+    if (draft.note !== null && draft.note.trim() !== (entry.note ?? '')) clocking.writeNote(entry, draft.note);
+    if (draft.break_minutes) clocking.chooseBreak(entry, draft.break_minutes);
+    return (draft.note !== null || draft.break_minutes || draft.place_id) && clear();
+  };
 
   return {
     plan,
@@ -26,17 +34,17 @@ export const useMyClock = () => {
     forgotten: Boolean(open) && looksForgotten(open, plan.now),
     places,
     place,
-    choose,
-    draft,
-    changeDraft: change,
+    choose: (id) => change({ place_id: id }),
+    note: draft.note ?? open?.note ?? null,
+    typeNote: (note) => change({ note: note ?? '', entry_id: draft.entry_id ?? open?.id ?? null }),
+    saveDraft,
+    chooseBreak: (minutes) => clocking.chooseBreak(open, minutes),
     clockIn: () => {
       clocking.clockIn([me], place, { note: draft.note });
       clear();
-      choose(null);
     },
     clockOut: (nextPlace) => {
-      clocking.clockOut([{ ...open, user_name: me.name }], draft, nextPlace);
-      clear();
+      clocking.clockOut([{ ...open, user_name: me.name }], { nextPlace });
     },
   };
 };

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { byId } from '../../../../rules/basics/collections.js';
-import { CLOSED_STAGES } from '../../../../rules/jobs/jobs.js';
 import { isOffice } from '../../../../rules/basics/roles.js';
+import { CLOSED_STAGES } from '../../../../rules/jobs/jobs.js';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Layout';

@@ -1,18 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
 import { Circle, CircleCheckBig } from 'lucide-react-native';
 import { isAdmin } from '../../../../rules/basics/roles.js';
+import { Banner } from '../../components/Banner';
 import { Column } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Heading } from '../../components/Type';
 import { useSetUpProgress } from '../../queries/account';
 import { useMe } from '../../queries/core';
 
-/** Leads a new firm's owner to the point where people can clock in, then goes away. */
+/** Leads a new firm's owner to the point where people can clock in, then goes away. A firm that has not said how it pays is asked until it does. */
 export const SetUp = () => {
   const navigation = useNavigation();
   const me = useMe();
   const { data: done } = useSetUpProgress();
-  if (!done || done.assigned || !isAdmin(me)) return null;
+  if (!done || !isAdmin(me)) return null;
+  if (done.assigned)
+    return (
+      !done.pay_rules && (
+        <Banner
+          tone="good"
+          title="How do you pay?"
+          message="Flat rate, a 39-hour week or over 40 hours. Until you say, every hour is paid at basic rate."
+          action="Choose"
+          onPress={() => navigation.navigate('PayRulesForm')}
+        />
+      )
+    );
 
   const steps = [
     {
@@ -20,6 +33,13 @@ export const SetUp = () => {
       detail: 'With their rates. An email invites them.',
       isDone: done.people,
       to: ['PersonForm'],
+    },
+    {
+      title: 'Say how you pay',
+      detail: 'Flat rate or overtime, and breaks.',
+      isDone: done.pay_rules,
+      again: 'change it',
+      to: ['PayRulesForm'],
     },
     { title: 'Form a gang', detail: 'You can lead it yourself.', isDone: done.gang, to: ['GangForm'] },
     { title: 'Add a job', detail: 'A client and a site are enough.', isDone: done.job_id, to: ['JobForm'] },
@@ -32,12 +52,12 @@ export const SetUp = () => {
   return (
     <Column $gap={8}>
       <Heading>Set up {me.company.name}</Heading>
-      {steps.map(({ title, detail, isDone, to }) => (
+      {steps.map(({ title, detail, isDone, again = 'add another', to }) => (
         <ListRow
           key={title}
           Icon={isDone ? CircleCheckBig : Circle}
           title={title}
-          detail={isDone ? 'Done. Tap to add another.' : detail}
+          detail={isDone ? `Done. Tap to ${again}.` : detail}
           onPress={to ? () => navigation.navigate(...to) : undefined}
         />
       ))}

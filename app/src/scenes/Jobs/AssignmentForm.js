@@ -1,29 +1,30 @@
-import { today } from '../../../../rules/basics/time.js';
+import { dateWithin, today } from '../../../../rules/basics/time.js';
 import { assignmentChange, newAssignment } from '../../../../rules/planning/schemas.js';
-import { Button } from '../../components/Button';
+import { TASKS } from '../../../../rules/rota/visits.js';
+import { ChoiceField } from '../../components/form/ChoiceField';
+import { DateRangeFields } from '../../components/form/DateRangeFields';
 import { EditOrCreate } from '../../components/form/EditOrCreate';
 import { Field } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
 import { PickerField } from '../../components/form/PickerField';
-import { ask } from '../../components/prompts';
 import { useMe } from '../../queries/core';
 import { useAssignmentActions, useAssignments } from '../../queries/jobs';
 import { useGangs } from '../../queries/workforce';
+import { optionsFrom } from '../../utils/format';
 
 const REMOVE = {
   title: 'Remove this assignment?',
   message: 'If the gang has worked here, give it a last day instead, so that hours still on their phones are accepted.',
-  yes: 'Remove',
-  danger: true,
 };
 
-export const AssignmentForm = ({ navigation, route }) => {
-  const { jobId, id } = route.params;
+/** Params: `jobId`; and to change a visit, its `id` and the `date` from which the change applies. */
+export const AssignmentForm = ({ route }) => {
+  const { jobId, id, date } = route.params;
   const { company } = useMe();
   const gangs = useGangs();
   const { save, remove } = useAssignmentActions(jobId);
   const options = gangs.rows.map((gang) => ({ id: gang.id, title: gang.name, detail: gang.supervisor_name }));
-  const confirmRemove = async () => (await ask(REMOVE)) && remove(id).then(navigation.goBack);
+  const appliesFrom = [date ?? '', today()].sort()[1];
 
   return (
     <EditOrCreate query={useAssignments(jobId)} id={id} find>
@@ -31,9 +32,9 @@ export const AssignmentForm = ({ navigation, route }) => {
         <FormScreen
           title={assignment?.gang_name ?? 'Assign a gang'}
           schema={assignment ? assignmentChange : newAssignment}
-          initial={assignment ?? { from: today() }}
+          initial={assignment ? { ...assignment, applies_from: appliesFrom } : { from: today() }}
           onSave={(values) => save(id, values)}
-          footer={assignment && <Button label="Remove assignment" look="danger" onPress={confirmRemove} />}
+          remove={assignment && { label: 'Remove assignment', question: REMOVE, onRemove: () => remove(id) }}
         >
           {!assignment && (
             <PickerField
@@ -44,15 +45,19 @@ export const AssignmentForm = ({ navigation, route }) => {
               emptyMessage="Form a gang in Workforce first."
             />
           )}
-          <Field name="from" label="First day" kind="date" />
-          <Field name="to" label="Last day (optional)" kind="date" />
+          <DateRangeFields toLabel="Last day (optional)" />
+          <ChoiceField name="task" label="Task (optional)" options={optionsFrom(TASKS)} />
           <Field name="start_time" label="Start time (optional)" kind="time" hint={`${company.start_time} if empty.`} />
+          <Field name="note" label="Note for the gang (optional)" kind="long" />
           <Field
             name="stop_order"
             label="Stop number (optional)"
             kind="number"
             hint="Its place in the gang’s day, when they have several jobs."
           />
+          {assignment?.from < appliesFrom && dateWithin(appliesFrom, assignment.from, assignment.to) && (
+            <Field name="applies_from" label="Changes apply from" kind="date" hint="Earlier days stay as they were." />
+          )}
         </FormScreen>
       )}
     </EditOrCreate>

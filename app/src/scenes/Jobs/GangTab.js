@@ -4,13 +4,16 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { Loaded } from '../../components/Loaded';
+import { Small } from '../../components/Type';
 import { useMe } from '../../queries/core';
 import { useAssignments } from '../../queries/jobs';
 import { dotted, fullDate } from '../../utils/format';
+import { taskName } from '../../utils/planWords';
 
-const describe = ({ from, to, stop_order: stop, start_time: time }) =>
+const describe = ({ from, to, stop_order: stop, start_time: time, task }) =>
   dotted(
     to ? `${fullDate(from)} to ${fullDate(to)}` : `From ${fullDate(from)}`,
+    taskName(task),
     `stop ${stop}`,
     time && `starts ${time}`,
   );
@@ -31,7 +34,9 @@ export const GangTab = ({ job }) => {
                 title={row.gang_name}
                 detail={describe(row)}
                 onPress={office ? () => open(row.id) : undefined}
-              />
+              >
+                {Boolean(row.note) && <Small tone="text">{row.note}</Small>}
+              </ListRow>
             ))
           ) : (
             <EmptyState title="No gang on this job" message="People can clock in here once their gang is assigned." />

@@ -1,11 +1,11 @@
 import styled from 'styled-components/native';
 import { pounds } from '../../../../rules/basics/money.js';
-import { COST_KINDS } from '../../../../rules/jobs/costSchemas.js';
 import { hoursAndMinutes } from '../../../../rules/basics/time.js';
+import { COST_KINDS } from '../../../../rules/jobs/costSchemas.js';
 import { Banner } from '../../components/Banner';
 import { Card, Column } from '../../components/Layout';
 import { Small } from '../../components/Type';
-import { inWords } from '../../utils/format';
+import { dotted, inWords } from '../../utils/format';
 import { colours } from '../../utils/theme';
 import { Amount } from './Amount';
 import { marginText, poundsOrDash, profitTone } from './profitText';
@@ -27,20 +27,32 @@ export const ProfitPanel = ({ figures }) => {
           </Small>
         </Column>
       )}
-      {agreed === null && <Small>Accept a quote, or give the job an agreed value, to see its profit.</Small>}
+      {figures.stage === 'lost' && <Small>This job was lost, so it earns nothing.</Small>}
+      {agreed === null && figures.stage !== 'lost' && (
+        <Small>Accept a quote, or give the job an agreed value, to see its profit.</Small>
+      )}
       <Amount label="Agreed value" value={poundsOrDash(agreed)} />
       <Amount
         label="Labour"
-        detail={`${hoursAndMinutes(figures.approved_minutes)} hours approved`}
-        value={pounds(figures.labour_pence)}
+        detail={dotted(
+          `${hoursAndMinutes(figures.approved_minutes)} hours approved`,
+          figures.premium_pence > 0 && `includes ${pounds(figures.premium_pence)} above basic rate`,
+        )}
+        value={figures.unpriced_minutes > 0 && !figures.labour_pence ? 'unpriced' : pounds(figures.labour_pence)}
       />
+      {figures.unpriced_minutes > 0 && (
+        <Banner
+          title={`${hoursAndMinutes(figures.unpriced_minutes)} hours unpriced`}
+          message="They are not in labour until whoever worked them has a rate."
+        />
+      )}
       {COST_KINDS.map((kind) => (
         <Amount key={kind} label={inWords(kind)} value={pounds(figures[`${kind}_pence`])} />
       ))}
       {figures.unapproved_minutes > 0 && (
         <Banner
           title={`${hoursAndMinutes(figures.unapproved_minutes)} hours not yet approved`}
-          message={`They will add ${pounds(figures.unapproved_pence)} to labour.`}
+          message={figures.unapproved_pence > 0 && `They will add ${pounds(figures.unapproved_pence)} to labour.`}
         />
       )}
     </Card>

@@ -3,6 +3,7 @@ import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { useOnline } from '../../queries/connection';
 import { useOutbox } from '../../queries/outbox';
+import { request } from '../../services/api';
 import { RefusedCard } from './RefusedCard';
 import { WaitingRow } from './WaitingRow';
 
@@ -18,12 +19,18 @@ export const Outbox = () => {
   );
   const rows = [...[...refused].map(([id, items]) => ({ id, items })), ...waiting];
 
+  const sendNow = async () => {
+    outbox.retry();
+    // Sending fails quietly and tries again. This says why.
+    await request('/me');
+  };
+
   return (
     <Screen
       list
       title="Outbox"
       note={!online && 'No signal'}
-      action={waiting.length > 0 && { label: 'Send now', onPress: outbox.retry }}
+      action={waiting.length > 0 && { label: 'Send now', onPress: sendNow }}
     >
       <PagedList
         list={{ data: rows, rows }}

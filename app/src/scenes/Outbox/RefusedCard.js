@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { pick } from '../../../../rules/basics/collections.js';
 import { LIMITS } from '../../../../rules/basics/limits.js';
 import { refusalOf } from '../../../../rules/basics/refusal.js';
 import { checkTimes } from '../../../../rules/hours/shifts.js';
@@ -21,28 +20,39 @@ const DISCARD = {
 };
 
 const useRemedy = (items) => {
-  const [first, finish] = items;
+  const [first] = items;
+  const lastOf = (kind) => items.filter((item) => item.kind === kind).pop();
+  const finish = lastOf('clock_out');
   const { replace } = useOutbox();
   const navigation = useNavigation();
   const { claimShift, clockOut } = useClocking();
   if (first.kind === 'clock_out')
     return { label: 'Enter the finish time', onPress: () => navigation.navigate('FinishForm', { id: first.entry_id }) };
+  if (first.kind === 'site_log')
+    return { label: 'View and send', onPress: () => navigation.navigate('RefusedLog', { id: first.body.id }) };
   if (first.kind !== 'clock_in') return { label: 'Send again', onPress: () => replace([first.id], items) };
 
   const { body, label } = first;
   if (!finish && !body.out_at) return { label: 'Clock out', onPress: () => clockOut([{ ...label, ...body }]) };
+  const notes = [(lastOf('note') ?? first).body.note, finish?.body.note];
+  const breaks = [
+    finish?.body.break_minutes,
+    lastOf('break')?.body.break_minutes,
+    finish?.body.day_break_minutes,
+    body.break_minutes,
+  ];
   const shift = {
-    break_minutes: 0,
     ...body,
-    ...pick(finish?.body ?? {}, ['out_at', 'break_minutes']),
-    note: [body.note, finish?.body.note].filter(Boolean).join('\n').slice(0, LIMITS.note),
+    out_at: finish?.body.out_at ?? body.out_at,
+    break_minutes: breaks.find(Boolean) ?? 0,
+    note: notes.filter(Boolean).join('\n').slice(0, LIMITS.note),
   };
   if (!finish || refusalOf(() => checkTimes(shift)))
     return { label: 'Correct and send', onPress: () => navigation.navigate('MissedShift', { entryId: body.id }) };
   const reason = `Clocked on the phone but not accepted: ${first.error}`;
   return {
     label: 'Send as a missed shift',
-    onPress: () => claimShift({ id: label.user_id, name: label.user_name }, label, { ...shift, reason }),
+    onPress: () => claimShift([{ id: label.user_id, name: label.user_name }], label, { ...shift, reason }),
   };
 };
 

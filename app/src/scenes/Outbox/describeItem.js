@@ -6,9 +6,14 @@ import { dateAndTime, dotted } from '../../utils/format';
 export const describeItem = (item) => {
   if (!isClockItem(item)) return item.label;
   const { in_at: start, out_at: finish } = item.body;
-  const action = (start && finish && 'Missed shift') || (start ? 'Clock in' : 'Clock out');
+  const actions = {
+    clock_in: finish ? 'Missed shift' : 'Clock in',
+    clock_out: 'Clock out',
+    break: `${item.body.break_minutes} min break`,
+    note: 'Note',
+  };
   return {
-    title: dotted(action, item.label.user_name),
+    title: dotted(actions[item.kind], item.label.user_name),
     detail: dotted(placeOf(item.label), [start, finish].filter(Boolean).map(dateAndTime).join(' to ')),
   };
 };

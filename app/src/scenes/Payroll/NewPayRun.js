@@ -1,68 +1,74 @@
 import { useState } from 'react';
-import { v4 as uuid } from 'uuid';
 import { pounds } from '../../../../rules/basics/money.js';
 import { invalid } from '../../../../rules/basics/refusal.js';
+import { isAdmin } from '../../../../rules/basics/roles.js';
 import { today } from '../../../../rules/basics/time.js';
 import { newPayRun } from '../../../../rules/payroll/schemas.js';
-import { Banner } from '../../components/Banner';
 import { Field } from '../../components/form/Field';
 import { InlineForm } from '../../components/form/InlineForm';
-import { PagedList } from '../../components/PagedList';
+import { TickField } from '../../components/form/TickField';
 import { ask } from '../../components/prompts';
 import { Screen } from '../../components/Screen';
+import { useMe } from '../../queries/core';
 import { useMakePayRun, usePayRunPreview } from '../../queries/payroll';
-import { dotted, fullDate } from '../../utils/format';
-import { PayRow } from './PayRow';
+import { fullDate } from '../../utils/format';
+import { LeftBehind } from './LeftBehind';
+import { PayRows } from './PayRows';
 import { PayTotals } from './PayTotals';
 
-const leftOut = ({ open, submitted, rejected }) =>
-  dotted(
-    submitted && `${submitted} not approved`,
-    open && `${open} still clocked in`,
-    rejected && `${rejected} rejected`,
-  );
+const NO_DATE = { data: { rows: [] } };
 
 export const NewPayRun = ({ navigation, route }) => {
-  const [id] = useState(uuid);
+  const me = useMe();
   const [to, setTo] = useState(route.params?.to ?? today());
   const preview = usePayRunPreview(to);
   const make = useMakePayRun();
-  const rows = preview.data?.rows ?? [];
+  const mayBeLostRun = isAdmin(me) && Boolean(me.company.restored_from);
 
-  const save = async (values) => {
+  /** Makes the run for the sum that is confirmed. If that has moved, the new one is shown and confirmed in turn. */
+  const confirmAndMake = async (values, shown, preamble = '') => {
+    if (!shown.rows.length) throw invalid('Everything approved up to this date is already in a pay run.', 'to');
+    const title = `${pounds(shown.pay_pence)} up to ${fullDate(values.to)}?`;
+    const message = `${preamble}A run cannot be changed. Late approvals and corrections go in the next one.`;
+    if (!(await ask({ title, message, yes: 'Yes, make it' }))) return;
+    try {
+      navigation.replace('PayRun', { id: (await make({ ...values, expected_pence: shown.pay_pence })).id });
+    } catch (error) {
+      if (error.code !== 'stale') throw error;
+      const { data } = await preview.refetch({ throwOnError: true });
+      await confirmAndMake(
+        values,
+        data,
+        `It was ${pounds(shown.pay_pence)}, but something changed before the run was made. `,
+      );
+    }
+  };
+  const save = (values) => {
     if (!preview.data) throw new Error('Wait for the totals to load, so that you can see what is left out.');
-    if (!rows.length) throw invalid('Every approved hour up to this date is already in a pay run.', 'to');
-    const title = `${pounds(preview.data.pay_pence)} up to ${fullDate(to)}?`;
-    if (
-      !(await ask({
-        title,
-        message: 'A run cannot be changed. Late approvals and corrections go in the next one.',
-        yes: 'Yes, make it',
-      }))
-    )
-      return;
-    navigation.replace('PayRun', { id: (await make(values)).id });
+    return confirmAndMake(values, preview.data);
   };
 
   const header = (
-    <InlineForm schema={newPayRun} initial={{ id, to }} onSave={save} submitLabel="Make pay run">
+    <InlineForm schema={newPayRun} initial={{ to }} onSave={save} submitLabel="Make pay run">
       <Field name="to" label="Hours up to and including" kind="date" onValue={setTo} />
       {preview.data && <PayTotals run={preview.data} />}
-      {Boolean(preview.data && leftOut(preview.data.left)) && (
-        <Banner title="Left for a later run" message={leftOut(preview.data.left)} />
+      {preview.data && <LeftBehind preview={preview.data} />}
+      {mayBeLostRun && (
+        <TickField
+          name="already_paid"
+          label="Already paid"
+          hint="It replaces a run that the restore lost. Do not pay it again."
+        />
       )}
     </InlineForm>
   );
 
   return (
     <Screen list title="New pay run" action={{ label: 'Past runs', onPress: () => navigation.navigate('PayRuns') }}>
-      <PagedList
-        list={to ? preview : { data: rows }}
-        rows={rows}
-        keyExtractor={(row) => row.user_id}
+      <PayRows
+        query={to ? preview : NO_DATE}
         header={header}
         empty={{ title: to ? 'No approved hours are waiting' : 'Choose a date' }}
-        renderRow={(row) => <PayRow row={row} />}
       />
     </Screen>
   );

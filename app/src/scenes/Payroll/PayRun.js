@@ -1,13 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
 import { Download } from 'lucide-react-native';
+import styled from 'styled-components/native';
+import { sum } from '../../../../rules/basics/collections.js';
+import { pounds } from '../../../../rules/basics/money.js';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Across } from '../../components/Layout';
-import { PagedList } from '../../components/PagedList';
+import { Across, Column } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
-import { Small } from '../../components/Type';
+import { Small, Strong } from '../../components/Type';
 import { sharePayRun, usePayRun } from '../../queries/payroll';
-import { dateAndTime, fullDate } from '../../utils/format';
-import { PayRow } from './PayRow';
+import { counted, dateAndTime, fullDate } from '../../utils/format';
+import { colours, sizes } from '../../utils/theme';
+import { groupsOf } from './groups';
+import { PackageFile } from './PackageFile';
+import { PayRows } from './PayRows';
 import { PayTotals } from './PayTotals';
+
+const OwnFiles = ({ run, group }) => (
+  <Across $wrap>
+    <Button grow Icon={Download} look="secondary" label="Summary CSV" onPress={() => sharePayRun(run, { group })} />
+    <Button
+      grow
+      Icon={Download}
+      look="secondary"
+      label="Detail CSV"
+      onPress={() => sharePayRun(run, { group, detail: true })}
+    />
+  </Across>
+);
+
+const CisOfRun = ({ run }) => {
+  const navigation = useNavigation();
+  const standing = run.cis_payments.filter((payment) => !payment.void_reason);
+  if (!run.cis_payments.length)
+    return <Button label="Record CIS payments" onPress={() => navigation.navigate('RunCisForm', { id: run.id })} />;
+  return (
+    <Banner
+      tone="good"
+      title={`${counted(standing.length, 'CIS payment')} recorded`}
+      message={`${pounds(sum(standing, (payment) => payment.net_pence))} to pay, after ${pounds(sum(standing, (payment) => payment.deduction_pence))} deducted`}
+      onPress={() => navigation.navigate('Cis', { date: run.cis_payments[0].paid_on })}
+    />
+  );
+};
+
+const Files = ({ run }) => {
+  const groups = groupsOf(run);
+  return groups.map((group) => (
+    <Frame key={group.id} role="group" aria-label={`Paying ${group.name}`}>
+      <Strong>Paying {group.id === 'cis' ? group.name : group.name.toLowerCase()}</Strong>
+      {group.id === 'cis' ? <CisOfRun run={run} /> : <PackageFile run={run} />}
+      <OwnFiles run={run} group={groups.length > 1 ? group.id : undefined} />
+    </Frame>
+  ));
+};
 
 export const PayRun = ({ route }) => {
   const query = usePayRun(route.params.id);
@@ -17,29 +63,26 @@ export const PayRun = ({ route }) => {
       <Small>
         Hours up to {fullDate(run.to)}. Made {dateAndTime(run.created_at)}.
       </Small>
-      <PayTotals run={run} />
-      <Across $wrap>
-        <Button grow Icon={Download} label="Summary CSV" onPress={() => sharePayRun(run, {})} />
-        <Button
-          grow
-          Icon={Download}
-          look="secondary"
-          label="Detail CSV"
-          onPress={() => sharePayRun(run, { detail: true })}
+      {run.already_paid && (
+        <Banner
+          tone="danger"
+          title="Already paid"
+          message="It replaces a run that a restore lost. Do not pay it again."
         />
-      </Across>
+      )}
+      <PayTotals run={run} />
+      <Files run={run} />
     </>
   );
   return (
-    <Screen list title="Pay run">
-      <PagedList
-        list={query}
-        rows={run?.rows ?? []}
-        keyExtractor={(row) => row.user_id}
-        header={header}
-        empty={{ title: 'This run took no hours' }}
-        renderRow={(row) => <PayRow row={row} />}
-      />
+    <Screen list title={run ? `Pay run ${run.number}` : 'Pay run'}>
+      <PayRows query={query} header={header} empty={{ title: 'This run took no hours' }} />
     </Screen>
   );
 };
+
+const Frame = styled(Column)`
+  padding: 14px;
+  border-radius: ${sizes.radius}px;
+  border: 1px solid ${colours.line};
+`;

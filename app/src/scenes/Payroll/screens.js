@@ -4,10 +4,14 @@ import { ExportHours } from './ExportHours';
 import { NewPayRun } from './NewPayRun';
 import { PayRun } from './PayRun';
 import { PayRuns } from './PayRuns';
+import { RunCisForm } from './RunCisForm';
+import { SageNumbersForm } from './SageNumbersForm';
 
 export default {
   PayRuns: { component: PayRuns, menu: { label: 'Pay runs', Icon: Banknote, who: OFFICE } },
   NewPayRun: { component: NewPayRun },
   PayRun: { component: PayRun },
-  ExportHours: { component: ExportHours, menu: { label: 'Export hours', Icon: Download, who: APPROVERS } },
+  RunCisForm: { component: RunCisForm },
+  SageNumbersForm: { component: SageNumbersForm },
+  ExportHours: { component: ExportHours, menu: { label: 'Hours report', Icon: Download, who: APPROVERS } },
 };

@@ -1,4 +1,5 @@
 import { isAdmin } from '../../../../rules/basics/roles.js';
+import { NATIONS } from '../../../../rules/rota/calendar.js';
 import { Detail } from '../../components/Detail';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
@@ -18,6 +19,8 @@ export const Company = ({ navigation }) => {
           <>
             <Detail label="Name" value={company.name} />
             <Detail label="UTR" value={company.utr ?? 'None yet'} />
+            <Detail label="Employer’s tax reference" value={company.employer_reference ?? 'None yet'} />
+            <Detail label="Bank holidays of" value={NATIONS[company.nation]} />
             <Detail label="Working days" value={dayNames(company.working_days).join(', ') || 'None'} />
             <Detail label="Start time" value={company.start_time} />
             <Detail label="Yard and Travel time" value={company.activities_enabled ? 'On' : 'Off'} />

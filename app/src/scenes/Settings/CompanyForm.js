@@ -1,5 +1,7 @@
 import { pick } from '../../../../rules/basics/collections.js';
 import { companyChange } from '../../../../rules/company/schemas.js';
+import { NATIONS } from '../../../../rules/rota/calendar.js';
+import { ChoiceField } from '../../components/form/ChoiceField';
 import { EditOrCreate } from '../../components/form/EditOrCreate';
 import { Field } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -7,6 +9,8 @@ import { TickField } from '../../components/form/TickField';
 import { useCompany, useSaveCompany } from '../../queries/account';
 import { useMe } from '../../queries/core';
 import { WorkingDaysField } from './WorkingDaysField';
+
+const NATION_OPTIONS = Object.entries(NATIONS).map(([value, label]) => ({ value, label }));
 
 export const CompanyForm = () => {
   const save = useSaveCompany();
@@ -21,6 +25,13 @@ export const CompanyForm = () => {
         >
           <Field name="name" label="Company name" kind="name" />
           <Field name="utr" label="Company UTR (optional)" kind="capitals" hint="It is printed on CIS summaries." />
+          <Field
+            name="employer_reference"
+            label="Employer’s tax reference (optional)"
+            kind="capitals"
+            hint="Such as 123/AB456. CIS statements need it."
+          />
+          <ChoiceField name="nation" label="Bank holidays of" options={NATION_OPTIONS} />
           <Field
             name="start_time"
             label="Start time"

@@ -1,4 +1,4 @@
-import { Bell, Building2, KeyRound, UserPlus } from 'lucide-react-native';
+import { Banknote, Bell, Building2, CalendarOff, KeyRound, UserPlus } from 'lucide-react-native';
 import { ADMIN, EVERYONE, isAdmin, OFFICE } from '../../../../rules/basics/roles.js';
 import { Detail } from '../../components/Detail';
 import { Column } from '../../components/Layout';
@@ -18,6 +18,14 @@ const ROWS = [
     detail: 'Name, UTR, working days and start time',
     Icon: Building2,
   },
+  {
+    screen: 'PayRules',
+    who: OFFICE,
+    title: 'How you pay',
+    detail: 'Overtime, the standard break and early starts',
+    Icon: Banknote,
+  },
+  { screen: 'BankHolidays', who: OFFICE, title: 'Bank holidays', detail: 'Add and remove dates', Icon: CalendarOff },
   {
     screen: 'Workforce',
     who: ADMIN,

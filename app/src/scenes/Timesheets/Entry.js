@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { may } from '../../../../rules/hours/decisions.js';
 import { Loaded } from '../../components/Loaded';
-import { OutOfDate } from '../../components/OutOfDate';
 import { Screen } from '../../components/Screen';
 import { useMe } from '../../queries/core';
 import { useEntry, useHistory } from '../../queries/entries';
@@ -25,7 +24,6 @@ export const Entry = ({ navigation, route }) => {
       action={editable && { label: 'Edit', onPress: () => navigation.navigate('EntryForm', { id }) }}
       tabs={{ options: TABS, value: tab, onChange: setTab }}
     >
-      <OutOfDate query={query} />
       {tab === 'entry' ? (
         <Loaded query={query}>{(entry) => <EntryDetails entry={entry} events={history.rows} />}</Loaded>
       ) : (

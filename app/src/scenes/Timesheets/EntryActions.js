@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { may } from '../../../../rules/hours/decisions.js';
-import { approval, reasoned } from '../../../../rules/hours/schemas.js';
-import { BottomSheet } from '../../components/BottomSheet';
+import { may, whyNot } from '../../../../rules/hours/decisions.js';
+import { approval } from '../../../../rules/hours/schemas.js';
 import { Button } from '../../components/Button';
 import { InlineForm } from '../../components/form/InlineForm';
-import { ReasonField } from '../../components/form/ReasonField';
 import { Across } from '../../components/Layout';
 import { ask, toast } from '../../components/prompts';
 import { Small } from '../../components/Type';
 import { useMe } from '../../queries/core';
 import { useDecisions } from '../../queries/entries';
+import { statusOf, timesAndHours } from '../../utils/entryWords';
+import { dotted } from '../../utils/format';
 import { JobField } from '../Jobs/JobField';
+import { ReasonSheet } from './ReasonSheet';
 
-const REASONS = ['Wrong start time', 'Wrong finish time', 'Break not taken off', 'Wrong job', 'Not on site'];
 const DISMISS = {
   title: 'Dismiss this entry?',
   message: 'It stays rejected and is not paid.',
@@ -21,62 +21,119 @@ const DISMISS = {
   danger: true,
 };
 
+const SHEETS = {
+  reject: {
+    title: 'Reject these hours',
+    common: ['Wrong start time', 'Wrong finish time', 'Break not taken off', 'Wrong job', 'Not on site'],
+    submitLabel: 'Send back',
+    done: 'Sent back to be corrected',
+  },
+  rejectOpen: {
+    title: 'Reject this clock-in',
+    message: 'It stops running and is not paid.',
+    common: ['Tapped by mistake', 'Not on site'],
+    submitLabel: 'Reject it',
+    done: 'Rejected',
+  },
+  withdraw: {
+    title: 'Withdraw these hours',
+    message: 'They will not be paid. If a pay run has taken them, the next one takes them back.',
+    common: ['Approved by mistake', 'Not on site', 'Entered twice'],
+    submitLabel: 'Withdraw them',
+    done: 'Withdrawn',
+  },
+  waiveBreak: {
+    title: 'Pay the standard break',
+    common: ['Worked through', 'Break was on the road'],
+    submitLabel: 'Pay it',
+    done: 'The break is paid for this day',
+  },
+  restoreBreak: {
+    title: 'Take the standard break off',
+    common: ['They did stop'],
+    submitLabel: 'Take it off',
+    done: 'The standard break applies again',
+  },
+  query: {
+    title: 'Query this',
+    label: 'Your question',
+    common: ['I started earlier', 'I finished later', 'I did not take that break', 'The pay looks wrong'],
+    submitLabel: 'Send my question',
+    done: 'Sent. The answer will show on Home',
+  },
+  answer: {
+    title: 'Answer the query',
+    label: 'Your answer',
+    common: ['You are right, and it is changed', 'It is right as it stands'],
+    submitLabel: 'Send the answer',
+    done: 'Answered',
+  },
+};
+
 /** Only what the server would accept from this user is offered. */
 export const EntryActions = ({ entry }) => {
   const navigation = useNavigation();
   const me = useMe();
-  const { approve, reject, dismiss } = useDecisions();
-  const [rejecting, setRejecting] = useState(false);
+  const decisions = useDecisions();
+  const [sheet, setSheet] = useState(null);
   const allowed = (action) => may(action, me, entry);
-  const done = (message) => () => {
-    setRejecting(false);
-    toast(message);
+  const approve = (values) => decisions.approve(entry, values).then(() => toast('Approved'));
+  const decide = async (values) => {
+    await decisions[sheet === 'rejectOpen' ? 'reject' : sheet](entry, values);
+    setSheet(null);
+    toast(SHEETS[sheet].done);
   };
   const needsJob = !entry.job_id && !entry.activity;
+  const unapprovable = entry.status === 'submitted' && allowed('reject') && whyNot('approve', me, entry);
   const openForm = () => navigation.navigate('EntryForm', { id: entry.id });
+  const opens = (name, label, look = 'secondary') => (
+    <Button grow look={look} label={label} onPress={() => setSheet(name)} />
+  );
 
   return (
     <>
       {allowed('approve') && needsJob && (
-        <InlineForm
-          schema={approval.omit({ version: true })}
-          initial={{}}
-          onSave={(values) => approve(entry, values).then(done('Approved'))}
-          submitLabel="Approve"
-        >
+        <InlineForm schema={approval.omit({ version: true })} initial={{}} onSave={approve} submitLabel="Approve">
           <JobField name="job_id" label="Job" />
         </InlineForm>
       )}
+      {Boolean(unapprovable) && <Small tone="warn">{unapprovable.message}</Small>}
       <Across $wrap>
-        {allowed('approve') && !needsJob && (
-          <Button grow label="Approve" onPress={() => approve(entry).then(done('Approved'))} />
-        )}
-        {allowed('reject') && <Button grow look="danger" label="Reject" onPress={() => setRejecting(true)} />}
+        {allowed('answer') && opens('answer', 'Answer', 'primary')}
+        {allowed('approve') && !needsJob && <Button grow label="Approve" onPress={() => approve()} />}
         {allowed('edit') && entry.status === 'open' && <Button grow label="Enter the finish" onPress={openForm} />}
+        {allowed('reject') && opens(entry.status === 'open' ? 'rejectOpen' : 'reject', 'Reject', 'danger')}
         {allowed('edit') && entry.status === 'rejected' && (
           <Button grow label="Correct and resubmit" onPress={openForm} />
         )}
         {allowed('dismiss') && entry.late_tap && (
-          <Button grow look="secondary" label="Mark as seen" onPress={() => dismiss(entry)} />
+          <Button grow look="secondary" label="Mark as seen" onPress={() => decisions.dismiss(entry)} />
         )}
         {allowed('dismiss') && !entry.late_tap && (
-          <Button grow look="secondary" label="Dismiss" onPress={async () => (await ask(DISMISS)) && dismiss(entry)} />
+          <Button
+            grow
+            look="secondary"
+            label="Dismiss"
+            onPress={async () => (await ask(DISMISS)) && decisions.dismiss(entry)}
+          />
         )}
+        {allowed('waiveBreak') && entry.standard_break_minutes > 0 && opens('waiveBreak', 'Pay the break')}
+        {allowed('waiveBreak') && entry.break_waived && opens('restoreBreak', 'Take the break off')}
+        {allowed('withdraw') && opens('withdraw', 'Withdraw', 'danger')}
+        {allowed('query') && opens('query', 'Query this')}
       </Across>
-      {entry.status === 'submitted' && entry.user_id === me.id && !allowed('approve') && (
+      {entry.status === 'submitted' && entry.user_id === me.id && !allowed('reject') && (
         <Small>Waiting for someone else to check it.</Small>
       )}
-      {rejecting && (
-        <BottomSheet title="Reject these hours" onClose={() => setRejecting(false)}>
-          <InlineForm
-            schema={reasoned}
-            initial={{ version: entry.version }}
-            onSave={(values) => reject(entry, values).then(done('Sent back to be corrected'))}
-            submitLabel="Send back"
-          >
-            <ReasonField label="Reason" common={REASONS} />
-          </InlineForm>
-        </BottomSheet>
+      {sheet && (
+        <ReasonSheet
+          {...SHEETS[sheet]}
+          message={[dotted(timesAndHours(entry), statusOf(entry).label), SHEETS[sheet].message]
+            .filter(Boolean)
+            .join('\n')}
+          onSave={decide}
+          onClose={() => setSheet(null)}
+        />
       )}
     </>
   );

@@ -4,17 +4,18 @@ import { placeOf } from '../../../../rules/hours/shifts.js';
 import { Banner } from '../../components/Banner';
 import { EditOrCreate } from '../../components/form/EditOrCreate';
 import { FormScreen } from '../../components/form/FormScreen';
+import { ReasonField } from '../../components/form/ReasonField';
 import { useDecisions, useEntry } from '../../queries/entries';
 import { statusOf, timesAndHours } from '../../utils/entryWords';
 import { dotted } from '../../utils/format';
-import { JobField } from '../Jobs/JobField';
-import { ReasonField } from '../../components/form/ReasonField';
+import { confirmEdit } from './confirmEdit';
+import { EntryPlaceField } from './EntryPlaceField';
 import { ShiftFields } from './ShiftFields';
 import { readShift, shiftAsTyped } from './shiftTimes';
 
 const REASONS = ['Forgot to clock out', 'Clocked in late', 'Break not taken off', 'Wrong job'];
 
-const valuesOf = (entry) => ({ ...shiftAsTyped(entry), job_id: entry.job_id });
+const valuesOf = (entry) => ({ ...shiftAsTyped(entry), job_id: entry.job_id, activity: entry.activity });
 
 export const EntryForm = ({ route }) => {
   const query = useEntry(route.params.id);
@@ -36,7 +37,7 @@ export const EntryForm = ({ route }) => {
   const toRequest = (values) => ({
     version: seen.version,
     reason: values.reason,
-    job_id: values.job_id ?? undefined,
+    ...(values.activity ? { activity: values.activity } : { job_id: values.job_id ?? undefined }),
     ...readShift(values, seen, { mayStayOpen: seen.status === 'open' }),
   });
 
@@ -48,7 +49,7 @@ export const EntryForm = ({ route }) => {
           schema={entryEdit}
           initial={valuesOf(entry)}
           toRequest={toRequest}
-          onSave={(change) => edit(entry, change)}
+          onSave={(change) => confirmEdit(entry, change).then(() => edit(entry, change))}
         >
           {(form) => (
             <>
@@ -71,12 +72,7 @@ export const EntryForm = ({ route }) => {
                 <Banner message="These hours stay approved. If they have been paid, the next pay run takes the difference." />
               )}
               <ShiftFields entry={seen} />
-              <JobField
-                name="job_id"
-                label="Job"
-                initialTitle={placeOf(entry)}
-                hint={entry.activity && `Leave it empty to keep this as ${placeOf(entry)}.`}
-              />
+              <EntryPlaceField entry={entry} />
               <ReasonField
                 label="Reason for the change"
                 common={

@@ -1,22 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import styled from 'styled-components/native';
+import { withSiteNames } from '../../../../rules/basics/siteName.js';
 import { placeOf } from '../../../../rules/hours/shifts.js';
 import { Banner } from '../../components/Banner';
-import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { Across } from '../../components/Layout';
 import { useExceptions } from '../../queries/entries';
-import { useSetDayOff } from '../../queries/workforce';
 import { warningWords } from '../../utils/entryWords';
 import { dayName, dotted } from '../../utils/format';
+import { EmptyDaySheet } from './EmptyDaySheet';
 
 const AT_FIRST = 6;
 
 /** What needs a person's eye before the clean entries are approved in bulk. */
 export const Exceptions = ({ week }) => {
   const navigation = useNavigation();
-  const setDayOff = useSetDayOff();
   const { data, error, refetch } = useExceptions(week);
   const [showAll, setShowAll] = useState(false);
   const [missing, setMissing] = useState(null);
@@ -33,7 +32,7 @@ export const Exceptions = ({ week }) => {
     );
 
   const banners = [
-    ...data.entries.map((entry) => ({
+    ...withSiteNames(data.entries).map((entry) => ({
       id: entry.id,
       title: dotted(entry.user_name, placeOf(entry), dayName(entry.work_date)),
       message: warningWords(entry),
@@ -46,11 +45,6 @@ export const Exceptions = ({ week }) => {
       onPress: () => setMissing(day),
     })),
   ];
-  const addShift = () => {
-    setMissing(null);
-    navigation.navigate('MissedShift', { userId: missing.user_id, date: missing.date });
-  };
-
   return (
     <>
       {banners.length > 0 && (
@@ -63,16 +57,7 @@ export const Exceptions = ({ week }) => {
       {!showAll && banners.length > AT_FIRST && (
         <Button look="secondary" label={`Show all ${banners.length} to review`} onPress={() => setShowAll(true)} />
       )}
-      {missing && (
-        <BottomSheet title={dotted(missing.user_name, dayName(missing.date))} onClose={() => setMissing(null)}>
-          <Button label="They worked: add the shift" onPress={addShift} />
-          <Button
-            look="secondary"
-            label="They were off"
-            onPress={() => setDayOff(missing.user_id, missing.date, true).then(() => setMissing(null))}
-          />
-        </BottomSheet>
-      )}
+      {missing && <EmptyDaySheet day={{ ...missing, name: missing.user_name }} onClose={() => setMissing(null)} />}
     </>
   );
 };

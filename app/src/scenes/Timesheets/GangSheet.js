@@ -1,8 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import styled from 'styled-components/native';
+import { isOffice } from '../../../../rules/basics/roles.js';
+import { dayInWeek, hoursAndMinutes, today } from '../../../../rules/basics/time.js';
 import { needsCorrecting, totalMinutes } from '../../../../rules/hours/shifts.js';
-import { hoursAndMinutes } from '../../../../rules/basics/time.js';
+import { Button } from '../../components/Button';
 import { Across, Card, Column, Grow } from '../../components/Layout';
 import { Heading, Small } from '../../components/Type';
+import { useMe } from '../../queries/core';
 import { gangColour } from '../../utils/theme';
 import { ApproveButton } from './ApproveButton';
 import { EntryRow } from './EntryRow';
@@ -10,6 +14,13 @@ import { WeekGrid } from './WeekGrid';
 
 /** One gang's week. The pending grid also shows what is approved already, ticked, so that no day looks missing. */
 export const GangSheet = ({ gang, week, tab, approval }) => {
+  const navigation = useNavigation();
+  const me = useMe();
+  const addExtra = () =>
+    navigation.navigate('ExtraForm', {
+      userIds: gang.people.map(({ id }) => id).join(),
+      date: dayInWeek(week, today()),
+    });
   if (tab === 'rejected') {
     return (
       <Column $gap={8}>
@@ -31,8 +42,9 @@ export const GangSheet = ({ gang, week, tab, approval }) => {
         </Grow>
         <Small bold>{hoursAndMinutes(totalMinutes(entries))}</Small>
       </Across>
-      <WeekGrid entries={entries} week={week} />
+      <WeekGrid entries={entries} people={gang.people} week={week} />
       {tab === 'pending' && <ApproveButton entries={entries} approval={approval} />}
+      {isOffice(me) && <Button look="quiet" label="Add an extra for the gang" onPress={addExtra} />}
     </Sheet>
   );
 };

@@ -1,77 +1,119 @@
 import { useState } from 'react';
-import { groupBy, sortBy } from '../../../../rules/basics/collections.js';
-import { pounds } from '../../../../rules/basics/money.js';
-import { totalMinutes, totalPay } from '../../../../rules/hours/shifts.js';
-import { hoursAndMinutes, today, weekStart } from '../../../../rules/basics/time.js';
+import { sortBy } from '../../../../rules/basics/collections.js';
+import { isApprover, isOffice } from '../../../../rules/basics/roles.js';
+import { withSiteNames } from '../../../../rules/basics/siteName.js';
+import { dayInWeek, daysFrom, hoursAndMinutes, londonDate, MINUTE, weekStart } from '../../../../rules/basics/time.js';
+import { totalMinutes } from '../../../../rules/hours/shifts.js';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { Across, Card, Column } from '../../components/Layout';
+import { Across, Column } from '../../components/Layout';
+import { ListRow } from '../../components/ListRow';
 import { Loaded } from '../../components/Loaded';
-import { OutOfDate } from '../../components/OutOfDate';
 import { Screen } from '../../components/Screen';
-import { Heading, Small, Strong } from '../../components/Type';
+import { Heading, Strong } from '../../components/Type';
 import { useWithLocalTaps } from '../../queries/clockPlan';
 import { useMe } from '../../queries/core';
 import { useWeek } from '../../queries/entries';
-import { dayName, dotted } from '../../utils/format';
+import { dayName } from '../../utils/format';
+import { describeHint } from '../../utils/payWords';
+import { describeAbsences } from '../../utils/planWords';
+import { useNow } from '../../utils/useNow';
+import { EmptyDaySheet } from './EmptyDaySheet';
 import { EntryRow } from './EntryRow';
+import { WeekBars } from './WeekBars';
+import { WeekPay } from './WeekPay';
 import { WeekStepper } from './WeekStepper';
 
 const NONE = [];
+
+const Day = ({ date, entries, absences, onEmpty }) => (
+  <Column $gap={6}>
+    {entries.length > 0 && (
+      <Across $spread>
+        <Strong>{dayName(date, 'dddd D MMM')}</Strong>
+        <Strong>{hoursAndMinutes(totalMinutes(entries.filter((entry) => !entry.not_accepted)))}</Strong>
+      </Across>
+    )}
+    {entries.map((entry) => (
+      <EntryRow key={entry.id} entry={entry} undated />
+    ))}
+    {(absences.length > 0 || (!entries.length && onEmpty)) && (
+      <ListRow
+        title={absences.length ? describeAbsences(absences) : 'No hours'}
+        date={!entries.length && date}
+        onPress={onEmpty}
+      />
+    )}
+  </Column>
+);
 
 /** One person's week. Params: `userId` and `name`, if not the user's own, and `week`. */
 export const Week = ({ navigation, route }) => {
   const me = useMe();
   const { userId = me.id, name = 'My hours' } = route.params ?? {};
-  const [week, setWeek] = useState(weekStart(route.params?.week ?? today()));
-  const query = useWeek(userId, userId === me.id && week === weekStart(today()) ? null : week);
+  const currentDate = londonDate(useNow(MINUTE));
+  const week = weekStart(route.params?.week ?? currentDate);
+  const query = useWeek(userId, week);
   const known = useWithLocalTaps(query.data?.entries ?? NONE, query.data?.sent_before ?? Infinity);
-  const entries = sortBy(known, (entry) => entry.in_at).filter(
-    (entry) => entry.user_id === userId && weekStart(entry.work_date) === week,
+  const entries = withSiteNames(
+    sortBy(known, (entry) => entry.in_at).filter(
+      (entry) => entry.user_id === userId && weekStart(entry.work_date) === week && !entry.twin_of,
+    ),
   );
-  const accepted = entries.filter((entry) => !entry.not_accepted);
-  const approved = entries.filter((entry) => entry.status === 'approved');
-  const unpriced = accepted.some((entry) => entry.pending && entry.out_at);
+  const [emptyDay, setEmptyDay] = useState(null);
+  const checks = isApprover(me) && (userId !== me.id || isOffice(me));
+
+  const drawDay = (date, sheet) => {
+    const absences = sheet.absences.filter((absence) => absence.date === date);
+    const onEmpty =
+      checks && (date <= currentDate || absences.length)
+        ? () => setEmptyDay({ user_id: userId, name: userId === me.id ? me.name : name, date, absences })
+        : undefined;
+    const onDay = entries.filter((entry) => entry.work_date === date);
+    return (
+      Boolean(onDay.length || absences.length || onEmpty) && (
+        <Day key={date} date={date} entries={onDay} absences={absences} onEmpty={onEmpty} />
+      )
+    );
+  };
 
   return (
-    <Screen title={name} pinned={<WeekStepper week={week} onChange={setWeek} />}>
-      <OutOfDate query={query} />
+    <Screen
+      title={name}
+      pinned={<WeekStepper week={week} onChange={(monday) => navigation.setParams({ week: monday })} />}
+    >
       <Loaded query={query}>
         {(sheet) => (
           <>
-            <Card $gap={2}>
-              <Across $spread $wrap>
-                <Heading>{hoursAndMinutes(totalMinutes(accepted))} hours</Heading>
-                {'pay_pence' in sheet && <Strong>{pounds(totalPay(accepted))}</Strong>}
-              </Across>
-              <Small>
-                {dotted(
-                  `${hoursAndMinutes(totalMinutes(approved))} approved`,
-                  'pay_pence' in sheet && 'pay is at basic rate, before deductions',
-                  unpriced && 'pending hours are priced once sent',
-                )}
-              </Small>
-            </Card>
-            {!entries.length && <EmptyState title="No hours this week" />}
-            {[...groupBy(entries, (entry) => entry.work_date)].map(([date, onDay]) => (
-              <Column key={date} $gap={6}>
-                <Across $spread>
-                  <Strong>{dayName(date, 'dddd D MMM')}</Strong>
-                  <Strong>{hoursAndMinutes(totalMinutes(onDay.filter((entry) => !entry.not_accepted)))}</Strong>
-                </Across>
-                {onDay.map((entry) => (
-                  <EntryRow key={entry.id} entry={entry} undated />
-                ))}
-              </Column>
-            ))}
+            <Heading>{hoursAndMinutes(totalMinutes(entries.filter((entry) => !entry.not_accepted)))} hours</Heading>
+            {sheet.lines.length + sheet.absences.length > 0 && (
+              <WeekBars week={week} lines={sheet.lines} absences={sheet.absences} />
+            )}
+            <WeekPay sheet={sheet} unsent={entries.some((entry) => entry.pending && entry.out_at)} />
+            {checks && sheet.hints.length > 0 && <Banner message={sheet.hints.map(describeHint).join('\n')} />}
+            {!entries.length && !sheet.absences.length && !checks && <EmptyState title="No hours this week" />}
+            {daysFrom(week, 7).map((date) => drawDay(date, sheet))}
           </>
         )}
       </Loaded>
-      <Button
-        look="secondary"
-        label="Add a missed shift"
-        onPress={() => navigation.navigate('MissedShift', { userId })}
-      />
+      <Across $wrap>
+        <Button
+          grow
+          look="secondary"
+          label="Add a missed shift"
+          onPress={() => navigation.navigate('MissedShift', { userId, date: dayInWeek(week, currentDate) })}
+        />
+        {isOffice(me) && (
+          <Button
+            grow
+            look="secondary"
+            label="Add an extra"
+            onPress={() => navigation.navigate('ExtraForm', { userId, date: dayInWeek(week, currentDate) })}
+          />
+        )}
+      </Across>
+      {emptyDay && <EmptyDaySheet day={emptyDay} onClose={() => setEmptyDay(null)} />}
     </Screen>
   );
 };

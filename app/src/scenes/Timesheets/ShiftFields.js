@@ -43,7 +43,7 @@ const BREAK = {
 };
 
 /** Date, start, finish and break, with what they come to. A finish earlier than the start is the next day. */
-export const ShiftFields = ({ entry, finishOnly }) => {
+export const ShiftFields = ({ entry, finishOnly, onDate }) => {
   const { values } = useFormState();
   const [spansDays, setSpansDays] = useState(Boolean(values.finish_date));
   let shift = null;
@@ -55,7 +55,7 @@ export const ShiftFields = ({ entry, finishOnly }) => {
 
   return (
     <>
-      {!finishOnly && <Field name="date" label="Date" kind="date" />}
+      {!finishOnly && <Field name="date" label="Date" kind="date" onValue={onDate} />}
       {!finishOnly && <Field name="in_at" label="Start" kind={START} />}
       <Field name="out_at" label="Finish" kind={FINISH} />
       {spansDays && <Field name="finish_date" label="Finish date" kind="date" />}
@@ -63,7 +63,7 @@ export const ShiftFields = ({ entry, finishOnly }) => {
       {shift && (
         <Banner
           tone={isLong ? 'warn' : 'good'}
-          title={`${timesOf(shift)} · ${hoursAndMinutes(workedMinutes(shift))} paid`}
+          title={`${timesOf(shift)} · ${hoursAndMinutes(workedMinutes(shift))} worked`}
           message={isLong && 'That is over 16 hours. For an afternoon finish, type it as 16:30 or 4.30pm.'}
         />
       )}

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import styled from 'styled-components/native';
-import { placeOf } from '../../../../rules/hours/shifts.js';
 import { HOUR, londonTime, toMs } from '../../../../rules/basics/time.js';
+import { placeOf } from '../../../../rules/hours/shifts.js';
 import { Across, Column } from '../../components/Layout';
 import { Tap } from '../../components/Tap';
 import { Small, Tiny } from '../../components/Type';

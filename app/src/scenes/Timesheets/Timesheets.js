@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import { isOffice } from '../../../../rules/basics/roles.js';
 import { addDays, today, weekStart } from '../../../../rules/basics/time.js';
+import { Button } from '../../components/Button';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { useMe } from '../../queries/core';
@@ -21,10 +21,11 @@ const EMPTY = {
   approved: { title: 'Nothing approved this week yet' },
 };
 
-/** The approver's week, by gang. The `week` param is the one on show. */
+/** The approver's week, by gang. The `week` and `tab` params are what is on show, so they survive a reload. */
 export const Timesheets = ({ navigation, route }) => {
   const office = isOffice(useMe());
-  const [tab, setTab] = useState('pending');
+  const tab = route.params?.tab in EMPTY ? route.params.tab : 'pending';
+  const setTab = (name) => navigation.setParams({ tab: name });
   const week = weekStart(route.params?.week ?? today());
   const setWeek = (monday) => navigation.setParams({ week: monday });
   const board = useBoard(week, tab);
@@ -34,6 +35,9 @@ export const Timesheets = ({ navigation, route }) => {
 
   const header = tab === 'pending' && (
     <>
+      {Boolean(board.error) && (
+        <Button look="secondary" label="See my own hours" onPress={() => navigation.navigate('Week', { week })} />
+      )}
       <OtherWeeks weeks={pending.data?.weeks ?? []} week={week} onOpen={setWeek} />
       <Exceptions week={week} />
       {office && board.rows.length > 1 && (
@@ -56,7 +60,7 @@ export const Timesheets = ({ navigation, route }) => {
       action={
         office
           ? { label: 'Pay run', onPress: () => navigation.navigate('NewPayRun', { to: upTo }) }
-          : { label: 'My hours', onPress: () => navigation.navigate('Week') }
+          : { label: 'My hours', onPress: () => navigation.navigate('Week', { week }) }
       }
       pinned={<WeekStepper week={week} onChange={setWeek} />}
     >

@@ -1,114 +1,72 @@
 import { useNavigation } from '@react-navigation/native';
-import { useWindowDimensions, View } from 'react-native';
-import styled from 'styled-components/native';
-import { pounds } from '../../../../rules/basics/money.js';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { byId, pick } from '../../../../rules/basics/collections.js';
 import { isOffice } from '../../../../rules/basics/roles.js';
-import { totalPay } from '../../../../rules/hours/shifts.js';
-import { daysFrom, hoursAndMinutes } from '../../../../rules/basics/time.js';
+import { withSiteNames } from '../../../../rules/basics/siteName.js';
+import { daysFrom } from '../../../../rules/basics/time.js';
 import { weekGrid } from '../../../../rules/hours/timesheets.js';
-import { Across, Column, Grow } from '../../components/Layout';
-import { Tap } from '../../components/Tap';
-import { Body, Small, Tiny } from '../../components/Type';
+import { Tiny } from '../../components/Type';
 import { useMe } from '../../queries/core';
 import { dayName } from '../../utils/format';
 import { shortener } from '../../utils/shortNames';
 import { useWide } from '../../utils/useWide';
-import { DayCell, describeDay } from './DayCell';
+import { EmptyDaySheet } from './EmptyDaySheet';
+import { PersonDays } from './PersonDays';
 
 const NARROW = 370;
 
-/** People by days. On a phone the row is the target; on a wide screen each cell is. Where room is short, the name goes above its days. */
-export const WeekGrid = ({ entries, week }) => {
+/** A gang's people by days. */
+export const WeekGrid = ({ entries, people, week }) => {
   const navigation = useNavigation();
   const wide = useWide();
   const { width, fontScale } = useWindowDimensions();
-  const showPay = isOffice(useMe()) && wide;
-  const stacked = width / fontScale < NARROW;
-  const rows = weekGrid(entries, week);
-  const shorten = shortener(rows.map((row) => row.name));
+  const [emptyDay, setEmptyDay] = useState(null);
   const [nameWidth, totalWidth] = wide ? [150, 84] : [62, 46];
-  const openWeek = (row) => navigation.navigate('Week', { userId: row.user_id, name: row.name, week });
-  const openDay = (row, day) =>
-    day.entries.length === 1 ? navigation.navigate('Entry', { id: day.entries[0].id }) : openWeek(row);
+  const layout = {
+    wide,
+    stacked: width / fontScale < NARROW,
+    showPay: isOffice(useMe()) && wide,
+    nameWidth,
+    totalWidth,
+  };
+  const shorten = shortener(people.map((person) => person.name));
+  const peopleById = byId(people);
 
-  const drawRow = (row) => {
-    const name = (
-      <Body bold numberOfLines={wide ? 2 : 1}>
-        {wide || stacked ? row.name : shorten(row.name)}
-      </Body>
-    );
-    const total = (
-      <Total $width={stacked ? undefined : totalWidth}>
-        <Small bold tone="text">
-          {hoursAndMinutes(row.minutes)}
-        </Small>
-        {showPay && <Small>{pounds(totalPay(row.days.flatMap((day) => day.entries)))}</Small>}
-      </Total>
-    );
-    const cells = row.days.map((day) => (
-      <DayCell
-        key={day.date}
-        day={day}
-        name={row.name}
-        onPress={wide && day.entries.length ? () => openDay(row, day) : undefined}
-      />
-    ));
-    const spoken = [
-      row.name,
-      `${hoursAndMinutes(row.minutes)} hours`,
-      ...row.days.filter((day) => day.entries.length).map(describeDay),
-    ].join(', ');
-    const target = { 'aria-label': spoken, onPress: () => openWeek(row) };
-    if (stacked) {
-      return (
-        <Tap key={row.user_id} {...target}>
-          <Across $spread>
-            {name}
-            {total}
-          </Across>
-          <Across $gap={2}>{cells}</Across>
-        </Tap>
-      );
-    }
-    return (
-      <Line key={row.user_id} as={wide ? View : Tap} {...(!wide && target)}>
-        <Name as={wide ? Tap : View} $width={nameWidth} {...(wide && target)}>
-          {name}
-        </Name>
-        {cells}
-        {total}
-      </Line>
-    );
+  const openWeek = (row) => navigation.navigate('Week', { userId: row.user_id, name: row.name, week });
+  const openDay = (row, day) => {
+    if (!day.entries.length) return setEmptyDay({ ...day, ...pick(row, ['user_id', 'name']) });
+    return day.entries.length === 1 && !day.absences.length
+      ? navigation.navigate('Entry', { id: day.entries[0].id })
+      : openWeek(row);
   };
 
   return (
-    <Column $gap={3}>
-      <Line aria-hidden>
-        {!stacked && <Name $width={nameWidth} />}
+    <View style={styles.grid}>
+      <View
+        aria-hidden
+        style={[styles.heads, !layout.stacked && { paddingLeft: nameWidth + 2, paddingRight: totalWidth + 2 }]}
+      >
         {daysFrom(week, 7).map((date) => (
-          <Grow key={date}>
-            <Tiny centred>{wide ? dayName(date) : dayName(date, 'dd')[0]}</Tiny>
-          </Grow>
+          <Tiny key={date} centred style={styles.head}>
+            {wide ? dayName(date) : dayName(date, 'dd')[0]}
+          </Tiny>
         ))}
-        {!stacked && <Total $width={totalWidth} />}
-      </Line>
-      {rows.map(drawRow)}
-    </Column>
+      </View>
+      {weekGrid(withSiteNames(entries), week, people).map((row) => (
+        <PersonDays
+          key={row.user_id}
+          row={row}
+          person={peopleById.get(row.user_id)}
+          name={wide || layout.stacked ? row.name : shorten(row.name)}
+          layout={layout}
+          onWeek={() => openWeek(row)}
+          onDay={(day) => openDay(row, day)}
+        />
+      ))}
+      {emptyDay && <EmptyDaySheet day={emptyDay} onClose={() => setEmptyDay(null)} />}
+    </View>
   );
 };
 
-const Line = styled.View`
-  flex-direction: row;
-  gap: 2px;
-`;
-
-const Name = styled.View`
-  width: ${({ $width }) => $width}px;
-  justify-content: center;
-`;
-
-const Total = styled.View`
-  width: ${({ $width }) => ($width ? `${$width}px` : 'auto')};
-  align-items: flex-end;
-  justify-content: center;
-`;
+const styles = StyleSheet.create({ grid: { gap: 3 }, heads: { flexDirection: 'row', gap: 2 }, head: { flex: 1 } });

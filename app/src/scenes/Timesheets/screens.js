@@ -2,6 +2,7 @@ import { CalendarCheck } from 'lucide-react-native';
 import { APPROVERS } from '../../../../rules/basics/roles.js';
 import { Entry } from './Entry';
 import { EntryForm } from './EntryForm';
+import { ExtraForm } from './ExtraForm';
 import { JobHours } from './JobHours';
 import { Week } from './PersonWeek';
 
@@ -10,4 +11,5 @@ export default {
   Entry: { component: Entry },
   JobHours: { component: JobHours },
   EntryForm: { component: EntryForm },
+  ExtraForm: { component: ExtraForm },
 };

@@ -1,10 +1,11 @@
 // A shift as people type it: a date, then times of day. The form's `in_at` and `out_at` hold that text until it is read here.
 import { invalid, refusalOf } from '../../../../rules/basics/refusal.js';
+import { DAY, londonDate, today, toMs } from '../../../../rules/basics/time.js';
+import { readFinish, readInstant, timeAsTyped } from '../../../../rules/basics/typed.js';
+import { breakMinutes } from '../../../../rules/hours/schemas.js';
 import { checkTimes } from '../../../../rules/hours/shifts.js';
 import { isSkewed } from '../../../../rules/hours/taps.js';
-import { DAY, londonDate, toMs } from '../../../../rules/basics/time.js';
-import { readFinish, readInstant, timeAsTyped } from '../../../../rules/basics/typed.js';
-import { dateAndTime } from '../../utils/format';
+import { dateAndTime, fullDate } from '../../utils/format';
 
 export const shiftAsTyped = (entry) => ({
   date: londonDate(entry.in_at),
@@ -30,6 +31,10 @@ export const readShift = (values, entry, { mayStayOpen } = {}) => {
   const untouched = (...fields) =>
     Boolean(before) && fields.every((field) => (values[field] ?? null) === (before[field] ?? null));
   if (!values.date) throw invalid('Fill this in.', 'date');
+  if (values.date > today() && !untouched('date'))
+    throw invalid(`${fullDate(values.date)} has not happened yet.`, 'date');
+  if (!breakMinutes.safeParse(values.break_minutes ?? 0).success)
+    throw invalid('Give the break in whole minutes, such as 30.', 'break_minutes');
   const start = untouched('date', 'in_at')
     ? entry.in_at
     : reading('in_at', values.in_at, () => readInstant(values.date, values.in_at));
@@ -43,5 +48,10 @@ export const readShift = (values, entry, { mayStayOpen } = {}) => {
       ? entry.out_at
       : reading('out_at', values.out_at, readTypedFinish);
   checkTimes(shift);
+  if (values.finish_date && !untouched('out_at') && untouched('finish_date') && toMs(shift.out_at) - toMs(start) > DAY)
+    throw invalid(
+      `The finish date is still ${fullDate(values.finish_date)}. Change it too, or clear it.`,
+      'finish_date',
+    );
   return shift;
 };

@@ -18,7 +18,7 @@ export const DayView = ({ view, people, stale, empty, onSelect }) => {
   const wide = useWide();
   const left = wide ? 170 : 76;
   const width = useSheetWidth() - left - RIGHT_MARGIN;
-  const scale = useMemo(() => dayScale(view, width), [view, width]);
+  const scale = useMemo(() => dayScale(view, width, wide ? 56 : 30), [view, width, wide]);
 
   const rows = useMemo(() => {
     const crews = [...groupBy(people, (person) => person.gang_id)].map(([id, crew]) => ({
@@ -48,7 +48,7 @@ export const DayView = ({ view, people, stale, empty, onSelect }) => {
         name={name}
         scale={scale}
         left={left}
-        dueAt={gang?.stop ? toMs(nearestInstant(view.date, gang.stop.start_time)) : scale.midnight}
+        dueAt={gang?.stop ? toMs(person.due_at ?? nearestInstant(view.date, gang.stop.start_time)) : scale.midnight}
         date={view.date}
         colour={stale ? colours.slate : gangColour(gang)}
         onPress={() => onSelect(person.user_id)}

@@ -1,8 +1,8 @@
 import { TriangleAlert } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
+import { toMs } from '../../../../rules/basics/time.js';
 import { isException } from '../../../../rules/hours/flags.js';
 import { overlap, placeOf } from '../../../../rules/hours/shifts.js';
-import { toMs } from '../../../../rules/basics/time.js';
 import { Tap } from '../../components/Tap';
 import { Body, Tiny } from '../../components/Type';
 import { timesOf } from '../../utils/entryWords';
@@ -46,17 +46,18 @@ export const Lane = ({ person, name, scale, left, dueAt, date, colour, onPress }
     );
 
   const last = bars[bars.length - 1];
+  const isAbsent = !last || ['not_seen', 'off'].includes(person.state);
+  const tooShort = bars.filter(({ box }) => box.width < ROOM_FOR_WORDS);
   const unseen = span(dueAt, scale.now ?? scale.end);
-  // Words with no room inside their bar go after it, clear of the line at now.
-  const after = (box, wordsWidth = 100) => {
-    const end = box.left + box.width;
+  // Clear of the line at now.
+  const wordsFrom = (end) => {
     const toNow = scale.now ? scale.xOf(scale.now) - end : 0;
-    return { marginLeft: end + (toNow > 0 && toNow < wordsWidth ? toNow : 0) + 8 };
+    return { marginLeft: end + (toNow > 0 && toNow < ROOM_FOR_WORDS ? toNow : 0) + 8 };
   };
   const spoken = [spokenLabel(person), ...entries.map((entry) => `${placeOf(entry)} ${timesOf(entry)}`)].join(', ');
 
   return (
-    <Tap aria-label={spoken} onPress={onPress} style={styles.lane}>
+    <Tap aria-label={spoken} onPress={onPress} style={[styles.lane, tooShort.length > 0 && styles.tall]}>
       <Body bold numberOfLines={2} maxFontSizeMultiplier={1.2} style={[styles.name, { width: left }]}>
         {name}
       </Body>
@@ -82,28 +83,34 @@ export const Lane = ({ person, name, scale, left, dueAt, date, colour, onPress }
             )}
           </View>
         ))}
-        {last?.box.width < ROOM_FOR_WORDS && (
-          <Tiny numberOfLines={1} tone={isException(last.entry) ? 'warn' : 'muted'} style={after(last.box)}>
-            {wordsFor(last.entry)}
-          </Tiny>
-        )}
-        {!last && person.late && <View style={[styles.bar, styles.unseen, unseen]} />}
-        {!last && (
+        {person.late && <View style={[styles.bar, styles.unseen, unseen]} />}
+        {isAbsent && (
           <Tiny
             tone={person.late ? 'warn' : 'muted'}
             numberOfLines={1}
-            style={after({ ...unseen, width: 0 }, ROOM_FOR_WORDS)}
+            style={wordsFrom(Math.min(unseen.left, scale.xOf(scale.end) - ROOM_FOR_WORDS))}
           >
             {person.state === 'elsewhere' ? 'with another gang' : captionOf(person, date)}
           </Tiny>
         )}
       </View>
+      {tooShort.length > 0 && (
+        <Tiny
+          numberOfLines={1}
+          maxFontSizeMultiplier={1}
+          style={[styles.below, { left: left + Math.min(tooShort[0].box.left, scale.xOf(scale.end) / 2) }]}
+        >
+          {tooShort.map(({ entry }) => wordsFor(entry)).join(', ')}
+        </Tiny>
+      )}
     </Tap>
   );
 };
 
 const styles = StyleSheet.create({
   lane: { height: sizes.target, flexDirection: 'row', alignItems: 'center' },
+  tall: { height: sizes.target + 12, paddingBottom: 12 },
+  below: { position: 'absolute', bottom: 3, right: 4 },
   name: { paddingLeft: sizes.gutter, paddingRight: 4, flexShrink: 0, fontSize: 15 },
   track: { flex: 1, height: 34, justifyContent: 'center' },
   bar: {

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
 import styled from 'styled-components/native';
 import { sortBy } from '../../../../rules/basics/collections.js';
+import { Figure } from '../../components/drawing/Figure';
 import { Across, Grow } from '../../components/Layout';
 import { Tap } from '../../components/Tap';
 import { Body, Small, Strong } from '../../components/Type';
@@ -11,9 +12,8 @@ import { useWhereNow } from '../../queries/whereNow';
 import { recently } from '../../utils/format';
 import { colours, gangColour, sizes } from '../../utils/theme';
 import { useSheetWidth } from '../../utils/useWide';
-import { Figure } from './drawing/Figure';
-import { Scaffold } from './drawing/Scenery';
 import { COUNTS } from './filters';
+import { Scaffold } from './Scenery';
 
 const HEIGHT = 74;
 const DECK = 58;
@@ -22,10 +22,11 @@ const PLACE = 30;
 const PADDING = 12;
 
 /** Home's glimpse of Where now: the counts, and as many figures as fit, in proportion. */
-export const LiveStrip = () => {
+export const LiveStrip = ({ halfWidth }) => {
   const navigation = useNavigation();
   const { view, stale } = useWhereNow();
-  const width = Math.min(useSheetWidth(), sizes.column) - 2 * (sizes.gutter + PADDING);
+  const sheetWidth = useSheetWidth();
+  const width = (halfWidth ? sheetWidth / 2 + 5 : Math.min(sheetWidth, sizes.column)) - 2 * (sizes.gutter + PADDING);
   if (!view?.people.length) return null;
 
   const counts = COUNTS.map(({ words, test, tone }) => ({ words, people: view.people.filter(test), tone }));

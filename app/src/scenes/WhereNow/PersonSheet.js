@@ -1,25 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import { Phone } from 'lucide-react-native';
 import { Linking } from 'react-native';
-import { may } from '../../../../rules/hours/decisions.js';
-import { FLAG_WORDS } from '../../../../rules/hours/flags.js';
+import { pick } from '../../../../rules/basics/collections.js';
 import { inChargeOf, isOffice } from '../../../../rules/basics/roles.js';
-import { placeOf } from '../../../../rules/hours/shifts.js';
 import { today } from '../../../../rules/basics/time.js';
+import { may } from '../../../../rules/hours/decisions.js';
+import { FLAG_WORDS, looksForgotten } from '../../../../rules/hours/flags.js';
+import { placeOf } from '../../../../rules/hours/shifts.js';
 import { Banner } from '../../components/Banner';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
+import { Figure } from '../../components/drawing/Figure';
 import { Across, Grow } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Body, Small } from '../../components/Type';
 import { useClocking } from '../../queries/clocking';
 import { useMe } from '../../queries/core';
-import { useSetDayOff } from '../../queries/workforce';
 import { distanceInWords, statusOf, timesAndHours } from '../../utils/entryWords';
 import { dotted, firstName } from '../../utils/format';
 import { gangColour } from '../../utils/theme';
-import { looksForgotten } from '../Clock/shiftState';
-import { Figure } from './drawing/Figure';
+import { tellOutcome } from '../Clock/tellOutcome';
+import { LoanActions } from '../Planning/LoanActions';
+import { AbsenceActions } from '../Workforce/AbsenceActions';
 import { stateOf } from './words';
 
 const whereClocked = (entry) =>
@@ -31,7 +33,7 @@ export const PersonSheet = ({ person, view, onClose }) => {
   const navigation = useNavigation();
   const me = useMe();
   const { clockIn, clockOut } = useClocking();
-  const setDayOff = useSetDayOff();
+
   const { user_id: userId, name, entry, state } = person;
   const gang = view.gangs.get(person.gang_id);
   const inCharge = inChargeOf(me, person.gang_id);
@@ -40,7 +42,7 @@ export const PersonSheet = ({ person, view, onClose }) => {
   const stop = gang?.stop && {
     job_id: gang.stop.job_id,
     gang_id: gang.id,
-    site_address: view.jobs.get(gang.stop.job_id).site_address,
+    ...pick(view.jobs.get(gang.stop.job_id), ['site_address', 'site_name']),
   };
   const forgotten = state === 'in' && looksForgotten(entry, Date.now());
 
@@ -75,13 +77,16 @@ export const PersonSheet = ({ person, view, onClose }) => {
         />
       ))}
       {mayClock && isOut && stop && (
-        <Button label={`Clock in at ${placeOf(stop)}`} onPress={closing(() => clockIn([{ id: userId, name }], stop))} />
+        <Button
+          label={`Clock in at ${placeOf(stop)}`}
+          onPress={closing(() => tellOutcome(clockIn([{ id: userId, name }], stop)))}
+        />
       )}
       {mayClock && isOut && !stop && isOffice(me) && (
         <Button label="Clock in on any job" onPress={going('OverrideForm', { userId })} />
       )}
       {mayClock && state === 'in' && !forgotten && (
-        <Button label="Clock out" onPress={closing(() => clockOut([{ ...entry, user_name: name }]))} />
+        <Button label="Clock out" onPress={closing(() => tellOutcome(clockOut([{ ...entry, user_name: name }])))} />
       )}
       {mayClock && forgotten && (
         <Button
@@ -99,15 +104,11 @@ export const PersonSheet = ({ person, view, onClose }) => {
             onPress={() => Linking.openURL(`tel:${person.phone.replace(/\(0\)|[^\d+]/g, '')}`)}
           />
         )}
-        {inCharge && !entry && isOut && (
-          <Button
-            grow
-            look="secondary"
-            label={state === 'off' ? 'Not off after all' : `Off ${view.date === today() ? 'today' : 'that day'}`}
-            onPress={closing(() => setDayOff(userId, view.date, state !== 'off'))}
-          />
-        )}
       </Across>
+      {inCharge && Boolean(gang) && (
+        <LoanActions userId={userId} gangIds={[gang.id]} loan={person.loan} date={view.date} onDone={onClose} />
+      )}
+      {inCharge && <AbsenceActions userId={userId} date={view.date} absences={person.absences} onDone={onClose} />}
     </BottomSheet>
   );
 };

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import styled from 'styled-components/native';
-import { chunks } from '../../../../rules/basics/collections.js';
+import { chunks, clamp } from '../../../../rules/basics/collections.js';
+import { Rain } from '../../components/drawing/Rain';
 import { Across, Grow } from '../../components/Layout';
 import { Tap } from '../../components/Tap';
 import { Body, Tiny } from '../../components/Type';
 import { dotted } from '../../utils/format';
 import { colours, gangColour, sizes } from '../../utils/theme';
-import { LIFT, Scenery, sceneryHeight, SIDE, TOP } from './drawing/Scenery';
+import { LIFT, Scenery, sceneryHeight, SIDE, TOP } from './Scenery';
 import { Standing } from './Standing';
 import { useComingsAndGoings } from './useComingsAndGoings';
 
@@ -15,6 +16,7 @@ export const GAP = 4;
 const BORDER = 2;
 const NARROWEST_PLACE = 49;
 const USUAL_PLACE = 76;
+const WIDEST_PLACE = 66;
 const LETTER = 7;
 
 // Evenly, so that a gang of four on lifts of three stands two and two.
@@ -25,9 +27,9 @@ export const SiteCard = ({ card, width, view, stale, shorten, onSelect }) => {
   const crews = useComingsAndGoings(card.crews);
   const drawingWidth = width - 2 * BORDER;
   const deck = drawingWidth - 2 * SIDE;
-  // Fewer stand on a lift when their names need the room.
+  // Fewer stand on a lift when their names need the room. One very long name is cut short instead.
   const roomFor = (crew) =>
-    Math.max(NARROWEST_PLACE, ...crew.map((person) => shorten(person.name).length * LETTER + 6));
+    clamp(Math.max(...crew.map((person) => shorten(person.name).length * LETTER + 6)), NARROWEST_PLACE, WIDEST_PLACE);
   const lifts = crews.flatMap((crew) => intoLifts(crew, Math.max(1, Math.floor(deck / roomFor(crew)))));
   const tone = (stale && 'muted') || (card.troubled ? 'warn' : 'good');
   const top = TOP[card.scenery];
@@ -51,6 +53,7 @@ export const SiteCard = ({ card, width, view, stale, shorten, onSelect }) => {
       </Head>
       <View style={{ height: sceneryHeight(card.scenery, lifts.length) }}>
         <Scenery kind={card.scenery} width={drawingWidth} lifts={lifts.length} />
+        {card.raining && <Rain width={drawingWidth} height={sceneryHeight(card.scenery, lifts.length)} />}
         {lifts.flatMap((lift, level) => {
           const place = Math.min(Math.max(USUAL_PLACE, roomFor(lift)), deck / lift.length);
           return lift.map((person, index) => (

@@ -1,9 +1,9 @@
 import { useLayoutEffect, useState } from 'react';
 import { Animated, Platform, StyleSheet } from 'react-native';
+import { Figure } from '../../components/drawing/Figure';
 import { Tap } from '../../components/Tap';
 import { Tiny } from '../../components/Type';
-import { Figure } from './drawing/Figure';
-import { BOARD, FIGURE_HEIGHT } from './drawing/Scenery';
+import { BOARD, FIGURE_HEIGHT } from './Scenery';
 import { MOTION_MS } from './useComingsAndGoings';
 import { captionOf, spokenLabel } from './words';
 

@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { date as dateField } from '../../../../rules/basics/fields.js';
 import { addDays, today } from '../../../../rules/basics/time.js';
 import { Banner } from '../../components/Banner';
 import { Loaded } from '../../components/Loaded';
@@ -6,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { Stepper } from '../../components/Stepper';
 import { useWhereNow } from '../../queries/whereNow';
 import { dayName, optionsFrom, recently } from '../../utils/format';
+import { WeekPlan } from '../Planning/WeekPlan';
 import { DayView } from './DayView';
 import { FilterBar } from './FilterBar';
 import { COUNTS, findPeople } from './filters';
@@ -14,10 +16,10 @@ import { PersonSheet } from './PersonSheet';
 import { SitesView } from './SitesView';
 
 const VIEWS = { sites: SitesView, day: DayView, list: ListView };
-const TABS = optionsFrom(Object.keys(VIEWS));
+const TABS = optionsFrom(['sites', 'day', 'week', 'list']);
 
-export const WhereNow = () => {
-  const [tab, setTab] = useState('sites');
+const Present = ({ tabs }) => {
+  const tab = tabs.value;
   const [earlier, setEarlier] = useState(null);
   const [filter, setFilter] = useState({ search: '', gangId: null, count: null });
   const [selectedId, select] = useState(null);
@@ -47,7 +49,7 @@ export const WhereNow = () => {
       wide
       title="Where now"
       note={view && !date && `as of ${recently(view.asOf)}`}
-      tabs={{ options: TABS, value: tab, onChange: setTab }}
+      tabs={tabs}
       pinned={
         <>
           {stale && view && (
@@ -67,10 +69,28 @@ export const WhereNow = () => {
         </>
       }
     >
-      <Loaded query={query}>
+      <Loaded tellsAge query={query}>
         {() => <View view={view} people={people} stale={stale} empty={empty} onSelect={select} />}
       </Loaded>
       {selected && <PersonSheet person={selected} view={view} onClose={() => select(null)} />}
     </Screen>
+  );
+};
+
+/** Params: the `view` on show, and for Week its `date`. */
+export const WhereNow = ({ navigation, route }) => {
+  const { view, date } = route.params ?? {};
+  const tabs = {
+    options: TABS,
+    value: TABS.find(({ value }) => value === view)?.value ?? 'sites',
+    onChange: (name) => navigation.setParams({ view: name }),
+  };
+  if (tabs.value !== 'week') return <Present tabs={tabs} />;
+  return (
+    <WeekPlan
+      tabs={tabs}
+      date={dateField.safeParse(date).data}
+      onDate={(chosen) => navigation.setParams({ date: chosen })}
+    />
   );
 };

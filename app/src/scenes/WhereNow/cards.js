@@ -1,5 +1,5 @@
 import { groupBy, sortBy, unique } from '../../../../rules/basics/collections.js';
-import { siteName } from '../../../../rules/basics/siteName.js';
+import { placeOf } from '../../../../rules/hours/shifts.js';
 import { dotted } from '../../utils/format';
 
 const OFF_SITE = [
@@ -21,18 +21,22 @@ const OFF_SITE = [
   { id: 'unassigned', title: 'No job today', scenery: 'ground', holds: (person) => person.state === 'unassigned' },
 ];
 
+const isRainedOff = (person) => person.state === 'off' && person.absences.some(({ kind }) => kind === 'weather');
+
 const siteCard = (site, people, gangs) => {
   const gangNames = unique(people.map((person) => gangs.get(person.gang_id)?.name).filter(Boolean)).sort();
   return {
     id: site.job_id,
     jobId: site.job_id,
-    title: siteName(site.job.site_address),
+    title: placeOf(site.job),
     tally: `${site.clocked_in}/${site.expected}`,
+    raining: people.some(isRainedOff),
     detail: dotted(
       site.deserted && 'Nobody here',
+      people.some(isRainedOff) && 'Rained off',
       gangNames.join(', '),
       site.to_check && `${site.to_check}\u00a0to\u00a0check`,
-      site.next.length && `next:\u00a0${site.next.map((job) => siteName(job.site_address)).join(', ')}`,
+      site.next.length && `next:\u00a0${site.next.map(placeOf).join(', ')}`,
     ),
     troubled: Boolean(site.late || site.to_check),
     scenery: 'scaffold',
@@ -45,15 +49,20 @@ const siteCard = (site, people, gangs) => {
 
 /** A card for each site and each other place that holds any of `people`. A card's `crews` each get lifts of their own. */
 export const cardsFor = (view, people) => {
-  const bySite = groupBy(
-    people.filter((person) => person.job_id && person.state !== 'finished'),
-    (person) => person.job_id,
-  );
+  // Those who are rained off stay at the site where they were due, so that it stays on the page.
+  const siteIdOf = (person) =>
+    isRainedOff(person) ? view.gangs.get(person.gang_id)?.stop?.job_id : person.state !== 'finished' && person.job_id;
+  const bySite = groupBy(people.filter(siteIdOf), siteIdOf);
+  const manned = new Set(view.sites.map((site) => site.job_id));
+  const idle = [...bySite.keys()]
+    .filter((id) => !manned.has(id))
+    .map((id) => ({ job_id: id, job: view.jobs.get(id), clocked_in: 0, expected: 0, next: [] }));
+  const offSite = people.filter((person) => !siteIdOf(person));
   return [
-    ...view.sites
+    ...[...view.sites, ...idle]
       .filter((site) => bySite.has(site.job_id))
       .map((site) => siteCard(site, bySite.get(site.job_id), view.gangs)),
-    ...OFF_SITE.map(({ holds, ...card }) => ({ ...card, crews: [people.filter(holds)] }))
+    ...OFF_SITE.map(({ holds, ...card }) => ({ ...card, crews: [offSite.filter(holds)] }))
       .filter((card) => card.crews[0].length)
       .map((card) => ({ ...card, tally: String(card.crews[0].length) })),
   ];

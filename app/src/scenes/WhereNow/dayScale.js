@@ -1,9 +1,7 @@
 import { endOfDay, HOUR, londonInstant, startOfDay, toMs } from '../../../../rules/basics/time.js';
 
-const NARROWEST_TICK = 34;
-
 /** The stretch of the day to draw, in `width` pixels: the usual working day, widened to take in every entry and the present. */
-export const dayScale = (view, width) => {
+export const dayScale = (view, width, narrowestTick) => {
   const [midnight, nextMidnight, now] = [startOfDay(view.date), endOfDay(view.date), view.asOf].map(toMs);
   const clamp = (ms) => Math.min(Math.max(ms, midnight), nextMidnight);
   const endOf = (entry) =>
@@ -23,7 +21,7 @@ export const dayScale = (view, width) => {
   const xOf = (ms) => ((Math.min(Math.max(ms, start), end) - start) / (end - start)) * width;
 
   const hours = (end - start) / HOUR;
-  const every = [1, 2, 3, 4, 6].find((step) => (width / hours) * step >= NARROWEST_TICK) ?? 6;
+  const every = [1, 2, 3, 4, 6].find((step) => (width / hours) * step >= narrowestTick) ?? 6;
   const ticks = Array.from({ length: Math.floor(hours / every) + 1 }, (_, index) => start + index * every * HOUR);
   return { xOf, endOf, ticks, midnight, now: isToday ? now : null, end };
 };

@@ -1,3 +1,5 @@
+import { matcherFor } from '../../../../rules/basics/search.js';
+
 export const COUNTS = [
   {
     id: 'in',
@@ -19,25 +21,11 @@ export const COUNTS = [
   },
 ];
 
-// Without accents, so that "Lukasz" finds "Łukasz".
-const plain = (text) =>
-  text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/ł/g, 'l');
-
-/** The people in the chosen gang whose name or site matches the search. */
+/** The people in the chosen gang whose name, or any of whose sites that day, matches the search. */
 export const findPeople = (view, { search, gangId }) => {
-  const sought = plain(search.trim());
-  const sites = new Set(
-    sought
-      ? view.sites
-          .filter(({ job }) => plain(`${job.site_address} ${job.ref}`).includes(sought))
-          .map((site) => site.job_id)
-      : [],
-  );
-  const matches = (person) =>
-    !sought || sites.has(person.job_id) || plain(`${person.name} ${person.activity ?? ''}`).includes(sought);
-  return view.people.filter((person) => (!gangId || person.gang_id === gangId) && matches(person));
+  const matches = matcherFor(search);
+  const isAt = ({ job_id: jobId, activity }) =>
+    matches(view.jobs.get(jobId)?.site_address, view.jobs.get(jobId)?.ref, activity);
+  const isFound = (person) => matches(person.name) || [person, ...person.entries].some(isAt);
+  return view.people.filter((person) => (!gangId || person.gang_id === gangId) && isFound(person));
 };

@@ -1,74 +1,119 @@
 import { pick } from '../../../../rules/basics/collections.js';
-import { pounds } from '../../../../rules/basics/money.js';
 import { invalid } from '../../../../rules/basics/refusal.js';
-import { EVERYONE, isAdmin } from '../../../../rules/basics/roles.js';
+import { EVERYONE, isAdmin, isOffice } from '../../../../rules/basics/roles.js';
+import { placeOf } from '../../../../rules/hours/shifts.js';
+import { overtimeByDefault } from '../../../../rules/pay/terms.js';
 import { newPerson, personChange } from '../../../../rules/people/schemas.js';
+import { Choices } from '../../components/Choices';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { EditOrCreate } from '../../components/form/EditOrCreate';
 import { Field } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
+import { Labelled } from '../../components/form/Labelled';
 import { TickField } from '../../components/form/TickField';
 import { ask } from '../../components/prompts';
 import { useMe } from '../../queries/core';
-import { usePerson, useSavePerson } from '../../queries/workforce';
-import { optionsFrom } from '../../utils/format';
+import { useLeaverClock, usePerson, useSavePerson } from '../../queries/workforce';
+import { optionsFrom, recently } from '../../utils/format';
 import { CIS_OPTIONS } from './cisOptions';
+import { FutureBookings } from './FutureBookings';
+import { checkRate, TermsFields } from './TermsFields';
 
 const ROLES = optionsFrom([...EVERYONE].reverse());
 
-const SURPRISING_RATE = 20_000;
+const DETAILS = [
+  'name',
+  'email',
+  'phone',
+  'role',
+  'cis_status',
+  'utr',
+  'verification_number',
+  'payroll_number',
+  'active',
+];
+const NEWCOMER = { role: 'worker', cis_status: 'none', pay_basis: 'hour', overtime: true };
 
-const checkRate = async (rate, person) => {
-  if (!(rate > SURPRISING_RATE) || rate === person?.hourly_rate_pence) return;
-  if (!(await ask({ title: `${pounds(rate)} an hour?`, yes: 'Yes, that is right', no: 'Change it' })))
-    throw invalid('Type pounds and pence, as in 18.50.', 'hourly_rate_pence');
+const checkOfficeRole = async (values, person) => {
+  if (!isOffice(values) || values.role === person?.role || !values.email) return;
+  const message = `Whoever reads ${values.email} will see everyone’s pay${isAdmin(values) ? ', and can change it' : ''}.`;
+  if (!(await ask({ title: `Give ${values.name} the ${values.role} role?`, message, yes: 'Yes, that is their email' })))
+    throw invalid('Check the email, or choose another role.', 'role');
 };
 
 export const PersonForm = ({ route }) => {
   const id = route.params?.id;
   const admin = isAdmin(useMe());
   const save = useSavePerson(id);
+  const { findOpenEntry, clockOutNow } = useLeaverClock(id);
+
+  const checkClockedOut = async (person) => {
+    const open = await findOpenEntry();
+    if (!open) return;
+    const message = `They have been in at ${placeOf(open)} since ${recently(open.in_at)}. That shift will go for approval.`;
+    if (!(await ask({ title: `${person.name} is still clocked in`, message, yes: 'Clock them out now' })))
+      throw invalid('Finish their shift first.', 'active');
+    await clockOutNow(open);
+  };
+  const checkAndSave = async (request, values, person) => {
+    if (!person) await checkRate(request);
+    await checkOfficeRole(values, person);
+    if (request.active === false) await checkClockedOut(person);
+    return save(request);
+  };
+
+  const fields = (person, { values, change }) => (
+    <>
+      <Field name="name" label="Name" kind="name" />
+      {admin && (
+        <Field
+          name="email"
+          label="Email"
+          kind="email"
+          hint="They are invited by email. Leave it empty if their supervisor clocks for them."
+        />
+      )}
+      <Field name="phone" label="Phone" kind="phone" />
+      {admin && <ChoiceField name="role" label="Role" options={ROLES} />}
+      <Labelled label="Paid as">
+        <Choices
+          label="Paid as"
+          options={CIS_OPTIONS}
+          value={values.cis_status}
+          onChange={(status) => {
+            change('cis_status', status);
+            if (!person) change('overtime', overtimeByDefault({ cis_status: status }));
+          }}
+        />
+      </Labelled>
+      {!person && <TermsFields />}
+      {(values.cis_status !== 'none' || Boolean(person?.utr)) && <Field name="utr" label="UTR" kind="capitals" />}
+      {(values.cis_status === 'unregistered' || Boolean(person?.verification_number)) && (
+        <Field
+          name="verification_number"
+          label="Verification number"
+          kind="capitals"
+          hint="From HMRC. The return needs it for the 30% rate."
+        />
+      )}
+      <Field name="payroll_number" label="Payroll number" kind="capitals" />
+      {admin && person && (
+        <TickField name="active" label="Still works here" hint="Leavers stay in timesheets and reports." />
+      )}
+      {person && values.active === false && <FutureBookings driverId={person.id} />}
+    </>
+  );
+
   return (
     <EditOrCreate query={usePerson(id)} id={id}>
       {(person) => (
         <FormScreen
           title={person ? 'Edit person' : 'Add a person'}
           schema={person ? personChange : newPerson}
-          initial={person ? pick(person, Object.keys(personChange.shape)) : { role: 'worker', cis_status: 'none' }}
-          onSave={(values) => checkRate(values.hourly_rate_pence, person).then(() => save(values))}
+          initial={person ? pick(person, DETAILS) : NEWCOMER}
+          onSave={(request, values) => checkAndSave(request, values, person)}
         >
-          {({ values }) => (
-            <>
-              <Field name="name" label="Name" kind="name" />
-              {admin && (
-                <Field
-                  name="email"
-                  label="Email"
-                  kind="email"
-                  hint="They are invited by email. Leave it empty if their supervisor clocks for them."
-                />
-              )}
-              <Field name="phone" label="Phone" kind="phone" />
-              {admin && <ChoiceField name="role" label="Role" options={ROLES} />}
-              {admin && <Field name="hourly_rate_pence" label="Hourly rate" kind="money" />}
-              {person?.rates.length > 0 && values.hourly_rate_pence !== person.hourly_rate_pence && (
-                <Field
-                  name="rate_from"
-                  label="New rate starts"
-                  kind="date"
-                  hint="Today if empty. An earlier date reprices hours from then, approved ones too."
-                />
-              )}
-              <ChoiceField name="cis_status" label="Paid as" options={CIS_OPTIONS} />
-              {(values.cis_status !== 'none' || Boolean(person?.utr)) && (
-                <Field name="utr" label="UTR" kind="capitals" />
-              )}
-              <Field name="payroll_number" label="Payroll number" kind="capitals" />
-              {admin && person && (
-                <TickField name="active" label="Still works here" hint="Leavers stay in timesheets and reports." />
-              )}
-            </>
-          )}
+          {(form) => fields(person, form)}
         </FormScreen>
       )}
     </EditOrCreate>

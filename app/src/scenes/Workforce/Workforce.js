@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { pounds } from '../../../../rules/basics/money.js';
 import { isAdmin, isOffice } from '../../../../rules/basics/roles.js';
+import { today } from '../../../../rules/basics/time.js';
+import { termsOn } from '../../../../rules/pay/terms.js';
 import { Chip } from '../../components/Chip';
 import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
@@ -9,11 +10,10 @@ import { SearchField } from '../../components/SearchField';
 import { useMe } from '../../queries/core';
 import { useGangs, usePeople } from '../../queries/workforce';
 import { dotted, inWords, optionsFrom } from '../../utils/format';
+import { describeTerms } from '../../utils/payWords';
+import { gangsOf } from '../../utils/planWords';
 
 const TABS = optionsFrom(['people', 'gangs']);
-
-const rateOf = (person) =>
-  person.hourly_rate_pence === null ? 'no rate' : `${pounds(person.hourly_rate_pence)} an hour`;
 
 export const Workforce = ({ navigation }) => {
   const me = useMe();
@@ -43,7 +43,10 @@ export const Workforce = ({ navigation }) => {
               title={person.name}
               detail={dotted(
                 inWords(person.role),
-                ...(isOffice(me) ? [rateOf(person), person.cis_status !== 'none' && 'CIS'] : []),
+                gangsOf(person),
+                ...(isOffice(me)
+                  ? [describeTerms(termsOn(person.rates, today())), person.cis_status !== 'none' && 'CIS']
+                  : []),
               )}
               end={person.active ? undefined : <Chip label="Left" tone="warn" />}
               onPress={() => navigation.navigate('Person', { id: person.id })}

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
-import { colours } from '../../../utils/theme';
+import { colours } from '../../utils/theme';
 
 // A lift is a row of figures, the boards that they stand on, and their names below.
 export const FIGURE_HEIGHT = 50;

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import Svg, { Circle, G, Path } from 'react-native-svg';
-import { colours } from '../../../utils/theme';
+import { colours } from '../../utils/theme';
+import { AbsenceMark } from './AbsenceMark';
 
 // Drawn on a grid 44 wide and 52 high, with the boots on the bottom edge.
 const OUTLINE =
@@ -15,7 +16,7 @@ const HAIR = 'M16.5 15a5.5 6 0 1 1 11 0q-5-4.5-11 0z';
 const SKIN = '#d6a57c';
 const BLACK = '#16181b';
 
-const Drawn = memo(({ state, leads, warned, pending, colour, height }) => {
+const Drawn = memo(({ state, leads, warned, pending, absence, colour, height }) => {
   const working = state === 'in' || state === 'elsewhere';
   const top = working ? colour : colours.steel;
   return (
@@ -53,6 +54,7 @@ const Drawn = memo(({ state, leads, warned, pending, colour, height }) => {
           )}
         </G>
       )}
+      {state === 'off' && <AbsenceMark kind={absence} />}
       {warned && (
         <Path
           d="M36 2l7 13h-14z"
@@ -76,6 +78,7 @@ export const Figure = ({ person, ...props }) => (
     leads={person.leads}
     warned={person.late || person.warnings.length > 0}
     pending={person.pending}
+    absence={person.absences?.[0]?.kind}
     {...props}
   />
 );

@@ -1,0 +1,38 @@
+// What a day shows in place of visits.
+import { StyleSheet, View } from 'react-native';
+import { Tap } from '../../components/Tap';
+import { Body, Small, Tiny } from '../../components/Type';
+import { describeAbsences } from '../../utils/planWords';
+import { colours, fonts, sizes } from '../../utils/theme';
+import { siteOfVisit } from './words';
+
+export const NothingPlanned = ({ style, ...props }) => {
+  const Frame = props.onPress ? Tap : View;
+  return (
+    <Frame style={[styles.box, styles.unplanned, style]} {...props}>
+      <Small bold tone="warn" numberOfLines={2} maxFontSizeMultiplier={1.2}>
+        {props.onPress ? '+ ' : ''}Nothing planned
+      </Small>
+    </Frame>
+  );
+};
+
+export const GangOff = ({ day, rota, style, ...props }) => (
+  <Tap style={[styles.box, style]} {...props}>
+    <Body bold numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      {describeAbsences(day.absences)}
+    </Body>
+    {day.visits.length > 0 && (
+      <Tiny numberOfLines={1} style={fonts.medium}>
+        {day.visits.map((visit) => siteOfVisit(rota, visit)).join(', ')}
+      </Tiny>
+    )}
+  </Tap>
+);
+
+export const isRainedOff = (day) => day.absences.some((absence) => absence.kind === 'weather');
+
+const styles = StyleSheet.create({
+  box: { minHeight: sizes.target, paddingHorizontal: 10, justifyContent: 'center', borderRadius: 10 },
+  unplanned: { borderWidth: 2, borderStyle: 'dashed', borderColor: colours.amber, backgroundColor: colours.warnFill },
+});

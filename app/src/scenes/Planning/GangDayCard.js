@@ -1,0 +1,92 @@
+import { Plus } from 'lucide-react-native';
+import { StyleSheet, View } from 'react-native';
+import { Rain } from '../../components/drawing/Rain';
+import { IconButton } from '../../components/IconButton';
+import { Across } from '../../components/Layout';
+import { Tap } from '../../components/Tap';
+import { Small, Tiny } from '../../components/Type';
+import { dayName, dotted } from '../../utils/format';
+import { taskName } from '../../utils/planWords';
+import { shortener } from '../../utils/shortNames';
+import { colours, sizes } from '../../utils/theme';
+import { useSheetWidth } from '../../utils/useWide';
+import { GangOff, isRainedOff, NothingPlanned } from './DayStates';
+import { GangName } from './GangName';
+import { PlannedFigure } from './PlannedFigure';
+import { VisitCard } from './VisitCard';
+import { movesOn, progressOf, siteOfVisit, spokenPerson, timingOf } from './words';
+
+/** One gang's day, on a phone. */
+export const GangDayCard = ({ row, day, rota, mayPlan, open }) => {
+  const { gang } = row;
+  const { date } = day;
+  const width = useSheetWidth() - 2 * sizes.gutter;
+  const everyone = [...day.people, ...day.lentOut];
+  const shorten = shortener(everyone.map((person) => person.name));
+  const openGang = () => open({ sheet: 'gang', gangId: gang.id, date });
+  const openPerson = (person) => open({ sheet: 'person', userId: person.id, gangId: gang.id, date });
+  const bookingLabel = `Book a visit: ${gang.name}, ${dayName(date)}`;
+  const book = () => open({ sheet: 'book', gang, date });
+  const moves = movesOn(day, shorten);
+
+  return (
+    <View role="group" aria-label={gang.name} style={styles.card}>
+      {isRainedOff(day) && <Rain width={width} height={300} />}
+      <Across $gap={0}>
+        <GangName row={row} style={styles.name} onPress={openGang} />
+        {mayPlan && !day.isUnplanned && <IconButton Icon={Plus} label={bookingLabel} onPress={book} />}
+      </Across>
+      {day.isOff && <GangOff day={day} rota={rota} onPress={openGang} />}
+      {day.isUnplanned && (
+        <NothingPlanned {...(mayPlan && { 'aria-label': `${bookingLabel}, nothing planned`, onPress: book })} />
+      )}
+      {(day.isOff ? [] : day.visits).map((visit) => (
+        <VisitCard
+          key={visit.id}
+          title={siteOfVisit(rota, visit)}
+          detail={dotted(taskName(visit.task), timingOf(visit, day), progressOf(rota, visit, date))}
+          task={visit.task}
+          gang={gang}
+          onPress={() => open({ sheet: 'visit', visitId: visit.id, date })}
+        />
+      ))}
+      {!day.isWorking && <Small>{rota.bankHolidayOn(date) ? 'Bank holiday' : 'Not a working day'}</Small>}
+      {day.isWorking && (
+        <View style={styles.people}>
+          {everyone.map((person) => (
+            <Tap
+              key={person.id}
+              aria-label={spokenPerson(person, date)}
+              onPress={() => openPerson(person)}
+              style={styles.place}
+            >
+              <View style={styles.boards}>
+                {!day.lentOut.includes(person) && <PlannedFigure person={person} gang={gang} rota={rota} height={38} />}
+              </View>
+              <Tiny centred numberOfLines={1} maxFontSizeMultiplier={1} style={styles.caption}>
+                {shorten(person.name)}
+              </Tiny>
+            </Tap>
+          ))}
+        </View>
+      )}
+      {day.isWorking && moves.length > 0 && <Small>{dotted(...moves)}</Small>}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {
+    padding: 10,
+    paddingTop: 2,
+    gap: 5,
+    overflow: 'hidden',
+    borderRadius: sizes.radius,
+    backgroundColor: colours.card,
+  },
+  name: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  people: { flexDirection: 'row', flexWrap: 'wrap' },
+  place: { minWidth: sizes.target, maxWidth: 96 },
+  boards: { height: 42, alignItems: 'center', borderBottomWidth: 4, borderBottomColor: colours.timber },
+  caption: { paddingHorizontal: 3 },
+});

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { Labelled } from '../../components/form/Labelled';
+import { Across, Card } from '../../components/Layout';
+import { Loaded } from '../../components/Loaded';
+import { Body, Small } from '../../components/Type';
+import { useLoanActions, usePlannedWeek } from '../../queries/rota';
+import { dotted } from '../../utils/format';
+import { describeDates, onDay } from '../../utils/planWords';
+
+const GangButtons = ({ except, onChoose }) => {
+  const { query } = usePlannedWeek();
+  const others = (week) => week.live_gangs.filter((gang) => !except.includes(gang.id));
+  return (
+    <Loaded query={query}>
+      {(week) => (
+        <Across $wrap $gap={8}>
+          {others(week).map((gang) => (
+            <Button key={gang.id} grow label={gang.name} onPress={() => onChoose(gang)} />
+          ))}
+          {!others(week).length && <Small>There is no other gang.</Small>}
+        </Across>
+      )}
+    </Loaded>
+  );
+};
+
+/** For a sheet: lends someone from `gangIds` for `date`, or ends the `loan` that they are on. */
+export const LoanActions = ({ userId, gangIds, loan, date, onDone }) => {
+  const navigation = useNavigation();
+  const { lend, end } = useLoanActions();
+  const [choosing, setChoosing] = useState(false);
+  const openForm = () => {
+    onDone();
+    navigation.navigate('LoanForm', { userId, date });
+  };
+
+  if (loan)
+    return (
+      <Card $gap={8}>
+        <Body bold>{dotted(`Lent to ${loan.gang_name}`, describeDates(loan))}</Body>
+        <Button look="secondary" label="End the loan" onPress={() => end(loan).then(onDone)} />
+      </Card>
+    );
+  if (!choosing) return <Button look="secondary" label="Lend to another gang" onPress={() => setChoosing(true)} />;
+  return (
+    <Labelled label={`Lend ${onDay(date)} to`}>
+      <GangButtons
+        except={gangIds}
+        onChoose={(gang) => lend({ user_id: userId, gang_id: gang.id, from: date, to: date }).then(onDone)}
+      />
+      <Button look="quiet" label="Lend for more than a day" onPress={openForm} />
+    </Labelled>
+  );
+};

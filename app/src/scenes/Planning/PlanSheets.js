@@ -1,0 +1,35 @@
+import { inChargeOf } from '../../../../rules/basics/roles.js';
+import { BottomSheet } from '../../components/BottomSheet';
+import { useMe } from '../../queries/core';
+import { dayName, dotted } from '../../utils/format';
+import { AbsenceActions } from '../Workforce/AbsenceActions';
+import { BookSheet } from './BookSheet';
+import { GangOffSheet } from './GangOffSheet';
+import { LoanActions } from './LoanActions';
+import { VisitSheet } from './VisitSheet';
+
+const PersonDaySheet = ({ userId, date, rota, onClose }) => {
+  const me = useMe();
+  const gangIds = rota.ownGangIdsOf(userId, date);
+  return (
+    <BottomSheet title={dotted(rota.people.get(userId).name, dayName(date))} onClose={onClose}>
+      {gangIds.some((gangId) => inChargeOf(me, gangId)) && (
+        <LoanActions {...{ userId, gangIds, date }} loan={rota.loanOf(userId, date)} onDone={onClose} />
+      )}
+      {rota.isWorkingDay(date) && (
+        <AbsenceActions userId={userId} date={date} absences={rota.absencesOf(userId, date)} onDone={onClose} />
+      )}
+    </BottomSheet>
+  );
+};
+
+/** The sheet for whatever was tapped. It follows the plan as it changes, and goes if its subject does. */
+export const PlanSheets = ({ opened, records, rota, actions, onClose }) => {
+  const { sheet, date, gang, gangId, userId, visitId } = opened;
+  const shared = { date, rota, actions, onClose };
+  const visit = records.assignments.find(({ id }) => id === visitId);
+  if (sheet === 'book') return <BookSheet gang={gang} waitingJobs={records.waiting_jobs} {...shared} />;
+  if (sheet === 'visit') return visit && <VisitSheet visit={visit} gangs={records.live_gangs} {...shared} />;
+  if (sheet === 'gang') return rota.gangs.has(gangId) && <GangOffSheet gang={rota.gangs.get(gangId)} {...shared} />;
+  return rota.people.has(userId) && <PersonDaySheet userId={userId} {...shared} />;
+};

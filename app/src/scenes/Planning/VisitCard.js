@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import { TaskIcon } from '../../components/drawing/TaskIcon';
+import { Tap } from '../../components/Tap';
+import { Body, Tiny } from '../../components/Type';
+import { colours, fonts, gangInk, sizes } from '../../utils/theme';
+
+/** A visit with its task drawn, edged in its gang's colour. With `onPress` it is a button. */
+export const VisitCard = ({ title, detail, task, gang, style, ...props }) => {
+  const Frame = props.onPress ? Tap : View;
+  return (
+    <Frame style={[styles.card, { borderLeftColor: gangInk(gang) }, style]} {...props}>
+      <TaskIcon task={task} colour={gangInk(gang)} />
+      <View style={styles.words}>
+        <Body bold numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.title}>
+          {title}
+        </Body>
+        {Boolean(detail) && (
+          <Tiny numberOfLines={1} maxFontSizeMultiplier={1.2} style={fonts.medium}>
+            {detail}
+          </Tiny>
+        )}
+      </View>
+    </Frame>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {
+    minHeight: sizes.target,
+    paddingHorizontal: 5,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 5,
+    borderRadius: 10,
+    borderLeftWidth: 5,
+    backgroundColor: colours.sheet,
+  },
+  words: { flex: 1, minWidth: 0 },
+  title: { fontSize: 15 },
+});

@@ -1,0 +1,126 @@
+import { useCallback, useMemo, useState } from 'react';
+import styled from 'styled-components/native';
+import { inChargeOf, isOffice } from '../../../../rules/basics/roles.js';
+import { addDays, dayInWeek, weekday, weekStart } from '../../../../rules/basics/time.js';
+import { weekBoard } from '../../../../rules/planning/weekBoard.js';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Across, Grow } from '../../components/Layout';
+import { Loaded } from '../../components/Loaded';
+import { PagedList } from '../../components/PagedList';
+import { toast } from '../../components/prompts';
+import { Screen } from '../../components/Screen';
+import { Stepper } from '../../components/Stepper';
+import { Small } from '../../components/Type';
+import { useMe } from '../../queries/core';
+import { usePlannedWeek } from '../../queries/rota';
+import { counted, dayName } from '../../utils/format';
+import { colours, sizes } from '../../utils/theme';
+import { useToday } from '../../utils/useToday';
+import { useWide } from '../../utils/useWide';
+import { DayStrip } from './DayStrip';
+import { GangDayCard } from './GangDayCard';
+import { PlanGrid } from './PlanGrid';
+import { PlanSheets } from './PlanSheets';
+import { Tray } from './Tray';
+import { usePlanActions } from './usePlanActions';
+
+const NO_GANGS = { title: 'No gangs to plan', message: 'The office forms gangs in Workforce.' };
+
+/** The Week view of Where now. It shows the week of `date`, and on a phone that day alone. */
+export const WeekPlan = ({ tabs, date: asked, onDate }) => {
+  const me = useMe();
+  const wide = useWide();
+  const currentDate = useToday();
+  const date = asked ?? currentDate;
+  const monday = weekStart(date);
+  const { query, rota } = usePlannedWeek(monday);
+  const records = query.data;
+  const { actions: officeActions, last } = usePlanActions();
+  const actions = isOffice(me) ? officeActions : null;
+  const [opened, setOpened] = useState(null);
+  const [heldId, hold] = useState(null);
+  const held = records?.waiting_jobs.find((job) => job.id === heldId);
+
+  const board = useMemo(
+    () =>
+      records
+        ? weekBoard(
+            rota,
+            records.gangs.filter((gang) => inChargeOf(me, gang.id)),
+            monday,
+            currentDate,
+          )
+        : [],
+    [records, rota, me, monday, currentDate],
+  );
+  const open = useCallback(
+    (target) =>
+      target.sheet === 'book' && held
+        ? actions.book(held, target).catch((error) => toast(error.message, 'danger'))
+        : setOpened(target),
+    [held, actions],
+  );
+  const unplanned = board.flatMap((row) => row.days.filter((day) => day.isUnplanned).map((day) => day.date));
+  const mayRepeat = actions && records && addDays(monday, 6) >= currentDate;
+
+  const drawBoard = () => {
+    if (!board.length) return <EmptyState {...NO_GANGS} />;
+    if (wide) return <PlanGrid {...{ board, rota, monday, currentDate, actions, open }} />;
+    const drawCard = (row) => (
+      <GangDayCard row={row} day={row.days[weekday(date) - 1]} rota={rota} mayPlan={Boolean(actions)} open={open} />
+    );
+    return (
+      <PagedList
+        list={{ data: records, refetch: query.refetch }}
+        rows={board}
+        extraData={[date, open]}
+        renderRow={drawCard}
+      />
+    );
+  };
+
+  return (
+    <Screen
+      list
+      wide
+      title="Where now"
+      tabs={tabs}
+      action={mayRepeat && { label: 'Repeat last week', onPress: () => actions.repeatLastWeek(records, currentDate) }}
+      pinned={
+        <>
+          <Across $spread $gap={0}>
+            <Stepper
+              unit="week"
+              label={`Week of ${dayName(monday, 'D MMM')}`}
+              onStep={(direction) => onDate(dayInWeek(addDays(monday, 7 * direction), currentDate))}
+            />
+            {unplanned.length > 0 && (
+              <Small bold tone="warn">
+                {wide ? `${counted(unplanned.length, 'gang day')} not planned` : `${unplanned.length} to plan`}
+              </Small>
+            )}
+          </Across>
+          {!wide && <DayStrip date={date} marked={unplanned} onChange={onDate} />}
+        </>
+      }
+    >
+      <Loaded query={query}>{drawBoard}</Loaded>
+      {last && (
+        <UndoBar aria-live="polite">
+          <Grow>
+            <Small tone="text">{last.words}</Small>
+          </Grow>
+          <Button look="quiet" label="Undo" onPress={() => actions.undo(last.changes)} />
+        </UndoBar>
+      )}
+      {records && <Tray jobs={records.waiting_jobs} held={held} onHold={hold} />}
+      {records && opened && <PlanSheets {...{ opened, records, rota, actions }} onClose={() => setOpened(null)} />}
+    </Screen>
+  );
+};
+
+const UndoBar = styled(Across)`
+  padding-left: ${sizes.gutter}px;
+  background-color: ${colours.goodFill};
+`;

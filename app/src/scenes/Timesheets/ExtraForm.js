@@ -1,0 +1,46 @@
+import { today } from '../../../../rules/basics/time.js';
+import { newExtra, newExtras } from '../../../../rules/pay/schemas.js';
+import { Choices } from '../../components/Choices';
+import { Field } from '../../components/form/Field';
+import { FormScreen } from '../../components/form/FormScreen';
+import { useExtraActions } from '../../queries/pay';
+import { JobField } from '../Jobs/JobField';
+import { PersonField } from '../Workforce/PersonField';
+
+const COMMON = ['Lodging', 'Fares', 'Bonus', 'Price work'].map((value) => ({ value, label: value }));
+
+/** Params: `date`, and `userId` or, for a gang's people, `userIds` with commas between. */
+export const ExtraForm = ({ route }) => {
+  const { userId, userIds, date = today() } = route.params;
+  const { add } = useExtraActions();
+  const forSeveral = userIds !== undefined;
+  return (
+    <FormScreen
+      title="Add an extra"
+      schema={forSeveral ? newExtras : newExtra}
+      initial={{ date, ...(forSeveral ? { user_ids: userIds.split(',').filter(Boolean) } : { user_id: userId }) }}
+      onSave={add}
+    >
+      {({ values, change }) => (
+        <>
+          <PersonField
+            many={forSeveral}
+            name={forSeveral ? 'user_ids' : 'user_id'}
+            label="For"
+            only={(person) => person.active || person.id === userId}
+          />
+          <Field name="description" label="What it is for" />
+          <Choices
+            label="Common extras"
+            options={COMMON}
+            value={values.description}
+            onChange={(value) => change('description', value)}
+          />
+          <Field name="amount_pence" label={forSeveral ? 'Amount for each person' : 'Amount'} kind="money" />
+          <Field name="date" label="Date" kind="date" />
+          <JobField optional name="job_id" label="Job (optional)" hint="It counts towards that job’s labour." />
+        </>
+      )}
+    </FormScreen>
+  );
+};

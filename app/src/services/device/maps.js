@@ -1,0 +1,3 @@
+import { Platform } from 'react-native';
+
+export const usesAppleMaps = Platform.OS === 'ios';

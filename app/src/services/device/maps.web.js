@@ -1,0 +1,1 @@
+export const usesAppleMaps = /iPhone|iPad|Macintosh/.test(navigator.userAgent);

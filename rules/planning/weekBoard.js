@@ -1,0 +1,77 @@
+// A week of the rota laid out as the whiteboard has it: a row for each gang, with its days, its people and a bar for each visit.
+import { groupBy, pick, sortBy, sortByName, unique } from '../basics/collections.js';
+import { dayInWeek, daysFrom } from '../basics/time.js';
+import { fillTheDay, shareOutDay } from '../rota/absences.js';
+import { inStopOrder } from '../rota/visits.js';
+
+const personOn = (rota, person, gangId, date) => ({
+  ...pick(person, ['id', 'name']),
+  leads: rota.leaderOf(gangId, date) === person.id,
+  absences: rota.absencesOf(person.id, date),
+  loan: rota.loanOf(person.id, date) ?? null,
+  own_gang_ids: rota.ownGangIdsOf(person.id, date),
+});
+
+/** By gang, those who belong to it on a date or are lent to it. */
+const peopleByGang = (rota, date) => {
+  const places = sortByName([...rota.people.values()])
+    .filter(({ id }) => rota.isOnBooks(id, date))
+    .flatMap((person) =>
+      unique([...rota.ownGangIdsOf(person.id, date), ...rota.gangIdsOf(person.id, date)]).map((gangId) => ({
+        person,
+        gangId,
+      })),
+    );
+  return groupBy(places, (place) => place.gangId);
+};
+
+const dayOf = (rota, gang, date, places, currentDate) => {
+  const everyone = places.map(({ person }) => personOn(rota, person, gang.id, date));
+  const isLentOut = (person) => person.loan && person.loan.gang_id !== gang.id;
+  const people = sortBy(
+    everyone.filter((person) => !isLentOut(person)),
+    (person) => Boolean(person.loan),
+    (person) => !person.leads,
+  );
+  const [visits, absences] = [rota.dueVisitsOf(gang.id, date), rota.gangAbsencesOf(gang.id, date)];
+  const isOff = fillTheDay(shareOutDay(absences));
+  const hasHands = people.some((person) => !fillTheDay(person.absences));
+  return {
+    ...{ date, visits, people, absences, isOff },
+    lentOut: everyone.filter(isLentOut),
+    isWorking: rota.isWorkingDay(date) || visits.length > 0,
+    isUnplanned: date >= currentDate && rota.isWorkingDay(date) && hasHands && !visits.length,
+  };
+};
+
+/** A bar is { visit, first, last, lane }: a run of days, by index, on which a visit is due. Later stops take lower lanes. */
+const barsOf = (days) => {
+  const bars = [];
+  for (const visit of inStopOrder(unique(days.flatMap((day) => day.visits)))) {
+    const isOn = (index) => Boolean(days[index]?.visits.includes(visit)) && !days[index].isOff;
+    for (const first of [...days.keys()].filter((index) => isOn(index) && !isOn(index - 1))) {
+      let last = first;
+      while (isOn(last + 1)) last++;
+      const above = bars.filter((bar) => bar.first <= last && first <= bar.last);
+      bars.push({ visit, first, last, lane: Math.max(-1, ...above.map((bar) => bar.lane)) + 1 });
+    }
+  }
+  return sortBy(
+    bars,
+    (bar) => bar.first,
+    (bar) => bar.lane,
+  );
+};
+
+/** A row for each of `gangs` that existed in the week. */
+export const weekBoard = (rota, gangs, monday, currentDate) => {
+  const dates = daysFrom(monday, 7);
+  const places = dates.map((date) => peopleByGang(rota, date));
+  return gangs
+    .filter((gang) => !(gang.disbanded_on <= monday) && rota.gangExists(gang.id, dates[6]))
+    .map((gang) => {
+      const days = dates.map((date, index) => dayOf(rota, gang, date, places[index].get(gang.id) ?? [], currentDate));
+      const leader = rota.people.get(rota.leaderOf(gang.id, dayInWeek(monday, currentDate)));
+      return { id: gang.id, gang, leader, days, bars: barsOf(days) };
+    });
+};
