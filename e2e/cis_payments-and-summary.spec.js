@@ -60,14 +60,15 @@ test('a voided payment leaves the summary, the CSV and the printed page, where a
     `${name},2234567890,20,2567.99,367.99,440.00,2127.99,2567.00,367.00`,
   );
 
-  await page.addInitScript(
-    () =>
-      (window.print = () =>
-        (window.top.printed = [...document.querySelectorAll('td')].map((cell) => cell.textContent))),
-  );
+  await page.evaluate(() => {
+    window.print = () => (window.hasPrinted = true);
+  });
   await tap(page, 'Print or PDF');
+  await page.waitForFunction(() => window.hasPrinted);
+  await page.emulateMedia({ media: 'print' });
+  await expect(page.locator('#root')).toBeHidden();
   await expect
-    .poll(() => page.evaluate(() => window.printed))
+    .poll(() => page.locator('td:visible').allTextContents())
     .toEqual([
       name,
       '20%',

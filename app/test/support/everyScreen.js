@@ -101,5 +101,6 @@ export const VISITS = {
     ['IssuedToMe'],
     ['Outbox'],
     ['Passkeys'],
+    ['NotificationSettings'],
   ],
 };

@@ -6,8 +6,9 @@ import assets from './assets.js';
 import hours from './hours.js';
 import jobs from './jobs.js';
 import pay from './pay.js';
+import phones from './phones.js';
 
-export const SECTIONS = { account, hours, pay, jobs, assets };
+export const SECTIONS = { account, hours, pay, jobs, assets, phones };
 export const ROUTE_TABLE = Object.assign({}, ...Object.values(SECTIONS));
 
 /**

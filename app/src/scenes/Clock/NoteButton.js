@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { LIMITS } from '../../../../rules/basics/limits.js';
 import { noteTap } from '../../../../rules/hours/schemas.js';

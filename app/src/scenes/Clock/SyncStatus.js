@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import styled from 'styled-components/native';
 import { Chip } from '../../components/Chip';
 import { Tap } from '../../components/Tap';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useOutbox } from '../../queries/outbox';
 import { isClockItem } from '../../services/outbox/clockItems.js';
 import { sizes } from '../../utils/theme';
@@ -22,6 +23,7 @@ export const SyncStatus = ({ whenSent }) => {
       onPress: openOutbox,
     }) ||
     (whenSent && { label: whenSent, tone: 'good', onPress: openOutbox });
+  useAnnouncement(status?.label);
   return (
     Boolean(status) && (
       <Slot aria-live="polite" onPress={() => status.onPress()}>

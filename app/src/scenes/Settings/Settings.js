@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { useMe } from '../../queries/core';
 import { dotted, inWords } from '../../utils/format';
 import { CompanySwitcher } from '../SignIn/CompanySwitcher';
+import { DeleteAccountButton } from '../SignIn/DeleteAccountButton';
 import { SignOutButton } from '../SignIn/SignOutButton';
 import { LastBackup } from './LastBackup';
 
@@ -35,9 +36,9 @@ const ROWS = [
   },
   {
     screen: 'NotificationSettings',
-    who: OFFICE,
+    who: EVERYONE,
     title: 'Notifications',
-    detail: 'MOT and insurance reminders',
+    detail: 'Choose your reminders',
     Icon: Bell,
   },
   { screen: 'Passkeys', who: EVERYONE, title: 'Passkeys', detail: 'Sign in without an emailed code', Icon: KeyRound },
@@ -56,6 +57,7 @@ export const Settings = ({ navigation }) => {
       {isAdmin(me) && <LastBackup />}
       <CompanySwitcher />
       <SignOutButton />
+      <DeleteAccountButton />
     </Screen>
   );
 };
