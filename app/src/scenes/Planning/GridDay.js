@@ -14,7 +14,7 @@ import { movesOn, spokenPerson } from './words';
 /** One gang's day in the wide grid: the ground for its bars, and its people on the boards. */
 export const GridDay = ({ row, day, column, rota, shorten, mayPlan, open }) => {
   const { gang } = row;
-  const height = row.height - 2 * GAP;
+  const height = row.height - GAP;
   const where = `${gang.name}, ${dayName(day.date)}`;
   const booking = mayPlan && {
     'aria-label': `Book a visit: ${where}${day.isUnplanned ? ', nothing planned' : ''}`,
@@ -48,32 +48,30 @@ export const GridDay = ({ row, day, column, rota, shorten, mayPlan, open }) => {
         )}
         {day.isUnplanned && <NothingPlanned {...booking} />}
       </View>
-      <View style={styles.boards}>
-        <View style={styles.people}>
-          {day.people.map((person) => (
-            <Tap
-              key={person.id}
-              aria-label={spokenPerson(person, day.date)}
-              onPress={() => openPerson(person)}
-              style={FIGURE}
-            >
-              <PlannedFigure person={person} gang={gang} rota={rota} height={FIGURE.height} />
-            </Tap>
-          ))}
-        </View>
+      <View style={[styles.people, { height: row.peopleHeight }]}>
+        {day.people.map((person) => (
+          <Tap
+            key={person.id}
+            aria-label={spokenPerson(person, day.date)}
+            onPress={() => openPerson(person)}
+            style={FIGURE}
+          >
+            <PlannedFigure person={person} gang={gang} rota={rota} height={FIGURE.height} />
+          </Tap>
+        ))}
+      </View>
+      <View style={styles.foot}>
+        <Moves style={styles.moves} {...(day.lentOut.length > 0 && { onPress: () => openPerson(day.lentOut[0]) })}>
+          <Tiny numberOfLines={1} maxFontSizeMultiplier={1} style={fonts.medium}>
+            {dotted(...moves)}
+          </Tiny>
+        </Moves>
         {booking && !day.isUnplanned && (
-          <Tap style={[FIGURE, styles.add]} {...booking}>
+          <Tap style={styles.add} {...booking}>
             <Plus size={16} color={colours.muted} />
           </Tap>
         )}
       </View>
-      {moves.length > 0 && (
-        <Moves {...(day.lentOut.length > 0 && { onPress: () => openPerson(day.lentOut[0]), hitSlop: 8 })}>
-          <Tiny numberOfLines={1} maxFontSizeMultiplier={1} style={styles.moves}>
-            {dotted(...moves)}
-          </Tiny>
-        </Moves>
-      )}
     </View>
   );
 };
@@ -89,13 +87,14 @@ const styles = StyleSheet.create({
   },
   rest: { justifyContent: 'center', backgroundColor: 'transparent', borderWidth: 1, borderColor: colours.card },
   visits: { paddingTop: GAP },
-  boards: {
+  people: {
     flexDirection: 'row',
-    alignItems: 'flex-end',
+    flexWrap: 'wrap',
+    alignContent: 'flex-end',
     borderBottomWidth: BOARDS,
     borderBottomColor: colours.timber,
   },
-  people: { flex: 1, minHeight: FIGURE.height, flexDirection: 'row', flexWrap: 'wrap' },
-  add: { alignItems: 'center', justifyContent: 'center' },
-  moves: { ...fonts.medium, lineHeight: CAPTION, paddingLeft: 2 },
+  foot: { height: CAPTION + GAP, flexDirection: 'row' },
+  moves: { flex: 1, justifyContent: 'center', paddingLeft: 2 },
+  add: { width: 32, alignItems: 'center', justifyContent: 'center' },
 });

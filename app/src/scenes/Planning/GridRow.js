@@ -12,6 +12,9 @@ import { boxOf, GAP, NAME_WIDTH } from './gridLayout';
 import { VisitCard } from './VisitCard';
 import { siteOfVisit, spanOf, timingOf } from './words';
 
+const LETTER = 8;
+const ICON_AND_EDGES = 56;
+
 const Bar = ({ row, bar, columns, rota, currentDate, drag, open }) => {
   const { visit } = bar;
   const [first, last] = [row.days[bar.first], row.days[bar.last]];
@@ -22,6 +25,7 @@ const Bar = ({ row, bar, columns, rota, currentDate, drag, open }) => {
   const card = (
     <VisitCard
       {...{ title, detail, task: visit.task, gang: row.gang }}
+      tight={title.length * LETTER > boxOf(bar, columns).width - ICON_AND_EDGES}
       aria-label={dotted(title, row.gang.name, dayName(first.date), detail)}
       onPress={() => drag?.hasJustEnded() || open({ sheet: 'visit', visitId: visit.id, date })}
     />

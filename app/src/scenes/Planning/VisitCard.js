@@ -4,14 +4,14 @@ import { Tap } from '../../components/Tap';
 import { Body, Tiny } from '../../components/Type';
 import { colours, fonts, gangInk, sizes } from '../../utils/theme';
 
-/** A visit with its task drawn, edged in its gang's colour. With `onPress` it is a button. */
-export const VisitCard = ({ title, detail, task, gang, style, ...props }) => {
+/** A visit with its task drawn, edged in its gang's colour. With `onPress` it is a button. `tight` fits two lines of title in its least height. */
+export const VisitCard = ({ title, detail, task, gang, tight, ...props }) => {
   const Frame = props.onPress ? Tap : View;
   return (
-    <Frame style={[styles.card, { borderLeftColor: gangInk(gang) }, style]} {...props}>
+    <Frame style={[styles.card, { borderLeftColor: gangInk(gang) }]} {...props}>
       <TaskIcon task={task} colour={gangInk(gang)} />
       <View style={styles.words}>
-        <Body bold numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.title}>
+        <Body bold numberOfLines={2} maxFontSizeMultiplier={1.2} style={tight ? styles.tightTitle : styles.title}>
           {title}
         </Body>
         {Boolean(detail) && (
@@ -37,4 +37,5 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1, minWidth: 0 },
   title: { fontSize: 15 },
+  tightTitle: { fontSize: 13, lineHeight: 14 },
 });

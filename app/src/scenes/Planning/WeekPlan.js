@@ -17,7 +17,7 @@ import { usePlannedWeek } from '../../queries/rota';
 import { counted, dayName } from '../../utils/format';
 import { colours, sizes } from '../../utils/theme';
 import { useToday } from '../../utils/useToday';
-import { useWide } from '../../utils/useWide';
+import { useSheetWidth, useWide } from '../../utils/useWide';
 import { DayStrip } from './DayStrip';
 import { GangDayCard } from './GangDayCard';
 import { PlanGrid } from './PlanGrid';
@@ -31,6 +31,7 @@ const NO_GANGS = { title: 'No gangs to plan', message: 'The office forms gangs i
 export const WeekPlan = ({ tabs, date: asked, onDate }) => {
   const me = useMe();
   const wide = useWide();
+  const narrow = useSheetWidth() < 360;
   const currentDate = useToday();
   const date = asked ?? currentDate;
   const monday = weekStart(date);
@@ -64,6 +65,7 @@ export const WeekPlan = ({ tabs, date: asked, onDate }) => {
   const unplanned = board.flatMap((row) => row.days.filter((day) => day.isUnplanned).map((day) => day.date));
   const mayRepeat = actions && records && addDays(monday, 6) >= currentDate;
 
+  const tray = records && <Tray jobs={records.waiting_jobs} held={held} onHold={hold} />;
   const drawBoard = () => {
     if (!board.length) return <EmptyState {...NO_GANGS} />;
     if (wide) return <PlanGrid {...{ board, rota, monday, currentDate, actions, open }} />;
@@ -75,6 +77,7 @@ export const WeekPlan = ({ tabs, date: asked, onDate }) => {
         list={{ data: records, refetch: query.refetch }}
         rows={board}
         extraData={[date, open]}
+        ListFooterComponent={held ? null : tray}
         renderRow={drawCard}
       />
     );
@@ -86,7 +89,13 @@ export const WeekPlan = ({ tabs, date: asked, onDate }) => {
       wide
       title="Where now"
       tabs={tabs}
-      action={mayRepeat && { label: 'Repeat last week', onPress: () => actions.repeatLastWeek(records, currentDate) }}
+      action={
+        mayRepeat && {
+          label: narrow ? 'Repeat' : 'Repeat last week',
+          'aria-label': 'Repeat last week',
+          onPress: () => actions.repeatLastWeek(records, currentDate),
+        }
+      }
       pinned={
         <>
           <Across $spread $gap={0}>
@@ -114,7 +123,7 @@ export const WeekPlan = ({ tabs, date: asked, onDate }) => {
           <Button look="quiet" label="Undo" onPress={() => actions.undo(last.changes)} />
         </UndoBar>
       )}
-      {records && <Tray jobs={records.waiting_jobs} held={held} onHold={hold} />}
+      {(wide || held) && tray}
       {records && opened && <PlanSheets {...{ opened, records, rota, actions }} onClose={() => setOpened(null)} />}
     </Screen>
   );

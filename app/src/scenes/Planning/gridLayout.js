@@ -4,9 +4,9 @@ import { sum } from '../../../../rules/basics/collections.js';
 export const NAME_WIDTH = 112;
 export const GAP = 4;
 export const BAR = 48;
-export const FIGURE = { width: 25, height: 30 };
+export const FIGURE = { width: 24, height: 30 };
 export const BOARDS = 4;
-export const CAPTION = 16;
+export const CAPTION = 20;
 
 const REST_DAY_WIDTH = 44;
 
@@ -22,11 +22,11 @@ export const columnsFor = (rows, width) => {
   }));
 };
 
-export const figuresPerLine = (column) => Math.floor((column.width - 2 * GAP) / FIGURE.width) - 1;
+export const figuresPerLine = (column) => Math.floor((column.width - 2 * GAP) / FIGURE.width);
 
 export const laneTop = (lane) => GAP + lane * (BAR + GAP);
 
-/** The rows, each with its `top`, its `height`, and the `barsHeight` that its visits take. */
+/** The rows, each with its `top`, its `height`, and the heights that its bars and its people take. */
 export const placeRows = (rows, columns) => {
   let top = 0;
   return rows.map((row) => {
@@ -37,7 +37,8 @@ export const placeRows = (rows, columns) => {
         day.isWorking ? Math.ceil(day.people.length / figuresPerLine(columns[index])) : 0,
       ),
     );
-    const placed = { ...row, top, barsHeight, height: barsHeight + lines * FIGURE.height + BOARDS + CAPTION + 2 * GAP };
+    const peopleHeight = lines * FIGURE.height + BOARDS;
+    const placed = { ...row, top, barsHeight, peopleHeight, height: barsHeight + peopleHeight + CAPTION + 2 * GAP };
     top += placed.height;
     return placed;
   });
