@@ -96,14 +96,23 @@ test('the server hears once that the phone will ask, when the signal returns', a
   expect(toldServer).toBe(1);
 });
 
-test('a slow or failed change leaves no reminder of a finished shift', async () => {
+test('a slow change does not bring back the reminder of a finished shift', async () => {
   await openApp();
-  centre.failure = new Error('The notification service died');
   centre.delay = new Promise((resolve) => setTimeout(resolve, 10_000));
   await press('Clock in');
+  centre.delay = null;
   await press('Clock out');
   await pass(10_000);
-  expect([centre.failure, waitingToday(), showing()]).toEqual([null, [], []]);
+  expect([waitingToday(), showing()]).toEqual([[], []]);
+});
+
+test('a change that fails is made good when the app next comes to the front', async () => {
+  await openApp();
+  centre.failure = new Error('The notification service died');
+  await press('Clock in');
+  expect(toldServer).toBe(0);
+  await act(async () => setAppState('active'));
+  await waitFor(() => expect([toldServer, waitingToday()]).toEqual([1, ['17:30 Still on site?']]));
 });
 
 test('signing out leaves nothing for the next person', async () => {
