@@ -16,6 +16,7 @@ import { freshInstall, runCommand } from './support/process.js';
 import { fingerprint, readStored } from './support/stored.js';
 
 const AWKWARD = 'Łukasz’s "tower" \\N, {NULL}\tline\nbreak \u2028 🏗';
+const SNAPSHOTS = `SELECT FROM pg_namespace WHERE nspname LIKE 'putlog%'`;
 const PHOTO = randomBytes(300_000);
 
 const api = await startApi();
@@ -99,8 +100,37 @@ test('a stalled or abandoned backup holds up no request', EMBEDDED_ONLY, async (
   const records = await text(stalled);
   assert.deepEqual([records.includes(firm.job.id), records.includes(job.id)], [true, false]);
   assert.match(fault.mock.calls[0].arguments[0], /^\S+Z Making a backup/);
-  assert.deepEqual(await api.sql(`SELECT name FROM pg_cursors WHERE is_holdable`), []);
-  assert.match(await eventually(() => api.faults.pop()), /Making a backup/);
+  assert.deepEqual(await api.sql(SNAPSHOTS), []);
+});
+
+test('rows changed, deleted or vacuumed during a backup are in it once, as they were', EMBEDDED_ONLY, async (t) => {
+  const { dumpBetweenRequests, dumpDatabase } = await import('../src/backup/dump.js');
+  await api.sql(
+    `CREATE TABLE busy AS SELECT n, repeat(md5(n::text), 5) || $1 AS words FROM generate_series(1, 5000) n`,
+    [AWKWARD],
+  );
+  t.after(() => api.sql('DROP TABLE busy'));
+  const rowsFrom = async (dump, meanwhile) => {
+    const rows = [];
+    await dump(async (record) => {
+      rows.push(...(record.rows ?? []).map((row) => JSON.stringify([record.table, row])));
+      await meanwhile?.(record);
+    });
+    return rows.sort();
+  };
+  let round = 0;
+  const stir = async ({ type, table }) => {
+    if (type !== 'putlog-backup' && table !== 'busy') return;
+    round += 1;
+    await api.sql(`UPDATE busy SET words = 'changed' WHERE n % 7 = $1`, [round % 7]);
+    await api.sql('DELETE FROM busy WHERE n % 31 = $1', [round]);
+    await api.sql('VACUUM busy');
+    await api.sql(`INSERT INTO busy SELECT n, 'added' FROM generate_series(1, 200) n`);
+    await api.sql(`UPDATE clock_entries SET note = 'changed' WHERE version % 2 = $1`, [round % 2]);
+  };
+  const before = await rowsFrom(dumpDatabase);
+  assert.deepEqual(await rowsFrom(dumpBetweenRequests, stir), before);
+  assert.ok(round > 5);
 });
 
 test('a server whose DATA_DIR is too deep for a socket’s address is still backed up', EMBEDDED_ONLY, async (t) => {

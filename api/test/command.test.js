@@ -93,3 +93,14 @@ test('SIGTERM lets a request under way finish, answers a waiting app, and exits 
   assert.equal(await exit, 0);
   assert.equal(existsSync(install.pathOf('backup.sock')), false);
 });
+
+test('a start names its database and an address where passkeys work, and warns of a public server with no mail', async (t) => {
+  const install = await freshInstall(t);
+  const local = await install.start();
+  assert.match(local.output(), /^\d{4}-\d\d-\d\dT\S+ Serving the (embedded database in|PostgreSQL database) \S+/m);
+  assert.match(local.output(), /^Putlog is running at http:\/\/localhost:\d+\/app\/$/m);
+  assert.doesNotMatch(local.output(), /Warning/);
+  await local.stop();
+  const server = await install.start({ PUBLIC_URL: 'https://putlog.example.com' });
+  await eventually(() => /Warning: SMTP_URL is not set.*can sign in as anyone/.test(server.output()));
+});

@@ -22,7 +22,7 @@ test(
   'everything in the folder, the backup socket included, is closed to other users',
   { skip: process.platform === 'win32' },
   () => {
-    const entries = readdirSync(DATA_DIR);
+    const entries = readdirSync(DATA_DIR, { recursive: true });
     assert.ok(entries.includes('backup.sock') && entries.includes('database'));
     for (const entry of entries) assert.equal(statSync(path.join(DATA_DIR, entry)).mode & 0o077, 0, entry);
   },

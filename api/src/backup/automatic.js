@@ -9,7 +9,7 @@ import { readServerState, updateServerState } from '../db/serverState.js';
 import { databaseName } from '../db/whereabouts.js';
 import { roomIn } from '../diskRoom.js';
 import { log } from '../log.js';
-import { dumpDatabase } from './dump.js';
+import { dumpBetweenRequests, dumpDatabase } from './dump.js';
 import { countRecords } from './progress.js';
 import { writeBackup } from './write.js';
 
@@ -34,32 +34,23 @@ const isDue = async () => {
   return age > (londonTime(Date.now()).startsWith(QUIET_HOUR) ? 12 * HOUR : DAY);
 };
 
-const checkRoom = async (folder, bytes = 0) => {
-  if ((await roomIn(folder)) < bytes)
-    throw Object.assign(new Error(`There is too little free space in ${folder}`), { code: 'ENOSPC' });
-};
-
-// The embedded database copies its changeable rows aside while they are written out.
-const checkRoomForSnapshot = async () => {
-  const [{ bytes }] = await sql(
-    `SELECT sum(pg_table_size(relid)) AS bytes FROM pg_stat_user_tables WHERE relname <> 'audit_events'`,
-  );
-  await checkRoom(config.DATA_DIR, bytes);
+const checkRoom = async (bytes = 0) => {
+  if ((await roomIn(config.BACKUP_DIR)) < bytes)
+    throw Object.assign(new Error(`There is too little free space in ${config.BACKUP_DIR}`), { code: 'ENOSPC' });
 };
 
 /** Returns when it began. */
 const backUp = async (signal) => {
   await mkdir(config.BACKUP_DIR, { recursive: true, mode: 0o700 });
   await remove((await readdir(config.BACKUP_DIR)).filter((name) => DRAFT.test(name)));
-  if (isEmbedded) await checkRoomForSnapshot();
 
   const earlier = await listBackups();
   const number = earlier.length ? numberOf(earlier.at(-1)) + 1 : 1;
   const file = path.join(config.BACKUP_DIR, `daily-${String(number).padStart(5, '0')}-${today()}.backup`);
   const [startedAt, count] = [nowInstant(), countRecords()];
-  await writeBackup(file, dumpDatabase, async (record) => {
+  await writeBackup(file, isEmbedded ? dumpBetweenRequests : dumpDatabase, async (record) => {
     signal.throwIfAborted();
-    await checkRoom(config.BACKUP_DIR, record.content?.length);
+    await checkRoom(record.content?.length);
     count.add(record);
   });
   await remove((await listBackups()).slice(0, -KEPT));

@@ -1,45 +1,53 @@
-import { randomUUID } from 'node:crypto';
+import { chunks } from '../../../rules/basics/collections.js';
+import { nowInstant } from '../../../rules/basics/time.js';
 import { listDataTables, listSequences, quoted } from '../db/catalogue.js';
-import { isEmbedded, sql, transaction } from '../db/connection.js';
+import { sql, transaction } from '../db/connection.js';
+import { takeSnapshot } from '../db/embedded/snapshot.js';
 import { appliedMigrations } from '../db/migrate.js';
 
 export const FORMAT = 1;
 
-const PAGE = 500;
+const ROWS_PER_RECORD = 500;
 // Values stay in PostgreSQL's own text form, which any version reads back exactly.
 const AS_TEXT = { rowMode: 'array', types: { getTypeParser: () => String } };
 
-const takeSnapshot = async () => {
-  const migrations = await appliedMigrations();
-  const tables = (await listDataTables()).map(({ name, columns }) => ({
-    name,
-    columns: columns.map((column) => column.name),
-    cursor: quoted(randomUUID()),
-  }));
-  for (const { name, columns, cursor } of tables)
-    await sql(
-      `DECLARE ${cursor} NO SCROLL CURSOR ${isEmbedded ? 'WITH HOLD' : ''} FOR SELECT ${columns.map(quoted)} FROM ${quoted(name)}`,
-    );
-  return { migrations, tables, sequences: await listSequences() };
-};
+const describeDatabase = async () => ({
+  madeAt: nowInstant(),
+  migrations: await appliedMigrations(),
+  tables: (await listDataTables()).map(({ name, columns }) => ({ name, columns: columns.map((each) => each.name) })),
+  sequences: await listSequences(),
+});
 
-const writeSnapshot = async ({ migrations, tables, sequences }, write) => {
-  await write({ type: 'putlog-backup', format: FORMAT, made_at: new Date().toISOString(), migrations });
-  for (const { name, columns, cursor } of tables) {
-    const nextPage = () => sql({ text: `FETCH ${PAGE} FROM ${cursor}`, ...AS_TEXT });
-    for (let rows = await nextPage(); rows.length; rows = await nextPage())
-      await write({ type: 'rows', table: name, columns, rows });
-  }
+const writeRecords = async ({ madeAt, migrations, tables, sequences }, batchesOf, write) => {
+  await write({ type: 'putlog-backup', format: FORMAT, made_at: madeAt, migrations });
+  for (const table of tables)
+    for await (const rows of batchesOf(table))
+      await write({ type: 'rows', table: table.name, columns: table.columns, rows });
   await write({ type: 'sequences', sequences });
 };
 
-/** Passes `write` the records of the whole database as it stood at one instant. The last is 'sequences'. */
-export const dumpDatabase = async (write) => {
-  if (!isEmbedded)
-    return transaction(async () => writeSnapshot(await takeSnapshot(), write), { isolationLevel: 'REPEATABLE READ' });
+async function* throughCursor({ name, columns }) {
+  await sql(`DECLARE dump NO SCROLL CURSOR FOR SELECT ${columns.map(quoted)} FROM ${quoted(name)}`);
+  const fetchBatch = () => sql({ text: `FETCH ${ROWS_PER_RECORD} FROM dump`, ...AS_TEXT });
+  for (let rows = await fetchBatch(); rows.length; rows = await fetchBatch()) yield rows;
+  await sql('CLOSE dump');
+}
 
-  // An open transaction would keep the one session from everyone else. Held cursors outlive it, so requests run between pages.
-  const snapshot = await transaction(takeSnapshot);
-  const close = () => sql(snapshot.tables.map(({ cursor }) => `CLOSE ${cursor};`).join(''));
-  return writeSnapshot(snapshot, write).finally(close);
+/** Passes `write` the records of the whole database as it stood at one instant. The last is 'sequences'. */
+export const dumpDatabase = (write) =>
+  transaction(async () => writeRecords(await describeDatabase(), throughCursor, write), {
+    isolationLevel: 'REPEATABLE READ',
+  });
+
+/** The same, for an embedded database that is being served: it never keeps the one session for long. */
+export const dumpBetweenRequests = async (write) => {
+  const [database, snapshot] = await transaction(async () => {
+    const described = await describeDatabase();
+    return [described, await takeSnapshot(described.tables)];
+  });
+  async function* batchesOf(table) {
+    for (const { text, values } of snapshot.statementsFor(table))
+      yield* chunks(await sql({ text, ...AS_TEXT }, values), ROWS_PER_RECORD);
+  }
+  await writeRecords(database, batchesOf, write).finally(snapshot.release);
 };

@@ -9,7 +9,7 @@ import { isEmbedded } from '../db/connection.js';
 import { logTrouble } from '../log.js';
 import { reportFault } from '../services/plumbing/faults.js';
 import { StartupError } from '../startupError.js';
-import { dumpDatabase } from './dump.js';
+import { dumpBetweenRequests } from './dump.js';
 import { recordsFrom, writerTo } from './lines.js';
 
 const NAME = 'backup.sock';
@@ -34,7 +34,7 @@ export const offerBackups = async () => {
   const server = net.createServer((socket) => {
     // A failed write also rejects the dump, which reports it.
     socket.on('error', () => {});
-    const dump = dumpDatabase(writerTo(socket)).catch((error) => reportFault(error, 'Making a backup'));
+    const dump = dumpBetweenRequests(writerTo(socket)).catch((error) => reportFault(error, 'Making a backup'));
     dumps.set(socket, dump);
     dump.then(() => dumps.delete(socket.end()));
   });

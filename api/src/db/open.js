@@ -4,6 +4,7 @@ import { config } from '../config.js';
 import { StartupError } from '../startupError.js';
 import { isEmbedded, sequelize, sql } from './connection.js';
 import { EMBEDDED_FOLDER, startEmbedded, stopEmbedded } from './embedded/engine.js';
+import { dropOldSnapshots } from './embedded/snapshot.js';
 import { migrate } from './migrate.js';
 import { noteMoveToPostgres, refuseIfMoved } from './whereabouts.js';
 
@@ -37,6 +38,7 @@ const isNowOnPostgres = async () =>
 
 export const openDatabase = async () => {
   await connectDatabase();
+  if (isEmbedded) await dropOldSnapshots();
   await migrate();
   if (await isNowOnPostgres()) noteMoveToPostgres();
 };

@@ -6,6 +6,7 @@ import { clientFor } from './client.js';
 import { emptyStorage } from './database.js';
 
 const COMMAND = fileURLToPath(new URL('../../src/index.js', import.meta.url));
+const WRONG_CLOCK = fileURLToPath(new URL('./wrongClock.cjs', import.meta.url));
 
 /** Starts the `putlog` command as its own process. */
 export const spawnCommand = (env, { args = [], command = COMMAND, cwd } = {}) => {
@@ -54,6 +55,12 @@ export const spawnServer = async (env, options) => {
   return { url, pid: child.pid, printed, output, codeFor, signIn, stop };
 };
 
+/** Settings that start the command with a clock that is `days` out, and ticks. */
+export const clockOutBy = (days) => ({
+  NODE_OPTIONS: `--require ${JSON.stringify(WRONG_CLOCK)}`,
+  CLOCK_OUT_BY_DAYS: days,
+});
+
 /** Empty storage for one test, and a way to start servers on it. All of it is cleared away when the test ends. */
 export const freshInstall = async (t, options) => {
   const { env, remove } = await emptyStorage(options);
@@ -73,3 +80,7 @@ export const freshInstall = async (t, options) => {
     pathOf: (...parts) => path.join(env.DATA_DIR, ...parts),
   };
 };
+
+/** The same people, calling a server that has been started again. */
+export const callersAt = (server, ...people) =>
+  people.map(({ token, id, email }) => Object.assign(clientFor(server.url, token), { id, email }));
