@@ -9,6 +9,7 @@ import { eventually } from './support/eventually.js';
 import { anEmail, emptyFirm } from './support/firm.js';
 
 const inbox = [];
+const refused = new Set();
 
 const startMailServer = async (port) => {
   const server = new SMTPServer({
@@ -18,6 +19,7 @@ const startMailServer = async (port) => {
       username === 'firm' && password === 'p@ss/word'
         ? done(null, { user: username })
         : done(new Error('Wrong password')),
+    onRcptTo: ({ address }, session, done) => done(refused.has(address) ? new Error('No such mailbox') : null),
     onData: async (stream, { envelope }, done) => {
       inbox.push({
         from: envelope.mailFrom.address,
@@ -75,6 +77,32 @@ test('a dead mail server gives a clear 503 that uses up no codes, and mail flows
     assert.deepEqual([reply.status, reply.error], [503, 'The email could not be sent. Try again in a minute.']);
   }
 
+  await eventually(async () => (await admin.get(`/users/${person.id}/email`)).invite.state === 'failed');
   mailServer = await startMailServer(mailServer.port);
   assert.equal((await signInByMail(email)).user.id, person.id);
+});
+
+test('an invite that the mail server refuses says so, and can be sent again', async (t) => {
+  t.mock.method(console, 'error', () => {});
+  const { admin } = await emptyFirm(api);
+  const email = anEmail();
+  const becomes = (state, id) => eventually(async () => (await admin.get(`/users/${id}/email`)).invite.state === state);
+  refused.add(email);
+  const { id } = await admin.post('/users', { name: 'Will Work', role: 'worker', email });
+  await becomes('failed', id);
+
+  refused.clear();
+  await admin.post(`/users/${id}/invite`);
+  await becomes('sent', id);
+  assert.equal(inbox.filter((mail) => mail.to.includes(email)).length, 1);
+});
+
+test('an invite carries no link, phone number or message of its sender’s', async () => {
+  const { admin } = await emptyFirm(api);
+  const email = anEmail();
+  await admin.patch('/company', { name: 'Win at https://prize.example/now or ring 0161 496 0000' });
+  await admin.post('/users', { name: 'Your parcel is held', role: 'worker', email });
+  const source = (await eventually(() => mailTo(email))).source.replaceAll('=\r\n', '');
+  assert.match(source, /Win at https prize example now/);
+  assert.doesNotMatch(source, /prize\.example|496 0000|parcel/);
 });

@@ -18,6 +18,7 @@ import { heedClock } from './wrongClock.js';
  * who      the roles that may call it; or 'anyone'; or 'signed-in', which needs no company
  * leavers  whether a recent leaver may call it too
  * body, query   zod schemas. Path parameters are always ids
+ * amend    corrects a create whose id is known, given the usual call and `earlier`, its last reply
  * bodyBytes     the most JSON that it takes, if more than usual
  * receive  reads a body that is not JSON, once the caller is let in. It also gets { me, finished }, the last a promise
  * changes  the topics that office screens should refetch afterwards

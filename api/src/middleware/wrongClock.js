@@ -2,10 +2,10 @@ import { unavailable } from '../../../rules/basics/refusal.js';
 import { today } from '../../../rules/basics/time.js';
 import { isClockInDoubt, noteWrite } from '../services/plumbing/clock.js';
 
-// These date a rate, a leaving, a gang's members, the working week or a job's closing from the server's "today".
+// These date a rate, a leaving, the rota, pay rules or a job's closing from the server's "today".
 const DATED_FROM_TODAY = [
   /^PATCH \/(users\/:id|company)$/,
-  /^\w+ \/(gangs|rates|users\/:id\/(rates|terms)|assignments|loans|imports)\b/,
+  /^\w+ \/(gangs|assignments|rota|loans|imports|pay-rules|users\/:id\/terms)\b/,
   /^POST \/jobs\/:id\/(stage|restore)$/,
   /^DELETE \/jobs\/:id$/,
 ];

@@ -14,8 +14,8 @@ const WHAT_TO_CHECK =
   'Each phone sends its taps again when it is next opened.';
 
 const FOR_AN_ADMIN =
-  'Was a pay run made after that? If so, approve its hours and make it again, marked “already paid”. ' +
-  'No other run can be made until you answer.';
+  'Was a pay run made after that? If so, wait until its hours are back and approved, then make it again ' +
+  'for the same sum, marked “already paid”. No other run can be made until you answer.';
 
 const FOR_THE_OFFICE = 'No pay run can be made until an admin has said whether one was made after that.';
 

@@ -8,6 +8,7 @@ import { Body } from '../../components/Type';
 import { createCompany, signOut } from '../../queries/account';
 import { useMe } from '../../queries/core';
 import { CompanySwitcher } from './CompanySwitcher';
+import { DeleteAccountButton } from './DeleteAccountButton';
 import { Invitations } from './Invitations';
 
 /** For someone who is signed in and has no company open. */
@@ -15,7 +16,12 @@ export const CreateCompany = () => {
   const me = useMe();
   const [startingOwn, setStartingOwn] = useState(false);
   const mayCreate = me?.may_create_company !== false;
-  const leave = <Button label="Sign out" look="quiet" onPress={signOut} />;
+  const leave = (
+    <>
+      <Button label="Sign out" look="quiet" onPress={signOut} />
+      <DeleteAccountButton />
+    </>
+  );
 
   if (me?.must_choose && !startingOwn)
     return (

@@ -7,6 +7,7 @@ import { useOutbox } from '../../queries/outbox';
 import { counted } from '../../utils/format';
 import { describeItem } from '../Outbox/describeItem';
 import { CompanySwitcher } from './CompanySwitcher';
+import { DeleteAccountButton } from './DeleteAccountButton';
 import { SignOutButton } from './SignOutButton';
 
 export const Leaver = () => {
@@ -35,6 +36,7 @@ export const Leaver = () => {
       {!items.length && <Banner tone="good" message="The office has everything from this phone." />}
       <CompanySwitcher />
       <SignOutButton />
+      <DeleteAccountButton />
     </Screen>
   );
 };

@@ -1,0 +1,89 @@
+import { anEmail, emptyFirm, smallFirm } from '../api/test/support/firm.js';
+import { emptyStorage } from '../api/test/support/database.js';
+import { callersAt, runCommand, spawnServer } from '../api/test/support/process.js';
+import { button, fill, openFromMenu, signInThroughScreen, tap, text } from './support/app.js';
+import { expect, test } from './support/fixtures.js';
+
+test('after a restore an open phone sends its taps again, and Home asks the admin about pay runs', async ({ open }) => {
+  const [lost, fresh] = [await emptyStorage(), await emptyStorage()];
+  let server = await spawnServer(lost.env);
+  try {
+    const firm = await smallFirm(server);
+    const file = `${lost.env.DATA_DIR}/night.backup`;
+    await runCommand(lost.env, ['backup', file]);
+    const phone = await open(firm.worker);
+    await tap(phone, /^Clock in/);
+    const entryIds = async (who) => (await who.get('/clock-entries')).map((entry) => entry.id);
+    await expect.poll(() => entryIds(firm.admin)).toHaveLength(1);
+    const before = await entryIds(firm.admin);
+
+    await server.stop();
+    await runCommand(fresh.env, ['restore', file]);
+    server = await spawnServer({ ...fresh.env, PORT: new URL(server.url).port });
+    const [admin, office] = callersAt(server, firm.admin, firm.office);
+    await expect.poll(() => entryIds(admin)).toEqual(before);
+
+    const [adminsHome, officeHome] = [await open(admin), await open(office)];
+    await expect(text(officeHome, /Restored from the backup of \d+ \w+ \d{4} at \d\d:\d\d/)).toBeVisible();
+    await expect(text(officeHome, /check leavers, roles and approvals/)).toBeVisible();
+    await expect(button(officeHome, 'No run was made')).toHaveCount(0);
+    await tap(adminsHome, 'No run was made');
+    await tap(adminsHome, 'None was made');
+    await expect(text(officeHome, /Restored from the backup/)).toHaveCount(0);
+
+    await openFromMenu(adminsHome, 'Settings');
+    await expect(text(adminsHome, /The last was made/)).toBeVisible();
+  } finally {
+    await server.stop();
+    await Promise.all([lost.remove(), fresh.remove()]);
+  }
+});
+
+test('the code step outlives the page and a sixth request, and two invites are chosen between', async ({
+  page,
+  server,
+}) => {
+  const [real, newcomer, email] = [await emptyFirm(server), await emptyFirm(server), anEmail()];
+  for (const { admin } of [real, newcomer]) await admin.post('/users', { name: 'Nat New', role: 'worker', email });
+  let code;
+  for (let count = 0; count < 5; count += 1)
+    code = await server.codeFor(email, () => real.admin.post('/auth/code', { email }));
+
+  await page.goto(`${server.url}/app/`);
+  await fill(page, 'Email', email);
+  await tap(page, 'Email me a code');
+  await expect(text(page, /Use the last one/)).toBeVisible();
+  await page.reload();
+  await fill(page, 'Code', code);
+  await tap(page, 'Sign in');
+
+  await expect(text(page, 'Choose your firm')).toBeVisible();
+  await tap(page, new RegExp(`Run by ${real.admin.email}`));
+  await expect(text(page, 'Hello, Nat')).toBeVisible();
+  const hasOpened = async ({ admin }) => Boolean((await admin.get('/users?search=Nat'))[0].signed_in_at);
+  expect([await hasOpened(real), await hasOpened(newcomer)]).toEqual([true, false]);
+});
+
+test('an admin’s new email waits for its code', async ({ page, server }) => {
+  const { admin } = await emptyFirm(server);
+  const email = anEmail();
+  await admin.post('/users', { name: 'Nat New', role: 'worker', email: anEmail() });
+  await page.goto(`${server.url}/app/`);
+  await signInThroughScreen(page, server, admin.email);
+  await openFromMenu(page, 'Workforce');
+  await tap(page, /Nat New/);
+  await expect(text(page, 'This server sends no mail. Their code is in its log.')).toBeVisible();
+  await tap(page, 'Back');
+
+  await tap(page, /Alex Owner/);
+  await tap(page, 'Edit');
+  await fill(page, 'Email', email);
+  await tap(page, 'Save');
+  await expect(text(page, 'Your new email needs a code')).toBeVisible();
+  expect((await admin.get('/me')).email).toBe(admin.email);
+  await fill(page, 'Code', await server.codeFor(email, () => tap(page, 'Email me a code')));
+  await tap(page, 'Change my email');
+  await expect(text(page, 'Your new email needs a code')).toHaveCount(0);
+  await expect(text(page, email)).toBeVisible();
+  expect((await server.signIn(email)).id).toBe(admin.id);
+});
