@@ -29,7 +29,10 @@ const checkLegible = (text) => {
   if (/\p{Cc}/u.test(text.replace(/\n/g, ''))) throw invalid('Remove the hidden character from this text.');
 };
 
-const shortened = (text) => (text.length > 40 ? `${text.slice(0, 40).toWellFormed()}…` : text);
+const quoted = (text) => {
+  const start = text.slice(0, 40).replace(/[\p{Cc}\p{Surrogate}]/gu, ' ');
+  return `“${start}${text.length > 40 ? '…' : ''}”`;
+};
 
 /**
  * Reads a row's cells, each with the reader of its field, into { values, errors }. An empty cell gives no value.
@@ -44,7 +47,7 @@ export const readCells = (cells, readers, fields) => {
       checkLegible(text);
       values[field] = read(text, cells[field]);
     });
-    if (refusal) errors.push(`${fields[field].label} “${shortened(text)}”: ${refusal.message}`);
+    if (refusal) errors.push(`${fields[field].label} ${quoted(text)}: ${refusal.message}`);
   }
   return { values, errors };
 };

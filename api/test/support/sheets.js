@@ -57,3 +57,24 @@ export const formOf = (file, fields = {}) => {
   form.set('file', new Blob([file]), 'upload');
   return form;
 };
+
+const cellsOf = (text) =>
+  text
+    .trim()
+    .split('\n')
+    .map((line) => line.split('|').map((cell) => cell.trim()));
+
+export const STAFF = cellsOf(`
+  Works No | Forename | Surname  | Mobile       | E-mail            | Position   | Gang  | Rate    | Per   | CIS   | UTR
+  0021     | Dot      | Harker   | 07700 900021 | dot@example.com   | Supervisor | North | £23.75  | hour  |       |
+  0022     | Ciarán   | O’Dowd   | 07700 900022 | ciaran@example.com | Worker    | North | £19.25  | hour  |       |
+  0023     | Zoë      | Marsh    | 07700 900023 | zoe@example.com   | Worker     | North | £175.00 | day   | 20%   | 22345 67890
+  0024     | Imran    | Shah     | 07700 900024 | imran@example.com | Supervisor | South | £23.75  | hour  |       |
+  0025     | Baz      | Tull     |              |                   | Worker     | South | £15.00  | hour  |       |
+  0026     | Begoña   | Ruiz     | 07700 900026 | bego@example.com  | Worker     | South |         | price | Gross | 2108834503`);
+
+export const JOBS = cellsOf(`
+  Job No | Client        | Site address        | Postcode | Stage       | Value      | Start date
+  0310   | Calder Build  | Weir House, Block 1 | HX7 6AB  | In progress | £14,250.00 | 05/01/2026
+  0311   | Calder Build  | Weir House, Block 2 | HX7 6AB  | Won         | £8,900.50  | 23/02/2026
+  0312   | D’Arcy Roofs  | 9 Chapel Row        | LS2 7EY  | Quoted      |            |`);

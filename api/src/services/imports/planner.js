@@ -5,8 +5,7 @@ import { Refusal } from '../../../../rules/basics/refusal.js';
 import { sheetTooLarge } from '../../../../rules/imports/limits.js';
 
 const PLANNER = new URL('./plannerProcess.js', import.meta.url);
-const MEMORY = ['--max-old-space-size=256', '--min-semi-space-size=32', '--max-semi-space-size=32'];
-const BOUNDS = { execArgv: MEMORY, timeout: 20_000, killSignal: 'SIGKILL' };
+const BOUNDS = { execArgv: ['--max-old-space-size=256'], timeout: 20_000, killSignal: 'SIGKILL' };
 
 const answerFrom = (planner) =>
   new Promise((resolve) => {

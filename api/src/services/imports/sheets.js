@@ -12,6 +12,10 @@ import { withCellsAsShown } from './asShown.js';
 // Failing these, Papa takes commas. As a rival they would often win wrongly, since addresses and amounts hold them.
 const SEPARATORS = ['\t', ';', '|'];
 
+// Named one by one, since text can begin as other formats do: Excel's UTF-16 is taken for MP3.
+const WORKBOOKS = ['xlsx', 'xlsm', 'zip'];
+const NOT_SHEETS = ['cfb', 'ods', 'docx', 'pdf', 'jpg', 'png', 'heic'];
+
 const unreadable = () => invalid('That file could not be read. Save it as xlsx or CSV, with no password.', 'file');
 
 /** From the archive's own list, with nothing unpacked. No part is ever unpacked beyond the size listed for it. */
@@ -40,7 +44,8 @@ const readText = async (bytes) => {
 export const sheetsIn = async (bytes) => {
   try {
     const format = await fileTypeFromBuffer(bytes);
-    return await (format ? readWorkbook(bytes) : readText(bytes));
+    if (NOT_SHEETS.includes(format?.ext)) throw unreadable();
+    return await (WORKBOOKS.includes(format?.ext) ? readWorkbook(bytes) : readText(bytes));
   } catch (error) {
     throw error instanceof Refusal ? error : unreadable();
   }
