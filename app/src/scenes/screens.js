@@ -1,6 +1,7 @@
 import cis from './Cis/screens';
 import clock from './Clock/screens';
 import equipment from './Equipment/screens';
+import imports from './Import/screens';
 import jobs from './Jobs/screens';
 import notices from './Notices/screens';
 import outbox from './Outbox/screens';
@@ -26,6 +27,7 @@ export const SCREENS = {
   ...vehicles,
   ...equipment,
   ...cis,
+  ...imports,
   ...notices,
   ...outbox,
   ...settings,

@@ -78,6 +78,8 @@ export const VISITS = {
     ['CisPayment', idOf('payment')],
     ['CisPaymentForm'],
     ['CisVoidForm', idOf('payment')],
+    ['ImportPeople'],
+    ['ImportJobs'],
     ['Settings'],
     ['Company'],
     ['CompanyForm'],

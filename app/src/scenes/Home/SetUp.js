@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { Circle, CircleCheckBig } from 'lucide-react-native';
 import { isAdmin } from '../../../../rules/basics/roles.js';
 import { Banner } from '../../components/Banner';
-import { Column } from '../../components/Layout';
+import { Button } from '../../components/Button';
+import { Across, Column } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
-import { Heading } from '../../components/Type';
+import { Heading, Small } from '../../components/Type';
 import { useSetUpProgress } from '../../queries/account';
 import { useMe } from '../../queries/core';
 
@@ -61,6 +62,11 @@ export const SetUp = () => {
           onPress={to ? () => navigation.navigate(...to) : undefined}
         />
       ))}
+      <Small>Already have them in a spreadsheet or your payroll package?</Small>
+      <Across $wrap>
+        <Button grow look="secondary" label="Import people" onPress={() => navigation.navigate('ImportPeople')} />
+        <Button grow look="secondary" label="Import jobs" onPress={() => navigation.navigate('ImportJobs')} />
+      </Across>
     </Column>
   );
 };

@@ -65,7 +65,7 @@ const RunCis = ({ run, people }) => {
 
   return (
     <FormScreen
-      title="Record CIS payments"
+      title="CIS payments"
       schema={runCisPayments}
       initial={{
         paid_on: today(),

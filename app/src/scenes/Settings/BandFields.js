@@ -48,7 +48,6 @@ const MultiplierChoices = ({ name, multipliers }) => {
   const options = multipliers.map((pct) => ({ value: pct, label: inWords(multiplierName(pct)) }));
   return (
     <Choices
-      scrolls
       label="Pay"
       options={options}
       value={getIn(values, name).pct}

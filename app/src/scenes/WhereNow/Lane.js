@@ -47,7 +47,11 @@ export const Lane = ({ person, name, scale, left, dueAt, date, colour, onPress }
 
   const last = bars[bars.length - 1];
   const isAbsent = !last || ['not_seen', 'off'].includes(person.state);
-  const tooShort = bars.filter(({ box }) => box.width < ROOM_FOR_WORDS);
+  const endOf = ({ box }) => box.left + box.width;
+  // A bar with no room for its words has them after it, if it is the last and there is room, or else below.
+  const wordsAfter =
+    !isAbsent && last.box.width < ROOM_FOR_WORDS && scale.xOf(scale.end) - endOf(last) > ROOM_FOR_WORDS;
+  const tooShort = bars.filter((bar) => bar.box.width < ROOM_FOR_WORDS && !(wordsAfter && bar === last));
   const unseen = span(dueAt, scale.now ?? scale.end);
   // Clear of the line at now.
   const wordsFrom = (end) => {
@@ -83,6 +87,11 @@ export const Lane = ({ person, name, scale, left, dueAt, date, colour, onPress }
             )}
           </View>
         ))}
+        {wordsAfter && (
+          <Tiny numberOfLines={1} style={wordsFrom(endOf(last))}>
+            {wordsFor(last.entry)}
+          </Tiny>
+        )}
         {person.late && <View style={[styles.bar, styles.unseen, unseen]} />}
         {isAbsent && (
           <Tiny

@@ -7,13 +7,16 @@ export const dayScale = (view, width, narrowestTick) => {
   const endOf = (entry) =>
     entry.out_at ? toMs(entry.out_at) : Math.max(toMs(entry.in_at), entry.status === 'open' ? now : 0);
   const isToday = now < nextMidnight;
-  // A clock-in left open from another day runs off the edge; it does not stretch everyone else's scale.
+  // A shift from another day runs off the edge, so that it does not stretch everyone else's scale.
   const stretching = view.people
     .flatMap((person) => person.entries)
     .filter((entry) => entry.out_at || toMs(entry.in_at) >= midnight);
   const moments = [
     ...['06:00', '17:00'].map((time) => toMs(londonInstant(view.date, time))),
-    ...stretching.flatMap((entry) => [toMs(entry.in_at), toMs(entry.out_at ?? entry.in_at)]),
+    ...stretching.flatMap((entry) => [
+      toMs(entry.in_at) < midnight ? toMs(entry.out_at) - HOUR : toMs(entry.in_at),
+      toMs(entry.out_at ?? entry.in_at),
+    ]),
     ...(isToday ? [now] : []),
   ].map(clamp);
   const start = Math.floor(Math.min(...moments) / HOUR) * HOUR;

@@ -1,4 +1,5 @@
 import { matcherFor } from '../../../../rules/basics/search.js';
+import { isDueTonight } from './words';
 
 export const COUNTS = [
   {
@@ -10,7 +11,7 @@ export const COUNTS = [
   {
     id: 'not_seen',
     words: 'not seen',
-    test: (person) => person.state === 'not_seen',
+    test: (person) => person.state === 'not_seen' && !isDueTonight(person),
     tone: (people) => (people.some((person) => person.late) ? 'warn' : 'muted'),
   },
   {

@@ -9,7 +9,7 @@ export const startedAt = (instant, date) =>
   [londonTime(instant), 'yesterday'][Math.max(0, daysBetween(londonDate(instant), date))] ??
   dayName(londonDate(instant), 'D MMM');
 
-const isDueTonight = (person) => !person.late && isNightStart(londonTime(person.due_at));
+export const isDueTonight = (person) => !person.late && isNightStart(londonTime(person.due_at));
 
 /** The word or time under a figure. */
 export const captionOf = (person, date) =>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { isAdmin, isOffice } from '../../../../rules/basics/roles.js';
 import { today } from '../../../../rules/basics/time.js';
 import { termsOn } from '../../../../rules/pay/terms.js';
+import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
@@ -37,6 +38,15 @@ export const Workforce = ({ navigation }) => {
         <PagedList
           key="people"
           list={people}
+          header={
+            isAdmin(me) && (
+              <Button
+                label="Import from a spreadsheet"
+                look="secondary"
+                onPress={() => navigation.navigate('ImportPeople')}
+              />
+            )
+          }
           empty={{ title: 'Nobody by that name' }}
           renderRow={(person) => (
             <ListRow
