@@ -55,8 +55,9 @@ program
 program
   .command('restore <file>')
   .description('load a backup into an empty database, embedded or PostgreSQL')
+  .option('--replace', 'set the embedded database aside, and restore in its place')
   .hook('preAction', exitWhenInterrupted)
-  .action(async (file) => (await import('./backup/restore.js')).restore(file));
+  .action(async (file, options) => (await import('./backup/restore.js')).restore(file, options));
 
 try {
   await program.parseAsync();

@@ -29,7 +29,14 @@ test('--help names every command and every setting', async () => {
   const { config } = await import('../src/config.js');
   const { status, output } = await runCommand({}, ['--help']);
   assert.equal(status, 0);
-  for (const word of ['serve', 'demo', 'backup <file>', 'restore <file>', 'DATABASE_URL', ...Object.keys(config)])
+  for (const word of [
+    'serve',
+    'demo',
+    'backup <file>',
+    'restore [options] <file>',
+    'DATABASE_URL',
+    ...Object.keys(config),
+  ])
     assert.ok(output.includes(word), word);
 });
 

@@ -102,6 +102,22 @@ test('a restore that fails part-way leaves the database empty', async (t) => {
   );
 });
 
+test('--replace restores in place of the embedded database, which it keeps', EMBEDDED_ONLY, async (t) => {
+  const install = await freshInstall(t);
+  const replaceWith = (...records) => {
+    writeFileSync(install.pathOf('given'), pack(header, ...records, end));
+    return install.run('restore', '--replace', install.pathOf('given'));
+  };
+  const firms = () => readStored(install.env, (query) => query('SELECT name FROM companies'));
+  const setAside = () => readdirSync(install.pathOf()).filter((name) => name.startsWith('database.replaced'));
+  await replaceWith(company);
+
+  assert.equal((await replaceWith(company, company)).status, 1);
+  assert.deepEqual([await firms(), setAside()], [[{ name: 'Old Firm' }], []]);
+  assert.equal((await replaceWith({ ...company, rows: [[randomUUID(), 'Restored Firm']] })).status, 0);
+  assert.deepEqual([await firms(), setAside().length], [[{ name: 'Restored Firm' }], 1]);
+});
+
 test('another program’s database is left alone', NEEDS_POSTGRES, async (t) => {
   const install = await freshInstall(t);
   await queryPostgres(install.env.DATABASE_URL, 'CREATE TABLE theirs AS SELECT 1 AS number');

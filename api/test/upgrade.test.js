@@ -9,7 +9,8 @@ import { brotliDecompressSync } from 'node:zlib';
 import { parse } from 'csv-parse/sync';
 import { byId, sortBy } from '../../rules/basics/collections.js';
 import { EMBEDDED_ONLY } from './support/database.js';
-import { freshInstall } from './support/process.js';
+import { eventually } from './support/eventually.js';
+import { freshInstall, spawnCommand } from './support/process.js';
 import { SimulatedPhone } from './support/simulatedPhone.js';
 
 const fixture = (name) => fileURLToPath(new URL(`./fixtures/firm-0.1.0/${name}`, import.meta.url));
@@ -119,11 +120,14 @@ test('its backup restores with every figure the same, and nothing is paid again'
   await checkFirm(server);
 });
 
-test('its embedded database opens with every figure the same, and nothing is paid again', EMBEDDED_ONLY, async (t) => {
+test('its embedded database, killed as it is upgraded, opens with every figure the same', EMBEDDED_ONLY, async (t) => {
   const install = await freshInstall(t);
   execFileSync('tar', ['-xf', '-'], {
     cwd: install.pathOf(),
     input: brotliDecompressSync(readFileSync(fixture('database.tar.br'))),
   });
+  const killed = spawnCommand(install.env);
+  await eventually(() => /Upgrading the database: 011-pay-lines/.test(killed.output()));
+  await killed.stop('SIGKILL');
   await checkFirm(await install.start());
 });

@@ -10,9 +10,10 @@ import { StartupError } from '../startupError.js';
 import { beginMove } from './move.js';
 import { trackProgress } from './progress.js';
 import { checkBackup, damaged, readBackup } from './read.js';
+import { inPlaceOfEmbedded } from './setAside.js';
 import { dropRemovedDocuments, loadUpload } from './uploads.js';
 
-const ELSEWHERE = 'Nothing was restored. Set DATA_DIR to a new folder, or DATABASE_URL to a new database.';
+const ELSEWHERE = `Nothing was restored. ${isEmbedded ? 'Add --replace to set it aside' : 'Set DATABASE_URL to a new database'}.`;
 
 const createTablesOf = async (migrations) => {
   await lockName('migrations');
@@ -84,15 +85,18 @@ const AFTER_A_LOSS =
   'Pay runs wait until an admin has opened Home and accounted for any that were made since.';
 
 /** One transaction does it all, so a failure leaves no rows. */
-export const restore = async (file) => {
+export const restore = async (file, { replace }) => {
   refuseIfMoved();
   const checking = trackProgress('Checking');
   const header = await checkBackup(file, checking);
   checking.finish();
   const move = await beginMove();
   const progress = trackProgress('Restoring');
-  await connectDatabase();
-  const mayHaveLost = await transaction(() => load(file, header, move, progress)).finally(closeDatabase);
+  const connectAndLoad = async () => {
+    await connectDatabase();
+    return transaction(() => load(file, header, move, progress)).finally(closeDatabase);
+  };
+  const mayHaveLost = await (replace ? inPlaceOfEmbedded(connectAndLoad) : connectAndLoad());
 
   console.log(`Restored ${progress.finish()} from ${file} into ${databaseName()}.`);
   console.log(`The backup was made on ${londonDate(header.made_at)} at ${londonTime(header.made_at)}, London time.`);

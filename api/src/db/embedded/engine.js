@@ -57,6 +57,7 @@ export const openSession = async (whenLost) => {
 export const startEmbedded = async () => {
   unlock = lockFolder(config.DATA_DIR);
   await (running = launch()).catch((error) => {
+    unlock();
     throw new StartupError(`Cannot open the database in ${config.DATA_DIR}. ${error.message}.`);
   });
 };

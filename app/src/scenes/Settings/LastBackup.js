@@ -1,6 +1,6 @@
 import { Detail } from '../../components/Detail';
 import { useServerStatus } from '../../queries/serverStatus';
-import { recently } from '../../utils/format';
+import { dateAndTime } from '../../utils/format';
 
 const FAILURES = {
   no_room: 'The server’s disk has too little room for another. Tell whoever runs it.',
@@ -9,7 +9,7 @@ const FAILURES = {
 
 export const describeLastBackup = ({ backed_up_at: madeAt, backup_failure: failure }) => {
   if (!madeAt) return `None has been made yet. ${FAILURES[failure] ?? 'The first is due within the hour.'}`;
-  return `The last was made ${recently(madeAt)}. ${FAILURES[failure] ?? ''}`.trim();
+  return `The last was made on ${dateAndTime(madeAt)}. ${FAILURES[failure] ?? ''}`.trim();
 };
 
 export const LastBackup = () => {

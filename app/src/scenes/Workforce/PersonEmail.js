@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { Detail } from '../../components/Detail';
 import { useMe } from '../../queries/core';
 import { useEmailActions, useEmailState } from '../../queries/invites';
-import { recently } from '../../utils/format';
+import { dateAndTime } from '../../utils/format';
 import { ProveEmail } from './ProveEmail';
 
 const UNDELIVERED = {
@@ -15,7 +15,7 @@ const UNDELIVERED = {
 
 const describeInvite = (invite) => {
   if (invite?.state === 'waiting') return 'sending the invite';
-  if (invite?.state === 'sent') return `invited ${recently(invite.created_at)}, not signed in yet`;
+  if (invite?.state === 'sent') return `invited on ${dateAndTime(invite.created_at)}, not signed in yet`;
   return 'not signed in yet';
 };
 

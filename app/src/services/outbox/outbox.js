@@ -57,8 +57,7 @@ export const createOutbox = ({ storage, key, send, lastRestore, onFailed, onGone
   };
 
   const noteFailure = (item, error) => {
-    if (isFinal(error))
-      return queue.update(item.id, () => ({ state: 'refused', error: error.message, unknown: error.status === 404 }));
+    if (isFinal(error)) return queue.update(item.id, () => ({ state: 'refused', error: error.message }));
     // Neither being offline nor being signed out uses up an attempt.
     if (error instanceof NoSignal || error.status === 401)
       return retryAt.set(item.id, performance.now() + OFFLINE_RETRY_MS);
@@ -105,7 +104,7 @@ export const createOutbox = ({ storage, key, send, lastRestore, onFailed, onGone
 
   const isClockLane = (lane) => queue.read().items.some((item) => item.lane === lane && isClockItem(item));
 
-  // An entry that a refused clock-out needs may come back later from another phone, so that is tried again for 14 days.
+  // What a refused tap needs may yet come back, from another phone or from the office, so it is tried again for 14 days.
   const makeGoodRestore = async () => {
     const restoredAt = await lastRestore?.().catch(() => null);
     if (!restoredAt) return;
@@ -113,9 +112,11 @@ export const createOutbox = ({ storage, key, send, lastRestore, onFailed, onGone
     await Promise.allSettled([...busyLanes].filter(([lane]) => isClockLane(lane)).map(([, draining]) => draining));
     const { restored_at: known, items } = queue.read();
     const isRecent = Date.now() - toMs(restoredAt) < LIMITS.resendDays * DAY;
-    if (restoredAt !== known) queue.afterRestore(restoredAt, sentTaps.all());
-    else if (isRecent && items.some((item) => item.unknown)) queue.afterRestore(restoredAt, []);
-    else return;
+    const retryIds = items
+      .filter((item) => isRecent && item.state === 'refused' && isClockItem(item))
+      .map(({ id }) => id);
+    if (restoredAt === known && !retryIds.length) return;
+    queue.afterRestore(restoredAt, restoredAt === known ? [] : sentTaps.all(), retryIds);
     await flush();
   };
 

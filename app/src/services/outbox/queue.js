@@ -1,7 +1,7 @@
 // The stored half of the outbox: one JSON document, read afresh before every change because a browser's tabs share it.
 //
 // An item is { id, kind, lane, path, body, label, needs?, unordered?, file?, held?, state, attempts, error }.
-// `state` is 'pending', 'failed' or 'refused', and `unknown` marks a refusal for want of a record. `needs` names an item that must be accepted first.
+// `state` is 'pending', 'failed' or 'refused'. `needs` names an item that must be accepted first.
 // `restored_at` is the server's last restore that this phone has made good.
 // A receipt is the server's copy of an entry just sent. It stands in for the item until the screens' own data catches up.
 
@@ -62,13 +62,11 @@ export const openQueue = (storage, key, onChange) => {
         return { items: spreadRefusals([...items.filter((item) => !gone.has(item.id)), ...added]) };
       }),
 
-    /** Puts `sentItems` back ahead of the rest, and gives another try to what was refused for want of a record. */
-    afterRestore: (restoredAt, sentItems) =>
+    /** Puts `sentItems` back ahead of the rest, and gives the refused items of `retryIds` another try. */
+    afterRestore: (restoredAt, sentItems, retryIds) =>
       change(({ items }) => {
-        const unknown = items.filter((item) => item.state === 'refused' && item.unknown).map((item) => item.id);
-        const again = withDependants(items, unknown);
         const putBack = sentItems.filter((sent) => !items.some((item) => item.id === sent.id)).map(asPending);
-        const rest = items.map((item) => (again.has(item.id) ? asPending(item) : item));
+        const rest = items.map((item) => (retryIds.includes(item.id) ? asPending(item) : item));
         return { restored_at: restoredAt, items: [...putBack, ...rest] };
       }),
 
