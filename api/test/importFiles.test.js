@@ -170,7 +170,8 @@ describe('what is unclear is a problem beside its row', () => {
     ['CIS', '0', /gross, or not CIS/],
     ['UTR', '1234567890', /not a valid UTR/],
     ['Mobile', '4.47701E+11', /rounded number/],
-    ['Surname', '?ukasz', /letter was lost/],
+    ['Surname', '?ukasz', /has been lost/],
+    ['Surname', 'O誰eill', /has been lost/],
     ['Gang', 'North,South', /more cells than there are headings/],
   ];
   for (const [headings, cells, cause] of people)

@@ -9,7 +9,8 @@ const INVISIBLE = /[\u200b\u200e\u200f\u202a-\u202e\ufeff]/g;
 const KEPT_AS_TEXT = /^="(.*)"$|^'([\d+=-].*)$/;
 const NOTHING = /^([-–—?]+|n\/a|tb[ac])$/i;
 const EXCEL_ERROR = /^#(#+|[A-Z/0]+[!?]?)$/;
-const LOST_LETTER = /\ufffd|\?\p{L}/u;
+// Plain CSV saves Łukasz as ?ukasz. It does not name its encoding either, so O’Neill can come out as O誰eill.
+const LOST_LETTER = /\ufffd|\?\p{L}|[a-z]\p{Script=Han}/iu;
 
 export const textOf = (cell) => {
   if (cell instanceof Date) return cell.toJSON()?.slice(0, 10) ?? '####';
@@ -24,8 +25,7 @@ export const textOf = (cell) => {
 
 const checkLegible = (text) => {
   if (EXCEL_ERROR.test(text)) throw invalid('This is an error from the spreadsheet.');
-  if (LOST_LETTER.test(text))
-    throw invalid('A letter was lost when the file was saved. Save it as xlsx or as “CSV UTF-8”.');
+  if (LOST_LETTER.test(text)) throw invalid('A letter here has been lost. Save the file as xlsx or as “CSV UTF-8”.');
   if (/\p{Cc}/u.test(text.replace(/\n/g, ''))) throw invalid('Remove the hidden character from this text.');
 };
 

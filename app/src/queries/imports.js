@@ -43,7 +43,7 @@ export const useImportPreview = (kind, source, choices) =>
     queryFn: async () => ({ ...(await send(`/imports/${kind}?preview=true`, source, choices)), id: uuid() }),
     placeholderData: keepPreviousData,
     gcTime: 0,
-    staleTime: Infinity,
+    staleTime: 'static',
   });
 
 /** The preview's id goes with it, so pressing Import again after a lost reply gives the first one's result. */

@@ -14,8 +14,8 @@ const OVERTAKEN = 'Someone changed this while the import was being saved. Import
 
 const storeSteps = (store, { kind, steps }) => STORERS[kind](store, steps);
 
-/** A refusal, or a broken constraint: what the plan checked is no longer so. */
-export const isClash = (error) => error instanceof Refusal || /^23...$/.test((error.parent ?? error).code);
+/** A refusal, or the database turning down the values. Trying the same rows again would not help. */
+export const isClash = (error) => error instanceof Refusal || /^2[23]...$/.test((error.parent ?? error).code);
 
 /** Resolves false, storing nothing, if another import has taken `number`: the plan is then out of date. */
 export const recordImport = (store, { number, kind, replayKey, requestHash, result, batches }) =>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { sortBy } from '../../../../rules/basics/collections.js';
 import { Banner } from '../../components/Banner';
+import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
@@ -46,20 +47,28 @@ export const Preview = ({ kind, source, onStartAgain, onImported }) => {
     </>
   );
 
+  const rowsOf = (preview) => (
+    <PagedList
+      list={query}
+      rows={inOrderOfInterest(preview.rows)}
+      keyExtractor={(row) => String(row.row)}
+      header={header(preview)}
+      renderRow={(row) => <OutcomeRow {...row} />}
+      empty={{ title: 'The rows will appear once the columns are matched' }}
+    />
+  );
+
   return (
     <Screen list title={WORDING[kind].title} action={{ label: 'Start again', onPress: onStartAgain }}>
-      <Loaded query={query}>
-        {(preview) => (
-          <PagedList
-            list={query}
-            rows={inOrderOfInterest(preview.rows)}
-            keyExtractor={(row) => String(row.row)}
-            header={header(preview)}
-            renderRow={(row) => <OutcomeRow {...row} />}
-            empty={{ title: 'The rows will appear once the columns are matched' }}
-          />
-        )}
-      </Loaded>
+      {[413, 422].includes(query.error?.status) ? (
+        <EmptyState
+          title="This cannot be imported"
+          message={query.error.message}
+          action={{ label: 'Choose something else', onPress: onStartAgain }}
+        />
+      ) : (
+        <Loaded query={query}>{rowsOf}</Loaded>
+      )}
     </Screen>
   );
 };
