@@ -22,6 +22,9 @@ const onJob =
 
 const amend = async ({ store, body }) => changeJob(store, await getJob(store, body.id, { lock: true }), body);
 
+// The stage that the sender saw is out of date by their own doing.
+const amendMove = onJob((store, job, move) => moveJob(store, job, { ...move, from: job.stage }));
+
 export default [
   route('GET /jobs', { who: EVERYONE, query: filters, summary: 'List jobs, newest first' }, ({ store, query }) =>
     listJobs(store, query),
@@ -41,7 +44,7 @@ export default [
   route('PUT /jobs/:id/pin', { who: APPROVERS, body: sitePin, summary: 'Set or clear the site pin' }, onJob(changeJob)),
   route(
     'POST /jobs/:id/stage',
-    { who: OFFICE, body: stageMove, summary: 'Move a job to another stage' },
+    { who: OFFICE, body: stageMove, amend: amendMove, summary: 'Move a job to another stage' },
     onJob(moveJob),
   ),
   route(

@@ -49,7 +49,7 @@ export const useSaveJob = (id) => {
 export const useJobActions = (job) => {
   const write = useWrite(TOPIC.jobs);
   return {
-    move: (stage, reason) => write('POST', `/jobs/${job.id}/stage`, { stage, from: job.stage, reason }),
+    move: (values) => write('POST', `/jobs/${job.id}/stage`, { ...values, from: job.stage }),
     remove: () => write('DELETE', `/jobs/${job.id}`),
     restore: () => write('POST', `/jobs/${job.id}/restore`),
   };

@@ -9,7 +9,7 @@ const wasRefused = (error) => error instanceof Refusal && error.status < 500;
 /**
  * Returns `write(method, path, body) => data`, for writes that need the server now.
  * When a reply is lost, the server is asked what became of the write. If that fails too, the error has `findOut()`, which asks
- * again and resolves to { done }. Only this writer remembers the doubt, so it ends with the screen that holds the writer.
+ * again and resolves to { done, reply }. Only this writer remembers the doubt, so it ends with the screen that holds the writer.
  */
 export const createWriter = (request) => {
   const unanswered = new Map();

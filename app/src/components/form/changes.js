@@ -13,10 +13,9 @@ export const changedBetween = (one, other) =>
 
 /**
  * The stored record went from `before` to `theirs` while the form held `mine`. Returns the fields to `take` from it, and those
- * that `clash`. `sent` is what this form has itself tried to save, which is no colleague's change.
+ * that `clash`. What this form has itself saved, unconfirmed, is no colleague's change.
  */
-export const reconcile = ({ before, theirs, mine, sent }) => {
-  const isOwnSave = (name) => sent.some((values) => name in values && same(values[name], theirs[name]));
+export const reconcile = ({ before, theirs, mine, isOwnSave }) => {
   const differing = changedBetween(before, theirs).filter(
     (name) => !same(mine[name], theirs[name]) && !isOwnSave(name),
   );

@@ -4,12 +4,13 @@ import { v4 as uuid } from 'uuid';
 import { pick } from '../../../../rules/basics/collections.js';
 import { problemsIn } from '../../../../rules/basics/fields.js';
 import { Refusal } from '../../../../rules/basics/refusal.js';
-import { changedBetween } from './changes';
+import { changedBetween, same } from './changes';
 import { StoredRecord } from './context';
 import { useColleagues } from './useColleagues';
 import { useLostReply } from './useLostReply';
 
-const takesAnyPart = (schema) => schema.safeParse({}).success;
+// A schema that fills in defaults describes a whole record, which a part would overwrite.
+const takesAnyPart = (schema) => same(schema.safeParse({}).data, {});
 
 /**
  * Formik, checked by the same zod schema as the route. Values are clean (pence, ISO dates); a field whose text cannot be read
@@ -18,7 +19,7 @@ const takesAnyPart = (schema) => schema.safeParse({}).success;
  *
  * - A schema with an `id` gets the form's own, so saving again after a lost reply cannot make a second record.
  * - A field that is no longer shown goes back to what it was.
- * - Inside `EditOrCreate`, the form follows the stored record. A schema that needs no field is given only those that changed.
+ * - Inside `EditOrCreate`, the form follows the stored record. A partial schema is given only those that changed.
  */
 export const useForm = ({ initial, resume, schema, toRequest = (values) => values, onSave }) => {
   const stored = useContext(StoredRecord);
@@ -63,7 +64,7 @@ export const useForm = ({ initial, resume, schema, toRequest = (values) => value
       await onSave(parsed.data, values);
     } catch (error) {
       if (!error.findOut) throw error;
-      sent.push(values, parsed.data);
+      sent.push({ values, request: parsed.data });
       return lostReply.begin(error.findOut, values);
     }
     lostReply.end();
@@ -89,7 +90,13 @@ export const useForm = ({ initial, resume, schema, toRequest = (values) => value
     validateOnChange: false,
     validateOnBlur: false,
   });
-  const colleagues = useColleagues({ formik, initial, resume, follow: Boolean(stored), sent });
+  // Compared as a request too, since "6pm" comes back as "18:00".
+  const isOwnSave = (name) =>
+    sent.some(
+      ({ values, request }) =>
+        same(values[name], initial[name]) || (name in request && same(request[name], toRequest(initial)[name])),
+    );
+  const colleagues = useColleagues({ formik, initial, resume, follow: Boolean(stored), isOwnSave });
   // Saving first reads the stored record again, and must go on from what that brought.
   const latestSave = useRef();
   latestSave.current = save;

@@ -24,7 +24,7 @@ export const StageButtons = ({ job }) => {
   const [resting, rest] = useRest();
   const { forward, back } = movesFrom(job.stage);
   const backLabel = job.stage === 'lost' ? 'Reopen' : 'Move back';
-  const goForward = async (stage) => (stage !== 'completed' || (await ask(COMPLETE))) && move(stage).then(rest);
+  const goForward = async (stage) => (stage !== 'completed' || (await ask(COMPLETE))) && move({ stage }).then(rest);
 
   return (
     <>
@@ -46,7 +46,7 @@ export const StageButtons = ({ job }) => {
           <InlineForm
             schema={stageMove}
             initial={{ stage: back[back.length - 1] }}
-            onSave={({ stage, reason }) => move(stage, reason).then(() => setGoingBack(false))}
+            onSave={(values) => move(values).then(() => setGoingBack(false))}
             submitLabel="Move the job"
           >
             <ChoiceField name="stage" label="Back to" options={optionsFrom(back)} />
