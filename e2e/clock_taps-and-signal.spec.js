@@ -155,7 +155,7 @@ test('a forgotten clock-out is asked about first, then the worker moves between 
   await tap(page, 'When did you finish?');
   await fill(page, 'Finish', '4.30pm');
   await fill(page, 'Unpaid break, in minutes', '30');
-  await expect(text(page, '07:30 – 16:30 · 8:30 paid')).toBeVisible();
+  await expect(text(page, '07:30 – 16:30 · 8:30 worked')).toBeVisible();
   await tap(page, 'Send finish time');
 
   await tap(page, 'Clock in');
@@ -188,7 +188,9 @@ test('a supervisor clocks the gang offline, with someone who has no phone, and a
   await openTab(page, 'Out');
   await tap(page, 'Clock out 3 people');
 
-  await tap(page, /Will Work.*Missed shift/);
+  await goTo(page, 'Clock');
+  await tap(page, 'Add a missed shift');
+  await pickOption(page, 'Who', 'Will Work');
   await fill(page, 'Date', '25/10/25');
   await fill(page, 'Start', '2200');
   await fill(page, 'Finish', '6');

@@ -1,18 +1,14 @@
-import { readFile } from 'node:fs/promises';
 import { parse } from 'csv-parse/sync';
 import { clockIn, workShift } from '../api/test/support/firm.js';
+import { sum } from '../rules/basics/collections.js';
 import { addDays, londonInstant, today, weekStart } from '../rules/basics/time.js';
 import { button, choose, fill, goTo, openFromMenu, openTab, tap, text } from './support/app.js';
+import { downloaded } from './support/downloads.js';
 import { expect, test } from './support/fixtures.js';
 
 const MONDAY = addDays(weekStart(today()), -7);
 const at = (time, day = 0) => londonInstant(addDays(MONDAY, day), time);
 const entryPath = (entry) => `hours/entry?id=${entry.id}`;
-
-const downloaded = async (page, label) => {
-  const [download] = await Promise.all([page.waitForEvent('download'), tap(page, label)]);
-  return readFile(await download.path(), 'utf8');
-};
 
 test('Acceptance check 5: Rejection and edit', async ({ firm, open }) => {
   await workShift(firm.worker, firm.job, at('07:30'), at('16:00'));
@@ -124,21 +120,22 @@ test('on the demo firm, a week goes from Home to a downloaded pay run in six tap
   await tap(page, 'Pay run');
   await tap(page, 'Make pay run');
   await tap(page, 'Yes, make it');
-  const csv = await downloaded(page, 'Summary CSV');
+  const files = [];
+  for (const place of [0, 1]) files.push(await downloaded(page, button(page, 'Summary CSV').nth(place)));
 
   const [run] = await office.get('/pay-runs');
-  const rows = parse(csv, { bom: true, columns: true });
-  expect(csv[0]).toBe('\ufeff');
-  expect(rows.map((row) => row.Name)).toContain('Łukasz Wrona');
-  expect(rows.reduce((total, row) => total + Math.round(row['Pay at basic rate'] * 100), 0)).toBe(run.pay_pence);
+  const [employees, subcontractors] = files.map((csv) => parse(csv, { bom: true, columns: true }));
+  expect(files[0][0]).toBe('\ufeff');
+  expect(subcontractors.map((row) => row.Name)).toEqual(['Łukasz Wrona', 'Marcus Lyle', 'Piotr Nowak']);
+  expect(sum([...employees, ...subcontractors], (row) => Math.round(row['Total pay'] * 100))).toBe(run.pay_pence);
   const left = await office.get(`/clock-entries?status=submitted&to=${addDays(weeks[0].week_start, 6)}`);
   expect(left.filter((entry) => entry.flags.every((flag) => flag === 'no_location'))).toEqual([]);
 
   await goTo(page, 'Home');
-  await openFromMenu(page, 'Export hours');
+  await openFromMenu(page, 'Hours report');
   await fill(page, 'First day', weeks[0].week_start);
   await choose(page, 'Each entry');
-  expect(parse(await downloaded(page, 'Export CSV'), { bom: true, columns: true })[0]).toMatchObject({
+  expect(parse(await downloaded(page, button(page, 'Export CSV')), { bom: true, columns: true })[0]).toMatchObject({
     Line: 'Shift',
     Type: 'Employee',
   });

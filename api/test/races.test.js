@@ -8,7 +8,18 @@ import { addDays } from '../../rules/basics/time.js';
 import { changesFrom } from '../../rules/hours/changes.js';
 import { startApi } from './support/api.js';
 import { approve, smallFirm } from './support/firm.js';
-import { at, clockOut, edit, historyOf, labourOn, MONDAY, reread, tap, workDay } from './support/hours.js';
+import {
+  at,
+  clockOut,
+  edit,
+  historyOf,
+  labourOn,
+  minutesFromNow,
+  MONDAY,
+  reread,
+  tap,
+  workDay,
+} from './support/hours.js';
 
 const server = await startApi();
 
@@ -116,14 +127,14 @@ test('an approval that was acknowledged survives a second clock-out that races i
 test('a tap is not stored over a ledger that has moved since it was read', async () => {
   const { storeFor } = await import('../src/models/store.js');
   const { loadLedgerOfEach } = await import('../src/services/hours/ledger/load.js');
-  const { saveChanges } = await import('../src/services/hours/ledger/save.js');
+  const { saveIfUnmoved } = await import('../src/services/hours/ledger/save.js');
   const { admin, worker, job, company } = await smallFirm(server);
   const entry = await workDay(worker, job);
   const store = storeFor({ id: worker.id, company_id: company.id });
-  const [{ person }] = await loadLedgerOfEach(store, [{ entryId: entry.id }]);
+  const [{ person }] = await loadLedgerOfEach([{ store, target: { entryId: entry.id } }]);
   await approve(admin, entry);
   const [change] = changesFrom(person, [{ entry: person.entries[0], action: 'clocked_out_again' }]);
-  assert.equal(await saveChanges(store, [{ ...change, actor_id: worker.id }], [person]), false);
+  assert.equal(await saveIfUnmoved([{ ...change, company_id: company.id, actor_id: worker.id }], [person]), false);
   assert.equal((await reread(admin, entry)).status, 'approved');
 });
 
@@ -146,4 +157,24 @@ test('an old overlap stays flagged through later taps, and clears with an edit o
   assert.deepEqual([await overlaps(first), await overlaps(second)], [true, true]);
   await edit(admin, await reread(admin, second), { in_at: at('10:00') });
   assert.deepEqual([await overlaps(first), await overlaps(second)], [false, false]);
+});
+
+test('taps of several firms that arrive together each stay in their own firm, and one’s refusal is its own', async () => {
+  const firms = await Promise.all([1, 2, 3].map(() => smallFirm(server)));
+  const [first, second] = firms;
+  const clockInNow = (who, job, more) => who.try.post('/clock-entries', tap(job, minutesFromNow(-5), more));
+  const replies = await Promise.all([
+    ...firms.flatMap((firm) => [clockInNow(firm.worker, firm.job), clockInNow(firm.supervisor, firm.job)]),
+    clockInNow(first.admin, first.job, { user_id: second.office.id, reason: 'Covering' }),
+    clockInNow(first.office, second.job, { reason: 'Covering' }),
+  ]);
+  assert.deepEqual(
+    replies.map((reply) => reply.status),
+    [...Array(6).fill(200), 404, 404],
+  );
+  for (const firm of firms) {
+    const entries = await firm.admin.get('/clock-entries');
+    assert.deepEqual(entries.map((entry) => entry.user_id).sort(), [firm.worker.id, firm.supervisor.id].sort());
+    for (const entry of entries) assert.equal((await historyOf(firm.admin, entry)).length, 1);
+  }
 });

@@ -1,4 +1,4 @@
-import { test as base, expect } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
 import { emptyStorage } from '../../api/test/support/database.js';
 import { smallFirm } from '../../api/test/support/firm.js';
 import { spawnServer } from '../../api/test/support/process.js';
@@ -32,10 +32,11 @@ export const test = base.extend({
   open: async ({ browser }, use) => {
     const contexts = [];
     const errors = [];
-    await use(async (who, { path = '', ...options } = {}) => {
+    await use(async (who, { path = '', now, ...options } = {}) => {
       const context = await browser.newContext(options);
       contexts.push(context);
       context.on('weberror', (error) => errors.push(error.error().stack));
+      if (now) await context.clock.setSystemTime(now);
       const page = await context.newPage();
       await signInAs(page, who, path);
       return page;

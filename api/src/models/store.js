@@ -112,7 +112,7 @@ export const storeFor = (actor) =>
   });
 
 /** Collects the values of a statement that is put together in parts: `bind(value)` returns its placeholder. */
-export const binder = () => {
+export const binder = (first = 2) => {
   const values = [];
-  return { values, bind: (value) => `$${values.push(value) + 1}` };
+  return { values, bind: (value) => `$${values.push(value) + first - 1}` };
 };

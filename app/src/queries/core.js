@@ -35,16 +35,19 @@ export const refetchTopics = (client, topics) =>
 
 export const useMe = () => useSession((session) => session.user);
 
+const loadWhole = async (url, signal) => (await request(url, { signal })).data;
+
 /**
  * `keep` stores the reply on the phone, for opening with no signal. `sent_before` then says how much of the outbox it reflects.
  * Until one has been kept, `standIn()` may find the same data elsewhere on the phone.
+ * `load(url, signal, last)` is for a read that asks only for what has changed.
  */
-export const readOptions = (userId, url, { topics, keep, standIn }) => ({
+export const readOptions = (userId, url, { topics, keep, standIn, load = loadWhole }) => ({
   queryKey: [url],
   meta: { topics },
-  queryFn: async ({ signal }) => {
+  queryFn: async ({ signal, client }) => {
     const sentBefore = outboxOf(userId).getSnapshot().sent;
-    const { data } = await request(url, { signal });
+    const data = await load(url, signal, client.getQueryData([url]));
     if (!keep) return data;
     const kept = Array.isArray(data) ? data : { ...data, sent_before: sentBefore };
     cacheOf(userId).write(url, kept);
@@ -66,11 +69,11 @@ const useRenewedDaily = (url) => {
 };
 
 /** One reply. Other options are React Query's. */
-export const useRead = (path, { query, topics, keep, standIn, ...options }) => {
+export const useRead = (path, { query, topics, keep, standIn, load, ...options }) => {
   const url = withQuery(path, query);
   useRenewedDaily(url);
   return useQuery({
-    ...readOptions(useMe().id, url, { topics, keep, standIn }),
+    ...readOptions(useMe().id, url, { topics, keep, standIn, load }),
     subscribed: useOnScreen(),
     ...options,
   });

@@ -3,7 +3,10 @@ import { byId, pick } from '../../../rules/basics/collections.js';
 import { withSiteNames } from '../../../rules/basics/siteName.js';
 import { endOfDay, MINUTE, startOfDay } from '../../../rules/basics/time.js';
 import { TOPIC } from '../../../rules/basics/topics.js';
+import { haveOf, joinRoll, withHeldPieces } from '../../../rules/whereNow/pieces.js';
 import { placeEveryone } from '../../../rules/whereNow/whereNow.js';
+import { request } from '../services/api';
+import { withQuery } from '../services/http.js';
 import { useWithLocalTaps } from './clockPlan';
 import { useOnline } from './connection';
 import { useRead } from './core';
@@ -11,7 +14,7 @@ import { useRead } from './core';
 const TOPICS = [TOPIC.entries, TOPIC.assignments, TOPIC.gangs, TOPIC.jobs, TOPIC.people, TOPIC.absences, TOPIC.company];
 const NONE = [];
 
-const draw = ({ roll, as_of: asOf }, known) => {
+const draw = (roll, asOf, known) => {
   const [start, end] = [startOfDay(roll.date), endOfDay(roll.date)];
   const onRoll = new Set(roll.entries.map((entry) => entry.id));
   // This phone may know of a job that the roll does not.
@@ -40,10 +43,13 @@ export const useWhereNow = (date) => {
     query: { date },
     topics: TOPICS,
     keep: !date,
+    load: async (_, signal, held) =>
+      withHeldPieces((await request(withQuery('/where-now', { date, have: haveOf(held) }), { signal })).data, held),
     refetchInterval: !date && MINUTE,
   });
   const { data } = query;
-  const known = useWithLocalTaps(data?.roll.entries ?? NONE, data?.sent_before ?? Infinity);
-  const view = useMemo(() => data && draw(data, known), [data, known]);
+  const roll = useMemo(() => data && joinRoll(data.date, data.pieces), [data]);
+  const known = useWithLocalTaps(roll?.entries ?? NONE, data?.sent_before ?? Infinity);
+  const view = useMemo(() => data && draw(roll, data.as_of, known), [data, roll, known]);
   return { query, view, stale: !useOnline() || Boolean(query.error) };
 };

@@ -35,7 +35,7 @@ const deciding = (rule) => async (store, entryId, body) => {
 
 /** The entry as an edit would leave it, with its price. Nothing is stored. */
 export const previewEdit = async (store, entryId, change) => {
-  const [ledger] = await loadLedgerOfEach(store, [await targetOf(store, entryId, change)]);
+  const [ledger] = await loadLedgerOfEach([{ store, target: await targetOf(store, entryId, change) }]);
   if (!ledger) throw notFound('entry');
   const step = onEntry(entryId, (entry, context) => edit(entry, change, context))({
     ...ledger,

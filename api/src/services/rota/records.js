@@ -102,7 +102,7 @@ export const withJobsOf = async (store, jobs, entries) => {
  * For the ledger's one statement: the columns that say where the person `user` may work, from the date `since`.
  * Gangs come with the supervisors to tell of a change.
  */
-export const rotaColumnsFor = ({ user, since, job }) => `
+export const rotaColumnsFor = ({ company, user, since, job }) => `
   (SELECT json_agg(m) FROM (
     SELECT m.gang_id, m.user_id, m.joined_on, m.left_on, g.supervisor_id, g.leads
     FROM gang_members m, LATERAL (SELECT * FROM gangs WHERE id = m.gang_id LIMIT 1) g WHERE m.user_id = ${user}
@@ -114,10 +114,10 @@ export const rotaColumnsFor = ({ user, since, job }) => `
   (SELECT json_agg(a) FROM (
     SELECT gang_id, job_id, "from", "to", start_time FROM job_assignments WHERE job_id = ${job}
     UNION ALL SELECT gang_id, job_id, "from", "to", start_time FROM job_assignments
-    WHERE company_id = $1 AND start_time >= '16:00' AND coalesce("to" >= ${since}, true)
+    WHERE company_id = ${company} AND start_time >= '16:00' AND coalesce("to" >= ${since}, true)
   ) a) AS assignments,
   (SELECT json_agg(b) FROM (
     SELECT user_id, gang_id, kind, "from", "to", half FROM absences WHERE user_id = ${user} AND "to" >= ${since}
     UNION ALL SELECT user_id, gang_id, kind, "from", "to", half FROM absences
-    WHERE company_id = $1 AND gang_id IS NOT NULL AND kind <> 'weather' AND "to" >= ${since}
+    WHERE company_id = ${company} AND gang_id IS NOT NULL AND kind <> 'weather' AND "to" >= ${since}
   ) b) AS absences`;

@@ -3,12 +3,14 @@ import { isOffice } from '../../../../rules/basics/roles.js';
 import { addDays, endOfDay, nowInstant, startOfDay } from '../../../../rules/basics/time.js';
 import { maySee } from '../../../../rules/hours/access.js';
 import { readRota } from '../../../../rules/rota/rota.js';
+import { splitRoll } from '../../../../rules/whereNow/pieces.js';
 import { callRoll } from '../../../../rules/whereNow/roll.js';
 import { placeEveryone } from '../../../../rules/whereNow/whereNow.js';
 import { binder } from '../../models/store.js';
 import { User } from '../../models/User.js';
 import { BRIEF } from '../hours/entries.js';
-import { inBatches, Shared } from '../plumbing/batches.js';
+import { inBatches } from '../plumbing/batches.js';
+import { digest } from '../plumbing/digest.js';
 import { loadMyRota, withJobsOf } from '../rota/records.js';
 
 // Started that day, or running into it from the day before, or still open from any earlier day.
@@ -57,23 +59,39 @@ const loadRoll = async (store, date, now) => {
   return { ...roll, jobs: jobs.map((job) => pick(job, ['id', 'ref', 'site_address'])) };
 };
 
-const describeDay = async (store, date) => {
+const DIGEST_LENGTH = 10;
+
+const takeRoll = async (store, date) => {
   const now = nowInstant();
   const roll = await loadRoll(store, date, now);
-  const sites = placeEveryone(roll, now).sites.map((site) => ({
-    job_id: site.job_id,
-    people: site.people.map((person) => pick(person, ['user_id', 'state', 'in_at'])),
-  }));
-  return { as_of: now, sites, roll };
+  const pieces = splitRoll(roll);
+  return { now, roll, pieces, digests: pieces.map((piece) => digest(JSON.stringify(piece)).slice(0, DIGEST_LENGTH)) };
 };
 
 // The whole office sees one picture, and asks for it together after every tap.
-const describeForOffice = inBatches(async (asks) =>
-  Array(asks.length).fill(new Shared(await describeDay(asks[0].store, asks[0].date))),
-);
+const takeOfficeRoll = inBatches(async (asks) => Array(asks.length).fill(await takeRoll(asks[0].store, asks[0].date)));
 
-/** The app draws from `roll`, to which it adds its own unsent taps. `sites` is the same picture, ready made. */
-export const whereNow = (store, date) =>
-  isOffice(store.actor)
-    ? describeForOffice(`${store.actor.company_id} ${date}`, { store, date })
-    : describeDay(store, date);
+const sitesIn = (roll, now) =>
+  placeEveryone(roll, now).sites.map((site) => ({
+    job_id: site.job_id,
+    people: site.people.map((person) => pick(person, ['user_id', 'state', 'in_at'])),
+  }));
+
+/**
+ * The `roll`, and in `sites` the same picture ready made. The app draws for itself, adding its unsent taps: it says which
+ * pieces of the roll it has, in `have`, and gets null in place of each that has not changed.
+ */
+export const whereNow = async (store, date, have) => {
+  const taking = isOffice(store.actor)
+    ? takeOfficeRoll(`${store.actor.company_id} ${date}`, { store, date })
+    : takeRoll(store, date);
+  const { now, roll, pieces, digests } = await taking;
+  if (!have) return { as_of: now, sites: sitesIn(roll, now), roll };
+  const held = have.split('.');
+  return {
+    as_of: now,
+    date,
+    digests,
+    pieces: pieces.map((piece, index) => (digests[index] === held[index] ? null : piece)),
+  };
+};

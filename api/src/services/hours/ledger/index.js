@@ -1,6 +1,6 @@
 // The one way that entries change: load a person's entries, let `rules/` decide, and store the outcome with its audit events.
 import { refusalOf } from '../../../../../rules/basics/refusal.js';
-import { nowInstant } from '../../../../../rules/basics/time.js';
+import { DAY, nowInstant, toMs } from '../../../../../rules/basics/time.js';
 import { TOPIC } from '../../../../../rules/basics/topics.js';
 import { changesFrom } from '../../../../../rules/hours/changes.js';
 import { inTransaction, transaction } from '../../../db/connection.js';
@@ -11,12 +11,13 @@ import { reportFault } from '../../plumbing/faults.js';
 import { announce } from '../../plumbing/live.js';
 import { loadLedgerOfEach, loadLedgersHolding, lockLedgers } from './load.js';
 import { priceChanges } from './pricing.js';
-import { saveChanges } from './save.js';
+import { saveChanges, saveIfUnmoved } from './save.js';
 
 const workOut = ({ actor }, ledger, decide) => {
   const [{ person }, now] = [ledger, nowInstant()];
   const changes = changesFrom(person, decide({ ...ledger, actor, now }));
-  return { person, changes: changes.map((change) => ({ ...change, actor_id: actor.id, at: now })) };
+  const made = { company_id: actor.company_id, actor_id: actor.id, at: now };
+  return { person, changes: changes.map((change) => ({ ...change, ...made })) };
 };
 
 const watchersOf = ({ person, changes }) => {
@@ -29,16 +30,13 @@ const watchersOf = ({ person, changes }) => {
 
 const withChanges = (outcomes) => outcomes.filter((outcome) => outcome?.changes.length);
 
-const announceChanges = (store, changed) =>
-  announce(store.actor.company_id, TOPIC.entries, changed.flatMap(watchersOf));
+const announceChanges = (changed) => {
+  for (const outcome of changed) announce(outcome.changes[0].company_id, TOPIC.entries, watchersOf(outcome));
+};
 
 /** For each tap, its outcome once stored, or null if it has to go the slow way: a person's second tap, or one that is refused. */
 const takeTogether = async (taps) => {
-  const { store } = taps[0];
-  const ledgers = await loadLedgerOfEach(
-    store,
-    taps.map((tap) => tap.target),
-  );
+  const ledgers = await loadLedgerOfEach(taps);
   const seen = new Set();
   const outcomes = ledgers.map((ledger, index) => {
     if (!ledger || seen.has(ledger.person.id)) return null;
@@ -50,13 +48,12 @@ const takeTogether = async (taps) => {
 
   const changed = withChanges(outcomes);
   if (!changed.length) return outcomes;
-  const saved = await saveChanges(
-    store,
+  const saved = await saveIfUnmoved(
     changed.flatMap((outcome) => outcome.changes),
     changed.map((outcome) => outcome.person),
   );
   if (!saved) return [];
-  announceChanges(store, changed);
+  announceChanges(changed);
   return outcomes;
 };
 
@@ -69,17 +66,22 @@ const tryWithoutLocking = inBatches((taps) =>
   }),
 );
 
+const RECENT = 14 * DAY;
+
+// A tap from long ago loads every entry since, so it waits in its own company's lane.
+const laneOf = (store, { since }) => (Date.now() - toMs(since) > RECENT ? store.actor.company_id : 'recent');
+
 const changeLocked = (store, target, decide, prepare = (changes) => changes) =>
   transaction(async () => {
     await lockLedgers(store, target);
     const ledgers = await (target.entryIds
       ? loadLedgersHolding(store, target.entryIds)
-      : loadLedgerOfEach(store, [target]));
+      : loadLedgerOfEach([{ store, target }]));
     const outcomes = ledgers.filter(Boolean).map((ledger) => workOut(store, ledger, decide));
     const changed = withChanges(outcomes);
     if (changed.length) {
       await saveChanges(store, await prepare(changed.flatMap((outcome) => outcome.changes)));
-      announceChanges(store, changed);
+      announceChanges(changed);
     }
     return outcomes;
   });
@@ -88,11 +90,11 @@ const changeLocked = (store, target, decide, prepare = (changes) => changes) =>
  * Takes a tap for one person: `target` is { userId or entryId, since?, jobId? }, and `decide` turns their ledger into steps.
  * Returns { person, changes }, or nothing if there is no such person or entry. A tap never changes approved hours, so prices nothing.
  *
- * It is first tried without a transaction, along with others of its company, saving only if no ledger has moved since it was read.
+ * It is first tried without a transaction, along with others that arrive with it, saving only if no ledger has moved since it was read.
  * That takes two round trips and one commit for them all.
  */
 export const takeTap = async (store, target, decide) => {
-  const outcome = !inTransaction() && (await tryWithoutLocking(store.actor.company_id, { store, target, decide }));
+  const outcome = !inTransaction() && (await tryWithoutLocking(laneOf(store, target), { store, target, decide }));
   return outcome || (await changeLocked(store, target, decide))[0];
 };
 

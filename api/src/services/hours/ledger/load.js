@@ -1,7 +1,7 @@
 import { pick } from '../../../../../rules/basics/collections.js';
 import { dateWithin, inDateOrder, nowInstant, toInstant } from '../../../../../rules/basics/time.js';
 import { NO_RECORDS, readRota } from '../../../../../rules/rota/rota.js';
-import { prepared } from '../../../db/connection.js';
+import { prepared, sql } from '../../../db/connection.js';
 import { CALENDAR_COLUMNS, calendarRecords, calendarsOf } from '../../rota/calendar.js';
 import { rotaColumnsFor } from '../../rota/records.js';
 
@@ -14,17 +14,17 @@ const A_DAY = `interval '30 hours'`;
 
 const ledgersOf = (wanted) => `
   SELECT u.id, u.name, u.active, u.left_at, u.ledger_version, horizon.since,
-    (SELECT to_json(c) FROM (SELECT activities_enabled, ${CALENDAR_COLUMNS} FROM companies WHERE id = $1) c) AS company,
+    (SELECT to_json(c) FROM (SELECT activities_enabled, ${CALENDAR_COLUMNS} FROM companies WHERE id = wanted.company_id) c) AS company,
     (SELECT json_agg(r) FROM (SELECT "from", basis, rate_pence, overtime FROM rates WHERE user_id = u.id) r) AS terms,
-    ${rotaColumnsFor({ user: 'u.id', since: 'horizon.since::date - 1', job: 'wanted.job_id' })},
-    (SELECT to_json(j) FROM (SELECT id, site_lat, site_lng, closures FROM jobs WHERE company_id = $1 AND id = wanted.job_id) j) AS job,
+    ${rotaColumnsFor({ company: 'wanted.company_id', user: 'u.id', since: 'horizon.since::date - 1', job: 'wanted.job_id' })},
+    (SELECT to_json(j) FROM (SELECT id, site_lat, site_lng, closures FROM jobs WHERE company_id = wanted.company_id AND id = wanted.job_id) j) AS job,
     (SELECT json_agg(e) FROM (
       SELECT * FROM clock_entries WHERE user_id = u.id AND out_at IS NULL AND in_at >= horizon.earliest
       UNION ALL SELECT * FROM clock_entries WHERE user_id = u.id AND out_at >= horizon.earliest
       UNION ALL SELECT * FROM clock_entries WHERE user_id = u.id AND 'overlap' = ANY (flags) AND (out_at < horizon.earliest) IS TRUE
     ) e) AS entries
   FROM (${wanted}) wanted
-  LEFT JOIN LATERAL (SELECT * FROM users WHERE id = wanted.user_id LIMIT 1) u ON u.company_id = $1
+  LEFT JOIN LATERAL (SELECT * FROM users WHERE id = wanted.user_id LIMIT 1) u ON u.company_id = wanted.company_id
   CROSS JOIN LATERAL (
     SELECT least(wanted.since, (SELECT in_at FROM clock_entries WHERE user_id = u.id AND status = 'open' LIMIT 1)) AS start OFFSET 0
   ) own
@@ -39,18 +39,21 @@ const ledgersOf = (wanted) => `
 // Its plan is kept, and may be made while the tables are tiny. `LIMIT 1` holds each look-up to the primary key.
 const OF_EACH_TARGET = prepared(
   ledgersOf(`
-    SELECT position, coalesce("userId", e.user_id) AS user_id, least(since, e.in_at) AS since, "jobId" AS job_id,
-      "tapperId" AS tapper_id, "wholeDay" AS whole_day
+    SELECT position, "companyId" AS company_id, coalesce("userId", e.user_id) AS user_id, least(since, e.in_at) AS since,
+      "jobId" AS job_id, "tapperId" AS tapper_id, "wholeDay" AS whole_day
     FROM ROWS FROM (
-      json_to_recordset($2) AS ("userId" uuid, "entryId" uuid, since timestamptz, "jobId" uuid, "tapperId" uuid, "wholeDay" boolean)
-    ) WITH ORDINALITY target ("userId", "entryId", since, "jobId", "tapperId", "wholeDay", position)
-    LEFT JOIN LATERAL (SELECT company_id, user_id, in_at FROM clock_entries WHERE id = "entryId" LIMIT 1) e ON e.company_id = $1`),
+      json_to_recordset($1) AS (
+        "companyId" uuid, "userId" uuid, "entryId" uuid, since timestamptz, "jobId" uuid, "tapperId" uuid, "wholeDay" boolean
+      )
+    ) WITH ORDINALITY target ("companyId", "userId", "entryId", since, "jobId", "tapperId", "wholeDay", position)
+    LEFT JOIN LATERAL (SELECT company_id, user_id, in_at FROM clock_entries WHERE id = "entryId" LIMIT 1) e
+      ON e.company_id = "companyId"`),
 );
 
 const HOLDING_ENTRIES = ledgersOf(`
-  SELECT user_id AS position, user_id, min(in_at) AS since, NULL::uuid AS job_id, NULL::uuid AS tapper_id, false AS whole_day
+  SELECT user_id AS position, company_id, user_id, min(in_at) AS since, NULL::uuid AS job_id, NULL::uuid AS tapper_id, false AS whole_day
   FROM clock_entries
-  WHERE company_id = $1 AND id = ANY ($2) GROUP BY user_id`);
+  WHERE company_id = $1 AND id = ANY ($2) GROUP BY company_id, user_id`);
 
 const readEntry = (entry) =>
   Object.assign(entry, {
@@ -86,9 +89,14 @@ const readLedger = ({ job, company, ...found }) => {
   return { job, person, company: { activities_enabled: company.activities_enabled, calendars: calendarsOf(company) } };
 };
 
-/** A ledger for each target ({ userId or entryId, since?, jobId?, tapperId?, wholeDay? }), or null where the company has no such person or entry. */
-export const loadLedgerOfEach = async (store, targets) =>
-  (await store.sql(OF_EACH_TARGET, [JSON.stringify(targets)])).map(readLedger);
+/**
+ * A ledger for each ask, { store, target }, or null where that store's company has no such person or entry.
+ * A target is { userId or entryId, since?, jobId?, tapperId?, wholeDay? }.
+ */
+export const loadLedgerOfEach = async (asks) => {
+  const targets = asks.map(({ store, target }) => ({ ...target, companyId: store.actor.company_id }));
+  return (await sql(OF_EACH_TARGET, [JSON.stringify(targets)])).map(readLedger);
+};
 
 export const loadLedgersHolding = async (store, entryIds) =>
   (await store.sql(HOLDING_ENTRIES, [entryIds])).map(readLedger);

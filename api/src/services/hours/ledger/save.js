@@ -1,6 +1,6 @@
 import { pick } from '../../../../../rules/basics/collections.js';
 import { AUDITED_FIELDS, auditedValues } from '../../../../../rules/hours/changes.js';
-import { prepared } from '../../../db/connection.js';
+import { prepared, sql } from '../../../db/connection.js';
 import { insertAuditEvents } from '../../../models/audit.js';
 import { binder } from '../../../models/store.js';
 
@@ -10,6 +10,7 @@ const CHANGING = [
   ...['checked', 'edited', 'start_edited', 'needs_look', 'shared'],
 ];
 const FIXED = [
+  'company_id',
   'id',
   'user_id',
   'in_lat',
@@ -49,8 +50,8 @@ const goAheadIfUnmoved = (people, bind) => {
 
 const insertEntries = (entries, bind) => `
   inserted AS (
-    INSERT INTO clock_entries (company_id, ${EVERY})
-    SELECT $1, ${EVERY} FROM ${entriesIn(bind(JSON.stringify(entries)))} WHERE ${IF_GOING_AHEAD}
+    INSERT INTO clock_entries (${EVERY})
+    SELECT ${EVERY} FROM ${entriesIn(bind(JSON.stringify(entries)))} WHERE ${IF_GOING_AHEAD}
   )`;
 
 // The sub-select hides the list's length, which would have the statement planned afresh each time.
@@ -58,9 +59,9 @@ const insertEntries = (entries, bind) => `
 const updateEntries = (entries, bind) => `
   updated AS (
     UPDATE clock_entries e SET ${CHANGING.map((column) => `${column} = given.${column}`)}
-    FROM ${entriesIn(bind(JSON.stringify(entries.map((entry) => pick(entry, ['id', ...CHANGING])))))}
+    FROM ${entriesIn(bind(JSON.stringify(entries.map((entry) => pick(entry, ['company_id', 'id', ...CHANGING])))))}
     WHERE e.id = ANY ((SELECT ${bind(entries.map((entry) => entry.id))}::uuid[])::uuid[]) AND e.id = given.id
-      AND (e.company_id = $1) IS TRUE AND ${IF_GOING_AHEAD}
+      AND (e.company_id = given.company_id) IS TRUE AND ${IF_GOING_AHEAD}
   )`;
 
 const eventFor = ({ before, after, ...change }) => ({
@@ -74,20 +75,29 @@ const eventFor = ({ before, after, ...change }) => ({
 const insertEvents = (changes, bind) =>
   `audited AS (${insertAuditEvents(bind(JSON.stringify(changes.map(eventFor))))} WHERE ${IF_GOING_AHEAD})`;
 
-/**
- * Stores entries and their audit events in one statement. Each change also has `actor_id` and `at`.
- * With `unlockedPeople`, it stores nothing and returns false if the ledger of any of them has moved on or is locked.
- */
-export const saveChanges = async (store, changes, unlockedPeople) => {
-  const { bind, values } = binder();
-  const added = changes.filter((change) => !change.before).map((change) => change.after);
-  const changed = changes.filter((change) => change.before).map((change) => change.after);
+/** Stores entries and their audit events in one statement. Each change also has `company_id`, `actor_id` and `at`. */
+const saving = (changes, goAhead) => {
+  const { bind, values } = binder(1);
+  const entriesOf = (some) => some.map((change) => ({ ...change.after, company_id: change.company_id }));
+  const added = entriesOf(changes.filter((change) => !change.before));
+  const changed = entriesOf(changes.filter((change) => change.before));
 
-  const steps = [unlockedPeople ? goAheadIfUnmoved(unlockedPeople, bind) : GO_AHEAD_ANYWAY];
+  const steps = [goAhead(bind)];
   if (added.length) steps.push(insertEntries(added, bind));
   if (changed.length) steps.push(updateEntries(changed, bind));
   steps.push(insertEvents(changes, bind));
+  return { statement: `WITH ${steps} SELECT FROM go_ahead`, values };
+};
 
-  const statement = `WITH ${steps} SELECT FROM go_ahead`;
-  return (await store.sql(unlockedPeople ? prepared(statement) : statement, values)).length > 0;
+/** For ledgers that are locked. */
+export const saveChanges = (store, changes) => {
+  const ours = changes.map((change) => ({ ...change, company_id: store.actor.company_id }));
+  const { statement, values } = saving(ours, () => GO_AHEAD_ANYWAY);
+  return sql(statement, values);
+};
+
+/** For ledgers read without a lock, of any companies. Stores nothing, and returns false, if one of `people` has moved on or is locked. */
+export const saveIfUnmoved = async (changes, people) => {
+  const { statement, values } = saving(changes, (bind) => goAheadIfUnmoved(people, bind));
+  return (await sql(prepared(statement), values)).length > 0;
 };

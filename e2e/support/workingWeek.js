@@ -1,0 +1,60 @@
+// For tests that live through a working day or week, whatever the real time is.
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { emptyStorage } from '../../api/test/support/database.js';
+import { smallFirm } from '../../api/test/support/firm.js';
+import { spawnServer } from '../../api/test/support/process.js';
+import { addDays, londonInstant } from '../../rules/basics/time.js';
+import { expect, test as base } from './fixtures.js';
+
+// With no bank holiday for the next ten weeks.
+const FIRST_MONDAY = '2038-10-04';
+
+export { expect };
+
+export const test = base.extend({
+  movableServer: [
+    async ({}, use) => {
+      const storage = await emptyStorage({ embedded: true });
+      const clockFile = path.join(storage.env.DATA_DIR, 'clock');
+      await writeFile(clockFile, FIRST_MONDAY);
+      const preload = new URL('./movableClock.js', import.meta.url);
+      const server = await spawnServer({
+        ...storage.env,
+        CLOCK_FILE: clockFile,
+        NODE_OPTIONS: `--import=${preload}`,
+      });
+      const moveTo = async (instant) => {
+        const from = server.output().length;
+        await writeFile(clockFile, instant);
+        process.kill(server.pid, 'SIGUSR2');
+        await server.printed(/Clock moved/, from);
+      };
+      await use({ ...server, moveTo, weeksUsed: 0 });
+      await server.stop();
+      await storage.remove();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+
+  /** A week of its own, from early on Monday. `at(time, day)` moves the server and every phone; `phoneOf` opens one. */
+  week: async ({ movableServer: server, open }, use) => {
+    const monday = addDays(FIRST_MONDAY, 7 * server.weeksUsed++);
+    const pages = [];
+    const instantOf = (time, day = 0) => londonInstant(addDays(monday, day), time);
+    let now;
+    const at = async (time, day) => {
+      now = instantOf(time, day);
+      await server.moveTo(now);
+      for (const page of pages) await page.clock.setSystemTime(now);
+    };
+    const phoneOf = async (who, options) => {
+      pages.push(await open(who, { ...options, now }));
+      return pages.at(-1);
+    };
+    await at('06:00');
+    await use({ monday, dateOf: (day) => addDays(monday, day), instantOf, at, phoneOf });
+  },
+
+  firm: async ({ movableServer, week: _started }, use) => use(await smallFirm(movableServer)),
+});
