@@ -209,3 +209,24 @@ test('Home and Clock share the chosen site, sites in one court stay apart, and l
   await will.reload();
   await expect(button(will, 'When did you finish?')).toBeVisible();
 });
+
+test('someone who taps out just before the supervisor still has the gang’s break, and their late note', async ({
+  firm,
+  week,
+}) => {
+  const [will, sue] = [await week.phoneOf(firm.worker), await openGangClock(week, firm)];
+  await week.at('07:30');
+  await tap(sue, 'Clock in 2 people');
+  await week.at('15:58');
+  await tap(will, 'Clock out');
+  await tap(will, 'Add a note');
+  await fill(will, 'Note', 'Gate left locked');
+  await tap(will, 'Done');
+  await week.at('16:00');
+  await openTab(sue, 'Out');
+  await choose(sue, '30');
+  await expect(sue.getByRole('checkbox', { name: /Will Work.*Finished at 15:58/ })).toBeChecked();
+  await tap(sue, 'Clock out 1 person');
+  await expectShifts(firm, firm.worker, [[478, 30, true]]);
+  expect(await firm.worker.get('/clock-entries')).toMatchObject([{ note: 'Gate left locked' }]);
+});

@@ -162,7 +162,7 @@ test('an admin chooses how the firm pays, sees what it moves, and is stopped by 
   const sample = page.getByRole('group', { name: /^The sample week comes to/ });
   await expect(sample).toContainText('£1,070.00');
   await choose(page, '39-hour week');
-  await expect(sample).toContainText('£1,242.50');
+  await expect(sample).toContainText('£1,235.00');
   await tap(page, 'Save');
   await expect(text(page, /for 1 person: £20.00 more/)).toBeVisible();
   await tap(page, 'Yes, change it');

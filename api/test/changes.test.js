@@ -54,6 +54,7 @@ test('someone who was away catches up on what they may see, and on nothing else'
 
   const heardBy = async (who) => (await hearUntilMarker(who, cursor)).topics.sort();
   assert.deepEqual(await heardBy(firm.office), ['entries', 'pay', 'pay_runs']);
-  for (const who of [firm.worker, firm.supervisor]) assert.deepEqual(await heardBy(who), ['entries', 'pay']);
+  assert.deepEqual(await heardBy(firm.worker), ['entries', 'pay']);
+  assert.deepEqual(await heardBy(firm.supervisor), ['entries']);
   for (const who of [mate, other.worker, other.supervisor, stranger.admin]) assert.deepEqual(await heardBy(who), []);
 });

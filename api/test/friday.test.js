@@ -8,7 +8,7 @@ import { PAY_PRESETS } from '../../rules/pay/presets.js';
 import { USUAL_SAGE_NUMBERS } from '../../rules/payroll/packages.js';
 import { isUnusual } from '../../rules/payroll/run.js';
 import { startApi } from './support/api.js';
-import { approve, smallFirm, workShift } from './support/firm.js';
+import { approve, backdate, smallFirm, workShift } from './support/firm.js';
 import {
   approvedDay,
   assertHas,
@@ -16,6 +16,7 @@ import {
   at,
   edit,
   FRIDAY,
+  labourOn,
   MONDAY,
   readCsv,
   THURSDAY,
@@ -245,4 +246,70 @@ test('a corrected payment keeps its rate unless told otherwise, and the return h
     422,
     /already been voided/,
   );
+});
+
+test('a day-rate day that is approved in two halves, with a run between, is paid exactly in both packages', async () => {
+  const { admin, addPerson, gang, job } = await smallFirm(server);
+  const dan = await addPerson('Dan Day', 'worker', { pay_basis: 'day', day_rate_pence: 18_000, payroll_number: '7' });
+  await admin.patch(`/gangs/${gang.id}`, { member_ids: [dan.id] });
+  const half = (from, to, date) =>
+    workShift(admin, job, at(from, date), at(to, date), { user_id: dan.id, reason: 'Cover' });
+  const [morning, afternoon] = [await half('08:00', '12:00', MONDAY), await half('12:00', '16:00', MONDAY)];
+  await approve(admin, morning);
+  await admin.post('/pay-runs', payRun());
+  await approve(admin, afternoon);
+  await approve(admin, await half('08:00', '16:00', TUESDAY));
+  const run = await admin.post('/pay-runs', payRun());
+  for (const layout of Object.keys(MULTIPLY))
+    assert.deepEqual(
+      [run.pay_pence, sum(await readCsv(admin, `/pay-runs/${run.id}/export?layout=${layout}`), MULTIPLY[layout])],
+      [27_000, 27_000],
+    );
+});
+
+test('what a subcontractor owes back waits for a run in which they have earned it', async () => {
+  const firm = await smallFirm(server);
+  const { admin, worker } = firm;
+  await admin.patch(`/users/${worker.id}`, { cis_status: 'registered' });
+  const paid = await approvedDay(firm, MONDAY);
+  await admin.post('/pay-runs', payRun());
+  await admin.post(`/clock-entries/${paid.id}/withdraw`, { version: paid.version, reason: 'Not on site' });
+  await approvedDay(firm, MONDAY, firm.supervisor);
+  assertHas((await admin.get(`/pay-runs/preview?to=${FRIDAY}`)).held_over[0], {
+    user_id: worker.id,
+    pay_pence: -16_000,
+  });
+  assert.equal((await admin.post('/pay-runs', payRun())).pay_pence, 16_000);
+
+  for (const date of [TUESDAY, WEDNESDAY, THURSDAY]) await approvedDay(firm, date);
+  assert.equal((await admin.post('/pay-runs', payRun())).pay_pence, 32_000);
+});
+
+test('a repeated extra, and a change to a past visit that moves approved pay, each need confirming', async () => {
+  const firm = await backdate(server, await smallFirm(server));
+  const { admin, office, worker, job } = firm;
+  const lodging = { user_id: worker.id, date: MONDAY, description: 'Lodging', amount_pence: 4500 };
+  await office.post('/extras', lodging);
+  await assertRefused(admin.try.post('/extras', lodging), 409, /Will Work already has Lodging of £45.00/);
+  await admin.post('/extras?confirmed=true', lodging);
+
+  await admin.put('/pay-rules', { from: MONDAY, early_minutes: 30 });
+  await approve(admin, await workShift(worker, job, at('07:00'), at('15:30')));
+  const [visit] = await admin.get(`/jobs/${job.id}/assignments`);
+  await assertRefused(office.try.delete(`/assignments/${visit.id}?confirmed=true`), 403, /£10.00 of approved pay/);
+  await assertRefused(admin.try.delete(`/assignments/${visit.id}`), 409, /£10.00 of approved pay for one person/);
+  assert.equal(await labourOn(admin, job), 16_000);
+  await admin.delete(`/assignments/${visit.id}?confirmed=true`);
+  assert.equal(await labourOn(admin, job), 17_000);
+});
+
+test('pay rules that are given a later Monday stop applying from the old one', async () => {
+  const firm = await smallFirm(server);
+  const rules = { days: { mon: [{ after_minutes: 0, pct: 200 }] } };
+  await firm.admin.put('/pay-rules', { ...rules, from: MONDAY });
+  await approvedDay(firm, MONDAY);
+  const moved = { ...rules, from: addDays(MONDAY, 7), moved_from: MONDAY };
+  assertHas(await firm.admin.post('/pay-changes/preview', { rules: moved }), { less_pence: 16_000 });
+  await firm.admin.put('/pay-rules', moved);
+  assert.deepEqual([(await firm.admin.get('/pay-rules')).length, await labourOn(firm.admin, firm.job)], [1, 16_000]);
 });

@@ -233,7 +233,7 @@ test('taps that reach an approved shift change nothing, and are pointed out only
   }
 });
 
-test('a rejected shift keeps its twin, but a mistaken clock-in lets it go', async () => {
+test('a shift keeps its twin when it is rejected or edited, even while it is open', async () => {
   const [date, another] = [freeDay(), freeDay()];
   const clockBoth = async (day) => [
     await clockIn(supervisor, job, at('07:30', day), { user_id: worker.id }),
@@ -251,7 +251,14 @@ test('a rejected shift keeps its twin, but a mistaken clock-in lets it go', asyn
     flags: ['no_location'],
   });
   await clockOut(worker, real, at('16:00', another));
-  assert.deepEqual([times(await shiftsOn(another)), await flagsOn(another)], [['08:30-16:00 450'], []]);
+  assert.deepEqual(await shiftsOn(another), []);
+  assert.ok(isException(await reread(admin, mistake)), 'The clock-out that came after it is pointed out.');
+
+  const third = freeDay();
+  const [early, second] = await clockBoth(third);
+  await edit(admin, await reread(admin, early), { in_at: at('09:00', third) });
+  await clockOut(worker, second, at('16:00', third));
+  assert.deepEqual(times(await shiftsOn(third)), ['09:00-16:00 420']);
 });
 
 test('a missed shift never stops the running one', async () => {
@@ -404,4 +411,44 @@ test('a break or a note sent again never undoes a later one, and clock-outs are 
     422,
     /10 times/,
   );
+});
+
+test('a night has one break, and its stops can still be clocked after midnight', async () => {
+  const date = freeDay();
+  const morning = addDays(date, 1);
+  const [first, second] = [await firm.addJob('Night one'), await firm.addJob('Night two')];
+  for (const [stop, startTime] of [
+    [first, '20:00'],
+    [second, null],
+  ])
+    await admin.post(`/jobs/${stop.id}/assignments`, {
+      gang_id: firm.gang.id,
+      from: date,
+      to: date,
+      start_time: startTime,
+    });
+  const clock = async (stop, from, to) =>
+    clockOut(supervisor, await clockIn(supervisor, stop, from, { user_id: worker.id }), to, GANG_BREAK);
+  await clock(first, at('20:00', date), at('00:30', morning));
+  await clock(second, at('00:30', morning), at('05:00', morning));
+  assert.deepEqual(times([...(await shiftsOn(date)), ...(await shiftsOn(morning))]), [
+    '20:00-00:30 240',
+    '00:30-05:00 270',
+  ]);
+});
+
+test('the day’s break chosen at two stops is flagged, and hours sent again after a withdrawal are never clean', async () => {
+  const date = freeDay();
+  await clockOut(worker, await clockIn(worker, job, at('07:30', date)), at('14:00', date), { break_minutes: 30 });
+  const afternoon = await clockIn(worker, next, at('14:00', date));
+  await worker.post(`/clock-entries/${afternoon.id}/break`, { break_minutes: 30, at: at('15:00', date) });
+  await clockOut(supervisor, afternoon, at('16:00', date), GANG_BREAK);
+  assert.deepEqual(await flagsOn(date), ['second_finish']);
+
+  const paid = await approve(admin, await workDay(worker, job, freeDay()));
+  const withdrawn = await admin.post(`/clock-entries/${paid.id}/withdraw`, {
+    version: paid.version,
+    reason: 'Not on site',
+  });
+  assertHas(await edit(supervisor, withdrawn, {}), { status: 'submitted', flags: ['claimed', 'no_location'] });
 });

@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { pick, sortBy, sum } from '../../rules/basics/collections.js';
 import { isApprover } from '../../rules/basics/roles.js';
-import { addDays, today } from '../../rules/basics/time.js';
+import { addDays, today, weekday } from '../../rules/basics/time.js';
 import { movesFrom } from '../../rules/jobs/stages.js';
 import { changingFrom, moving, puttingBefore, replacingFrom } from '../../rules/planning/changes.js';
 import { placeEveryone } from '../../rules/whereNow/whereNow.js';
@@ -89,7 +89,15 @@ const change = async (admin, { kind, choice }) => {
         to: visit.to,
         start_time: oneOf(['06:00', '09:15']),
       }),
-    move: () => plan(() => moving(visit, day, { gangId: gang.id, days: choice % 2 }, randomUUID())),
+    move: () =>
+      plan(() =>
+        moving(
+          visit,
+          day,
+          { gangId: gang.id, days: choice % 2, isWorkingDay: (date) => weekday(date) <= 5 },
+          randomUUID(),
+        ),
+      ),
     cancel: () => plan(() => replacingFrom(visit, day, null)),
     stretch: () => plan(() => changingFrom(visit, day, { to: addDays(later, 2) }, randomUUID())),
     reorder: () => plan(() => puttingBefore(visit, oneOf(visits, 19), day, randomUUID())),

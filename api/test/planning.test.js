@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { addDays, nowInstant, today, weekStart } from '../../rules/basics/time.js';
+import { addDays, nowInstant, today, weekday, weekStart } from '../../rules/basics/time.js';
 import { changingFrom, repeating, replacingFrom, undoing } from '../../rules/planning/changes.js';
 import { readRota } from '../../rules/rota/rota.js';
 import { startApi } from './support/api.js';
@@ -186,6 +186,7 @@ test('repeating last week books what ended in it, and nothing twice', async () =
       {
         lastWeek: await visitsIn(MONDAY),
         thisWeek: await visitsIn(monday),
+        isWorkingDay: (date) => weekday(date) <= 5,
         monday,
         day: monday,
         isBookable: () => true,

@@ -10,6 +10,10 @@ import { expect, test as base } from './fixtures.js';
 // With no bank holiday for the next ten weeks.
 const FIRST_MONDAY = '2038-10-04';
 
+const isAtRest = () =>
+  !navigator.onLine ||
+  Object.keys(localStorage).every((key) => !key.startsWith('outbox/') || !JSON.parse(localStorage[key]).items.length);
+
 export { expect };
 
 export const test = base.extend({
@@ -44,6 +48,8 @@ export const test = base.extend({
     const instantOf = (time, day = 0) => londonInstant(addDays(monday, day), time);
     let now;
     const at = async (time, day) => {
+      // A tap that is on its way while the clocks jump would look like one from a wrong clock.
+      for (const page of pages) await expect.poll(() => page.evaluate(isAtRest)).toBe(true);
       now = instantOf(time, day);
       await server.moveTo(now);
       for (const page of pages) await page.clock.setSystemTime(now);

@@ -107,3 +107,6 @@ export const datesInOrder = [
   ({ from, to }) => !from || !to || from <= to,
   { path: ['to'], error: 'The last day cannot be before the first.' },
 ];
+
+/** The query of a write that may answer `unconfirmed`. */
+export const confirming = z.object({ confirmed: yesOrNo.optional() });

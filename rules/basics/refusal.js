@@ -12,6 +12,8 @@ export const invalid = (message, field) => new Refusal(422, 'invalid', message, 
 export const forbidden = (message = 'Your role does not allow that.') => new Refusal(403, 'forbidden', message);
 export const notFound = (what = 'record') => new Refusal(404, 'not_found', `That ${what} could not be found.`);
 export const stale = (message) => new Refusal(409, 'stale', message);
+/** The request is good, but wants sending again with `?confirmed=true`. */
+export const unconfirmed = (message) => new Refusal(409, 'unconfirmed', message);
 export const tooLarge = (message) => new Refusal(413, 'too_large', message);
 export const tooMany = (message) => new Refusal(429, 'too_many', message);
 export const unavailable = (message) => new Refusal(503, 'unavailable', message);

@@ -1,6 +1,7 @@
 // A shift's own break comes from its taps. The gang's break is the day's: it tops a person's breaks up to its length.
 import { groupBy, sortBy, sum, unique } from '../basics/collections.js';
-import { londonDate, minuteOf } from '../basics/time.js';
+import { HOUR, londonDate, minuteOf, toMs } from '../basics/time.js';
+import { LONG_SHIFT } from './flags.js';
 import { isFrozen } from './shifts.js';
 
 export const lastSayOfEach = (taps, kind) => [
@@ -56,7 +57,8 @@ const breaksOnDay = (shifts) => {
     const carrier = stints.find((stint) => gangBreakOf(stint.shift) === gangBreak);
     const owed = Math.max(gangBreak, chosen) - frozenMinutes - sum(stints, (stint) => stint.minutes);
     const untaken = topUp(stints, carrier, owed);
-    carrier.disputed ||= untaken > 0 || (withOwn.length > 0 && chosen < gangBreak);
+    const chosenTwice = withOwn.filter((stint) => stint.own >= gangBreak).length > 1;
+    carrier.disputed ||= untaken > 0 || chosenTwice || (withOwn.length > 0 && chosen < gangBreak);
   }
   // A gang's break that has been approved cannot give way to one chosen since, so both may have been taken.
   const mayBeTakenTwice = frozen.some((shift) => gangBreakOf(shift) && shift.entry.break_minutes);
@@ -65,8 +67,20 @@ const breaksOnDay = (shifts) => {
   return stints;
 };
 
-/** For each shift that is not frozen, its break as { minutes, disputed }. */
-export const breaksOf = (shifts) => {
-  const days = groupBy(shifts, ({ entry }) => londonDate(entry.in_at));
-  return new Map([...days.values()].flatMap(breaksOnDay).map((stint) => [stint.shift, stint]));
+/** Shifts by working day. One that follows straight on from another is of the same day, even past midnight. */
+const workingDaysOf = (shifts) => {
+  let last = null;
+  return groupBy(shifts, ({ entry, finishes }) => {
+    const followsOn =
+      last && toMs(entry.in_at) - toMs(last.end) <= HOUR && toMs(entry.in_at) - toMs(last.dayStart) < LONG_SHIFT;
+    last = {
+      dayStart: followsOn ? last.dayStart : entry.in_at,
+      end: (isFrozen(entry) ? entry.out_at : finishes[0]?.at) ?? entry.in_at,
+    };
+    return londonDate(last.dayStart);
+  });
 };
+
+/** For each shift that is not frozen, its break as { minutes, disputed }. `shifts` are in start order. */
+export const breaksOf = (shifts) =>
+  new Map([...workingDaysOf(shifts).values()].flatMap(breaksOnDay).map((stint) => [stint.shift, stint]));

@@ -216,7 +216,7 @@ export const edit = (entry, change, context) => {
   if (retimed || moved) edited.flags = setFlags(edited.flags, lengthFlags(edited));
   // Even unchanged: hours that were rejected must not slip through with the clean ones.
   edited.flags = raiseFlags(edited.flags, {
-    claimed: isCorrection(actor, entry),
+    claimed: isCorrection(actor, entry) || entry.dismissed,
     clock_skew: retimed && isSkewed(edited, now),
   });
   return freezing('edited', { ...edited, edited: entry.edited || retimed || moved }, { actor, reason: change.reason });

@@ -28,10 +28,10 @@ const couldBeTwins = (shift, other) =>
   !other.checked &&
   Math.abs(gap(shift.in_at, other.in_at)) <= TWINS_START_WITHIN;
 
-// A frozen shift keeps its twins, unless it was thrown out as a mistaken clock-in. Only an entry that has just arrived
-// can join it, so that an edit never swallows a neighbour.
-const belongsToFrozen = (entry, shift) => {
-  if (entry.twin_of === shift.id) return Boolean(shift.out_at);
+// A shift that has been edited or decided keeps its twins. Only an entry that has just arrived can join a frozen one,
+// so that an edit never swallows a neighbour.
+const isBoundTo = (entry, shift) => {
+  if (entry.twin_of === shift.id || !isFrozen(shift)) return entry.twin_of === shift.id;
   const overlaps = entry.in_at < shift.out_at && shift.in_at < earliestFinish(entry.taps);
   return entry.version === undefined && !shift.dismissed && couldBeTwins(shift, entry) && overlaps;
 };
@@ -86,18 +86,18 @@ export const joinTaps = (entries) => {
     (entry) => entry.in_at,
     (entry) => entry.id,
   );
-  const frozen = inOrder.filter(isFrozen);
-  const frozenShiftOf = new Map(
+  const checked = inOrder.filter((entry) => isFrozen(entry) || entry.checked);
+  const boundShiftOf = new Map(
     inOrder
       .filter((entry) => !isFrozen(entry))
-      .map((entry) => [entry, frozen.find((shift) => belongsToFrozen(entry, shift))]),
+      .map((entry) => [entry, checked.find((shift) => isBoundTo(entry, shift))]),
   );
-  const waiting = new Set(inOrder.filter((entry) => !frozenShiftOf.get(entry)));
+  const waiting = new Set(inOrder.filter((entry) => !boundShiftOf.get(entry)));
   const passedOn = new Map();
   const tapsOf = (entry) => [...entry.taps, ...(passedOn.get(entry) ?? [])];
 
   const passOn = (tap, begun) => {
-    const receiver = frozenShiftOf.get(begun) ?? begun;
+    const receiver = boundShiftOf.get(begun) ?? begun;
     if (waiting.has(receiver)) passedOn.set(receiver, [...(passedOn.get(receiver) ?? []), tap]);
     return waiting.has(receiver);
   };
@@ -106,14 +106,13 @@ export const joinTaps = (entries) => {
   for (const entry of waiting) {
     waiting.delete(entry);
     const shift = { entry, twins: [], taps: tapsOf(entry), disputed: false };
-    const candidates = isFrozen(entry) ? frozenShiftOf.keys() : waiting;
-    for (const other of candidates) {
-      const isTwin = isFrozen(entry) ? frozenShiftOf.get(other) === entry : !isFrozen(other) && joins(other, shift);
-      if (!isTwin) continue;
-      waiting.delete(other);
-      shift.twins.push(other);
-      shift.taps.push(...tapsOf(other));
-    }
+    const take = (twin) => {
+      waiting.delete(twin);
+      shift.twins.push(twin);
+      shift.taps.push(...tapsOf(twin));
+    };
+    if (checked.includes(entry)) for (const [other, bound] of boundShiftOf) if (bound === entry) take(other);
+    if (!isFrozen(entry)) for (const other of waiting) if (!isFrozen(other) && joins(other, shift)) take(other);
     weighFinishes(shift, inOrder, passOn);
     shifts.push(shift);
   }

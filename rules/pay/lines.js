@@ -51,12 +51,15 @@ const keyOf = (line) => LINE_KEY.map((field) => line[field]).join(' ');
 export const reconcile = (stored, priced) => {
   const storedByKey = new Map(stored.map((line) => [keyOf(line), line]));
   const pricedKeys = new Set(priced.map(keyOf));
-  const inRuns = new Set(stored.filter((line) => line.corrects && isWork(line)).map((line) => line.source_id));
+  const inRuns = stored.filter((line) => line.corrects && isWork(line));
+  // A day's rate is shared among its entries, so a late one corrects the day that a run has taken.
+  const corrects = (line) =>
+    inRuns.some((taken) => taken.source_id === line.source_id || (line.kind === 'day' && taken.date === line.date));
   const gone = stored.filter((line) => !pricedKeys.has(keyOf(line)));
   const wasTaken = (line) => AMOUNTS.some((field) => line[`taken_${field}`]);
 
   const wanted = [
-    ...priced.map((line) => ({ ...line, standing: true, corrects: inRuns.has(line.source_id) })),
+    ...priced.map((line) => ({ ...line, standing: true, corrects: corrects(line) })),
     ...gone.filter(wasTaken).map((line) => ({ ...line, ...NOTHING, job_id: null, standing: false })),
   ];
   const differs = (line) => LINE_VALUES.some((field) => line[field] !== storedByKey.get(keyOf(line))?.[field]);

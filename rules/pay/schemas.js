@@ -67,13 +67,16 @@ export const payRules = z.object({
   half_day_minutes: minutesUpTo(MINUTES_IN_A_DAY).default(NO_PAY_RULES.half_day_minutes),
 });
 
+/** With `moved_from`, they take the place of the rules that started on that Monday. */
+export const payRulesChange = payRules.extend({ moved_from: date.optional() });
+
 /** A null name says that the date is not a bank holiday. */
 export const bankHolidayChange = z.object({ date, name: name.nullable() });
 
 export const payChange = z
   .object({
     terms: z.object({ user_id: id, rows: datedTerms }).optional(),
-    rules: payRules.optional(),
+    rules: payRulesChange.optional(),
     cancelled_rules_from: date.optional(),
     bank_holiday: bankHolidayChange.optional(),
   })

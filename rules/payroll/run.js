@@ -70,3 +70,8 @@ export const isUnusual = ({ pay_pence: pay, corrections_pence: corrections, usua
   Boolean(usual) &&
   pay !== corrections &&
   Math.abs(pay - corrections - usual) > Math.max(UNUSUAL_PENCE, (usual * UNUSUAL_PCT) / 100);
+
+/** A subcontractor cannot be paid less than nothing, so what they owe back waits for a run in which they have earned it. */
+export const isHeldOver = (row) => isSubcontractor(row) && row.pay_pence < 0;
+
+export const hasHoursButNoPay = (row) => row.minutes > 0 && row.pay_pence === 0;

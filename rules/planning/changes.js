@@ -1,6 +1,6 @@
 // Every change to the plan is a list of { before, after } visits, of which either may be null. Swapping them undoes it.
 import { pick } from '../basics/collections.js';
-import { addDays, dateWithin, rangesOverlap, weekOf } from '../basics/time.js';
+import { addDays, datesBetween, dateWithin, daysFrom } from '../basics/time.js';
 import { inStopOrder, isExpectedAnyDay } from '../rota/visits.js';
 
 export const VISIT_FIELDS = [
@@ -52,17 +52,48 @@ export const changingFrom = (visit, day, values, newId) => {
   return [{ before: bare(visit), after: bare(after) }];
 };
 
-/** Moves the part from `day` to another gang, or by some days. It becomes the last stop there. */
-export const moving = (visit, day, { gangId, days }, newId) => {
+/** The last day of a visit that starts on `from` and has as many working days as `part`. */
+const sameLengthFrom = (from, part, isWorkingDay) => {
+  if (!part.to || part.from === part.to) return part.to && from;
+  const length = datesBetween(part.from, part.to).filter(isWorkingDay).length;
+  return daysFrom(from, 7 * length + 14).filter(isWorkingDay)[length - 1] ?? from;
+};
+
+/** Moves the part from `day` to another gang, or by some days, keeping its number of working days. It becomes the last stop there. */
+export const moving = (visit, day, { gangId, days, isWorkingDay }, newId) => {
   const part = partFrom(visit, day);
-  const dates = { from: addDays(part.from, days), to: part.to && addDays(part.to, days) };
-  const partOfLonger = days === 0 && !isExpectedAnyDay(visit);
-  return replacingFrom(
-    visit,
-    day,
-    { ...part, ...dates, gang_id: gangId, stop_order: null, part_of_longer: partOfLonger },
-    newId,
-  );
+  const from = addDays(part.from, days);
+  const to = days ? sameLengthFrom(from, part, isWorkingDay) : part.to;
+  const rest = {
+    ...part,
+    from,
+    to,
+    gang_id: gangId,
+    stop_order: null,
+    part_of_longer: days === 0 && !isExpectedAnyDay(visit),
+  };
+  return replacingFrom(visit, day, rest, newId);
+};
+
+/**
+ * Gives a visit a new last day. A longer visit is expected on working days only, so each other day at its end
+ * is a visit of its own, and one that is already such a day stays as it is.
+ */
+export const stretching = (visit, day, { to, isWorkingDay }, newId) => {
+  if (to < visit.to) return changingFrom(visit, day, { to }, newId());
+  const added = datesBetween(addDays(visit.to, 1), to);
+  const lastWorking = added.filter(isWorkingDay).pop();
+  const copy = (from, last) =>
+    booking({ ...visit, id: newId(), from, to: last, stop_order: null, part_of_longer: false });
+  const restDays = added.filter((date) => !(date <= lastWorking)).flatMap((date) => copy(date, date));
+  if (!lastWorking) return restDays;
+  const isRestDay = isExpectedAnyDay(visit) && !isWorkingDay(visit.to);
+  return [
+    ...(isRestDay
+      ? copy(added.find(isWorkingDay), lastWorking)
+      : changingFrom(visit, day, { to: lastWorking }, newId())),
+    ...restDays,
+  ];
 };
 
 /** Makes `visit` come just before `other` from `day`. Where one of them is for that day only, it is the one that changes. */
@@ -71,22 +102,20 @@ export const puttingBefore = (visit, other, day, newId) =>
     ? changingFrom(other, day, { stop_order: visit.stop_order + 1 }, newId)
     : changingFrom(visit, day, { stop_order: other.stop_order }, newId);
 
-/** Last week's visits again, from `day` on, but for closed jobs and where the gang is already booked on the job. */
-export const repeating = ({ lastWeek, thisWeek, monday, day, isBookable }, newId) => {
-  const last = weekOf(addDays(monday, -7));
-  return inStopOrder(lastWeek).flatMap((visit) => {
-    const from = addDays([visit.from, last.from].sort()[1], 7);
-    const to = addDays([visit.to ?? last.to, last.to].sort()[0], 7);
-    const copy = {
-      ...visit,
-      from: [from, day].sort()[1],
-      to,
-      stop_order: null,
-      part_of_longer: !isExpectedAnyDay(visit),
-    };
-    const isBooked = thisWeek.some(
-      (other) => other.gang_id === copy.gang_id && other.job_id === copy.job_id && rangesOverlap(other, copy),
+const runsOf = (dates) =>
+  dates
+    .filter((date) => !dates.includes(addDays(date, -1)))
+    .map((from) => ({ from, to: dates.find((date) => date >= from && !dates.includes(addDays(date, 1))) }));
+
+/** Last week's visits again, on the days from `day` on which their gang has nothing booked. */
+export const repeating = ({ lastWeek, thisWeek, monday, day, isBookable, isWorkingDay }, newId) =>
+  inStopOrder(lastWeek.filter(isBookable)).flatMap((visit) => {
+    const isFree = (date) =>
+      !thisWeek.some((other) => other.gang_id === visit.gang_id && dateWithin(date, other.from, other.to));
+    const wasDue = (date) =>
+      dateWithin(addDays(date, -7), visit.from, visit.to) && (isWorkingDay(date) || isExpectedAnyDay(visit));
+    const dates = daysFrom(monday, 7).filter((date) => date >= day && wasDue(date) && isFree(date));
+    return runsOf(dates).flatMap((run) =>
+      booking({ ...visit, ...run, id: newId(), stop_order: null, part_of_longer: !isExpectedAnyDay(visit) }),
     );
-    return to < day || isBooked || !isBookable(visit) ? [] : booking({ ...copy, id: newId() });
   });
-};

@@ -1,11 +1,22 @@
 // Which gangs a tap may be made in, and by whom. More lenient than who is due, since a phone may be behind the plan.
 import { sortBy } from '../basics/collections.js';
 import { LIMITS } from '../basics/limits.js';
-import { dateWithin, DAY, londonDate, toMs } from '../basics/time.js';
+import { addDays, dateWithin, DAY, londonDate, londonTime, toMs } from '../basics/time.js';
 import { spellAt } from './spells.js';
+import { isNightStart } from './visits.js';
+
+const NIGHTS_END = '08:00';
 
 const isMadeBefore = (instant, loan) =>
   instant < loan.created_at && londonDate(instant) === londonDate(loan.created_at);
+
+/** Yesterday's date, in a list, if the gang was on nights then and it is still the early hours. That night's stops still count. */
+export const nightInProgress = (assignments, gangId, instant) => {
+  const evening = addDays(londonDate(instant), -1);
+  const isOnNights = (visit) =>
+    visit.gang_id === gangId && dateWithin(evening, visit.from, visit.to) && isNightStart(visit.start_time);
+  return londonTime(instant) < NIGHTS_END && assignments.some(isOnNights) ? [evening] : [];
+};
 
 /**
  * The gangs through which a person may work on a job (or, with no job, at all) at an instant: their present gang first.
@@ -21,7 +32,11 @@ export const gangsFor = ({ memberships, loans, assignments }, jobId, instant) =>
   const loan = loans.find((each) => dateWithin(date, each.from, each.to));
   const places = loan ? [loan, ...(isMadeBefore(instant, loan) ? own : [])] : own;
   const gangIds = places.map((place) => place.gang_id);
-  return jobId ? gangIds.filter((gangId) => visitTo(assignments, { gangId, jobId, date })) : gangIds;
+  const isBooked = (gangId) =>
+    [date, ...nightInProgress(assignments, gangId, instant)].some((day) =>
+      visitTo(assignments, { gangId, jobId, date: day }),
+    );
+  return jobId ? gangIds.filter(isBooked) : gangIds;
 };
 
 export const visitTo = (assignments, { gangId, jobId, date }) =>

@@ -30,6 +30,8 @@ const isOffAt = (absences, date, now) => {
   return fillTheDay(absences) || (absences[0]?.half === 'am' && !isAfternoon);
 };
 
+const isLeftOn = (open, date, now) => open.work_date < date && looksForgotten(open, now);
+
 const placePerson = (person, entries, { roll, gangs, now }) => {
   const open = entries.find((entry) => entry.status === 'open');
   const last = open ?? entries.filter((entry) => entry.out_at).pop();
@@ -52,7 +54,7 @@ const placePerson = (person, entries, { roll, gangs, now }) => {
     warnings: unique(entries.filter(isException).flatMap(warningsOf)),
     absences: person.absences ?? [],
     loan: person.loan ?? null,
-    left_on: Boolean(open) && open.work_date < roll.date && looksForgotten(open, now),
+    left_on: Boolean(open) && isLeftOn(open, roll.date, now),
     late: false,
   };
   if (open) return { ...placed, state: 'in' };
@@ -94,7 +96,7 @@ export const placeEveryone = (roll, now) => {
   );
   const entriesOf = groupBy(entries, (entry) => entry.user_id);
   const openIn = groupBy(
-    entries.filter((entry) => entry.status === 'open' && !looksForgotten(entry, now)),
+    entries.filter((entry) => entry.status === 'open' && !isLeftOn(entry, roll.date, now)),
     (entry) => entry.gang_id,
   );
   const gangs = byId(roll.gangs.map((gang) => ({ ...gang, stop: currentStop(gang, openIn.get(gang.id) ?? []) })));

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { paging } from '../../../rules/basics/fields.js';
+import { confirming, paging } from '../../../rules/basics/fields.js';
 import { EVERYONE, OFFICE } from '../../../rules/basics/roles.js';
 import { assignmentChange, newAssignment } from '../../../rules/planning/schemas.js';
 import { route } from '../middleware/route.js';
@@ -15,17 +15,22 @@ export default [
   ),
   route(
     'POST /jobs/:id/assignments',
-    { who: OFFICE, body: newAssignment, amend, summary: 'Assign a gang' },
-    ({ store, params, body }) => bookVisit(store, params.id, body),
+    { who: OFFICE, query: confirming, body: newAssignment, amend, summary: 'Assign a gang' },
+    ({ store, params, body, query }) => bookVisit(store, params.id, body, query),
   ),
   route(
     'PUT /assignments/:id',
-    { who: OFFICE, body: assignmentChange, summary: 'Change an assignment; a running one from a day on' },
-    ({ store, params, body }) => changeVisit(store, params.id, body),
+    {
+      who: OFFICE,
+      query: confirming,
+      body: assignmentChange,
+      summary: 'Change an assignment; a running one from a day on',
+    },
+    ({ store, params, body, query }) => changeVisit(store, params.id, body, query),
   ),
   route(
     'DELETE /assignments/:id',
-    { who: OFFICE, summary: 'Remove an assignment made by mistake' },
-    ({ store, params }) => removeVisit(store, params.id),
+    { who: OFFICE, query: confirming, summary: 'Remove an assignment made by mistake' },
+    ({ store, params, query }) => removeVisit(store, params.id, query),
   ),
 ];

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { date, id, optional, paging } from '../../../rules/basics/fields.js';
+import { date, optional, paging } from '../../../rules/basics/fields.js';
 import { EVERYONE, OFFICE } from '../../../rules/basics/roles.js';
 import { TOPIC } from '../../../rules/basics/topics.js';
 import { cisCorrection, cisVoiding, newCisPayment } from '../../../rules/cis/schemas.js';
@@ -8,7 +8,7 @@ import { correctPayment, getPayment, listPayments, recordPayment, voidPayment } 
 import { myStatement, summariseMonth, summaryAsCsv } from '../services/cis/summary.js';
 
 const taxMonth = z.object({ date });
-const filters = z.object({ ...paging, date: optional(date), user_id: optional(id) });
+const filters = z.object({ ...paging, date: optional(date) });
 
 const amend = ({ store, body, earlier }) =>
   correctPayment(store, earlier.id, { ...body, id: undefined, reason: 'Changed as it was being saved' });

@@ -1,11 +1,12 @@
 import * as z from 'zod';
+import { confirming } from '../../../rules/basics/fields.js';
 import { ADMIN, OFFICE } from '../../../rules/basics/roles.js';
 import {
   bankHolidayChange,
   newExtra,
   newExtras,
   payChange,
-  payRules,
+  payRulesChange,
   termsChange,
 } from '../../../rules/pay/schemas.js';
 import { route } from '../middleware/route.js';
@@ -25,7 +26,7 @@ export default [
   ),
   route(
     'PUT /pay-rules',
-    { who: ADMIN, body: payRules, summary: 'Set the pay rules from a Monday' },
+    { who: ADMIN, body: payRulesChange, summary: 'Set the pay rules from a Monday' },
     ({ store, body }) => setPayRules(store, body),
   ),
   route('DELETE /pay-rules/:id', { who: ADMIN, summary: 'Cancel the pay rules from one Monday' }, ({ store, params }) =>
@@ -51,13 +52,13 @@ export default [
   ),
   route(
     'POST /extras',
-    { who: OFFICE, body: newExtra, amend, summary: 'Add an extra for a person' },
-    ({ store, body }) => addExtra(store, body),
+    { who: OFFICE, query: confirming, body: newExtra, amend, summary: 'Add an extra for a person' },
+    ({ store, body, query }) => addExtra(store, body, query),
   ),
   route(
     'POST /extras/several',
-    { who: OFFICE, body: newExtras, amend, summary: 'Add the same extra for several people' },
-    ({ store, body }) => addExtras(store, body),
+    { who: OFFICE, query: confirming, body: newExtras, amend, summary: 'Add the same extra for several people' },
+    ({ store, body, query }) => addExtras(store, body, query),
   ),
   route('DELETE /extras/:id', { who: OFFICE, summary: 'Remove an extra' }, ({ store, params }) =>
     removeExtra(store, params.id),

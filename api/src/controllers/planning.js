@@ -1,12 +1,12 @@
 import * as z from 'zod';
-import { date, optional } from '../../../rules/basics/fields.js';
+import { confirming, date, optional } from '../../../rules/basics/fields.js';
 import { APPROVERS, OFFICE } from '../../../rules/basics/roles.js';
 import { today } from '../../../rules/basics/time.js';
 import { newAbsence, newLoan, planChanges } from '../../../rules/planning/schemas.js';
 import { route } from '../middleware/route.js';
 import { addAbsence, removeAbsence } from '../services/planning/absences.js';
 import { endLoan, lend, removeLoan } from '../services/planning/loans.js';
-import { changePlan } from '../services/planning/visits.js';
+import { changeBoard } from '../services/planning/visits.js';
 import { loadPlannedWeek } from '../services/planning/week.js';
 
 const amendLoan = ({ store, body }) => removeLoan(store, body.id).then(() => lend(store, body));
@@ -25,8 +25,8 @@ export default [
   ),
   route(
     'POST /rota/changes',
-    { who: OFFICE, body: planChanges, summary: 'Book, change and remove visits, all or none' },
-    ({ store, body }) => changePlan(store, body.changes),
+    { who: OFFICE, query: confirming, body: planChanges, summary: 'Book, change and remove visits, all or none' },
+    ({ store, body, query }) => changeBoard(store, body.changes, query),
   ),
   route(
     'POST /loans',
@@ -35,8 +35,8 @@ export default [
   ),
   route(
     'DELETE /loans/:id',
-    { who: APPROVERS, summary: 'End a loan from today, or remove one that is not running' },
-    ({ store, params }) => endLoan(store, params.id),
+    { who: APPROVERS, query: z.object({ date: optional(date) }), summary: 'End a loan from today, or from a date' },
+    ({ store, params, query }) => endLoan(store, params.id, query.date),
   ),
   route(
     'POST /absences',

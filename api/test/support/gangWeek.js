@@ -3,8 +3,9 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { choiceItem, clockInItem, clockOutItem } from '../../../app/src/services/outbox/clockItems.js';
-import { sum } from '../../../rules/basics/collections.js';
-import { addDays, MINUTE, startOfDay, toInstant, toMs, weekday } from '../../../rules/basics/time.js';
+import { withLocalTaps } from '../../../app/src/services/outbox/localEntries.js';
+import { sortBy, sum } from '../../../rules/basics/collections.js';
+import { addDays, londonDate, MINUTE, startOfDay, toInstant, toMs, weekday } from '../../../rules/basics/time.js';
 import { looksForgotten } from '../../../rules/hours/flags.js';
 import { NETWORK, SimulatedPhone } from './simulatedPhone.js';
 
@@ -38,9 +39,22 @@ const add = (phone, ...items) => phone.outbox.add(items);
 const clockInAt = (person, job, at) =>
   clockInItem({ id: randomUUID(), job_id: job.id, in_at: at }, { user_id: person.id });
 
-/** Clocks in, moves or clocks out. False if the screen would not offer it. */
+const lastFinishOf = (phone, person) =>
+  sortBy(
+    withLocalTaps(phone.plan.entries, phone.plan.sentBefore, phone.outbox.getSnapshot()).filter(
+      (entry) => entry.user_id === person.id && entry.status === 'submitted',
+    ),
+    (entry) => entry.out_at,
+  ).pop();
+
+/** Clocks in, moves, clocks out, or gives the gang's break to someone who has gone. False if the screen would not offer it. */
 const tapFor = async (phone, person, { arriving, job, at, dayBreak }) => {
   const open = phone.openEntryOf(person);
+  const finished = !open && dayBreak && !job && lastFinishOf(phone, person);
+  if (finished && londonDate(finished.out_at) === londonDate(at)) {
+    await add(phone, clockOutItem(finished, { out_at: finished.out_at, day_break_minutes: dayBreak }));
+    return true;
+  }
   if (arriving ? open : !open || open.job_id === job?.id || looksForgotten(open, at)) return false;
   const leaving = open ? [clockOutItem(open, { out_at: at, day_break_minutes: dayBreak })] : [];
   await add(phone, ...leaving, ...(job ? [clockInAt(person, job, at)] : []));
@@ -93,7 +107,10 @@ const playDay = async ({ phones, worker, mate, jobs, admin }, date, day, unfinis
     const tapAs = async (who, tap) => {
       const mustSay = isLast && !said.picked && !said.given;
       if (who === 'self') {
-        if (mustSay && day.breakMinutes) said.picked = await pickBreak(phones.self, worker, day.breakMinutes, tap.at);
+        const supervisorWill =
+          moment.who.join() === 'self,supervisor' && phones.supervisor.openEntryOf(worker)?.work_date === date;
+        if (mustSay && day.breakMinutes && !supervisorWill)
+          said.picked = await pickBreak(phones.self, worker, day.breakMinutes, tap.at);
         return tapFor(phones.self, worker, tap);
       }
       const slips =

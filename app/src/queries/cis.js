@@ -14,9 +14,11 @@ export const useCisPayment = (id) => useRead(`/cis/payments/${id}`, { topics: TO
 
 export const useMyStatement = (date) => useRead('/cis/statement', { query: { date }, topics: TOPICS });
 
-/** One person's payments in the tax month of `paid_on`. */
-export const fetchPaymentsOn = async ({ user_id: userId, paid_on: date }) =>
-  (await request(withQuery('/cis/payments', { user_id: userId, date }))).data;
+/** Every payment in the tax month of `date`. */
+export const fetchPaymentsAround = async (date, cursor) => {
+  const page = await request(withQuery('/cis/payments', { date, cursor }));
+  return [...page.data, ...(page.next_cursor ? await fetchPaymentsAround(date, page.next_cursor) : [])];
+};
 
 export const useCisActions = () => {
   const write = useWrite(TOPIC.cis);

@@ -6,6 +6,7 @@ import { londonDate, MINUTE } from '../../../rules/basics/time.js';
 import { ROTA_TOPICS, TOPIC } from '../../../rules/basics/topics.js';
 import { flagsAt } from '../../../rules/hours/flags.js';
 import { ACTIVITIES } from '../../../rules/hours/shifts.js';
+import { nightInProgress } from '../../../rules/rota/gangs.js';
 import { NO_RECORDS } from '../../../rules/rota/rota.js';
 import { isExpectedAnyDay, isNightStart } from '../../../rules/rota/visits.js';
 import { runningEntry, withLocalTaps } from '../services/outbox/localEntries.js';
@@ -64,8 +65,10 @@ export const useClockPlan = ({ wholeCompany } = {}) => {
           night_visit: isNightStart(rota.startTimeOf(stop.start_time ? stop : stops[0], day)),
         }));
     const activities = me.company.activities_enabled ? Object.keys(ACTIVITIES) : [];
+    const lastNightsStops = (gangId) =>
+      nightInProgress(plan.assignments, gangId, now).flatMap((day) => stopsOf([gangId], day));
     const placesOf = (gangIds) => [
-      ...stopsOf(gangIds),
+      ...byId([...gangIds.flatMap(lastNightsStops), ...stopsOf(gangIds)]).values(),
       ...activities.map((activity) => ({ id: activity, activity, gang_id: gangIds[0] ?? null })),
     ];
 

@@ -14,8 +14,7 @@ const inItem = (person, place, tap) =>
 
 const outItem = (entry, tap) => {
   // A finish before the start means that the phone's clock was changed. That tap is still stored, and comes back as not accepted.
-  if (tap.out_at > entry.in_at)
-    checkTimes({ ...entry, ...(tap.day_break_minutes >= 0 && { break_minutes: 0 }), ...tap });
+  if (tap.out_at > entry.in_at) checkTimes({ in_at: entry.in_at, break_minutes: 0, ...tap });
   return clockOutItem(entry, tap);
 };
 
@@ -86,6 +85,10 @@ export const useClocking = () => {
         entries.flatMap((entry) => [outItem(entry, { out_at: at, ...claimed, ...more }), ...moveOn(entry)]),
       );
     },
+
+    /** For a shift that has finished: the same finish again, now with the gang's break. */
+    giveDayBreak: (entry, minutes) =>
+      outbox.add([clockOutItem(entry, { out_at: entry.out_at, day_break_minutes: minutes })]),
 
     chooseBreak: (entry, minutes) => choose(entry, 'break', { break_minutes: minutes }),
 

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { isApprover } from '../../../rules/basics/roles.js';
 import { TOPIC } from '../../../rules/basics/topics.js';
+import { withQuery } from '../services/http.js';
 import { cacheOf } from '../services/stored';
 import { useToday } from '../utils/useToday';
 import { readOptions, useList, useMe, useRead, useWrite } from './core';
@@ -69,8 +70,12 @@ export const useAssignments = (jobId) =>
 export const useAssignmentActions = (jobId) => {
   const write = useWrite(TOPIC.assignments);
   return {
-    save: (id, values) =>
-      id ? write('PUT', `/assignments/${id}`, values) : write('POST', `/jobs/${jobId}/assignments`, values),
-    remove: (id) => write('DELETE', `/assignments/${id}`),
+    save: (id, values, confirmed) =>
+      write(
+        id ? 'PUT' : 'POST',
+        withQuery(id ? `/assignments/${id}` : `/jobs/${jobId}/assignments`, { confirmed }),
+        values,
+      ),
+    remove: (id, confirmed) => write('DELETE', withQuery(`/assignments/${id}`, { confirmed })),
   };
 };

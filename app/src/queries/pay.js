@@ -1,5 +1,6 @@
 import { TOPIC } from '../../../rules/basics/topics.js';
 import { request } from '../services/api';
+import { withQuery } from '../services/http.js';
 import { useRead, useWrite } from './core';
 
 const REPRICED = [TOPIC.pay, TOPIC.entries];
@@ -24,7 +25,14 @@ export const usePayActions = () => {
 export const useExtraActions = () => {
   const write = useWrite(...REPRICED);
   return {
-    add: (values) => write('POST', values.user_ids ? '/extras/several' : '/extras', values),
+    add: (values, confirmed) =>
+      write('POST', withQuery(values.user_ids ? '/extras/several' : '/extras', { confirmed }), values),
     remove: (id) => write('DELETE', `/extras/${id}`),
   };
+};
+
+/** What a person has approved and not yet in a pay run, with this week's hours that are still to be checked. */
+export const fetchWaitingPay = async (userId) => {
+  const { outstanding, pay } = (await request(withQuery('/timesheets', { user_id: userId }))).data;
+  return outstanding.due_pence + pay.waiting_pence;
 };

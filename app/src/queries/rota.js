@@ -31,7 +31,7 @@ export const fetchPlannedWeek = async (week) => (await request(`/rota?week=${wee
 
 export const useChangePlan = () => {
   const write = useWrite(TOPIC.assignments);
-  return (changes) => write('POST', '/rota/changes', { changes });
+  return (changes, confirmed) => write('POST', withQuery('/rota/changes', { confirmed }), { changes });
 };
 
 export const useAbsenceActions = () => {
@@ -45,7 +45,10 @@ export const useAbsenceActions = () => {
 
 export const useLoanActions = () => {
   const write = useWrite(TOPIC.gangs);
-  return { lend: (values) => write('POST', '/loans', values), end: (loan) => write('DELETE', `/loans/${loan.id}`) };
+  return {
+    lend: (values) => write('POST', '/loans', values),
+    end: (loan, date) => write('DELETE', `/loans/${loan.id}?date=${date}`),
+  };
 };
 
 export const useArchivedJobs = (search) =>

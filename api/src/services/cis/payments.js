@@ -22,10 +22,7 @@ export const getPayment = async (store, id) => (await withNames(store, [await st
 
 export const listPayments = async (store, query) => {
   const month = query.date && taxMonthOf(query.date);
-  const where = {
-    ...(month && { paid_on: { [Op.between]: [month.from, month.to] } }),
-    ...(query.user_id && { user_id: query.user_id }),
-  };
+  const where = month ? { paid_on: { [Op.between]: [month.from, month.to] } } : {};
   const page = await store(CisPayment).page(where, query, { by: ['paid_on', 'created_at'], descending: true });
   return page.withRows(await withNames(store, page.rows));
 };

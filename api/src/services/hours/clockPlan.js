@@ -1,6 +1,6 @@
 import { byId } from '../../../../rules/basics/collections.js';
 import { isOffice } from '../../../../rules/basics/roles.js';
-import { addDays, nowInstant, today, weekStart } from '../../../../rules/basics/time.js';
+import { addDays, nowInstant, startOfDay, today, weekStart } from '../../../../rules/basics/time.js';
 import { loadMyRota, withJobsOf } from '../rota/records.js';
 import { BRIEF, findEntries, NAMED } from './entries.js';
 
@@ -38,7 +38,13 @@ export const loadClockPlan = async (store, { wholeCompany }) => {
       { columns: OWN },
     ),
     otherIds.length ? findEntries(store, { status: 'open', where: ofOthers }, { columns: BRIEF }) : [],
-    otherIds.length ? findEntries(store, { from: date, where: ofOthers }, { columns: BRIEF }) : [],
+    otherIds.length
+      ? findEntries(
+          store,
+          { from: addDays(date, -1), where: (bind) => `${ofOthers(bind)} AND e.out_at >= ${bind(startOfDay(date))}` },
+          { columns: BRIEF },
+        )
+      : [],
     findEntries(
       store,
       { user_id: me.id, from: addDays(date, -ANSWERS_SHOWN_FROM), where: () => 'e.answer IS NOT NULL' },

@@ -1,7 +1,7 @@
 import { byId, groupBy, sortBy, sum, unique } from '../../../../rules/basics/collections.js';
 import { isAdmin, isOffice } from '../../../../rules/basics/roles.js';
 import { daysFrom, endOfDay, nowInstant, startOfDay, weekOf, weekStart } from '../../../../rules/basics/time.js';
-import { hoursIn, totalPence } from '../../../../rules/pay/lines.js';
+import { hoursIn, isWork, totalPence } from '../../../../rules/pay/lines.js';
 import { readRota } from '../../../../rules/rota/rota.js';
 import { pageOf, readCursor } from '../../models/paging.js';
 import { binder } from '../../models/store.js';
@@ -9,16 +9,16 @@ import { loadMyRota, loadRotaRecords } from '../rota/records.js';
 import { entryConditions, findEntries, NAMED } from './entries.js';
 import { absencesIn, loadWeekSheets } from './weekSheets.js';
 
-/** Submitted entries that the caller can decide on, counted by week. */
+/** Submitted and queried entries that the caller can decide on, counted by week. */
 export const countPending = async (store) => {
   const me = store.actor;
   const { bind, values } = binder();
   const where = isAdmin(me) ? null : () => `e.user_id <> ${bind(me.id)}`;
-  const conditions = entryConditions(me, { status: 'submitted', where }, bind);
-  const days = await store.sql(
-    `SELECT work_date, count(*) FROM clock_entries e WHERE ${conditions} GROUP BY 1`,
-    values,
-  );
+  const conditions = entryConditions(me, { where }, bind);
+  const countOf = (kind) =>
+    `SELECT work_date, count(*) FROM clock_entries e WHERE ${conditions} AND ${kind} GROUP BY 1`;
+  const queried = `e.needs_look AND e.status <> 'submitted' AND 'queried' = ANY (e.flags)`;
+  const days = await store.sql(`${countOf(`e.status = 'submitted'`)} UNION ALL ${countOf(queried)}`, values);
   const weeks = [...groupBy(days, (day) => weekStart(day.work_date))].map(([monday, each]) => ({
     week_start: monday,
     count: sum(each, (day) => day.count),
@@ -55,13 +55,18 @@ const withPeople = async (store, gangs, found, monday) => {
     userIds: [...byId(inGangs).keys()],
     entries: found,
   });
-  const describe = ({ id, name }) => {
-    const { lines, hints } = sheetOf(id);
+  // Someone who worked in two gangs has each entry's pay under its own, and their extras under the one that they belong to.
+  const gangOfEntry = new Map(found.map((entry) => [entry.id, entry.gang_id ?? NO_GANG]));
+  const describe = ({ id, name, gang_id: gangId }) => {
+    const sheet = sheetOf(id);
+    const gangOf = (line) =>
+      isWork(line) ? gangOfEntry.get(line.source_id) : (rota.ownGangIdsOf(id, line.date)[0] ?? gangId);
+    const lines = sheet.lines.filter((line) => gangOf(line) === gangId);
     return {
       id,
       user_id: id,
       name,
-      hints,
+      hints: sheet.hints,
       ...hoursIn(lines),
       pay_pence: totalPence(lines),
       absences: absencesIn(rota, id, monday),

@@ -23,9 +23,11 @@ const rulesChanged = async (store, from) => {
 };
 
 /** Takes the place of any rules from the same Monday. */
-export const setPayRules = async (store, values) => {
+export const setPayRules = async (store, { moved_from: movedFrom, ...values }) => {
   await holdPay(store);
   const from = startOf(values);
+  const [moved] = movedFrom && movedFrom !== from ? await store(PayRules).all({ from: movedFrom }) : [];
+  if (moved) await cancelPayRules(store, moved.id);
   const [present] = await store(PayRules).all({ from });
   const rules = await (present ? store(PayRules).update(present, values) : store(PayRules).create({ ...values, from }));
   await rulesChanged(store, from);
@@ -41,9 +43,9 @@ export const cancelPayRules = async (store, id) => {
 
 /** What it would be to set `rules`, or with none to cancel those from `from`: the weeks affected, and how they would be loaded. */
 export const supposeRules = async (store, rules, from = startOf(rules)) => ({
-  scope: spanOf(await loadPayRules(store), from),
+  scope: rules?.moved_from ? { from: [from, rules.moved_from].sort()[0] } : spanOf(await loadPayRules(store), from),
   suppose: (loaded) => {
-    const others = loaded.datedRules.filter((old) => old.from !== from);
+    const others = loaded.datedRules.filter((old) => old.from !== from && old.from !== rules?.moved_from);
     return { ...loaded, datedRules: inDateOrder([...others, ...(rules ? [{ ...rules, from }] : [])]) };
   },
 });

@@ -5,7 +5,7 @@ import { isAdmin } from '../../../../rules/basics/roles.js';
 import { TOPIC } from '../../../../rules/basics/topics.js';
 import { AMOUNTS } from '../../../../rules/pay/lines.js';
 import { payRunFileName } from '../../../../rules/payroll/fileNames.js';
-import { itemsFor, PART, rowsFor, rowsIn, totalsOf } from '../../../../rules/payroll/run.js';
+import { isHeldOver, itemsFor, PART, rowsFor, rowsIn, totalsOf } from '../../../../rules/payroll/run.js';
 import { PayRun } from '../../models/PayRun.js';
 import { paymentsOfRun, recordPayment } from '../cis/payments.js';
 import { changeCompany, getCompany } from '../company/companies.js';
@@ -43,10 +43,17 @@ export const makePayRun = async (store, { id, to, expected_pence: expected, alre
   await holdPay(store);
   await checkAgainstRestore(store, alreadyPaid);
   await finishReviews(store);
-  const items = itemsFor(
+  const untaken = itemsFor(
     await store.sql(`SELECT l.*, ${ITEM_DETAILS} FROM pay_lines l ${WITH_ENTRY} WHERE ${UNTAKEN}`, [to]),
   );
-  const rows = await withUsualPay(store, rowsFor(await peopleByName(store), items), to);
+  const everyone = rowsFor(await peopleByName(store), untaken);
+  const heldOverIds = everyone.filter(isHeldOver).map((row) => row.user_id);
+  const items = untaken.filter((item) => !heldOverIds.includes(item.user_id));
+  const rows = await withUsualPay(
+    store,
+    everyone.filter((row) => !isHeldOver(row)),
+    to,
+  );
   const totals = totalsOf(rows);
   if (typeof expected === 'number' && expected !== totals.pay_pence)
     throw stale(
@@ -63,11 +70,12 @@ export const makePayRun = async (store, { id, to, expected_pence: expected, alre
   const run = await store(PayRun).create({ id, to, rows, ...totals, ...made });
   await store.sql(
     `WITH taken AS (
-       UPDATE pay_lines l SET ${AMOUNTS.map((field) => `taken_${field} = ${field}`)}, corrects = true, last_run_id = $3 WHERE ${UNTAKEN}
+       UPDATE pay_lines l SET ${AMOUNTS.map((field) => `taken_${field} = ${field}`)}, corrects = true, last_run_id = $3
+       WHERE ${UNTAKEN} AND l.user_id <> ALL ($5)
      )
      INSERT INTO pay_run_lines (company_id, pay_run_id, ${ITEM})
      SELECT $1, $3, ${ITEM} FROM json_populate_recordset(NULL::pay_run_lines, $4)`,
-    [to, id, JSON.stringify(items.map((item) => pick(item, ITEM)))],
+    [to, id, JSON.stringify(items.map((item) => pick(item, ITEM))), heldOverIds],
   );
   announce(
     store.actor.company_id,

@@ -1,7 +1,7 @@
 import { byId, groupBy, sortBy, sum } from '../../../../rules/basics/collections.js';
 import { endOfDay, weekStart } from '../../../../rules/basics/time.js';
 import { AMOUNTS } from '../../../../rules/pay/lines.js';
-import { holdsSomething, rowsFor, totalsOf, untakenOf } from '../../../../rules/payroll/run.js';
+import { holdsSomething, isHeldOver, rowsFor, totalsOf, untakenOf } from '../../../../rules/payroll/run.js';
 import { peopleByName } from './items.js';
 
 const MOST_LEFT_BEHIND = 200;
@@ -42,7 +42,12 @@ export const previewPayRun = async (store, to) => {
   const lines = await store.sql(`SELECT ${GROUPED}, ${SUMS} FROM pay_lines l WHERE ${UNTAKEN} GROUP BY ${GROUPED}`, [
     to,
   ]);
-  const rows = await withUsualPay(store, rowsFor(people, lines.map(untakenOf).filter(holdsSomething)), to);
+  const everyone = rowsFor(people, lines.map(untakenOf).filter(holdsSomething));
+  const rows = await withUsualPay(
+    store,
+    everyone.filter((row) => !isHeldOver(row)),
+    to,
+  );
 
   const weeksOf = groupBy(await findLeftBehind(store, to), (week) => week.user_id);
   const weeks = people.flatMap(({ id, name }) => (weeksOf.get(id) ?? []).map((week) => ({ ...week, name })));
@@ -53,6 +58,7 @@ export const previewPayRun = async (store, to) => {
     to,
     rows,
     ...totalsOf(rows),
+    held_over: everyone.filter(isHeldOver),
     left,
     left_behind: sortBy(weeks, (week) => week.week_start).slice(0, MOST_LEFT_BEHIND),
   };

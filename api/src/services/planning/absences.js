@@ -24,8 +24,8 @@ const recordsToMark = async (store, absence) => {
   const gangIdsOn = (date) =>
     userId ? [...rota.ownGangIdsOf(userId, date), ...rota.gangIdsOf(userId, date)] : [gangId];
   const isTheirsOn = (date) => gangIdsOn(date).some((id) => inChargeOf(store.actor, id));
-  if (!isOffice(store.actor) && !isTheirsOn(from))
-    throw forbidden('You can mark off only a gang that you lead, and its people.');
+  if (!isOffice(store.actor) && !datesBetween(from, to).every(isTheirsOn))
+    throw forbidden('You can mark off only a gang that you lead, and people on the days that they are in it.');
   return { rota, absences: records.absences };
 };
 
@@ -52,7 +52,7 @@ export const addAbsence = async (store, values) => {
 export const removeAbsence = async (store, id, { date }) => {
   await holdPay(store);
   const absence = await store(Absence).get(id);
-  await recordsToMark(store, absence);
+  await recordsToMark(store, date ? { ...absence, from: date, to: date } : absence);
   if (date && !dateWithin(date, absence.from, absence.to)) throw stale('That day is no longer part of this absence.');
   const pieces = date
     ? [

@@ -65,11 +65,13 @@ export const removeLoan = async (store, id) => {
   await loanChanged(store, loan);
 };
 
-/** A loan that is running keeps the days that have passed. */
-export const endLoan = async (store, id) => {
+/** From `date`, or today. The days before that stay. */
+export const endLoan = async (store, id, date) => {
+  const day = date ?? today();
   const loan = await holdLoan(store, id);
-  if (loan.from >= today() || loan.to < today()) return removeLoan(store, id);
-  await store(Loan).update(loan, { to: addDays(today(), -1) }, { action: 'ended' });
+  if (loan.to < day) throw invalid('That loan has already ended.');
+  if (loan.from >= day) return removeLoan(store, id);
+  await store(Loan).update(loan, { to: addDays(day, -1) }, { action: 'ended' });
   return loanChanged(store, loan);
 };
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Op } from 'sequelize';
 import { byId, pick, unique } from '../../../../rules/basics/collections.js';
-import { Refusal, stale } from '../../../../rules/basics/refusal.js';
+import { invalid, Refusal, stale } from '../../../../rules/basics/refusal.js';
 import { today } from '../../../../rules/basics/time.js';
 import { TOPIC } from '../../../../rules/basics/topics.js';
 import { booking, changingFrom, replacingFrom, VISIT_FIELDS } from '../../../../rules/planning/changes.js';
@@ -11,6 +11,7 @@ import { getJob } from '../jobs/jobs.js';
 import { holdPay } from '../pay/lines.js';
 import { loadPayRules } from '../pay/weeks.js';
 import { getLiveGang, planChanged } from './aftermath.js';
+import { checkApprovedPay, firstDayChanged } from './paidDays.js';
 
 export const listVisitsOfJob = async (store, jobId, query) => {
   await getJob(store, jobId);
@@ -75,7 +76,7 @@ const makeWayFor = async (store, visitId) => {
 };
 
 /** Makes all the changes or none, and returns what was done, which can be sent back swapped to undo it. */
-export const changePlan = async (store, changes) => {
+export const changePlan = async (store, changes, { confirmed } = {}) => {
   await holdPay(store);
   const done = [];
   for (const change of changes) done.push(await apply(store, change));
@@ -85,7 +86,8 @@ export const changePlan = async (store, changes) => {
   const gangIds = unique(visits.map((visit) => visit.gang_id));
   // Only the early allowance makes pay depend on a visit, so without one no earlier day needs reviewing.
   const reachesBack = (await loadPayRules(store)).some((rules) => rules.early_minutes > 0);
-  const from = reachesBack ? visits.map((visit) => visit.from).sort()[0] : today();
+  const from = [today(), ...(reachesBack ? done.map(firstDayChanged) : [])].sort()[0];
+  if (from < today()) await checkApprovedPay(store, { gangIds, from }, confirmed);
   await planChanged(store, TOPIC.assignments, { gangIds, from, to: today() });
   return done.map(({ before, after }) => ({
     before: before && pick(before, VISIT_FIELDS),
@@ -93,10 +95,21 @@ export const changePlan = async (store, changes) => {
   }));
 };
 
-export const bookVisit = async (store, jobId, values) => {
+/** The same, for the week's board, which draws a job once in a gang's day. So a second visit on the same days is refused. */
+export const changeBoard = async (store, changes, options) => {
+  const done = await changePlan(store, changes, options);
+  for (const { after } of changes.filter((change) => change.after)) {
+    const [visit] = await store(JobAssignment).all({ id: after.id });
+    if (visit && (await alongside(store, visit)).some((other) => other.job_id === visit.job_id))
+      throw invalid('That gang is already booked on this job on some of those days. Change that visit instead.');
+  }
+  return done;
+};
+
+export const bookVisit = async (store, jobId, values, options) => {
   await getJob(store, jobId);
   const id = values.id ?? randomUUID();
-  await changePlan(store, booking({ ...values, id, job_id: jobId }));
+  await changePlan(store, booking({ ...values, id, job_id: jobId }), options);
   return store(JobAssignment).get(id);
 };
 
@@ -106,16 +119,16 @@ const holdVisit = async (store, id) => {
 };
 
 /** Returns the visit as it goes on, which is a new one if it was running. */
-export const changeVisit = async (store, id, { applies_from: day, ...values }) => {
+export const changeVisit = async (store, id, { applies_from: day, ...values }, options) => {
   const visit = await holdVisit(store, id);
   const wanted = { to: null, start_time: null, ...values, stop_order: values.stop_order ?? visit.stop_order };
   const changes = changingFrom(visit, day ?? today(), wanted, randomUUID());
-  await changePlan(store, changes);
+  await changePlan(store, changes, options);
   return store(JobAssignment).get(changes.at(-1).after.id);
 };
 
-export const removeVisit = async (store, id) => {
-  await changePlan(store, [{ before: await holdVisit(store, id), after: null }]);
+export const removeVisit = async (store, id, options) => {
+  await changePlan(store, [{ before: await holdVisit(store, id), after: null }], options);
 };
 
 /** Ends a gang's visits with yesterday, and removes those that had not begun. */

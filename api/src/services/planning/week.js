@@ -1,6 +1,7 @@
 import { sortByName } from '../../../../rules/basics/collections.js';
 import { isOffice } from '../../../../rules/basics/roles.js';
-import { weekOf, weekStart } from '../../../../rules/basics/time.js';
+import { addDays, weekOf, weekStart } from '../../../../rules/basics/time.js';
+import { calendarRecords, loadCalendarColumns } from '../rota/calendar.js';
 import { loadMyRota } from '../rota/records.js';
 
 const MOST_WAITING = 50;
@@ -16,6 +17,9 @@ const jobsWithNoVisit = (store) =>
 export const loadPlannedWeek = async (store, date) => ({
   week_start: weekStart(date),
   ...(await loadMyRota(store, { ...weekOf(date), wholeCompany: true })),
+  // Visits run on beyond the week, and their lengths are counted in working days.
+  bank_holidays: calendarRecords(await loadCalendarColumns(store), addDays(date, -366), addDays(date, 366))
+    .bank_holidays,
   live_gangs: sortByName(
     await store.sql('SELECT id, name, colour FROM gangs WHERE company_id = $1 AND disbanded_on IS NULL'),
   ),

@@ -97,7 +97,7 @@ export default {
     },
   ],
 
-  'GET /cis/payments': [OFFICE, ({ colleague }) => ({ query: { ...page, date: DATE, user_id: colleague.id } })],
+  'GET /cis/payments': [OFFICE, () => ({ query: { ...page, date: DATE } })],
   'GET /cis/payments/:id': [OFFICE, madePayment()],
   'POST /cis/payments': [OFFICE, (firm) => ({ body: payment(firm) })],
   'POST /cis/payments/:id/void': [OFFICE, madePayment({ body: { reason: 'Entered twice' } })],

@@ -1,6 +1,4 @@
 import { pick } from '../../../../rules/basics/collections.js';
-import { pounds } from '../../../../rules/basics/money.js';
-import { invalid } from '../../../../rules/basics/refusal.js';
 import { today } from '../../../../rules/basics/time.js';
 import { cisRateOf, isSubcontractor } from '../../../../rules/cis/cis.js';
 import { cisCorrection, newCisPayment } from '../../../../rules/cis/schemas.js';
@@ -10,28 +8,15 @@ import { Field } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
 import { ReasonField } from '../../components/form/ReasonField';
 import { TickField } from '../../components/form/TickField';
-import { ask } from '../../components/prompts';
-import { fetchPaymentsOn, useCisActions, useCisPayment } from '../../queries/cis';
+import { useCisActions, useCisPayment } from '../../queries/cis';
 import { usePeople } from '../../queries/workforce';
-import { fullDate } from '../../utils/format';
 import { JobField } from '../Jobs/JobField';
 import { PersonField } from '../Workforce/PersonField';
 import { DeductionPreview } from './DeductionPreview';
+import { checkNotRepeated } from './repeats';
 
 const FIELDS = ['user_id', 'paid_on', 'gross_pence', 'materials_pence', 'job_id'];
 const REASONS = ['Wrong amount', 'Wrong date', 'Materials left out', 'Wrong person'];
-
-const checkNotRepeated = async (values, replacedId) => {
-  const isSame = (other) =>
-    ![replacedId, values.id].includes(other.id) &&
-    !other.void_reason &&
-    ['user_id', 'paid_on', 'gross_pence'].every((field) => other[field] === values[field]);
-  const twin = (await fetchPaymentsOn(values)).find(isSame);
-  const message =
-    twin && `${twin.name} already has a payment of ${pounds(twin.gross_pence)} on ${fullDate(twin.paid_on)}.`;
-  if (twin && !(await ask({ title: 'Record it twice?', message, yes: 'Yes, they were paid twice' })))
-    throw invalid('Nothing was recorded, as it is there already.');
-};
 
 const Fields = ({ old }) => {
   const { values } = useFormState();
@@ -74,7 +59,7 @@ export const PaymentForm = ({ navigation, route }) => {
   const { record, correct } = useCisActions();
   const query = useCisPayment(id);
   const save = async (values) => {
-    await checkNotRepeated(values, id);
+    await checkNotRepeated([values], [id, values.id]);
     return id ? correct(id, values) : record(values);
   };
   return (

@@ -28,7 +28,7 @@ export const Clock = ({ navigation }) => {
         {nextPlaces.length > 0 && <MoveButton places={nextPlaces} onMove={clock.clockOut} />}
         <NoteButton clock={clock} />
       </Across>
-      <Detail label="Note on this shift" value={clock.note} />
+      <Detail label={`Note for ${clock.noteIsFor}`} value={clock.note} />
       <WeekSoFar entries={clock.entries} date={clock.plan.date} now={clock.plan.now} />
       <Across $wrap>
         <Button grow look="quiet" label="Add a missed shift" onPress={() => navigation.navigate('MissedShift')} />

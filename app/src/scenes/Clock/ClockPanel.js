@@ -101,7 +101,13 @@ export const ClockPanel = ({ clock }) => {
         />
       )}
       {!open && <Small centred>Location is read only at a tap, as proof of site.</Small>}
-      {Boolean(open) && !clock.forgotten && <BreakChoices value={open.break_minutes} onChange={clock.chooseBreak} />}
+      {Boolean(open) && !clock.forgotten && (
+        <BreakChoices
+          hint={clock.breaksSoFar > 0 && `${clock.breaksSoFar} min has been taken off today already.`}
+          value={open.break_minutes}
+          onChange={clock.chooseBreak}
+        />
+      )}
     </Centred>
   );
 };

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
+import { toInstant, toMs } from '../../../../rules/basics/time.js';
 import { clockOutTap } from '../../../../rules/hours/schemas.js';
 import { placeOf } from '../../../../rules/hours/shifts.js';
 import { EmptyState } from '../../components/EmptyState';
@@ -17,6 +18,12 @@ import { ShiftFields } from '../Timesheets/ShiftFields';
 import { readShift, shiftAsTyped } from '../Timesheets/shiftTimes';
 
 const schema = clockOutTap.partial();
+
+const MISTAKE = {
+  title: 'No hours were worked?',
+  message: 'The shift ends as it began, and goes to the approver.',
+  yes: 'None were',
+};
 
 const AlreadyFinished = ({ entryId }) => {
   const navigation = useNavigation();
@@ -60,6 +67,8 @@ export const FinishForm = ({ route }) => {
     if (tap.out_at) claimFinish(entry, tap);
     else clockOut([entry], tap);
   };
+  const disown = () =>
+    claimFinish(entry, { out_at: toInstant(toMs(entry.in_at) + 1000), break_minutes: 0, note: 'Tapped by mistake.' });
   // Finishing now is a tap like any other, so it has no typed finish.
   const toRequest = (values) =>
     values.finishing_now ? { break_minutes: values.break_minutes ?? 0 } : readShift(values, entry);
@@ -71,6 +80,7 @@ export const FinishForm = ({ route }) => {
       toRequest={toRequest}
       onSave={save}
       submitLabel="Send finish time"
+      remove={{ label: 'It was tapped by mistake', question: MISTAKE, onRemove: async () => disown() }}
     >
       <Body>
         Clocked in at {placeOf(entry)}, {recently(entry.in_at)}. A typed time is checked by the approver.

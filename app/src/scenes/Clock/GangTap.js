@@ -22,7 +22,7 @@ const VERBS = { in: 'Clock in', move: 'Move', out: 'Clock out' };
 /** One gang, with the button held below its list. `mode` is in, move or out. */
 export const GangTap = ({ plan, gang, mode }) => {
   const navigation = useNavigation();
-  const { clockIn, clockOut } = useClocking();
+  const { clockIn, clockOut, giveDayBreak } = useClocking();
   const [ticks, setTicks] = useState({});
   const [dayBreak, setDayBreak] = useState(0);
   const [typedAt, setTypedAt] = useState(null);
@@ -37,18 +37,28 @@ export const GangTap = ({ plan, gang, mode }) => {
   );
   const place = places.find((each) => each.id === placeId) ?? places[0];
   const ticked = members.filter(
-    (person) => mayTapFor(person, mode, place) && (ticks[person.id] ?? isTickedAtFirst(person, mode, gang, plan.now)),
+    (person) =>
+      mayTapFor(person, { mode, place, dayBreak }) && (ticks[person.id] ?? isTickedAtFirst(person, mode, gang, plan)),
   );
 
+  const [gone, tapping] = [true, false].map((isGone) =>
+    ticked.filter((person) => (mode === 'out' && Boolean(person.finished)) === isGone),
+  );
+  const label =
+    tapping.length || !gone.length
+      ? `${VERBS[mode]} ${counted(tapping.length, 'person', 'people')}${typedAt ? ` at ${londonTime(typedAt)}` : ''}`
+      : `Take the break from ${counted(gone.length, 'person', 'people')}`;
+
   const confirm = () => {
-    const tooSoon = mode !== 'in' && typedAt && ticked.find((person) => typedAt <= person.open.in_at);
+    const tooSoon = mode !== 'in' && typedAt && tapping.find((person) => typedAt <= person.open.in_at);
     if (tooSoon)
       throw invalid(
         `${tooSoon.name} clocked in at ${recently(tooSoon.open.in_at)}, which is after that time. Untick them or change it.`,
       );
-    const entries = ticked.map((person) => ({ ...person.open, user_name: person.name }));
+    const entries = tapping.map((person) => ({ ...person.open, user_name: person.name }));
     if (mode === 'in') clockIn(ticked, place, { typedAt });
     else clockOut(entries, { typedAt, day_break_minutes: dayBreak, nextPlace: mode === 'move' && place });
+    for (const person of gone) giveDayBreak({ ...person.finished, user_name: person.name }, dayBreak);
     setTapped(true);
     setTicks({});
     setDayBreak(0);
@@ -67,7 +77,7 @@ export const GangTap = ({ plan, gang, mode }) => {
         {mode !== 'in' && (
           <BreakChoices
             label="Today’s unpaid break, in minutes"
-            hint="It is taken once, however often you choose it."
+            hint="It is taken once, from everyone who is ticked."
             value={dayBreak}
             onChange={setDayBreak}
           />
@@ -77,7 +87,7 @@ export const GangTap = ({ plan, gang, mode }) => {
             key={person.id}
             person={person}
             plan={plan}
-            mayTap={mayTapFor(person, mode, place)}
+            mayTap={mayTapFor(person, { mode, place, dayBreak })}
             ticked={ticked.includes(person)}
             onChange={(on) => setTicks({ ...ticks, [person.id]: on })}
           />
@@ -91,11 +101,7 @@ export const GangTap = ({ plan, gang, mode }) => {
       </ScrollView>
       <View style={styles.foot}>
         <SyncStatus whenSent={tapped && 'Sent · the office has it'} />
-        <Button
-          label={`${VERBS[mode]} ${counted(ticked.length, 'person', 'people')}${typedAt ? ` at ${londonTime(typedAt)}` : ''}`}
-          disabled={!ticked.length || (mode !== 'out' && !place)}
-          onPress={confirm}
-        />
+        <Button label={label} disabled={!ticked.length || (mode !== 'out' && !place)} onPress={confirm} />
       </View>
     </>
   );

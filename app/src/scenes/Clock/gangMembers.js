@@ -1,24 +1,35 @@
 import { sortByName } from '../../../../rules/basics/collections.js';
-import { londonTime, nearestInstant } from '../../../../rules/basics/time.js';
+import { HOUR, londonTime, nearestInstant, startOfDay, toMs } from '../../../../rules/basics/time.js';
 import { looksForgotten } from '../../../../rules/hours/flags.js';
-import { placeOf } from '../../../../rules/hours/shifts.js';
+import { placeOf, totalMinutes } from '../../../../rules/hours/shifts.js';
 import { halvesOf } from '../../../../rules/rota/absences.js';
+import { isNightStart } from '../../../../rules/rota/visits.js';
 import { dotted, recently } from '../../utils/format';
 import { describeAbsences } from '../../utils/planWords';
 import { placeIdOf } from './shiftState';
+
+const DUE_AGAIN_WITHIN = 3 * HOUR;
 
 const describe = (person, plan, gang) => {
   const open = plan.openEntryOf(person.id);
   const finished = plan
     .entriesOf(person.id)
-    .filter((entry) => entry.out_at && entry.status !== 'rejected' && entry.work_date === plan.date)
+    .filter((entry) => entry.out_at >= startOfDay(plan.date) && entry.status !== 'rejected')
     .pop();
-  const isDueAgain = (stop) => nearestInstant(plan.date, plan.rota.startTimeOf(stop, plan.date)) >= finished.out_at;
+  const isDueAgain = (stop) => {
+    const time = plan.rota.startTimeOf(stop, plan.date);
+    const due = nearestInstant(plan.date, time);
+    return (
+      (finished.work_date < plan.date || isNightStart(time)) &&
+      due >= finished.out_at &&
+      toMs(due) - plan.now < DUE_AGAIN_WITHIN
+    );
+  };
   return {
     ...person,
     open,
     forgotten: Boolean(open) && looksForgotten(open, plan.now),
-    finished: finished && !plan.rota.dueVisitsOf(gang.id, plan.date).some(isDueAgain) ? finished : null,
+    finished: finished && !open && !plan.rota.dueVisitsOf(gang.id, plan.date).some(isDueAgain) ? finished : null,
     absences: plan.rota.absencesOf(person.id, plan.date),
     isElsewhere: plan.elsewhere?.includes(person.id) && !open,
     isLent: !plan.gangIdsOf(person.id).includes(gang.id),
@@ -32,25 +43,33 @@ export const membersToday = (plan, gang) => {
   return sortByName(plan.people.filter(belongs)).map((person) => describe(person, plan, gang));
 };
 
-/** Whether a tap in `mode` (in, move or out) could be made for them. */
-export const mayTapFor = ({ open, forgotten, isElsewhere, isLent }, mode, place) => {
+/** Whether a tap in `mode` (in, move or out) could be made for them. The gang's break also reaches those who have clocked out. */
+export const mayTapFor = ({ open, finished, forgotten, isElsewhere, isLent }, { mode, place, dayBreak }) => {
   if (mode === 'in') return !open && !isElsewhere && !isLent;
+  if (finished) return mode === 'out' && dayBreak > 0;
   return Boolean(open) && !forgotten && (mode === 'out' || placeIdOf(open) !== place?.id);
 };
 
 const isOffNow = (absences, now) =>
   absences.some((absence) => halvesOf(absence).includes(londonTime(now) < '12:00' ? 'am' : 'pm'));
 
+const LONG_ENOUGH_FOR_A_BREAK = 5 * 60;
+
 /** Those who are off, have finished or are at work with another gang can be ticked, but are not to begin with. */
-export const isTickedAtFirst = (person, mode, gang, now) =>
-  mode === 'in'
-    ? !person.finished && !isOffNow(person.absences, now)
-    : [gang.id, null].includes(person.open.gang_id ?? null);
+export const isTickedAtFirst = (person, mode, gang, plan) => {
+  const { open, finished, absences } = person;
+  if (mode === 'in') return !finished && !isOffNow(absences, plan.now);
+  if (![gang.id, null].includes((open ?? finished).gang_id ?? null)) return false;
+  if (open) return !(absences.length && absences[0].half && isOffNow(absences, plan.now));
+  const thatDay = plan.entriesOf(person.id).filter((entry) => entry.out_at >= startOfDay(plan.date));
+  return totalMinutes(thatDay) > LONG_ENOUGH_FOR_A_BREAK || plan.now - toMs(finished.out_at) < HOUR;
+};
 
 export const standingOf = (person, plan) => {
   const { open, finished, absences } = person;
   const sending = (entry) => dotted(entry.pending && 'pending', entry.not_accepted && 'not accepted');
-  if (open) return dotted(`In at ${placeOf(open)} since ${recently(open.in_at)}`, sending(open));
+  if (open)
+    return dotted(`In at ${placeOf(open)} since ${recently(open.in_at)}`, describeAbsences(absences), sending(open));
   if (person.isLent) return `Lent to ${plan.rota.loanOf(person.id, plan.date)?.gang_name ?? 'another gang'}`;
   if (person.isElsewhere) return 'Clocked in with another gang';
   if (finished) return dotted(`Finished at ${londonTime(finished.out_at)}`, sending(finished));

@@ -1,3 +1,4 @@
+import { sum } from '../../../../rules/basics/collections.js';
 import { looksForgotten } from '../../../../rules/hours/flags.js';
 import { useClockDraft } from '../../queries/clockDraft';
 import { useClocking } from '../../queries/clocking';
@@ -18,6 +19,12 @@ export const useMyClock = () => {
   const place =
     [draft.place_id, lastJobToday].map((id) => places.find((each) => each.id === id)).find(Boolean) ?? places[0];
 
+  const finishedToday = entries.filter(
+    (entry) => entry.work_date === plan.date && entry.out_at && entry.status !== 'rejected',
+  );
+  // After a clock-out, a note is about the shift just finished.
+  const noted = open ?? finishedToday[finishedToday.length - 1];
+
   /** Hands what was typed to its shift. With none yet, it waits for the clock-in, whoever taps that. */
   const saveDraft = () => {
     const entry = draft.entry_id ? entries.find(({ id }) => id === draft.entry_id) : open;
@@ -35,8 +42,10 @@ export const useMyClock = () => {
     places,
     place,
     choose: (id) => change({ place_id: id }),
-    note: draft.note ?? open?.note ?? null,
-    typeNote: (note) => change({ note: note ?? '', entry_id: draft.entry_id ?? open?.id ?? null }),
+    note: draft.note ?? noted?.note ?? null,
+    typeNote: (note) => change({ note: note ?? '', entry_id: draft.entry_id ?? noted?.id ?? null }),
+    noteIsFor: noted ? 'this shift' : 'your next clock-in',
+    breaksSoFar: sum(finishedToday, (entry) => entry.break_minutes),
     saveDraft,
     chooseBreak: (minutes) => clocking.chooseBreak(open, minutes),
     clockIn: () => {

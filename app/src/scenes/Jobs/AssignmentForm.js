@@ -1,4 +1,5 @@
-import { dateWithin, today } from '../../../../rules/basics/time.js';
+import { invalid } from '../../../../rules/basics/refusal.js';
+import { addDays, dateWithin, today } from '../../../../rules/basics/time.js';
 import { assignmentChange, newAssignment } from '../../../../rules/planning/schemas.js';
 import { TASKS } from '../../../../rules/rota/visits.js';
 import { ChoiceField } from '../../components/form/ChoiceField';
@@ -7,14 +8,39 @@ import { EditOrCreate } from '../../components/form/EditOrCreate';
 import { Field } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
 import { PickerField } from '../../components/form/PickerField';
+import { ask } from '../../components/prompts';
 import { useMe } from '../../queries/core';
 import { useAssignmentActions, useAssignments } from '../../queries/jobs';
 import { useGangs } from '../../queries/workforce';
 import { optionsFrom } from '../../utils/format';
+import { askIfNeeded } from '../Workforce/askIfNeeded';
 
-const REMOVE = {
-  title: 'Remove this assignment?',
-  message: 'If the gang has worked here, give it a last day instead, so that hours still on their phones are accepted.',
+const KEEPS_NO_PAST =
+  'Those days will no longer show the gang as due, and hours for them that are still on phones will not be accepted.';
+
+const removalOf = (visit) =>
+  visit.from < today()
+    ? {
+        title: 'Remove its past days too?',
+        message: `${KEEPS_NO_PAST} To stop it from now, give it a last day instead.`,
+        yes: 'Remove it all',
+      }
+    : { title: 'Remove this assignment?' };
+
+const checkPastKept = async (visit, values) => {
+  const yesterday = addDays(today(), -1);
+  const lastPast = [visit.to ?? yesterday, yesterday].sort()[0];
+  const losesDays = visit.from <= yesterday && (values.from > visit.from || values.to < lastPast);
+  if (
+    losesDays &&
+    !(await ask({
+      title: 'Take away days that have passed?',
+      message: KEEPS_NO_PAST,
+      yes: 'Yes, they were wrong',
+      danger: true,
+    }))
+  )
+    throw invalid('Put the dates back. To move the rest of a visit, use Week in Where now.', 'from');
 };
 
 /** Params: `jobId`; and to change a visit, its `id` and the `date` from which the change applies. */
@@ -33,8 +59,17 @@ export const AssignmentForm = ({ route }) => {
           title={assignment?.gang_name ?? 'Assign a gang'}
           schema={assignment ? assignmentChange : newAssignment}
           initial={assignment ? { ...assignment, applies_from: appliesFrom } : { from: today() }}
-          onSave={(values) => save(id, values)}
-          remove={assignment && { label: 'Remove assignment', question: REMOVE, onRemove: () => remove(id) }}
+          onSave={async (values) => {
+            if (assignment) await checkPastKept(assignment, values);
+            return askIfNeeded((confirmed) => save(id, values, confirmed));
+          }}
+          remove={
+            assignment && {
+              label: 'Remove assignment',
+              question: removalOf(assignment),
+              onRemove: () => askIfNeeded((confirmed) => remove(id, confirmed)),
+            }
+          }
         >
           {!assignment && (
             <PickerField

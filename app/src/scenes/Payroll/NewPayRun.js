@@ -1,16 +1,18 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { v4 as uuid } from 'uuid';
 import { pounds } from '../../../../rules/basics/money.js';
 import { invalid } from '../../../../rules/basics/refusal.js';
 import { isAdmin } from '../../../../rules/basics/roles.js';
 import { today } from '../../../../rules/basics/time.js';
 import { newPayRun } from '../../../../rules/payroll/schemas.js';
+import { Banner } from '../../components/Banner';
 import { Field } from '../../components/form/Field';
 import { InlineForm } from '../../components/form/InlineForm';
 import { TickField } from '../../components/form/TickField';
 import { ask } from '../../components/prompts';
 import { Screen } from '../../components/Screen';
 import { useMe } from '../../queries/core';
-import { useMakePayRun, usePayRunPreview } from '../../queries/payroll';
+import { useMakePayRun, usePayRunPreview, usePayRuns } from '../../queries/payroll';
 import { fullDate } from '../../utils/format';
 import { LeftBehind } from './LeftBehind';
 import { PayRows } from './PayRows';
@@ -23,6 +25,12 @@ export const NewPayRun = ({ navigation, route }) => {
   const [to, setTo] = useState(route.params?.to ?? today());
   const preview = usePayRunPreview(to);
   const make = useMakePayRun();
+  // The run is opened once it is in the list, which holds even if its reply was lost.
+  const [id] = useState(uuid);
+  const isMade = usePayRuns().rows.some((run) => run.id === id);
+  useEffect(() => {
+    if (isMade) navigation.replace('PayRun', { id });
+  }, [isMade, navigation, id]);
   const mayBeLostRun = isAdmin(me) && Boolean(me.company.restored_from);
 
   /** Makes the run for the sum that is confirmed. If that has moved, the new one is shown and confirmed in turn. */
@@ -32,7 +40,7 @@ export const NewPayRun = ({ navigation, route }) => {
     const message = `${preamble}A run cannot be changed. Late approvals and corrections go in the next one.`;
     if (!(await ask({ title, message, yes: 'Yes, make it' }))) return;
     try {
-      navigation.replace('PayRun', { id: (await make({ ...values, expected_pence: shown.pay_pence })).id });
+      await make({ ...values, expected_pence: shown.pay_pence });
     } catch (error) {
       if (error.code !== 'stale') throw error;
       const { data } = await preview.refetch({ throwOnError: true });
@@ -49,10 +57,18 @@ export const NewPayRun = ({ navigation, route }) => {
   };
 
   const header = (
-    <InlineForm schema={newPayRun} initial={{ to }} onSave={save} submitLabel="Make pay run">
+    <InlineForm schema={newPayRun} initial={{ id, to }} onSave={save} submitLabel="Make pay run">
       <Field name="to" label="Hours up to and including" kind="date" onValue={setTo} />
       {preview.data && <PayTotals run={preview.data} />}
       {preview.data && <LeftBehind preview={preview.data} />}
+      {preview.data?.held_over.map((row) => (
+        <Banner
+          key={row.user_id}
+          tone="plain"
+          title={`${row.name} owes back ${pounds(-row.pay_pence)}`}
+          message="It comes off the next run in which they have earned that much."
+        />
+      ))}
       {mayBeLostRun && (
         <TickField
           name="already_paid"

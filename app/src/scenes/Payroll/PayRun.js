@@ -49,7 +49,7 @@ const Files = ({ run }) => {
   return groups.map((group) => (
     <Frame key={group.id} role="group" aria-label={`Paying ${group.name}`}>
       <Strong>Paying {group.id === 'cis' ? group.name : group.name.toLowerCase()}</Strong>
-      {group.id === 'cis' ? <CisOfRun run={run} /> : <PackageFile run={run} />}
+      {group.id === 'cis' ? <CisOfRun run={run} /> : !run.already_paid && <PackageFile run={run} />}
       <OwnFiles run={run} group={groups.length > 1 ? group.id : undefined} />
     </Frame>
   ));

@@ -1,6 +1,6 @@
 import { pounds } from '../../../../rules/basics/money.js';
 import { hoursAndMinutes } from '../../../../rules/basics/time.js';
-import { isUnusual } from '../../../../rules/payroll/run.js';
+import { hasHoursButNoPay, isUnusual } from '../../../../rules/payroll/run.js';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Layout';
 import { Heading } from '../../components/Type';
@@ -9,7 +9,12 @@ import { Amount } from '../Jobs/Amount';
 import { groupsOf } from './groups';
 
 export const PayTotals = ({ run }) => {
-  const unusual = run.rows.filter(isUnusual);
+  const namesOf = (test) =>
+    run.rows
+      .filter(test)
+      .map((row) => row.name)
+      .join(', ');
+  const [unusual, unpaid] = [isUnusual, hasHoursButNoPay].map(namesOf);
   return (
     <>
       <Card role="group" aria-label="Totals" $gap={6}>
@@ -23,9 +28,13 @@ export const PayTotals = ({ run }) => {
           />
         ))}
       </Card>
-      {unusual.length > 0 && (
-        <Banner title="Far from their usual week" message={unusual.map((row) => row.name).join(', ')} />
+      {Boolean(unpaid) && (
+        <Banner
+          title="Hours but no pay"
+          message={`${unpaid}. They need a rate, or their price as an extra, and are in no payroll file.`}
+        />
       )}
+      {Boolean(unusual) && <Banner title="Far from their usual week" message={unusual} />}
     </>
   );
 };

@@ -14,6 +14,7 @@ import { usePayRun, useRecordCisOfRun } from '../../queries/payroll';
 import { usePeople } from '../../queries/workforce';
 import { dotted } from '../../utils/format';
 import { Figures } from '../Cis/Figures';
+import { checkNotRepeated } from '../Cis/repeats';
 
 const figuresOf = (person, { gross_pence: gross, materials_pence: materials }) => {
   const amounts = { gross_pence: gross ?? 0, materials_pence: materials ?? 0 };
@@ -23,7 +24,7 @@ const figuresOf = (person, { gross_pence: gross, materials_pence: materials }) =
   };
 };
 
-const Payment = ({ person, index, figures, owed }) => (
+const Payment = ({ person, index, figures }) => (
   <Card role="group" aria-label={person.name} $gap={8}>
     <Strong>{person.name}</Strong>
     <Across $top>
@@ -42,9 +43,6 @@ const Payment = ({ person, index, figures, owed }) => (
           )
         : 'No payment will be recorded.'}
     </Small>
-    {owed < 0 && (
-      <Small tone="warn">This run takes back {pounds(-owed)}. Correct their earlier payment under CIS.</Small>
-    )}
     {!person.utr && <Small tone="warn">No UTR in Workforce</Small>}
   </Card>
 );
@@ -72,7 +70,9 @@ const RunCis = ({ run, people }) => {
         rows: rows.map((row) => ({ user_id: row.user_id, gross_pence: Math.max(0, row.pay_pence) })),
       }}
       toRequest={toRequest}
-      onSave={record}
+      onSave={(values) =>
+        checkNotRepeated(values.rows.map((row) => ({ ...row, paid_on: values.paid_on }))).then(() => record(values))
+      }
     >
       {({ values }) => {
         const figures = rows.map((row, index) => figuresOf(payeeOf(row), values.rows[index]));
@@ -86,13 +86,7 @@ const RunCis = ({ run, people }) => {
               />
             </Card>
             {rows.map((row, index) => (
-              <Payment
-                key={row.user_id}
-                person={payeeOf(row)}
-                index={index}
-                figures={figures[index]}
-                owed={row.pay_pence}
-              />
+              <Payment key={row.user_id} person={payeeOf(row)} index={index} figures={figures[index]} />
             ))}
           </>
         );

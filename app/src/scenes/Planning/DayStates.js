@@ -6,10 +6,11 @@ import { describeAbsences } from '../../utils/planWords';
 import { colours, fonts, sizes } from '../../utils/theme';
 import { siteOfVisit } from './words';
 
+// Not a stop for the keyboard, which uses the day's own + button: that one is still there after the booking.
 export const NothingPlanned = ({ style, ...props }) => {
   const Frame = props.onPress ? Tap : View;
   return (
-    <Frame style={[styles.box, styles.unplanned, style]} {...props}>
+    <Frame tabIndex={-1} style={[styles.box, styles.unplanned, style]} {...props}>
       <Small bold tone="warn" numberOfLines={2} maxFontSizeMultiplier={1.2}>
         {props.onPress ? '+ ' : ''}Nothing planned
       </Small>

@@ -12,16 +12,22 @@ export const Draggable = ({ onMove, onEnd, style, children, ...props }) => {
   latest.current = { onMove, onEnd };
   const [responder] = useState(() => {
     let start;
+    let isDragging;
     const movedBy = ({ moveX, moveY }) => ({ dx: moveX - start.pageX, dy: moveY - start.pageY });
     return PanResponder.create({
       onStartShouldSetPanResponderCapture: ({ nativeEvent }) => {
         start = { pageX: nativeEvent.pageX, pageY: nativeEvent.pageY };
-        return !children;
+        isDragging = false;
+        // A mouse can leave the bar in one move, so it is held from the start. A click still gets through.
+        return !children || Platform.OS === 'web';
       },
       onMoveShouldSetPanResponderCapture: (_, gesture) => Boolean(start) && hasSetOff(movedBy(gesture)),
       onPanResponderTerminationRequest: () => false,
-      onPanResponderMove: (_, gesture) => latest.current.onMove(movedBy(gesture)),
-      onPanResponderRelease: (_, gesture) => latest.current.onEnd(gesture.moveX ? movedBy(gesture) : null),
+      onPanResponderMove: (_, gesture) => {
+        isDragging ||= hasSetOff(movedBy(gesture));
+        if (isDragging) latest.current.onMove(movedBy(gesture));
+      },
+      onPanResponderRelease: (_, gesture) => latest.current.onEnd(isDragging ? movedBy(gesture) : null),
       onPanResponderTerminate: () => latest.current.onEnd(null),
     });
   });

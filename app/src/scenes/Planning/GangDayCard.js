@@ -34,12 +34,10 @@ export const GangDayCard = ({ row, day, rota, mayPlan, open }) => {
       {isRainedOff(day) && <Rain width={width} height={300} />}
       <Across $gap={0}>
         <GangName row={row} style={styles.name} onPress={openGang} />
-        {mayPlan && !day.isUnplanned && <IconButton Icon={Plus} label={bookingLabel} onPress={book} />}
+        {mayPlan && <IconButton Icon={Plus} label={bookingLabel} onPress={book} />}
       </Across>
       {day.isOff && <GangOff day={day} rota={rota} onPress={openGang} />}
-      {day.isUnplanned && (
-        <NothingPlanned {...(mayPlan && { 'aria-label': `${bookingLabel}, nothing planned`, onPress: book })} />
-      )}
+      {day.isUnplanned && <NothingPlanned onPress={mayPlan ? book : undefined} />}
       {(day.isOff ? [] : day.visits).map((visit) => (
         <VisitCard
           key={visit.id}

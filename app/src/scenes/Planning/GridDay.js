@@ -11,7 +11,7 @@ import { BOARDS, CAPTION, FIGURE, GAP } from './gridLayout';
 import { PlannedFigure } from './PlannedFigure';
 import { movesOn, spokenPerson } from './words';
 
-/** One gang's day in the wide grid: the ground for its bars, and its people on the boards. */
+/** One gang's day in the wide grid: the ground for its bars, and its people on the boards. A keyboard reaches those through the gang's name. */
 export const GridDay = ({ row, day, column, rota, shorten, mayPlan, open }) => {
   const { gang } = row;
   const height = row.height - GAP;
@@ -46,12 +46,13 @@ export const GridDay = ({ row, day, column, rota, shorten, mayPlan, open }) => {
             onPress={() => open({ sheet: 'gang', gangId: gang.id, date: day.date })}
           />
         )}
-        {day.isUnplanned && <NothingPlanned {...booking} />}
+        {day.isUnplanned && <NothingPlanned onPress={booking ? booking.onPress : undefined} />}
       </View>
       <View style={[styles.people, { height: row.peopleHeight }]}>
         {day.people.map((person) => (
           <Tap
             key={person.id}
+            tabIndex={-1}
             aria-label={spokenPerson(person, day.date)}
             onPress={() => openPerson(person)}
             style={FIGURE}
@@ -61,12 +62,15 @@ export const GridDay = ({ row, day, column, rota, shorten, mayPlan, open }) => {
         ))}
       </View>
       <View style={styles.foot}>
-        <Moves style={styles.moves} {...(day.lentOut.length > 0 && { onPress: () => openPerson(day.lentOut[0]) })}>
+        <Moves
+          style={styles.moves}
+          {...(day.lentOut.length > 0 && { tabIndex: -1, onPress: () => openPerson(day.lentOut[0]) })}
+        >
           <Tiny numberOfLines={1} maxFontSizeMultiplier={1} style={fonts.medium}>
             {dotted(...moves)}
           </Tiny>
         </Moves>
-        {booking && !day.isUnplanned && (
+        {booking && (
           <Tap style={styles.add} {...booking}>
             <Plus size={16} color={colours.muted} />
           </Tap>

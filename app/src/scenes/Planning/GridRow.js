@@ -4,13 +4,13 @@ import { addDays, datesBetween, dayInWeek } from '../../../../rules/basics/time.
 import { dayName, dotted } from '../../utils/format';
 import { taskName } from '../../utils/planWords';
 import { shortener } from '../../utils/shortNames';
-import { colours } from '../../utils/theme';
+import { colours, sizes } from '../../utils/theme';
 import { Draggable } from './Draggable';
 import { GangName } from './GangName';
 import { GridDay } from './GridDay';
-import { boxOf, GAP, NAME_WIDTH } from './gridLayout';
+import { boxOf, columnAt, GAP, NAME_WIDTH } from './gridLayout';
 import { VisitCard } from './VisitCard';
-import { siteOfVisit, spanOf, timingOf } from './words';
+import { siteOfVisit, spanOf, timingOf, untilOf } from './words';
 
 const LETTER = 8;
 const ICON_AND_EDGES = 56;
@@ -18,28 +18,36 @@ const ICON_AND_EDGES = 56;
 const Bar = ({ row, bar, columns, rota, currentDate, drag, open }) => {
   const { visit } = bar;
   const [first, last] = [row.days[bar.first], row.days[bar.last]];
+  const endsHere = Boolean(visit.to) && !datesBetween(addDays(last.date, 1), visit.to).some(rota.isWorkingDay);
   const title = siteOfVisit(rota, visit);
-  const detail = dotted(taskName(visit.task), timingOf(visit, first), spanOf(first.date, last.date));
+  const detail = dotted(
+    taskName(visit.task),
+    timingOf(visit, first),
+    endsHere ? spanOf(first.date, last.date) : untilOf(visit),
+  );
   const box = [styles.placed, boxOf(bar, columns)];
-  const date = [first.date, currentDate, last.date].sort()[1];
+  // The day under the pointer. From the keyboard, the first that has not passed.
+  const dateAt = ({ nativeEvent: { pageX } }) => {
+    const pointed = pageX && row.days[columnAt(columns, pageX - sizes.sideBar - sizes.gutter)].date;
+    return [first.date, pointed || currentDate, last.date].sort()[1];
+  };
   const card = (
     <VisitCard
       {...{ title, detail, task: visit.task, gang: row.gang }}
       tight={title.length * LETTER > boxOf(bar, columns).width - ICON_AND_EDGES}
       aria-label={dotted(title, row.gang.name, dayName(first.date), detail)}
-      onPress={() => drag?.hasJustEnded() || open({ sheet: 'visit', visitId: visit.id, date })}
+      onPress={(event) => drag?.hasJustEnded() || open({ sheet: 'visit', visitId: visit.id, date: dateAt(event) })}
     />
   );
   if (!drag || last.date < currentDate) return <View style={box}>{card}</View>;
 
-  const endsHere = visit.to && !datesBetween(addDays(last.date, 1), visit.to).some(rota.isWorkingDay);
   const { left, width, top } = boxOf(bar, columns);
   return (
     <>
       <Draggable style={box} {...drag.moving(row, bar)}>
         {card}
       </Draggable>
-      {Boolean(endsHere) && (
+      {endsHere && (
         <Draggable
           aria-hidden
           testID={`stretch ${title}`}

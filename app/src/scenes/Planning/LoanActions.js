@@ -6,7 +6,7 @@ import { Across, Card } from '../../components/Layout';
 import { Loaded } from '../../components/Loaded';
 import { Body, Small } from '../../components/Type';
 import { useLoanActions, usePlannedWeek } from '../../queries/rota';
-import { dotted } from '../../utils/format';
+import { dayName, dotted } from '../../utils/format';
 import { describeDates, onDay } from '../../utils/planWords';
 
 const GangButtons = ({ except, onChoose }) => {
@@ -40,7 +40,11 @@ export const LoanActions = ({ userId, gangIds, loan, date, onDone }) => {
     return (
       <Card $gap={8}>
         <Body bold>{dotted(`Lent to ${loan.gang_name}`, describeDates(loan))}</Body>
-        <Button look="secondary" label="End the loan" onPress={() => end(loan).then(onDone)} />
+        <Button
+          look="secondary"
+          label={loan.from < date ? `End the loan from ${dayName(date)}` : 'Cancel the loan'}
+          onPress={() => end(loan, date).then(onDone)}
+        />
       </Card>
     );
   if (!choosing) return <Button look="secondary" label="Lend to another gang" onPress={() => setChoosing(true)} />;

@@ -4,7 +4,7 @@ import { useMe } from '../../queries/core';
 import { dayName, dotted } from '../../utils/format';
 import { AbsenceActions } from '../Workforce/AbsenceActions';
 import { BookSheet } from './BookSheet';
-import { GangOffSheet } from './GangOffSheet';
+import { GangDaySheet } from './GangDaySheet';
 import { LoanActions } from './LoanActions';
 import { VisitSheet } from './VisitSheet';
 
@@ -24,12 +24,13 @@ const PersonDaySheet = ({ userId, date, rota, onClose }) => {
 };
 
 /** The sheet for whatever was tapped. It follows the plan as it changes, and goes if its subject does. */
-export const PlanSheets = ({ opened, records, rota, actions, onClose }) => {
+export const PlanSheets = ({ opened, records, board, rota, actions, open, onClose }) => {
   const { sheet, date, gang, gangId, userId, visitId } = opened;
   const shared = { date, rota, actions, onClose };
   const visit = records.assignments.find(({ id }) => id === visitId);
+  const row = board.find(({ id }) => id === gangId);
   if (sheet === 'book') return <BookSheet gang={gang} waitingJobs={records.waiting_jobs} {...shared} />;
   if (sheet === 'visit') return visit && <VisitSheet visit={visit} gangs={records.live_gangs} {...shared} />;
-  if (sheet === 'gang') return rota.gangs.has(gangId) && <GangOffSheet gang={rota.gangs.get(gangId)} {...shared} />;
+  if (sheet === 'gang') return row && <GangDaySheet row={row} open={open} {...shared} />;
   return rota.people.has(userId) && <PersonDaySheet userId={userId} {...shared} />;
 };

@@ -68,9 +68,9 @@ const Changes = ({ visit, date, rota, gangs, actions, onClose }) => {
         />
       )}
       <Across $wrap $gap={8}>
-        {Boolean(visit.to) && button('A day longer', () => actions.change(visit, date, { to: nextWorkingDay(1) }))}
+        {Boolean(visit.to) && button('A day longer', () => actions.stretch(visit, date, nextWorkingDay(1)))}
         {visit.to > date &&
-          button('A day shorter', () => actions.change(visit, date, { to: [date, nextWorkingDay(-1)].sort()[1] }))}
+          button('A day shorter', () => actions.stretch(visit, date, [date, nextWorkingDay(-1)].sort()[1]))}
         {before && button('Earlier in the day', () => actions.putBefore(visit, before, date))}
         {after && button('Later in the day', () => actions.putBefore(after, visit, date))}
         {button('A week later', () => moveTo(addDays(date, 7)))}

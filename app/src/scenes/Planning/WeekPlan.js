@@ -37,7 +37,7 @@ export const WeekPlan = ({ tabs, date: asked, onDate }) => {
   const monday = weekStart(date);
   const { query, rota } = usePlannedWeek(monday);
   const records = query.data;
-  const { actions: officeActions, last } = usePlanActions();
+  const { actions: officeActions, last } = usePlanActions(rota);
   const actions = isOffice(me) ? officeActions : null;
   const [opened, setOpened] = useState(null);
   const [heldId, hold] = useState(null);
@@ -115,7 +115,7 @@ export const WeekPlan = ({ tabs, date: asked, onDate }) => {
       }
     >
       <Loaded query={query}>{drawBoard}</Loaded>
-      {last && (
+      {last?.date === currentDate && (
         <UndoBar aria-live="polite">
           <Grow>
             <Small tone="text">{last.words}</Small>
@@ -124,7 +124,9 @@ export const WeekPlan = ({ tabs, date: asked, onDate }) => {
         </UndoBar>
       )}
       {(wide || held) && tray}
-      {records && opened && <PlanSheets {...{ opened, records, rota, actions }} onClose={() => setOpened(null)} />}
+      {records && opened && (
+        <PlanSheets {...{ opened, records, board, rota, actions, open }} onClose={() => setOpened(null)} />
+      )}
     </Screen>
   );
 };

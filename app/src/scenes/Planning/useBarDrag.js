@@ -38,7 +38,10 @@ export const useBarDrag = ({ rows, columns, currentDate, actions }) => {
         ...bar,
         row,
         last,
-        save: last !== bar.last && (() => actions.change(bar.visit, currentDate, { to: row.days[last].date })),
+        save:
+          last !== bar.last &&
+          row.days[last].date !== bar.visit.to &&
+          (() => actions.stretch(bar.visit, currentDate, row.days[last].date)),
       };
     };
 
@@ -47,7 +50,7 @@ export const useBarDrag = ({ rows, columns, currentDate, actions }) => {
       onMove: (drag) =>
         setGhost((shown) => (isSame(shown, landingOf(row, bar, drag)) ? shown : landingOf(row, bar, drag))),
       onEnd: async (drag) => {
-        endedAt.current = Date.now();
+        if (drag) endedAt.current = Date.now();
         const { save } = drag ? landingOf(row, bar, drag) : {};
         if (save) await save().catch((error) => toast(error.message, 'danger'));
         setGhost(null);

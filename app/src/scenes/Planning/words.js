@@ -46,3 +46,5 @@ export const spokenPerson = (person, date) =>
   ]
     .filter(Boolean)
     .join(', ');
+
+export const untilOf = (visit) => (visit.to ? `until ${dayName(visit.to, 'D MMM')}` : 'no last day');

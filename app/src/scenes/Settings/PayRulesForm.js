@@ -1,15 +1,17 @@
-import { pick } from '../../../../rules/basics/collections.js';
+import { useState } from 'react';
+import { contentOf, pick } from '../../../../rules/basics/collections.js';
+import { invalid } from '../../../../rules/basics/refusal.js';
 import { addDays, today, weekStart } from '../../../../rules/basics/time.js';
 import { NO_PAY_RULES, payRulesOn } from '../../../../rules/pay/payRules.js';
 import { PAY_PRESETS } from '../../../../rules/pay/presets.js';
-import { payRules } from '../../../../rules/pay/schemas.js';
+import { payRulesChange } from '../../../../rules/pay/schemas.js';
 import { Choices } from '../../components/Choices';
 import { useFormState } from '../../components/form/context';
 import { EditOrCreate } from '../../components/form/EditOrCreate';
 import { Field } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
 import { Labelled } from '../../components/form/Labelled';
-import { toast } from '../../components/prompts';
+import { ask, toast } from '../../components/prompts';
 import { Stepper } from '../../components/Stepper';
 import { TickRow } from '../../components/TickRow';
 import { Heading } from '../../components/Type';
@@ -17,7 +19,7 @@ import { usePayActions, usePayRules } from '../../queries/pay';
 import { dayName } from '../../utils/format';
 import { requireRepricing } from '../Workforce/confirmRepricing';
 import { BandFields, DayBandFields, HOURS } from './BandFields';
-import { presetOf } from './payRuleWords';
+import { describeRules, presetOf } from './payRuleWords';
 import { SampleWeek } from './SampleWeek';
 
 const PRESETS = Object.entries(PAY_PRESETS).map(([value, { name }]) => ({ value, label: name }));
@@ -89,7 +91,19 @@ const Fields = () => {
 /** With a `from` param it changes the rules that start then. Otherwise it starts new ones from the present rules. */
 export const PayRulesForm = ({ route }) => {
   const { setRules, cancelRules } = usePayActions();
+  const query = usePayRules();
+  const [opened, setOpened] = useState(null);
+  if (query.data && !opened) setOpened(query.data);
+
+  const checkUnchanged = async (from) => {
+    const { data: latest } = await query.refetch({ throwOnError: true });
+    if (contentOf(latest) === contentOf(opened)) return;
+    const message = `It is now: ${describeRules(payRulesOn(latest, from))}.`;
+    if (!(await ask({ title: 'Someone else has just changed this', message, yes: 'Use mine instead' })))
+      throw invalid('Nothing was changed. Go back to see theirs.');
+  };
   const save = async (rules) => {
+    await checkUnchanged(rules.from);
     await requireRepricing({ rules });
     await setRules(rules);
     toast('Saved. Hours are priced this way from now on');
@@ -97,7 +111,7 @@ export const PayRulesForm = ({ route }) => {
   const cancel = (rules) => requireRepricing({ cancelled_rules_from: rules.from }).then(() => cancelRules(rules));
 
   return (
-    <EditOrCreate id query={usePayRules()}>
+    <EditOrCreate id query={query}>
       {(dated) => {
         const stored = dated.find((rules) => rules.from === route.params.from);
         const from = stored?.from ?? weekStart(today());
@@ -110,9 +124,9 @@ export const PayRulesForm = ({ route }) => {
         return (
           <FormScreen
             title="How you pay"
-            schema={payRules}
+            schema={payRulesChange}
             initial={{ ...pick(payRulesOn(dated, from), Object.keys(NO_PAY_RULES)), from }}
-            toRequest={(values) => ({ ...values, early_minutes: values.early_minutes ?? 0 })}
+            toRequest={(values) => ({ ...values, moved_from: stored?.from, early_minutes: values.early_minutes ?? 0 })}
             onSave={save}
             remove={stored && { label: 'Cancel these rules', question, onRemove: () => cancel(stored) }}
           >

@@ -5,6 +5,7 @@ import { Field } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useExtraActions } from '../../queries/pay';
 import { JobField } from '../Jobs/JobField';
+import { askIfNeeded } from '../Workforce/askIfNeeded';
 import { PersonField } from '../Workforce/PersonField';
 
 const COMMON = ['Lodging', 'Fares', 'Bonus', 'Price work'].map((value) => ({ value, label: value }));
@@ -19,7 +20,7 @@ export const ExtraForm = ({ route }) => {
       title="Add an extra"
       schema={forSeveral ? newExtras : newExtra}
       initial={{ date, ...(forSeveral ? { user_ids: userIds.split(',').filter(Boolean) } : { user_id: userId }) }}
-      onSave={add}
+      onSave={(values) => askIfNeeded((confirmed) => add(values, confirmed))}
     >
       {({ values, change }) => (
         <>

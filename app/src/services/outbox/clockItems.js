@@ -4,7 +4,16 @@ import { nowInstant } from '../../../../rules/basics/time.js';
 
 const KINDS = ['clock_in', 'clock_out', 'break', 'note'];
 
-const LABEL = ['user_id', 'user_name', 'site_address', 'activity', 'place_words', 'gang_id', 'night_visit'];
+const LABEL = [
+  'user_id',
+  'user_name',
+  'site_address',
+  'site_name',
+  'activity',
+  'place_words',
+  'gang_id',
+  'night_visit',
+];
 
 const IN_RECEIPT = [
   ...['id', 'user_id', 'job_id', 'activity', 'gang_id', 'work_date', 'in_at', 'out_at', 'break_minutes', 'minutes'],
@@ -36,7 +45,12 @@ const itemOn = (entry, { id, kind, route, body }) => ({
 });
 
 export const clockOutItem = (entry, tap) =>
-  itemOn(entry, { id: `out ${entry.id} ${tap.out_at}`, kind: 'clock_out', route: 'clock-out', body: tap });
+  itemOn(entry, {
+    id: `out ${entry.id} ${tap.out_at} ${tap.day_break_minutes ?? 0}`,
+    kind: 'clock_out',
+    route: 'clock-out',
+    body: tap,
+  });
 
 /** `kind` is 'break' or 'note'. The tap's `at` says which of two is the later, however they arrive. */
 export const choiceItem = (entry, kind, tap) =>

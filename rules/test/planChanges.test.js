@@ -1,0 +1,50 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { addDays, daysBetween, weekday } from '../basics/time.js';
+import { moving, repeating, stretching } from '../planning/changes.js';
+
+const MONDAY = '2025-02-03';
+const day = (index) => addDays(MONDAY, index);
+const isWorkingDay = (date) => weekday(date) <= 5;
+const visit = (from, to, more) => ({
+  id: 'old',
+  gang_id: 'a',
+  job_id: 'mill',
+  from: day(from),
+  to: day(to),
+  stop_order: 1,
+  ...more,
+});
+const daysAfter = (changes) =>
+  changes.map(({ after }) => [after.from, after.to].map((date) => daysBetween(MONDAY, date)));
+const newId = () => 'new';
+
+test('a visit that is moved over a weekend keeps its number of working days', () => {
+  assert.deepEqual(daysAfter(moving(visit(3, 4), day(3), { gangId: 'a', days: 1, isWorkingDay }, 'new')), [[4, 7]]);
+  assert.deepEqual(daysAfter(moving(visit(4, 4), day(4), { gangId: 'a', days: 1, isWorkingDay }, 'new')), [[5, 5]]);
+});
+
+test('a rest day that is stretched on to, or from, stays a day on which the gang is expected', () => {
+  const stretched = (from, to, last) =>
+    daysAfter(stretching(visit(from, to), MONDAY, { to: day(last), isWorkingDay }, newId));
+  assert.deepEqual(stretched(2, 3, 5), [
+    [2, 4],
+    [5, 5],
+  ]);
+  assert.deepEqual(stretched(5, 5, 7), [[7, 7]]);
+  assert.deepEqual(stretched(0, 4, 2), [[0, 2]]);
+});
+
+test('repeating last week fills only the gaps', () => {
+  const week = {
+    lastWeek: [visit(-9, -1)],
+    thisWeek: [visit(1, 2, { job_id: 'park' }), visit(0, 4, { gang_id: 'b' })],
+  };
+  assert.deepEqual(
+    daysAfter(repeating({ ...week, monday: MONDAY, day: MONDAY, isBookable: () => true, isWorkingDay }, newId)),
+    [
+      [0, 0],
+      [3, 4],
+    ],
+  );
+});
