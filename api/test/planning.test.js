@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { addDays, nowInstant, today, weekday, weekStart } from '../../rules/basics/time.js';
-import { changingFrom, repeating, replacingFrom, undoing } from '../../rules/planning/changes.js';
+import { booking, changingFrom, repeating, replacingFrom, undoing } from '../../rules/planning/changes.js';
 import { readRota } from '../../rules/rota/rota.js';
 import { startApi } from './support/api.js';
 import { backdate, smallFirm } from './support/firm.js';
@@ -176,8 +176,9 @@ test('stops never share a place; a change can be undone, but not over a colleagu
 });
 
 test('repeating last week books what ended in it, and nothing twice', async () => {
-  const { admin, gang, addJob } = await oldFirm();
-  const job = await addJob('Church Row');
+  const { admin, gang, job } = await oldFirm();
+  const [standing] = await admin.get(`/jobs/${job.id}/assignments`);
+  await admin.delete(`/assignments/${standing.id}`);
   await admin.post(`/jobs/${job.id}/assignments`, { gang_id: gang.id, from: TUESDAY, to: THURSDAY, task: 'erect' });
   const monday = addDays(MONDAY, 7);
   const visitsIn = async (week) => (await admin.get(`/rota?week=${week}`)).assignments;
@@ -199,6 +200,8 @@ test('repeating last week books what ended in it, and nothing twice', async () =
     [job.id, addDays(TUESDAY, 7), addDays(THURSDAY, 7), 'erect', []],
   );
   assert.deepEqual(await repeat(), []);
+  const again = booking({ ...after, id: randomUUID(), from: after.to });
+  await assertRefused(admin.try.post('/rota/changes', { changes: again }), 422, /already booked/);
 });
 
 test('bank holidays follow the nation, and the firm can add and remove them', async () => {
