@@ -1,9 +1,9 @@
 import * as z from 'zod';
-import { name, optional, time, utr } from '../basics/fields.js';
+import { id, name, optional, time, utr } from '../basics/fields.js';
 import { employerReference } from '../basics/taxReferences.js';
 import { NATIONS } from '../rota/calendar.js';
 
-export const newCompany = z.object({ name, utr: optional(utr), owner_name: optional(name) });
+export const newCompany = z.object({ id: id.optional(), name, utr: optional(utr), owner_name: optional(name) });
 
 export const companyChange = z
   .object({

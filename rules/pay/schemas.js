@@ -71,7 +71,7 @@ export const payRules = z.object({
 export const payRulesChange = payRules.extend({ moved_from: date.optional() });
 
 /** A null name says that the date is not a bank holiday. */
-export const bankHolidayChange = z.object({ date, name: name.nullable() });
+export const bankHolidayChange = z.object({ id: id.optional(), date, name: name.nullable() });
 
 export const payChange = z
   .object({

@@ -11,7 +11,7 @@ const taxMonth = z.object({ date });
 const filters = z.object({ ...paging, date: optional(date) });
 
 const amend = ({ store, body, earlier }) =>
-  correctPayment(store, earlier.id, { ...body, id: undefined, reason: 'Changed as it was being saved' });
+  correctPayment(store, earlier.id, { reason: 'Changed as it was being saved', ...body, id: undefined });
 
 export default [
   route(
@@ -44,7 +44,7 @@ export default [
   ),
   route(
     'POST /cis/payments/:id/correct',
-    { who: OFFICE, body: cisCorrection, summary: 'Void a CIS payment and record another in its place' },
+    { who: OFFICE, body: cisCorrection, amend, summary: 'Void a CIS payment and record another in its place' },
     ({ store, params, body }) => correctPayment(store, params.id, body),
   ),
   route(

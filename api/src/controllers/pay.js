@@ -10,7 +10,7 @@ import {
   termsChange,
 } from '../../../rules/pay/schemas.js';
 import { route } from '../middleware/route.js';
-import { listBankHolidays, setBankHoliday } from '../services/company/bankHolidays.js';
+import { amendBankHoliday, listBankHolidays, setBankHoliday } from '../services/company/bankHolidays.js';
 import { addExtra, addExtras, removeExtra, replaceExtras } from '../services/payroll/extras.js';
 import { previewPayChange } from '../services/payroll/payChanges.js';
 import { cancelPayRules, listPayRules, setPayRules } from '../services/payroll/payRules.js';
@@ -19,6 +19,8 @@ import { changeTerms } from '../services/people/people.js';
 const year = z.object({ year: z.coerce.number().int().min(2000).max(2099) });
 
 const amend = ({ store, body, earlier }) => replaceExtras(store, [earlier].flat(), body);
+
+const amendHoliday = ({ store, body, earlier }) => amendBankHoliday(store, earlier, body);
 
 export default [
   route('GET /pay-rules', { who: OFFICE, summary: 'The firm’s pay rules, oldest first' }, ({ store }) =>
@@ -42,7 +44,7 @@ export default [
   ),
   route(
     'PUT /bank-holidays',
-    { who: ADMIN, body: bankHolidayChange, summary: 'Add a bank holiday, or remove one' },
+    { who: ADMIN, body: bankHolidayChange, amend: amendHoliday, summary: 'Add a bank holiday, or remove one' },
     ({ store, body }) => setBankHoliday(store, body),
   ),
   route(

@@ -33,6 +33,7 @@ export const VISITS = {
     ['Jobs'],
     ['Hours'],
     ['Menu'],
+    ['Where'],
     ['WhereNow'],
     ['WhereNow', undefined, [/^Jay Okafor/]],
     ['WhereNow', () => ({ view: 'week' })],

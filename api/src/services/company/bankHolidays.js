@@ -18,3 +18,10 @@ export const setBankHoliday = async (store, { date, name }) => {
   announce(store.actor.company_id, TOPIC.company, WHOLE_COMPANY);
   return { date, name };
 };
+
+/** Moves or renames one that has just been added. Its first date goes back to what the nation's calendar says. */
+export const amendBankHoliday = async (store, { date }, change) => {
+  await setBankHoliday(store, { date, name: null });
+  await store.sql('UPDATE companies SET holiday_changes = holiday_changes - $2::text WHERE id = $1', [date]);
+  return setBankHoliday(store, change);
+};

@@ -37,7 +37,10 @@ export const NewPayRun = ({ navigation, route }) => {
   const confirmAndMake = async (values, shown, preamble = '') => {
     if (!shown.rows.length) throw invalid('Everything approved up to this date is already in a pay run.', 'to');
     const title = `${pounds(shown.pay_pence)} up to ${fullDate(values.to)}?`;
-    const message = `${preamble}A run cannot be changed. Late approvals and corrections go in the next one.`;
+    const advice = values.already_paid
+      ? 'Go on only if that is what the lost run paid. If it is less, wait for phones to send their hours again.'
+      : 'Late approvals and corrections go in the next one.';
+    const message = `${preamble}A run cannot be changed. ${advice}`;
     if (!(await ask({ title, message, yes: 'Yes, make it' }))) return;
     try {
       await make({ ...values, expected_pence: shown.pay_pence });

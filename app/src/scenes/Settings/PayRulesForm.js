@@ -1,6 +1,4 @@
-import { useState } from 'react';
-import { contentOf, pick } from '../../../../rules/basics/collections.js';
-import { invalid } from '../../../../rules/basics/refusal.js';
+import { pick } from '../../../../rules/basics/collections.js';
 import { addDays, today, weekStart } from '../../../../rules/basics/time.js';
 import { NO_PAY_RULES, payRulesOn } from '../../../../rules/pay/payRules.js';
 import { PAY_PRESETS } from '../../../../rules/pay/presets.js';
@@ -11,15 +9,16 @@ import { EditOrCreate } from '../../components/form/EditOrCreate';
 import { Field } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
 import { Labelled } from '../../components/form/Labelled';
-import { ask, toast } from '../../components/prompts';
+import { toast } from '../../components/prompts';
 import { Stepper } from '../../components/Stepper';
 import { TickRow } from '../../components/TickRow';
 import { Heading } from '../../components/Type';
+import { useMe } from '../../queries/core';
 import { usePayActions, usePayRules } from '../../queries/pay';
 import { dayName } from '../../utils/format';
 import { requireRepricing } from '../Workforce/confirmRepricing';
 import { BandFields, DayBandFields, HOURS } from './BandFields';
-import { describeRules, presetOf } from './payRuleWords';
+import { presetOf } from './payRuleWords';
 import { SampleWeek } from './SampleWeek';
 
 const PRESETS = Object.entries(PAY_PRESETS).map(([value, { name }]) => ({ value, label: name }));
@@ -91,19 +90,7 @@ const Fields = () => {
 /** With a `from` param it changes the rules that start then. Otherwise it starts new ones from the present rules. */
 export const PayRulesForm = ({ route }) => {
   const { setRules, cancelRules } = usePayActions();
-  const query = usePayRules();
-  const [opened, setOpened] = useState(null);
-  if (query.data && !opened) setOpened(query.data);
-
-  const checkUnchanged = async (from) => {
-    const { data: latest } = await query.refetch({ throwOnError: true });
-    if (contentOf(latest) === contentOf(opened)) return;
-    const message = `It is now: ${describeRules(payRulesOn(latest, from))}.`;
-    if (!(await ask({ title: 'Someone else has just changed this', message, yes: 'Use mine instead' })))
-      throw invalid('Nothing was changed. Go back to see theirs.');
-  };
   const save = async (rules) => {
-    await checkUnchanged(rules.from);
     await requireRepricing({ rules });
     await setRules(rules);
     toast('Saved. Hours are priced this way from now on');
@@ -111,7 +98,7 @@ export const PayRulesForm = ({ route }) => {
   const cancel = (rules) => requireRepricing({ cancelled_rules_from: rules.from }).then(() => cancelRules(rules));
 
   return (
-    <EditOrCreate id query={query}>
+    <EditOrCreate id={useMe().company_id} query={usePayRules()}>
       {(dated) => {
         const stored = dated.find((rules) => rules.from === route.params.from);
         const from = stored?.from ?? weekStart(today());

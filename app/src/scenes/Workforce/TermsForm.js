@@ -89,7 +89,7 @@ export const TermsForm = ({ navigation, route }) => {
   };
 
   return (
-    <EditOrCreate id query={usePerson(userId)}>
+    <EditOrCreate id={userId} query={usePerson(userId)}>
       {draw}
     </EditOrCreate>
   );
