@@ -1,6 +1,6 @@
-import { Import } from './Import';
+import { ImportJobs, ImportPeople } from './Import';
 
 export default {
-  ImportPeople: { component: () => <Import kind="people" /> },
-  ImportJobs: { component: () => <Import kind="jobs" /> },
+  ImportPeople: { component: ImportPeople },
+  ImportJobs: { component: ImportJobs },
 };
