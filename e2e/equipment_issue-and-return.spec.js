@@ -43,3 +43,16 @@ test('an item is catalogued, issued and returned, and its holder sees each step'
   await tap(office, 'Remove');
   await expect(text(office, 'No items yet')).toBeVisible();
 });
+
+test('a return recorded in error is undone', async ({ firm, open }) => {
+  const item = await firm.office.post('/equipment/items', { name: 'Harness', category: 'ppe' });
+  const values = { item_id: item.id, user_id: firm.worker.id, qty: 1, issued_on: '2026-06-01' };
+  const issue = await firm.office.post('/equipment/issues', values);
+  await firm.office.post(`/equipment/issues/${issue.id}/return`, { returned_on: '2026-06-02' });
+  const page = await open(firm.office, { path: 'menu/equipment' });
+  await openTab(page, 'Returned');
+  await tap(page, /Harness/);
+  await tap(page, 'Undo the return');
+  await expect(text(page, 'Nothing has been returned')).toBeVisible();
+  expect(await firm.worker.get('/equipment/issues')).toMatchObject([{ id: issue.id }]);
+});

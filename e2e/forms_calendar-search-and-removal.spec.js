@@ -102,3 +102,12 @@ test('a new search starts at the top of the list', async ({ firm, open }) => {
   await fill(page, 'Search site or client', 'elm');
   await expect(text(page, '40 Elm Road')).toBeInViewport();
 });
+
+test('a missed shift on a day to come blames the date, not the start', async ({ firm, open }) => {
+  const page = await open(firm.worker, { path: 'clock/missed-shift' });
+  await fill(page, 'Date', addDays(today(), 14));
+  await fill(page, 'Start', '8');
+  await fill(page, 'Finish', '16');
+  await tap(page, 'Send for approval');
+  await expect(text(page, 'Check “Date”.')).toBeVisible();
+});

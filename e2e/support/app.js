@@ -7,7 +7,7 @@ export const signInAs = async (page, who, path = '') => {
   await page.evaluate(
     ([session, secret]) =>
       Object.assign(localStorage, { session: JSON.stringify(session), keychain: JSON.stringify(secret) }) && null,
-    [{ user }, { owner: user.id, token: who.token }],
+    [{ user }, { owner: user.id ?? user.email, token: who.token }],
   );
   await page.goto(`${who.url}/app/${path}`);
 };

@@ -32,12 +32,13 @@ export const test = base.extend({
   open: async ({ browser }, use) => {
     const contexts = [];
     const errors = [];
-    await use(async (who, { path = '', now, ...options } = {}) => {
+    await use(async (who, { path = '', now, prepare, ...options } = {}) => {
       const context = await browser.newContext(options);
       contexts.push(context);
       context.on('weberror', (error) => errors.push(error.error().stack));
       if (now) await context.clock.setSystemTime(now);
       const page = await context.newPage();
+      await prepare?.(page);
       await signInAs(page, who, path);
       return page;
     });

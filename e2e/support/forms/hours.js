@@ -1,0 +1,107 @@
+import { clockIn } from '../../../api/test/support/firm.js';
+import { at, edit, MONDAY, reread, workDay } from '../../../api/test/support/hours.js';
+import { addDays, londonInstant, today } from '../../../rules/basics/time.js';
+import { picked } from './steps.js';
+
+const YESTERDAY = addDays(today(), -1);
+
+const entries = ({ admin }) => admin.get('/clock-entries');
+const withShift = async ({ worker, job }) => ({ entry: await workDay(worker, job) });
+const theEntry = ({ entry }) => `hours/entry?id=${entry.id}`;
+const editAsOffice = async ({ office, entry }, change) => edit(office, await reread(office, entry), change);
+
+export default [
+  {
+    form: 'Clock/MissedShift',
+    use: 'send a missed shift',
+    who: 'worker',
+    queued: true,
+    path: () => 'clock/missed-shift',
+    enter: { Where: picked('Mill Lane'), Start: '8', Finish: '16', 'Why was it not clocked?': 'Phone was flat' },
+    save: 'Send for approval',
+    stored: entries,
+    saved: { minutes: 480 },
+    dates: { Date: 'work_date' },
+  },
+  {
+    form: 'Clock/FinishForm',
+    use: 'type a finish',
+    who: 'worker',
+    queued: true,
+    setUp: async ({ worker, job }) => ({ entry: await clockIn(worker, job, londonInstant(YESTERDAY, '08:00')) }),
+    path: ({ entry }) => `clock/finish-form?id=${entry.id}`,
+    enter: { Finish: '16' },
+    save: 'Send finish time',
+    stored: entries,
+    saved: { minutes: 480 },
+  },
+  {
+    form: 'Clock/OverrideForm',
+    use: 'clock someone in on any job',
+    queued: true,
+    path: ({ worker }) => `clock/override-form?userId=${worker.id}`,
+    enter: { Where: picked('Mill Lane'), Reason: 'Call-out' },
+    save: 'Clock in now',
+    stored: entries,
+    saved: { status: 'open' },
+  },
+  {
+    form: 'Clock/NoteButton',
+    use: 'add a note to a shift',
+    who: 'worker',
+    queued: true,
+    setUp: ({ worker, job }) => clockIn(worker, job, new Date().toISOString()).then(() => ({})),
+    path: () => 'clock',
+    taps: ['Add a note'],
+    enter: { Note: 'Gate code 1234' },
+    save: 'Done',
+    stored: entries,
+    saved: { note: 'Gate code 1234' },
+  },
+  { form: 'Clock/EarlierTime', use: 'type an earlier time', storesNothing: 'It sets the time of the gang’s next tap' },
+  {
+    form: 'Timesheets/EntryForm',
+    use: 'edit hours',
+    setUp: withShift,
+    path: ({ entry }) => `hours/entry-form?id=${entry.id}`,
+    enter: { Finish: '17:00', 'Reason for the change': 'Stayed on' },
+    stored: entries,
+    saved: { out_at: at('17:00') },
+    change: { enter: { Finish: '17:30' }, thenTap: /Edit anyway/, saved: { out_at: at('17:30') } },
+    colleague: {
+      other: (firm) => editAsOffice(firm, { break_minutes: 30 }),
+      kept: { break_minutes: 30 },
+      same: (firm) => editAsOffice(firm, { out_at: at('15:00') }),
+      keepMine: /Edit anyway/,
+    },
+  },
+  {
+    form: 'Timesheets/ReasonSheet',
+    use: 'reject hours',
+    setUp: withShift,
+    path: theEntry,
+    taps: ['Reject'],
+    enter: { Reason: 'Wrong job' },
+    save: 'Send back',
+    stored: entries,
+    saved: { rejected_reason: 'Wrong job' },
+    change: { enter: { Reason: 'Not on site' }, refused: /changed|rejected/i },
+  },
+  {
+    form: 'Timesheets/EntryActions',
+    use: 'approve hours that need a job',
+    setUp: async ({ supervisor, worker, addJob }) => {
+      await addJob('Elm Road');
+      const shift = { in_at: at('08:00', MONDAY), out_at: at('16:00', MONDAY), reason: 'Call-out', place_words: 'Elm' };
+      return {
+        entry: await supervisor.post('/clock-entries', { id: crypto.randomUUID(), user_id: worker.id, ...shift }),
+      };
+    },
+    path: theEntry,
+    enter: { Job: picked('Elm Road') },
+    save: 'Approve',
+    stored: entries,
+    saved: { status: 'approved', site_address: 'Elm Road' },
+    change: { enter: { Job: picked('Mill Lane') }, refused: /changed|approved/i },
+  },
+];
