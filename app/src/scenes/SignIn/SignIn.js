@@ -11,6 +11,7 @@ import { askForCode, signIn } from '../../queries/account';
 import { takeSignInLink } from '../../services/device/host';
 import { useSession } from '../../services/session';
 import { firstName } from '../../utils/format';
+import { UnsentOnThisPhone } from '../Outbox/UnsentOnThisPhone';
 import { PasskeyButton } from './PasskeyButton';
 import { ServerAddress } from './ServerAddress';
 import { useCodeStep } from './useCodeStep';
@@ -35,6 +36,7 @@ export const SignIn = ({ navigation }) => {
 
   return (
     <Screen title="Putlog">
+      <UnsentOnThisPhone />
       {Boolean(waiting?.id) && (
         <>
           <Banner
