@@ -3,6 +3,7 @@ import { sortBy } from '../basics/collections.js';
 import { siteName } from '../basics/siteName.js';
 import { daysFrom, HOUR, londonDate, londonTime, MINUTE, nearestInstant, toInstant, toMs } from '../basics/time.js';
 import { LONG_SHIFT } from '../hours/flags.js';
+import { dueTimeWith } from '../rota/absences.js';
 import { isNightStart } from '../rota/visits.js';
 
 /** `time` is the firm's. The rest are a person's own. */
@@ -12,7 +13,6 @@ export const LATE_MINUTES = 15;
 export const NIGHT_SHIFT_HOURS = 10;
 
 const DAYS_START = '04:00';
-const AFTERNOONS_START = '13:00';
 const LONGEST_GAP = HOUR;
 const SHORTEST_SHIFT = HOUR;
 const DAYS_AHEAD = 7;
@@ -53,15 +53,10 @@ export const stillOnSite = ({ userId, rota, entries, open, settings }) => {
   };
 };
 
-const startTimeOf = (stop, absences) => {
-  const hasMorningOff = absences.some((absence) => absence.half === 'am');
-  return hasMorningOff && stop.start_time < AFTERNOONS_START ? AFTERNOONS_START : stop.start_time;
-};
-
 const notClockedIn = ({ userId, rota, entries, open, settings }, date) => {
   const stop = rota.firstStopOf(userId, date);
   if (!stop || !settings.not_clocked_in || rota.isOff(userId, date) || rota.hasLeft(userId, date)) return null;
-  const time = startTimeOf(stop, rota.absencesOf(userId, date));
+  const time = dueTimeWith(rota.absencesOf(userId, date), stop.start_time);
   const at = later(nearestInstant(date, time), LATE_MINUTES * MINUTE);
   const hasWorked = entries.some((entry) => counts(entry) && londonDate(entry.in_at) === date);
   const isAtWork = open && at < later(open.in_at, LONG_SHIFT);

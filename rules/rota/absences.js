@@ -29,3 +29,13 @@ export const shareOutDay = (absences) => {
     return halves.length ? { ...absence, half: halves.length === 1 ? halves[0] : null } : [];
   });
 };
+
+const NOON = '12:00';
+const AFTER_LUNCH = '13:00';
+
+export const isOffAt = (absences, time) =>
+  absences.some((absence) => halvesOf(absence).includes(time < NOON ? 'am' : 'pm'));
+
+/** When someone is due, given their absences that day. With the morning off it is after lunch. */
+export const dueTimeWith = (absences, startTime) =>
+  isOffAt(absences, '00:00') && startTime < AFTER_LUNCH ? AFTER_LUNCH : startTime;

@@ -1,8 +1,8 @@
 // Turns a day's roll into who is where. The server and the phone both run it, so the phone can add its own unsent taps.
 import { byId, groupBy, sortBy, unique } from '../basics/collections.js';
-import { nearestInstant } from '../basics/time.js';
+import { londonDate, londonTime, nearestInstant } from '../basics/time.js';
 import { flagsAt, isException, looksForgotten, warningsOf } from '../hours/flags.js';
-import { fillTheDay } from '../rota/absences.js';
+import { dueTimeWith, fillTheDay, isOffAt } from '../rota/absences.js';
 import { isNightStart } from '../rota/visits.js';
 
 /** The stop where most of the gang is clocked in, or else its first. */
@@ -22,13 +22,6 @@ const stopStillToCome = (gang, last, date) =>
       nearestInstant(date, stop.start_time) >= last.out_at &&
       (last.work_date < date || isNightStart(stop.start_time)),
   );
-
-const AFTERNOON = { starts: '12:00', dueBy: '13:00' };
-
-const isOffAt = (absences, date, now) => {
-  const isAfternoon = now >= nearestInstant(date, AFTERNOON.starts);
-  return fillTheDay(absences) || (absences[0]?.half === 'am' && !isAfternoon);
-};
 
 const isLeftOn = (open, date, now) => open.work_date < date && looksForgotten(open, now);
 
@@ -63,10 +56,11 @@ const placePerson = (person, entries, { roll, gangs, now }) => {
   if (last && !stop) return { ...placed, state: 'finished' };
 
   const absent = { ...placed, entry: null, in_at: null, job_id: null, activity: null };
-  if (isOffAt(placed.absences, roll.date, now)) return { ...absent, state: 'off' };
+  const isMorningOff =
+    londonDate(now) === roll.date && placed.absences[0]?.half === 'am' && isOffAt(placed.absences, londonTime(now));
+  if (fillTheDay(placed.absences) || isMorningOff) return { ...absent, state: 'off' };
   if (!stop) return { ...absent, state: 'unassigned' };
-  const dueTime = placed.absences[0]?.half === 'am' ? [stop.start_time, AFTERNOON.dueBy].sort()[1] : stop.start_time;
-  const dueAt = nearestInstant(roll.date, dueTime);
+  const dueAt = nearestInstant(roll.date, dueTimeWith(placed.absences, stop.start_time));
   return { ...absent, state: 'not_seen', job_id: stop.job_id, due_at: dueAt, late: now >= dueAt };
 };
 

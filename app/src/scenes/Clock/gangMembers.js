@@ -2,7 +2,7 @@ import { sortByName } from '../../../../rules/basics/collections.js';
 import { HOUR, londonTime, nearestInstant, startOfDay, toMs } from '../../../../rules/basics/time.js';
 import { looksForgotten } from '../../../../rules/hours/flags.js';
 import { placeOf, totalMinutes } from '../../../../rules/hours/shifts.js';
-import { halvesOf } from '../../../../rules/rota/absences.js';
+import { isOffAt } from '../../../../rules/rota/absences.js';
 import { isNightStart } from '../../../../rules/rota/visits.js';
 import { dotted, recently } from '../../utils/format';
 import { describeAbsences } from '../../utils/planWords';
@@ -50,17 +50,14 @@ export const mayTapFor = ({ open, finished, forgotten, isElsewhere, isLent }, { 
   return Boolean(open) && !forgotten && (mode === 'out' || placeIdOf(open) !== place?.id);
 };
 
-const isOffNow = (absences, now) =>
-  absences.some((absence) => halvesOf(absence).includes(londonTime(now) < '12:00' ? 'am' : 'pm'));
-
 const LONG_ENOUGH_FOR_A_BREAK = 5 * 60;
 
 /** Those who are off, have finished or are at work with another gang can be ticked, but are not to begin with. */
 export const isTickedAtFirst = (person, mode, gang, plan) => {
   const { open, finished, absences } = person;
-  if (mode === 'in') return !finished && !isOffNow(absences, plan.now);
+  if (mode === 'in') return !finished && !isOffAt(absences, londonTime(plan.now));
   if (![gang.id, null].includes((open ?? finished).gang_id ?? null)) return false;
-  if (open) return !(absences.length && absences[0].half && isOffNow(absences, plan.now));
+  if (open) return !(absences.length && absences[0].half && isOffAt(absences, londonTime(plan.now)));
   const thatDay = plan.entriesOf(person.id).filter((entry) => entry.out_at >= startOfDay(plan.date));
   return totalMinutes(thatDay) > LONG_ENOUGH_FOR_A_BREAK || plan.now - toMs(finished.out_at) < HOUR;
 };
