@@ -78,6 +78,7 @@ test('a voided payment leaves the summary, the CSV and the printed page, where a
       '£2,127.99',
       name,
       '2234567890',
+      '',
       '£2,567',
       '£367',
       '£440.00',

@@ -198,7 +198,7 @@ test('a supervisor clocks the gang offline, with someone who has no phone, and a
   await tap(page, 'Send for approval');
   await page.context().setOffline(false);
 
-  await expect(text(page, SENT)).toBeVisible();
+  await expect(button(page, SENT)).toBeVisible();
   const entries = await firm.admin.get('/clock-entries?status=submitted');
   expect(entries.map((entry) => entry.clocked_by)).toEqual(Array(7).fill(firm.supervisor.id));
   expect(entries.filter((entry) => entry.in_lat).map((entry) => entry.user_id)).toEqual(

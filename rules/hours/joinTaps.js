@@ -74,7 +74,7 @@ const weighFinishes = (shift, entries, passOn) => {
 
   shift.finishes = finishes.filter((tap) => {
     if (!isLate(tap) || (onward && isSameMove(tap))) return true;
-    const passed = Boolean(onward) && tap.by !== onward.clocked_by && passOn(tap, onward);
+    const passed = Boolean(onward) && passOn(tap, onward);
     shift.disputed ||= !passed || gap(finishes[0].at, tap.at) <= SAME_MOMENT;
     return !passed;
   });

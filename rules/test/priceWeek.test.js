@@ -4,7 +4,8 @@ import fc from 'fast-check';
 import { groupBy, sum } from '../basics/collections.js';
 import { addDays, londonDate, londonInstant, MINUTE, minuteOf, toInstant, toMs, weekStart } from '../basics/time.js';
 import { totalPence } from '../pay/lines.js';
-import { DAY_KEYS } from '../pay/payRules.js';
+import { paidTimeOf } from '../pay/paidTime.js';
+import { DAY_KEYS, NO_PAY_RULES } from '../pay/payRules.js';
 import { priceWeek } from '../pay/priceWeek.js';
 
 const RUNS = { seed: 20270106, numRuns: 300 };
@@ -163,4 +164,17 @@ test('with no rules, each entry is its minutes times the rate, to the penny', ()
     );
   };
   fc.assert(fc.property(anyWeek, check), RUNS);
+});
+
+test('an edited start is paid as edited, and a waived break is not taken off', () => {
+  const rules = { ...NO_PAY_RULES, early_minutes: 30, standard_break: { after_minutes: 360, minutes: 30 } };
+  const entry = {
+    work_date: '2025-02-03',
+    in_at: '2025-02-03T07:15:00Z',
+    out_at: '2025-02-03T16:00:00Z',
+    break_minutes: 0,
+    minutes: 525,
+  };
+  const paid = (more) => paidTimeOf([{ ...entry, ...more }], rules, '2025-02-03T07:30:00Z')[0].minutes;
+  assert.deepEqual([{}, { start_edited: true }, { break_waived: true }].map(paid), [480, 495, 510]);
 });

@@ -47,17 +47,20 @@ const lastFinishOf = (phone, person) =>
     (entry) => entry.out_at,
   ).pop();
 
-/** Clocks in, moves, clocks out, or gives the gang's break to someone who has gone. False if the screen would not offer it. */
+/** Clocks in, moves or clocks out. False if the screen would not offer it. */
 const tapFor = async (phone, person, { arriving, job, at, dayBreak }) => {
   const open = phone.openEntryOf(person);
-  const finished = !open && dayBreak && !job && lastFinishOf(phone, person);
-  if (finished && londonDate(finished.out_at) === londonDate(at)) {
-    await add(phone, clockOutItem(finished, { out_at: finished.out_at, day_break_minutes: dayBreak }));
-    return true;
-  }
   if (arriving ? open : !open || open.job_id === job?.id || looksForgotten(open, at)) return false;
   const leaving = open ? [clockOutItem(open, { out_at: at, day_break_minutes: dayBreak })] : [];
   await add(phone, ...leaving, ...(job ? [clockInAt(person, job, at)] : []));
+  return true;
+};
+
+/** The gang's Out also gives its break to someone who has already clocked out. */
+const giveBreak = async (phone, person, { at, dayBreak }) => {
+  const finished = lastFinishOf(phone, person);
+  if (!finished || londonDate(finished.out_at) !== londonDate(at)) return false;
+  await add(phone, clockOutItem(finished, { out_at: finished.out_at, day_break_minutes: dayBreak }));
   return true;
 };
 
@@ -118,11 +121,12 @@ const playDay = async ({ phones, worker, mate, jobs, admin }, date, day, unfinis
         mistake === 'shorterBreak' &&
         day.breakMinutes > 0 &&
         !said.picked &&
-        phones.supervisor.openEntryOf(worker);
+        phones.supervisor.openEntryOf(worker)?.work_date === date;
       if (slips) said.picked = await pickBreak(phones.self, worker, 15, tap.at);
       const dayBreak = index && (mustSay || slips || moment.givesBreak) ? day.breakMinutes : 0;
       const tapped = await tapFor(phones.supervisor, worker, { ...tap, dayBreak });
-      said.given ||= tapped && dayBreak > 0;
+      said.given ||=
+        dayBreak > 0 && (tapped || (isLast && (await giveBreak(phones.supervisor, worker, { ...tap, dayBreak }))));
       return tapped;
     };
 
