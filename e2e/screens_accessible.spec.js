@@ -7,7 +7,7 @@ const SIZES = [
   { width: 390, height: 844 },
   { width: 1280, height: 800 },
 ];
-const TABS = ['Home', 'Jobs', 'Clock', 'Hours', 'Menu'];
+const TABS = ['Home', 'Where', 'Jobs', 'Clock', 'Hours', 'Menu'];
 
 const pathOf = (name, params) => {
   const slug = name.replace(/\B[A-Z]/g, '-$&').toLowerCase();

@@ -135,7 +135,11 @@ test('an early arrival within the allowance is paid from the time due, unless an
   const [early, veryEarly] = [await work(MONDAY, '07:02', 508), await work(TUESDAY, '06:00', 570)];
   assert.deepEqual([early.cost_pence, veryEarly.cost_pence], [16_000, 19_000]);
   const [visit] = await admin.get(`/jobs/${job.id}/assignments`);
-  await admin.put(`/assignments/${visit.id}`, { from: visit.from, start_time: '06:30', applies_from: TUESDAY });
+  await admin.put(`/assignments/${visit.id}?confirmed=true`, {
+    from: visit.from,
+    start_time: '06:30',
+    applies_from: TUESDAY,
+  });
   assert.equal(await labourOn(admin, job), 16_000 + 18_000);
   assert.equal((await edit(admin, early, { in_at: at('07:00') })).cost_pence, 17_000);
 });

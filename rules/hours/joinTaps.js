@@ -74,7 +74,8 @@ const weighFinishes = (shift, entries, passOn) => {
 
   shift.finishes = finishes.filter((tap) => {
     if (!isLate(tap) || (onward && isSameMove(tap))) return true;
-    const passed = Boolean(onward) && passOn(tap, onward);
+    const isAllOnePhone = [shift.entry, onward].every((entry) => entry?.clocked_by === tap.by);
+    const passed = Boolean(onward) && !isAllOnePhone && passOn(tap, onward);
     shift.disputed ||= !passed || gap(finishes[0].at, tap.at) <= SAME_MOMENT;
     return !passed;
   });
