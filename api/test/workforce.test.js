@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { addDays, today } from '../../rules/basics/time.js';
 import { startApi } from './support/api.js';
-import { anEmail, approve, clockIn, smallFirm, workShift } from './support/firm.js';
+import { anEmail, approve, clockIn, emptyFirm, smallFirm, workShift } from './support/firm.js';
 import {
   addSecondGang,
   approvedDay,
@@ -186,4 +186,12 @@ describe('gangs', () => {
       /is a worker/,
     );
   });
+});
+
+test('an admin cannot step down for one who has never signed in', async () => {
+  const { admin } = await emptyFirm(server);
+  const { email } = await admin.post('/users', { name: 'Nat New', role: 'admin', email: anEmail() });
+  await assertRefused(admin.try.patch(`/users/${admin.id}`, { role: 'office' }), 422, /have them sign in/);
+  await server.signIn(email);
+  await admin.patch(`/users/${admin.id}`, { role: 'office' });
 });

@@ -63,9 +63,13 @@ export const addPerson = async (store, values) => {
   return getPerson(store, person.id);
 };
 
-const checkAnAdminRemains = async (store) => {
-  if (!(await store(User).count({ role: 'admin', active: true, email: { [Op.ne]: null } })))
-    throw invalid('The company needs an admin who can sign in. Make someone else an admin first.');
+// An email that has never signed in may be mistyped, so it does not count when an admin steps down.
+const checkAnAdminRemains = async (store, { isSteppingDown }) => {
+  const proof = isSteppingDown ? 'signed_in_at' : 'email';
+  if (!(await store(User).count({ role: 'admin', active: true, [proof]: { [Op.ne]: null } })))
+    throw invalid(
+      'The company needs an admin who can sign in. Make someone else an admin, and have them sign in, first.',
+    );
 };
 
 export const changePerson = async (store, id, given) => {
@@ -83,7 +87,7 @@ export const changePerson = async (store, id, given) => {
   if (changes('email')) values.signed_in_at = null;
   const leavings = withSpell(before.leavings, !(change.active ?? before.active), nowInstant());
   const after = await store(User).update(before, values, { derived: { leavings } });
-  await checkAnAdminRemains(store);
+  await checkAnAdminRemains(store, { isSteppingDown: isAdmin(before) && (changes('role') || changes('active')) });
   if (changes('email')) await Promise.all([endSessionsOf(store, id), invite(store, after)]);
   if (changes('role') || changes('active')) await followSupervisor(store, after);
   if (changes('active')) await reviewWeeks(store, { userIds: [id], from: today() });
