@@ -169,11 +169,11 @@ test('an admin chooses how the firm pays, sees what it moves, and is stopped by 
   await expect.poll(() => labourOn(firm.admin, firm.job)).toBe(22_000);
   await expect(button(page, /^How do you pay/)).toHaveCount(0);
 
-  await page.goto(`${firm.admin.url}/app/hours/entry-form?id=${entry.id}`);
-  await fill(page, 'Finish', '3');
-  await choose(page, 'Break not taken off');
-  await tap(page, 'Save');
-  await expect(text(page, /Will be: 07:30 – 03:00 next day · 19:30/)).toBeVisible();
-  await tap(page, 'Change it');
+  const form = await week.phoneOf(firm.admin, { path: `hours/entry-form?id=${entry.id}` });
+  await fill(form, 'Finish', '3');
+  await choose(form, 'Break not taken off');
+  await tap(form, 'Save');
+  await expect(text(form, /Will be: 07:30 – 03:00 next day · 19:30/)).toBeVisible();
+  await tap(form, 'Change it');
   expect(await labourOn(firm.admin, firm.job)).toBe(22_000);
 });

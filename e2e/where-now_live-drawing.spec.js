@@ -1,11 +1,18 @@
 import { emptyStorage, POSTGRES_URL } from '../api/test/support/database.js';
 import { clockIn, smallFirm } from '../api/test/support/firm.js';
 import { spawnServer } from '../api/test/support/process.js';
+import { daysBetween, today } from '../rules/basics/time.js';
 import { button, choose, fill, openTab, readyForOffline, tap, text } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 
 const PATH = 'home/where-now';
 const count = (page, name) => page.getByRole('checkbox', { name, exact: true });
+
+/** So that the gang is due, whatever day the test runs on. */
+const workToday = async ({ admin }) => {
+  await admin.patch('/company', { working_days: [1, 2, 3, 4, 5, 6, 7] });
+  await admin.put('/bank-holidays', { date: today(), name: null });
+};
 
 const seeClockIn = async (watcher, worker) => {
   await expect(button(watcher, /^Will Work, Not seen/)).toBeVisible();
@@ -15,6 +22,7 @@ const seeClockIn = async (watcher, worker) => {
 };
 
 test('a clock-in shows in another browser’s drawing with no refresh', async ({ firm, open }) => {
+  await workToday(firm);
   await seeClockIn(await open(firm.office, { path: PATH }), await open(firm.worker));
 });
 
@@ -24,6 +32,7 @@ test('it does so across two API processes on one PostgreSQL', async ({ open }) =
   const servers = await Promise.all([spawnServer(storage.env), spawnServer(storage.env)]);
   try {
     const firm = await smallFirm(servers[0]);
+    await workToday(firm);
     await seeClockIn(await open(firm.office, { path: PATH }), await open(await servers[1].signIn(firm.worker.email)));
   } finally {
     await Promise.all(servers.map((server) => server.stop()));
@@ -32,6 +41,7 @@ test('it does so across two API processes on one PostgreSQL', async ({ open }) =
 });
 
 test('a supervisor sees only their gang, marks someone off, and clocks someone in offline', async ({ firm, open }) => {
+  await workToday(firm);
   const [lead, other] = [
     await firm.addPerson('Other Lead', 'supervisor'),
     await firm.addPerson('Other Hand', 'worker'),
@@ -43,9 +53,9 @@ test('a supervisor sees only their gang, marks someone off, and clocks someone i
   await expect(text(page, /Other|Far Field/)).toHaveCount(0);
 
   await tap(page, /^Will Work/);
-  await tap(page, 'Off today');
-  await tap(page, 'Will Work, Off for the day');
-  await tap(page, 'Not off after all');
+  await tap(page, 'Sick');
+  await tap(page, 'Will Work, Sick');
+  await tap(page, 'Undo today');
   await expect(count(page, '2 not seen')).toBeVisible();
 
   await readyForOffline(page);
@@ -61,7 +71,8 @@ test('a supervisor sees only their gang, marks someone off, and clocks someone i
 });
 
 test('the demo firm: problems first, counts as filters, search, the day and the list', async ({ demo, open }) => {
-  const page = await open(await demo.signIn('alex@example.com'), { viewport: { width: 1280, height: 800 } });
+  const alex = await demo.signIn('alex@example.com');
+  const page = await open(alex, { viewport: { width: 1280, height: 800 } });
   await tap(page, /^Where now: 16 in, 5 not seen, \d to check/);
   await expect(button(page, / · \d+\/\d+ in · /).first()).toHaveAccessibleName(/^Church Row · 0\/3 in/);
   await expect(button(page, /^Gaz Whitley, In at Yard/)).toBeVisible();
@@ -80,7 +91,9 @@ test('the demo firm: problems first, counts as filters, search, the day and the 
   await expect(button(page, /In since/)).toHaveCount(3);
 
   await openTab(page, 'Day');
-  for (let day = 0; day < 7; day++) await tap(page, 'Previous day');
+  const [col] = await alex.get('/users?search=Col Sutton');
+  const [worked] = await alex.get(`/clock-entries?user_id=${col.id}&status=approved`);
+  for (let day = 0; day < daysBetween(worked.work_date, today()); day++) await tap(page, 'Previous day');
   await expect(button(page, /^Col Sutton.*14 Elm Road 07:\d\d – 11:\d\d, Park View/)).toBeVisible();
 
   await openTab(page, 'Sites');
