@@ -108,7 +108,8 @@ for (const row of FORMS) {
       await enter(form.page, row.enter);
       await form.saveAndLoseReply();
       form.signal.restore();
-      await (row.queued ? expect.poll(() => outboxOf(form.page)).toEqual([]) : form.save());
+      if (row.queued) await expect.poll(() => outboxOf(form.page)).toEqual([]);
+      else if (!row.opensRecord) await form.save();
       await form.expectOneRecord({ ...row.saved, ...dates });
     },
   );
@@ -118,9 +119,9 @@ for (const row of FORMS) {
       const form = await openForm(row, { firm, open, server });
       await enter(form.page, row.enter);
       await form.saveAndLoseReply();
-      form.signal.restore();
+      if (!row.opensRecord) form.signal.restore();
       await enter(form.page, row.change.enter);
-      await form.save();
+      await (row.opensRecord ? form.signal.restore() : form.save());
       if (row.change.thenTap) await tap(form.page, row.change.thenTap).then(form.save);
       if (!row.change.refused) return form.expectOneRecord(row.change.saved);
       await expect(text(form.page, row.change.refused).first()).toBeVisible();

@@ -120,8 +120,9 @@ export const useList = (path, { query, topics, whole, keep, standIn, ...options 
 /** Returns `(method, path, body) => data` (see `createWriter`). Reads of `topics` are refetched afterwards, whatever the outcome. */
 export const useWrite = (...topics) => {
   const client = useQueryClient();
-  const [write] = useState(() => createWriter(request));
-  return (method, path, body) => write(method, path, body).finally(() => refetchTopics(client, topics));
+  const refetch = () => refetchTopics(client, topics);
+  const [write] = useState(() => createWriter(request, refetch));
+  return (method, path, body) => write(method, path, body).finally(refetch);
 };
 
 /** What was kept as the present week may be last week by now. */

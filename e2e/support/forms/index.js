@@ -11,6 +11,7 @@
 // change     { enter, saved } for a second save, or { enter, refused } where what was stored cannot be corrected.
 //            `thenTap` is a button that the form needs before it saves over the first
 // queued     it saves to the outbox and closes, so there is no second save
+// opensRecord  it opens what it made once it knows, so there is no second save
 // dates      { label: the stored field, or null not to save it } for each date; `expiries` is the same for expiry dates
 // colleague  for an edit: `other` changes another field, to `kept`, and `same` changes the one in `enter`.
 //            `keepMine` names that button if it is not the kit's; `refused` is the message if there is none

@@ -98,11 +98,12 @@ export default [
     enter: { Totals: (page) => page.getByText('£160.00').first().waitFor() },
     save: 'Make pay run',
     confirm: 'Yes, make it',
+    opensRecord: true,
     stored: ({ admin }) => admin.get('/pay-runs'),
     saved: { pay_pence: 16_000 },
     change: {
       enter: { 'Hours up to and including': 'yesterday' },
-      refused: /had already been made/,
+      saved: { to: today() },
     },
     dates: { 'Hours up to and including': 'to' },
   },
