@@ -19,8 +19,8 @@ const TERMS = {
 const KINDS = [...Array(14).fill('hourly'), ...Array(10).fill('day'), ...Array(4).fill('price')];
 
 /** Four gangs of seven work a week. The first person is off sick on Monday, and the last gang is rained off on Wednesday. */
-const workAWeek = async (server, week) => {
-  const { admin, addJob } = await emptyFirm(server);
+const workAWeek = async (week) => {
+  const { admin, addJob } = await emptyFirm(week.server);
   await admin.put('/pay-rules', {
     ...pick(PAY_PRESETS.week39, ['days', 'week']),
     standard_break: { after_minutes: 360, minutes: 30 },
@@ -70,11 +70,8 @@ const workAWeek = async (server, week) => {
   return admin;
 };
 
-test('a firm of 28 goes from a clean week to its payroll file and CIS payments in eight taps', async ({
-  movableServer,
-  week,
-}) => {
-  const admin = await workAWeek(movableServer, week);
+test('a firm of 28 goes from a clean week to its payroll file and CIS payments in eight taps', async ({ week }) => {
+  const admin = await workAWeek(week);
   const page = await week.phoneOf(admin, WIDE);
 
   await tap(page, /timesheet entries pending/);

@@ -10,7 +10,6 @@ import { startApi } from './support/api.js';
 import { clientFor } from './support/client.js';
 import { startClockingLoad } from './support/clockingLoad.js';
 import { EMBEDDED_ONLY, NEEDS_POSTGRES } from './support/database.js';
-import { eventually } from './support/eventually.js';
 import { approve, smallFirm, workShift } from './support/firm.js';
 import { freshInstall, runCommand } from './support/process.js';
 import { fingerprint, readStored } from './support/stored.js';

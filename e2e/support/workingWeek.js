@@ -59,8 +59,8 @@ export const test = base.extend({
       return pages.at(-1);
     };
     await at('06:00');
-    await use({ monday, dateOf: (day) => addDays(monday, day), instantOf, at, phoneOf });
+    await use({ server, monday, dateOf: (day) => addDays(monday, day), instantOf, at, phoneOf });
   },
 
-  firm: async ({ movableServer, week: _started }, use) => use(await smallFirm(movableServer)),
+  firm: async ({ week }, use) => use(await smallFirm(week.server)),
 });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { maySee } from '../hours/access.js';
-import { may } from '../hours/decisions.js';
+import { may } from '../hours/mayDecide.js';
 
 const person = (id, role, led = []) => ({ id, role, active: true, led_gang_ids: led });
 const PEOPLE = [

@@ -1,5 +1,4 @@
-import { promisify } from 'node:util';
-import { brotliCompress, constants, gzip } from 'node:zlib';
+import { constants } from 'node:zlib';
 import compression from 'compression';
 
 // The quickest settings: at the usual ones, packing a big reply takes longer than making it.
@@ -7,9 +6,3 @@ const GZIP = { level: 1 };
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } };
 
 export const compress = compression({ ...GZIP, brotli: BROTLI });
-
-/** By content encoding, for a reply that is packed once and sent many times. */
-export const PACKERS = {
-  br: (text) => promisify(brotliCompress)(text, BROTLI),
-  gzip: (text) => promisify(gzip)(text, GZIP),
-};

@@ -1,8 +1,6 @@
 import { pipeline } from 'node:stream/promises';
 import { Page } from '../models/paging.js';
-import { Shared } from '../services/plumbing/batches.js';
 import { Download } from '../services/plumbing/download.js';
-import { PACKERS } from './compress.js';
 import { redact } from './redact.js';
 
 const BLOCK_BYTES = 64 * 1024;
@@ -27,21 +25,10 @@ const sendFile = async (response, { name, type, streams }) => {
   });
 };
 
-const packed = new WeakMap();
-
-const sendShared = async (response, data, encoding) => {
-  if (!packed.has(data)) packed.set(data, {});
-  const bytes = await (packed.get(data)[encoding] ??= PACKERS[encoding](JSON.stringify({ ok: true, data })));
-  response.type('json').set('Content-Encoding', encoding).send(bytes);
-};
-
 export const reply = (response, result, me) => {
   response.setHeader('Cache-Control', 'no-store');
   if (result instanceof Download) return sendFile(response, result);
   if (result instanceof Page)
     return response.json({ ok: true, data: redact(result.rows, me), next_cursor: result.nextCursor });
-  const data = redact(result ?? null, me);
-  const encoding = data instanceof Shared && Object.keys(PACKERS).find((each) => response.req.acceptsEncodings(each));
-  if (encoding) return sendShared(response, data, encoding);
-  return response.json({ ok: true, data });
+  return response.json({ ok: true, data: redact(result ?? null, me) });
 };

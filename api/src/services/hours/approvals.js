@@ -2,16 +2,8 @@ import { byId } from '../../../../rules/basics/collections.js';
 import { notFound, refusalOf } from '../../../../rules/basics/refusal.js';
 import { nowInstant } from '../../../../rules/basics/time.js';
 import { changesFrom } from '../../../../rules/hours/changes.js';
-import {
-  answer,
-  approve,
-  dismiss,
-  edit,
-  query,
-  reject,
-  waiveBreak,
-  withdraw,
-} from '../../../../rules/hours/decisions.js';
+import { answer, approve, dismiss, query, reject, waiveBreak, withdraw } from '../../../../rules/hours/decisions.js';
+import { edit } from '../../../../rules/hours/edit.js';
 import { priceApproved, priceExpected } from '../../../../rules/pay/priceWeek.js';
 import { Job } from '../../models/Job.js';
 import { pricesByEntry } from '../pay/lines.js';

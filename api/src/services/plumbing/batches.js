@@ -2,13 +2,6 @@ import { inTransaction } from '../../db/connection.js';
 
 const LARGEST_BATCH = 200;
 
-/** Data that a batch of callers is given, so that its reply is worth encoding only once. */
-export class Shared {
-  constructor(data) {
-    Object.assign(this, data);
-  }
-}
-
 /**
  * Turns `runMany(items)`, which returns a result for each item, into a function of a key and one item.
  * A lone call runs at once. Calls with the same key that come while it runs go together next, so a rush costs

@@ -1,5 +1,5 @@
-import { may } from '../../../../rules/hours/decisions.js';
 import { isClean } from '../../../../rules/hours/flags.js';
+import { may } from '../../../../rules/hours/mayDecide.js';
 import { Button } from '../../components/Button';
 import { useMe } from '../../queries/core';
 import { counted } from '../../utils/format';

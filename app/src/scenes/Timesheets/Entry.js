@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { may } from '../../../../rules/hours/decisions.js';
+import { may } from '../../../../rules/hours/mayDecide.js';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { useMe } from '../../queries/core';

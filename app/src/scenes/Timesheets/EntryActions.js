@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { may, whyNot } from '../../../../rules/hours/decisions.js';
+import { may, whyNot } from '../../../../rules/hours/mayDecide.js';
 import { approval } from '../../../../rules/hours/schemas.js';
 import { Button } from '../../components/Button';
 import { InlineForm } from '../../components/form/InlineForm';
