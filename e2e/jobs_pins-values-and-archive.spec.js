@@ -12,9 +12,10 @@ test('a rough fix is refused as a pin, and moving a pin asks first', async ({ fi
     geolocation: { ...LEEDS, accuracy: 3000 },
   });
   await tap(page, 'Pin where I stand');
-  await expect(text(page, 'only known to 3.0 km')).toBeVisible();
+  // It first waits 20 seconds for a better one.
+  await expect(text(page, 'only known to 3.0 km')).toBeVisible({ timeout: 45_000 });
 
-  await page.context().setGeolocation({ ...LEEDS, accuracy: 100 });
+  await page.context().setGeolocation({ ...LEEDS, accuracy: 10 });
   await tap(page, 'Pin where I stand');
   await expect(text(page, 'You are 1.1 km from the present one')).toBeVisible();
   expect(await pinned()).toBe(53.81);

@@ -21,10 +21,18 @@ const COMPLETE = {
 export const StageButtons = ({ job }) => {
   const { move } = useJobActions(job);
   const [goingBack, setGoingBack] = useState(false);
+  const [moving, setMoving] = useState(false);
   const [resting, rest] = useRest();
   const { forward, back } = movesFrom(job.stage);
   const backLabel = job.stage === 'lost' ? 'Reopen' : 'Move back';
-  const goForward = async (stage) => (stage !== 'completed' || (await ask(COMPLETE))) && move({ stage }).then(rest);
+  // The next stage's button is drawn before the move has finished, in the same place.
+  const goForward = async (stage) => {
+    if (stage === 'completed' && !(await ask(COMPLETE))) return;
+    setMoving(true);
+    await move({ stage })
+      .then(rest)
+      .finally(() => setMoving(false));
+  };
 
   return (
     <>
@@ -33,7 +41,7 @@ export const StageButtons = ({ job }) => {
           <Button
             key={stage}
             grow
-            disabled={resting}
+            disabled={moving || resting}
             label={`Mark ${inWords(stage).toLowerCase()}`}
             look={stage === 'lost' ? 'secondary' : 'primary'}
             onPress={() => goForward(stage)}
