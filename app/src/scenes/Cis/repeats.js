@@ -12,6 +12,8 @@ export const checkNotRepeated = async (payments, exceptIds = []) => {
     (other) =>
       !other.void_reason &&
       !exceptIds.includes(other.id) &&
+      // The server records a run once, so its own payments are a save whose reply was lost.
+      !(other.pay_run_id && other.pay_run_id === payments[0].pay_run_id) &&
       payments.some((payment) => SAME.every((field) => other[field] === payment[field])),
   );
   const message = repeats

@@ -71,7 +71,9 @@ const RunCis = ({ run, people }) => {
       }}
       toRequest={toRequest}
       onSave={(values) =>
-        checkNotRepeated(values.rows.map((row) => ({ ...row, paid_on: values.paid_on }))).then(() => record(values))
+        checkNotRepeated(values.rows.map((row) => ({ ...row, paid_on: values.paid_on, pay_run_id: run.id }))).then(() =>
+          record(values),
+        )
       }
     >
       {({ values }) => {
