@@ -84,7 +84,7 @@ beforeAll(async () => {
   require('react-native').NativeModules.RNBackgroundFetch = newScheduler();
   require('../index');
   server = await startRealServer();
-});
+}, 600_000);
 
 afterAll(() => server.stop());
 

@@ -62,10 +62,19 @@ export default {
   'GET /rota': [APPROVERS, () => ({ query: { week: today() } })],
   'POST /rota/changes': [
     OFFICE,
-    ({ gang, job }) => ({
+    async ({ admin, gang }) => ({
       body: {
         changes: [
-          { before: null, after: { id: randomUUID(), gang_id: gang.id, job_id: job.id, task: 'erect', ...oneDay() } },
+          {
+            before: null,
+            after: {
+              id: randomUUID(),
+              gang_id: gang.id,
+              job_id: (await made(admin, '/jobs', { client_name: 'Harbour Homes', site_address: 'Park View' })).id,
+              task: 'erect',
+              ...oneDay(),
+            },
+          },
         ],
       },
     }),
