@@ -83,7 +83,8 @@ test('an admin’s new email waits for its code', async ({ page, server }) => {
   expect((await admin.get('/me')).email).toBe(admin.email);
   await fill(page, 'Code', await server.codeFor(email, () => tap(page, 'Email me a code')));
   await tap(page, 'Change my email');
-  await expect(text(page, 'Your new email needs a code')).toHaveCount(0);
+  await expect(text(page, 'Your email has been changed.')).toBeVisible();
+  await page.goto(`${server.url}/app/menu/settings`);
   await expect(text(page, email)).toBeVisible();
   expect((await server.signIn(email)).id).toBe(admin.id);
 });
