@@ -26,7 +26,10 @@ const makeApp = () => {
 
 const listen = async (app) => {
   // middleware/deadline.js times requests.
-  const server = createServer({ requestTimeout: 0, headersTimeout: 60_000 }, app).listen(config.PORT, config.HOST);
+  const server = createServer({ requestTimeout: 0, headersTimeout: 60_000, keepAliveTimeout: 65_000 }, app).listen(
+    config.PORT,
+    config.HOST,
+  );
   await once(server, 'listening').catch((error) => {
     const cause =
       error.code === 'EADDRINUSE' ? 'the port is in use. Stop the other program or set PORT' : error.message;
