@@ -128,7 +128,7 @@ test('runs are numbered as they are made, in their files’ names too, with the 
   const night = await approve(admin, await workShift(firm.worker, job, at('08:00'), at('06:00', TUESDAY)));
   await approvedDay(firm, MONDAY, firm.supervisor);
   const first = await admin.post('/pay-runs', payRun());
-  await edit(admin, night, { out_at: at("06:30", TUESDAY) });
+  await edit(admin, night, { out_at: at('06:30', TUESDAY) });
   const second = await admin.post('/pay-runs', payRun({ to: TUESDAY }));
   assert.deepEqual(
     (await admin.get('/pay-runs')).map((run) => run.number),

@@ -22,6 +22,11 @@ export const newJob = jobFields.extend({ id: id.optional() }).refine(...wholePin
 
 export const jobChange = jobFields.partial().refine(...wholePin);
 
-export const stageMove = z.object({ id: id.optional(), stage: z.enum(STAGES), from: z.enum(STAGES).optional(), reason: optional(note) });
+export const stageMove = z.object({
+  id: id.optional(),
+  stage: z.enum(STAGES),
+  from: z.enum(STAGES).optional(),
+  reason: optional(note),
+});
 
 export const sitePin = z.object({ site_lat: latitude.nullable(), site_lng: longitude.nullable() }).refine(...wholePin);
