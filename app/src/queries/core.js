@@ -35,19 +35,19 @@ export const refetchTopics = (client, topics) =>
 
 export const useMe = () => useSession((session) => session.user);
 
-const loadWhole = async (url, signal) => (await request(url, { signal })).data;
+const loadWhole = async (url, { signal }) => (await request(url, { signal })).data;
 
 /**
  * `keep` stores the reply on the phone, for opening with no signal. `sent_before` then says how much of the outbox it reflects.
  * Until one has been kept, `standIn()` may find the same data elsewhere on the phone.
- * `load(url, signal, last)` is for a read that asks only for what has changed.
+ * `load(url, context)` is for a read that asks only for what has changed.
  */
 export const readOptions = (userId, url, { topics, keep, standIn, load = loadWhole }) => ({
   queryKey: [url],
   meta: { topics },
-  queryFn: async ({ signal, client }) => {
+  queryFn: async (context) => {
     const sentBefore = outboxOf(userId).getSnapshot().sent;
-    const data = await load(url, signal, client.getQueryData([url]));
+    const data = await load(url, context);
     if (!keep) return data;
     const kept = Array.isArray(data) ? data : { ...data, sent_before: sentBefore };
     cacheOf(userId).write(url, kept);

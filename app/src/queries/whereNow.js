@@ -6,7 +6,6 @@ import { TOPIC } from '../../../rules/basics/topics.js';
 import { haveOf, joinRoll, withHeldPieces } from '../../../rules/whereNow/pieces.js';
 import { placeEveryone } from '../../../rules/whereNow/whereNow.js';
 import { request } from '../services/api';
-import { withQuery } from '../services/http.js';
 import { useWithLocalTaps } from './clockPlan';
 import { useOnline } from './connection';
 import { useRead } from './core';
@@ -36,6 +35,12 @@ const draw = (roll, asOf, known) => {
   };
 };
 
+const loadChangedPieces = async (url, { signal, client, queryKey }) => {
+  const held = client.getQueryData(queryKey);
+  const { data } = await request(`${url}${url.includes('?') ? '&' : '?'}have=${haveOf(held)}`, { signal });
+  return withHeldPieces(data, held);
+};
+
 /** Who is where on `date`, or now. `view` includes this phone's unsent taps; `stale` means that the server cannot be heard. */
 export const useWhereNow = (date) => {
   // Time alone makes people late, so it is also refetched each minute.
@@ -43,8 +48,7 @@ export const useWhereNow = (date) => {
     query: { date },
     topics: TOPICS,
     keep: !date,
-    load: async (_, signal, held) =>
-      withHeldPieces((await request(withQuery('/where-now', { date, have: haveOf(held) }), { signal })).data, held),
+    load: loadChangedPieces,
     refetchInterval: !date && MINUTE,
   });
   const { data } = query;
