@@ -102,7 +102,8 @@ class CompanyTable {
 }
 
 /**
- * The only way to company data: `store(Job).get(id)`, or `store.sql(text, values)`.
+ * The way to company data: `store(Job).get(id)`, or `store.sql(text, values)`. The ledger's batches span companies,
+ * so there each row names its own.
  * In SQL, $1 is always the company and `values` start at $2. A statement that leaves $1 out does not run.
  */
 export const storeFor = (actor) =>

@@ -1,6 +1,7 @@
 import { daysBetween, today } from '../../../rules/basics/time.js';
-import { absenceName, HALVES } from '../../../rules/rota/absences.js';
-import { dayName, inWords } from './format';
+import { ABSENCE_KINDS, absenceName, HALVES } from '../../../rules/rota/absences.js';
+import { TASKS } from '../../../rules/rota/visits.js';
+import { dayName, inWords, optionsFrom } from './format';
 
 export const taskName = (task) => (task && task !== 'other' ? inWords(task) : null);
 
@@ -21,3 +22,10 @@ export const describeDates = ({ from, to }) => {
 };
 
 export const gangsOf = (person) => person.gangs.map((gang) => gang.name).join(', ');
+
+export const TASK_OPTIONS = optionsFrom(TASKS);
+
+export const ABSENCE_OPTIONS = Object.entries(ABSENCE_KINDS).map(([value, name]) => ({
+  value,
+  label: value === 'other' ? 'Other' : name,
+}));

@@ -1,7 +1,6 @@
 import { invalid } from '../../../../rules/basics/refusal.js';
 import { addDays, dateWithin, today } from '../../../../rules/basics/time.js';
 import { assignmentChange, newAssignment } from '../../../../rules/planning/schemas.js';
-import { TASKS } from '../../../../rules/rota/visits.js';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { DateRangeFields } from '../../components/form/DateRangeFields';
 import { EditOrCreate } from '../../components/form/EditOrCreate';
@@ -12,7 +11,7 @@ import { ask } from '../../components/prompts';
 import { useMe } from '../../queries/core';
 import { useAssignmentActions, useAssignments } from '../../queries/jobs';
 import { useGangs } from '../../queries/workforce';
-import { optionsFrom } from '../../utils/format';
+import { TASK_OPTIONS } from '../../utils/planWords';
 import { askIfNeeded } from '../Workforce/askIfNeeded';
 
 const KEEPS_NO_PAST =
@@ -81,7 +80,7 @@ export const AssignmentForm = ({ route }) => {
             />
           )}
           <DateRangeFields toLabel="Last day (optional)" />
-          <ChoiceField name="task" label="Task (optional)" options={optionsFrom(TASKS)} />
+          <ChoiceField name="task" label="Task (optional)" options={TASK_OPTIONS} />
           <Field name="start_time" label="Start time (optional)" kind="time" hint={`${company.start_time} if empty.`} />
           <Field name="note" label="Note for the gang (optional)" kind="long" />
           <Field

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { Download } from 'lucide-react-native';
 import styled from 'styled-components/native';
 import { sum } from '../../../../rules/basics/collections.js';
 import { pounds } from '../../../../rules/basics/money.js';
@@ -18,10 +17,10 @@ import { PayTotals } from './PayTotals';
 
 const OwnFiles = ({ run, group }) => (
   <Across $wrap>
-    <Button grow Icon={Download} look="secondary" label="Summary CSV" onPress={() => sharePayRun(run, { group })} />
+    <Button grow look="secondary" label="Summary CSV" onPress={() => sharePayRun(run, { group })} />
     <Button
       grow
-      Icon={Download}
+
       look="secondary"
       label="Detail CSV"
       onPress={() => sharePayRun(run, { group, detail: true })}

@@ -11,8 +11,8 @@ import { useAction } from '../../components/useAction';
 import { useJobs } from '../../queries/jobs';
 import { useArchivedJobs } from '../../queries/rota';
 import { dayName, dotted, inWords } from '../../utils/format';
+import { TASK_OPTIONS } from '../../utils/planWords';
 import { sizes } from '../../utils/theme';
-import { TASK_OPTIONS } from './taskOptions';
 
 const JobRow = ({ job, onBook }) => {
   const [book] = useAction(() => onBook(job));

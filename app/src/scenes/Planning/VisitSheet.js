@@ -11,9 +11,8 @@ import { Across } from '../../components/Layout';
 import { Body, Small } from '../../components/Type';
 import { useAction } from '../../components/useAction';
 import { dayName, dotted } from '../../utils/format';
-import { describeDates, taskName } from '../../utils/planWords';
+import { describeDates, TASK_OPTIONS, taskName } from '../../utils/planWords';
 import { DayStrip } from './DayStrip';
-import { TASK_OPTIONS } from './taskOptions';
 import { siteOfVisit } from './words';
 
 const FEW_GANGS = 8;

@@ -1,14 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { ABSENCE_KINDS } from '../../../../rules/rota/absences.js';
 import { Button } from '../../components/Button';
 import { Labelled } from '../../components/form/Labelled';
 import { Across, Card } from '../../components/Layout';
 import { Body } from '../../components/Type';
 import { useAbsenceActions } from '../../queries/rota';
 import { dotted } from '../../utils/format';
-import { describeAbsence, describeDates, onDay } from '../../utils/planWords';
-
-const KINDS_OFFERED = Object.entries(ABSENCE_KINDS).map(([kind, name]) => [kind, kind === 'other' ? 'Other' : name]);
+import { ABSENCE_OPTIONS, describeAbsence, describeDates, onDay } from '../../utils/planWords';
 
 /** For a sheet: one tap marks a person or a gang off for `date`, or undoes it. Give `userId` or `gangId`. */
 export const AbsenceActions = ({ userId, gangId, date, absences, onDone }) => {
@@ -45,15 +42,17 @@ export const AbsenceActions = ({ userId, gangId, date, absences, onDone }) => {
       {!absences.some(isOwn) && (
         <Labelled label={`${gangId ? 'The whole gang is off' : 'Off'} ${onDay(date)}`}>
           <Across $wrap $gap={8}>
-            {KINDS_OFFERED.filter(([kind]) => !gangId || kind !== 'sick').map(([kind, name]) => (
-              <Button
-                key={kind}
-                grow
-                look={gangId && kind === 'weather' ? 'primary' : 'secondary'}
-                label={name}
-                onPress={() => mark(kind)}
-              />
-            ))}
+            {ABSENCE_OPTIONS.filter(({ value: kind }) => !gangId || kind !== 'sick').map(
+              ({ value: kind, label: name }) => (
+                <Button
+                  key={kind}
+                  grow
+                  look={gangId && kind === 'weather' ? 'primary' : 'secondary'}
+                  label={name}
+                  onPress={() => mark(kind)}
+                />
+              ),
+            )}
           </Across>
         </Labelled>
       )}

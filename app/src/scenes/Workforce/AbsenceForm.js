@@ -1,6 +1,6 @@
 import { today } from '../../../../rules/basics/time.js';
 import { newAbsence } from '../../../../rules/planning/schemas.js';
-import { ABSENCE_KINDS, HALVES } from '../../../../rules/rota/absences.js';
+import { HALVES } from '../../../../rules/rota/absences.js';
 import { Detail } from '../../components/Detail';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { DateRangeFields } from '../../components/form/DateRangeFields';
@@ -10,11 +10,8 @@ import { useAbsenceActions } from '../../queries/rota';
 import { useGangs, usePeople } from '../../queries/workforce';
 import { inWords } from '../../utils/format';
 import { daysInWords } from '../../utils/payWords';
+import { ABSENCE_OPTIONS } from '../../utils/planWords';
 
-const KINDS_OFFERED = Object.entries(ABSENCE_KINDS).map(([value, label]) => ({
-  value,
-  label: value === 'other' ? 'Other' : label,
-}));
 const PARTS_OF_DAY = [
   { value: null, label: 'All day' },
   ...Object.entries(HALVES).map(([value, words]) => ({ value, label: inWords(words) })),
@@ -36,7 +33,7 @@ export const AbsenceForm = ({ route }) => {
       {({ values }) => (
         <>
           <Detail label="Who" value={name} />
-          <ChoiceField name="kind" label="Why" options={KINDS_OFFERED} />
+          <ChoiceField name="kind" label="Why" options={ABSENCE_OPTIONS} />
           <DateRangeFields toHint="Only working days are counted." />
           {values.from === values.to && <ChoiceField name="half" label="How much of it" options={PARTS_OF_DAY} />}
         </>
