@@ -44,7 +44,7 @@ const judge = (truth, entries) => {
   };
 };
 
-for (const mistakes of [false, true]) {
+for (const mistakes of [true, false]) {
   describe(
     `${WEEKS / 2} weeks ${mistakes ? 'with mistakes: every day is right or flagged' : 'with no mistakes: every day is right and clean'}`,
     { concurrency: 3 },

@@ -11,20 +11,38 @@ export const toMs = (instant) => new Date(instant).getTime();
 export const toInstant = (ms) => new Date(ms).toISOString();
 export const nowInstant = () => new Date().toISOString();
 
+// Making and printing a `Date` is slow, and the same few years and days are asked about over and over.
+const remembering = (work) => {
+  const known = new Map();
+  return (key) => known.get(key) ?? known.set(key, work(key)).get(key);
+};
+
 const lastSundayAtOne = (year, month) => {
   const lastDay = new Date(Date.UTC(year, month + 1, 0, 1));
   return lastDay.getTime() - lastDay.getUTCDay() * DAY;
 };
 
+const summerOf = remembering((year) => ({ from: lastSundayAtOne(year, 2), until: lastSundayAtOne(year, 9) }));
+
+const dateOfDay = remembering((daysSince1970) => toInstant(daysSince1970 * DAY).slice(0, 10));
+
+const dateAt = (ms) => dateOfDay(Math.floor(ms / DAY));
+
 export const isSummerTime = (instant) => {
   const moment = new Date(instant);
-  const year = moment.getUTCFullYear();
-  return moment.getTime() >= lastSundayAtOne(year, 2) && moment.getTime() < lastSundayAtOne(year, 9);
+  const { from, until } = summerOf(moment.getUTCFullYear());
+  return moment.getTime() >= from && moment.getTime() < until;
 };
 
-const wallClock = (instant) => toInstant(toMs(instant) + (isSummerTime(instant) ? HOUR : 0));
+/** What London clocks show at the instant, read as if it were UTC. */
+const wallMs = (instant) => {
+  const ms = toMs(instant);
+  return isSummerTime(ms) ? ms + HOUR : ms;
+};
 
-export const londonDate = (instant) => wallClock(instant).slice(0, 10);
+const wallClock = (instant) => toInstant(wallMs(instant));
+
+export const londonDate = (instant) => dateAt(wallMs(instant));
 export const londonTime = (instant) => wallClock(instant).slice(11, 16);
 export const today = () => londonDate(Date.now());
 
@@ -49,7 +67,7 @@ export const londonInstant = (date, time, zone) => {
 /** For a planned time, which must mean something even on the nights when the clocks change. */
 export const nearestInstant = (date, time) => instantsAt(date, time)[0] ?? `${date}T${time}:00.000Z`;
 
-export const addDays = (date, days) => toInstant(toMs(date) + days * DAY).slice(0, 10);
+export const addDays = (date, days) => dateAt(toMs(date) + days * DAY);
 export const daysBetween = (from, to) => Math.round((toMs(to) - toMs(from)) / DAY);
 export const startOfDay = (date) => londonInstant(date, '00:00');
 export const endOfDay = (date) => startOfDay(addDays(date, 1));

@@ -5,7 +5,7 @@ const COLUMNS = 'entity, entity_id, actor_id, action, reason, detail, before, af
 /** The one statement that adds to the audit trail, for use inside a larger one. `events` is a placeholder for JSON. */
 export const insertAuditEvents = (events) => `
   INSERT INTO audit_events (company_id, ${COLUMNS}, at)
-  SELECT company_id, ${COLUMNS}, coalesce(at, now()) FROM json_populate_recordset(NULL::audit_events, ${events})`;
+  SELECT company_id, ${COLUMNS}, coalesce(at, now()) FROM jsonb_populate_recordset(NULL::audit_events, ${events})`;
 
 export const recordAuditEvents = (actor, events) =>
   sql(insertAuditEvents('$1'), [

@@ -1,11 +1,12 @@
+import { setImmediate as endOfTurn } from 'node:timers/promises';
 import { inTransaction } from '../../db/connection.js';
 
 const LARGEST_BATCH = 200;
 
 /**
  * Turns `runMany(items)`, which returns a result for each item, into a function of a key and one item.
- * A lone call runs at once. Calls with the same key that come while it runs go together next, so a rush costs
- * few trips to the database and nobody is given data from before they asked.
+ * Calls with the same key go together if they come in one turn of the event loop, or while the last batch runs. So a rush
+ * costs few trips to the database and nobody is given data from before they asked.
  */
 export const inBatches = (runMany) => {
   const queues = new Map();
@@ -13,6 +14,7 @@ export const inBatches = (runMany) => {
   const drain = async (key, queue) => {
     queues.set(key, queue);
     while (queue.length) {
+      await endOfTurn();
       const batch = queue.splice(0, LARGEST_BATCH);
       await runMany(batch.map((call) => call.item)).then(
         (results) => batch.forEach((call, place) => call.resolve(results[place])),

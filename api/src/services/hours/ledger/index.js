@@ -1,4 +1,5 @@
 // The one way that entries change: load a person's entries, let `rules/` decide, and store the outcome with its audit events.
+import { groupBy } from '../../../../../rules/basics/collections.js';
 import { refusalOf } from '../../../../../rules/basics/refusal.js';
 import { DAY, nowInstant, toMs } from '../../../../../rules/basics/time.js';
 import { TOPIC } from '../../../../../rules/basics/topics.js';
@@ -34,42 +35,44 @@ const announceChanges = (changed) => {
   for (const outcome of changed) announce(outcome.changes[0].company_id, TOPIC.entries, watchersOf(outcome));
 };
 
-/** For each tap, its outcome once stored, or null if it has to go the slow way: a person's second tap, or one that is refused. */
-const takeTogether = async (taps) => {
-  const ledgers = await loadLedgerOfEach(taps);
-  const seen = new Set();
-  const outcomes = ledgers.map((ledger, index) => {
-    if (!ledger || seen.has(ledger.person.id)) return null;
-    seen.add(ledger.person.id);
-    let outcome = null;
-    refusalOf(() => (outcome = workOut(taps[index].store, ledger, taps[index].decide)));
-    return outcome;
-  });
-
-  const changed = withChanges(outcomes);
-  if (!changed.length) return outcomes;
-  const saved = await saveIfUnmoved(
-    changed.flatMap((outcome) => outcome.changes),
-    changed.map((outcome) => outcome.person),
-  );
-  if (!saved) return [];
-  announceChanges(changed);
-  return outcomes;
-};
-
 // Whatever stops a batch, each of its taps is tried again alone, so a failure reaches only the tap that caused it.
 // A broken constraint is one tap's own doing, such as an id that is in use. Anything else is a fault here.
-const tryWithoutLocking = inBatches((taps) =>
-  takeTogether(taps).catch((error) => {
-    if (!breaksConstraint(error)) reportFault(error, 'Taking taps together');
-    return [];
-  }),
-);
+const together = (runMany) =>
+  inBatches((items) =>
+    runMany(items).catch((error) => {
+      if (!breaksConstraint(error)) reportFault(error, 'Taking taps together');
+      return [];
+    }),
+  );
+
+const loadTogether = together(loadLedgerOfEach);
+
+/** Whether each outcome was stored. Of two for one person, the second was worked out without the first, so it is not. */
+const saveTogether = together(async (outcomes) => {
+  const firsts = [...groupBy(outcomes, ({ person }) => person.id).values()].map(([first]) => first);
+  const saved = await saveIfUnmoved(
+    firsts.flatMap((outcome) => outcome.changes),
+    firsts.map((outcome) => outcome.person),
+  );
+  return outcomes.map((outcome) => saved && firsts.includes(outcome));
+});
 
 const RECENT = 14 * DAY;
 
 // A tap from long ago loads every entry since, so it waits in its own company's lane.
 const laneOf = (store, { since }) => (Date.now() - toMs(since) > RECENT ? store.actor.company_id : 'recent');
+
+/** The outcome once stored, or nothing if the tap has to go the slow way, as one that is refused does. */
+const tryWithoutLocking = async (store, target, decide) => {
+  const lane = laneOf(store, target);
+  const ledger = await loadTogether(lane, { store, target });
+  let outcome;
+  if (!ledger || refusalOf(() => (outcome = workOut(store, ledger, decide)))) return undefined;
+  if (!outcome.changes.length) return outcome;
+  if (!(await saveTogether(lane, outcome))) return undefined;
+  announceChanges([outcome]);
+  return outcome;
+};
 
 const changeLocked = (store, target, decide, prepare = (changes) => changes) =>
   transaction(async () => {
@@ -94,7 +97,7 @@ const changeLocked = (store, target, decide, prepare = (changes) => changes) =>
  * That takes two round trips and one commit for them all.
  */
 export const takeTap = async (store, target, decide) => {
-  const outcome = !inTransaction() && (await tryWithoutLocking(laneOf(store, target), { store, target, decide }));
+  const outcome = !inTransaction() && (await tryWithoutLocking(store, target, decide));
   return outcome || (await changeLocked(store, target, decide))[0];
 };
 

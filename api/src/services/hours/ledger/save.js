@@ -23,6 +23,14 @@ const FIXED = [
   'received_at',
 ];
 const EVERY = [...FIXED, ...CHANGING];
+const UPDATED = ['company_id', 'id', ...CHANGING];
+
+// The database reads a missing column as null, and has less to parse.
+const filledIn = (entry, columns) =>
+  pick(
+    entry,
+    columns.filter((column) => entry[column] !== null),
+  );
 
 const entriesIn = (json) => `json_populate_recordset(NULL::clock_entries, ${json}) given`;
 
@@ -51,7 +59,7 @@ const goAheadIfUnmoved = (people, bind) => {
 const insertEntries = (entries, bind) => `
   inserted AS (
     INSERT INTO clock_entries (${EVERY})
-    SELECT ${EVERY} FROM ${entriesIn(bind(JSON.stringify(entries)))} WHERE ${IF_GOING_AHEAD}
+    SELECT ${EVERY} FROM ${entriesIn(bind(JSON.stringify(entries.map((entry) => filledIn(entry, EVERY)))))} WHERE ${IF_GOING_AHEAD}
   )`;
 
 // The sub-select hides the list's length, which would have the statement planned afresh each time.
@@ -59,7 +67,7 @@ const insertEntries = (entries, bind) => `
 const updateEntries = (entries, bind) => `
   updated AS (
     UPDATE clock_entries e SET ${CHANGING.map((column) => `${column} = given.${column}`)}
-    FROM ${entriesIn(bind(JSON.stringify(entries.map((entry) => pick(entry, ['company_id', 'id', ...CHANGING])))))}
+    FROM ${entriesIn(bind(JSON.stringify(entries.map((entry) => filledIn(entry, UPDATED)))))}
     WHERE e.id = ANY ((SELECT ${bind(entries.map((entry) => entry.id))}::uuid[])::uuid[]) AND e.id = given.id
       AND (e.company_id = given.company_id) IS TRUE AND ${IF_GOING_AHEAD}
   )`;
