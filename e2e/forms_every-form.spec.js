@@ -25,7 +25,8 @@ test('the table has every form, with its dates and its edits', () => {
     if (lacks(/<EditOrCreate[^>]* id=\{(?!true)/, 'colleague')) gaps.push(`${file} needs a colleague`);
   }
   for (const row of FORMS)
-    if (!row.storesNothing && !row.queued && !row.change) gaps.push(`${row.form} needs a change: ${row.use}`);
+    if (!row.storesNothing && !row.play && !row.queued && !row.change)
+      gaps.push(`${row.form} needs a change: ${row.use}`);
   expect(gaps).toEqual([]);
 });
 
@@ -88,9 +89,18 @@ const outboxOf = (page) =>
   );
 
 test.describe.configure({ mode: 'parallel' });
+test.use({ serviceWorkers: 'block' });
 
 for (const row of FORMS) {
   const title = (situation) => `${row.use}: ${situation}`;
+
+  if (row.play) {
+    for (const changed of [false, true])
+      test(title(`a lost reply${changed ? ', then a change' : ''}`), async ({ firm, server, page }) =>
+        row.play({ firm, server, page, changed, signal: await weakSignal(page) }),
+      );
+    continue;
+  }
 
   if (row.storesNothing) {
     if (row.dates)
@@ -120,6 +130,7 @@ for (const row of FORMS) {
       await enter(form.page, row.enter);
       await form.saveAndLoseReply();
       if (!row.opensRecord) form.signal.restore();
+      if (row.change.reopen) await tap(form.page, row.change.reopen);
       await enter(form.page, row.change.enter);
       await (row.opensRecord ? form.signal.restore() : form.save());
       if (row.change.thenTap) await tap(form.page, row.change.thenTap).then(form.save);

@@ -16,7 +16,7 @@ const PROCESSES = POSTGRES_URL ? 3 : 1;
 test('daily backups', async (t) => {
   const install = await freshInstall(t);
   const backups = () => readdirSync(install.pathOf('backups')).sort();
-  const numbers = () => backups().map((name) => /^daily-0*(\d+)-.*backup$/.exec(name)?.[1] ?? name);
+  const numbers = () => backups().map((name) => /^daily-[\da-f]{8}-0*(\d+)-.*backup$/.exec(name)?.[1] ?? name);
   // A server finishes a short backup before it stops.
   const startAndStop = async (settings) => {
     const servers = await Promise.all(Array.from({ length: PROCESSES }, () => install.start(settings)));
@@ -72,11 +72,13 @@ test('daily backups', async (t) => {
   });
 
   await t.test('the newest seven are kept, with whatever else is in the folder', async () => {
-    const older = [2, 3, 4, 5, 6, 7].map((number) => `daily-0000${number}-2099-01-01.backup`);
-    for (const name of [...older, 'daily-00008-2027-01-01.backup.1a2b3c4d.part', 'mine.backup'])
+    const [own] = /^daily-\w+/.exec(backups()[0]);
+    const older = [2, 3, 4, 5, 6, 7].map((number) => `${own}-0000${number}-2099-01-01.backup`);
+    const others = ['daily-otherone-00001-2020-01-01.backup', 'daily-otherone-00002.part', 'mine.backup'];
+    for (const name of [...older, `${own}-00008-2027-01-01.backup.1a2b3c4d.part`, ...others])
       writeFileSync(install.pathOf('backups', name), '');
     await startAndStop(clockOutBy(3));
-    assert.deepEqual(numbers(), ['2', '3', '4', '5', '6', '7', '8', 'mine.backup']);
+    assert.deepEqual(numbers(), ['2', '3', '4', '5', '6', '7', '8', ...others]);
   });
 
   await t.test('BACKUP_DIR puts them elsewhere', async () => {
@@ -89,6 +91,20 @@ test('daily backups', async (t) => {
     const { output } = await runCommand({ ...install.env, DATA_DIR: install.pathOf('wrong') }, ['backup', file]);
     assert.match(output, /uploads are not in/);
     assert.equal(existsSync(file), false);
+  });
+
+  await t.test('a process that lacks them takes taps, and no upload or backup', { skip: !POSTGRES_URL }, async () => {
+    const server = await install.start({ ...clockOutBy(7), DATA_DIR: install.pathOf('wrong') });
+    const [admin, worker] = callersAt(server, firm.admin, firm.worker);
+    assert.equal(await eventually(async () => (await admin.get('/server')).backup_failure), 'fault');
+    await assertRefused(worker.try.post('/attachments', aPhoto()), 503, /cannot reach its files/);
+    await workDay(worker, firm.job, '2025-02-05');
+
+    const [, mark] = await server.printed(/make an empty file there named (\S+)\./);
+    mkdirSync(install.pathOf('wrong', 'files'), { recursive: true });
+    writeFileSync(install.pathOf('wrong', 'files', mark), '');
+    await worker.post('/attachments', aPhoto());
+    await server.stop();
   });
 
   await t.test('Ctrl-C leaves no half-written file', async () => {

@@ -196,12 +196,47 @@ test('after a restore, no run is made until an admin makes the lost one again as
   ]);
   await assertRefused(firm.admin.try.post('/pay-runs', payRun()), 422, /restored from a backup/);
   await assertRefused(firm.office.try.post('/pay-runs', payRun({ already_paid: true })), 403);
-  assertHas(await firm.admin.post('/pay-runs', payRun({ already_paid: true })), {
+  const lostRun = (pence) => payRun({ already_paid: true, lost_pence: pence });
+  await assertRefused(firm.admin.try.post('/pay-runs', lostRun()), 422, /what the lost run came to/);
+  await assertRefused(firm.admin.try.post('/pay-runs', lostRun(15_000)), 422, /£10.00 less than Putlog has/);
+  assertHas(await firm.admin.post('/pay-runs', lostRun(16_000)), {
     already_paid: true,
     pay_pence: 16_000,
   });
   await approvedDay(firm, TUESDAY);
   assertHas(await firm.office.post('/pay-runs', payRun()), { already_paid: false, pay_pence: 16_000 });
+});
+
+test('pay goes through payroll or CIS by the day that it was earned, corrections too', async () => {
+  const firm = await numberedFirm();
+  const { admin, worker, supervisor } = firm;
+  const monday = await approvedDay(firm, MONDAY);
+  await approvedDay(firm, TUESDAY);
+  await approvedDay(firm, WEDNESDAY);
+  const sides = ({ rows }) => rows.map((row) => [row.cis_status, row.pay_pence]);
+  const preview = () => admin.get(`/pay-runs/preview?to=${FRIDAY}`);
+
+  await admin.patch(`/users/${worker.id}`, { cis_status: 'registered', cis_from: WEDNESDAY });
+  const split = [
+    ['none', 32_000],
+    ['registered', 16_000],
+  ];
+  assert.deepEqual(sides(await preview()), split);
+  const run = await admin.post('/pay-runs', payRun());
+  assert.deepEqual(sides(run), split);
+  const datesIn = async (group) =>
+    (await readCsv(admin, `/pay-runs/${run.id}/export?detail=true&group=${group}`)).map((row) => row.Date);
+  assert.deepEqual([await datesIn('employees'), await datesIn('cis')], [[MONDAY, TUESDAY], [WEDNESDAY]]);
+  assert.equal((await readCsv(admin, `/pay-runs/${run.id}/export?layout=sage`))[0].Hours, '16.00');
+  assertHas((await admin.post(`/pay-runs/${run.id}/cis-payments`, { paid_on: FRIDAY }))[0], { gross_pence: 16_000 });
+  assert.equal('earlier_cis' in (await supervisor.get('/users?search=Will'))[0], false);
+
+  await edit(admin, monday, { out_at: at('15:00') });
+  assert.deepEqual(sides(await preview()), [['none', -2000]]);
+
+  await approvedDay(firm, THURSDAY);
+  await admin.patch(`/users/${worker.id}`, { cis_status: 'none', cis_from: TUESDAY });
+  assert.deepEqual(sides(await preview()), [['none', 14_000]], 'A change from before a mistaken one replaces it.');
 });
 
 test('a run’s subcontractor pay becomes CIS payments once, and each sees only their own statement', async () => {

@@ -82,13 +82,16 @@ test('after a restore, phones send back every lost tap and the lost run is not p
 
   const { admin, office } = await restoreAndReconnect();
   assert.deepEqual(await shiftsOf(admin, worker), [[DAY_1, null]]);
+  const lostRun = () => aRun({ to: DAY_2, already_paid: true, lost_pence: 32_000 });
   await assertEveryTapIsBack(admin);
+  await approveAll(admin, DAY_1);
+  await assertRefused(admin.try.post('/pay-runs', lostRun()), 422, /£160.00 more than Putlog has/);
   const { company } = await office.get('/me');
   assert.deepEqual([company.restore_checked, Boolean(company.restored_from)], [false, true]);
 
   await approveAll(admin, today());
   await assertRefused(admin.try.post('/pay-runs', aRun()), 422);
-  assertHas(await admin.post('/pay-runs', aRun({ to: DAY_2, already_paid: true })), { pay_pence: 32_000 });
+  assertHas(await admin.post('/pay-runs', lostRun()), { pay_pence: 32_000 });
   assertHas(await office.post('/pay-runs', aRun()), { minutes: 660, pay_pence: 22_000 });
 
   await t.test(
@@ -147,4 +150,21 @@ test('moving up to PostgreSQL', NEEDS_POSTGRES, async (t) => {
     await (await install.start()).stop();
     await assert.rejects(install.start({ DATABASE_URL: '' }), /DATABASE_URL is not set/);
   });
+});
+
+test('after a restore into a second PostgreSQL database, the first is not used again', NEEDS_POSTGRES, async (t) => {
+  const [install, other] = [await freshInstall(t), await freshInstall(t)];
+  const server = await install.start();
+  const firm = await smallFirm(server);
+  await server.stop();
+  const file = install.pathOf('night.backup');
+  await succeeds(install.run('backup', file));
+  const second = { ...install.env, DATABASE_URL: other.env.DATABASE_URL };
+  await succeeds(runCommand(second, ['restore', file]));
+
+  await assert.rejects(install.start(), /was restored into the PostgreSQL database .* names another/);
+  assert.match((await install.run('backup', file)).output, /names another/);
+  const restored = await install.start(second);
+  assertHas(await callersAt(restored, firm.admin)[0].get('/company'), { id: firm.company.id });
+  await restored.stop();
 });

@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { setImmediate as endOfTurn, setTimeout as sleep } from 'node:timers/promises';
 import { startApi } from './support/api.js';
 import { clientFor } from './support/client.js';
 import { clockIn, smallFirm } from './support/firm.js';
@@ -22,18 +23,22 @@ const firmWithCrew = async (size) => {
   return { ...firm, crew, site: await firm.addJob('Quay Street, Hull', gang) };
 };
 
-test('calls made while a batch runs go together in the next, and a failure stops only its own batch', async () => {
+test('calls made in one turn go together, as do those made while a batch runs, and a failure stops only its own batch', async () => {
   const batches = [];
   const double = inBatches(async (numbers) => {
     batches.push(numbers);
+    await sleep(0);
     if (numbers.includes(0)) throw new Error('No zeros');
     return numbers.map((number) => number * 2);
   });
-  const outcomes = await Promise.allSettled([double('a', 0), double('a', 1), double('b', 2), double('a', 3)]);
-  assert.deepEqual(batches, [[0], [2], [1, 3]]);
+  const first = Promise.allSettled([double('a', 0), double('b', 2), double('a', 4)]);
+  await endOfTurn();
+  const second = Promise.allSettled([double('a', 1), double('a', 3)]);
+  const outcomes = (await Promise.all([first, second])).flat();
+  assert.deepEqual(batches, [[0, 4], [2], [1, 3]]);
   assert.deepEqual(
     outcomes.map((outcome) => outcome.value ?? outcome.reason.message),
-    ['No zeros', 2, 4, 6],
+    ['No zeros', 4, 'No zeros', 2, 6],
   );
 });
 

@@ -11,7 +11,7 @@ export const test = base.extend({
   server: [
     async ({}, use) => {
       const storage = await emptyStorage();
-      const server = await spawnServer({ ...storage.env, TZ: 'Asia/Tokyo' });
+      const server = await spawnServer({ ...storage.env, TZ: 'Asia/Tokyo', TRUST_PROXY: '1' });
       await use(server);
       await server.stop();
       await storage.remove();

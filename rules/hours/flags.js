@@ -1,5 +1,5 @@
 import { unique } from '../basics/collections.js';
-import { HOUR, londonDate, MINUTE, toMs } from '../basics/time.js';
+import { HOUR, londonDate, MINUTE, startOfDay, toMs } from '../basics/time.js';
 
 export const FLAG_WORDS = {
   no_location: 'No location',
@@ -70,3 +70,10 @@ export const looksForgotten = (entry, now) => {
   const overMidnight = entry.night_visit ? LONGEST_NIGHT : LONGEST_UNPLANNED_NIGHT;
   return toMs(now) - toMs(entry.in_at) > (entry.work_date < londonDate(now) ? overMidnight : LONG_SHIFT);
 };
+
+/** Whether, at `now`, it is a forgotten shift from before `date`. */
+export const isLeftOn = (entry, date, now) => entry.work_date < date && looksForgotten(entry, now);
+
+/** Whether the entry is work that finished on `date`. Yesterday's forgotten shift, closed this morning, is not. */
+export const finishedOn = (entry, date) =>
+  entry.status !== 'rejected' && entry.out_at >= startOfDay(date) && !isLeftOn(entry, date, entry.out_at);

@@ -1,6 +1,9 @@
 // A run takes the difference between the lines as they stand and what earlier runs took, so nothing is paid twice.
 import { groupBy, pick, sortBy, sum, unique } from '../basics/collections.js';
+import { pounds } from '../basics/money.js';
+import { invalid } from '../basics/refusal.js';
 import { isSubcontractor } from '../cis/cis.js';
+import { formerStatusOf } from '../cis/statuses.js';
 import { addUp, AMOUNTS, isWork, totalPence } from '../pay/lines.js';
 
 /** Lines that agree in these make one part of a person's pay. */
@@ -48,10 +51,18 @@ const rowFor = (person, items) => ({
   parts: partsOf(items),
 });
 
-/** A row for each of `people`, in their order, who has any items. */
+const rowsOfPerson = (person, items) => {
+  const [former, present] = [items.filter((item) => item.formerly), items.filter((item) => !item.formerly)];
+  return [
+    ...(former.length ? [{ ...rowFor(person, former), cis_status: formerStatusOf(person), formerly: true }] : []),
+    ...(present.length ? [rowFor(person, present)] : []),
+  ];
+};
+
+/** A row for each of `people`, in their order, who has any items. Someone paid both as an employee and under CIS has two. */
 export const rowsFor = (people, items) => {
   const itemsOf = groupBy(items, (item) => item.user_id);
-  return people.filter((person) => itemsOf.has(person.id)).map((person) => rowFor(person, itemsOf.get(person.id)));
+  return people.flatMap((person) => rowsOfPerson(person, itemsOf.get(person.id) ?? []));
 };
 
 export const totalsOf = (rows) => ({
@@ -72,6 +83,28 @@ export const isUnusual = ({ pay_pence: pay, corrections_pence: corrections, usua
   Math.abs(pay - corrections - usual) > Math.max(UNUSUAL_PENCE, (usual * UNUSUAL_PCT) / 100);
 
 /** A subcontractor cannot be paid less than nothing, so what they owe back waits for a run in which they have earned it. */
-export const isHeldOver = (row) => isSubcontractor(row) && row.pay_pence < 0;
+const owesBack = (row) => isSubcontractor(row) && !row.formerly && row.pay_pence < 0;
+
+/** The `rows` that a run takes, and those of the people who are `heldOver`. */
+export const withoutDebtors = (everyone) => {
+  const heldOver = everyone.filter(owesBack);
+  return { heldOver, rows: everyone.filter((row) => !heldOver.some((held) => held.user_id === row.user_id)) };
+};
 
 export const hasHoursButNoPay = (row) => row.minutes > 0 && row.pay_pence === 0;
+
+/**
+ * A run that replaces a lost one must take just what that one paid. With less, the hours still to come back from phones
+ * would be paid again. With more, some would never be paid.
+ */
+export const checkLostRun = (lostPence, { pay_pence: pence }) => {
+  if (typeof lostPence !== 'number') throw invalid('Enter what the lost run came to, before tax.', 'lost_pence');
+  if (pence === lostPence) return;
+  const gap = pounds(Math.abs(pence - lostPence));
+  throw invalid(
+    pence < lostPence
+      ? `That is ${gap} more than Putlog has. Wait for phones to send their hours, approve them, and enter again any that are lost.`
+      : `That is ${gap} less than Putlog has. Check the date, and withdraw any hours that the lost run did not pay.`,
+    'lost_pence',
+  );
+};

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { date, email, id, name, optional, phone, text, utr } from '../basics/fields.js';
+import { date, dateSoFar, email, id, name, optional, phone, text, utr } from '../basics/fields.js';
 import { LIMITS } from '../basics/limits.js';
 import { EVERYONE } from '../basics/roles.js';
 import { verificationNumber } from '../basics/taxReferences.js';
@@ -26,7 +26,7 @@ export const newPerson = z.object({
 
 export const personChange = newPerson
   .omit({ id: true })
-  .extend({ active: z.boolean(), rate_from: optional(date) })
+  .extend({ active: z.boolean(), rate_from: optional(date), cis_from: optional(dateSoFar) })
   .partial();
 
 export const newGang = z.object({

@@ -28,7 +28,10 @@ export const newPasskey = z.object({ name, passkey: passkeyAnswer({ attestationO
 
 export const signInProof = codeAnswer
   .partial()
-  .extend({ passkey: passkeyAnswer({ authenticatorData: base64url, signature: base64url }).optional() })
+  .extend({
+    attempt: id.optional(),
+    passkey: passkeyAnswer({ authenticatorData: base64url, signature: base64url }).optional(),
+  })
   .refine((proof) => proof.passkey || proof.email, { path: ['email'], error: 'Fill this in.' })
   .refine((proof) => proof.passkey || proof.code, { path: ['code'], error: 'Fill this in.' });
 

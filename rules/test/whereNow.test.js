@@ -50,6 +50,11 @@ test('a clock-in left on from yesterday does not man a site', () => {
   ]);
 });
 
+test('closing yesterday’s forgotten shift this morning is not finishing for the day', () => {
+  const entries = [{ in_at: at('07:30', YESTERDAY), out_at: at('07:34') }];
+  assert.deepEqual(placed('09:00', { entries }), ['not_seen', true, true]);
+});
+
 test('someone with the morning off is due after lunch', () => {
   const absences = [{ kind: 'holiday', half: 'am' }];
   assert.deepEqual(

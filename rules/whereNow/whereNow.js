@@ -1,7 +1,7 @@
 // Turns a day's roll into who is where. The server and the phone both run it, so the phone can add its own unsent taps.
 import { byId, groupBy, sortBy, unique } from '../basics/collections.js';
 import { londonDate, londonTime, nearestInstant } from '../basics/time.js';
-import { flagsAt, isException, looksForgotten, warningsOf } from '../hours/flags.js';
+import { flagsAt, isException, isLeftOn, warningsOf } from '../hours/flags.js';
 import { dueTimeWith, fillTheDay, isOffAt } from '../rota/absences.js';
 import { isNightStart } from '../rota/visits.js';
 
@@ -23,11 +23,9 @@ const stopStillToCome = (gang, last, date) =>
       (last.work_date < date || isNightStart(stop.start_time)),
   );
 
-const isLeftOn = (open, date, now) => open.work_date < date && looksForgotten(open, now);
-
 const placePerson = (person, entries, { roll, gangs, now }) => {
   const open = entries.find((entry) => entry.status === 'open');
-  const last = open ?? entries.filter((entry) => entry.out_at).pop();
+  const last = open ?? entries.filter((entry) => entry.out_at && !isLeftOn(entry, roll.date, entry.out_at)).pop();
   const own = person.gang_ids.map((id) => gangs.get(id)).filter(Boolean);
   const isTodays = open || last?.work_date === roll.date;
   const gang =

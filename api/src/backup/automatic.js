@@ -9,6 +9,7 @@ import { readServerState, updateServerState } from '../db/serverState.js';
 import { databaseName } from '../db/whereabouts.js';
 import { roomIn } from '../diskRoom.js';
 import { log } from '../log.js';
+import { checkUploadsFolder } from '../services/plumbing/uploadsFolder.js';
 import { dumpBetweenRequests, dumpDatabase } from './dump.js';
 import { countRecords } from './progress.js';
 import { writeBackup } from './write.js';
@@ -17,13 +18,17 @@ const KEPT = 7;
 const QUIET_HOUR = '02';
 
 // Numbered, so that which are the oldest does not depend on the clock.
-const NAME = /^daily-(\d{5,})-\d{4}-\d\d-\d\d\.backup$/;
-const DRAFT = /^daily-.*\.part$/;
+const NAME = /^daily-\w{8}-(\d{5,})-\d{4}-\d\d-\d\d\.backup$/;
 
 const numberOf = (name) => Number(NAME.exec(name)[1]);
 
-const listBackups = async () =>
-  (await readdir(config.BACKUP_DIR)).filter((name) => NAME.test(name)).sort((a, b) => numberOf(a) - numberOf(b));
+// Another installation may share the folder, and its backups are not this one's to remove.
+const ownPrefix = async () => `daily-${(await readServerState()).database_id.slice(0, 8)}-`;
+
+const listOwn = async (prefix) => (await readdir(config.BACKUP_DIR)).filter((name) => name.startsWith(prefix));
+
+const listBackups = async (prefix) =>
+  (await listOwn(prefix)).filter((name) => NAME.test(name)).sort((a, b) => numberOf(a) - numberOf(b));
 
 const remove = (names) => Promise.all(names.map((name) => rm(path.join(config.BACKUP_DIR, name), { force: true })));
 
@@ -41,19 +46,21 @@ const checkRoom = async (bytes = 0) => {
 
 /** Returns when it began. */
 const backUp = async (signal) => {
+  await checkUploadsFolder({ claims: false });
   await mkdir(config.BACKUP_DIR, { recursive: true, mode: 0o700 });
-  await remove((await readdir(config.BACKUP_DIR)).filter((name) => DRAFT.test(name)));
+  const prefix = await ownPrefix();
+  await remove((await listOwn(prefix)).filter((name) => name.endsWith('.part')));
 
-  const earlier = await listBackups();
+  const earlier = await listBackups(prefix);
   const number = earlier.length ? numberOf(earlier.at(-1)) + 1 : 1;
-  const file = path.join(config.BACKUP_DIR, `daily-${String(number).padStart(5, '0')}-${today()}.backup`);
+  const file = path.join(config.BACKUP_DIR, `${prefix}${String(number).padStart(5, '0')}-${today()}.backup`);
   const [startedAt, count] = [nowInstant(), countRecords()];
   await writeBackup(file, isEmbedded ? dumpBetweenRequests : dumpDatabase, async (record) => {
     signal.throwIfAborted();
     await checkRoom(record.content?.length);
     count.add(record);
   });
-  await remove((await listBackups()).slice(0, -KEPT));
+  await remove((await listBackups(prefix)).slice(0, -KEPT));
   log(`Backed up ${count.tally()} of ${databaseName()} to ${file}.`);
   return startedAt;
 };

@@ -4,7 +4,7 @@ import { listTables } from '../db/catalogue.js';
 import { isEmbedded } from '../db/connection.js';
 import { EMBEDDED_FOLDER } from '../db/embedded/engine.js';
 import { closeDatabase, connectDatabase } from '../db/open.js';
-import { databaseName, refuseIfMoved } from '../db/whereabouts.js';
+import { databaseName, refuseIfMoved, refuseIfReplaced } from '../db/whereabouts.js';
 import { StartupError } from '../startupError.js';
 import { dumpDatabase } from './dump.js';
 import { trackProgress } from './progress.js';
@@ -20,6 +20,7 @@ const dumpDirectly = async (write) => {
     );
   await connectDatabase();
   try {
+    await refuseIfReplaced();
     if (!(await listTables()).some((table) => table.name === 'migrations'))
       throw new StartupError('That database holds no Putlog data.');
     await dumpDatabase(write);

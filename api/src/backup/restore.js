@@ -5,7 +5,7 @@ import { isEmbedded, lockName, sql, transaction } from '../db/connection.js';
 import { appliedMigrations, migrate } from '../db/migrate.js';
 import { closeDatabase, connectDatabase } from '../db/open.js';
 import { updateServerState } from '../db/serverState.js';
-import { databaseName, noteMoveToPostgres, refuseIfMoved } from '../db/whereabouts.js';
+import { databaseName, noteMoveToPostgres, noteRestoredDatabase, refuseIfMoved } from '../db/whereabouts.js';
 import { StartupError } from '../startupError.js';
 import { beginMove } from './move.js';
 import { trackProgress } from './progress.js';
@@ -76,7 +76,10 @@ const load = async (file, header, move, progress) => {
   await migrate();
   await dropRemovedDocuments();
   if (!isWhole) await noteLostWork(header.made_at);
-  if (!isEmbedded) noteMoveToPostgres();
+  if (!isEmbedded) {
+    noteMoveToPostgres();
+    await noteRestoredDatabase();
+  }
   return !isWhole;
 };
 

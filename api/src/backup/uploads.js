@@ -2,14 +2,14 @@ import { existsSync } from 'node:fs';
 import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { sql } from '../db/connection.js';
-import { FOLDER } from '../services/plumbing/fileStore.js';
+import { FOLDER, isFolderMark } from '../services/plumbing/uploadsFolder.js';
 import { StartupError } from '../startupError.js';
 import { replaceFile } from './replaceFile.js';
 
 /** Call it after the database is dumped: a file is stored before its row, so each row then has its file. */
 export const dumpUploads = async (write) => {
   const entries = existsSync(FOLDER) ? await readdir(FOLDER, { recursive: true, withFileTypes: true }) : [];
-  for (const entry of entries.filter((each) => each.isFile())) {
+  for (const entry of entries.filter((each) => each.isFile() && !isFolderMark(each.name))) {
     const file = path.join(entry.parentPath, entry.name);
     // It may have been removed since it was listed.
     const content = await readFile(file, 'base64').catch((error) =>

@@ -23,7 +23,7 @@ export default [
     { who: 'anyone', body: signInProof, replay: 'never', summary: 'Sign in by code or passkey' },
     async ({ body, request }) => {
       if (body.passkey) return signIn(await redeemPasskey(body.passkey));
-      await redeemCode(body.email, body.code, addressOf(request));
+      await redeemCode(body, addressOf(request));
       return signIn(body.email);
     },
   ),

@@ -6,7 +6,7 @@ import { isEmbedded, sequelize, sql } from './connection.js';
 import { EMBEDDED_FOLDER, startEmbedded, stopEmbedded } from './embedded/engine.js';
 import { dropOldSnapshots } from './embedded/snapshot.js';
 import { migrate } from './migrate.js';
-import { noteMoveToPostgres, refuseIfMoved } from './whereabouts.js';
+import { noteMoveToPostgres, refuseIfMoved, refuseIfReplaced } from './whereabouts.js';
 
 const checkPostgres = async () => {
   const [found] = await sql(`
@@ -38,6 +38,7 @@ const isNowOnPostgres = async () =>
 
 export const openDatabase = async () => {
   await connectDatabase();
+  await refuseIfReplaced();
   if (isEmbedded) await dropOldSnapshots();
   await migrate();
   if (await isNowOnPostgres()) noteMoveToPostgres();

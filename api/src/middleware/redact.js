@@ -5,6 +5,7 @@ const OWN_PAY =
 const PERSONAL = new Set([
   'utr',
   'cis_status',
+  'earlier_cis',
   'payroll_number',
   'rates',
   'pay_basis',

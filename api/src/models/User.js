@@ -11,6 +11,7 @@ export const User = defineModel(
     phone: TEXT,
     role: TEXT,
     cis_status: TEXT,
+    earlier_cis: JSONB,
     utr: TEXT,
     verification_number: TEXT,
     payroll_number: TEXT,

@@ -6,7 +6,7 @@ import { choiceItem, clockInItem, clockOutItem } from '../../../app/src/services
 import { withLocalTaps } from '../../../app/src/services/outbox/localEntries.js';
 import { sortBy, sum } from '../../../rules/basics/collections.js';
 import { addDays, londonDate, MINUTE, startOfDay, toInstant, toMs, weekday } from '../../../rules/basics/time.js';
-import { looksForgotten } from '../../../rules/hours/flags.js';
+import { finishedOn, looksForgotten } from '../../../rules/hours/flags.js';
 import { NETWORK, SimulatedPhone } from './simulatedPhone.js';
 
 const oneIn = (count) => fc.nat(count - 1).map((number) => number === count - 1);
@@ -39,10 +39,10 @@ const add = (phone, ...items) => phone.outbox.add(items);
 const clockInAt = (person, job, at) =>
   clockInItem({ id: randomUUID(), job_id: job.id, in_at: at }, { user_id: person.id });
 
-const lastFinishOf = (phone, person) =>
+const lastFinishOf = (phone, person, date) =>
   sortBy(
     withLocalTaps(phone.plan.entries, phone.plan.sentBefore, phone.outbox.getSnapshot()).filter(
-      (entry) => entry.user_id === person.id && entry.status === 'submitted',
+      (entry) => entry.user_id === person.id && finishedOn(entry, date),
     ),
     (entry) => entry.out_at,
   ).pop();
@@ -58,8 +58,8 @@ const tapFor = async (phone, person, { arriving, job, at, dayBreak }) => {
 
 /** The gang's Out also gives its break to someone who has already clocked out. */
 const giveBreak = async (phone, person, { at, dayBreak }) => {
-  const finished = lastFinishOf(phone, person);
-  if (!finished || londonDate(finished.out_at) !== londonDate(at)) return false;
+  const finished = lastFinishOf(phone, person, londonDate(at));
+  if (!finished) return false;
   await add(phone, clockOutItem(finished, { out_at: finished.out_at, day_break_minutes: dayBreak }));
   return true;
 };

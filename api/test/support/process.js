@@ -1,4 +1,5 @@
 import { spawn } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -47,9 +48,11 @@ export const spawnServer = async (env, options) => {
     await ask();
     return (await printed(new RegExp(`Sign-in code for ${email.replace(/[.+]/g, '\\$&')}: (\\d{6})`), from))[1];
   };
+  // Where TRUST_PROXY is set, each sign-in comes from a network of its own, and so has its own allowance of codes.
   const signIn = async (email) => {
-    const code = await codeFor(email, () => clientFor(url).post('/auth/code', { email }));
-    const { token, user } = await clientFor(url).post('/auth/verify', { email, code });
+    const from = { 'x-forwarded-for': `10.${randomBytes(3).join('.')}` };
+    const code = await codeFor(email, () => clientFor(url).post('/auth/code', { email }, from));
+    const { token, user } = await clientFor(url).post('/auth/verify', { email, code }, from);
     return Object.assign(clientFor(url, token), { id: user.id, email });
   };
   return { url, pid: child.pid, printed, output, codeFor, signIn, stop };

@@ -1,4 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { v4 as uuid } from 'uuid';
 import { invalid } from '../../../rules/basics/refusal.js';
 import { TOPIC } from '../../../rules/basics/topics.js';
 import { asSignedIn, request, requestSignedOut, write } from '../services/api';
@@ -15,9 +16,14 @@ export const askForCode = (email) =>
     (error) => error.fields?.code ?? Promise.reject(error),
   );
 
+// With this, a code can be sent again after a lost reply.
+const attempt = uuid();
+
+const verify = (proof) => requestSignedOut('/auth/verify', proof.code ? { ...proof, attempt } : proof);
+
 /** `proof` is { email, code } or { passkey }. */
 export const signIn = async (proof) => {
-  await beginSession(await requestSignedOut('/auth/verify', proof));
+  await beginSession(await verify(proof));
   updateSession({ codeAsked: null });
 };
 
@@ -26,7 +32,7 @@ export const useProveEmail = () => {
   const client = useQueryClient();
   return async (proof) => {
     const { server, user } = useSession.getState();
-    const { token } = await requestSignedOut('/auth/verify', proof);
+    const { token } = await verify(proof);
     const post = (path, body) => callApi(server + path, { method: 'POST', token, body });
     await beginSession((await post('/auth/switch', { company_id: user.company_id })).data);
     post('/auth/sign-out').catch(() => {});

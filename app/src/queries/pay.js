@@ -30,9 +30,3 @@ export const useExtraActions = () => {
     remove: (id) => write('DELETE', `/extras/${id}`),
   };
 };
-
-/** What a person has approved and not yet in a pay run, with this week's hours that are still to be checked. */
-export const fetchWaitingPay = async (userId) => {
-  const { outstanding, pay } = (await request(withQuery('/timesheets', { user_id: userId }))).data;
-  return outstanding.due_pence + pay.waiting_pence;
-};

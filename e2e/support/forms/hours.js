@@ -1,9 +1,13 @@
+import { expect } from '@playwright/test';
 import { clockIn } from '../../../api/test/support/firm.js';
 import { at, edit, MONDAY, reread, workDay } from '../../../api/test/support/hours.js';
-import { addDays, londonInstant, today } from '../../../rules/basics/time.js';
+import { addDays, londonInstant, londonTime, MINUTE, minuteOf, today, toInstant } from '../../../rules/basics/time.js';
+import { tap } from '../app.js';
 import { picked } from './steps.js';
 
 const YESTERDAY = addDays(today(), -1);
+
+const EARLIER = toInstant((minuteOf(Date.now()) - 5) * MINUTE);
 
 const entries = ({ admin }) => admin.get('/clock-entries');
 const withShift = async ({ worker, job }) => ({ entry: await workDay(worker, job) });
@@ -57,8 +61,20 @@ export default [
     save: 'Done',
     stored: entries,
     saved: { note: 'Gate code 1234' },
+    change: { reopen: /note/i, enter: { Note: 'Gate code 4321' }, saved: { note: 'Gate code 4321' } },
   },
-  { form: 'Clock/EarlierTime', use: 'type an earlier time', storesNothing: 'It sets the time of the gang’s next tap' },
+  {
+    form: 'Clock/EarlierTime',
+    use: 'clock the gang in at an earlier time',
+    who: 'supervisor',
+    queued: true,
+    path: () => 'clock/gang-clock',
+    taps: [(page) => page.getByRole('checkbox', { name: /Sue Lead/ }).click(), 'It was earlier'],
+    enter: { Time: londonTime(EARLIER), 'Use this time': tap },
+    save: /^Clock in/,
+    stored: entries,
+    saved: { in_at: EARLIER, flags: expect.arrayContaining(['claimed']) },
+  },
   {
     form: 'Timesheets/EntryForm',
     use: 'edit hours',

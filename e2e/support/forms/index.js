@@ -10,17 +10,19 @@
 // stored     reads the records that it makes or changes, of which there must be one; `saved` is what that then holds
 // change     { enter, saved } for a second save, or { enter, refused } where what was stored cannot be corrected.
 //            `thenTap` is a button that the form needs before it saves over the first
-// queued     it saves to the outbox and closes, so there is no second save
+// queued     it saves to the outbox and closes, so there is no second save, unless `change.reopen` is a button that opens it again
 // opensRecord  it opens what it made once it knows, so there is no second save
 // dates      { label: the stored field, or null not to save it } for each date; `expiries` is the same for expiry dates
 // colleague  for an edit: `other` changes another field, to `kept`, and `same` changes the one in `enter`.
 //            `keepMine` names that button if it is not the kit's; `refused` is the message if there is none
 //
-// A form that stores nothing on the server says why in `storesNothing`, and needs only `path` and any `dates`.
+// A form that stores nothing says why in `storesNothing`, and needs only `path` and any `dates`.
+// One that makes a session instead of a record has its own steps: see signIn.js.
 import assets from './assets.js';
 import hours from './hours.js';
 import jobs from './jobs.js';
 import pay from './pay.js';
 import people from './people.js';
+import signIn from './signIn.js';
 
-export const FORMS = [...jobs, ...assets, ...people, ...hours, ...pay];
+export const FORMS = [...jobs, ...assets, ...people, ...hours, ...pay, ...signIn];

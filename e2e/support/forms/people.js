@@ -17,8 +17,6 @@ const withSpareJob = async ({ addJob }) => ({ spare: await addJob('Elm Road') })
 const visits = ({ admin, spare }) => admin.get(`/jobs/${spare.id}/assignments`);
 const VISIT = { from: MONDAY, to: THURSDAY };
 
-const BY_CODE = 'A code is used once and never replayed, so a lost reply needs a new one';
-
 export default [
   {
     form: 'Workforce/PersonForm',
@@ -160,8 +158,4 @@ export default [
       saved: { name: 'Rob Ridge', company: { name: 'Ridge Scaffolding' } },
     },
   },
-  { form: 'SignIn/SignIn', use: 'ask for a code', storesNothing: BY_CODE },
-  { form: 'SignIn/SignIn', use: 'type a code', storesNothing: BY_CODE },
-  { form: 'Workforce/ProveEmail', use: 'prove a new email', storesNothing: BY_CODE },
-  { form: 'SignIn/ServerAddress', use: 'choose a server', storesNothing: 'It is kept on the phone' },
 ];

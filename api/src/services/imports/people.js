@@ -17,7 +17,7 @@ import { startAllTerms } from './terms.js';
 
 const COMPARED = `name, email, phone, role, cis_status, utr, payroll_number, active, signed_in_at, EXISTS (
   SELECT FROM invites WHERE user_id = users.id AND email = users.email AND state IN ('waiting', 'sent', 'printed')
-) AS was_invited`;
+) AS was_invited, EXISTS (SELECT FROM pay_lines WHERE user_id = users.id) AS has_pay`;
 const PEOPLE_PER_READ = 500;
 
 export const loadWorkforce = async (store) => {

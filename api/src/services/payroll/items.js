@@ -16,7 +16,9 @@ export const ITEM_DETAILS = `
 
 export const peopleByName = async (store) =>
   sortByName(
-    await store.sql('SELECT id, name, payroll_number, cis_status FROM users WHERE company_id = $1 ORDER BY id'),
+    await store.sql(
+      'SELECT id, name, payroll_number, cis_status, earlier_cis FROM users WHERE company_id = $1 ORDER BY id',
+    ),
   );
 
 /** Runs one of an export's many queries, then rests for as long as it took: the busier the server, the more the export gives way. */
@@ -27,15 +29,15 @@ export const givingWay = async (query) => {
   return rows;
 };
 
-/** Yields one person's items in a run, a page at a time: a long query would hold up the embedded database. */
-export async function* itemsOfRun(store, runId, userId) {
+/** Yields the items of one of a run's rows, a page at a time: a long query would hold up the embedded database. */
+export async function* itemsOfRun(store, runId, row) {
   let page = [];
   for (let offset = 0; offset === 0 || page.length === PAGE; offset += PAGE) {
     page = await givingWay(() =>
       store.sql(
-        `SELECT * FROM pay_run_lines WHERE company_id = $1 AND pay_run_id = $2 AND user_id = $3
+        `SELECT * FROM pay_run_lines WHERE company_id = $1 AND pay_run_id = $2 AND user_id = $3 AND formerly = $5
          ORDER BY in_at, source_id, kind, pct OFFSET $4 LIMIT ${PAGE}`,
-        [runId, userId, offset],
+        [runId, row.user_id, offset, Boolean(row.formerly)],
       ),
     );
     yield* page;

@@ -72,12 +72,13 @@ const brightPayFile = (name, people) => {
 // From the run's items rather than its rows, since a run of format 1 has no parts.
 const loadPackage = async (store, run, layout) => {
   const items = await store.sql(
-    `SELECT user_id, ${PART}, ${AMOUNTS.map((field) => `sum(${field}) AS ${field}`)} FROM pay_run_lines
-     WHERE company_id = $1 AND pay_run_id = $2 GROUP BY user_id, ${PART}`,
+    `SELECT user_id, formerly, ${PART}, ${AMOUNTS.map((field) => `sum(${field}) AS ${field}`)} FROM pay_run_lines
+     WHERE company_id = $1 AND pay_run_id = $2 GROUP BY user_id, formerly, ${PART}`,
     [run.id],
   );
   const itemsOf = groupBy(items, (item) => item.user_id);
-  const rows = rowsIn(run.rows, 'employees').map((row) => ({ ...row, parts: partsOf(itemsOf.get(row.user_id) ?? []) }));
+  const itemsOfRow = (row) => itemsOf.get(row.user_id)?.filter((item) => item.formerly === Boolean(row.formerly)) ?? [];
+  const rows = rowsIn(run.rows, 'employees').map((row) => ({ ...row, parts: partsOf(itemsOfRow(row)) }));
   return packageFor(layout, rows, await peopleByName(store));
 };
 

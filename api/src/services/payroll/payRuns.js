@@ -3,9 +3,18 @@ import { pounds } from '../../../../rules/basics/money.js';
 import { forbidden, invalid, notFound, stale } from '../../../../rules/basics/refusal.js';
 import { isAdmin } from '../../../../rules/basics/roles.js';
 import { TOPIC } from '../../../../rules/basics/topics.js';
+import { withSides } from '../../../../rules/cis/statuses.js';
 import { AMOUNTS } from '../../../../rules/pay/lines.js';
 import { payRunFileName } from '../../../../rules/payroll/fileNames.js';
-import { isHeldOver, itemsFor, PART, rowsFor, rowsIn, totalsOf } from '../../../../rules/payroll/run.js';
+import {
+  checkLostRun,
+  itemsFor,
+  PART,
+  rowsFor,
+  rowsIn,
+  totalsOf,
+  withoutDebtors,
+} from '../../../../rules/payroll/run.js';
 import { PayRun } from '../../models/PayRun.js';
 import { paymentsOfRun, recordPayment } from '../cis/payments.js';
 import { changeCompany, getCompany } from '../company/companies.js';
@@ -18,7 +27,7 @@ import { describePackageFile, downloadPackageFile } from './packageFiles.js';
 import { UNTAKEN, withUsualPay } from './preview.js';
 
 const ITEM = [
-  ...['user_id', 'source_id', ...PART, ...AMOUNTS],
+  ...['user_id', 'source_id', 'formerly', ...PART, ...AMOUNTS],
   ...['job_ref', 'site_address', 'activity', 'in_at', 'out_at', 'break_minutes', 'note'],
 ];
 
@@ -39,26 +48,24 @@ const checkAgainstRestore = async (store, alreadyPaid) => {
   await changeCompany(store, { restore_checked: true });
 };
 
-export const makePayRun = async (store, { id, to, expected_pence: expected, already_paid: alreadyPaid = false }) => {
+export const makePayRun = async (store, values) => {
+  const { id, to, expected_pence: expected, already_paid: alreadyPaid = false } = values;
   await holdPay(store);
   await checkAgainstRestore(store, alreadyPaid);
   await finishReviews(store);
-  const untaken = itemsFor(
-    await store.sql(`SELECT l.*, ${ITEM_DETAILS} FROM pay_lines l ${WITH_ENTRY} WHERE ${UNTAKEN}`, [to]),
-  );
-  const everyone = rowsFor(await peopleByName(store), untaken);
-  const heldOverIds = everyone.filter(isHeldOver).map((row) => row.user_id);
+  const people = await peopleByName(store);
+  const lines = await store.sql(`SELECT l.*, ${ITEM_DETAILS} FROM pay_lines l ${WITH_ENTRY} WHERE ${UNTAKEN}`, [to]);
+  const untaken = withSides(people, itemsFor(lines));
+  const due = withoutDebtors(rowsFor(people, untaken));
+  const heldOverIds = due.heldOver.map((row) => row.user_id);
   const items = untaken.filter((item) => !heldOverIds.includes(item.user_id));
-  const rows = await withUsualPay(
-    store,
-    everyone.filter((row) => !isHeldOver(row)),
-    to,
-  );
+  const rows = await withUsualPay(store, due.rows, to);
   const totals = totalsOf(rows);
   if (typeof expected === 'number' && expected !== totals.pay_pence)
     throw stale(
       `This run has changed since you checked it, and now comes to ${pounds(totals.pay_pence)}. Nothing was made.`,
     );
+  if (alreadyPaid) checkLostRun(values.lost_pence, totals);
   if (!rows.length) throw invalid('Everything approved up to this date is already in a pay run.', 'to');
 
   const made = {
@@ -101,7 +108,7 @@ export const downloadPayRun = async (store, id, file) => {
   if (file.layout) return downloadPackageFile(store, run, file);
   const [name, rows] = [payRunFileName(run, file), rowsIn(run.rows, file.group)];
   if (!file.detail) return summaryCsv(name, rows, run.format);
-  return detailCsv(name, rows, (row) => itemsOfRun(store, id, row.user_id), run.format);
+  return detailCsv(name, rows, (row) => itemsOfRun(store, id, row), run.format);
 };
 
 /** A run's subcontractor pay becomes CIS payments, once. `changes` give other amounts, and an amount of nothing makes no payment. */

@@ -1,7 +1,8 @@
 import { byId, groupBy, sortBy, sum } from '../../../../rules/basics/collections.js';
 import { endOfDay, weekStart } from '../../../../rules/basics/time.js';
+import { withSides } from '../../../../rules/cis/statuses.js';
 import { AMOUNTS } from '../../../../rules/pay/lines.js';
-import { holdsSomething, isHeldOver, rowsFor, totalsOf, untakenOf } from '../../../../rules/payroll/run.js';
+import { holdsSomething, rowsFor, totalsOf, untakenOf, withoutDebtors } from '../../../../rules/payroll/run.js';
 import { peopleByName } from './items.js';
 
 const MOST_LEFT_BEHIND = 200;
@@ -39,15 +40,14 @@ const findLeftBehind = (store, to) =>
 /** What a run up to `to` would take, and whose weeks it would leave behind. */
 export const previewPayRun = async (store, to) => {
   const people = await peopleByName(store);
-  const lines = await store.sql(`SELECT ${GROUPED}, ${SUMS} FROM pay_lines l WHERE ${UNTAKEN} GROUP BY ${GROUPED}`, [
-    to,
-  ]);
-  const everyone = rowsFor(people, lines.map(untakenOf).filter(holdsSomething));
-  const rows = await withUsualPay(
-    store,
-    everyone.filter((row) => !isHeldOver(row)),
-    to,
+  const changedSides = people.filter((person) => person.earlier_cis.length).map((person) => person.id);
+  const lines = await store.sql(
+    `SELECT CASE WHEN user_id = ANY ($3) THEN date END AS date, ${GROUPED}, ${SUMS}
+     FROM pay_lines l WHERE ${UNTAKEN} GROUP BY 1, ${GROUPED}`,
+    [to, changedSides],
   );
+  const due = withoutDebtors(rowsFor(people, withSides(people, lines.map(untakenOf).filter(holdsSomething))));
+  const rows = await withUsualPay(store, due.rows, to);
 
   const weeksOf = groupBy(await findLeftBehind(store, to), (week) => week.user_id);
   const weeks = people.flatMap(({ id, name }) => (weeksOf.get(id) ?? []).map((week) => ({ ...week, name })));
@@ -58,7 +58,7 @@ export const previewPayRun = async (store, to) => {
     to,
     rows,
     ...totalsOf(rows),
-    held_over: everyone.filter(isHeldOver),
+    held_over: due.heldOver,
     left,
     left_behind: sortBy(weeks, (week) => week.week_start).slice(0, MOST_LEFT_BEHIND),
   };

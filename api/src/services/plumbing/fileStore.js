@@ -4,8 +4,7 @@ import path from 'node:path';
 import { unavailable } from '../../../../rules/basics/refusal.js';
 import { config } from '../../config.js';
 import { roomIn } from '../../diskRoom.js';
-
-export const FOLDER = path.join(config.DATA_DIR, 'files');
+import { checkUploadsFolder, FOLDER } from './uploadsFolder.js';
 
 const syncFolder = async (folder) => {
   // Windows cannot open a folder, and does not need it synced.
@@ -24,6 +23,7 @@ export const removeFile = (key) => rm(path.join(FOLDER, key), { force: true });
 
 /** Resolves with the new file's key once it is on disk. Every call makes a file of its own, so none is ever overwritten. */
 export const saveFile = async (bytes, extension) => {
+  await checkUploadsFolder({ claims: true });
   const key = `${randomUUID()}.${extension}`;
   if (await mkdir(FOLDER, { recursive: true, mode: 0o700 })) await syncFolder(config.DATA_DIR);
   await checkDiskRoom(FOLDER, bytes.length);

@@ -70,13 +70,14 @@ const guessesLeft = (address, codes) => {
 };
 
 /** Returns the refusal, if any: throwing it would undo the count of wrong guesses. */
-const takeGuess = async (email, guess, address) => {
+const takeGuess = async ({ email, code: guess, attempt }, address) => {
+  const attemptHash = attempt && digest(attempt);
   await lockName(`codes to ${email}`);
   // Far enough back that a guess made in a code's last moment still counts for the whole window.
   const codes = await sql(
-    `SELECT id, address, code_hash, missed_from, NOT used AND ${madeInLast(LIMITS.codeMinutes)} AS live
+    `SELECT id, address, code_hash, missed_from, (NOT used OR used_by = $2) AND ${madeInLast(LIMITS.codeMinutes)} AS live
      FROM sign_in_codes WHERE email = $1 AND ${madeInLast(LIMITS.codeMinutes + WINDOW_MINUTES)} ORDER BY seq DESC`,
-    [email],
+    [email, attemptHash],
   );
   const newest = unique([codes.find((code) => code.address === address), codes[0]]).filter(Boolean);
   const open = newest.filter((code) => takesGuessFrom(address, code));
@@ -87,7 +88,7 @@ const takeGuess = async (email, guess, address) => {
   const tried = open.slice(0, left);
   const right = tried.find((code) => code.code_hash === digest(email + guess));
   if (right) {
-    await sql('UPDATE sign_in_codes SET used = true WHERE id = $1', [right.id]);
+    await sql('UPDATE sign_in_codes SET used = true, used_by = $2 WHERE id = $1', [right.id, attemptHash]);
     return null;
   }
   await sql('UPDATE sign_in_codes SET missed_from = array_append(missed_from, $2) WHERE id = ANY ($1)', [
@@ -97,8 +98,11 @@ const takeGuess = async (email, guess, address) => {
   return invalid('That code is not right. Check the newest email.', 'code');
 };
 
-/** The newest code works, and so does the newest that was asked for from `address`. */
-export const redeemCode = async (email, guess, address) => {
-  const refusal = await transaction(() => takeGuess(email, guess, address));
+/**
+ * The newest code works, and so does the newest that was asked for from `address`.
+ * It works once, except for the same `attempt`, a secret of its sender's, who may not have had the reply.
+ */
+export const redeemCode = async (answer, address) => {
+  const refusal = await transaction(() => takeGuess(answer, address));
   if (refusal) throw refusal;
 };

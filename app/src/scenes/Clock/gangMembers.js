@@ -1,6 +1,6 @@
 import { sortByName } from '../../../../rules/basics/collections.js';
-import { HOUR, londonTime, nearestInstant, startOfDay, toMs } from '../../../../rules/basics/time.js';
-import { looksForgotten } from '../../../../rules/hours/flags.js';
+import { HOUR, londonTime, nearestInstant, toMs } from '../../../../rules/basics/time.js';
+import { finishedOn, looksForgotten } from '../../../../rules/hours/flags.js';
 import { placeOf, totalMinutes } from '../../../../rules/hours/shifts.js';
 import { isOffAt } from '../../../../rules/rota/absences.js';
 import { isNightStart } from '../../../../rules/rota/visits.js';
@@ -14,7 +14,7 @@ const describe = (person, plan, gang) => {
   const open = plan.openEntryOf(person.id);
   const finished = plan
     .entriesOf(person.id)
-    .filter((entry) => entry.out_at >= startOfDay(plan.date) && entry.status !== 'rejected')
+    .filter((entry) => finishedOn(entry, plan.date))
     .pop();
   const isDueAgain = (stop) => {
     const time = plan.rota.startTimeOf(stop, plan.date);
@@ -58,7 +58,7 @@ export const isTickedAtFirst = (person, mode, gang, plan) => {
   if (mode === 'in') return !finished && !isOffAt(absences, londonTime(plan.now));
   if (![gang.id, null].includes((open ?? finished).gang_id ?? null)) return false;
   if (open) return !(absences.length && absences[0].half && isOffAt(absences, londonTime(plan.now)));
-  const thatDay = plan.entriesOf(person.id).filter((entry) => entry.out_at >= startOfDay(plan.date));
+  const thatDay = plan.entriesOf(person.id).filter((entry) => finishedOn(entry, plan.date));
   return totalMinutes(thatDay) > LONG_ENOUGH_FOR_A_BREAK || plan.now - toMs(finished.out_at) < HOUR;
 };
 

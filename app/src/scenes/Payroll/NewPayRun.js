@@ -4,8 +4,10 @@ import { pounds } from '../../../../rules/basics/money.js';
 import { invalid } from '../../../../rules/basics/refusal.js';
 import { isAdmin } from '../../../../rules/basics/roles.js';
 import { today } from '../../../../rules/basics/time.js';
+import { checkLostRun } from '../../../../rules/payroll/run.js';
 import { newPayRun } from '../../../../rules/payroll/schemas.js';
 import { Banner } from '../../components/Banner';
+import { useBinding } from '../../components/form/context';
 import { Field } from '../../components/form/Field';
 import { InlineForm } from '../../components/form/InlineForm';
 import { TickField } from '../../components/form/TickField';
@@ -19,6 +21,23 @@ import { PayRows } from './PayRows';
 import { PayTotals } from './PayTotals';
 
 const NO_DATE = { data: { rows: [] } };
+
+const LostRunFields = () => {
+  const { value: isLostRun } = useBinding('already_paid');
+  return (
+    <>
+      <TickField name="already_paid" label="Already paid" hint="It replaces a run that the restore lost." />
+      {Boolean(isLostRun) && (
+        <Field
+          name="lost_pence"
+          label="What the lost run came to"
+          kind="money"
+          hint="Before tax, for employees and subcontractors together. Take it from the run’s file or your payroll."
+        />
+      )}
+    </>
+  );
+};
 
 export const NewPayRun = ({ navigation, route }) => {
   const me = useMe();
@@ -36,11 +55,9 @@ export const NewPayRun = ({ navigation, route }) => {
   /** Makes the run for the sum that is confirmed. If that has moved, the new one is shown and confirmed in turn. */
   const confirmAndMake = async (values, shown, preamble = '') => {
     if (!shown.rows.length) throw invalid('Everything approved up to this date is already in a pay run.', 'to');
+    if (values.already_paid) checkLostRun(values.lost_pence, shown);
     const title = `${pounds(shown.pay_pence)} up to ${fullDate(values.to)}?`;
-    const advice = values.already_paid
-      ? 'Go on only if that is what the lost run paid. If it is less, wait for phones to send their hours again.'
-      : 'Late approvals and corrections go in the next one.';
-    const message = `${preamble}A run cannot be changed. ${advice}`;
+    const message = `${preamble}A run cannot be changed. Late approvals and corrections go in the next one.`;
     if (!(await ask({ title, message, yes: 'Yes, make it' }))) return;
     try {
       await make({ ...values, expected_pence: shown.pay_pence });
@@ -72,13 +89,7 @@ export const NewPayRun = ({ navigation, route }) => {
           message="It comes off the next run in which they have earned that much."
         />
       ))}
-      {mayBeLostRun && (
-        <TickField
-          name="already_paid"
-          label="Already paid"
-          hint="It replaces a run that the restore lost. Do not pay it again."
-        />
-      )}
+      {mayBeLostRun && <LostRunFields />}
     </InlineForm>
   );
 

@@ -1,8 +1,8 @@
 import { pick } from '../../../../rules/basics/collections.js';
-import { pounds } from '../../../../rules/basics/money.js';
 import { invalid } from '../../../../rules/basics/refusal.js';
 import { EVERYONE, isAdmin, isOffice } from '../../../../rules/basics/roles.js';
 import { isSubcontractor } from '../../../../rules/cis/cis.js';
+import { changesSides } from '../../../../rules/cis/statuses.js';
 import { placeOf } from '../../../../rules/hours/shifts.js';
 import { overtimeByDefault } from '../../../../rules/pay/terms.js';
 import { newPerson, personChange } from '../../../../rules/people/schemas.js';
@@ -15,7 +15,6 @@ import { Labelled } from '../../components/form/Labelled';
 import { TickField } from '../../components/form/TickField';
 import { ask } from '../../components/prompts';
 import { useMe } from '../../queries/core';
-import { fetchWaitingPay } from '../../queries/pay';
 import { useLeaverClock, usePerson, useSavePerson } from '../../queries/workforce';
 import { optionsFrom, recently } from '../../utils/format';
 import { CIS_OPTIONS } from './cisOptions';
@@ -44,15 +43,7 @@ const checkOfficeRole = async (values, person) => {
     throw invalid('Check the email, or choose another role.', 'role');
 };
 
-// Tax status is not dated: a pay run uses the one that the person has when it is made.
-const checkWaitingPay = async (values, person) => {
-  if (!person || isSubcontractor(values) === isSubcontractor(person)) return;
-  const waiting = await fetchWaitingPay(person.id);
-  const as = isSubcontractor(values) ? 'under CIS' : 'through payroll';
-  const message = `${person.name} has ${pounds(waiting)} that no pay run has taken. If it was earned the old way, make a run for it first.`;
-  if (waiting && !(await ask({ title: `Pay that ${as} too?`, message, yes: `Yes, ${as}` })))
-    throw invalid('Make a pay run first, and then change this.');
-};
+const isChangingSides = (values, person) => Boolean(person) && changesSides(person, values.cis_status);
 
 export const PersonForm = ({ route }) => {
   const id = route.params?.id;
@@ -71,7 +62,7 @@ export const PersonForm = ({ route }) => {
   const checkAndSave = async (request, values, person) => {
     if (!person) await checkRate(request);
     await checkOfficeRole(values, person);
-    await checkWaitingPay(values, person);
+    if (isChangingSides(values, person) && !values.cis_from) throw invalid('Enter their first day.', 'cis_from');
     if (request.active === false) await checkClockedOut(person);
     return save(request);
   };
@@ -100,6 +91,14 @@ export const PersonForm = ({ route }) => {
           }}
         />
       </Labelled>
+      {isChangingSides(values, person) && (
+        <Field
+          name="cis_from"
+          label={isSubcontractor(values) ? 'First day under CIS' : 'First day as an employee'}
+          kind="date"
+          hint="Earlier days are paid the old way. To mend a mistake, enter the day that they started."
+        />
+      )}
       {!person && <TermsFields />}
       {(values.cis_status !== 'none' || Boolean(person?.utr)) && <Field name="utr" label="UTR" kind="capitals" />}
       {(values.cis_status === 'unregistered' || Boolean(person?.verification_number)) && (

@@ -1,0 +1,33 @@
+// Whether pay goes through payroll or CIS depends on the day that it was earned.
+// A person's `earlier_cis` are { until, cis_status }, oldest first, and `until` is the first day of the next status.
+import { byId } from '../basics/collections.js';
+import { addDays } from '../basics/time.js';
+import { isSubcontractor } from './cis.js';
+
+export const cisStatusOn = (person, date) =>
+  (person.earlier_cis?.find((earlier) => date < earlier.until) ?? person).cis_status;
+
+/** Whether a change to `status` makes an employee a subcontractor, or the other way round. */
+export const changesSides = (person, status) => isSubcontractor(person) !== isSubcontractor({ cis_status: status });
+
+/** The person's `earlier_cis` once they have changed sides on the date `from`. With no date, they were never on the other. */
+export const earlierCisFrom = (person, from) =>
+  from
+    ? [
+        ...person.earlier_cis.filter((earlier) => earlier.until < from),
+        { until: from, cis_status: cisStatusOn(person, addDays(from, -1)) },
+      ]
+    : [];
+
+/** Marks each item that was earned on the other side from the one that its person is on now. */
+export const withSides = (people, items) => {
+  const changed = byId(people.filter((person) => person.earlier_cis.length));
+  return items.map((item) => {
+    const person = changed.get(item.user_id);
+    return { ...item, formerly: Boolean(person) && changesSides(person, cisStatusOn(person, item.date)) };
+  });
+};
+
+/** The last status that the person had on the other side. */
+export const formerStatusOf = (person) =>
+  person.earlier_cis.filter((earlier) => changesSides(person, earlier.cis_status)).pop().cis_status;
