@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
+import iconv from 'iconv-lite';
 import { templateOf } from '../../rules/imports/fields.js';
 import { planImport } from '../../rules/imports/plan.js';
 import { sheetsIn } from '../src/services/imports/sheets.js';
@@ -36,7 +37,7 @@ const assertProblems = async (found, ...patterns) => {
   for (const [place, problem] of (await found).entries()) assert.match(problem, patterns[place]);
 };
 
-const inWindows1252 = (text) => Buffer.from(text.replace(/’/g, '\x92'), 'latin1');
+const inWindows1252 = (text) => iconv.encode(text, 'windows-1252');
 
 const WAYS_OF_SAVING = {
   semicolons: (rows) => csvOf(rows, { delimiter: ';' }),
@@ -102,6 +103,24 @@ test('a very short file from Excel keeps its pound sign and its accent', async (
     const [{ name, hourly_rate_pence: rate }] = await storedFrom('people', file);
     assert.deepEqual([name, rate], ['Begoña Nowak', 2450]);
   }
+});
+
+const ACCENTED = [
+  ...['Seán Burke', 'Pat O’Neill', 'René Dubois', 'Zoë Marsh', 'Begoña Nowak', 'Róisín Kelly', 'Martín Ruiz'],
+  ...['Éamon Byrne', 'João Silva', 'Jürgen Bell', 'Siôn Rhys', 'François Petit', 'Björn Lind', 'Raúl Vega'],
+  ...['Anaïs Roy', 'Søren Holm', 'Hélène Gray', 'Ramón Cruz', 'Märta Berg', 'Jo Smith – Labourer', 'Aoife Ní Bhriain'],
+];
+
+test('a plain CSV from Windows keeps every accent, however short it is', async () => {
+  for (const name of [...ACCENTED, 'Tomáš Žák', 'SEÁN Ó BRIAIN', 'Tony “Ladders” D’arcy', 'St John’s Yard']) {
+    const [person] = await storedFrom('people', inWindows1252(`Name,Rate\r\n${name},£20\r\n`));
+    assert.equal(person?.name, name);
+  }
+});
+
+test('in one from a Mac, each name with an accent is a problem, and none is stored wrongly', async () => {
+  const file = iconv.encode(csvOf([['Name', 'Rate'], ...ACCENTED.map((name) => [name, '£20'])]), 'macintosh');
+  await assertProblems(problemsIn('people', file), ...ACCENTED.map(() => /Save the file as xlsx/));
 });
 
 test('Excel’s numbers are read as Excel shows them', async () => {
@@ -171,7 +190,6 @@ describe('what is unclear is a problem beside its row', () => {
     ['UTR', '1234567890', /not a valid UTR/],
     ['Mobile', '4.47701E+11', /rounded number/],
     ['Surname', '?ukasz', /has been lost/],
-    ['Surname', 'O誰eill', /has been lost/],
     ['Gang', 'North,South', /more cells than there are headings/],
   ];
   for (const [headings, cells, cause] of people)

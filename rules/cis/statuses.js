@@ -19,6 +19,10 @@ export const earlierCisFrom = (person, from) =>
       ]
     : [];
 
+/** The same, when only the date of their last change is corrected. */
+export const redatedCis = ({ earlier_cis: earlier }, from) =>
+  earlier.length ? earlierCisFrom({ ...earlier.at(-1), earlier_cis: earlier.slice(0, -1) }, from) : [];
+
 /** Marks each item that was earned on the other side from the one that its person is on now. */
 export const withSides = (people, items) => {
   const changed = byId(people.filter((person) => person.earlier_cis.length));

@@ -9,8 +9,8 @@ const INVISIBLE = /[\u200b\u200e\u200f\u202a-\u202e\ufeff]/g;
 const KEPT_AS_TEXT = /^="(.*)"$|^'([\d+=-].*)$/;
 const NOTHING = /^([-–—?]+|n\/a|tb[ac])$/i;
 const EXCEL_ERROR = /^#(#+|[A-Z/0]+[!?]?)$/;
-// Plain CSV saves Łukasz as ?ukasz. It does not name its encoding either, so O’Neill can come out as O誰eill.
-const LOST_LETTER = /\ufffd|\?\p{L}|[a-z]\p{Script=Han}/iu;
+// Plain CSV saves Łukasz as ?ukasz.
+const LOST_LETTER = /\ufffd|\?\p{L}/u;
 
 export const textOf = (cell) => {
   if (cell instanceof Date) return cell.toJSON()?.slice(0, 10) ?? '####';

@@ -42,6 +42,20 @@ export default [
     },
   },
   {
+    form: 'Workforce/PersonForm',
+    use: 'make an employee a subcontractor',
+    path: ({ worker }) => `menu/person-form?id=${worker.id}`,
+    taps: [chosen('CIS registered')],
+    enter: { 'First day under CIS': '2/6/2025' },
+    stored: theWorker,
+    saved: { cis_status: 'registered', earlier_cis: [{ cis_status: 'none' }] },
+    change: {
+      enter: { 'First day under CIS': '1/6/2025', 'Paid as': chosen('CIS gross') },
+      saved: { cis_status: 'gross', earlier_cis: [{ cis_status: 'none', until: '2025-06-01' }] },
+    },
+    dates: { 'First day under CIS': null },
+  },
+  {
     form: 'Workforce/GangForm',
     use: 'form a gang',
     path: () => 'menu/gang-form',

@@ -8,7 +8,7 @@ const wrongFor = (code) => (code === '000000' ? '000001' : '000000');
 const tapAndLoseReply = async ({ page, signal }, button) => {
   signal.loseNextReply();
   await tap(page, button);
-  await expect(text(page, /no signal/i).first()).toBeVisible();
+  await expect(text(page, /Check your signal/).first()).toBeVisible();
   expect(signal.isDown()).toBe(true);
 };
 

@@ -1,16 +1,20 @@
 // A file's bytes as sheets of cells. What kind of file it is comes from its content, never from its name.
-import { text as textFrom } from 'node:stream/consumers';
-import AutoDetectDecoderStream from 'autodetect-decoder-stream';
 import { unzipSync } from 'fflate';
 import { fileTypeFromBuffer } from 'file-type';
+import iconv from 'iconv-lite';
+import { detect } from 'jschardet';
 import Papa from 'papaparse';
 import readExcelFile from 'read-excel-file/universal';
 import { invalid, Refusal } from '../../../../rules/basics/refusal.js';
 import { IMPORT_LIMITS, sheetTooLarge } from '../../../../rules/imports/limits.js';
+import { withStrayLettersLost } from '../../../../rules/imports/strayLetters.js';
 import { withCellsAsShown } from './asShown.js';
 
 // Failing these, Papa takes commas. As a rival they would often win wrongly, since addresses and amounts hold them.
 const SEPARATORS = ['\t', ';', '|'];
+
+// Those that Excel saves. Offered a Mac's as well, the library takes short Windows files for it.
+const ENCODINGS = ['utf-8', 'utf-16', 'utf-16le', 'windows-1252'];
 
 // Named one by one, since text can begin as other formats do: Excel's UTF-16 is taken for MP3.
 const WORKBOOKS = ['xlsx', 'xlsm', 'zip'];
@@ -30,8 +34,10 @@ const readWorkbook = async (bytes) => {
   return (await readExcelFile(withCellsAsShown(bytes))).map(({ sheet, data }) => ({ name: sheet, rows: data }));
 };
 
-const readText = async (bytes) => {
-  const text = await textFrom(new AutoDetectDecoderStream({ defaultEncoding: 'windows-1252' }).end(bytes));
+const readText = (bytes) => {
+  const { encoding } = detect(bytes, { detectEncodings: ENCODINGS });
+  const decoded = iconv.decode(bytes, encoding);
+  const text = /1252/.test(encoding) ? withStrayLettersLost(decoded) : decoded;
   const lines = text.split(/\r\n|\r|\n/);
   const filled = lines.slice(0, lines.findLastIndex(Boolean) + 1);
   const { data, errors } = Papa.parse(filled.join('\n'), { delimitersToGuess: SEPARATORS });

@@ -4,7 +4,7 @@ import { forbidden, invalid, stale } from '../../../../rules/basics/refusal.js';
 import { isAdmin, isOffice } from '../../../../rules/basics/roles.js';
 import { inDateOrder, nowInstant, today } from '../../../../rules/basics/time.js';
 import { TOPIC } from '../../../../rules/basics/topics.js';
-import { changesSides, earlierCisFrom } from '../../../../rules/cis/statuses.js';
+import { changesSides, earlierCisFrom, redatedCis } from '../../../../rules/cis/statuses.js';
 import { asPersonFields, sameTerms } from '../../../../rules/pay/terms.js';
 import { payrollKey } from '../../../../rules/people/payrollNumbers.js';
 import { withSpell } from '../../../../rules/rota/spells.js';
@@ -88,6 +88,7 @@ export const changePerson = async (store, id, given) => {
   if (changes('email')) values.signed_in_at = null;
   if (changes('cis_status') && changesSides(before, change.cis_status))
     values.earlier_cis = earlierCisFrom(before, change.cis_from);
+  else if (change.cis_from) values.earlier_cis = redatedCis(before, change.cis_from);
   const leavings = withSpell(before.leavings, !(change.active ?? before.active), nowInstant());
   const after = await store(User).update(before, values, { derived: { leavings } });
   await checkAnAdminRemains(store, { isSteppingDown: isAdmin(before) && (changes('role') || changes('active')) });

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { pick } from '../../../../rules/basics/collections.js';
 import { invalid } from '../../../../rules/basics/refusal.js';
 import { EVERYONE, isAdmin, isOffice } from '../../../../rules/basics/roles.js';
@@ -43,13 +44,18 @@ const checkOfficeRole = async (values, person) => {
     throw invalid('Check the email, or choose another role.', 'role');
 };
 
-const isChangingSides = (values, person) => Boolean(person) && changesSides(person, values.cis_status);
-
 export const PersonForm = ({ route }) => {
   const id = route.params?.id;
   const admin = isAdmin(useMe());
   const save = useSavePerson(id);
   const { findOpenEntry, clockOutNow } = useLeaverClock(id);
+
+  // The date stays on show once a save whose reply was lost has made the change, so that it can still be corrected.
+  const opened = useRef();
+  const isChangingSides = (values, person) => {
+    opened.current ??= person;
+    return Boolean(person) && changesSides(values.cis_from ? opened.current : person, values.cis_status);
+  };
 
   const checkClockedOut = async (person) => {
     const open = await findOpenEntry();
