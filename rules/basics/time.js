@@ -49,7 +49,7 @@ export const today = () => londonDate(Date.now());
 /** Every instant at which London clocks show this time: none in the skipped March hour, two in the repeated October one. */
 export const instantsAt = (date, time) => {
   const wall = `${date}T${time}:00.000Z`;
-  return [toMs(wall) - HOUR, toMs(wall)].filter((ms) => wallClock(ms) === wall).map(toInstant);
+  return [toMs(wall) - HOUR, toMs(wall)].filter((ms) => wallMs(ms) === toMs(wall)).map(toInstant);
 };
 
 /** `zone` is 'BST' or 'GMT', and matters only in the repeated hour. */
@@ -69,7 +69,7 @@ export const nearestInstant = (date, time) => instantsAt(date, time)[0] ?? `${da
 
 export const addDays = (date, days) => dateAt(toMs(date) + days * DAY);
 export const daysBetween = (from, to) => Math.round((toMs(to) - toMs(from)) / DAY);
-export const startOfDay = (date) => londonInstant(date, '00:00');
+export const startOfDay = remembering((date) => londonInstant(date, '00:00'));
 export const endOfDay = (date) => startOfDay(addDays(date, 1));
 
 /** 1 for Monday to 7 for Sunday. */

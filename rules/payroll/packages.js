@@ -125,11 +125,9 @@ const brightPayPayments = (parts) => {
 
 const PAYMENTS_FOR = { sage: sagePayments, brightpay: brightPayPayments };
 
-const problemWith = (person, layout, everyone) => {
-  const others = everyone.filter((other) => other.id !== person.id);
+const problemWith = (person, layout, { byNumber, byName }) => {
   const sharer =
-    person.payroll_number &&
-    others.find((other) => payrollKey(other.payroll_number) === payrollKey(person.payroll_number));
+    person.payroll_number && byNumber.get(payrollKey(person.payroll_number)).find((other) => other !== person);
   if (sharer)
     return {
       blocks: true,
@@ -137,8 +135,7 @@ const problemWith = (person, layout, everyone) => {
     };
   if (layout === 'sage' && !/^\d+$/.test(person.payroll_number ?? ''))
     return { error: `${person.name} needs their Sage employee number, in digits, as their payroll number.` };
-  const isNamedOnce =
-    /\s/.test(person.name) && !others.some((other) => other.name.toLowerCase() === person.name.toLowerCase());
+  const isNamedOnce = /\s/.test(person.name) && byName.get(person.name.toLowerCase()).length === 1;
   if (!person.payroll_number && !isNamedOnce)
     return { error: `${person.name} needs a payroll number, as their name is not enough to match.` };
   return null;
@@ -150,6 +147,8 @@ const problemWith = (person, layout, everyone) => {
  */
 export const packageFor = (layout, rows, everyone) => {
   const current = byId(everyone);
+  const byNumber = groupBy(everyone, (person) => payrollKey(person.payroll_number));
+  const byName = groupBy(everyone, (person) => person.name.toLowerCase());
   const checked = rows
     .map((row) => ({
       row,
@@ -157,7 +156,7 @@ export const packageFor = (layout, rows, everyone) => {
       payments: PAYMENTS_FOR[layout](row.parts).filter(paymentPence),
     }))
     .filter(({ payments }) => payments.length)
-    .map((each) => ({ ...each, problem: problemWith(each.person, layout, everyone) }));
+    .map((each) => ({ ...each, problem: problemWith(each.person, layout, { byNumber, byName }) }));
   const about = ({ row, person }) => ({
     user_id: person.id,
     name: person.name,

@@ -1,13 +1,14 @@
 // A change of terms, pay rules or the rota can alter the flags and lines of many weeks. It notes them in its own transaction,
 // and they are then worked through a few at a time, so that nobody's tap waits long and a crash loses none.
-import { chunks, unique } from '../../../../rules/basics/collections.js';
-import { endOfDay, startOfDay } from '../../../../rules/basics/time.js';
+import { chunks, groupBy, unique } from '../../../../rules/basics/collections.js';
+import { daysBetween, endOfDay, startOfDay, today } from '../../../../rules/basics/time.js';
 import { TOPIC } from '../../../../rules/basics/topics.js';
 import { reflagged } from '../../../../rules/hours/changes.js';
 import { followUp, transaction } from '../../db/connection.js';
 import { sharePay } from '../pay/lines.js';
 import { entriesOfWeeks, loadWeeks, weekKey, weekOfEntry } from '../pay/weeks.js';
 import { reportFault } from '../plumbing/faults.js';
+import { letOthersFinish } from '../plumbing/givingWay.js';
 import { announce } from '../plumbing/live.js';
 import { everInGang, withSupervisors } from '../rota/reach.js';
 import { lockLedgers } from './ledger/load.js';
@@ -15,6 +16,7 @@ import { repriceWeeks } from './ledger/pricing.js';
 import { saveChanges } from './ledger/save.js';
 
 const WEEKS_AT_A_TIME = 40;
+const SPANS_AT_A_TIME = 10;
 
 const mondayOf = (date) => `${date} + 1 - extract(isodow FROM ${date})::int`;
 
@@ -32,14 +34,15 @@ const WEEKS_WITH_PAY = `
     WHERE b.company_id = $1 AND b."to" >= $3 AND b."from" <= $4
   ) dated`;
 
-const PEOPLE_AT_A_TIME = 20;
+// Everyone's last few days are quickly read, and so are a few people's years.
+const peopleAtATime = (from) => (daysBetween(from, today()) < 14 ? 500 : 20);
 
 /** The weeks between two dates, of which either may be open, that hold hours, extras or absences. With no `userIds`, everyone's. */
 export const findWeeks = async (store, { userIds, from, to }) => {
   const [first, last] = [from ?? '2000-01-01', to ?? '2099-12-31'];
   const ids = userIds ?? (await store.sql('SELECT id FROM users WHERE company_id = $1')).map((user) => user.id);
   const weeks = [];
-  for (const some of chunks(ids, PEOPLE_AT_A_TIME))
+  for (const some of chunks(ids, peopleAtATime(first)))
     weeks.push(...(await store.sql(WEEKS_WITH_PAY, [some, first, last, startOfDay(first), endOfDay(last)])));
   return weeks;
 };
@@ -83,9 +86,33 @@ const reviewSome = (store) =>
     return true;
   });
 
+const noteWeeks = (store, weeks, actorId) =>
+  store.sql(
+    `INSERT INTO weeks_to_review SELECT $1, week_start, user_id, $3 FROM json_populate_recordset(NULL::weeks_to_review, $2)
+     ON CONFLICT DO NOTHING`,
+    [JSON.stringify(weeks), actorId],
+  );
+
+/** Turns a few people's spans into weeks. Resolves false once none is left. */
+const findSomeWeeks = (store) =>
+  transaction(async () => {
+    await sharePay(store);
+    const spans = await store.sql(
+      `DELETE FROM spans_to_review WHERE id IN (
+         SELECT id FROM spans_to_review WHERE company_id = $1 ORDER BY id LIMIT $2 FOR UPDATE
+       ) RETURNING *`,
+      [SPANS_AT_A_TIME],
+    );
+    for (const alike of groupBy(spans, (span) => [span.from, span.to, span.actor_id].join()).values()) {
+      const weeks = await findWeeks(store, { ...alike[0], userIds: alike.map((span) => span.user_id) });
+      await noteWeeks(store, weeks, alike[0].actor_id);
+    }
+    return spans.length > 0;
+  });
+
 export const finishReviews = async (store) => {
-  let more = true;
-  while (more) more = await reviewSome(store);
+  while (await findSomeWeeks(store)) await letOthersFinish();
+  while (await reviewSome(store)) await letOthersFinish();
 };
 
 /**
@@ -93,14 +120,19 @@ export const finishReviews = async (store) => {
  * The transaction must have begun with `holdPay`.
  */
 export const reviewWeeks = async (store, scope) => {
-  // A tap that read the old terms or absences is sent round again.
-  if (scope.userIds) await lockLedgers(store, scope);
-  const weeks = await findWeeks(store, scope);
-  if (!weeks.length) return;
-  await store.sql(
-    `INSERT INTO weeks_to_review SELECT $1, week_start, user_id, $3 FROM json_populate_recordset(NULL::weeks_to_review, $2)
-     ON CONFLICT DO NOTHING`,
-    [JSON.stringify(weeks), store.actor.id],
-  );
+  if (scope.userIds) {
+    // A tap that read the old terms or absences is sent round again.
+    await lockLedgers(store, scope);
+    const weeks = await findWeeks(store, scope);
+    if (!weeks.length) return;
+    await noteWeeks(store, weeks, store.actor.id);
+  } else {
+    // Even finding everyone's takes too long for one transaction.
+    await store.sql(
+      `INSERT INTO spans_to_review (company_id, user_id, actor_id, "from", "to")
+       SELECT $1, id, $2, $3, $4 FROM users WHERE company_id = $1`,
+      [store.actor.id, scope.from, scope.to],
+    );
+  }
   followUp(() => finishReviews(store).catch((error) => reportFault(error, 'Reviewing weeks')));
 };

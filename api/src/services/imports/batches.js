@@ -1,11 +1,11 @@
 // The embedded database has one connection, so thousands of rows in one transaction would hold up every tap.
 // An import is recorded whole, with its first batch, in one transaction. From then on it will be stored, a batch at a time,
 // by this process or by the next to start.
-import { setTimeout as sleep } from 'node:timers/promises';
 import { Refusal } from '../../../../rules/basics/refusal.js';
-import { isEmbedded, sequelize, sql, transaction } from '../../db/connection.js';
+import { sql, transaction } from '../../db/connection.js';
 import { storeFor } from '../../models/store.js';
 import { holdPay } from '../pay/lines.js';
+import { letOthersFinish } from '../plumbing/givingWay.js';
 import { storeJobs } from './jobs.js';
 import { invitePeople, storePeople } from './people.js';
 
@@ -80,19 +80,7 @@ const storeNextBatch = (store) =>
     return true;
   });
 
-const MOST_PAUSES = 20;
-const PAUSE_MS = 2;
-
-/** A tap makes several trips to the database. Without this, each would wait for a batch of its own. */
-const giveWay = async () => {
-  if (!isEmbedded) return;
-  for (let pauses = 0; pauses < MOST_PAUSES; pauses += 1) {
-    await sleep(PAUSE_MS);
-    if (!sequelize.connectionManager.pool.using) return;
-  }
-};
-
 export const finishImports = async (store) => {
-  do await giveWay();
+  do await letOthersFinish();
   while (await storeNextBatch(store));
 };

@@ -107,10 +107,10 @@ export const summaryCsv = (name, rows, format = RUN_FORMAT) => csvDownload(name,
 async function* detailRows(rows, itemsOf) {
   for (const row of rows) {
     const person = pick(row, ['name', 'payroll_number', 'cis_status', 'hides_pay']);
-    for await (const item of itemsOf(row)) yield Object.assign(item, person);
+    for await (const item of await itemsOf(row)) yield Object.assign(item, person);
   }
 }
 
-/** `itemsOf(row)` yields that person's items, so that only a page of them is ever in memory. */
+/** `itemsOf(row)` gives that person's items, so that few are ever in memory. */
 export const detailCsv = (name, rows, itemsOf, format = RUN_FORMAT) =>
   csvDownload(name, COLUMNS[format].detail, detailRows(rows, itemsOf));

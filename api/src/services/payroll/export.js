@@ -7,8 +7,9 @@ import { hoursReportName } from '../../../../rules/payroll/fileNames.js';
 import { rowsFor } from '../../../../rules/payroll/run.js';
 import { binder } from '../../models/store.js';
 import { entryConditions } from '../hours/entries.js';
+import { givingWay } from '../plumbing/givingWay.js';
 import { detailCsv, summaryCsv } from './csv.js';
-import { givingWay, ITEM_DETAILS, peopleByName, WITH_ENTRY } from './items.js';
+import { ITEM_DETAILS, peopleByName, WITH_ENTRY } from './items.js';
 
 const PERSON_DAYS_PER_QUERY = 2000;
 const DAYS_PER_PAGE = 200;

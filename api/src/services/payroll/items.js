@@ -1,6 +1,6 @@
 // An item is a line as a file shows it, with its entry's times and its job. Pay runs and the plain export are both made of them.
-import { setTimeout as sleep } from 'node:timers/promises';
-import { sortByName } from '../../../../rules/basics/collections.js';
+import { groupBy, sortByName } from '../../../../rules/basics/collections.js';
+import { givingWay } from '../plumbing/givingWay.js';
 
 const PAGE = 300;
 
@@ -21,25 +21,38 @@ export const peopleByName = async (store) =>
     ),
   );
 
-/** Runs one of an export's many queries, then rests for as long as it took: the busier the server, the more the export gives way. */
-export const givingWay = async (query) => {
-  const start = performance.now();
-  const rows = await query();
-  await sleep(performance.now() - start);
-  return rows;
+const ITEMS_OF_RUN = 'SELECT * FROM pay_run_lines WHERE company_id = $1 AND pay_run_id = $2 AND user_id = ANY ($3)';
+const IN_ORDER = 'ORDER BY user_id, in_at, source_id, kind, pct';
+
+const PEOPLE_AT_A_TIME = 20;
+const LONGEST_WEEK_MINUTES = 7 * 24 * 60;
+
+// A page at a time: a long query would hold up the embedded database.
+const readItems = async (store, runId, userIds) => {
+  const items = [];
+  for (let offset = 0; items.length === offset; offset += PAGE)
+    items.push(
+      ...(await givingWay(() =>
+        store.sql(`${ITEMS_OF_RUN} ${IN_ORDER} OFFSET $4 LIMIT ${PAGE}`, [runId, userIds, offset]),
+      )),
+    );
+  return items;
 };
 
-/** Yields the items of one of a run's rows, a page at a time: a long query would hold up the embedded database. */
-export async function* itemsOfRun(store, runId, row) {
-  let page = [];
-  for (let offset = 0; offset === 0 || page.length === PAGE; offset += PAGE) {
-    page = await givingWay(() =>
-      store.sql(
-        `SELECT * FROM pay_run_lines WHERE company_id = $1 AND pay_run_id = $2 AND user_id = $3 AND formerly = $5
-         ORDER BY in_at, source_id, kind, pct OFFSET $4 LIMIT ${PAGE}`,
-        [runId, row.user_id, offset, Boolean(row.formerly)],
-      ),
-    );
-    yield* page;
-  }
-}
+/** Returns a function that gives the items of each of `rows` in turn. People with only a week's are read several together. */
+export const itemsOfRun = (store, runId, rows) => {
+  let itemsOf = new Map();
+  return async (row) => {
+    if (!itemsOf.has(row.user_id)) {
+      const next = rows.slice(rows.indexOf(row)).slice(0, PEOPLE_AT_A_TIME);
+      const together = next.every((each) => each.minutes < LONGEST_WEEK_MINUTES) ? next : [row];
+      const items = await readItems(
+        store,
+        runId,
+        together.map((each) => each.user_id),
+      );
+      itemsOf = groupBy(items, (item) => item.user_id);
+    }
+    return itemsOf.get(row.user_id)?.filter((item) => item.formerly === Boolean(row.formerly)) ?? [];
+  };
+};

@@ -108,7 +108,7 @@ export const downloadPayRun = async (store, id, file) => {
   if (file.layout) return downloadPackageFile(store, run, file);
   const [name, rows] = [payRunFileName(run, file), rowsIn(run.rows, file.group)];
   if (!file.detail) return summaryCsv(name, rows, run.format);
-  return detailCsv(name, rows, (row) => itemsOfRun(store, id, row), run.format);
+  return detailCsv(name, rows, itemsOfRun(store, id, rows), run.format);
 };
 
 /** A run's subcontractor pay becomes CIS payments, once. `changes` give other amounts, and an amount of nothing makes no payment. */

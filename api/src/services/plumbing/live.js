@@ -9,7 +9,8 @@ import { reportFault } from './faults.js';
 
 export const WHOLE_COMPANY = ['*'];
 
-const GATHER_MS = 40;
+// The more firms are changing at once, the longer changes are gathered, so that refetching does not crowd out taps.
+const gatherMs = (firms) => Math.min(40 + 10 * firms, 700);
 const WAIT_MS = 25_000;
 const REMEMBERED = 5000;
 const IDS_PER_MESSAGE = 150;
@@ -18,6 +19,7 @@ const arrivals = new EventEmitter().setMaxListeners(0);
 const gathered = new Map();
 let broadcast;
 let timer;
+let lastGathered = 0;
 let history = [];
 
 const send = (message) => broadcast.send(JSON.stringify({ id: randomUUID(), ...message }));
@@ -28,6 +30,7 @@ const flush = () => {
   const messages = [...gathered.values()].flatMap(({ userIds, ...about }) =>
     chunks(['', ...userIds], IDS_PER_MESSAGE).map((users) => ({ ...about, users })),
   );
+  lastGathered = unique(messages.map((message) => message.company)).length;
   gathered.clear();
   return Promise.all(messages.map(send)).catch((error) => reportFault(error, 'Announcing a change'));
 };
@@ -39,7 +42,7 @@ export const announce = (companyId, topic, userIds = []) =>
     const key = `${companyId} ${topic}`;
     if (!gathered.has(key)) gathered.set(key, { company: companyId, topic, userIds: new Set() });
     for (const userId of userIds) gathered.get(key).userIds.add(userId);
-    timer ??= setTimeout(flush, GATHER_MS);
+    timer ??= setTimeout(flush, gatherMs(lastGathered));
   });
 
 const concerns = (me, message) =>

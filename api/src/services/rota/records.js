@@ -3,6 +3,7 @@ import { byId, pick, sortByName, unique } from '../../../../rules/basics/collect
 import { isApprover, isOffice } from '../../../../rules/basics/roles.js';
 import { rangesOverlap } from '../../../../rules/basics/time.js';
 import { NO_RECORDS } from '../../../../rules/rota/rota.js';
+import { prepared } from '../../db/connection.js';
 import { CALENDAR_COLUMNS, calendarRecords } from './calendar.js';
 
 const asList = (query) => `(SELECT coalesce(json_agg(found), '[]') FROM (${query}) found)`;
@@ -11,29 +12,29 @@ const dateInLondon = (instant) => `(${instant} AT TIME ZONE 'Europe/London')::da
 
 const during = (table) => `${table}."from" <= $3 AND coalesce(${table}."to" >= $2, true)`;
 
-// $2 and $3 are the dates. The scope is everyone ($4), or some people ($5) and gangs ($6). `spans` are when each gang is in it.
-const RECORDS = `
+// $2 and $3 are the dates. The scope is `everyone`, or some people ($4) and gangs ($5). `spans` are when each gang is in it.
+const recordsSql = (everyone) => `
   WITH members AS (
     SELECT gang_id, user_id, joined_on, left_on FROM gang_members
-    WHERE company_id = $1 AND ($4 OR user_id = ANY ($5) OR gang_id = ANY ($6))
+    WHERE company_id = $1 AND (${everyone} OR user_id = ANY ($4::uuid[]) OR gang_id = ANY ($5::uuid[]))
       AND coalesce(joined_on <= $3, true) AND coalesce(left_on >= $2, true)
   ), lent AS (
     SELECT l.id, l.user_id, l.gang_id, l."from", l."to", (SELECT name FROM gangs WHERE id = l.gang_id) AS gang_name FROM loans l
     WHERE l.company_id = $1 AND ${during('l')}
-      AND ($4 OR l.user_id = ANY ($5) OR l.gang_id = ANY ($6) OR l.user_id IN (SELECT user_id FROM members))
+      AND (${everyone} OR l.user_id = ANY ($4) OR l.gang_id = ANY ($5) OR l.user_id IN (SELECT user_id FROM members))
   ), people AS (
     SELECT id, name, phone, role, leavings, ${dateInLondon('created_at')} AS added_on FROM users
     WHERE company_id = $1 AND (active OR left_at >= $2::date - 1)
-      AND ($4 OR id = ANY (ARRAY(SELECT user_id FROM members UNION SELECT user_id FROM lent) || $5))
+      AND (${everyone} OR id = ANY (ARRAY(SELECT user_id FROM members UNION SELECT user_id FROM lent) || $4))
   ), spans AS (
     SELECT id AS gang_id, NULL::date AS "from", NULL::date AS "to" FROM gangs
-    WHERE company_id = $1 AND ($4 OR id = ANY ($6)) AND coalesce(disbanded_on >= $2, true)
-    UNION ALL SELECT gang_id, joined_on, left_on FROM members WHERE user_id = ANY ($5)
-    UNION ALL SELECT gang_id, "from", "to" FROM lent WHERE user_id = ANY ($5)
+    WHERE company_id = $1 AND (${everyone} OR id = ANY ($5)) AND coalesce(disbanded_on >= $2, true)
+    UNION ALL SELECT gang_id, joined_on, left_on FROM members WHERE user_id = ANY ($4)
+    UNION ALL SELECT gang_id, "from", "to" FROM lent WHERE user_id = ANY ($4)
   ), visits AS (
     SELECT a.id, a.gang_id, a.job_id, a."from", a."to", a.stop_order, a.start_time, a.task, a.note, a.part_of_longer
     FROM job_assignments a
-    WHERE a.company_id = $1 AND ${during('a')} AND a.gang_id = ANY (ARRAY(SELECT gang_id FROM spans)) AND ($4 OR EXISTS (
+    WHERE a.company_id = $1 AND ${during('a')} AND a.gang_id = ANY (ARRAY(SELECT gang_id FROM spans)) AND (${everyone} OR EXISTS (
       SELECT FROM spans s WHERE s.gang_id = a.gang_id AND coalesce(a."from" <= s."to", true) AND coalesce(a."to" >= s."from", true)
     )) AND (
       SELECT coalesce(closures -> -1 ->> 'to' IS NOT NULL OR closures -> -1 ->> 'from' >= ($2::date - 1)::text, true) FROM jobs WHERE id = a.job_id
@@ -54,9 +55,12 @@ const RECORDS = `
       ORDER BY "from", id`)} AS absences
   FROM companies WHERE id = $1`;
 
+// Planning it takes longer than reading a small firm.
+const [OF_EVERYONE, OF_SOME] = [true, false].map((everyone) => prepared(recordsSql(everyone)));
+
 /** The records between two dates, for `everyone`, or for some people and gangs. It asks nobody's permission. */
 export const loadRotaRecords = async (store, { from, to, everyone = false, userIds = [], gangIds = [] }) => {
-  const [row] = await store.sql(RECORDS, [from, to, everyone, userIds, gangIds]);
+  const [row] = await store.sql(everyone ? OF_EVERYONE : OF_SOME, [from, to, userIds, gangIds]);
   return { ...pick(row, Object.keys(NO_RECORDS)), ...calendarRecords(row, from, to), gangs: sortByName(row.gangs) };
 };
 

@@ -6,6 +6,8 @@ import { finishReviews } from '../hours/review.js';
 export const when = '* * * * *';
 
 export const run = async () => {
-  for (const company of await sql('SELECT DISTINCT company_id FROM weeks_to_review'))
+  for (const company of await sql(
+    'SELECT company_id FROM weeks_to_review UNION SELECT company_id FROM spans_to_review',
+  ))
     await finishReviews(storeFor(company));
 };
