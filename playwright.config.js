@@ -3,7 +3,7 @@ import { launchOptions } from './scripts/browser.js';
 
 export default defineConfig({
   testDir: 'e2e',
-  workers: 2,
+  workers: '100%',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -21,4 +21,4 @@ const project = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/support/patience.js'],
 });
 
-module.exports = { projects: ['ios', 'android'].map(project), maxWorkers: 2, testTimeout: 120_000 };
+module.exports = { projects: ['ios', 'android'].map(project), maxWorkers: '75%', testTimeout: 120_000 };

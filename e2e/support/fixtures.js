@@ -1,6 +1,7 @@
 import { expect, test as base } from '@playwright/test';
 import { emptyStorage } from '../../api/test/support/database.js';
 import { smallFirm } from '../../api/test/support/firm.js';
+import { skipFirstStart } from '../../api/test/support/firstStart.js';
 import { spawnServer } from '../../api/test/support/process.js';
 import { signInAs } from './app.js';
 
@@ -11,6 +12,7 @@ export const test = base.extend({
   server: [
     async ({}, use) => {
       const storage = await emptyStorage();
+      await skipFirstStart(storage.env);
       const server = await spawnServer({ ...storage.env, TZ: 'Asia/Tokyo', TRUST_PROXY: '1' });
       await use(server);
       await server.stop();

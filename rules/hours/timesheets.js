@@ -33,3 +33,6 @@ export const missingDays = (rota, dates, datesWorked) =>
           : [];
       }),
   );
+
+/** The app approves this many in a request. On the embedded database, everyone's taps wait for each. */
+export const APPROVALS_AT_A_TIME = 100;

@@ -1,5 +1,5 @@
 // A week of the rota laid out as the whiteboard has it: a row for each gang, with its days, its people and a bar for each visit.
-import { groupBy, pick, sortBy, sortByName, unique } from '../basics/collections.js';
+import { pick, sortBy, sortByName, unique } from '../basics/collections.js';
 import { dayInWeek, daysFrom } from '../basics/time.js';
 import { fillTheDay, shareOutDay } from '../rota/absences.js';
 import { inStopOrder } from '../rota/visits.js';
@@ -12,35 +12,44 @@ const personOn = (rota, person, gangId, date) => ({
   own_gang_ids: rota.ownGangIdsOf(person.id, date),
 });
 
-/** By gang, those who belong to it on a date or are lent to it. */
-const peopleByGang = (rota, date) => {
-  const places = sortByName([...rota.people.values()])
-    .filter(({ id }) => rota.isOnBooks(id, date))
-    .flatMap((person) =>
-      unique([...rota.ownGangIdsOf(person.id, date), ...rota.gangIdsOf(person.id, date)]).map((gangId) => ({
-        person,
-        gangId,
-      })),
-    );
-  return groupBy(places, (place) => place.gangId);
+const once = (work) => {
+  let result;
+  return () => (result ??= work());
 };
 
-const dayOf = (rota, gang, date, places, currentDate) => {
-  const everyone = places.map(({ person }) => personOn(rota, person, gang.id, date));
+/** Those who belong to the gang on a date, or are lent to it. */
+const everyoneOn = (rota, gang, date) => {
+  const belongs = ({ id }) =>
+    rota.isOnBooks(id, date) && [...rota.ownGangIdsOf(id, date), ...rota.gangIdsOf(id, date)].includes(gang.id);
+  return sortByName(rota.everyoneOf(gang.id).filter(belongs)).map((person) => personOn(rota, person, gang.id, date));
+};
+
+// People are worked out when first read, as a screen shows only a few of a large firm's gangs.
+const dayOf = (rota, gang, date, currentDate) => {
+  const everyone = once(() => everyoneOn(rota, gang, date));
   const isLentOut = (person) => person.loan && person.loan.gang_id !== gang.id;
-  const people = sortBy(
-    everyone.filter((person) => !isLentOut(person)),
-    (person) => Boolean(person.loan),
-    (person) => !person.leads,
+  const people = once(() =>
+    sortBy(
+      everyone().filter((person) => !isLentOut(person)),
+      (person) => Boolean(person.loan),
+      (person) => !person.leads,
+    ),
   );
   const [visits, absences] = [rota.dueVisitsOf(gang.id, date), rota.gangAbsencesOf(gang.id, date)];
-  const isOff = fillTheDay(shareOutDay(absences));
-  const hasHands = people.some((person) => !fillTheDay(person.absences));
+  const hasHands = () => people().some((person) => !fillTheDay(person.absences));
   return {
-    ...{ date, visits, people, absences, isOff },
-    lentOut: everyone.filter(isLentOut),
+    date,
+    visits,
+    absences,
+    isOff: fillTheDay(shareOutDay(absences)),
     isWorking: rota.isWorkingDay(date) || visits.length > 0,
-    isUnplanned: date >= currentDate && rota.isWorkingDay(date) && hasHands && !visits.length,
+    isUnplanned: date >= currentDate && rota.isWorkingDay(date) && !visits.length && hasHands(),
+    get people() {
+      return people();
+    },
+    get lentOut() {
+      return everyone().filter(isLentOut);
+    },
   };
 };
 
@@ -66,11 +75,10 @@ const barsOf = (days) => {
 /** A row for each of `gangs` that existed in the week. */
 export const weekBoard = (rota, gangs, monday, currentDate) => {
   const dates = daysFrom(monday, 7);
-  const places = dates.map((date) => peopleByGang(rota, date));
   return gangs
     .filter((gang) => !(gang.disbanded_on <= monday) && rota.gangExists(gang.id, dates[6]))
     .map((gang) => {
-      const days = dates.map((date, index) => dayOf(rota, gang, date, places[index].get(gang.id) ?? [], currentDate));
+      const days = dates.map((date) => dayOf(rota, gang, date, currentDate));
       const leader = rota.people.get(rota.leaderOf(gang.id, dayInWeek(monday, currentDate)));
       return { id: gang.id, gang, leader, days, bars: barsOf(days) };
     });

@@ -20,6 +20,7 @@ export const readRota = (records, now) => {
   const [people, gangs, jobs] = [records.people, records.gangs, records.jobs].map(byId);
   const membershipsOf = indexed(records.memberships, 'user_id');
   const loansOf = indexed(records.loans, 'user_id');
+  const spellsByGang = indexed([...records.memberships, ...records.loans], 'gang_id');
   const visitsByGang = indexed(records.assignments, 'gang_id');
   const absencesByPerson = indexed(records.absences, 'user_id');
   const absencesByGang = indexed(records.absences, 'gang_id');
@@ -59,6 +60,9 @@ export const readRota = (records, now) => {
     return loan ? [loan.gang_id] : ownGangIdsOf(userId, date);
   };
 
+  /** Those who are in the gang, or lent to it, at any time in the records. */
+  const everyoneOf = (gangId) => unique(spellsByGang(gangId).map((spell) => people.get(spell.user_id))).filter(Boolean);
+
   const leaderOf = (gangId, date) =>
     spellAt(gangs.get(gangId)?.leads ?? [], date < currentDate ? endOfDay(date) : FOR_NOW)?.user_id ?? null;
 
@@ -93,7 +97,7 @@ export const readRota = (records, now) => {
   return {
     ...calendar,
     ...{ people, gangs, jobs },
-    ...{ hasLeft, isOnBooks, gangExists, ownGangIdsOf, loanOf, gangIdsOf, leaderOf },
+    ...{ hasLeft, isOnBooks, gangExists, ownGangIdsOf, loanOf, gangIdsOf, everyoneOf, leaderOf },
     ...{ startTimeOf, visitsOf, dueVisitsOf, firstStopOf },
     ...{ gangAbsencesOf, absencesOf, isOff },
   };

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after } from 'node:test';
 import { clientFor } from './client.js';
 import { emptyStorage } from './database.js';
+import { skipFirstStart } from './firstStart.js';
 
 /**
  * Starts the real server in this process, once for a test file. Import server code only after this, as settings are read on import.
@@ -10,6 +11,7 @@ import { emptyStorage } from './database.js';
  */
 export const startApi = async (settings = {}) => {
   const storage = await emptyStorage();
+  await skipFirstStart(storage.env);
   Object.assign(process.env, storage.env, settings);
   // With no mail server, invites are printed.
   console.log = () => {};

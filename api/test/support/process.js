@@ -5,6 +5,7 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { clientFor } from './client.js';
 import { emptyStorage } from './database.js';
+import { skipFirstStart } from './firstStart.js';
 
 const COMMAND = fileURLToPath(new URL('../../src/index.js', import.meta.url));
 const WRONG_CLOCK = fileURLToPath(new URL('./wrongClock.cjs', import.meta.url));
@@ -73,7 +74,9 @@ export const freshInstall = async (t, options) => {
     await remove();
   });
   const start = (settings, more) => {
-    starts.push(spawnServer({ ...env, ...settings }, more));
+    // A start with settings of its own may be about the first start itself.
+    const ready = settings ? Promise.resolve() : skipFirstStart(env);
+    starts.push(ready.then(() => spawnServer({ ...env, ...settings }, more)));
     return starts.at(-1);
   };
   return {

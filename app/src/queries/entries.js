@@ -1,7 +1,7 @@
 import { chunks, pick } from '../../../rules/basics/collections.js';
-import { LIMITS } from '../../../rules/basics/limits.js';
 import { daysBetween, today, weekStart } from '../../../rules/basics/time.js';
 import { TOPIC } from '../../../rules/basics/topics.js';
+import { APPROVALS_AT_A_TIME } from '../../../rules/hours/timesheets.js';
 import { request } from '../services/api';
 import { withQuery } from '../services/http.js';
 import { onlyForWeek, readOptions, useList, useMe, useRead, useWrite } from './core';
@@ -59,7 +59,7 @@ export const useDecisions = () => {
     edit: (entry, change) => write('PATCH', `/clock-entries/${entry.id}`, change),
     approveAll: async (entries) => {
       const outcomes = [];
-      for (const batch of chunks(entries, LIMITS.bulkApproval))
+      for (const batch of chunks(entries, APPROVALS_AT_A_TIME))
         outcomes.push(
           await write('POST', '/timesheets/approve', { entries: batch.map((entry) => pick(entry, ['id', 'version'])) }),
         );

@@ -6,12 +6,12 @@ import { TOPIC } from '../../../rules/basics/topics.js';
 import { haveOf, joinRoll, withHeldPieces } from '../../../rules/whereNow/pieces.js';
 import { placeEveryone } from '../../../rules/whereNow/whereNow.js';
 import { request } from '../services/api';
-import { useWithLocalTaps } from './clockPlan';
+import { withLocalTaps } from '../services/outbox/localEntries.js';
 import { useOnline } from './connection';
 import { useRead } from './core';
+import { useOutbox } from './outbox';
 
 const TOPICS = [TOPIC.entries, TOPIC.assignments, TOPIC.gangs, TOPIC.jobs, TOPIC.people, TOPIC.absences, TOPIC.company];
-const NONE = [];
 
 const draw = (roll, asOf, known) => {
   const [start, end] = [startOfDay(roll.date), endOfDay(roll.date)];
@@ -30,9 +30,20 @@ const draw = (roll, asOf, known) => {
     ...placeEveryone({ ...roll, jobs: [...jobs.values()], entries }, asOf),
     jobs,
     date: roll.date,
-
     asOf,
   };
+};
+
+// Home's strip and Where now show the same reply, and a large firm's takes a while to work out.
+const drawn = new WeakMap();
+
+const viewOf = (data, items, receipts) => {
+  const last = drawn.get(data);
+  if (last?.items === items && last.receipts === receipts) return last.view;
+  const roll = joinRoll(data.date, data.pieces);
+  const view = draw(roll, data.as_of, withLocalTaps(roll.entries, data.sent_before ?? Infinity, { items, receipts }));
+  drawn.set(data, { items, receipts, view });
+  return view;
 };
 
 const loadChangedPieces = async (url, { signal, client, queryKey }) => {
@@ -52,8 +63,7 @@ export const useWhereNow = (date) => {
     refetchInterval: !date && MINUTE,
   });
   const { data } = query;
-  const roll = useMemo(() => data && joinRoll(data.date, data.pieces), [data]);
-  const known = useWithLocalTaps(roll?.entries ?? NONE, data?.sent_before ?? Infinity);
-  const view = useMemo(() => data && draw(roll, data.as_of, known), [data, roll, known]);
+  const { items, receipts } = useOutbox();
+  const view = useMemo(() => data && viewOf(data, items, receipts), [data, items, receipts]);
   return { query, view, stale: !useOnline() || Boolean(query.error) };
 };

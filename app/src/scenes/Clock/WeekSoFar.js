@@ -1,3 +1,4 @@
+import { memo, useDeferredValue } from 'react';
 import { sum } from '../../../../rules/basics/collections.js';
 import { hoursAndMinutes, minuteOf, weekStart } from '../../../../rules/basics/time.js';
 import { looksForgotten } from '../../../../rules/hours/flags.js';
@@ -6,7 +7,7 @@ import { Across, Column } from '../../components/Layout';
 import { Heading, Small, Strong } from '../../components/Type';
 import { EntryRow } from '../Timesheets/EntryRow';
 
-export const WeekSoFar = ({ entries, date, now }) => {
+const Shifts = memo(({ entries, date, now }) => {
   const week = entries.filter((entry) => entry.work_date >= weekStart(date) && !entry.dismissed).reverse();
   const counted = week.filter((entry) => !entry.not_accepted);
   const running = counted.filter((entry) => entry.status === 'open' && !looksForgotten(entry, now));
@@ -23,4 +24,10 @@ export const WeekSoFar = ({ entries, date, now }) => {
       ))}
     </Column>
   );
+});
+
+/** Drawn after the big button, so that a tap never waits for it. */
+export const WeekSoFar = ({ entries, ...props }) => {
+  const shown = useDeferredValue(entries, null);
+  return shown && <Shifts entries={shown} {...props} />;
 };

@@ -1,5 +1,6 @@
 import { ChartColumn } from 'lucide-react-native';
 import { OFFICE } from '../../../../rules/basics/roles.js';
+import { useProfitReport } from '../../queries/costs';
 import { AssignmentForm } from './AssignmentForm';
 import { CostForm } from './CostForm';
 import { Job } from './Job';
@@ -15,5 +16,5 @@ export default {
   QuoteForm: { component: QuoteForm },
   CostForm: { component: CostForm },
   RefusedLog: { component: RefusedLog },
-  Reports: { component: Reports, menu: { label: 'Reports', Icon: ChartColumn, who: OFFICE } },
+  Reports: { component: Reports, menu: { label: 'Reports', Icon: ChartColumn, who: OFFICE, reads: useProfitReport } },
 };

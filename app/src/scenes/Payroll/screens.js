@@ -1,5 +1,6 @@
 import { Banknote, Download } from 'lucide-react-native';
 import { APPROVERS, OFFICE } from '../../../../rules/basics/roles.js';
+import { usePayRuns } from '../../queries/payroll';
 import { ExportHours } from './ExportHours';
 import { NewPayRun } from './NewPayRun';
 import { PayRun } from './PayRun';
@@ -8,7 +9,7 @@ import { RunCisForm } from './RunCisForm';
 import { SageNumbersForm } from './SageNumbersForm';
 
 export default {
-  PayRuns: { component: PayRuns, menu: { label: 'Pay runs', Icon: Banknote, who: OFFICE } },
+  PayRuns: { component: PayRuns, menu: { label: 'Pay runs', Icon: Banknote, who: OFFICE, reads: usePayRuns } },
   NewPayRun: { component: NewPayRun },
   PayRun: { component: PayRun },
   RunCisForm: { component: RunCisForm },

@@ -30,22 +30,16 @@ export const DayView = ({ view, people, stale, empty, onSelect }) => {
       ({ gang }) => !gang,
       ({ gang }) => gang?.name,
     ).flatMap(({ gang, crew }) => {
-      const shorten = shortener(crew.map((person) => person.name));
-      const lanes = crew.map((person) => ({
-        id: person.user_id,
-        person,
-        gang,
-        name: wide ? person.name : shorten(person.name),
-      }));
+      const lanes = crew.map((person) => ({ id: person.user_id, person, gang, crew }));
       return [{ id: `gang of ${crew[0].user_id}`, gang }, ...lanes];
     });
-  }, [people, view, wide]);
+  }, [people, view]);
 
-  const drawRow = ({ item: { person, gang, name } }) =>
+  const drawRow = ({ item: { person, gang, crew } }) =>
     person ? (
       <Lane
         person={person}
-        name={name}
+        name={wide ? person.name : shortener(crew.map((each) => each.name))(person.name)}
         scale={scale}
         left={left}
         dueAt={gang?.stop ? toMs(person.due_at ?? nearestInstant(view.date, gang.stop.start_time)) : scale.midnight}

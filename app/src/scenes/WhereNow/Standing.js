@@ -1,5 +1,5 @@
 import { useLayoutEffect, useState } from 'react';
-import { Animated, Platform, StyleSheet } from 'react-native';
+import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { Figure } from '../../components/drawing/Figure';
 import { Tap } from '../../components/Tap';
 import { Tiny } from '../../components/Type';
@@ -7,27 +7,32 @@ import { BOARD, FIGURE_HEIGHT } from './Scenery';
 import { MOTION_MS } from './useComingsAndGoings';
 import { captionOf, spokenLabel } from './words';
 
-/** A figure on the boards, with their name and time below. `box` is their place in the drawing. */
-export const Standing = ({ person, name, date, colour, box, onPress }) => {
-  const { motion } = person;
-  const [presence] = useState(() => new Animated.Value(1));
+/** Walks on to the boards or off them. */
+const Moving = ({ motion, children }) => {
+  const isArriving = motion === 'arriving';
+  const [presence] = useState(() => new Animated.Value(isArriving ? 0 : 1));
   useLayoutEffect(() => {
-    presence.setValue(motion === 'arriving' ? 0 : 1);
-    if (!motion) return;
     Animated.timing(presence, {
-      toValue: motion === 'arriving' ? 1 : 0,
+      toValue: isArriving ? 1 : 0,
       duration: MOTION_MS,
       useNativeDriver: Platform.OS !== 'web',
     }).start();
-  }, [motion, presence]);
-  const walk = presence.interpolate({ inputRange: [0, 1], outputRange: [motion === 'leaving' ? 18 : -18, 0] });
-  const warned = person.late || person.warnings.length > 0;
+  }, [isArriving, presence]);
+  const walk = presence.interpolate({ inputRange: [0, 1], outputRange: [isArriving ? -18 : 18, 0] });
+  return (
+    <Animated.View style={[styles.figure, { opacity: presence, transform: [{ translateX: walk }] }]}>
+      {children}
+    </Animated.View>
+  );
+};
 
+/** A figure on the boards, with their name and time below. `box` is their place in the drawing. */
+export const Standing = ({ person, name, date, colour, box, onPress }) => {
+  const figure = <Figure person={person} colour={colour} height={FIGURE_HEIGHT} />;
+  const warned = person.late || person.warnings.length > 0;
   return (
     <Tap aria-label={spokenLabel(person)} onPress={onPress} style={[styles.place, box]}>
-      <Animated.View style={[styles.figure, { opacity: presence, transform: [{ translateX: walk }] }]}>
-        <Figure person={person} colour={colour} height={FIGURE_HEIGHT} />
-      </Animated.View>
+      {person.motion ? <Moving motion={person.motion}>{figure}</Moving> : <View style={styles.figure}>{figure}</View>}
       <Tiny centred tone="text" numberOfLines={1} maxFontSizeMultiplier={1}>
         {name}
       </Tiny>

@@ -3,8 +3,10 @@ import { date as dateField } from '../../../../rules/basics/fields.js';
 import { addDays, today } from '../../../../rules/basics/time.js';
 import { Banner } from '../../components/Banner';
 import { Loaded } from '../../components/Loaded';
+import { ReadAhead } from '../../components/ReadAhead';
 import { Screen } from '../../components/Screen';
 import { Stepper } from '../../components/Stepper';
+import { usePlannedWeek } from '../../queries/rota';
 import { useWhereNow } from '../../queries/whereNow';
 import { dayName, optionsFrom, recently } from '../../utils/format';
 import { WeekPlan } from '../Planning/WeekPlan';
@@ -17,6 +19,8 @@ import { SitesView } from './SitesView';
 
 const VIEWS = { sites: SitesView, day: DayView, list: ListView };
 const TABS = optionsFrom(['sites', 'day', 'week', 'list']);
+
+const useThisWeeksPlan = () => usePlannedWeek().query;
 
 const Present = ({ tabs }) => {
   const tab = tabs.value;
@@ -72,6 +76,7 @@ const Present = ({ tabs }) => {
       <Loaded tellsAge query={query}>
         {() => <View view={view} people={people} stale={stale} empty={empty} onSelect={select} />}
       </Loaded>
+      <ReadAhead reads={[useThisWeeksPlan]} />
       {selected && <PersonSheet person={selected} view={view} onClose={() => select(null)} />}
     </Screen>
   );

@@ -1,0 +1,22 @@
+import { useEffect, useState } from 'react';
+
+const AFTER_DRAWING_MS = 300;
+
+const Reader = ({ useData, onDone }) => {
+  const { data, error, isFetching } = useData();
+  const isDone = !isFetching && Boolean(data || error);
+  useEffect(() => {
+    if (isDone) onDone();
+  }, [isDone, onDone]);
+  return null;
+};
+
+/** Draws nothing. Runs each of the query hooks in `reads` once, in turn, so that the screens which use them open with their data. */
+export const ReadAhead = ({ reads }) => {
+  const [turn, setTurn] = useState(-1);
+  useEffect(() => {
+    const timer = setTimeout(setTurn, AFTER_DRAWING_MS, 0);
+    return () => clearTimeout(timer);
+  }, []);
+  return turn in reads && <Reader key={turn} useData={reads[turn]} onDone={() => setTurn(turn + 1)} />;
+};
