@@ -1,11 +1,14 @@
 import { anEmail, emptyFirm, smallFirm } from '../api/test/support/firm.js';
 import { emptyStorage } from '../api/test/support/database.js';
+import { skipFirstStart } from '../api/test/support/firstStart.js';
+import { approvedDay, MONDAY } from '../api/test/support/hours.js';
 import { callersAt, runCommand, spawnServer } from '../api/test/support/process.js';
 import { button, fill, openFromMenu, signInThroughScreen, tap, text } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 
 test('after a restore an open phone sends its taps again, and Home asks the admin about pay runs', async ({ open }) => {
   const [lost, fresh] = [await emptyStorage(), await emptyStorage()];
+  await skipFirstStart(lost.env);
   let server = await spawnServer(lost.env);
   try {
     const firm = await smallFirm(server);
@@ -33,6 +36,36 @@ test('after a restore an open phone sends its taps again, and Home asks the admi
 
     await openFromMenu(adminsHome, 'Settings');
     await expect(text(adminsHome, /The last was made/)).toBeVisible();
+  } finally {
+    await server.stop();
+    await Promise.all([lost.remove(), fresh.remove()]);
+  }
+});
+
+test('a lost run is made again only for the sum that it paid', async ({ open }) => {
+  const [lost, fresh] = [await emptyStorage(), await emptyStorage()];
+  await skipFirstStart(lost.env);
+  let server = await spawnServer(lost.env);
+  try {
+    const firm = await smallFirm(server);
+    await approvedDay(firm, MONDAY);
+    const file = `${lost.env.DATA_DIR}/night.backup`;
+    await runCommand(lost.env, ['backup', file]);
+    await server.stop();
+    await runCommand(fresh.env, ['restore', file]);
+    server = await spawnServer(fresh.env);
+    const [admin] = callersAt(server, firm.admin);
+
+    const page = await open(admin, { path: 'menu/new-pay-run' });
+    await expect(text(page, '£160.00 before tax')).toBeVisible();
+    await page.getByRole('checkbox', { name: /Already paid/ }).click();
+    await fill(page, 'What the lost run came to', '320');
+    await tap(page, 'Make pay run');
+    await expect(text(page, /£160.00 more than Putlog has/)).toBeVisible();
+    await fill(page, 'What the lost run came to', '160');
+    await tap(page, 'Make pay run');
+    await tap(page, 'Yes, make it');
+    await expect.poll(() => admin.get('/pay-runs')).toMatchObject([{ already_paid: true, pay_pence: 16_000 }]);
   } finally {
     await server.stop();
     await Promise.all([lost.remove(), fresh.remove()]);
