@@ -231,12 +231,58 @@ test('pay goes through payroll or CIS by the day that it was earned, corrections
   assertHas((await admin.post(`/pay-runs/${run.id}/cis-payments`, { paid_on: FRIDAY }))[0], { gross_pence: 16_000 });
   assert.equal('earlier_cis' in (await supervisor.get('/users?search=Will'))[0], false);
 
+  const reported = await readCsv(admin, `/timesheets/export?from=${MONDAY}&to=${FRIDAY}&detail=true`);
+  assert.deepEqual(
+    reported.map((row) => row.Type),
+    ['Employee', 'Employee', 'CIS'],
+  );
+  await assertRefused(admin.try.patch(`/users/${worker.id}`, { cis_status: 'none' }), 422, /first day/);
+
   await edit(admin, monday, { out_at: at('15:00') });
   assert.deepEqual(sides(await preview()), [['none', -2000]]);
 
   await approvedDay(firm, THURSDAY);
   await admin.patch(`/users/${worker.id}`, { cis_status: 'none', cis_from: TUESDAY });
   assert.deepEqual(sides(await preview()), [['none', 14_000]], 'A change from before a mistaken one replaces it.');
+});
+
+test('around a change to or from CIS, a run is what its preview showed, and a debt holds back no wages', async () => {
+  const firm = await numberedFirm();
+  const { admin, worker } = firm;
+  const sides = (rows) => rows.map((row) => [row.cis_status, row.pay_pence]);
+  const assertRun = async (taken, heldOver) => {
+    const preview = await admin.get(`/pay-runs/preview?to=${FRIDAY}`);
+    assert.deepEqual([sides(preview.rows), sides(preview.held_over)], [taken, heldOver]);
+    assert.deepEqual(sides((await admin.post('/pay-runs', payRun())).rows), taken);
+  };
+  await admin.patch(`/users/${worker.id}`, { cis_status: 'registered', cis_from: WEDNESDAY });
+  const [wednesday, thursday] = [await approvedDay(firm, WEDNESDAY), await approvedDay(firm, THURSDAY)];
+  await assertRun([['registered', 32_000]], []);
+
+  await edit(admin, wednesday, { in_at: at('08:00', TUESDAY), out_at: at('16:00', TUESDAY) });
+  await edit(admin, thursday, { out_at: at('15:45', THURSDAY) });
+  await approvedDay(firm, MONDAY);
+  await assertRun([['none', 16_000]], [['registered', -500]]);
+
+  await admin.patch(`/users/${worker.id}`, { cis_status: 'none', cis_from: FRIDAY });
+  await approvedDay(firm, FRIDAY);
+  await assertRun([['none', 16_000]], [['registered', -500]]);
+  await admin.post('/extras', { user_id: worker.id, date: THURSDAY, description: 'Repaid', amount_pence: 500 });
+  await assertRun([['registered', 0]], []);
+});
+
+test('a day off for a whole gang is in each person’s row of a run', async () => {
+  const firm = await backdate(server, await smallFirm(server));
+  await firm.admin.post('/absences', { gang_id: firm.gang.id, kind: 'weather', from: MONDAY, to: MONDAY });
+  const run = await firm.admin.post('/pay-runs', payRun());
+  const summary = await readCsv(firm.admin, `/pay-runs/${run.id}/export`);
+  assert.deepEqual(
+    summary.map((row) => [row.Name, row['Rained-off days']]),
+    [
+      ['Sue Lead', '1'],
+      ['Will Work', '1'],
+    ],
+  );
 });
 
 test('a run’s subcontractor pay becomes CIS payments once, and each sees only their own statement', async () => {

@@ -111,8 +111,33 @@ const ACCENTED = [
   ...['Anaïs Roy', 'Søren Holm', 'Hélène Gray', 'Ramón Cruz', 'Märta Berg', 'Jo Smith – Labourer', 'Aoife Ní Bhriain'],
 ];
 
+const LIKE_A_MACS = [
+  'Sa’id Khan',
+  'ANA SIMÕES',
+  'MILOŠ NOVAK',
+  'Flats 2a–c',
+  'Dell’acqua',
+  'Eva Maršková',
+  'don’t',
+  'elevation—north',
+];
+
+test('an accent is read however far into a file it comes', async () => {
+  const rows = Array.from({ length: 3000 }, (_, number) => [`Person ${number}`, 'x'.repeat(90)]);
+  const text = csvOf([['Name', 'Notes'], ...rows, ['Seán O’Neill', '']]);
+  for (const file of [text, inWindows1252(text)])
+    assert.equal((await storedFrom('people', file)).at(-1).name, 'Seán O’Neill');
+});
+
 test('a plain CSV from Windows keeps every accent, however short it is', async () => {
-  for (const name of [...ACCENTED, 'Tomáš Žák', 'SEÁN Ó BRIAIN', 'Tony “Ladders” D’arcy', 'St John’s Yard']) {
+  for (const name of [
+    ...ACCENTED,
+    'Tomáš Žák',
+    'SEÁN Ó BRIAIN',
+    'Tony “Ladders” D’arcy',
+    'St John’s Yard',
+    ...LIKE_A_MACS,
+  ]) {
     const [person] = await storedFrom('people', inWindows1252(`Name,Rate\r\n${name},£20\r\n`));
     assert.equal(person?.name, name);
   }

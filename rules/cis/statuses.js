@@ -1,6 +1,7 @@
 // Whether pay goes through payroll or CIS depends on the day that it was earned.
 // A person's `earlier_cis` are { until, cis_status }, oldest first, and `until` is the first day of the next status.
 import { byId } from '../basics/collections.js';
+import { invalid } from '../basics/refusal.js';
 import { addDays } from '../basics/time.js';
 import { isSubcontractor } from './cis.js';
 
@@ -11,21 +12,22 @@ export const cisStatusOn = (person, date) =>
 export const changesSides = (person, status) => isSubcontractor(person) !== isSubcontractor({ cis_status: status });
 
 /** The person's `earlier_cis` once they have changed sides on the date `from`. With no date, they were never on the other. */
-export const earlierCisFrom = (person, from) =>
-  from
-    ? [
-        ...person.earlier_cis.filter((earlier) => earlier.until < from),
-        { until: from, cis_status: cisStatusOn(person, addDays(from, -1)) },
-      ]
-    : [];
+export const earlierCisFrom = (person, from) => {
+  if (!from && person.earlier_cis.length) throw invalid('Enter their first day.', 'cis_from');
+  if (!from) return [];
+  const before = { until: from, cis_status: cisStatusOn(person, addDays(from, -1)) };
+  return [...person.earlier_cis.filter((earlier) => earlier.until < from), before];
+};
 
 /** The same, when only the date of their last change is corrected. */
 export const redatedCis = ({ earlier_cis: earlier }, from) =>
   earlier.length ? earlierCisFrom({ ...earlier.at(-1), earlier_cis: earlier.slice(0, -1) }, from) : [];
 
+export const whoChangedSides = (people) => people.filter((person) => person.earlier_cis.length);
+
 /** Marks each item that was earned on the other side from the one that its person is on now. */
 export const withSides = (people, items) => {
-  const changed = byId(people.filter((person) => person.earlier_cis.length));
+  const changed = byId(whoChangedSides(people));
   return items.map((item) => {
     const person = changed.get(item.user_id);
     return { ...item, formerly: Boolean(person) && changesSides(person, cisStatusOn(person, item.date)) };

@@ -20,9 +20,13 @@ export const untakenOf = (line) => ({
   correction: line.corrects,
 });
 
+/** What an item has in common with the lines that it is made of. A gang's absence is one source for several people. */
+export const keyOfItem = (line) =>
+  pick(line, ['user_id', 'source_id', 'kind', 'pct', ...(isWork(line) ? [] : ['date'])]);
+
 /** A run's items. An entry that has only moved to another date makes none. */
 export const itemsFor = (lines) => {
-  const identity = (line) => [line.source_id, line.kind, line.pct, isWork(line) ? '' : line.date].join(' ');
+  const identity = (line) => Object.values(keyOfItem(line)).join(' ');
   return [...groupBy(lines.map(untakenOf), identity).values()]
     .map((alike) => ({ ...(alike.find((line) => line.standing) ?? alike[0]), ...addUp(alike, [])[0] }))
     .filter(holdsSomething);
@@ -83,13 +87,9 @@ export const isUnusual = ({ pay_pence: pay, corrections_pence: corrections, usua
   Math.abs(pay - corrections - usual) > Math.max(UNUSUAL_PENCE, (usual * UNUSUAL_PCT) / 100);
 
 /** A subcontractor cannot be paid less than nothing, so what they owe back waits for a run in which they have earned it. */
-const owesBack = (row) => isSubcontractor(row) && !row.formerly && row.pay_pence < 0;
+export const isHeldOver = (row) => isSubcontractor(row) && row.pay_pence < 0;
 
-/** The `rows` that a run takes, and those of the people who are `heldOver`. */
-export const withoutDebtors = (everyone) => {
-  const heldOver = everyone.filter(owesBack);
-  return { heldOver, rows: everyone.filter((row) => !heldOver.some((held) => held.user_id === row.user_id)) };
-};
+export const isInRow = (item, row) => item.user_id === row.user_id && Boolean(item.formerly) === Boolean(row.formerly);
 
 export const hasHoursButNoPay = (row) => row.minutes > 0 && row.pay_pence === 0;
 

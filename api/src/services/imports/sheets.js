@@ -2,7 +2,7 @@
 import { unzipSync } from 'fflate';
 import { fileTypeFromBuffer } from 'file-type';
 import iconv from 'iconv-lite';
-import { detect } from 'jschardet';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import readExcelFile from 'read-excel-file/universal';
 import { invalid, Refusal } from '../../../../rules/basics/refusal.js';
@@ -14,7 +14,7 @@ import { withCellsAsShown } from './asShown.js';
 const SEPARATORS = ['\t', ';', '|'];
 
 // Those that Excel saves. Offered a Mac's as well, the library takes short Windows files for it.
-const ENCODINGS = ['utf-8', 'utf-16', 'utf-16le', 'windows-1252'];
+const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'cp1252'];
 
 // Named one by one, since text can begin as other formats do: Excel's UTF-16 is taken for MP3.
 const WORKBOOKS = ['xlsx', 'xlsm', 'zip'];
@@ -35,7 +35,7 @@ const readWorkbook = async (bytes) => {
 };
 
 const readText = (bytes) => {
-  const { encoding } = detect(bytes, { detectEncodings: ENCODINGS });
+  const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: IMPORT_LIMITS.fileBytes });
   const decoded = iconv.decode(bytes, encoding);
   const text = /1252/.test(encoding) ? withStrayLettersLost(decoded) : decoded;
   const lines = text.split(/\r\n|\r|\n/);

@@ -2,9 +2,10 @@
 import { chunks } from '../../../../rules/basics/collections.js';
 import { isOffice } from '../../../../rules/basics/roles.js';
 import { addDays, daysBetween } from '../../../../rules/basics/time.js';
+import { whoChangedSides, withSides } from '../../../../rules/cis/statuses.js';
 import { AMOUNTS, isUnpricedLine } from '../../../../rules/pay/lines.js';
 import { hoursReportName } from '../../../../rules/payroll/fileNames.js';
-import { rowsFor } from '../../../../rules/payroll/run.js';
+import { isInRow, rowsFor } from '../../../../rules/payroll/run.js';
 import { binder } from '../../models/store.js';
 import { entryConditions } from '../hours/entries.js';
 import { givingWay } from '../plumbing/givingWay.js';
@@ -27,20 +28,16 @@ const selectLines = (store, { from, to, userIds }, select, rest) => {
 
 const GROUPED = 'l.user_id, l.kind, l.pct, l.rate_pence, l.description';
 
-const loadRows = async (store, range) => {
-  const people = await peopleByName(store);
+const loadRows = async (store, people, range) => {
   const sums = AMOUNTS.map((field) => `sum(l.${field}) AS ${field}`);
   const rows = [];
   for (const some of chunks(people, Math.ceil(PERSON_DAYS_PER_QUERY / (daysBetween(range.from, range.to) + 1)))) {
     const scope = { ...range, userIds: some.map((person) => person.id) };
-    const parts = await selectLines(
-      store,
-      scope,
-      `${GROUPED}, ${sums}, min(l.date) AS first, max(l.date) AS last`,
-      `GROUP BY ${GROUPED}`,
-    );
-    const datesOf = (row) =>
-      parts.filter((part) => part.user_id === row.user_id).flatMap((part) => [part.first, part.last]);
+    // Pay goes by its date for those who have changed between payroll and CIS.
+    const grouped = whoChangedSides(some).length ? `${GROUPED}, l.date` : GROUPED;
+    const columns = `${grouped}, ${sums}, min(l.date) AS first, max(l.date) AS last`;
+    const parts = withSides(some, await selectLines(store, scope, columns, `GROUP BY ${grouped}`));
+    const datesOf = (row) => parts.filter((part) => isInRow(part, row)).flatMap((part) => [part.first, part.last]);
     rows.push(...rowsFor(some, parts).map((row) => ({ ...row, dates: datesOf(row).sort() })));
   }
   const maySeePay = (row) => isOffice(store.actor) || row.user_id === store.actor.id;
@@ -49,22 +46,26 @@ const loadRows = async (store, range) => {
   );
 };
 
-async function* itemsOf(store, { user_id: userId, dates }) {
+async function* itemsOf(store, people, row) {
+  const { user_id: userId, dates } = row;
   for (let from = dates[0]; from <= dates.at(-1); from = addDays(from, DAYS_PER_PAGE)) {
     const [to] = [addDays(from, DAYS_PER_PAGE - 1), dates.at(-1)].sort();
-    const columns = `${GROUPED}, ${AMOUNTS.map((field) => `l.${field}`)}, ${ITEM_DETAILS}`;
+    const columns = `${GROUPED}, l.date, ${AMOUNTS.map((field) => `l.${field}`)}, ${ITEM_DETAILS}`;
     const items = await selectLines(
       store,
       { from, to, userIds: [userId] },
       columns,
       'ORDER BY in_at, l.source_id, l.pct',
     );
-    yield* items.map((item) => (isUnpricedLine(item) ? { ...item, pence: null } : item));
+    yield* withSides(people, items)
+      .filter((item) => isInRow(item, row))
+      .map((item) => (isUnpricedLine(item) ? { ...item, pence: null } : item));
   }
 }
 
 export const exportHours = async (store, range) => {
-  const rows = await loadRows(store, range);
+  const people = await peopleByName(store);
+  const rows = await loadRows(store, people, range);
   const name = hoursReportName(range);
-  return range.detail ? detailCsv(name, rows, (row) => itemsOf(store, row)) : summaryCsv(name, rows);
+  return range.detail ? detailCsv(name, rows, (row) => itemsOf(store, people, row)) : summaryCsv(name, rows);
 };

@@ -1,5 +1,6 @@
 // An item is a line as a file shows it, with its entry's times and its job. Pay runs and the plain export are both made of them.
 import { groupBy, sortByName } from '../../../../rules/basics/collections.js';
+import { isInRow } from '../../../../rules/payroll/run.js';
 import { givingWay } from '../plumbing/givingWay.js';
 
 const PAGE = 300;
@@ -53,6 +54,6 @@ export const itemsOfRun = (store, runId, rows) => {
       );
       itemsOf = groupBy(items, (item) => item.user_id);
     }
-    return itemsOf.get(row.user_id)?.filter((item) => item.formerly === Boolean(row.formerly)) ?? [];
+    return itemsOf.get(row.user_id)?.filter((item) => isInRow(item, row)) ?? [];
   };
 };

@@ -4,7 +4,7 @@ import { invalid } from '../../../../rules/basics/refusal.js';
 import { AMOUNTS } from '../../../../rules/pay/lines.js';
 import { payRunFileName } from '../../../../rules/payroll/fileNames.js';
 import { BRIGHTPAY_HOURS, brightPaySlots, packageFor, USUAL_SAGE_NUMBERS } from '../../../../rules/payroll/packages.js';
-import { PART, partsOf, rowsIn } from '../../../../rules/payroll/run.js';
+import { isInRow, PART, partsOf, rowsIn } from '../../../../rules/payroll/run.js';
 import { getCompany } from '../company/companies.js';
 import { csvDownload, figure } from '../plumbing/download.js';
 import { peopleByName } from './items.js';
@@ -77,7 +77,7 @@ const loadPackage = async (store, run, layout) => {
     [run.id],
   );
   const itemsOf = groupBy(items, (item) => item.user_id);
-  const itemsOfRow = (row) => itemsOf.get(row.user_id)?.filter((item) => item.formerly === Boolean(row.formerly)) ?? [];
+  const itemsOfRow = (row) => itemsOf.get(row.user_id)?.filter((item) => isInRow(item, row)) ?? [];
   const rows = rowsIn(run.rows, 'employees').map((row) => ({ ...row, parts: partsOf(itemsOfRow(row)) }));
   return packageFor(layout, rows, await peopleByName(store));
 };

@@ -8,12 +8,14 @@ import { AMOUNTS } from '../../../../rules/pay/lines.js';
 import { payRunFileName } from '../../../../rules/payroll/fileNames.js';
 import {
   checkLostRun,
+  isHeldOver,
+  isInRow,
   itemsFor,
+  keyOfItem,
   PART,
   rowsFor,
   rowsIn,
   totalsOf,
-  withoutDebtors,
 } from '../../../../rules/payroll/run.js';
 import { PayRun } from '../../models/PayRun.js';
 import { paymentsOfRun, recordPayment } from '../cis/payments.js';
@@ -56,10 +58,15 @@ export const makePayRun = async (store, values) => {
   const people = await peopleByName(store);
   const lines = await store.sql(`SELECT l.*, ${ITEM_DETAILS} FROM pay_lines l ${WITH_ENTRY} WHERE ${UNTAKEN}`, [to]);
   const untaken = withSides(people, itemsFor(lines));
-  const due = withoutDebtors(rowsFor(people, untaken));
-  const heldOverIds = due.heldOver.map((row) => row.user_id);
-  const items = untaken.filter((item) => !heldOverIds.includes(item.user_id));
-  const rows = await withUsualPay(store, due.rows, to);
+  const everyone = rowsFor(people, untaken);
+  const heldOver = everyone.filter(isHeldOver);
+  const isHeld = (item) => heldOver.some((row) => isInRow(item, row));
+  const items = untaken.filter((item) => !isHeld(item));
+  const rows = await withUsualPay(
+    store,
+    everyone.filter((row) => !isHeldOver(row)),
+    to,
+  );
   const totals = totalsOf(rows);
   if (typeof expected === 'number' && expected !== totals.pay_pence)
     throw stale(
@@ -78,11 +85,20 @@ export const makePayRun = async (store, values) => {
   await store.sql(
     `WITH taken AS (
        UPDATE pay_lines l SET ${AMOUNTS.map((field) => `taken_${field} = ${field}`)}, corrects = true, last_run_id = $3
-       WHERE ${UNTAKEN} AND l.user_id <> ALL ($5)
+       WHERE ${UNTAKEN} AND NOT EXISTS (
+         SELECT FROM json_populate_recordset(NULL::pay_lines, $5) held
+         WHERE (held.user_id, held.source_id, held.kind, held.pct) = (l.user_id, l.source_id, l.kind, l.pct)
+           AND coalesce(held.date = l.date, true)
+       )
      )
      INSERT INTO pay_run_lines (company_id, pay_run_id, ${ITEM})
      SELECT $1, $3, ${ITEM} FROM json_populate_recordset(NULL::pay_run_lines, $4)`,
-    [to, id, JSON.stringify(items.map((item) => pick(item, ITEM))), heldOverIds],
+    [
+      to,
+      id,
+      JSON.stringify(items.map((item) => pick(item, ITEM))),
+      JSON.stringify(untaken.filter(isHeld).map(keyOfItem)),
+    ],
   );
   announce(
     store.actor.company_id,

@@ -1,8 +1,8 @@
 import { byId, groupBy, sortBy, sum } from '../../../../rules/basics/collections.js';
 import { endOfDay, weekStart } from '../../../../rules/basics/time.js';
-import { withSides } from '../../../../rules/cis/statuses.js';
+import { whoChangedSides, withSides } from '../../../../rules/cis/statuses.js';
 import { AMOUNTS } from '../../../../rules/pay/lines.js';
-import { holdsSomething, rowsFor, totalsOf, untakenOf, withoutDebtors } from '../../../../rules/payroll/run.js';
+import { holdsSomething, isHeldOver, itemsFor, rowsFor, totalsOf, untakenOf } from '../../../../rules/payroll/run.js';
 import { peopleByName } from './items.js';
 
 const MOST_LEFT_BEHIND = 200;
@@ -14,7 +14,10 @@ export const UNTAKEN = 'l.company_id = $1 AND l.date <= $2 AND l.untaken';
 const GROUPED = 'user_id, kind, pct, rate_pence, description, corrects';
 const SUMS = AMOUNTS.flatMap((field) => [field, `taken_${field}`]).map((field) => `sum(${field}) AS ${field}`);
 
-/** Adds `usual_pence`: the middle of what runs took for each of the person's weeks before this one, if there are two or more. */
+/**
+ * Adds `usual_pence`: the middle of what runs took for each of the person's weeks before this one, if there are two or more.
+ * A week that is split between payroll and CIS is not compared.
+ */
 export const withUsualPay = async (store, rows, to) => {
   const usual = await store.sql(
     `SELECT person AS id, (
@@ -26,7 +29,8 @@ export const withUsualPay = async (store, rows, to) => {
     [rows.map((row) => row.user_id), weekStart(to)],
   );
   const usualOf = byId(usual);
-  return rows.map((row) => ({ ...row, usual_pence: usualOf.get(row.user_id).pence }));
+  const split = new Set(rows.filter((row) => row.formerly).map((row) => row.user_id));
+  return rows.map((row) => ({ ...row, usual_pence: split.has(row.user_id) ? null : usualOf.get(row.user_id).pence }));
 };
 
 const findLeftBehind = (store, to) =>
@@ -37,17 +41,26 @@ const findLeftBehind = (store, to) =>
     [endOfDay(to)],
   );
 
+// Added up by the database, but for those whose pay goes by its date.
+const loadUntaken = async (store, people, to) => {
+  const values = [to, whoChangedSides(people).map((person) => person.id)];
+  const sums = await store.sql(
+    `SELECT ${GROUPED}, ${SUMS} FROM pay_lines l WHERE ${UNTAKEN} AND user_id <> ALL ($3) GROUP BY ${GROUPED}`,
+    values,
+  );
+  const dated = await store.sql(`SELECT * FROM pay_lines l WHERE ${UNTAKEN} AND user_id = ANY ($3)`, values);
+  return [...sums.map(untakenOf).filter(holdsSomething), ...withSides(people, itemsFor(dated))];
+};
+
 /** What a run up to `to` would take, and whose weeks it would leave behind. */
 export const previewPayRun = async (store, to) => {
   const people = await peopleByName(store);
-  const changedSides = people.filter((person) => person.earlier_cis.length).map((person) => person.id);
-  const lines = await store.sql(
-    `SELECT CASE WHEN user_id = ANY ($3) THEN date END AS date, ${GROUPED}, ${SUMS}
-     FROM pay_lines l WHERE ${UNTAKEN} GROUP BY 1, ${GROUPED}`,
-    [to, changedSides],
+  const everyone = rowsFor(people, await loadUntaken(store, people, to));
+  const rows = await withUsualPay(
+    store,
+    everyone.filter((row) => !isHeldOver(row)),
+    to,
   );
-  const due = withoutDebtors(rowsFor(people, withSides(people, lines.map(untakenOf).filter(holdsSomething))));
-  const rows = await withUsualPay(store, due.rows, to);
 
   const weeksOf = groupBy(await findLeftBehind(store, to), (week) => week.user_id);
   const weeks = people.flatMap(({ id, name }) => (weeksOf.get(id) ?? []).map((week) => ({ ...week, name })));
@@ -58,7 +71,7 @@ export const previewPayRun = async (store, to) => {
     to,
     rows,
     ...totalsOf(rows),
-    held_over: due.heldOver,
+    held_over: everyone.filter(isHeldOver),
     left,
     left_behind: sortBy(weeks, (week) => week.week_start).slice(0, MOST_LEFT_BEHIND),
   };

@@ -22,6 +22,9 @@ import { PayTotals } from './PayTotals';
 
 const NO_DATE = { data: { rows: [] } };
 
+const NO_LONGER_UNDER_CIS =
+  'It is from their time under CIS, so it cannot come off their wages. Once it is settled, add it as an extra on one of those days.';
+
 const LostRunFields = () => {
   const { value: isLostRun } = useBinding('already_paid');
   return (
@@ -83,10 +86,12 @@ export const NewPayRun = ({ navigation, route }) => {
       {preview.data && <LeftBehind preview={preview.data} />}
       {preview.data?.held_over.map((row) => (
         <Banner
-          key={row.user_id}
+          key={`${row.user_id} ${row.cis_status}`}
           tone="plain"
           title={`${row.name} owes back ${pounds(-row.pay_pence)}`}
-          message="It comes off the next run in which they have earned that much."
+          message={
+            row.formerly ? NO_LONGER_UNDER_CIS : 'It comes off the next run in which they have earned that much.'
+          }
         />
       ))}
       {mayBeLostRun && <LostRunFields />}

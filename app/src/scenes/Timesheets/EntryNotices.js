@@ -32,10 +32,11 @@ const whatTapSaid = ({ detail }) =>
 
 const Originally = ({ events }) => {
   const edits = events.filter((event) => event.action === 'edited');
-  const { before, before_site: site } = edits[0];
+  const { before, before_site: site, before_ref: ref } = edits[0];
   const tapped = dotted(
     dayName(before.work_date),
     placeOf({ ...before, site_address: site }),
+    edits.some((edit) => edit.after.job_id !== before.job_id) && ref,
     timesOf({ ...before, status: null }),
     before.break_minutes > 0 && `${before.break_minutes} min break`,
   );

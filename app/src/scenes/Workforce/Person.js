@@ -3,11 +3,17 @@ import { Detail } from '../../components/Detail';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { usePerson } from '../../queries/workforce';
-import { inWords } from '../../utils/format';
+import { dotted, fullDate, inWords } from '../../utils/format';
 import { gangsOf } from '../../utils/planWords';
 import { CIS_OPTIONS } from './cisOptions';
 import { PersonEmail } from './PersonEmail';
 import { TermsHistory } from './TermsHistory';
+
+const paidAs = ({ cis_status: status, earlier_cis: earlier }) =>
+  dotted(
+    CIS_OPTIONS.find((option) => option.value === status).label,
+    earlier.length > 0 && `from ${fullDate(earlier[earlier.length - 1].until)}`,
+  );
 
 export const Person = ({ navigation, route }) => {
   const { id } = route.params;
@@ -25,7 +31,7 @@ export const Person = ({ navigation, route }) => {
             <Detail label="Phone" value={person.phone} />
             <Detail label="Gang" value={gangsOf(person) || 'None'} />
             <TermsHistory person={person} />
-            <Detail label="Paid as" value={CIS_OPTIONS.find((option) => option.value === person.cis_status).label} />
+            <Detail label="Paid as" value={paidAs(person)} />
             <Detail label="UTR" value={person.utr} />
             <Detail label="Verification number" value={person.verification_number} />
             <Detail label="Payroll number" value={person.payroll_number} />

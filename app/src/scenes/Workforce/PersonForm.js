@@ -54,7 +54,8 @@ export const PersonForm = ({ route }) => {
   const opened = useRef();
   const isChangingSides = (values, person) => {
     opened.current ??= person;
-    return Boolean(person) && changesSides(values.cis_from ? opened.current : person, values.cis_status);
+    const differsFrom = (stored) => changesSides(stored, values.cis_status);
+    return Boolean(person) && (differsFrom(person) || (Boolean(values.cis_from) && differsFrom(opened.current)));
   };
 
   const checkClockedOut = async (person) => {
