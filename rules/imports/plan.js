@@ -6,8 +6,8 @@ import { readJobs } from './readJobs.js';
 import { readPeople } from './readPeople.js';
 import { findTable } from './table.js';
 
-// Each is about what the database stores in a few hundredths of a second.
-const ROWS_AT_A_TIME = 100;
+// Each is about what the embedded database stores in a tenth of a second.
+const ROWS_AT_A_TIME = 125;
 const INVITES_AT_A_TIME = 10;
 
 const KINDS = { people: { read: readPeople, plan: planPeople }, jobs: { read: readJobs, plan: planJobs } };

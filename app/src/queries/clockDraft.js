@@ -21,5 +21,6 @@ export const useClockDraft = (date) => {
     stored.write(key, JSON.stringify({ ...read(), ...values, date }));
     useRedraws.setState((count) => count + 1, true);
   };
-  return { draft: read(), change, clear: () => change(NOTHING) };
+  const clear = () => Object.keys(NOTHING).some((field) => read()[field] !== NOTHING[field]) && change(NOTHING);
+  return { draft: read(), change, clear };
 };
