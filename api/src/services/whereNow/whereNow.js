@@ -6,6 +6,7 @@ import { readRota } from '../../../../rules/rota/rota.js';
 import { splitRoll } from '../../../../rules/whereNow/pieces.js';
 import { callRoll } from '../../../../rules/whereNow/roll.js';
 import { placeEveryone } from '../../../../rules/whereNow/whereNow.js';
+import { prepared } from '../../db/connection.js';
 import { binder } from '../../models/store.js';
 import { User } from '../../models/User.js';
 import { BRIEF } from '../hours/entries.js';
@@ -23,9 +24,9 @@ const entriesTouching = (store, date, userIds) => {
     : `(e.gang_id = ANY (${bind(store.actor.led_gang_ids)}) OR e.user_id = ANY (${bind(userIds)}))`;
   const select = `SELECT ${BRIEF} FROM clock_entries e WHERE company_id = $1 AND ${ours}`;
   return store.sql(
-    `${select} AND status <> 'open' AND in_at >= ${bind(startOfDay(addDays(date, -1)))} AND in_at < ${bind(end)}
+    prepared(`${select} AND status <> 'open' AND in_at >= ${bind(startOfDay(addDays(date, -1)))} AND in_at < ${bind(end)}
        AND (in_at >= ${start} OR out_at > ${start})
-     UNION ALL ${select} AND status = 'open' AND in_at < ${bind(end > nowInstant() ? 'infinity' : end)}`,
+     UNION ALL ${select} AND status = 'open' AND in_at < ${bind(end > nowInstant() ? 'infinity' : end)}`),
     values,
   );
 };
