@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { launchOptions } from './scripts/browser.js';
+import { quickLaunchOptions } from './scripts/browser.js';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -13,6 +13,6 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'America/Los_Angeles',
     actionTimeout: 20_000,
-    launchOptions,
+    launchOptions: quickLaunchOptions,
   },
 });

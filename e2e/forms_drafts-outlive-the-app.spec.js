@@ -1,6 +1,10 @@
+import { launchOptions } from '../scripts/browser.js';
 import { button, field, fill, tap, text } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 import { addPhotos, cameraPhoto, keptFiles, recordFor } from './support/siteLogs.js';
+
+// The whole browser, for its microphone.
+test.use({ launchOptions });
 
 const ALLOWED = { permissions: ['camera', 'microphone'] };
 

@@ -1,6 +1,10 @@
+import { launchOptions } from '../scripts/browser.js';
 import { button, fill, goTo, openFromMenu, readyForOffline, tap, text } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 import { addPhotos, cameraPhoto, keptFiles, recordFor, sign } from './support/siteLogs.js';
+
+// The whole browser, for its microphone.
+test.use({ launchOptions });
 
 const PROGRESS = 'Third lift boarded out & tied in <east side>';
 const ALLOWED = { permissions: ['camera', 'microphone'] };

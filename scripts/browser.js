@@ -5,3 +5,12 @@ export const launchOptions = {
   executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium', { nothrow: true }) ?? undefined,
   args: ['--use-fake-device-for-media-stream', '--disable-quic'],
 };
+
+/** The same, with Chromium's headless shell if it is on PATH. It starts pages much sooner, but has no microphone. */
+export const quickLaunchOptions = {
+  ...launchOptions,
+  executablePath:
+    process.env.CHROMIUM_PATH ??
+    which.sync('chromium-headless-shell', { nothrow: true }) ??
+    launchOptions.executablePath,
+};
