@@ -30,6 +30,7 @@ test('a site log’s text, photo and voice note are there after the app closes',
   const { page, timeline, photo } = await startLog(firm, open);
   await fill(page, 'Progress', 'Second lift boarded');
   await addPhotos(page, 'Take photo', photo);
+  await expect(button(page, 'Photo 1')).toBeVisible();
   await recordFor(page, 1);
 
   const again = await restart(page, timeline);

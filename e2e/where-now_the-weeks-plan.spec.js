@@ -92,9 +92,12 @@ test('a visit is dragged, stretched, undone and repeated, and the days that have
   await drag(office, office.getByTestId('stretch Mill Lane'), 170, 0);
   await expectVisits(['Gang A', 0, 3]);
   await expect(button(office, /^Mill Lane.*Monday to Thursday/)).toBeVisible();
+  const undoBar = office.locator('[aria-live]', { has: button(office, 'Undo') });
+  const stretched = await undoBar.textContent();
   await drag(office, button(office, /^Mill Lane · Gang A/), 170, 120);
   await expectVisits(['Gang A', 0, 0], ['Gang B', 2, 4]);
   await expect(office.getByRole('dialog')).toHaveCount(0);
+  await expect(undoBar).not.toHaveText(stretched);
   await tap(office, 'Undo');
   await expectVisits(['Gang A', 0, 3]);
 
