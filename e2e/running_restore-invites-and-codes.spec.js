@@ -1,75 +1,64 @@
 import { anEmail, emptyFirm, smallFirm } from '../api/test/support/firm.js';
-import { emptyStorage } from '../api/test/support/database.js';
-import { skipFirstStart } from '../api/test/support/firstStart.js';
 import { approvedDay, MONDAY } from '../api/test/support/hours.js';
-import { callersAt, runCommand, spawnServer } from '../api/test/support/process.js';
+import { callersAt } from '../api/test/support/process.js';
 import { button, fill, openFromMenu, signInThroughScreen, tap, text } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 
-test('after a restore an open phone sends its taps again, and Home asks the admin about pay runs', async ({ open }) => {
-  const [lost, fresh] = [await emptyStorage(), await emptyStorage()];
-  await skipFirstStart(lost.env);
-  let server = await spawnServer(lost.env);
-  try {
-    const firm = await smallFirm(server);
-    const file = `${lost.env.DATA_DIR}/night.backup`;
-    await runCommand(lost.env, ['backup', file]);
-    const phone = await open(firm.worker);
-    await tap(phone, /^Clock in/);
-    const entryIds = async (who) => (await who.get('/clock-entries')).map((entry) => entry.id);
-    await expect.poll(() => entryIds(firm.admin)).toHaveLength(1);
-    const before = await entryIds(firm.admin);
+test('after a restore an open phone sends its taps again, and Home asks the admin about pay runs', async ({
+  open,
+  install,
+}) => {
+  const [lost, fresh] = [await install(), await install()];
+  let server = await lost.start();
+  const firm = await smallFirm(server);
+  const file = lost.pathOf('night.backup');
+  await lost.run('backup', file);
+  const phone = await open(firm.worker);
+  await tap(phone, /^Clock in/);
+  const entryIds = async (who) => (await who.get('/clock-entries')).map((entry) => entry.id);
+  await expect.poll(() => entryIds(firm.admin)).toHaveLength(1);
+  const before = await entryIds(firm.admin);
 
-    await server.stop();
-    await runCommand(fresh.env, ['restore', file]);
-    server = await spawnServer({ ...fresh.env, PORT: new URL(server.url).port });
-    const [admin, office] = callersAt(server, firm.admin, firm.office);
-    await expect.poll(() => entryIds(admin)).toEqual(before);
+  await server.stop();
+  await fresh.run('restore', file);
+  server = await fresh.start({ PORT: new URL(server.url).port });
+  const [admin, office] = callersAt(server, firm.admin, firm.office);
+  await expect.poll(() => entryIds(admin)).toEqual(before);
 
-    const [adminsHome, officeHome] = [await open(admin), await open(office)];
-    await expect(text(officeHome, /Restored from the backup of \d+ \w+ \d{4} at \d\d:\d\d/)).toBeVisible();
-    await expect(text(officeHome, /check leavers, roles and approvals/)).toBeVisible();
-    await expect(button(officeHome, 'No run was made')).toHaveCount(0);
-    await tap(adminsHome, 'No run was made');
-    await tap(adminsHome, 'None was made');
-    await expect(text(officeHome, /Restored from the backup/)).toHaveCount(0);
+  const [adminsHome, officeHome] = [await open(admin), await open(office)];
+  await expect(text(officeHome, /Restored from the backup of \d+ \w+ \d{4} at \d\d:\d\d/)).toBeVisible();
+  await expect(text(officeHome, /check leavers, roles and approvals/)).toBeVisible();
+  await expect(button(officeHome, 'No run was made')).toHaveCount(0);
+  await tap(adminsHome, 'No run was made');
+  await tap(adminsHome, 'None was made');
+  await expect(text(officeHome, /Restored from the backup/)).toHaveCount(0);
 
-    await openFromMenu(adminsHome, 'Settings');
-    await expect(text(adminsHome, /The last was made/)).toBeVisible();
-  } finally {
-    await server.stop();
-    await Promise.all([lost.remove(), fresh.remove()]);
-  }
+  await openFromMenu(adminsHome, 'Settings');
+  await expect(text(adminsHome, /The last was made/)).toBeVisible();
 });
 
-test('a lost run is made again only for the sum that it paid', async ({ open }) => {
-  const [lost, fresh] = [await emptyStorage(), await emptyStorage()];
-  await skipFirstStart(lost.env);
-  let server = await spawnServer(lost.env);
-  try {
-    const firm = await smallFirm(server);
-    await approvedDay(firm, MONDAY);
-    const file = `${lost.env.DATA_DIR}/night.backup`;
-    await runCommand(lost.env, ['backup', file]);
-    await server.stop();
-    await runCommand(fresh.env, ['restore', file]);
-    server = await spawnServer(fresh.env);
-    const [admin] = callersAt(server, firm.admin);
+test('a lost run is made again only for the sum that it paid', async ({ open, install }) => {
+  const [lost, fresh] = [await install(), await install()];
+  let server = await lost.start();
+  const firm = await smallFirm(server);
+  await approvedDay(firm, MONDAY);
+  const file = lost.pathOf('night.backup');
+  await lost.run('backup', file);
+  await server.stop();
+  await fresh.run('restore', file);
+  server = await fresh.start();
+  const [admin] = callersAt(server, firm.admin);
 
-    const page = await open(admin, { path: 'menu/new-pay-run' });
-    await expect(text(page, '£160.00 before tax')).toBeVisible();
-    await page.getByRole('checkbox', { name: /Already paid/ }).click();
-    await fill(page, 'What the lost run came to', '320');
-    await tap(page, 'Make pay run');
-    await expect(text(page, /£160.00 more than Putlog has/)).toBeVisible();
-    await fill(page, 'What the lost run came to', '160');
-    await tap(page, 'Make pay run');
-    await tap(page, 'Yes, make it');
-    await expect.poll(() => admin.get('/pay-runs')).toMatchObject([{ already_paid: true, pay_pence: 16_000 }]);
-  } finally {
-    await server.stop();
-    await Promise.all([lost.remove(), fresh.remove()]);
-  }
+  const page = await open(admin, { path: 'menu/new-pay-run' });
+  await expect(text(page, '£160.00 before tax')).toBeVisible();
+  await page.getByRole('checkbox', { name: /Already paid/ }).click();
+  await fill(page, 'What the lost run came to', '320');
+  await tap(page, 'Make pay run');
+  await expect(text(page, /£160.00 more than Putlog has/)).toBeVisible();
+  await fill(page, 'What the lost run came to', '160');
+  await tap(page, 'Make pay run');
+  await tap(page, 'Yes, make it');
+  await expect.poll(() => admin.get('/pay-runs')).toMatchObject([{ already_paid: true, pay_pence: 16_000 }]);
 });
 
 test('the code step outlives the page and a sixth request, and two invites are chosen between', async ({

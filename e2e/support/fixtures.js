@@ -2,7 +2,7 @@ import { expect, test as base } from '@playwright/test';
 import { emptyStorage } from '../../api/test/support/database.js';
 import { smallFirm } from '../../api/test/support/firm.js';
 import { skipFirstStart } from '../../api/test/support/firstStart.js';
-import { spawnServer } from '../../api/test/support/process.js';
+import { freshInstall, spawnServer } from '../../api/test/support/process.js';
 import { signInAs } from './app.js';
 
 export { expect };
@@ -26,6 +26,13 @@ export const test = base.extend({
     const server = await spawnServer({ PORT: '0' }, { args: ['demo'] });
     await use(server);
     await server.stop();
+  },
+
+  /** `install()` gives storage of the test's own, on which to start servers and run commands. */
+  install: async ({}, use) => {
+    const cleanUps = [];
+    await use(() => freshInstall({ after: (cleanUp) => cleanUps.push(cleanUp) }));
+    for (const cleanUp of cleanUps) await cleanUp();
   },
 
   firm: async ({ server }, use) => use(await smallFirm(server)),
