@@ -14,7 +14,10 @@ import vehicles from './Vehicles/screens';
 import whereNow from './WhereNow/screens';
 import workforce from './Workforce/screens';
 
-/** Every screen but the tabs, by name: { component, menu?: { label, Icon, who, when? } }. The Menu lists them in this order. */
+/**
+ * Every screen but the tabs, by name: { component, menu?: { label, Icon, who, when?, reads? } }. The Menu lists them in this
+ * order, and runs each query hook in `reads` ahead.
+ */
 export const SCREENS = {
   ...whereNow,
   ...planning,
