@@ -20,7 +20,10 @@ export default defineConfig({
   base: '/app/',
   define: { __DEV__: false, global: 'globalThis' },
   resolve: {
-    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+    alias: [
+      { find: /^react-native$/, replacement: 'react-native-web' },
+      { find: /^lucide-react-native$/, replacement: 'lucide-react' },
+    ],
     extensions: EXTENSIONS,
   },
   optimizeDeps: {

@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import styled from 'styled-components/native';
 import { sizes } from '../utils/theme';
 import { EmptyState } from './EmptyState';
 import { Column } from './Layout';
-import { LIST_TUNING } from './listTuning';
 import { isWithdrawn, Loaded } from './Loaded';
+import { LongList } from './LongList';
 import { OutOfDate } from './OutOfDate';
 import { usePullToRefresh } from './usePullToRefresh';
 
@@ -21,13 +20,12 @@ export const PagedList = ({ list, rows = list.rows, renderRow, header, empty, se
     view.current.scrollToOffset({ offset: 0, animated: false });
   }, [list.url, search]);
   return (
-    <FlashList
+    <LongList
       ref={view}
       data={isWithdrawn(list) ? [] : rows}
       keyExtractor={(row) => row.id}
       renderItem={({ item }) => <Spaced>{renderRow(item)}</Spaced>}
-      onEndReached={() => list.hasNextPage && !list.isFetching && list.fetchNextPage()}
-      onEndReachedThreshold={1}
+      onEndReached={() => list.hasNextPage && !list.isFetching && !list.error && list.fetchNextPage()}
       ListHeaderComponent={
         <>
           {Boolean(list.error && list.data) && !isWithdrawn(list) && (
@@ -44,10 +42,7 @@ export const PagedList = ({ list, rows = list.rows, renderRow, header, empty, se
         </Loaded>
       }
       contentContainerStyle={PADDING}
-      {...LIST_TUNING}
       {...usePullToRefresh(list.refetch)}
-      keyboardShouldPersistTaps="handled"
-      tabIndex={0}
       {...props}
     />
   );

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Platform } from 'react-native';
 import styled from 'styled-components/native';
 import { Tap } from '../components/Tap';
@@ -21,14 +22,27 @@ const clearOf = (insets, wide) =>
       }
     : { paddingLeft: insets.left, paddingRight: insets.right, paddingBottom: insets.bottom };
 
+// The bar is drawn again at every move, and at most two of these change.
+const Item = memo(({ routeKey, routeName, isCurrent, wide, navigation }) => {
+  const { name, label = name, Icon } = TABS.find((tab) => routeName === `${tab.name}Tab`);
+  const tone = isCurrent ? 'good' : 'muted';
+  // A tab's own stack hears this event, and goes back to its first screen if the tab is already open.
+  const open = () => {
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (!isCurrent) navigation.navigate(routeName);
+  };
+  const Frame = wide ? SideItem : BottomItem;
+  return (
+    <Frame role="link" aria-label={label} {...currentMark(isCurrent)} $on={isCurrent} onPress={open}>
+      <Icon size={24} color={colours[tone]} strokeWidth={isCurrent ? 2.6 : 1.8} />
+      {wide ? <Strong tone={tone}>{label}</Strong> : <Tiny tone={tone}>{label.toUpperCase()}</Tiny>}
+    </Frame>
+  );
+});
+
 /** Along the bottom of a phone, and down the side of a wide screen. A screen with `tabBarHidden` is left out. */
 export const TabBar = ({ state, descriptors, navigation, insets, wide }) => {
-  // A tab's own stack hears this event, and goes back to its first screen if the tab is already open.
-  const open = (route, isCurrent) => {
-    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    if (!isCurrent) navigation.navigate(route.name);
-  };
-  const [Bar, Item] = wide ? [SideBar, SideItem] : [BottomBar, BottomItem];
+  const Bar = wide ? SideBar : BottomBar;
   const shown = state.routes.filter((route) => !descriptors[route.key].options.tabBarHidden);
   return (
     <Bar role="navigation" style={clearOf(insets, wide)}>
@@ -37,24 +51,16 @@ export const TabBar = ({ state, descriptors, navigation, insets, wide }) => {
           Putlog
         </Brand>
       )}
-      {shown.map((route) => {
-        const { name, label = name, Icon } = TABS.find((tab) => route.name === `${tab.name}Tab`);
-        const isCurrent = state.routes[state.index].key === route.key;
-        const tone = isCurrent ? 'good' : 'muted';
-        return (
-          <Item
-            key={route.key}
-            role="link"
-            aria-label={label}
-            {...currentMark(isCurrent)}
-            $on={isCurrent}
-            onPress={() => open(route, isCurrent)}
-          >
-            <Icon size={24} color={colours[tone]} strokeWidth={isCurrent ? 2.6 : 1.8} />
-            {wide ? <Strong tone={tone}>{label}</Strong> : <Tiny tone={tone}>{label.toUpperCase()}</Tiny>}
-          </Item>
-        );
-      })}
+      {shown.map(({ key, name }) => (
+        <Item
+          key={key}
+          routeKey={key}
+          routeName={name}
+          isCurrent={state.routes[state.index].key === key}
+          wide={wide}
+          navigation={navigation}
+        />
+      ))}
     </Bar>
   );
 };

@@ -1,6 +1,7 @@
 // Every read names the topics that it depends on. A write, or word from the server, refetches the reads on screen for those topics.
 import { QueryClient, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef, useState } from 'react';
+import { sortBy } from '../../../rules/basics/collections.js';
 import { request, useOnline } from '../services/api';
 import { withQuery } from '../services/http.js';
 import { outboxOf } from '../services/outbox';
@@ -93,7 +94,7 @@ export const useList = (path, { query, topics, whole, keep, standIn, ...options 
   useRenewedDaily(url);
   const list = useInfiniteQuery({
     queryKey: [url, 'pages'],
-    meta: { topics, filter },
+    meta: { topics, path, filter },
     queryFn: async ({ pageParam, signal }) => {
       const page = await request(withQuery(path, { limit: whole ? null : PAGE, ...query, cursor: pageParam }), {
         signal,
@@ -115,6 +116,14 @@ export const useList = (path, { query, topics, whole, keep, standIn, ...options 
   }, [whole, hasNextPage, isFetching, error, fetchNextPage]);
   const rows = useMemo(() => data?.pages.flatMap((page) => page.data) ?? [], [data]);
   return { url, data, dataUpdatedAt, rows, error, hasNextPage, isFetching, isPlaceholderData, fetchNextPage, refetch };
+};
+
+/** The rows of `path` that any of its lists has loaded, the freshest list first. */
+export const rowsLoaded = (client, path) => {
+  const lists = client.getQueryCache().findAll({ predicate: (query) => query.meta?.path === path });
+  return sortBy(lists, (list) => -list.state.dataUpdatedAt)
+    .flatMap((list) => list.state.data?.pages ?? [])
+    .flatMap((page) => page.data);
 };
 
 /** Returns `(method, path, body) => data` (see `createWriter`). Reads of `topics` are refetched afterwards, whatever the outcome. */

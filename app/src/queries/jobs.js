@@ -1,10 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { isApprover } from '../../../rules/basics/roles.js';
 import { TOPIC } from '../../../rules/basics/topics.js';
 import { withQuery } from '../services/http.js';
 import { cacheOf } from '../services/stored';
 import { useToday } from '../utils/useToday';
-import { readOptions, useList, useMe, useRead, useWrite } from './core';
+import { readOptions, rowsLoaded, useList, useMe, useRead, useWrite } from './core';
 
 const TOPICS = [TOPIC.jobs, TOPIC.assignments, TOPIC.gangs];
 
@@ -38,7 +38,8 @@ export const useJobs = (filters = {}) => {
 
 export const useJob = (id) => {
   const me = useMe();
-  const standIn = () => keptInHand(me.id)?.find((job) => job.id === id);
+  const client = useQueryClient();
+  const standIn = () => [...rowsLoaded(client, '/jobs'), ...(keptInHand(me.id) ?? [])].find((job) => job.id === id);
   return useRead(`/jobs/${id}`, { topics: TOPICS, keep: true, standIn, enabled: Boolean(id) });
 };
 

@@ -16,7 +16,7 @@ import workforce from './Workforce/screens';
 
 /**
  * Every screen but the tabs, by name: { component, menu?: { label, Icon, who, when?, reads? } }. The Menu lists them in this
- * order, and runs each query hook in `reads` ahead.
+ * order, and runs each `reads`, a query hook, ahead.
  */
 export const SCREENS = {
   ...whereNow,

@@ -1,18 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 const LINGER_MS = 1500;
 
-/** Whether the screen is in front. It turns false a moment late, so that the screen being left does not redraw while the next one opens. */
+/**
+ * Whether the screen is in front. A move does not wait for the redrawing that this causes: it is done in the background, and
+ * for the screen being left, a moment late.
+ */
 export const useOnScreen = () => {
   const navigation = useNavigation();
   const [onScreen, setOnScreen] = useState(navigation.isFocused);
   useEffect(() => {
     let timer;
+    const redraw = (inFront) => startTransition(() => setOnScreen(inFront));
     const follow = (inFront) => {
       clearTimeout(timer);
-      if (inFront) setOnScreen(true);
-      else timer = setTimeout(setOnScreen, LINGER_MS, false);
+      if (inFront) redraw(true);
+      else timer = setTimeout(redraw, LINGER_MS, false);
     };
     follow(navigation.isFocused());
     const stops = [

@@ -1,5 +1,5 @@
-import { Circle, G, Path } from 'react-native-svg';
 import { colours } from '../../utils/theme';
+import { Circle, G, Path } from './shapes';
 
 // Beside a figure's head, on its grid: a sun, a cross, an umbrella and a mortarboard.
 const MARKS = {

@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import Svg, { Circle, G, Path } from 'react-native-svg';
 import { colours } from '../../utils/theme';
 import { AbsenceMark } from './AbsenceMark';
+import { Circle, G, Path, Svg } from './shapes';
 
 // Drawn on a grid 44 wide and 52 high, with the boots on the bottom edge.
 const OUTLINE =

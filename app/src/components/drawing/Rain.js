@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { colours } from '../../utils/theme';
+import { Path, Svg } from './shapes';
 
 const SPACING = 14;
 

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import Svg, { Path } from 'react-native-svg';
+import { Path, Svg } from './shapes';
 
 // A bay of scaffold on a grid 36 wide and 30 high. The dashed lift is the one that goes up, changes or comes down.
 const BAY = 'M6 10v18M20 10v18M3 13h20M3 24h20M6 24l14-11';

@@ -88,7 +88,6 @@ export const PickerField = ({
             list={list}
             rows={onSearch ? options : options.filter((option) => matches(option.title, option.detail))}
             search={search}
-            extraData={value}
             empty={{
               title: search ? 'Nothing matches' : 'Nothing to choose from',
               message: search ? null : emptyMessage,

@@ -34,7 +34,6 @@ export const Outbox = () => {
     >
       <PagedList
         list={{ data: rows, rows }}
-        extraData={outbox.progress}
         empty={{
           title: 'The office has everything',
           message: 'What you clock or log with no signal waits here, and is sent by itself.',

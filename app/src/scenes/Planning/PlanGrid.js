@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { daysFrom } from '../../../../rules/basics/time.js';
-import { LIST_TUNING } from '../../components/listTuning';
+import { LongList } from '../../components/LongList';
 import { Small } from '../../components/Type';
 import { dayName, dotted } from '../../utils/format';
 import { colours, sizes } from '../../utils/theme';
@@ -37,7 +36,7 @@ export const PlanGrid = ({ board, rota, monday, currentDate, actions, open }) =>
           <DayHead key={date} date={date} column={columns[index]} isToday={date === currentDate} />
         ))}
       </View>
-      <FlashList data={rows} extraData={ghost} keyExtractor={(row) => row.id} renderItem={drawRow} {...LIST_TUNING} />
+      <LongList data={rows} guessHeight={(row) => row.height} keyExtractor={(row) => row.id} renderItem={drawRow} />
     </View>
   );
 };

@@ -76,7 +76,7 @@ export const WeekPlan = ({ tabs, date: asked, onDate }) => {
       <PagedList
         list={{ data: records, refetch: query.refetch }}
         rows={board}
-        extraData={[date, open]}
+        guessHeight={() => 220}
         ListFooterComponent={held ? null : tray}
         renderRow={drawCard}
       />

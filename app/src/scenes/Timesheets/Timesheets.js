@@ -6,6 +6,7 @@ import { Screen } from '../../components/Screen';
 import { useMe } from '../../queries/core';
 import { useBoard, usePendingCount } from '../../queries/entries';
 import { optionsFrom } from '../../utils/format';
+import { sizes } from '../../utils/theme';
 import { ApproveButton } from './ApproveButton';
 import { Exceptions } from './Exceptions';
 import { GangSheet } from './GangSheet';
@@ -68,6 +69,7 @@ export const Timesheets = ({ navigation, route }) => {
         key={`${week} ${tab}`}
         list={board}
         header={header}
+        guessHeight={(gang) => 160 + gang.people.length * sizes.target}
         empty={EMPTY[tab]}
         renderRow={(gang) => <GangSheet gang={gang} week={week} tab={tab} approval={approval} />}
       />

@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { groupBy, sortBy } from '../../../../rules/basics/collections.js';
 import { londonTime, nearestInstant, toMs } from '../../../../rules/basics/time.js';
 import { EmptyState } from '../../components/EmptyState';
-import { LIST_TUNING } from '../../components/listTuning';
+import { LongList } from '../../components/LongList';
 import { Strong, Tiny } from '../../components/Type';
 import { shortener } from '../../utils/shortNames';
 import { colours, gangColour, sizes } from '../../utils/theme';
@@ -66,13 +65,13 @@ export const DayView = ({ view, people, stale, empty, onSelect }) => {
       {scale.ticks.map((tick) => (
         <View key={tick} style={[styles.rule, { left: left + scale.xOf(tick) }]} />
       ))}
-      <FlashList
+      <LongList
         data={rows}
         keyExtractor={(row) => row.id}
         getItemType={(row) => (row.person ? 'lane' : 'gang')}
         renderItem={drawRow}
+        guessHeight={() => sizes.target}
         contentContainerStyle={styles.lanes}
-        {...LIST_TUNING}
       />
       {scale.now && (
         <View style={[styles.now, { left: left + scale.xOf(scale.now) - 17 }]}>

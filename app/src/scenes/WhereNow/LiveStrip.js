@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { ChevronRight } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
-import Svg from 'react-native-svg';
 import styled from 'styled-components/native';
 import { sortBy } from '../../../../rules/basics/collections.js';
 import { Figure } from '../../components/drawing/Figure';
+import { Svg } from '../../components/drawing/shapes';
 import { Across, Grow } from '../../components/Layout';
 import { Tap } from '../../components/Tap';
 import { Body, Small, Strong } from '../../components/Type';

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import { Circle, G, Path, Rect, Svg } from '../../components/drawing/shapes';
 import { colours } from '../../utils/theme';
 
 // A lift is a row of figures, the boards that they stand on, and their names below.

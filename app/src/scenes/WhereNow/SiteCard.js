@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import styled from 'styled-components/native';
-import { chunks, clamp } from '../../../../rules/basics/collections.js';
+import { chunks, clamp, sum } from '../../../../rules/basics/collections.js';
 import { Rain } from '../../components/drawing/Rain';
 import { Across, Grow } from '../../components/Layout';
 import { Tap } from '../../components/Tap';
@@ -18,9 +18,17 @@ const NARROWEST_PLACE = 49;
 const USUAL_PLACE = 76;
 const WIDEST_PLACE = 66;
 const LETTER = 7;
+const USUAL_HEAD = 76;
 
 // Evenly, so that a gang of four on lifts of three stands two and two.
 const intoLifts = (crew, perLift) => chunks(crew, Math.ceil(crew.length / Math.ceil(crew.length / perLift)));
+
+/** About how tall a card will be, before its words are laid out. */
+export const likelyHeight = (card, width) => {
+  const perLift = Math.max(1, Math.floor((width - 2 * SIDE) / NARROWEST_PLACE));
+  const lifts = sum(card.crews, (crew) => Math.ceil(crew.length / perLift));
+  return USUAL_HEAD + sceneryHeight(card.scenery, lifts);
+};
 
 export const SiteCard = ({ card, width, view, stale, shorten, onSelect }) => {
   const navigation = useNavigation();

@@ -1,12 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
-import { LIST_TUNING } from '../../components/listTuning';
+import { LongList } from '../../components/LongList';
 import { shortener } from '../../utils/shortNames';
 import { useSheetWidth } from '../../utils/useWide';
 import { cardsFor } from './cards';
-import { GAP, SiteCard } from './SiteCard';
+import { GAP, likelyHeight, SiteCard } from './SiteCard';
 
 const EDGE = 8;
 const PADDING = { paddingHorizontal: EDGE, paddingBottom: 24 };
@@ -21,9 +20,8 @@ export const SitesView = ({ view, people, stale, empty, onSelect }) => {
   const cardWidth = width / columns - 2 * GAP;
 
   return (
-    <FlashList
+    <LongList
       key={columns}
-      masonry
       numColumns={columns}
       data={cards}
       keyExtractor={(card) => card.id}
@@ -40,8 +38,7 @@ export const SitesView = ({ view, people, stale, empty, onSelect }) => {
       )}
       ListEmptyComponent={<EmptyState {...empty} />}
       contentContainerStyle={PADDING}
-      {...LIST_TUNING}
-      keyboardShouldPersistTaps="handled"
+      guessHeight={(card) => likelyHeight(card, cardWidth)}
     />
   );
 };
