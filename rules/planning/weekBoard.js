@@ -12,6 +12,7 @@ const personOn = (rota, person, gangId, date) => ({
   own_gang_ids: rota.ownGangIdsOf(person.id, date),
 });
 
+// Days, bars and people are worked out when first read, as a screen shows only a few of a large firm's gangs.
 const once = (work) => {
   let result;
   return () => (result ??= work());
@@ -24,7 +25,6 @@ const everyoneOn = (rota, gang, date) => {
   return sortByName(rota.everyoneOf(gang.id).filter(belongs)).map((person) => personOn(rota, person, gang.id, date));
 };
 
-// People are worked out when first read, as a screen shows only a few of a large firm's gangs.
 const dayOf = (rota, gang, date, currentDate) => {
   const everyone = once(() => everyoneOn(rota, gang, date));
   const isLentOut = (person) => person.loan && person.loan.gang_id !== gang.id;
@@ -78,8 +78,19 @@ export const weekBoard = (rota, gangs, monday, currentDate) => {
   return gangs
     .filter((gang) => !(gang.disbanded_on <= monday) && rota.gangExists(gang.id, dates[6]))
     .map((gang) => {
-      const days = dates.map((date) => dayOf(rota, gang, date, currentDate));
+      const days = once(() => dates.map((date) => dayOf(rota, gang, date, currentDate)));
+      const bars = once(() => barsOf(days()));
       const leader = rota.people.get(rota.leaderOf(gang.id, dayInWeek(monday, currentDate)));
-      return { id: gang.id, gang, leader, days, bars: barsOf(days) };
+      return {
+        id: gang.id,
+        gang,
+        leader,
+        get days() {
+          return days();
+        },
+        get bars() {
+          return bars();
+        },
+      };
     });
 };

@@ -4,7 +4,7 @@ import { memo, useDeferredValue, useEffect, useImperativeHandle, useLayoutEffect
 import { StyleSheet, View } from 'react-native';
 
 const SPARE_ROWS = 2;
-const usualHeight = () => 84;
+const usualHeight = () => 76;
 
 // A screen that is behind another has no size. Its list stays as it was, ready for Back.
 const WHILE_SHOWN = {

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import styled from 'styled-components/native';
 import { inChargeOf, isOffice } from '../../../../rules/basics/roles.js';
 import { addDays, dayInWeek, weekday, weekStart } from '../../../../rules/basics/time.js';
@@ -25,6 +25,7 @@ import { PlanSheets } from './PlanSheets';
 import { Tray } from './Tray';
 import { usePlanActions } from './usePlanActions';
 
+const NO_ROWS = [];
 const NO_GANGS = { title: 'No gangs to plan', message: 'The office forms gangs in Workforce.' };
 
 /** The Week view of Where now. It shows the week of `date`, and on a phone that day alone. */
@@ -62,7 +63,9 @@ export const WeekPlan = ({ tabs, date: asked, onDate }) => {
         : setOpened(target),
     [held, actions],
   );
-  const unplanned = board.flatMap((row) => row.days.filter((day) => day.isUnplanned).map((day) => day.date));
+  // Counting goes through every gang, so it waits until those on show have been painted.
+  const countedRows = useDeferredValue(board, NO_ROWS);
+  const unplanned = countedRows.flatMap((row) => row.days.filter((day) => day.isUnplanned).map((day) => day.date));
   const mayRepeat = actions && records && addDays(monday, 6) >= currentDate;
 
   const tray = records && <Tray jobs={records.waiting_jobs} held={held} onHold={hold} />;
