@@ -1,3 +1,4 @@
+import { NavigationContext } from '@react-navigation/native';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, DeviceEventEmitter, Dimensions, Modal, Platform, StyleSheet } from 'react-native';
 import { Banner } from '../src/components/Banner';
@@ -81,4 +82,14 @@ test('VoiceOver is told of a toast and of “Not saved”, and not of an ordinar
   act(() => toast('1 entry approved'));
   const spoken = announce.mock.calls.map(([words]) => words);
   expect(spoken).toEqual(Platform.OS === 'ios' ? ['Not saved. Check “Name”.', '1 entry approved'] : []);
+});
+
+test('VoiceOver is told nothing by a screen that is behind another', () => {
+  const announce = AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
+  render(
+    <NavigationContext value={{ isFocused: () => false }}>
+      <Banner role="alert" title="Not saved" />
+    </NavigationContext>,
+  );
+  expect(announce).not.toHaveBeenCalled();
 });

@@ -30,6 +30,7 @@ export const LongList = ({
   guessHeight = usualHeight,
   numColumns = 1,
   onEndReached,
+  tabIndex,
   contentContainerStyle,
   ListHeaderComponent,
   ListEmptyComponent,
@@ -73,7 +74,7 @@ export const LongList = ({
   }, [isNearEnd, onEndReached]);
 
   return (
-    <View ref={scroller} tabIndex={0} style={styles.scroller}>
+    <View ref={scroller} tabIndex={tabIndex} style={styles.scroller}>
       <View style={contentContainerStyle}>
         <View onLayout={findTop}>{ListHeaderComponent}</View>
         <View ref={body} style={{ height: list.getTotalSize() }}>

@@ -43,6 +43,7 @@ export const PagedList = ({ list, rows = list.rows, renderRow, header, empty, se
       }
       contentContainerStyle={PADDING}
       {...usePullToRefresh(list.refetch)}
+      tabIndex={0}
       {...props}
     />
   );

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useOnScreen } from '../utils/useOnScreen';
 
 const AFTER_DRAWING_MS = 300;
 
@@ -11,12 +12,16 @@ const Reader = ({ useData, onDone }) => {
   return null;
 };
 
-/** Draws nothing. Runs each of the query hooks in `reads` once, in turn, so that the screens which use them open with their data. */
+/**
+ * Draws nothing. When its screen comes to the front it runs each of the query hooks in `reads` in turn, so that the screens
+ * which use them open with their data.
+ */
 export const ReadAhead = ({ reads }) => {
   const [turn, setTurn] = useState(-1);
+  const onScreen = useOnScreen();
   useEffect(() => {
-    const timer = setTimeout(setTurn, AFTER_DRAWING_MS, 0);
+    const timer = onScreen && setTimeout(setTurn, AFTER_DRAWING_MS, 0);
     return () => clearTimeout(timer);
-  }, []);
-  return turn in reads && <Reader key={turn} useData={reads[turn]} onDone={() => setTurn(turn + 1)} />;
+  }, [onScreen]);
+  return onScreen && turn in reads && <Reader key={turn} useData={reads[turn]} onDone={() => setTurn(turn + 1)} />;
 };

@@ -6,22 +6,12 @@ import { useJobsInHand } from '../queries/jobs';
 import { useNotices } from '../scenes/Notices/useNotices';
 import { Leaver } from '../scenes/SignIn/Leaver';
 import { useWide } from '../utils/useWide';
-import { SHARED_SCREENS, Stack, STACK_OPTIONS } from './stack';
+import { Stack, STACK_OPTIONS } from './stack';
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
+import { TabStack } from './TabStack';
 
 const Tabs = createBottomTabNavigator();
-
-// Every tab can open every screen, so the tab bar stays and the clock is always one tap away.
-const TabStack = ({ route }) => {
-  const { name, component } = TABS.find((tab) => route.name === `${tab.name}Tab`);
-  return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
-      <Stack.Screen name={name} component={component} />
-      {SHARED_SCREENS}
-    </Stack.Navigator>
-  );
-};
 
 export const SignedIn = () => {
   const me = useMe();

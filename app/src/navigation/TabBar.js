@@ -5,6 +5,7 @@ import { Tap } from '../components/Tap';
 import { PageTitle, Strong, Tiny } from '../components/Type';
 import { colours, sizes } from '../utils/theme';
 import { TABS } from './tabs';
+import { useTabsDrawnAhead } from './useTabsDrawnAhead';
 
 const SIDE_PADDING = 12;
 
@@ -42,6 +43,7 @@ const Item = memo(({ routeKey, routeName, isCurrent, wide, navigation }) => {
 
 /** Along the bottom of a phone, and down the side of a wide screen. A screen with `tabBarHidden` is left out. */
 export const TabBar = ({ state, descriptors, navigation, insets, wide }) => {
+  useTabsDrawnAhead(navigation);
   const Bar = wide ? SideBar : BottomBar;
   const shown = state.routes.filter((route) => !descriptors[route.key].options.tabBarHidden);
   return (

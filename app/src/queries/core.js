@@ -69,13 +69,19 @@ const useRenewedDaily = (url) => {
   }, [client, url, date]);
 };
 
+// A screen that is not in front stops listening, but only once it has had its first answer.
+const useListening = (queryKey) => {
+  const state = useQueryClient().getQueryState(queryKey);
+  return useOnScreen() || !(state?.dataUpdateCount || state?.errorUpdateCount);
+};
+
 /** One reply. Other options are React Query's. */
 export const useRead = (path, { query, topics, keep, standIn, load, ...options }) => {
   const url = withQuery(path, query);
   useRenewedDaily(url);
   return useQuery({
     ...readOptions(useMe().id, url, { topics, keep, standIn, load }),
-    subscribed: useOnScreen(),
+    subscribed: useListening([url]),
     ...options,
   });
 };
@@ -90,10 +96,11 @@ const asOnePage = (rows) =>
 export const useList = (path, { query, topics, whole, keep, standIn, ...options }) => {
   const cache = cacheOf(useMe().id);
   const url = withQuery(path, { limit: whole ? null : PAGE, ...query });
+  const queryKey = [url, 'pages'];
   const filter = withQuery(path, { ...query, search: null });
   useRenewedDaily(url);
   const list = useInfiniteQuery({
-    queryKey: [url, 'pages'],
+    queryKey,
     meta: { topics, path, filter },
     queryFn: async ({ pageParam, signal }) => {
       const page = await request(withQuery(path, { limit: whole ? null : PAGE, ...query, cursor: pageParam }), {
@@ -107,7 +114,7 @@ export const useList = (path, { query, topics, whole, keep, standIn, ...options 
     initialData: keep ? () => cache.read(url) ?? asOnePage(standIn?.()) : undefined,
     initialDataUpdatedAt: 0,
     placeholderData: (rows, before) => (before?.meta.filter === filter ? rows : undefined),
-    subscribed: useOnScreen(),
+    subscribed: useListening(queryKey),
     ...options,
   });
   const { data, dataUpdatedAt, error, hasNextPage, isFetching, isPlaceholderData, fetchNextPage, refetch } = list;

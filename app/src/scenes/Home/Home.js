@@ -2,14 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import styled from 'styled-components/native';
 import { isApprover, isOffice } from '../../../../rules/basics/roles.js';
-import { today, weekStart } from '../../../../rules/basics/time.js';
 import { Button } from '../../components/Button';
 import { Across, Grow } from '../../components/Layout';
-import { ReadAhead } from '../../components/ReadAhead';
 import { Screen } from '../../components/Screen';
 import { useMe } from '../../queries/core';
-import { useBoard, useExceptions } from '../../queries/entries';
-import { useJobs } from '../../queries/jobs';
 import { dayName, firstName } from '../../utils/format';
 import { useWide } from '../../utils/useWide';
 import { ClockPanel } from '../Clock/ClockPanel';
@@ -28,8 +24,6 @@ import { Rejections } from './Rejections';
 import { ServerWarnings } from './ServerWarnings';
 import { SetUp } from './SetUp';
 import { UpdatePrompt } from './UpdatePrompt';
-const useThisWeeksBoard = () => useBoard(weekStart(today()), 'pending');
-const useThisWeeksExceptions = () => useExceptions(weekStart(today()));
 
 const MyDay = ({ clock }) => {
   const navigation = useNavigation();
@@ -85,7 +79,6 @@ export const Home = () => {
       ) : (
         <MyDay clock={clock} />
       )}
-      <ReadAhead reads={isApprover(me) ? [useThisWeeksBoard, useThisWeeksExceptions] : [useJobs]} />
     </Screen>
   );
 };
