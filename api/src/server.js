@@ -1,11 +1,11 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { createApp } from './app.js';
 import { dailyBackup } from './backup/automatic.js';
 import { offerBackups } from './backup/socket.js';
 import { config } from './config.js';
 import { closeDatabase, openDatabase } from './db/open.js';
 import { databaseName } from './db/whereabouts.js';
+import { httpServerFor } from './httpServer.js';
 import { log, logTrouble } from './log.js';
 import { watchClock } from './services/plumbing/clock.js';
 import { startLiveUpdates } from './services/plumbing/live.js';
@@ -25,11 +25,7 @@ const makeApp = () => {
 };
 
 const listen = async (app) => {
-  // middleware/deadline.js times requests.
-  const server = createServer({ requestTimeout: 0, headersTimeout: 60_000, keepAliveTimeout: 65_000 }, app).listen(
-    config.PORT,
-    config.HOST,
-  );
+  const server = httpServerFor(app).listen(config.PORT, config.HOST);
   await once(server, 'listening').catch((error) => {
     const cause =
       error.code === 'EADDRINUSE' ? 'the port is in use. Stop the other program or set PORT' : error.message;
