@@ -40,7 +40,7 @@ test('profit is the agreed value less labour and every kind of cost', async () =
 
   await addCost(office, job, 'accommodation', 45_050);
   await addCost(office, job, 'other', 900_000);
-  const loss = await profitOf(office, job);
+  const { unapproved_pence, ...loss } = await profitOf(office, job);
   assertHas(loss, { accommodation_pence: 45_050, other_pence: 900_000, profit_pence: -125_050, margin_pct: -12.5 });
   assert.deepEqual(await office.get('/reports/profitability'), [{ ...loss, standing: 'earning' }]);
 });
@@ -57,6 +57,7 @@ test('only approved hours are labour; submitted ones are shown beside it', async
     unapproved_minutes: 480,
     unapproved_pence: 16_000,
   });
+  assertHas((await admin.get('/reports/profitability'))[0], { approved_minutes: 480, unapproved_minutes: 480 });
 
   const other = await firm.addJob('Quay Street', firm.gang);
   await edit(admin, approved, { job_id: other.id });

@@ -9,7 +9,13 @@ export const AMOUNTS = ['minutes', 'half_days', 'pence', 'premium_pence'];
 export const LINE_KEY = ['source_id', 'date', 'kind', 'pct'];
 export const LINE_VALUES = [...AMOUNTS, 'job_id', 'rate_pence', 'description', 'standing'];
 
-const NOTHING = Object.fromEntries(AMOUNTS.map((field) => [field, 0]));
+export const amountsFrom = (valueOf) => {
+  const amounts = {};
+  for (const field of AMOUNTS) amounts[field] = valueOf(field);
+  return amounts;
+};
+
+const NOTHING = amountsFrom(() => 0);
 
 export const isWork = (line) => line.kind in PAY_BASES;
 
@@ -31,10 +37,12 @@ export const hoursIn = (lines) => {
 
 /** Lines that agree in `fields`, each group added up into one. */
 export const addUp = (lines, fields) =>
-  [...groupBy(lines, (line) => JSON.stringify(pick(line, fields))).values()].map((alike) => ({
-    ...pick(alike[0], fields),
-    ...Object.fromEntries(AMOUNTS.map((field) => [field, sum(alike, (line) => line[field])])),
-  }));
+  [...groupBy(lines, (line) => JSON.stringify(pick(line, fields))).values()].map((alike) =>
+    Object.assign(
+      pick(alike[0], fields),
+      amountsFrom((field) => sum(alike, (line) => line[field])),
+    ),
+  );
 
 /** An entry's rate and cost from its lines. Neither is known while it has no lines, or no rate. */
 export const priceFrom = (lines = []) => ({

@@ -1,4 +1,4 @@
-import { groupBy } from '../../../../rules/basics/collections.js';
+import { byId } from '../../../../rules/basics/collections.js';
 import { notFound } from '../../../../rules/basics/refusal.js';
 import { endOfDay, startOfDay } from '../../../../rules/basics/time.js';
 import { totalMinutes, totalPay } from '../../../../rules/hours/shifts.js';
@@ -27,24 +27,24 @@ const figuresOf = (wanted) => `
     ) kinds
   ) totals`;
 
-const withUnapproved = async (store, jobs) => {
-  const waiting = await store.sql(
-    `SELECT id, user_id, job_id, work_date, status, minutes FROM clock_entries
-     WHERE company_id = $1 AND job_id = ANY ($2) AND status = 'submitted'`,
-    [jobs.map((job) => job.id)],
-  );
-  const waitingOn = groupBy(await withPrices(store, waiting), (entry) => entry.job_id);
-  return jobs.map((job) => {
-    const entries = waitingOn.get(job.id) ?? [];
-    return { ...job, unapproved_minutes: totalMinutes(entries), unapproved_pence: totalPay(entries) };
-  });
-};
+const WAITING = `clock_entries WHERE company_id = $1 AND job_id = ANY ($2) AND status = 'submitted'`;
 
 /** With no agreed value there is no profit or margin: both are null. */
 export const profitOfJob = async (store, id) => {
-  const jobs = await store.sql(figuresOf('j.id = $2'), [id]);
-  if (!jobs.length) throw notFound('job');
-  return (await withUnapproved(store, jobs))[0];
+  const [job] = await store.sql(figuresOf('j.id = $2'), [id]);
+  if (!job) throw notFound('job');
+  const waiting = await store.sql(`SELECT id, user_id, work_date, status, minutes FROM ${WAITING}`, [[id]]);
+  const priced = await withPrices(store, waiting);
+  return { ...job, unapproved_minutes: totalMinutes(priced), unapproved_pence: totalPay(priced) };
+};
+
+// Without their cost, which would mean pricing the week of everyone on these jobs.
+const withUnapprovedMinutes = async (store, jobs) => {
+  const ids = jobs.map((job) => job.id);
+  const waiting = byId(
+    await store.sql(`SELECT job_id AS id, sum(minutes) AS minutes FROM ${WAITING} GROUP BY 1`, [ids]),
+  );
+  return jobs.map((job) => ({ ...job, unapproved_minutes: waiting.get(job.id)?.minutes ?? 0 }));
 };
 
 // Hours are a one-row subquery, which is one index probe a job. An EXISTS may be planned as a scan of every entry in the range.
@@ -87,5 +87,5 @@ export const profitReport = async (store, { from, to, limit, cursor }) => {
     values,
   );
   const page = pageOf(rows, limit, ORDER);
-  return page.withRows(await withUnapproved(store, page.rows.map(asReported)));
+  return page.withRows(await withUnapprovedMinutes(store, page.rows.map(asReported)));
 };

@@ -57,9 +57,9 @@ export const jobIdsInReach = async (store) => {
        UNION ALL SELECT gang_id, "from", "to" FROM loans WHERE user_id = $2
      ) spell JOIN job_assignments a ON a.company_id = $1 AND a.gang_id = spell.gang_id
      WHERE coalesce(spell."to" >= $3::date - $4::int AND a."from" <= spell."to", true) AND coalesce(a."to" >= spell."from", true)
-     UNION SELECT job_id FROM clock_entries WHERE company_id = $1 AND user_id = $2 AND job_id IS NOT NULL AND (
-       status = 'approved' OR (NOT dismissed AND clocked_by IN (SELECT id FROM users WHERE company_id = $1 AND role = ANY ($5)))
-     )`,
+     UNION SELECT job_id FROM clock_entries WHERE company_id = $1 AND user_id = $2 AND job_id IS NOT NULL AND status = 'approved'
+     UNION SELECT job_id FROM clock_entries WHERE company_id = $1 AND user_id = $2 AND job_id IS NOT NULL AND status <> 'approved'
+       AND NOT dismissed AND (SELECT role FROM users WHERE id = clocked_by) = ANY ($5)`,
     [store.actor.id, today(), LIMITS.leaverDays, OFFICE],
   );
   return rows.map((row) => row.job_id);
