@@ -35,4 +35,4 @@ export const missingDays = (rota, dates, datesWorked) =>
   );
 
 /** The app approves this many in a request. On the embedded database, everyone's taps wait for each. */
-export const APPROVALS_AT_A_TIME = 100;
+export const APPROVALS_AT_A_TIME = 50;

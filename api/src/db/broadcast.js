@@ -8,7 +8,7 @@ const HEARTBEAT_MS = 10_000;
 const ANSWER_MS = 5000;
 
 const inProcess = (onMessage) => ({
-  send: async (text) => onMessage(text),
+  send: async (texts) => texts.forEach((text) => onMessage(text)),
   isListening: () => true,
   close: async () => {},
 });
@@ -50,7 +50,7 @@ const throughPostgres = async (onMessage, onGap) => {
 
   await connect();
   return {
-    send: (text) => sql('SELECT pg_notify($1, $2)', [CHANNEL, text]),
+    send: (texts) => sql('SELECT pg_notify($1, text) FROM unnest($2::text[]) text', [CHANNEL, texts]),
     isListening: () => listening,
     close: async () => {
       clearTimeout(timer);

@@ -4,6 +4,7 @@ import { LIMITS } from '../../../rules/basics/limits.js';
 import { notFound } from '../../../rules/basics/refusal.js';
 import { transaction } from '../db/connection.js';
 import { storeFor } from '../models/store.js';
+import { letOthersFinish } from '../services/plumbing/givingWay.js';
 import { announce } from '../services/plumbing/live.js';
 import { admit } from './access.js';
 import { compress } from './compress.js';
@@ -21,6 +22,7 @@ import { heedClock } from './wrongClock.js';
  * amend    corrects a create whose id is known, given the usual call and `earlier`, its last reply
  * bodyBytes     the most JSON that it takes, if more than usual
  * receive  reads a body that is not JSON, once the caller is let in. It also gets { me, finished }, the last a promise
+ * slow     whether it holds the database for long, and so lets taps that are under way finish first
  * changes  the topics that office screens should refetch afterwards
  * replay   'stored' (the default) runs a write in a transaction and keeps its reply for a repeat;
  *          'natural' is for a handler that is atomic and recognises a repeat by itself;
@@ -64,6 +66,7 @@ const answer = async (definition, request, response, finished) => {
   const query = definition.query && validate(definition.query, request.query);
   const body = definition.body && validate(definition.body, request.body ?? {});
   if (me && definition.method !== 'get') await heedClock(definition.signature);
+  if (definition.slow) await letOthersFinish();
   const store = me && storeFor(me);
   const result = await carryOut(definition, { me, session, store, params, query, body, request, response });
   await reply(response, result, me);

@@ -1,13 +1,12 @@
-const AT_ONCE = 4;
+import pLimit from 'p-limit';
 
-const waiting = [];
-let taken = 0;
-
-const passOn = () => (waiting.length ? waiting.shift()() : (taken -= 1));
+const inTurn = pLimit(4);
 
 /** Waits for one of a few turns, which is held until `over` resolves. */
-export const takeTurn = async (over) => {
-  if (taken < AT_ONCE) taken += 1;
-  else await new Promise((resolve) => waiting.push(resolve));
-  over.then(passOn);
-};
+export const takeTurn = (over) =>
+  new Promise((begin) => {
+    inTurn(() => {
+      begin();
+      return over;
+    });
+  });

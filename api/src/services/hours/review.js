@@ -15,7 +15,7 @@ import { lockLedgers } from './ledger/load.js';
 import { repriceWeeks } from './ledger/pricing.js';
 import { saveChanges } from './ledger/save.js';
 
-const WEEKS_AT_A_TIME = 40;
+const WEEKS_AT_A_TIME = 25;
 const SPANS_AT_A_TIME = 10;
 
 const mondayOf = (date) => `${date} + 1 - extract(isodow FROM ${date})::int`;
@@ -111,8 +111,10 @@ const findSomeWeeks = (store) =>
   });
 
 export const finishReviews = async (store) => {
-  while (await findSomeWeeks(store)) await letOthersFinish();
-  while (await reviewSome(store)) await letOthersFinish();
+  for (const step of [findSomeWeeks, reviewSome]) {
+    do await letOthersFinish();
+    while (await step(store));
+  }
 };
 
 /**

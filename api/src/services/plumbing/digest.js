@@ -1,3 +1,3 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
-export const digest = (text) => createHash('sha256').update(text).digest('base64url');
+export const digest = (text) => hash('sha256', text, 'base64url');

@@ -22,7 +22,7 @@ let timer;
 let lastGathered = 0;
 let history = [];
 
-const send = (message) => broadcast.send(JSON.stringify({ id: randomUUID(), ...message }));
+const send = (messages) => broadcast.send(messages.map((message) => JSON.stringify({ id: randomUUID(), ...message })));
 
 // Sent after the commit and in batches: a NOTIFY inside each transaction would make all commits queue.
 const flush = () => {
@@ -32,7 +32,7 @@ const flush = () => {
   );
   lastGathered = unique(messages.map((message) => message.company)).length;
   gathered.clear();
-  return Promise.all(messages.map(send)).catch((error) => reportFault(error, 'Announcing a change'));
+  return send(messages).catch((error) => reportFault(error, 'Announcing a change'));
 };
 
 /** Tells the company's office, and `userIds` besides, that `topic` has changed, once the open transaction commits. */
@@ -59,7 +59,7 @@ const receive = (text) => {
 const startAfresh = async () => {
   history = [{ id: randomUUID() }];
   arrivals.emit('release');
-  await send({}).catch((error) => reportFault(error, 'Starting live updates'));
+  await send([{}]).catch((error) => reportFault(error, 'Starting live updates'));
 };
 
 export const startLiveUpdates = async () => {

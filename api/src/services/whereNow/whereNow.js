@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { byId, pick, unique } from '../../../../rules/basics/collections.js';
 import { isOffice } from '../../../../rules/basics/roles.js';
 import { addDays, endOfDay, nowInstant, startOfDay } from '../../../../rules/basics/time.js';
@@ -62,12 +63,16 @@ const loadRoll = async (store, date, now) => {
 
 const DIGEST_LENGTH = 10;
 
-const takeRoll = async (store, date) => {
-  const now = nowInstant();
-  const roll = await loadRoll(store, date, now);
-  const pieces = splitRoll(roll);
-  return { now, roll, pieces, digests: pieces.map((piece) => digest(JSON.stringify(piece)).slice(0, DIGEST_LENGTH)) };
-};
+// When hundreds of screens ask at once, they queue here and not in front of people's taps.
+const inTurn = pLimit(2);
+
+const takeRoll = (store, date) =>
+  inTurn(async () => {
+    const now = nowInstant();
+    const roll = await loadRoll(store, date, now);
+    const pieces = splitRoll(roll);
+    return { now, roll, pieces, digests: pieces.map((piece) => digest(JSON.stringify(piece)).slice(0, DIGEST_LENGTH)) };
+  });
 
 // The whole office sees one picture, and asks for it together after every tap.
 const takeOfficeRoll = inBatches(async (asks) => Array(asks.length).fill(await takeRoll(asks[0].store, asks[0].date)));
