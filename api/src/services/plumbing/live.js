@@ -67,7 +67,7 @@ export const startLiveUpdates = async () => {
   await startAfresh();
   return async () => {
     clearTimeout(timer);
-    await flush();
+    if (gathered.size) await flush();
     arrivals.emit('release');
     await broadcast.close();
     broadcast = null;
