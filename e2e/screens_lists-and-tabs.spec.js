@@ -1,29 +1,79 @@
-import { button, goTo, tap, text } from './support/app.js';
+import { clockIn } from '../api/test/support/firm.js';
+import { nowInstant } from '../rules/basics/time.js';
+import { button, fill, goTo, openTab, tap } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 
 const JOBS = 70;
 
-test('a long list is drawn a windowful at a time, to its end, and Back finds it where it was left', async ({
+const addJobs = async (firm) => {
+  for (let number = 1; number <= JOBS; number += 1) await firm.addJob(`${number} Elm Road`);
+};
+
+const scrollDownTo = (page, wanted) =>
+  expect(async () => {
+    await page.mouse.move(200, 600);
+    await page.mouse.wheel(0, 3000);
+    await expect(wanted).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [50], timeout: 15_000 });
+
+const oldestJob = (page) => button(page, /^1 Elm Road/);
+const quotesTab = (page) => page.getByRole('tab', { name: 'Quotes' });
+
+test('a long list is drawn a windowful at a time, and ten minutes later Back finds it where it was left', async ({
   firm,
   open,
 }) => {
-  for (let number = 1; number <= JOBS; number += 1) await firm.addJob(`${number} Elm Road`);
-  const page = await open(firm.office, { path: 'jobs' });
+  await addJobs(firm);
+  const page = await open(firm.office, { path: 'jobs', prepare: (tab) => tab.clock.install() });
   const drawnRows = () => page.getByText(/^\d+ Elm Road$/).count();
-  const oldest = text(page, /^1 Elm Road$/);
 
-  await text(page, `${JOBS} Elm Road`).hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 3000);
-    await expect(oldest).toBeInViewport({ timeout: 300 });
-  }).toPass({ intervals: [50] });
-  await oldest.click();
-  await expect(page.getByRole('tab', { name: 'Quotes' })).toBeVisible();
+  await scrollDownTo(page, oldestJob(page));
+  await oldestJob(page).click();
+  await expect(quotesTab(page)).toBeVisible();
   expect(await drawnRows()).toBeLessThan(JOBS / 3);
 
+  await page.clock.fastForward('00:02');
+  await openTab(page, 'Quotes');
+  await page.clock.fastForward('10:00');
   await tap(page, 'Back');
-  await expect(button(page, /^1 Elm Road/)).toBeInViewport();
+  await page.clock.runFor(1000);
+  await expect(oldestJob(page)).toBeInViewport();
   expect(await drawnRows()).toBeLessThan(JOBS / 3);
+});
+
+test('a list that is left while it is still moving has its rows after Back', async ({ firm, open }) => {
+  await addJobs(firm);
+  const page = await open(firm.office, { path: 'jobs' });
+  await scrollDownTo(page, oldestJob(page));
+  await oldestJob(page).evaluate((row) =>
+    document.addEventListener('scroll', () => row.click(), { capture: true, once: true }),
+  );
+  await page.mouse.wheel(0, -20);
+  await openTab(page, 'Quotes');
+  await page.waitForTimeout(300);
+  await tap(page, 'Back');
+  await expect(oldestJob(page)).toBeInViewport();
+});
+
+test('a list whose next page was lost says so at its end, and goes on from there', async ({ firm, open }) => {
+  await addJobs(firm);
+  const prepare = (tab) => tab.route('**/jobs?*cursor=*', (route) => route.fulfill({ status: 502 }), { times: 1 });
+  const page = await open(firm.office, { path: 'jobs', prepare });
+  await scrollDownTo(page, button(page, /^The rest could not be loaded/));
+  await tap(page, /^The rest could not be loaded/);
+  await scrollDownTo(page, oldestJob(page));
+});
+
+test('a search in Where now starts from its first match', async ({ firm, open }) => {
+  for (let number = 10; number < 50; number += 1) {
+    const { id } = await firm.admin.post('/users', { name: `Hand ${number}`, role: 'worker' });
+    await clockIn(firm.office, firm.job, nowInstant(), { user_id: id, reason: 'Agency hand' });
+  }
+  const page = await open(firm.office, { path: 'menu/where-now?view=list' });
+  await tap(page, 'Search and filter');
+  await scrollDownTo(page, button(page, /^Hand 49/));
+  await fill(page, 'Search person or site', 'hand');
+  await expect(button(page, /^Hand 10/)).toBeInViewport();
 });
 
 test('the keyboard reaches nothing in the tabs that are behind', async ({ firm, open }) => {

@@ -1,6 +1,6 @@
 import { addVan, inDays } from '../api/test/support/fleet.js';
 import { endOfDay, MINUTE, today, toMs } from '../rules/basics/time.js';
-import { text } from './support/app.js';
+import { tap, text } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 
 test('with no signal, the booking calendar does not call a van free', async ({ firm, open }) => {
@@ -49,4 +49,20 @@ test('someone who is demoted loses the page that was open', async ({ firm, open 
   for (const [page, money] of pages) await expect(text(page, money).first()).toBeVisible();
   await firm.admin.patch(`/users/${firm.office.id}`, { role: 'worker' });
   for (const [page, money] of pages) await expect(text(page, money)).toHaveCount(0);
+});
+
+test('on a slow signal, a job opens as its list shows it and says that it is updating', async ({ firm, open }) => {
+  const page = await open(firm.office, { path: `jobs/job?id=${firm.job.id}` });
+  await expect(text(page, /Harbour Homes/)).toBeVisible();
+  await page.goto('about:blank');
+  await firm.admin.patch(`/jobs/${firm.job.id}`, { client_name: 'Quay Builders' });
+
+  const held = new Promise((resolve) => page.route(`**/jobs/${firm.job.id}`, resolve));
+  await page.goto(`${firm.office.url}/app/jobs`);
+  await tap(page, /Quay Builders/);
+  await expect(page.getByRole('tab', { name: 'Quotes' })).toBeVisible();
+  await expect.soft(text(page, /Quay Builders/)).toBeVisible();
+  await expect(text(page, 'Updating…')).toBeVisible();
+  await (await held).continue();
+  await expect(text(page, 'Updating…')).toHaveCount(0);
 });

@@ -2,6 +2,7 @@ import { parse } from 'csv-parse/sync';
 import { clockIn, workShift } from '../api/test/support/firm.js';
 import { sum } from '../rules/basics/collections.js';
 import { addDays, londonInstant, today, weekStart } from '../rules/basics/time.js';
+import { APPROVALS_AT_A_TIME } from '../rules/hours/timesheets.js';
 import { button, choose, fill, goTo, openFromMenu, openTab, tap, text } from './support/app.js';
 import { downloaded } from './support/downloads.js';
 import { expect, test } from './support/fixtures.js';
@@ -139,4 +140,17 @@ test('on the demo firm, a week goes from Home to a downloaded pay run in six tap
     Line: 'Shift',
     Type: 'Employee',
   });
+});
+
+test('an approval that is cut off part-way says how many went through', async ({ firm, open }) => {
+  for (let shift = 0; shift < APPROVALS_AT_A_TIME + 2; shift += 1) {
+    const [day, hour] = [shift % 7, 10 + Math.floor(shift / 7)];
+    await workShift(firm.worker, firm.job, at(`${hour}:00`, day), at(`${hour}:45`, day));
+  }
+  const page = await open(firm.office, { path: `hours?week=${MONDAY}` });
+  await page.route('**/timesheets/approve', (route) => route.abort());
+  await page.route('**/timesheets/approve', (route) => route.continue(), { times: 1 });
+  await tap(page, `Approve ${APPROVALS_AT_A_TIME + 2} clean entries`);
+  await expect(text(page, `Stopped after approving ${APPROVALS_AT_A_TIME} entries. No connection`)).toBeVisible();
+  await expect(button(page, 'Approve 2 clean entries')).toBeVisible();
 });

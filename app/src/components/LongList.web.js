@@ -1,14 +1,18 @@
 // In a browser FlashList lays the page out afresh for every second row, and draws every row of a list that is hidden.
-import { measureElement, observeElementRect, useVirtualizer } from '@tanstack/react-virtual';
+import { measureElement, observeElementOffset, observeElementRect, useVirtualizer } from '@tanstack/react-virtual';
 import { memo, useDeferredValue, useEffect, useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 const SPARE_ROWS = 2;
 const usualHeight = () => 76;
 
-// A screen that is behind another has no size. Its list stays as it was, ready for Back.
+// A screen that is behind another has no size and no scroll position. Its list stays as it was, ready for Back.
 const WHILE_SHOWN = {
   observeElementRect: (list, onSize) => observeElementRect(list, (size) => size.height > 0 && onSize(size)),
+  observeElementOffset: (list, onScroll) =>
+    observeElementOffset(list, (offset, isMoving) =>
+      onScroll(list.scrollElement?.offsetParent ? offset : list.scrollOffset, isMoving),
+    ),
   measureElement: (cell, entry, list) =>
     measureElement(cell, entry, list) || list.measurementsCache[list.indexFromElement(cell)].size,
 };

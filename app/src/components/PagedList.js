@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import styled from 'styled-components/native';
 import { sizes } from '../utils/theme';
+import { Banner } from './Banner';
 import { EmptyState } from './EmptyState';
 import { Column } from './Layout';
 import { isWithdrawn, Loaded } from './Loaded';
@@ -19,6 +20,8 @@ export const PagedList = ({ list, rows = list.rows, renderRow, header, empty, se
   useEffect(() => {
     view.current.scrollToOffset({ offset: 0, animated: false });
   }, [list.url, search]);
+  const isCutShort = Boolean(list.error && list.hasNextPage) && !isWithdrawn(list);
+  const loadRest = async () => (await list.refetch()).isSuccess && list.fetchNextPage({ cancelRefetch: false });
   return (
     <LongList
       ref={view}
@@ -40,6 +43,11 @@ export const PagedList = ({ list, rows = list.rows, renderRow, header, empty, se
         <Loaded tellsAge query={list}>
           {() => <EmptyState {...empty} />}
         </Loaded>
+      }
+      ListFooterComponent={
+        isCutShort ? (
+          <Banner title="The rest could not be loaded" message={list.error.message} action="Retry" onPress={loadRest} />
+        ) : null
       }
       contentContainerStyle={PADDING}
       {...usePullToRefresh(list.refetch)}

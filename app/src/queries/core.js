@@ -8,6 +8,7 @@ import { outboxOf } from '../services/outbox';
 import { useSession } from '../services/session';
 import { cacheOf } from '../services/stored';
 import { createWriter } from '../services/writer';
+import { watchIfSlow } from '../utils/slowReads';
 import { useOnScreen } from '../utils/useOnScreen';
 import { useToday } from '../utils/useToday';
 
@@ -36,25 +37,27 @@ export const refetchTopics = (client, topics) =>
 
 export const useMe = () => useSession((session) => session.user);
 
+const asKept = (kept) => kept;
+
 const loadWhole = async (url, { signal }) => (await request(url, { signal })).data;
 
 /**
  * `keep` stores the reply on the phone, for opening with no signal. `sent_before` then says how much of the outbox it reflects.
- * Until one has been kept, `standIn()` may find the same data elsewhere on the phone.
+ * `standIn(kept)` chooses what to show until the server answers, where the phone holds the same data elsewhere too.
  * `load(url, context)` is for a read that asks only for what has changed.
  */
-export const readOptions = (userId, url, { topics, keep, standIn, load = loadWhole }) => ({
+export const readOptions = (userId, url, { topics, keep, standIn = asKept, load = loadWhole }) => ({
   queryKey: [url],
   meta: { topics },
   queryFn: async (context) => {
     const sentBefore = outboxOf(userId).getSnapshot().sent;
-    const data = await load(url, context);
+    const data = await watchIfSlow(load(url, context));
     if (!keep) return data;
     const kept = Array.isArray(data) ? data : { ...data, sent_before: sentBefore };
     cacheOf(userId).write(url, kept);
     return kept;
   },
-  initialData: keep ? () => cacheOf(userId).read(url) ?? standIn?.() : undefined,
+  initialData: keep ? () => standIn(cacheOf(userId).read(url) ?? undefined) : undefined,
   initialDataUpdatedAt: 0,
 });
 
@@ -69,10 +72,12 @@ const useRenewedDaily = (url) => {
   }, [client, url, date]);
 };
 
-// A screen that is not in front stops listening, but only once it has had its first answer.
-const useListening = (queryKey) => {
+const RESTING = { enabled: false, notifyOnChangeProps: [] };
+
+// Once it has had its first answer, a screen that is not in front holds on to it and is neither refetched nor redrawn.
+const useRestWhileBehind = (queryKey) => {
   const state = useQueryClient().getQueryState(queryKey);
-  return useOnScreen() || !(state?.dataUpdateCount || state?.errorUpdateCount);
+  return !useOnScreen() && (state?.dataUpdateCount || state?.errorUpdateCount) ? RESTING : null;
 };
 
 /** One reply. Other options are React Query's. */
@@ -81,8 +86,8 @@ export const useRead = (path, { query, topics, keep, standIn, load, ...options }
   useRenewedDaily(url);
   return useQuery({
     ...readOptions(useMe().id, url, { topics, keep, standIn, load }),
-    subscribed: useListening([url]),
     ...options,
+    ...useRestWhileBehind([url]),
   });
 };
 
@@ -90,7 +95,7 @@ const asOnePage = (rows) =>
   rows?.length ? { pages: [{ data: rows, next_cursor: null }], pageParams: [null] } : undefined;
 
 /**
- * A paged list, with the pages so far as `rows`. `whole` fetches every page; `keep` stores the first.
+ * A paged list, with the pages so far as `rows`. `whole` fetches every page; `keep` stores the first, and until then `standIn()` may give rows.
  * While a search is typed the last rows stay. Under any other new filter they would mislead, so they go.
  */
 export const useList = (path, { query, topics, whole, keep, standIn, ...options }) => {
@@ -103,9 +108,8 @@ export const useList = (path, { query, topics, whole, keep, standIn, ...options 
     queryKey,
     meta: { topics, path, filter },
     queryFn: async ({ pageParam, signal }) => {
-      const page = await request(withQuery(path, { limit: whole ? null : PAGE, ...query, cursor: pageParam }), {
-        signal,
-      });
+      const pageUrl = withQuery(path, { limit: whole ? null : PAGE, ...query, cursor: pageParam });
+      const page = await watchIfSlow(request(pageUrl, { signal }));
       if (keep && !pageParam) cache.write(url, { pages: [page], pageParams: [null] });
       return page;
     },
@@ -114,8 +118,8 @@ export const useList = (path, { query, topics, whole, keep, standIn, ...options 
     initialData: keep ? () => cache.read(url) ?? asOnePage(standIn?.()) : undefined,
     initialDataUpdatedAt: 0,
     placeholderData: (rows, before) => (before?.meta.filter === filter ? rows : undefined),
-    subscribed: useListening(queryKey),
     ...options,
+    ...useRestWhileBehind(queryKey),
   });
   const { data, dataUpdatedAt, error, hasNextPage, isFetching, isPlaceholderData, fetchNextPage, refetch } = list;
   useEffect(() => {
@@ -125,9 +129,12 @@ export const useList = (path, { query, topics, whole, keep, standIn, ...options 
   return { url, data, dataUpdatedAt, rows, error, hasNextPage, isFetching, isPlaceholderData, fetchNextPage, refetch };
 };
 
-/** The rows of `path` that any of its lists has loaded, the freshest list first. */
-export const rowsLoaded = (client, path) => {
-  const lists = client.getQueryCache().findAll({ predicate: (query) => query.meta?.path === path });
+const isUpToDate = ({ state }) => state.dataUpdatedAt > 0 && !state.isInvalidated;
+
+/** The rows of `path` that its lists hold, the freshest list first. `upToDate` leaves out lists that are due a refetch. */
+export const rowsLoaded = (client, path, { upToDate } = {}) => {
+  const predicate = (list) => list.meta?.path === path && (!upToDate || isUpToDate(list));
+  const lists = client.getQueryCache().findAll({ predicate });
   return sortBy(lists, (list) => -list.state.dataUpdatedAt)
     .flatMap((list) => list.state.data?.pages ?? [])
     .flatMap((page) => page.data);

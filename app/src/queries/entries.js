@@ -4,6 +4,7 @@ import { TOPIC } from '../../../rules/basics/topics.js';
 import { APPROVALS_AT_A_TIME } from '../../../rules/hours/timesheets.js';
 import { request } from '../services/api';
 import { withQuery } from '../services/http.js';
+import { counted } from '../utils/format';
 import { onlyForWeek, readOptions, useList, useMe, useRead, useWrite } from './core';
 
 const TOPICS = [TOPIC.entries, TOPIC.gangs, TOPIC.people];
@@ -58,15 +59,18 @@ export const useDecisions = () => {
     answer: deciding('answer'),
     edit: (entry, change) => write('PATCH', `/clock-entries/${entry.id}`, change),
     approveAll: async (entries) => {
-      const outcomes = [];
-      for (const batch of chunks(entries, APPROVALS_AT_A_TIME))
-        outcomes.push(
-          await write('POST', '/timesheets/approve', { entries: batch.map((entry) => pick(entry, ['id', 'version'])) }),
-        );
-      return {
-        approved: outcomes.flatMap((outcome) => outcome.approved),
-        refused: outcomes.flatMap((outcome) => outcome.refused),
+      const [approved, refused] = [[], []];
+      const stop = (error) => {
+        if (!approved.length) throw error;
+        throw new Error(`Stopped after approving ${counted(approved.length, 'entry', 'entries')}. ${error.message}`);
       };
+      for (const batch of chunks(entries, APPROVALS_AT_A_TIME)) {
+        const versions = batch.map((entry) => pick(entry, ['id', 'version']));
+        const outcome = await write('POST', '/timesheets/approve', { entries: versions }).catch(stop);
+        approved.push(...outcome.approved);
+        refused.push(...outcome.refused);
+      }
+      return { approved, refused };
     },
   };
 };

@@ -39,7 +39,12 @@ export const useJobs = (filters = {}) => {
 export const useJob = (id) => {
   const me = useMe();
   const client = useQueryClient();
-  const standIn = () => [...rowsLoaded(client, '/jobs'), ...(keptInHand(me.id) ?? [])].find((job) => job.id === id);
+  const among = (jobs) => jobs?.find((job) => job.id === id);
+  const standIn = (kept) =>
+    among(rowsLoaded(client, '/jobs', { upToDate: true })) ??
+    kept ??
+    among(rowsLoaded(client, '/jobs')) ??
+    among(keptInHand(me.id));
   return useRead(`/jobs/${id}`, { topics: TOPICS, keep: true, standIn, enabled: Boolean(id) });
 };
 

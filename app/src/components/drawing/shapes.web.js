@@ -1,5 +1,5 @@
 // A drawing has hundreds of shapes, and a browser knows them without a component around each.
-import { unstable_createElement as createStyledElement } from 'react-native-web';
+import { unstable_createElement as createStyledElement } from 'react-native';
 
 export const Svg = (props) => createStyledElement('svg', props);
 export const Circle = 'circle';

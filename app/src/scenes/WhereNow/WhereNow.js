@@ -74,7 +74,16 @@ const Present = ({ tabs }) => {
       }
     >
       <Loaded tellsAge query={query}>
-        {() => <View view={view} people={people} stale={stale} empty={empty} onSelect={select} />}
+        {() => (
+          <View
+            key={JSON.stringify(filter)}
+            view={view}
+            people={people}
+            stale={stale}
+            empty={empty}
+            onSelect={select}
+          />
+        )}
       </Loaded>
       <ReadAhead reads={[useThisWeeksPlan]} />
       {selected && <PersonSheet person={selected} view={view} onClose={() => select(null)} />}
