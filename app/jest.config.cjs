@@ -21,4 +21,9 @@ const project = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/support/patience.js'],
 });
 
-module.exports = { projects: ['ios', 'android'].map(project), maxWorkers: '75%', testTimeout: 120_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  maxWorkers: '100%',
+  testSequencer: '<rootDir>/test/support/longestFirst.cjs',
+  testTimeout: 120_000,
+};

@@ -42,7 +42,8 @@ const seriousViolations = async (page) => {
 
 // Soft, so that one run lists every fault.
 const checkAtEachSize = async (page, where) => {
-  for (const size of SIZES) {
+  const isAtSmallest = page.viewportSize().width === SIZES[0].width;
+  for (const size of isAtSmallest ? SIZES : SIZES.toReversed()) {
     const message = `${where} at ${size.width} px`;
     await page.setViewportSize(size);
     await expect(page.getByRole('heading').first()).toBeVisible();
@@ -54,7 +55,6 @@ const checkAtEachSize = async (page, where) => {
       .poll(() => page.evaluate(pastTheEdge), { message })
       .toEqual([]);
   }
-  await page.setViewportSize(SIZES[0]);
 };
 
 test.describe.configure({ mode: 'parallel', timeout: 600_000 });
@@ -65,6 +65,7 @@ for (const [who, visits] of Object.entries(VISITS)) {
     const page = await open(clients[who], { viewport: SIZES[0], serviceWorkers: 'block' });
     for (const [name, params, taps = []] of visits) {
       const path = pathOf(name, params?.(records));
+      await page.setViewportSize(SIZES[0]);
       await page.goto(`${demo.url}/app/${path}`);
       for (const tap of taps) await page.getByRole('button', { name: tap }).first().click();
       await checkAtEachSize(page, [name, ...taps].join(', '));

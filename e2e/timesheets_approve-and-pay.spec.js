@@ -119,6 +119,8 @@ test('on the demo firm, a week goes from Home to a downloaded pay run in six tap
   await tap(page, /^Approve all \d+ clean entries$/);
   await expect(text(page, /\d+ entries approved/)).toBeVisible();
   await tap(page, 'Pay run');
+  await expect(button(page, 'Make pay run')).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
   await tap(page, 'Make pay run');
   await tap(page, 'Yes, make it');
   const files = [];

@@ -10,9 +10,12 @@ import { skipFirstStart } from './firstStart.js';
 const COMMAND = fileURLToPath(new URL('../../src/index.js', import.meta.url));
 const WRONG_CLOCK = fileURLToPath(new URL('./wrongClock.cjs', import.meta.url));
 
+// `npm run test:api` sets this, because a test's embedded database is gone before optimising its code would pay.
+const NODE_FLAGS = process.execArgv.filter((flag) => flag === '--liftoff-only');
+
 /** Starts the `putlog` command as its own process. */
 export const spawnCommand = (env, { args = [], command = COMMAND, cwd } = {}) => {
-  const child = spawn(process.execPath, [command, ...args], { env: { ...process.env, ...env }, cwd });
+  const child = spawn(process.execPath, [...NODE_FLAGS, command, ...args], { env: { ...process.env, ...env }, cwd });
   const closed = once(child, 'close');
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.setEncoding('utf8').on('data', (text) => (output += text));
