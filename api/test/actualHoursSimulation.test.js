@@ -7,7 +7,7 @@ import { addDays } from '../../rules/basics/time.js';
 import { isException } from '../../rules/hours/flags.js';
 import { totalMinutes } from '../../rules/hours/shifts.js';
 import { startApi } from './support/api.js';
-import { smallFirm } from './support/firm.js';
+import { firmWithGangOfThree } from './support/firm.js';
 import { aWeek, playWeek } from './support/gangWeek.js';
 
 const WEEKS = Number(process.env.WEEKS ?? 200);
@@ -19,13 +19,7 @@ const TAPS_APART = 5;
 const api = await startApi();
 
 const newWorld = async () => {
-  const firm = await smallFirm(api);
-  const mate = await firm.admin.post('/users', { name: 'No Phone', role: 'worker', hourly_rate_pence: 1800 });
-  const gang = await firm.admin.post('/gangs', {
-    name: 'Gang B',
-    supervisor_id: firm.supervisor.id,
-    member_ids: [firm.worker.id, mate.id],
-  });
+  const { firm, mate, gang } = await firmWithGangOfThree(api);
   const jobs = [await firm.addJob('First', gang), await firm.addJob('Second', gang), await firm.addJob('Third', gang)];
   return { ...firm, mate, jobs };
 };

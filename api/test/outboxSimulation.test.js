@@ -6,7 +6,7 @@ import fc from 'fast-check';
 import { chunks, sortBy } from '../../rules/basics/collections.js';
 import { addDays, MINUTE, toInstant, toMs } from '../../rules/basics/time.js';
 import { startApi } from './support/api.js';
-import { smallFirm } from './support/firm.js';
+import { firmWithGangOfThree } from './support/firm.js';
 import { NETWORK, SimulatedPhone } from './support/simulatedPhone.js';
 
 const SCHEDULES = Number(process.env.SCHEDULES ?? 200);
@@ -53,13 +53,7 @@ const schedule = fc.record({
 });
 
 const newWorld = async () => {
-  const firm = await smallFirm(api);
-  const mate = await firm.admin.post('/users', { name: 'No Phone', role: 'worker', hourly_rate_pence: 1800 });
-  const gang = await firm.admin.post('/gangs', {
-    name: 'Gang B',
-    supervisor_id: firm.supervisor.id,
-    member_ids: [firm.worker.id, mate.id],
-  });
+  const { firm, mate, gang } = await firmWithGangOfThree(api);
   const jobs = {
     first: await firm.addJob('First', gang),
     second: await firm.addJob('Second', gang),

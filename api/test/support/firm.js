@@ -35,6 +35,18 @@ export const smallFirm = async (server) => {
   return { ...firm, office, supervisor, worker, gang, job: await firm.addJob('Mill Lane, Leeds', gang) };
 };
 
+/** A small firm whose supervisor and worker have moved to a new `gang`, with a `mate` who has no phone. */
+export const firmWithGangOfThree = async (server) => {
+  const firm = await smallFirm(server);
+  const mate = await firm.admin.post('/users', { name: 'No Phone', role: 'worker', hourly_rate_pence: 1800 });
+  const gang = await firm.admin.post('/gangs', {
+    name: 'Gang B',
+    supervisor_id: firm.supervisor.id,
+    member_ids: [firm.worker.id, mate.id],
+  });
+  return { firm, mate, gang };
+};
+
 export const clockIn = (who, job, inAt, more) =>
   who.post('/clock-entries', { id: randomUUID(), job_id: job.id, in_at: inAt, ...more });
 
