@@ -2,7 +2,8 @@ import { expect, test as base } from '@playwright/test';
 import { emptyStorage } from '../../api/test/support/database.js';
 import { smallFirm } from '../../api/test/support/firm.js';
 import { skipFirstStart } from '../../api/test/support/firstStart.js';
-import { freshInstall, spawnServer } from '../../api/test/support/process.js';
+import { clockOutBy, freshInstall, spawnServer } from '../../api/test/support/process.js';
+import { DAY, londonInstant, today, toMs } from '../../rules/basics/time.js';
 import { signInAs } from './app.js';
 
 export { expect };
@@ -21,10 +22,14 @@ export const test = base.extend({
     { scope: 'worker', timeout: 120_000 },
   ],
 
-  /** A server of its own with the demo firm. */
-  demo: async ({}, use) => {
-    const server = await spawnServer({ PORT: '0' }, { args: ['demo'] });
-    await use(server);
+  /** The time today at which the demo starts, for tests that count who is due. Null is the real time. */
+  demoTime: [null, { option: true }],
+
+  /** A server of its own with the demo firm. `now()` reads its clock. */
+  demo: async ({ demoTime }, use) => {
+    const outByMs = demoTime ? toMs(londonInstant(today(), demoTime)) - Date.now() : 0;
+    const server = await spawnServer({ PORT: '0', ...clockOutBy(outByMs / DAY) }, { args: ['demo'] });
+    await use({ ...server, now: () => Date.now() + outByMs });
     await server.stop();
   },
 

@@ -1,5 +1,5 @@
 // Loaded into a server with --require. It puts the clock out by CLOCK_OUT_BY_DAYS, in the embedded database's thread too.
-const OUT_BY_MS = Number(process.env.CLOCK_OUT_BY_DAYS) * 86_400_000;
+const OUT_BY_MS = Math.round(process.env.CLOCK_OUT_BY_DAYS * 86_400_000);
 const realNow = Date.now;
 const now = () => realNow() + OUT_BY_MS;
 
