@@ -98,3 +98,19 @@ test('a tab that was drawn ahead shows what has changed since', async ({ firm, o
   await goTo(page, 'Jobs');
   await expect(button(page, /^9 Elm Road/)).toBeVisible();
 });
+
+// Runs in the page. React's background work goes on by messages to itself, and these stop once it has begun a tab.
+const starveBackgroundDrawing = () =>
+  new MutationObserver(() => {
+    const tabs = document.querySelector('[role="navigation"]')?.previousElementSibling;
+    if (!(tabs?.childElementCount > 1)) return;
+    MessagePort.prototype.postMessage = () => {};
+    window.isStarved = true;
+  }).observe(document, { childList: true, subtree: true });
+
+test('a tab that is tapped while it is being drawn ahead does not wait its turn', async ({ firm, open }) => {
+  const page = await open(firm.worker, { prepare: (blank) => blank.addInitScript(starveBackgroundDrawing) });
+  await page.waitForFunction(() => window.isStarved);
+  await goTo(page, 'Clock');
+  await expect(button(page, 'Add a missed shift')).toBeVisible();
+});

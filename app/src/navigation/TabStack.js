@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHeldWhileBehind } from '../utils/useHeldWhileBehind';
 import { SHARED_SCREENS, Stack, STACK_OPTIONS } from './stack';
 import { TABS } from './tabs';
 
@@ -12,19 +12,15 @@ const InertWhileBehind = ({ children }) => (
 );
 
 /** Every tab can open every screen, so the tab bar stays and the clock is always one tap away. */
-export const TabStack = ({ route, navigation }) => {
+export const TabStack = ({ route }) => {
   const { name, component } = TABS.find((tab) => route.name === `${tab.name}Tab`);
-  // One that is drawn ahead is drawn in the background, giving way to taps.
-  const isDue = useDeferredValue(true, navigation.isFocused());
-  return (
-    isDue && (
-      <InertWhileBehind>
-        <Stack.Navigator screenOptions={STACK_OPTIONS}>
-          <Stack.Screen name={name} component={component} />
-          {SHARED_SCREENS}
-        </Stack.Navigator>
-      </InertWhileBehind>
-    )
+  return useHeldWhileBehind(
+    <InertWhileBehind>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        <Stack.Screen name={name} component={component} />
+        {SHARED_SCREENS}
+      </Stack.Navigator>
+    </InertWhileBehind>,
   );
 };
 

@@ -9,6 +9,7 @@ import { useSession } from '../services/session';
 import { cacheOf } from '../services/stored';
 import { createWriter } from '../services/writer';
 import { watchIfSlow } from '../utils/slowReads';
+import { useHeldWhileBehind } from '../utils/useHeldWhileBehind';
 import { useOnScreen } from '../utils/useOnScreen';
 import { useToday } from '../utils/useToday';
 
@@ -121,7 +122,8 @@ export const useList = (path, { query, topics, whole, keep, standIn, ...options 
     ...options,
     ...useRestWhileBehind(queryKey),
   });
-  const { data, dataUpdatedAt, error, hasNextPage, isFetching, isPlaceholderData, fetchNextPage, refetch } = list;
+  const { dataUpdatedAt, error, hasNextPage, isFetching, isPlaceholderData, fetchNextPage, refetch } = list;
+  const data = useHeldWhileBehind(list.data);
   useEffect(() => {
     if (whole && hasNextPage && !isFetching && !error) fetchNextPage();
   }, [whole, hasNextPage, isFetching, error, fetchNextPage]);
