@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 import { startApi } from './support/api.js';
+import { asOf } from './support/clock.js';
 import { approve, clockIn, smallFirm, workShift } from './support/firm.js';
 import {
   addSecondGang,
@@ -86,9 +87,9 @@ describe('rejecting and editing', () => {
     const { supervisor, worker, job } = await smallFirm(server);
     const resent = await edit(worker, await reject(supervisor, await workDay(worker, job), 'You left at three'), {});
     assertHas(resent, { status: 'submitted', flags: ['claimed', 'no_location'] });
-    const open = await clockIn(worker, job, new Date().toISOString());
-    assertHas(await edit(supervisor, open, { out_at: new Date(Date.now() + 3_600_000).toISOString() }), {
-      flags: ['clock_skew', 'no_location'],
+    await asOf(at('17:00'), async () => {
+      const open = await clockIn(worker, job, at('17:00'));
+      assertHas(await edit(supervisor, open, { out_at: at('18:00') }), { flags: ['clock_skew', 'no_location'] });
     });
   });
 
