@@ -28,7 +28,8 @@ import { heedClock } from './wrongClock.js';
  *          'natural' is for a handler that is atomic and recognises a repeat by itself;
  *          'never' is for a reply that holds a secret
  *
- * The handler gets { me, session, store, params, query, body, request, response } and returns the data, a Page or a Download.
+ * The handler gets { me, session, store, params, query, body, request, response } and returns the data,
+ * a Page, a Download or a WrittenJson.
  */
 export const route = (signature, options, handler) => {
   if (!options.who) throw new Error(`${signature} must say who may call it.`);

@@ -12,16 +12,16 @@ import { givingWay } from '../plumbing/givingWay.js';
 import { detailCsv, summaryCsv } from './csv.js';
 import { ITEM_DETAILS, peopleByName, WITH_ENTRY } from './items.js';
 
-const PERSON_DAYS_PER_QUERY = 2000;
+const PERSON_DAYS_PER_QUERY = 700;
 const DAYS_PER_PAGE = 200;
 
 /** The lines that the caller may see: their own, and the hours of the gangs that they are in charge of. */
-const selectLines = (store, { from, to, userIds }, select, rest) => {
+const selectLines = (store, { from, to, userIds, withEntry }, select, rest) => {
   const { bind, values } = binder();
   const visible = isOffice(store.actor)
     ? 'true'
     : `(l.user_id = ${bind(store.actor.id)} OR ${entryConditions(store.actor, {}, bind)})`;
-  const lines = `pay_lines l ${WITH_ENTRY}
+  const lines = `pay_lines l ${withEntry || !isOffice(store.actor) ? WITH_ENTRY : ''}
     WHERE l.company_id = $1 AND l.user_id = ANY (${bind(userIds)}) AND l.date BETWEEN ${bind(from)} AND ${bind(to)} AND l.standing AND ${visible}`;
   return givingWay(() => store.sql(`SELECT ${select} FROM ${lines} ${rest}`, values));
 };
@@ -53,7 +53,7 @@ async function* itemsOf(store, people, row) {
     const columns = `${GROUPED}, l.date, ${AMOUNTS.map((field) => `l.${field}`)}, ${ITEM_DETAILS}`;
     const items = await selectLines(
       store,
-      { from, to, userIds: [userId] },
+      { from, to, userIds: [userId], withEntry: true },
       columns,
       'ORDER BY in_at, l.source_id, l.pct',
     );

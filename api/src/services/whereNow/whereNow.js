@@ -13,6 +13,7 @@ import { User } from '../../models/User.js';
 import { BRIEF } from '../hours/entries.js';
 import { inBatches } from '../plumbing/batches.js';
 import { digest } from '../plumbing/digest.js';
+import { WrittenJson } from '../plumbing/writtenJson.js';
 import { loadMyRota, withJobsOf } from '../rota/records.js';
 
 // Started that day, or running into it from the day before, or still open from any earlier day.
@@ -70,8 +71,8 @@ const takeRoll = (store, date) =>
   inTurn(async () => {
     const now = nowInstant();
     const roll = await loadRoll(store, date, now);
-    const pieces = splitRoll(roll);
-    return { now, roll, pieces, digests: pieces.map((piece) => digest(JSON.stringify(piece)).slice(0, DIGEST_LENGTH)) };
+    const pieces = splitRoll(roll).map((piece) => JSON.stringify(piece));
+    return { now, roll, pieces, digests: pieces.map((piece) => digest(piece).slice(0, DIGEST_LENGTH)) };
   });
 
 // The whole office sees one picture, and asks for it together after every tap.
@@ -94,10 +95,8 @@ export const whereNow = async (store, date, have) => {
   const { now, roll, pieces, digests } = await taking;
   if (!have) return { as_of: now, sites: sitesIn(roll, now), roll };
   const held = have.split('.');
-  return {
-    as_of: now,
-    date,
-    digests,
-    pieces: pieces.map((piece, index) => (digests[index] === held[index] ? null : piece)),
-  };
+  const changed = pieces.map((piece, index) => (digests[index] === held[index] ? 'null' : piece));
+  return new WrittenJson(
+    `{"as_of":"${now}","date":"${date}","digests":${JSON.stringify(digests)},"pieces":[${changed}]}`,
+  );
 };
