@@ -13,4 +13,6 @@ export const quickLaunchOptions = {
     process.env.CHROMIUM_PATH ??
     which.sync('chromium-headless-shell', { nothrow: true }) ??
     launchOptions.executablePath,
+  // A test's page is gone before optimising its code would pay, and no core is free for helper threads.
+  args: [...launchOptions.args, '--js-flags=--no-opt --no-maglev --single-threaded'],
 };

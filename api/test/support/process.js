@@ -10,7 +10,7 @@ import { skipFirstStart } from './firstStart.js';
 const COMMAND = fileURLToPath(new URL('../../src/index.js', import.meta.url));
 const WRONG_CLOCK = fileURLToPath(new URL('./wrongClock.cjs', import.meta.url));
 
-// `npm run test:api` sets this, because a test's embedded database is gone before optimising its code would pay.
+// The test scripts set this, because a test's embedded database is gone before optimising its code would pay.
 const NODE_FLAGS = process.execArgv.filter((flag) => flag === '--liftoff-only');
 
 /** Starts the `putlog` command as its own process. */

@@ -1,3 +1,4 @@
+// The longest browser tests. Files run in name order, so this name starts them first.
 import AxeBuilder from '@axe-core/playwright';
 import { enterDemo, VISITS } from '../app/test/support/everyScreen.js';
 import { expect, test } from './support/fixtures.js';
