@@ -142,3 +142,16 @@ test('on a phone and by keyboard, stops are reordered and moved, and a closed jo
   await expect(button(sue, /^Old Brewery/)).toBeVisible();
   await expect(button(sue, /Book a visit|Gang B|Repeat/)).toHaveCount(0);
 });
+
+test('undoing the booking that reopened a job says that the job is still open', async ({ firm, week }) => {
+  await twoGangs(firm);
+  const closed = await firm.addJob('Old Brewery, Wigan');
+  await firm.admin.post(`/jobs/${closed.id}/stage`, { stage: 'lost' });
+  const office = await week.phoneOf(firm.office, { path: 'where?view=week' });
+  await tap(office, /^Book a visit: Gang A/);
+  await tap(office, /^Old Brewery.*Lost/);
+  await tap(office, 'Reopen and book it');
+  await tap(office, 'Undo');
+  await expect(text(office, /Old Brewery is still open/)).toBeVisible();
+  expect(await visitsOf(firm, week)).toEqual([]);
+});

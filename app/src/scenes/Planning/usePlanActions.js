@@ -22,7 +22,7 @@ import { counted, dayName } from '../../utils/format';
 import { describeDates } from '../../utils/planWords';
 import { askIfNeeded } from '../Workforce/askIfNeeded';
 
-/** Every change to the plan, with the `last` one kept so that it can be undone: { words, changes, date }. */
+/** Every change to the plan, with the `last` one kept so that it can be undone: { words, changes, date, reopened }. */
 export const usePlanActions = (rota) => {
   const [last, setLast] = useState(null);
   const [{ changePlan, reopen }] = useState({ changePlan: useChangePlan(), reopen: useReopenJob() });
@@ -30,7 +30,8 @@ export const usePlanActions = (rota) => {
   const actions = useMemo(() => {
     const { isWorkingDay } = rota;
     const send = (changes) => askIfNeeded((confirmed) => changePlan(changes, confirmed));
-    const save = async (words, changes) => setLast({ words, changes: await send(changes), date: today() });
+    const save = async (words, changes, reopened) =>
+      setLast({ words, changes: await send(changes), date: today(), reopened });
 
     const checkNotOnSite = async (visit, date) => {
       const start = rota.startTimeOf(visit, date);
@@ -55,6 +56,7 @@ export const usePlanActions = (rota) => {
         await save(
           `${isClosed(job) ? 'Reopened and booked' : 'Booked'} ${placeOf(job)} for ${gang.name}, ${dayName(date)}`,
           booking({ id: uuid(), job_id: job.id, gang_id: gang.id, from: date, to: date, task }),
+          isClosed(job) ? job : null,
         );
         return true;
       },
@@ -92,10 +94,10 @@ export const usePlanActions = (rota) => {
         await save(`Repeated ${counted(changes.length, 'visit')} from last week`, changes);
       },
 
-      undo: async (changes) => {
+      undo: async ({ changes, reopened }) => {
         await send(undoing(changes));
         setLast(null);
-        toast('Undone');
+        toast(reopened ? `Booking undone. ${placeOf(reopened)} is still open: close it from its page.` : 'Undone');
       },
     };
   }, [changePlan, reopen, rota]);
