@@ -176,7 +176,8 @@ test('the week, the grid, both exports, job labour, the pay runs and the audit t
   const paid = [];
   const play = async (actions) => {
     const firm = await smallFirm(server);
-    const other = await addSecondGang(firm, [firm.worker.id]);
+    const other = await addSecondGang(firm);
+    await firm.admin.post('/loans', { user_id: firm.worker.id, gang_id: other.gang.id, from: dateOn(3), to: SUNDAY });
     const people = [firm.worker, firm.supervisor, other.worker];
     const world = {
       ...firm,

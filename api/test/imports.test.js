@@ -54,6 +54,13 @@ test('people and gangs get the same records and audit trail as from the forms', 
   assert.deepEqual(await trailOf(fromSheet), await trailOf(typed));
 });
 
+test('someone whom a sheet moves to a new gang joins it today', async () => {
+  const firm = await smallFirm(server);
+  await imported(firm.admin, 'people', 'Name,Role,Gang\nWill Work,,South\nImran,Supervisor,South');
+  const spells = (await rowsOf(firm, 'gang_members')).filter((spell) => spell.user_id === firm.worker.id);
+  assert.equal(spells.find((spell) => spell.gang_id !== firm.gang.id).joined_on, today());
+});
+
 test('jobs get the same records and audit trail as from the forms', async () => {
   const [typed, fromSheet] = [await emptyFirm(server), await emptyFirm(server)];
   const job = await typed.admin.post('/jobs', { client_name: 'Cal', site_address: '9 Chapel Row' });

@@ -113,6 +113,27 @@ test('joining a gang leaves the old one, and a replaced supervisor stays in thei
   assert.equal((await admin.patch(`/gangs/${gang.id}`, { name: 'Red' })).name, 'Red');
 });
 
+test('someone who moves to a new gang stays in their old one on earlier days, even if the new one is booked then', async () => {
+  const firm = await oldFirm();
+  const { admin, worker, gang, other } = firm;
+  const starter = await firm.addPerson('Nora New', 'worker');
+  await admin.delete(`/gangs/${other.gang.id}`);
+  const people = [worker, other.worker, starter];
+  const formed = await admin.post('/gangs', {
+    name: 'Gang C',
+    supervisor_id: other.supervisor.id,
+    member_ids: people.map((person) => person.id),
+  });
+  await firm.addJob('Dock Road, Goole', formed);
+
+  const gangsOn = async (date) => {
+    const rota = await rotaOf(admin, date);
+    return people.map((person) => rota.gangIdsOf(person.id, date));
+  };
+  assert.deepEqual(await gangsOn(MONDAY), [[gang.id], [other.gang.id], [formed.id]]);
+  assert.deepEqual(await gangsOn(today()), [[formed.id], [formed.id], [formed.id]]);
+});
+
 test('a disbanded gang keeps its past, and frees its name', async () => {
   const { admin, supervisor, worker, gang, job } = await oldFirm();
   await admin.delete(`/gangs/${gang.id}`);

@@ -44,8 +44,9 @@ test('a week counts submitted and approved hours, and job labour only the approv
 test('a supervisor sees their gang’s 8 hours, not another’s 5, in every view, total and export', async () => {
   const firm = await smallFirm(server);
   const { office, supervisor, worker } = firm;
-  const other = await addSecondGang(firm, [worker.id]);
+  const other = await addSecondGang(firm);
   await approvedDay(firm, MONDAY);
+  await office.post('/loans', { user_id: worker.id, gang_id: other.gang.id, from: MONDAY, to: MONDAY });
   const unseen = await approve(office, await workShift(worker, other.job, at('17:00'), at('22:00')));
   const range = `from=${MONDAY}&to=${FRIDAY}`;
 

@@ -35,16 +35,18 @@ export const smallFirm = async (server) => {
   return { ...firm, office, supervisor, worker, gang, job: await firm.addJob('Mill Lane, Leeds', gang) };
 };
 
-/** A small firm whose supervisor and worker have moved to a new `gang`, with a `mate` who has no phone. */
+/** A firm with one `gang`: its supervisor, a worker, and a `mate` who has no phone. */
 export const firmWithGangOfThree = async (server) => {
-  const firm = await smallFirm(server);
+  const firm = await emptyFirm(server);
+  const supervisor = await firm.addPerson('Sue Lead', 'supervisor');
+  const worker = await firm.addPerson('Will Work', 'worker');
   const mate = await firm.admin.post('/users', { name: 'No Phone', role: 'worker', hourly_rate_pence: 1800 });
   const gang = await firm.admin.post('/gangs', {
-    name: 'Gang B',
-    supervisor_id: firm.supervisor.id,
-    member_ids: [firm.worker.id, mate.id],
+    name: 'Gang A',
+    supervisor_id: supervisor.id,
+    member_ids: [worker.id, mate.id],
   });
-  return { firm, mate, gang };
+  return { firm: { ...firm, supervisor, worker }, mate, gang };
 };
 
 export const clockIn = (who, job, inAt, more) =>

@@ -6,6 +6,7 @@ import { TOPIC } from '../../../../rules/basics/topics.js';
 import { Gang } from '../../models/Gang.js';
 import { GangMember } from '../../models/GangMember.js';
 import { announce, WHOLE_COMPANY } from '../plumbing/live.js';
+import { firstMembersJoinOn } from '../rota/reach.js';
 import { createAll, updateAll } from './bulk.js';
 
 const formGangs = async (store, gangs) => {
@@ -51,7 +52,8 @@ export const joinGangs = async (store, steps) => {
     ...forming.map((gang) => ({ id: gang.supervisor_id, gang })),
     ...steps.filter(({ id, gang }) => !gang.is_new || id !== gang.supervisor_id),
   ];
-  const spells = await presentSpellsOf(store, unique(asked.map(({ id }) => id)));
+  const userIds = unique(asked.map(({ id }) => id));
+  const spells = await presentSpellsOf(store, userIds);
   const spellsOf = groupBy(spells, (spell) => spell.user_id);
   const coming = asked.filter(({ id, gang }) => !spellsOf.get(id)?.some((spell) => spell.gang_id === gang.id));
   const leaving = spells.filter((spell) => !spell.leads && coming.some(({ id }) => id === spell.user_id));
@@ -61,11 +63,11 @@ export const joinGangs = async (store, steps) => {
     GangMember,
     leaving.map((row) => ({ row, values: { left_on: date } })),
   );
-  // A gang's first members count from the beginning.
+  const joinedOn = await firstMembersJoinOn(store, userIds);
   await createAll(
     store,
     GangMember,
-    coming.map(({ id, gang }) => ({ gang_id: gang.id, user_id: id, joined_on: gang.is_new ? null : date })),
+    coming.map(({ id, gang }) => ({ gang_id: gang.id, user_id: id, joined_on: gang.is_new ? joinedOn(id) : date })),
   );
   announce(store.actor.company_id, TOPIC.gangs, WHOLE_COMPANY);
 };

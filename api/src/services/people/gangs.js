@@ -13,7 +13,7 @@ import { getLiveGang } from '../planning/aftermath.js';
 import { endLoansTo } from '../planning/loans.js';
 import { endVisitsOf } from '../planning/visits.js';
 import { announce } from '../plumbing/live.js';
-import { presentMembers, withSupervisors } from '../rota/reach.js';
+import { firstMembersJoinOn, presentMembers, withSupervisors } from '../rota/reach.js';
 
 const withMembers = async (store, gangs) => {
   const members = sortByName(await presentMembers(store, { gangIds: gangs.map((gang) => gang.id) }));
@@ -66,8 +66,7 @@ const moveOutOfOthers = async (store, userIds) => {
   }
 };
 
-/** `joinedOn` is null for a gang's first members, who count from the beginning. */
-const setMembers = async (store, gang, userIds, joinedOn) => {
+const setMembers = async (store, gang, userIds, { isNew } = {}) => {
   const present = await store(GangMember).all({ gang_id: gang.id, left_on: null });
   const going = present.filter((spell) => !userIds.includes(spell.user_id));
   const coming = userIds.filter((id) => !present.some((spell) => spell.user_id === id));
@@ -75,7 +74,8 @@ const setMembers = async (store, gang, userIds, joinedOn) => {
 
   for (const spell of going) await store(GangMember).update(spell, { left_on: today() });
   await moveOutOfOthers(store, coming);
-  for (const id of coming) await store(GangMember).create({ gang_id: gang.id, user_id: id, joined_on: joinedOn });
+  const joinedOn = isNew ? await firstMembersJoinOn(store, coming) : () => today();
+  for (const id of coming) await store(GangMember).create({ gang_id: gang.id, user_id: id, joined_on: joinedOn(id) });
   announce(gang.company_id, TOPIC.gangs, toTell);
   await reviewWeeks(store, { userIds: [...coming, ...going.map((spell) => spell.user_id)], from: today() });
   return (await withMembers(store, [gang]))[0];
@@ -88,7 +88,7 @@ export const addGang = async (store, { member_ids: memberIds, ...values }) => {
   await checkName(store, values.name);
   const leads = [{ user_id: values.supervisor_id, from: null, to: null }];
   const gang = await store(Gang).create({ ...values, leads, colour: await store(Gang).count() });
-  return setMembers(store, gang, unique([values.supervisor_id, ...memberIds]), null);
+  return setMembers(store, gang, unique([values.supervisor_id, ...memberIds]), { isNew: true });
 };
 
 /** With no `member_ids`, a supervisor who is replaced stays as a member. */
@@ -104,7 +104,7 @@ export const changeGang = async (store, id, { member_ids: memberIds, ...values }
   const staying = memberIds ?? (await presentMembers(store, { gangIds: [id] })).map((member) => member.id);
   const leads = replaced ? startSpell(before.leads, nowInstant(), { user_id: supervisorId }) : before.leads;
   const gang = await store(Gang).update(before, values, { derived: { leads } });
-  return setMembers(store, gang, unique([supervisorId, ...staying]), today());
+  return setMembers(store, gang, unique([supervisorId, ...staying]));
 };
 
 /** From today it has no people, visits or loans. Its past stays, and its supervisor still approves the hours worked in it. */
@@ -113,12 +113,7 @@ export const disbandGang = async (store, id) => {
   const gang = await getLiveGang(store, id);
   await endVisitsOf(store, id);
   await endLoansTo(store, id);
-  return setMembers(
-    store,
-    await store(Gang).update(gang, { disbanded_on: today() }, { action: 'disbanded' }),
-    [],
-    today(),
-  );
+  return setMembers(store, await store(Gang).update(gang, { disbanded_on: today() }, { action: 'disbanded' }), []);
 };
 
 /** Someone who leaves, or is made a worker, stops leading their gangs from now, and starts again if that is undone. */
