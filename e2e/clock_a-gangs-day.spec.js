@@ -230,3 +230,19 @@ test('someone who taps out just before the supervisor still has the gang’s bre
   await expectShifts(firm, firm.worker, [[478, 30, true]]);
   expect(await firm.worker.get('/clock-entries')).toMatchObject([{ note: 'Gate left locked' }]);
 });
+
+test('a long shift that is finishing now keeps the break and the note chosen during it', async ({ firm, week }) => {
+  await clockIn(firm.worker, firm.job, week.instantOf('06:00'));
+  await week.at('17:00');
+  const page = await week.phoneOf(firm.worker, { path: 'clock' });
+  await choose(page, '60');
+  await tap(page, 'Add a note');
+  await fill(page, 'Note', 'Night possession');
+  await tap(page, 'Done');
+  await tap(page, 'I finished earlier');
+  await page.getByRole('checkbox', { name: /Finishing now/ }).click();
+  await tap(page, 'Send finish time');
+  await expect
+    .poll(() => firm.worker.get('/clock-entries'))
+    .toMatchObject([{ status: 'submitted', break_minutes: 60, note: 'Night possession', flags: ['no_location'] }]);
+});

@@ -250,18 +250,3 @@ test('a full cache gives way to a clock-in', async ({ firm, open }) => {
   await tap(page, 'Clock in');
   await expect(button(await reopen(page), 'Clock out')).toBeVisible();
 });
-
-test('a long shift that is finishing now keeps the break and the note chosen during it', async ({ firm, open }) => {
-  await clockIn(firm.worker, firm.job, new Date(Date.now() - 11 * 3_600_000).toISOString());
-  const page = await open(firm.worker, { path: 'clock' });
-  await choose(page, '60');
-  await tap(page, 'Add a note');
-  await fill(page, 'Note', 'Night possession');
-  await tap(page, 'Done');
-  await tap(page, 'I finished earlier');
-  await page.getByRole('checkbox', { name: /Finishing now/ }).click();
-  await tap(page, 'Send finish time');
-  await expectEntries(firm.worker, (entry) => [entry.break_minutes, entry.note, entry.flags], [
-    [60, 'Night possession', ['no_location']],
-  ]);
-});
