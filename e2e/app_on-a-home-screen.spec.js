@@ -32,6 +32,17 @@ const releasing = async (server) => {
   return { url: `http://127.0.0.1:${proxy.address().port}`, release: () => (worker += '\n// Newer') };
 };
 
+/** A request during the handover wakes the old worker, and under a debugger Chromium never stops it for being idle. */
+const expectReplaced = async (page, oldWorker) => {
+  const chromium = await page.context().newCDPSession(page);
+  await chromium.send('ServiceWorker.enable');
+  await expect(async () => {
+    const isHeldUp = await page.evaluate(async () => Boolean((await navigator.serviceWorker.ready).waiting));
+    if (isHeldUp) await chromium.send('ServiceWorker.stopAllWorkers');
+    expect(await oldWorker.evaluate((worker) => worker === navigator.serviceWorker.controller)).toBe(false);
+  }).toPass({ timeout: 30_000 });
+};
+
 test('an iPhone’s browser is led to the Home Screen before sign-in, and the icon is not', async ({ page, server }) => {
   await asIPhone(page, false);
   await page.goto(server.url);
@@ -83,12 +94,10 @@ test('a new version is taken as the app is put away, but never over a form', asy
   await tap(page, /^(New job|Add a job)/);
   await fill(page, 'Client', 'Half typed');
 
+  const oldWorker = await page.evaluateHandle(() => navigator.serviceWorker.controller);
   site.release();
-  const takenOver = page.evaluate(
-    () => new Promise((resolve) => navigator.serviceWorker.addEventListener('controllerchange', () => resolve())),
-  );
   await setHidden(page, false);
-  await takenOver;
+  await expectReplaced(page, oldWorker);
   await setHidden(page, true);
   await setHidden(page, false);
   await expect(page.getByRole('textbox', { name: 'Client' })).toHaveValue('Half typed');
