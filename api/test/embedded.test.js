@@ -7,6 +7,7 @@ import { runCommand } from './support/process.js';
 
 const api = await startApi({ DATABASE_URL: '' });
 const { prepared, sql, transaction } = await import('../src/db/connection.js');
+const { writeInSteps } = await import('../src/services/plumbing/givingWay.js');
 const tending = await import('../src/services/scheduled/tendEmbeddedDatabase.js');
 const { DATA_DIR } = process.env;
 
@@ -39,6 +40,23 @@ test('tending vacuums a worn table and checkpoints', async () => {
     ]),
     [{ bytes: 0, checkpointed: true }],
   );
+});
+
+test('long work checkpoints as it goes, and short work does not', async () => {
+  const lastCheckpoint = async () => (await sql('SELECT redo_lsn FROM pg_control_checkpoint()'))[0].redo_lsn;
+  const checkpointsWhileWriting = async (megabytes) => {
+    const seen = new Set();
+    let written = 0;
+    await sql('CHECKPOINT');
+    await writeInSteps(async () => {
+      seen.add(await lastCheckpoint());
+      await sql(`INSERT INTO bulky SELECT repeat('x', 950) FROM generate_series(1, 1000)`);
+      return (written += 1) < megabytes;
+    });
+    return seen.size - 1;
+  };
+  await sql('CREATE TABLE bulky (content text)');
+  assert.deepEqual([await checkpointsWhileWriting(3), await checkpointsWhileWriting(30)], [0, 2]);
 });
 
 test('a commit that fails leaves prepared statements working', async (t) => {

@@ -8,7 +8,7 @@ import { followUp, transaction } from '../../db/connection.js';
 import { sharePay } from '../pay/lines.js';
 import { entriesOfWeeks, loadWeeks, weekKey, weekOfEntry } from '../pay/weeks.js';
 import { reportFault } from '../plumbing/faults.js';
-import { letOthersFinish } from '../plumbing/givingWay.js';
+import { writeInSteps } from '../plumbing/givingWay.js';
 import { announce } from '../plumbing/live.js';
 import { everInGang, withSupervisors } from '../rota/reach.js';
 import { lockLedgers } from './ledger/load.js';
@@ -111,10 +111,7 @@ const findSomeWeeks = (store) =>
   });
 
 export const finishReviews = async (store) => {
-  for (const step of [findSomeWeeks, reviewSome]) {
-    do await letOthersFinish();
-    while (await step(store));
-  }
+  for (const step of [findSomeWeeks, reviewSome]) await writeInSteps(() => step(store));
 };
 
 /**

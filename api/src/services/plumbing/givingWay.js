@@ -1,9 +1,10 @@
 // Long work is done in short steps, with room between them for other people's taps.
 import { setTimeout as sleep } from 'node:timers/promises';
-import { inTransaction, isEmbedded, sequelize } from '../../db/connection.js';
+import { inTransaction, isEmbedded, sequelize, sql } from '../../db/connection.js';
 
 const MOST_PAUSES = 20;
 const PAUSE_MS = 2;
+const LOG_BYTES_PER_CHECKPOINT = 12_000_000;
 
 /** The embedded database has one connection, and a tap makes several trips to it. Without this, each would wait for a step. */
 export const letOthersFinish = async () => {
@@ -11,6 +12,25 @@ export const letOthersFinish = async () => {
   for (let pauses = 0; pauses < MOST_PAUSES; pauses += 1) {
     await sleep(PAUSE_MS);
     if (!sequelize.connectionManager.pool.using) return;
+  }
+};
+
+// The embedded database answers nobody during a checkpoint, so several small ones are better than the next scheduled one.
+const checkpointEarly = async () => {
+  const [{ due }] = await sql('SELECT pg_current_wal_lsn() - redo_lsn > $1 AS due FROM pg_control_checkpoint()', [
+    LOG_BYTES_PER_CHECKPOINT,
+  ]);
+  if (!due) return;
+  await letOthersFinish();
+  await sql('CHECKPOINT');
+};
+
+/** Repeats a `step` that writes until it resolves false. */
+export const writeInSteps = async (step) => {
+  await letOthersFinish();
+  while (await step()) {
+    if (isEmbedded) await checkpointEarly();
+    await letOthersFinish();
   }
 };
 
