@@ -52,8 +52,7 @@ export const joinGangs = async (store, steps) => {
     ...forming.map((gang) => ({ id: gang.supervisor_id, gang })),
     ...steps.filter(({ id, gang }) => !gang.is_new || id !== gang.supervisor_id),
   ];
-  const userIds = unique(asked.map(({ id }) => id));
-  const spells = await presentSpellsOf(store, userIds);
+  const spells = await presentSpellsOf(store, unique(asked.map(({ id }) => id)));
   const spellsOf = groupBy(spells, (spell) => spell.user_id);
   const coming = asked.filter(({ id, gang }) => !spellsOf.get(id)?.some((spell) => spell.gang_id === gang.id));
   const leaving = spells.filter((spell) => !spell.leads && coming.some(({ id }) => id === spell.user_id));
@@ -63,7 +62,8 @@ export const joinGangs = async (store, steps) => {
     GangMember,
     leaving.map((row) => ({ row, values: { left_on: date } })),
   );
-  const joinedOn = await firstMembersJoinOn(store, userIds);
+  const firstMemberIds = coming.filter(({ gang }) => gang.is_new).map(({ id }) => id);
+  const joinedOn = await firstMembersJoinOn(store, firstMemberIds);
   await createAll(
     store,
     GangMember,
