@@ -143,15 +143,20 @@ test('on a phone and by keyboard, stops are reordered and moved, and a closed jo
   await expect(button(sue, /Book a visit|Gang B|Repeat/)).toHaveCount(0);
 });
 
-test('undoing the booking that reopened a job says that the job is still open', async ({ firm, week }) => {
+test('reopening a job to book it says that it stays open, and Undo takes back only the booking', async ({
+  firm,
+  week,
+}) => {
   await twoGangs(firm);
   const closed = await firm.addJob('Old Brewery, Wigan');
   await firm.admin.post(`/jobs/${closed.id}/stage`, { stage: 'lost' });
   const office = await week.phoneOf(firm.office, { path: 'where?view=week' });
   await tap(office, /^Book a visit: Gang A/);
   await tap(office, /^Old Brewery.*Lost/);
+  await expect(text(office, /It then stays open, even if the booking is undone/)).toBeVisible();
   await tap(office, 'Reopen and book it');
+  await expect(text(office, 'Old Brewery is open again')).toBeVisible();
   await tap(office, 'Undo');
-  await expect(text(office, /Old Brewery is still open/)).toBeVisible();
+  await expect(text(office, 'Undone')).toBeVisible();
   expect(await visitsOf(firm, week)).toEqual([]);
 });

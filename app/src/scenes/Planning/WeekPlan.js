@@ -123,7 +123,7 @@ export const WeekPlan = ({ tabs, date: asked, onDate }) => {
           <Grow>
             <Small tone="text">{last.words}</Small>
           </Grow>
-          <Button look="quiet" label="Undo" onPress={() => actions.undo(last)} />
+          <Button look="quiet" label="Undo" onPress={() => actions.undo(last.changes)} />
         </UndoBar>
       )}
       {(wide || held) && tray}

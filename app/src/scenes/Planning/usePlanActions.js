@@ -22,7 +22,7 @@ import { counted, dayName } from '../../utils/format';
 import { describeDates } from '../../utils/planWords';
 import { askIfNeeded } from '../Workforce/askIfNeeded';
 
-/** Every change to the plan, with the `last` one kept so that it can be undone: { words, changes, date, reopened }. */
+/** Every change to the plan, with the `last` one kept so that it can be undone: { words, changes, date }. */
 export const usePlanActions = (rota) => {
   const [last, setLast] = useState(null);
   const [{ changePlan, reopen }] = useState({ changePlan: useChangePlan(), reopen: useReopenJob() });
@@ -30,8 +30,7 @@ export const usePlanActions = (rota) => {
   const actions = useMemo(() => {
     const { isWorkingDay } = rota;
     const send = (changes) => askIfNeeded((confirmed) => changePlan(changes, confirmed));
-    const save = async (words, changes, reopened) =>
-      setLast({ words, changes: await send(changes), date: today(), reopened });
+    const save = async (words, changes) => setLast({ words, changes: await send(changes), date: today() });
 
     const checkNotOnSite = async (visit, date) => {
       const start = rota.startTimeOf(visit, date);
@@ -43,10 +42,13 @@ export const usePlanActions = (rota) => {
 
     const confirmReopening = async (job) => {
       const state = job.archived ? 'archived' : job.stage;
-      const message = 'Nobody can clock in on it until it is open again.';
+      const message =
+        'Nobody can clock in on it until it is open again. It then stays open, even if the booking is undone.';
       const agreed = await ask({ title: `${placeOf(job)} is ${state}`, message, yes: 'Reopen and book it' });
-      if (agreed) await reopen(job);
-      return agreed;
+      if (!agreed) return false;
+      await reopen(job);
+      toast(`${placeOf(job)} is open again`);
+      return true;
     };
 
     return {
@@ -54,9 +56,8 @@ export const usePlanActions = (rota) => {
       book: async (job, { gang, date, task }) => {
         if (isClosed(job) && !(await confirmReopening(job))) return false;
         await save(
-          `${isClosed(job) ? 'Reopened and booked' : 'Booked'} ${placeOf(job)} for ${gang.name}, ${dayName(date)}`,
+          `Booked ${placeOf(job)} for ${gang.name}, ${dayName(date)}`,
           booking({ id: uuid(), job_id: job.id, gang_id: gang.id, from: date, to: date, task }),
-          isClosed(job) ? job : null,
         );
         return true;
       },
@@ -94,10 +95,10 @@ export const usePlanActions = (rota) => {
         await save(`Repeated ${counted(changes.length, 'visit')} from last week`, changes);
       },
 
-      undo: async ({ changes, reopened }) => {
+      undo: async (changes) => {
         await send(undoing(changes));
         setLast(null);
-        toast(reopened ? `Booking undone. ${placeOf(reopened)} is still open: close it from its page.` : 'Undone');
+        toast('Undone');
       },
     };
   }, [changePlan, reopen, rota]);
