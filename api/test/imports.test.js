@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { today } from '../../rules/basics/time.js';
 import { startApi } from './support/api.js';
-import { emptyFirm, smallFirm } from './support/firm.js';
+import { backdate, emptyFirm, smallFirm } from './support/firm.js';
 import { approvedDay, assertHas, assertRefused, historyOf, labourOn, MONDAY } from './support/hours.js';
 import { csvOf, formOf, JOBS, STAFF, workbookOf } from './support/sheets.js';
 
@@ -55,7 +55,7 @@ test('people and gangs get the same records and audit trail as from the forms', 
 });
 
 test('someone whom a sheet moves to a new gang joins it today', async () => {
-  const firm = await smallFirm(server);
+  const firm = await backdate(server, await smallFirm(server));
   await imported(firm.admin, 'people', 'Name,Role,Gang\nWill Work,,South\nImran,Supervisor,South');
   const spells = (await rowsOf(firm, 'gang_members')).filter((spell) => spell.user_id === firm.worker.id);
   assert.equal(spells.find((spell) => spell.gang_id !== firm.gang.id).joined_on, today());

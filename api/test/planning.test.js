@@ -115,23 +115,44 @@ test('joining a gang leaves the old one, and a replaced supervisor stays in thei
 
 test('someone who moves to a new gang stays in their old one on earlier days, even if the new one is booked then', async () => {
   const firm = await oldFirm();
-  const { admin, worker, gang, other } = firm;
+  const { admin, supervisor, worker, gang, other } = firm;
   const starter = await firm.addPerson('Nora New', 'worker');
   await admin.delete(`/gangs/${other.gang.id}`);
-  const people = [worker, other.worker, starter];
+  const people = [supervisor, worker, other.worker, starter];
   const formed = await admin.post('/gangs', {
     name: 'Gang C',
-    supervisor_id: other.supervisor.id,
+    supervisor_id: supervisor.id,
     member_ids: people.map((person) => person.id),
   });
   await firm.addJob('Dock Road, Goole', formed);
 
   const gangsOn = async (date) => {
     const rota = await rotaOf(admin, date);
-    return people.map((person) => rota.gangIdsOf(person.id, date));
+    return people.map((person) => rota.gangIdsOf(person.id, date).toSorted());
   };
-  assert.deepEqual(await gangsOn(MONDAY), [[gang.id], [other.gang.id], [formed.id]]);
-  assert.deepEqual(await gangsOn(today()), [[formed.id], [formed.id], [formed.id]]);
+  assert.deepEqual(await gangsOn(MONDAY), [[gang.id], [gang.id], [other.gang.id], [formed.id]]);
+  assert.deepEqual(await gangsOn(today()), [[gang.id, formed.id].sort(), [formed.id], [formed.id], [formed.id]]);
+});
+
+test('a gang that is replaced on the day it was formed keeps the earlier days only of those who worked them', async () => {
+  const firm = await smallFirm(server);
+  const { admin, supervisor, worker, gang, job } = firm;
+  await workDay(supervisor, job, MONDAY);
+  await admin.delete(`/gangs/${gang.id}`);
+  const formed = await admin.post('/gangs', { name: 'Gang C', supervisor_id: supervisor.id, member_ids: [worker.id] });
+  const dockRoad = await firm.addJob('Dock Road, Goole', formed);
+
+  const rota = await rotaOf(admin, MONDAY);
+  assert.deepEqual(rota.gangIdsOf(supervisor.id, MONDAY), [gang.id]);
+  assert.deepEqual(rota.gangIdsOf(worker.id, MONDAY), [formed.id]);
+  assert.equal((await workDay(worker, dockRoad, MONDAY)).gang_id, formed.id);
+});
+
+test('a supervisor who is given two gangs while setting up can enter earlier days in the second', async () => {
+  const firm = await smallFirm(server);
+  const second = await firm.admin.post('/gangs', { name: 'Gang C', supervisor_id: firm.supervisor.id, member_ids: [] });
+  const dockRoad = await firm.addJob('Dock Road, Goole', second);
+  assert.equal((await workDay(firm.supervisor, dockRoad, MONDAY)).gang_id, second.id);
 });
 
 test('a disbanded gang keeps its past, and frees its name', async () => {

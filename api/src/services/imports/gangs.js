@@ -6,8 +6,8 @@ import { TOPIC } from '../../../../rules/basics/topics.js';
 import { Gang } from '../../models/Gang.js';
 import { GangMember } from '../../models/GangMember.js';
 import { announce, WHOLE_COMPANY } from '../plumbing/live.js';
-import { firstMembersJoinOn } from '../rota/reach.js';
-import { createAll, updateAll } from './bulk.js';
+import { settleFirstMembers } from '../people/firstMembers.js';
+import { createAll, updateAll } from '../plumbing/bulk.js';
 
 const formGangs = async (store, gangs) => {
   if (!gangs.length) return;
@@ -63,7 +63,7 @@ export const joinGangs = async (store, steps) => {
     leaving.map((row) => ({ row, values: { left_on: date } })),
   );
   const firstMemberIds = coming.filter(({ gang }) => gang.is_new).map(({ id }) => id);
-  const joinedOn = await firstMembersJoinOn(store, firstMemberIds);
+  const joinedOn = await settleFirstMembers(store, firstMemberIds);
   await createAll(
     store,
     GangMember,

@@ -11,7 +11,7 @@ import { followSupervisor } from '../people/gangs.js';
 import { announce, WHOLE_COMPANY } from '../plumbing/live.js';
 import { invite } from '../signIn/invites.js';
 import { endSessionsOf } from '../signIn/sessions.js';
-import { createAll, lockAll, readAll, updateAll } from './bulk.js';
+import { createAll, lockAll, readAll, updateAll } from '../plumbing/bulk.js';
 import { joinGangs } from './gangs.js';
 import { startAllTerms } from './terms.js';
 

@@ -9,7 +9,7 @@ import {
 } from '../../../../rules/pay/terms.js';
 import { Rate } from '../../models/Rate.js';
 import { presentTerms } from '../people/terms.js';
-import { createAll, removeAll } from './bulk.js';
+import { createAll, removeAll } from '../plumbing/bulk.js';
 
 const termsWith = (stored, { before, after, pay }, date) => {
   const present = presentTerms(after, stored);

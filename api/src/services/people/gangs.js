@@ -13,7 +13,8 @@ import { getLiveGang } from '../planning/aftermath.js';
 import { endLoansTo } from '../planning/loans.js';
 import { endVisitsOf } from '../planning/visits.js';
 import { announce } from '../plumbing/live.js';
-import { firstMembersJoinOn, presentMembers, withSupervisors } from '../rota/reach.js';
+import { presentMembers, withSupervisors } from '../rota/reach.js';
+import { settleFirstMembers } from './firstMembers.js';
 
 const withMembers = async (store, gangs) => {
   const members = sortByName(await presentMembers(store, { gangIds: gangs.map((gang) => gang.id) }));
@@ -74,7 +75,7 @@ const setMembers = async (store, gang, userIds, { isNew } = {}) => {
 
   for (const spell of going) await store(GangMember).update(spell, { left_on: today() });
   await moveOutOfOthers(store, coming);
-  const joinedOn = isNew ? await firstMembersJoinOn(store, coming) : () => today();
+  const joinedOn = isNew ? await settleFirstMembers(store, coming) : () => today();
   for (const id of coming) await store(GangMember).create({ gang_id: gang.id, user_id: id, joined_on: joinedOn(id) });
   announce(gang.company_id, TOPIC.gangs, toTell);
   await reviewWeeks(store, { userIds: [...coming, ...going.map((spell) => spell.user_id)], from: today() });

@@ -1,5 +1,4 @@
 // Who and what someone can reach through their gangs: for deciding what they see, and whom to tell of a change.
-import { byId } from '../../../../rules/basics/collections.js';
 import { LIMITS } from '../../../../rules/basics/limits.js';
 import { isApprover, OFFICE } from '../../../../rules/basics/roles.js';
 import { today } from '../../../../rules/basics/time.js';
@@ -49,16 +48,6 @@ export const presentMembers = (store, { gangIds = [], userIds: ids = [] }) =>
      WHERE m.company_id = $1 AND (m.gang_id = ANY ($2) OR m.user_id = ANY ($3)) AND m.left_on IS NULL AND u.active`,
     [gangIds, ids],
   );
-
-/** When each of a new gang's first members counts from: the day they last left another, or else the beginning (null). */
-export const firstMembersJoinOn = async (store, ids) => {
-  const rows = await store.sql(
-    'SELECT user_id AS id, max(left_on) AS left_on FROM gang_members WHERE company_id = $1 AND user_id = ANY ($2) GROUP BY 1',
-    [ids],
-  );
-  const people = byId(rows);
-  return (id) => people.get(id)?.left_on ?? null;
-};
 
 /** The jobs of the caller's gangs, now or lately; those where the office clocked them in; and those with their approved hours. */
 export const jobIdsInReach = async (store) => {
