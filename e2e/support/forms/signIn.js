@@ -73,6 +73,7 @@ export default [
       // The change has ended the old email's sessions.
       signal.restore();
       await page.reload();
+      await expect(text(page, 'You have been signed out')).toBeVisible();
       await fill(page, 'Code', await askForCode(scene, email));
       await tap(page, 'Sign in');
       await expect(text(page, /Alex/).first()).toBeVisible();
