@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 import { startApi } from './support/api.js';
 import { asOf } from './support/clock.js';
-import { approve, clockIn, smallFirm, workShift } from './support/firm.js';
+import { approve, backdate, clockIn, smallFirm, workShift } from './support/firm.js';
 import {
   addSecondGang,
   assertHas,
@@ -55,7 +55,7 @@ describe('who decides', () => {
   });
 
   test('it is the present supervisor of the gang that the hours were worked in', async () => {
-    const firm = await smallFirm(server);
+    const firm = await backdate(server, await smallFirm(server));
     const other = await addSecondGang(firm, [firm.worker.id]);
     const entry = await workDay(firm.worker, firm.job);
     await assertRefused(tryTo(other.supervisor, 'approve', entry), 403);
