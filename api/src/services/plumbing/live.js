@@ -26,6 +26,7 @@ const send = (messages) => broadcast.send(messages.map((message) => JSON.stringi
 
 // Sent after the commit and in batches: a NOTIFY inside each transaction would make all commits queue.
 const flush = () => {
+  clearTimeout(timer);
   timer = null;
   const messages = [...gathered.values()].flatMap(({ userIds, ...about }) =>
     chunks(['', ...userIds], IDS_PER_MESSAGE).map((users) => ({ ...about, users })),
@@ -66,11 +67,12 @@ export const startLiveUpdates = async () => {
   broadcast = await openBroadcast(receive, startAfresh);
   await startAfresh();
   return async () => {
-    clearTimeout(timer);
-    if (gathered.size) await flush();
-    arrivals.emit('release');
-    await broadcast.close();
+    // Requests that are still finishing may announce more meanwhile.
+    while (gathered.size) await flush();
+    const closed = broadcast.close();
     broadcast = null;
+    arrivals.emit('release');
+    await closed;
   };
 };
 
