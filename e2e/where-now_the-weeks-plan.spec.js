@@ -106,14 +106,19 @@ test('a visit is dragged, stretched, undone and repeated, and the days that have
   await expect.poll(() => visitsOf(firm, week, week.dateOf(7))).toEqual([['Gang A', 7, 10]]);
 });
 
-test('on a phone and by keyboard, stops are reordered and moved, and a closed job is reopened to be booked', async ({
-  firm,
-  week,
-}) => {
+const openWeekWithLostJob = async (firm, week) => {
   await twoGangs(firm);
   const closed = await firm.addJob('Old Brewery, Wigan');
   await firm.admin.post(`/jobs/${closed.id}/stage`, { stage: 'lost' });
   const office = await week.phoneOf(firm.office, { path: 'where?view=week' });
+  return { closed, office };
+};
+
+test('on a phone and by keyboard, stops are reordered and moved, and a closed job is reopened to be booked', async ({
+  firm,
+  week,
+}) => {
+  const { closed, office } = await openWeekWithLostJob(firm, week);
   const press = async (name) => {
     await button(office, name).focus();
     await office.keyboard.press('Enter');
@@ -147,10 +152,7 @@ test('reopening a job to book it says that it stays open, and Undo takes back on
   firm,
   week,
 }) => {
-  await twoGangs(firm);
-  const closed = await firm.addJob('Old Brewery, Wigan');
-  await firm.admin.post(`/jobs/${closed.id}/stage`, { stage: 'lost' });
-  const office = await week.phoneOf(firm.office, { path: 'where?view=week' });
+  const { closed, office } = await openWeekWithLostJob(firm, week);
   await tap(office, /^Book a visit: Gang A/);
   await tap(office, /^Old Brewery.*Lost/);
   await expect(text(office, /It then stays open, even if the booking is undone/)).toBeVisible();
@@ -159,4 +161,5 @@ test('reopening a job to book it says that it stays open, and Undo takes back on
   await tap(office, 'Undo');
   await expect(text(office, 'Undone')).toBeVisible();
   expect(await visitsOf(firm, week)).toEqual([]);
+  expect((await firm.admin.get(`/jobs/${closed.id}`)).stage).toBe('quoted');
 });

@@ -80,6 +80,7 @@ const storeNextBatch = (store) =>
     return true;
   });
 
+// An import is over in seconds, and the checkpoints of `writeInSteps` would slow it.
 export const finishImports = async (store) => {
   do await letOthersFinish();
   while (await storeNextBatch(store));

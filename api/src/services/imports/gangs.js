@@ -5,9 +5,9 @@ import { today } from '../../../../rules/basics/time.js';
 import { TOPIC } from '../../../../rules/basics/topics.js';
 import { Gang } from '../../models/Gang.js';
 import { GangMember } from '../../models/GangMember.js';
-import { announce, WHOLE_COMPANY } from '../plumbing/live.js';
 import { settleFirstMembers } from '../people/firstMembers.js';
 import { createAll, updateAll } from '../plumbing/bulk.js';
+import { announce, WHOLE_COMPANY } from '../plumbing/live.js';
 
 const formGangs = async (store, gangs) => {
   if (!gangs.length) return;

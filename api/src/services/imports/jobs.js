@@ -6,8 +6,8 @@ import { isClosed } from '../../../../rules/jobs/jobs.js';
 import { withSpell } from '../../../../rules/rota/spells.js';
 import { lockName } from '../../db/connection.js';
 import { Job } from '../../models/Job.js';
-import { announce, WHOLE_COMPANY } from '../plumbing/live.js';
 import { createAll, lockAll, readAll, updateAll } from '../plumbing/bulk.js';
+import { announce, WHOLE_COMPANY } from '../plumbing/live.js';
 
 const COMPARED = 'ref, client_name, site_address, stage, agreed_value_pence, start_date, archived';
 const OWN_REF = /^J-(\d{4,6})$/;

@@ -8,10 +8,10 @@ import { User } from '../../models/User.js';
 import { reviewWeeks } from '../hours/review.js';
 import { termsByPerson } from '../pay/weeks.js';
 import { followSupervisor } from '../people/gangs.js';
+import { createAll, lockAll, readAll, updateAll } from '../plumbing/bulk.js';
 import { announce, WHOLE_COMPANY } from '../plumbing/live.js';
 import { invite } from '../signIn/invites.js';
 import { endSessionsOf } from '../signIn/sessions.js';
-import { createAll, lockAll, readAll, updateAll } from '../plumbing/bulk.js';
 import { joinGangs } from './gangs.js';
 import { startAllTerms } from './terms.js';
 
