@@ -1,11 +1,11 @@
 import { defineConfig } from '@playwright/test';
+import './api/test/support/testClock.cjs';
 import { quickLaunchOptions } from './scripts/browser.js';
 
 export default defineConfig({
   testDir: 'e2e',
   workers: '100%',
-  // With every core busy a tap can miss. A test that needs its second try is reported as flaky.
-  retries: 1,
+  fullyParallel: true,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

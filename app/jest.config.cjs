@@ -1,3 +1,5 @@
+const TEST_CLOCK = require.resolve('../api/test/support/testClock.cjs');
+require(TEST_CLOCK);
 const preset = require('@react-native/jest-preset');
 
 // These are published as ES modules, TypeScript or Flow.
@@ -17,7 +19,7 @@ const project = (platform) => ({
   testMatch: ['<rootDir>/test/*.test.js'],
   transform: { ...preset.transform, '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')})/)`],
-  setupFiles: [...preset.setupFiles, '<rootDir>/test/support/nativeLibraries.js'],
+  setupFiles: [TEST_CLOCK, ...preset.setupFiles, '<rootDir>/test/support/nativeLibraries.js'],
   setupFilesAfterEnv: ['<rootDir>/test/support/patience.js'],
 });
 

@@ -88,7 +88,6 @@ const outboxOf = (page) =>
     Object.entries(localStorage).flatMap(([key, kept]) => (key.startsWith('outbox/') ? JSON.parse(kept).items : [])),
   );
 
-test.describe.configure({ mode: 'parallel' });
 test.use({ serviceWorkers: 'block' });
 
 for (const row of FORMS) {

@@ -24,7 +24,7 @@ test('a long list is drawn a windowful at a time, and ten minutes later Back fin
   open,
 }) => {
   await addJobs(firm);
-  const page = await open(firm.office, { path: 'jobs', prepare: (tab) => tab.clock.install() });
+  const page = await open(firm.office, { path: 'jobs', prepare: (tab) => tab.clock.install({ time: Date.now() }) });
   const drawnRows = () => page.getByText(/^\d+ Elm Road$/).count();
 
   await scrollDownTo(page, oldestJob(page));

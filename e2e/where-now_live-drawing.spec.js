@@ -1,7 +1,7 @@
 import { emptyStorage, POSTGRES_URL } from '../api/test/support/database.js';
 import { clockIn, smallFirm } from '../api/test/support/firm.js';
 import { spawnServer } from '../api/test/support/process.js';
-import { daysBetween, londonDate, today } from '../rules/basics/time.js';
+import { daysBetween, today } from '../rules/basics/time.js';
 import { button, choose, fill, openTab, readyForOffline, tap, text } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -70,42 +70,36 @@ test('a supervisor sees only their gang, marks someone off, and clocks someone i
   await expect(text(page, /This is how it stood at/)).toHaveCount(0);
 });
 
-// From 22:00 its night gang is due as well.
-test.describe('at 10:00', () => {
-  test.use({ demoTime: '10:00' });
+test('the demo firm: problems first, counts as filters, search, the day and the list', async ({ demo, open }) => {
+  const alex = await demo.signIn('alex@example.com');
+  const page = await open(alex, { viewport: { width: 1280, height: 800 } });
+  await tap(page, /^Where now: 16 in, 5 not seen, \d to check/);
+  await expect(button(page, / · \d+\/\d+ in · /).first()).toHaveAccessibleName(/^Church Row · 0\/3 in/);
+  await expect(button(page, /^Gaz Whitley, In at Yard/)).toBeVisible();
 
-  test('the demo firm: problems first, counts as filters, search, the day and the list', async ({ demo, open }) => {
-    const alex = await demo.signIn('alex@example.com');
-    const page = await open(alex, { now: demo.now(), viewport: { width: 1280, height: 800 } });
-    await tap(page, /^Where now: 16 in, 5 not seen, \d to check/);
-    await expect(button(page, / · \d+\/\d+ in · /).first()).toHaveAccessibleName(/^Church Row · 0\/3 in/);
-    await expect(button(page, /^Gaz Whitley, In at Yard/)).toBeVisible();
+  await count(page, '5 not seen').click();
+  await expect(button(page, /, In at /)).toHaveCount(0);
+  await expect(button(page, /, Not seen/)).toHaveCount(5);
+  await count(page, '5 not seen').click();
 
-    await count(page, '5 not seen').click();
-    await expect(button(page, /, In at /)).toHaveCount(0);
-    await expect(button(page, /, Not seen/)).toHaveCount(5);
-    await count(page, '5 not seen').click();
+  await tap(page, 'Search and filter');
+  await fill(page, 'Search person or site', 'lukasz');
+  await expect(button(page, /, In at /)).toHaveCount(1);
+  await fill(page, 'Search person or site', '');
+  await choose(page, 'Gang E');
+  await openTab(page, 'List');
+  await expect(button(page, /In since/)).toHaveCount(3);
 
-    await tap(page, 'Search and filter');
-    await fill(page, 'Search person or site', 'lukasz');
-    await expect(button(page, /, In at /)).toHaveCount(1);
-    await fill(page, 'Search person or site', '');
-    await choose(page, 'Gang E');
-    await openTab(page, 'List');
-    await expect(button(page, /In since/)).toHaveCount(3);
+  await openTab(page, 'Day');
+  const [col] = await alex.get('/users?search=Col Sutton');
+  const [worked] = await alex.get(`/clock-entries?user_id=${col.id}&status=approved`);
+  for (let day = 0; day < daysBetween(worked.work_date, today()); day++) await tap(page, 'Previous day');
+  await expect(button(page, /^Col Sutton.*14 Elm Road 07:\d\d – 11:\d\d, Park View/)).toBeVisible();
 
-    await openTab(page, 'Day');
-    const [col] = await alex.get('/users?search=Col Sutton');
-    const [worked] = await alex.get(`/clock-entries?user_id=${col.id}&status=approved`);
-    for (let day = 0; day < daysBetween(worked.work_date, londonDate(demo.now())); day++)
-      await tap(page, 'Previous day');
-    await expect(button(page, /^Col Sutton.*14 Elm Road 07:\d\d – 11:\d\d, Park View/)).toBeVisible();
-
-    await openTab(page, 'Sites');
-    await tap(page, /^14 Elm Road · /);
-    await expect(text(page, 'Elmwood Roofing')).toBeVisible();
-    await openTab(page, 'Gang');
-    await tap(page, 'Hours on this job');
-    await expect(button(page, /Col Sutton · 14 Elm Road.*Open/)).toBeVisible();
-  });
+  await openTab(page, 'Sites');
+  await tap(page, /^14 Elm Road · /);
+  await expect(text(page, 'Elmwood Roofing')).toBeVisible();
+  await openTab(page, 'Gang');
+  await tap(page, 'Hours on this job');
+  await expect(button(page, /Col Sutton · 14 Elm Road.*Open/)).toBeVisible();
 });

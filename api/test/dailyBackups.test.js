@@ -60,9 +60,9 @@ test('daily backups', async (t) => {
   });
 
   await t.test('on a disk that is nearly full, backups and uploads stop, and taps do not', async () => {
-    const { NODE_OPTIONS, ...clock } = clockOutBy(2);
+    const { NODE_OPTIONS } = process.env;
     const smallDisk = { NODE_OPTIONS: `${NODE_OPTIONS} --require ${JSON.stringify(SMALL_DISK)}`, DISK_FREE_MB: 1000 };
-    const server = await install.start({ ...clock, ...smallDisk });
+    const server = await install.start({ ...clockOutBy(2), ...smallDisk });
     const [admin, worker] = callersAt(server, firm.admin, firm.worker);
     assert.equal(await eventually(async () => (await admin.get('/server')).backup_failure), 'no_room');
     await assertRefused(worker.try.post('/attachments', aPhoto()), 503, /too full to take files/);

@@ -1,4 +1,4 @@
-// One shift, whoever taps.
+// A gang's day through the API. The rules for two phones are in rules/test/taps.test.js.
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
@@ -17,7 +17,6 @@ import {
   labourOn,
   minutesFromNow,
   MONDAY,
-  reject,
   reread,
   tap,
   TUESDAY,
@@ -42,238 +41,28 @@ const flagsOn = async (date) =>
     .flatMap((entry) => entry.flags)
     .filter((flag) => flag !== 'no_location');
 
-function* interleavings(a, b) {
-  if (!a.length || !b.length) return yield [...a, ...b];
-  for (const rest of interleavings(a.slice(1), b)) yield [a[0], ...rest];
-  for (const rest of interleavings(a, b.slice(1))) yield [b[0], ...rest];
-}
-
-/** Each phone's taps are [what, entry's name, time, more]. `check` runs after every order in which the two could sync. */
-const inEveryOrder = async (own, gang, check) => {
-  const orders = interleavings(
-    own.map((step) => [worker, ...step]),
-    gang.map((step) => [supervisor, ...step]),
-  );
-  const isPossible = (order) =>
-    order.every(([, , name], index) => order.slice(0, index + 1).some((step) => step[1] === 'in' && step[2] === name));
-  for (const order of [...orders].filter(isPossible)) {
-    const [date, ids] = [freeDay(), {}];
-    for (const [who, what, name, time, more] of order) {
-      if (what === 'in')
-        ids[name] = (await who.post('/clock-entries', tap(job, at(time, date), { user_id: worker.id, ...more }))).id;
-      else if (what === 'out') await clockOut(who, { id: ids[name] }, at(time, date), more);
-      else await who.post(`/clock-entries/${ids[name]}/${what}`, { at: at(time, date), ...more });
-    }
-    await check(await shiftsOn(date), await flagsOn(date), date);
-  }
-};
-
 const times = (shifts) =>
   shifts.map((entry) => `${entry.in_at.slice(11, 16)}-${entry.out_at?.slice(11, 16)} ${entry.minutes}`);
 const GANG_BREAK = { day_break_minutes: 30 };
-const NEXT = { job_id: next.id };
 
-test('a worker’s clock-in and the gang’s are one shift, from the earlier start', () =>
-  inEveryOrder(
-    [['in', 'own', '07:25']],
-    [
-      ['in', 'gang', '07:35'],
-      ['out', 'gang', '16:00', GANG_BREAK],
-    ],
-    async (shifts, flags, date) => {
-      assert.deepEqual([times(shifts), flags], [['07:25-16:00 485'], []]);
-      const twin = (await entriesOn(date))[1];
-      assert.deepEqual([twin.status, twin.flags.includes('duplicate'), twin.twin_of], ['rejected', true, shifts[0].id]);
-    },
-  ));
-
-test('a worker’s break and note outlast the gang’s clock-out', () =>
-  inEveryOrder(
-    [
-      ['in', 'own', '07:20'],
-      ['break', 'own', '12:00', { break_minutes: 30 }],
-      ['note', 'own', '12:01', { note: 'Short of boards' }],
-    ],
-    [['out', 'own', '16:00']],
-    (shifts, flags) =>
-      assert.deepEqual([times(shifts), shifts[0].note, flags], [['07:20-16:00 490'], 'Short of boards', []]),
-  ));
-
-test('a break taken before a move is not taken again, whichever site the gang’s phone last knew of', async () => {
-  const own = [
-    ['in', 'first', '07:20'],
-    ['break', 'first', '12:00', { break_minutes: 30 }],
-    ['out', 'first', '15:40'],
-    ['in', 'second', '15:40', NEXT],
-  ];
-  for (const known of ['first', 'second'])
-    await inEveryOrder(own, [['out', known, '16:15', GANG_BREAK]], (shifts, flags) =>
-      assert.deepEqual([times(shifts), flags], [['07:20-15:40 470', '15:40-16:15 35'], []]),
-    );
-});
-
-test('the gang’s break is taken once, however often it is sent', () =>
-  inEveryOrder(
-    [],
-    [
-      ['in', 'first', '07:30'],
-      ['out', 'first', '12:00', GANG_BREAK],
-      ['in', 'travel', '12:00', { job_id: null, activity: 'travel' }],
-      ['out', 'travel', '12:40', GANG_BREAK],
-      ['in', 'second', '12:40', NEXT],
-      ['out', 'second', '16:00', GANG_BREAK],
-    ],
-    (shifts, flags) =>
-      assert.deepEqual([times(shifts), flags], [['07:30-12:00 240', '12:00-12:40 40', '12:40-16:00 200'], []]),
-  ));
-
-test('a short last stint does not block the gang’s break', () =>
-  inEveryOrder(
-    [
-      ['in', 'first', '07:30'],
-      ['out', 'first', '15:40'],
-      ['in', 'second', '15:40', NEXT],
-    ],
-    [['out', 'second', '16:00', GANG_BREAK]],
-    (shifts, flags) => assert.deepEqual([times(shifts), flags], [['07:30-15:40 460', '15:40-16:00 20'], []]),
-  ));
-
-test('the gang’s break is flagged only for someone who chose a shorter one', async () => {
-  for (const [own, minutes, expected] of [
-    [15, 480, ['second_finish']],
-    [30, 480, []],
-    [45, 465, []],
-  ])
-    await inEveryOrder(
-      [
-        ['in', 'own', '07:30'],
-        ['break', 'own', '12:00', { break_minutes: own }],
-      ],
-      [['out', 'own', '16:00', GANG_BREAK]],
-      (shifts, flags) => assert.deepEqual([shifts[0].minutes, flags], [minutes, expected]),
-    );
-});
-
-test('finishes far apart are flagged, unless both were moves to the same place', async () => {
-  const own = [
-    ['in', 'first', '07:30'],
-    ['out', 'first', '12:00'],
-    ['in', 'second', '12:00', NEXT],
-  ];
-  const movingTo = (place) => [
-    ['out', 'first', '12:20'],
-    ['in', 'onward', '12:20', place],
-    ['out', 'onward', '16:00'],
-  ];
-  await inEveryOrder(own, movingTo(NEXT), (shifts, flags) =>
-    assert.deepEqual([times(shifts), flags], [['07:30-12:00 270', '12:00-16:00 240'], []]),
-  );
-  await inEveryOrder(own, movingTo({ job_id: null, activity: 'yard' }), (shifts, flags) =>
-    assert.deepEqual(flags, ['second_finish']),
-  );
-  await inEveryOrder(
-    [
-      ['in', 'own', '07:30'],
-      ['out', 'own', '15:00'],
-    ],
-    [
-      ['in', 'gang', '07:32'],
-      ['out', 'gang', '16:00'],
-    ],
-    (shifts, flags) => assert.deepEqual([times(shifts), flags], [['07:30-15:00 450'], ['second_finish']]),
-  );
-});
-
-test('clock-ins over two hours apart are not twins', () =>
-  inEveryOrder(
-    [
-      ['in', 'own', '07:00'],
-      ['out', 'own', '16:00'],
-    ],
-    [
-      ['in', 'gang', '09:01'],
-      ['out', 'gang', '16:00'],
-    ],
-    (shifts, flags) => assert.deepEqual(flags, ['overlap', 'overlap']),
-  ));
-
-test('approving one site of a day leaves the next with the finish that was passed on to it', () =>
-  inEveryOrder(
-    [
-      ['in', 'first', '07:30'],
-      ['out', 'first', '16:00'],
-    ],
-    [
-      ['out', 'first', '12:00'],
-      ['in', 'second', '12:00', NEXT],
-    ],
-    async (shifts, flags, date) => {
-      await approve(admin, shifts[0]);
-      assert.deepEqual(
-        [times(await shiftsOn(date)), await flagsOn(date)],
-        [['07:30-12:00 270', '12:00-16:00 240'], []],
-      );
-    },
-  ));
-
-test('taps that reach an approved shift change nothing, and are pointed out only if they disagree', async () => {
-  for (const [start, finish, late] of [
-    ['07:33', '16:02', false],
-    ['07:00', '16:00', true],
-    ['07:33', '17:00', true],
-  ]) {
-    const date = freeDay();
-    const shift = await approve(
-      admin,
-      await workShift(supervisor, job, at('07:30', date), at('16:00', date), { user_id: worker.id }),
-    );
-    await workShift(worker, job, at(start, date), at(finish, date));
-    assert.deepEqual(times(await shiftsOn(date)), ['07:30-16:00 510']);
-    assertHas(await reread(admin, shift), { status: 'approved', late_tap: late });
-  }
-});
-
-test('a shift keeps its twin when it is rejected or edited, even while it is open', async () => {
-  const [date, another] = [freeDay(), freeDay()];
-  const clockBoth = async (day) => [
-    await clockIn(supervisor, job, at('07:30', day), { user_id: worker.id }),
-    await clockIn(worker, job, at('08:30', day)),
-  ];
-  const [shift, twin] = await clockBoth(date);
-  await clockOut(worker, twin, at('16:00', date));
-  await reject(admin, await reread(admin, shift));
-  assert.deepEqual(await shiftsOn(date), []);
-
-  const [mistake, real] = await clockBoth(another);
-  assertHas(await reject(supervisor, await reread(admin, mistake), 'Not here yet'), {
-    status: 'rejected',
-    dismissed: true,
-    flags: ['no_location'],
-  });
-  await clockOut(worker, real, at('16:00', another));
-  assert.deepEqual(await shiftsOn(another), []);
-  assert.ok(isException(await reread(admin, mistake)), 'The clock-out that came after it is pointed out.');
-
-  const third = freeDay();
-  const [early, second] = await clockBoth(third);
-  await edit(admin, await reread(admin, early), { in_at: at('09:00', third) });
-  await clockOut(worker, second, at('16:00', third));
-  assert.deepEqual(times(await shiftsOn(third)), ['09:00-16:00 420']);
-});
-
-test('a missed shift never stops the running one', async () => {
+test('a worker’s clock-in and the gang’s are one shift, which keeps the worker’s break and note', async () => {
   const date = freeDay();
-  const running = await clockIn(worker, job, at('10:02', date));
-  const missed = await worker.post(
-    '/clock-entries',
-    tap(job, at('07:30', date), { out_at: at('10:15', date), reason: 'Forgot' }),
-  );
-  const after = await reread(worker, running);
-  assert.deepEqual(
-    [after.status, after.flags.includes('overlap'), missed.flags.includes('overlap')],
-    ['open', true, true],
-  );
-  await clockOut(worker, running, at('16:00', date));
+  const twin = await clockIn(supervisor, job, at('07:35', date), { user_id: worker.id });
+  const own = await clockIn(worker, job, at('07:25', date));
+  await worker.post(`/clock-entries/${own.id}/break`, { at: at('12:00', date), break_minutes: 30 });
+  await worker.post(`/clock-entries/${own.id}/note`, { at: at('12:01', date), note: 'Short of boards' });
+  await clockOut(supervisor, twin, at('16:00', date));
+  const shifts = await shiftsOn(date);
+  assert.deepEqual([times(shifts), shifts[0].note, await flagsOn(date)], [['07:25-16:00 485'], 'Short of boards', []]);
+  assertHas(await reread(admin, twin), { status: 'rejected', flags: ['duplicate', 'no_location'], twin_of: own.id });
+});
+
+test('the gang’s clock-out of a site that the worker has left ends the next, with the day’s one break', async () => {
+  const date = freeDay();
+  const first = await workShift(worker, job, at('07:30', date), at('15:40', date));
+  await clockIn(worker, next, at('15:40', date));
+  await clockOut(supervisor, first, at('16:15', date), { day_break_minutes: 45 });
+  assert.deepEqual([times(await shiftsOn(date)), await flagsOn(date)], [['07:30-15:40 445', '15:40-16:15 35'], []]);
 });
 
 test('past midnight is flagged, unless the visit was planned for the night', async () => {
@@ -437,14 +226,7 @@ test('a night has one break, and its stops can still be clocked after midnight',
   ]);
 });
 
-test('the day’s break chosen at two stops is flagged, and hours sent again after a withdrawal are never clean', async () => {
-  const date = freeDay();
-  await clockOut(worker, await clockIn(worker, job, at('07:30', date)), at('14:00', date), { break_minutes: 30 });
-  const afternoon = await clockIn(worker, next, at('14:00', date));
-  await worker.post(`/clock-entries/${afternoon.id}/break`, { break_minutes: 30, at: at('15:00', date) });
-  await clockOut(supervisor, afternoon, at('16:00', date), GANG_BREAK);
-  assert.deepEqual(await flagsOn(date), ['second_finish']);
-
+test('hours sent again after a withdrawal are never clean', async () => {
   const paid = await approve(admin, await workDay(worker, job, freeDay()));
   const withdrawn = await admin.post(`/clock-entries/${paid.id}/withdraw`, {
     version: paid.version,

@@ -5,15 +5,10 @@ import { clientFor } from './support/client.js';
 import { emptyStorage, POSTGRES_URL } from './support/database.js';
 import { emptyFirm } from './support/firm.js';
 import { addVan, inDays } from './support/fleet.js';
-import { spawnServer } from './support/process.js';
+import { clockOutBy, spawnServer } from './support/process.js';
 
 // The embedded database serves one process at a time.
 const PROCESSES = POSTGRES_URL ? 3 : 1;
-
-const clockAhead = (days) => {
-  const preload = `import { mock } from 'node:test'; mock.timers.enable({ apis: ['Date'], now: Date.now() + ${days} * 86400000 });`;
-  return { NODE_OPTIONS: `--import=data:text/javascript,${encodeURIComponent(preload).replaceAll("'", '%27')}` };
-};
 
 test('a notice that fell due while the server was down goes once, however many processes then start', async (t) => {
   const storage = await emptyStorage();
@@ -32,8 +27,8 @@ test('a notice that fell due while the server was down goes once, however many p
   };
   // A server finishes its scheduled work before it stops, so what is read after the next start is complete.
   const noticesAfterRunning = async (daysAhead) => {
-    await restart(clockAhead(daysAhead));
-    const client = await restart(clockAhead(daysAhead));
+    await restart(clockOutBy(daysAhead));
+    const client = await restart(clockOutBy(daysAhead));
     return { client, notices: await client.get('/notices') };
   };
 

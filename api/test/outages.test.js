@@ -16,7 +16,10 @@ const FAULTY_DISK = fileURLToPath(new URL('./support/faultyDisk.cjs', import.met
 test('the embedded database on a failing disk', EMBEDDED_ONLY, async (t) => {
   const install = await freshInstall(t);
   const fault = install.pathOf('fault');
-  const server = await install.start({ NODE_OPTIONS: `--require ${JSON.stringify(FAULTY_DISK)}`, DISK_FAULT: fault });
+  const server = await install.start({
+    NODE_OPTIONS: `${process.env.NODE_OPTIONS} --require ${JSON.stringify(FAULTY_DISK)}`,
+    DISK_FAULT: fault,
+  });
   const load = await startClockingLoad(t, server, () => server.url);
 
   for (const [kind, message] of [

@@ -98,6 +98,13 @@ test('a borrowing supervisor sees why someone is off only during the loan', asyn
   );
 });
 
+test('a supervisor marks someone off only if they have them on every one of the days', async () => {
+  const { admin, worker, other } = await oldFirm();
+  await admin.post('/loans', { user_id: worker.id, gang_id: other.gang.id, from: TUESDAY, to: TUESDAY });
+  await assertRefused(other.supervisor.try.post('/absences', off(worker, TUESDAY, WEDNESDAY)), 403);
+  await other.supervisor.post('/absences', off(worker, TUESDAY, TUESDAY));
+});
+
 test('joining a gang leaves the old one, and a replaced supervisor stays in theirs', async () => {
   const { admin, supervisor, worker, gang, other } = await oldFirm();
   const gangsOf = async (person) => (await admin.get(`/users/${person.id}`)).gangs.map(({ name }) => name);

@@ -126,15 +126,15 @@ test('an approval that was acknowledged survives a second clock-out that races i
 
 test('a tap is not stored over a ledger that has moved since it was read', async () => {
   const { storeFor } = await import('../src/models/store.js');
-  const { loadLedgerOfEach } = await import('../src/services/hours/ledger/load.js');
-  const { saveIfUnmoved } = await import('../src/services/hours/ledger/save.js');
+  const { loadLedgers } = await import('../src/services/hours/ledger/load.js');
+  const { saveChanges } = await import('../src/services/hours/ledger/save.js');
   const { admin, worker, job, company } = await smallFirm(server);
   const entry = await workDay(worker, job);
   const store = storeFor({ id: worker.id, company_id: company.id });
-  const [{ person }] = await loadLedgerOfEach([{ store, target: { entryId: entry.id } }]);
+  const [{ person }] = await loadLedgers([{ store, target: { entryId: entry.id } }]);
   await approve(admin, entry);
   const [change] = changesFrom(person, [{ entry: person.entries[0], action: 'clocked_out_again' }]);
-  assert.equal(await saveIfUnmoved([{ ...change, company_id: company.id, actor_id: worker.id }], [person]), false);
+  assert.equal(await saveChanges([{ ...change, company_id: company.id, actor_id: worker.id }], [person]), false);
   assert.equal((await reread(admin, entry)).status, 'approved');
 });
 

@@ -142,6 +142,17 @@ describe('a newcomer’s firm', () => {
 });
 
 describe('changing your own email', () => {
+  test('keeps the session that proves it, through a lost reply, and ends the others', async () => {
+    const { admin } = await emptyFirm(api);
+    const [otherPhone, email] = [await api.signIn(admin.email), anEmail()];
+    await admin.patch(`/users/${admin.id}`, { email });
+    const proof = { email, code: await api.newCode(email), attempt: crypto.randomUUID() };
+    await admin.post('/me/email', proof);
+    await admin.post('/me/email', proof);
+    assertHas(await admin.get('/me'), { email });
+    await assertRefused(otherPhone.try.get('/me'), 401);
+  });
+
   test('to a mistyped one locks nobody out, and lapses', async () => {
     const { admin } = await emptyFirm(api);
     const slip = anEmail();

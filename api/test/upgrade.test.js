@@ -1,4 +1,5 @@
-// What release 0.1.0 stored for a firm with paid, corrected, pending and open entries, and what it answered about them.
+// What each release stored for a firm with paid, corrected, pending and open entries, and what it answered about them.
+// The firm of 0.2.0 also has pay rules, day rates, extras, loans, absences, a night, a leaver and CIS payments.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
@@ -13,18 +14,17 @@ import { eventually } from './support/eventually.js';
 import { freshInstall, spawnCommand } from './support/process.js';
 import { SimulatedPhone } from './support/simulatedPhone.js';
 
-const fixture = (name) => fileURLToPath(new URL(`./fixtures/firm-0.1.0/${name}`, import.meta.url));
-const { replies, files } = JSON.parse(readFileSync(fixture('answers.json')));
+const fixture = (release, name) => fileURLToPath(new URL(`./fixtures/firm-${release}/${name}`, import.meta.url));
 
 /** `now`, cut down to the fields that `then` had. A rejected entry no longer shows a price, nor an open one a rate. */
 const asThen = (now, then) => {
-  if (Array.isArray(then)) return now.map((item, index) => asThen(item, then[index]));
+  if (Array.isArray(then)) return now?.map((item, index) => asThen(item, then[index]));
   if (!then || typeof then !== 'object') return now;
   const unpriced = ['rejected', 'open'].includes(then.status) ? ['rate_pence', 'cost_pence'] : [];
   return Object.fromEntries(
     Object.keys(then).map((field) => [
       field,
-      [...unpriced, 'signed_in_at'].includes(field) ? then[field] : asThen(now[field], then[field]),
+      [...unpriced, 'signed_in_at'].includes(field) ? then[field] : asThen(now?.[field], then[field]),
     ]),
   );
 };
@@ -35,7 +35,8 @@ const inOneOrder = (reply) => {
   return Array.isArray(reply) ? sortBy(reply, (row) => row.id) : reply;
 };
 
-const checkFiguresAndFiles = async (owner) => {
+const checkFiguresAndFiles = async (release, owner) => {
+  const { replies, files } = JSON.parse(readFileSync(fixture(release, 'answers.json')));
   for (const [path, then] of Object.entries(replies))
     assert.deepEqual(asThen(inOneOrder(await owner.get(path)), inOneOrder(then)), inOneOrder(then), path);
   for (const [path, then] of Object.entries(files)) {
@@ -46,25 +47,15 @@ const checkFiguresAndFiles = async (owner) => {
   }
 };
 
-const checkNextRun = async (owner) => {
-  assert.deepEqual(
-    (await owner.get('/pay-runs')).map((run) => run.number),
-    [2, 1],
-  );
+const checkNextRun = async (owner, { number, rows }) => {
   const run = await owner.post('/pay-runs', { id: randomUUID(), to: '2026-12-31' });
-  assert.deepEqual(
-    run.rows.map((row) => [row.name, row.minutes, row.pay_pence]),
-    [
-      ['Łukasz Wrona', 450, 17_438],
-      ['Will Work', -15, -463],
-    ],
-  );
+  assert.deepEqual([run.number, run.rows.map((row) => [row.name, row.minutes, row.pay_pence])], [number, rows]);
   assert.deepEqual((await owner.get('/pay-runs/preview?to=2026-12-31')).rows, []);
 };
 
-const checkOutbox = async (will) => {
+const checkOutbox = async (release, will) => {
   const phone = new SimulatedPhone(will);
-  phone.stored.set('outbox', readFileSync(fixture('outbox.json'), 'utf8'));
+  phone.stored.set('outbox', readFileSync(fixture(release, 'outbox.json'), 'utf8'));
   phone.restart();
   await phone.sync();
   assert.deepEqual(phone.items, []);
@@ -102,32 +93,63 @@ const checkThePast = async (owner) => {
   assert.equal(users.find((user) => user.name === 'Nat New').leavings.length, 1);
 };
 
-const checkFirm = async (server) => {
+const RELEASES = {
+  '0.1.0': {
+    killedDuring: /Upgrading the database: 011-pay-lines/,
+    checkMore: checkThePast,
+    nextRun: {
+      number: 3,
+      rows: [
+        ['Łukasz Wrona', 450, 17_438],
+        ['Will Work', -15, -463],
+      ],
+    },
+  },
+  '0.2.0': {
+    killedDuring: /Upgrading the database/,
+    nextRun: {
+      number: 4,
+      rows: [
+        ['Bea Boss', -480, -19_550],
+        ['Dan Days', 0, 5000],
+        ['Will Work', 0, 1550],
+      ],
+    },
+  },
+};
+
+const checkFirm = async (release, server) => {
   const owner = await server.signIn('owner@example.com');
-  await checkFiguresAndFiles(owner);
-  await checkThePast(owner);
-  await checkNextRun(owner);
-  await checkOutbox(await server.signIn('will@example.com'));
+  await checkFiguresAndFiles(release, owner);
+  await RELEASES[release].checkMore?.(owner);
+  await checkNextRun(owner, RELEASES[release].nextRun);
+  await checkOutbox(release, await server.signIn('will@example.com'));
   assert.doesNotMatch(server.output(), /^ +at /m);
 };
 
-test('its backup restores with every figure the same, and nothing is paid again', async (t) => {
-  const install = await freshInstall(t);
-  const { status, output } = await install.run('restore', fixture('firm.backup'));
-  assert.equal(status, 0, output);
-  const server = await install.start();
-  await (await server.signIn('owner@example.com')).post('/company/restore-checked');
-  await checkFirm(server);
-});
-
-test('its embedded database, killed as it is upgraded, opens with every figure the same', EMBEDDED_ONLY, async (t) => {
-  const install = await freshInstall(t);
-  execFileSync('tar', ['-xf', '-'], {
-    cwd: install.pathOf(),
-    input: brotliDecompressSync(readFileSync(fixture('database.tar.br'))),
+for (const [release, { killedDuring }] of Object.entries(RELEASES)) {
+  test(`a backup by ${release} restores with every figure the same, and nothing is paid again`, async (t) => {
+    const install = await freshInstall(t);
+    const { status, output } = await install.run('restore', fixture(release, 'firm.backup'));
+    assert.equal(status, 0, output);
+    const server = await install.start();
+    await (await server.signIn('owner@example.com')).post('/company/restore-checked');
+    await checkFirm(release, server);
   });
-  const killed = spawnCommand(install.env);
-  await eventually(() => /Upgrading the database: 011-pay-lines/.test(killed.output()));
-  await killed.stop('SIGKILL');
-  await checkFirm(await install.start());
-});
+
+  test(
+    `${release}’s database, killed as it is upgraded, opens with every figure the same`,
+    EMBEDDED_ONLY,
+    async (t) => {
+      const install = await freshInstall(t);
+      execFileSync('tar', ['-xf', '-'], {
+        cwd: install.pathOf(),
+        input: brotliDecompressSync(readFileSync(fixture(release, 'database.tar.br'))),
+      });
+      const killed = spawnCommand(install.env);
+      await eventually(() => killedDuring.test(killed.output()));
+      await killed.stop('SIGKILL');
+      await checkFirm(release, await install.start());
+    },
+  );
+}

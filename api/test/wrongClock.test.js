@@ -20,6 +20,8 @@ test('a server whose clock jumps', async (t) => {
     server = await install.start(settings);
     return callersAt(server, firm.admin, firm.worker);
   };
+  const addStarter = (admin, email) => admin.try.post('/users', { name: 'Nat New', role: 'worker', email });
+  const book = (admin) => admin.try.post(`/jobs/${firm.job.id}/assignments`, { gang_id: firm.gang.id, from: today() });
   const giveRise = (admin, pence) => admin.try.patch(`/users/${firm.worker.id}`, { hourly_rate_pence: pence });
 
   for (const [way, days, daysAgo] of [
@@ -27,12 +29,13 @@ test('a server whose clock jumps', async (t) => {
     ['behind', -365, 9],
   ])
     await t.test(`a year ${way}, says so, takes taps and dates nothing; put right, all is as it was`, async () => {
+      const { email } = (await addStarter(callersAt(server, firm.admin)[0], `${way}@example.com`)).data;
       let [admin, worker] = await restart(clockOutBy(days));
       assert.match(server.output(), DOUBT);
       assertHas(await admin.get('/server'), { clock_in_doubt: true });
       assertHas(await workDay(worker, firm.job, addDays(today(), -daysAgo)), { status: 'submitted' });
-      await assertRefused(giveRise(admin, 2500), 503, /clock says .* looks wrong/);
-      const { email } = await admin.post('/users', { name: 'Nat New', role: 'worker', email: `${way}@example.com` });
+      for (const dated of [giveRise(admin, 2500), addStarter(admin), book(admin)])
+        await assertRefused(dated, 503, /clock says .* looks wrong/);
       const signedInMeanwhile = await server.signIn(email);
       for (let code = 0; code < 4; code += 1) await admin.post('/auth/code', { email });
 

@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { currentFix, preciseFix } from '../src/services/location';
+import { currentPosition, precisePosition } from '../src/services/location';
 import { setAppState } from './support/appState';
 import { gps } from './support/gps';
 
@@ -30,55 +30,55 @@ beforeEach(() => {
 
 test('a phone that needs ten seconds for a precise fix gives a tap its best in five, and a pin the precise one', async () => {
   gps.readings = WARMING_UP;
-  expect(await outcomeOf(currentFix)).toEqual([65, 5000]);
-  expect(await outcomeOf(preciseFix)).toEqual([5, 10_000]);
+  expect(await outcomeOf(currentPosition)).toEqual([65, 5000]);
+  expect(await outcomeOf(precisePosition)).toEqual([5, 10_000]);
 });
 
 test('a good fix ends the wait, though it comes twice, after an error, a stale fix and an invalid one', async () => {
   const good = { afterMs: 900, accuracy: 20 };
   gps.readings = [{ error: 2 }, { ageMs: 600_000, accuracy: 4 }, { accuracy: -1 }, good, good];
-  expect(await outcomeOf(currentFix)).toEqual([20, 900]);
+  expect(await outcomeOf(currentPosition)).toEqual([20, 900]);
 });
 
 test('two taps that overlap each get a fix', async () => {
   gps.readings = [{ afterMs: 3000 }];
-  const first = currentFix();
+  const first = currentPosition();
   await pass(1000);
-  expect(await outcomeOf(currentFix)).toEqual([12, 2000]);
+  expect(await outcomeOf(currentPosition)).toEqual([12, 2000]);
   expect(await first).toEqual({ lat: 53.7997, lng: -1.5492, accuracy: 12 });
 });
 
 test('the time spent answering the question is not counted', async () => {
   Object.assign(gps, { permission: 'unasked', answer: after(8000, 'precise'), readings: [{ afterMs: 3000 }] });
-  expect(await outcomeOf(currentFix)).toEqual([12, 11_000]);
+  expect(await outcomeOf(currentPosition)).toEqual([12, 11_000]);
 });
 
 test('an answer that comes long after the tap does not give it the location of somewhere else', async () => {
   Object.assign(gps, { permission: 'unasked', answer: after(40_000, 'precise') });
-  expect(await outcomeOf(currentFix)).toEqual([null, 20_000]);
+  expect(await outcomeOf(currentPosition)).toEqual([null, 20_000]);
 });
 
 test('a refusal gives no fix at once', async () => {
   Object.assign(gps, { permission: 'unasked', answer: 'refused' });
-  expect(await outcomeOf(currentFix)).toEqual([null, 0]);
+  expect(await outcomeOf(currentPosition)).toEqual([null, 0]);
 });
 
 test('a rough location is enough, and more is not asked for', async () => {
   Object.assign(gps, { permission: 'rough', readings: [{ accuracy: 2000 }] });
-  expect(await outcomeOf(currentFix)).toEqual([2000, 5000]);
+  expect(await outcomeOf(currentPosition)).toEqual([2000, 5000]);
   expect(gps.questions).toBe(0);
 });
 
 test('putting the app away ends the wait with the best so far', async () => {
   gps.readings = WARMING_UP;
   setTimeout(setAppState, 1500, 'background');
-  expect(await outcomeOf(currentFix)).toEqual([65, 1500]);
+  expect(await outcomeOf(currentPosition)).toEqual([65, 1500]);
 });
 
 if (Platform.OS === 'ios') {
   test('so does putting it away with the question unanswered', async () => {
     Object.assign(gps, { permission: 'unasked', answer: new Promise(() => {}) });
     setTimeout(setAppState, 1500, 'background');
-    expect(await outcomeOf(currentFix)).toEqual([null, 1500]);
+    expect(await outcomeOf(currentPosition)).toEqual([null, 1500]);
   });
 }

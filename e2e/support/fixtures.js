@@ -2,13 +2,20 @@ import { expect, test as base } from '@playwright/test';
 import { emptyStorage } from '../../api/test/support/database.js';
 import { smallFirm } from '../../api/test/support/firm.js';
 import { skipFirstStart } from '../../api/test/support/firstStart.js';
-import { clockOutBy, freshInstall, spawnServer } from '../../api/test/support/process.js';
-import { DAY, londonInstant, today, toMs } from '../../rules/basics/time.js';
+import { freshInstall, spawnServer } from '../../api/test/support/process.js';
+import { shiftClock } from '../../api/test/support/testClock.cjs';
 import { signInAs } from './app.js';
 
 export { expect };
 
+const shareTestClock = (context) => context.addInitScript(shiftClock, globalThis.clockAheadMs);
+
 export const test = base.extend({
+  context: async ({ context }, use) => {
+    await shareTestClock(context);
+    await use(context);
+  },
+
   /** The real server, in another time zone. Tests share it, each with a company of its own. */
   server: [
     async ({}, use) => {
@@ -22,14 +29,10 @@ export const test = base.extend({
     { scope: 'worker', timeout: 120_000 },
   ],
 
-  /** The time today at which the demo starts, for tests that count who is due. Null is the real time. */
-  demoTime: [null, { option: true }],
-
-  /** A server of its own with the demo firm. `now()` reads its clock. */
-  demo: async ({ demoTime }, use) => {
-    const outByMs = demoTime ? toMs(londonInstant(today(), demoTime)) - Date.now() : 0;
-    const server = await spawnServer({ PORT: '0', ...clockOutBy(outByMs / DAY) }, { args: ['demo'] });
-    await use({ ...server, now: () => Date.now() + outByMs });
+  /** A server of its own with the demo firm. */
+  demo: async ({}, use) => {
+    const server = await spawnServer({ PORT: '0' }, { args: ['demo'] });
+    await use(server);
     await server.stop();
   },
 
@@ -50,7 +53,7 @@ export const test = base.extend({
       const context = await browser.newContext(options);
       contexts.push(context);
       context.on('weberror', (error) => errors.push(error.error().stack));
-      if (now) await context.clock.setSystemTime(now);
+      await (now ? context.clock.setSystemTime(now) : shareTestClock(context));
       const page = await context.newPage();
       await prepare?.(page);
       await signInAs(page, who, path);

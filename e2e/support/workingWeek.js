@@ -3,6 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { emptyStorage } from '../../api/test/support/database.js';
 import { smallFirm } from '../../api/test/support/firm.js';
+import { skipFirstStart } from '../../api/test/support/firstStart.js';
 import { spawnServer } from '../../api/test/support/process.js';
 import { addDays, londonInstant } from '../../rules/basics/time.js';
 import { expect, test as base } from './fixtures.js';
@@ -20,14 +21,10 @@ export const test = base.extend({
   movableServer: [
     async ({}, use) => {
       const storage = await emptyStorage({ embedded: true });
+      await skipFirstStart(storage.env);
       const clockFile = path.join(storage.env.DATA_DIR, 'clock');
       await writeFile(clockFile, FIRST_MONDAY);
-      const preload = new URL('./movableClock.js', import.meta.url);
-      const server = await spawnServer({
-        ...storage.env,
-        CLOCK_FILE: clockFile,
-        NODE_OPTIONS: `--import=${preload}`,
-      });
+      const server = await spawnServer({ ...storage.env, CLOCK_FILE: clockFile });
       const moveTo = async (instant) => {
         const from = server.output().length;
         await writeFile(clockFile, instant);

@@ -1,5 +1,5 @@
 // WebKitGTK's MiniBrowser over plain WebDriver. It is Safari's engine, from Debian's webkit2gtk-driver, and needs a display.
-import { spawn } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -39,7 +39,11 @@ const findInFront = (selector, pattern) => {
 
 export const openWebKit = async () => {
   const port = await freePort();
-  const driver = spawn('WebKitWebDriver', [`--port=${port}`], { stdio: 'ignore' });
+  // WebDriver cannot run a script before a page does, so the test clock reaches the browser through libfaketime.
+  const [library] = String(execFileSync('faketime', ['now', 'printenv', 'LD_PRELOAD'])).split('\n');
+  const seconds = globalThis.clockAheadMs / 1000;
+  const clock = { LD_PRELOAD: library, FAKETIME: `${seconds < 0 ? '' : '+'}${seconds}`, DONT_FAKE_MONOTONIC: '1' };
+  const driver = spawn('WebKitWebDriver', [`--port=${port}`], { stdio: 'ignore', env: { ...process.env, ...clock } });
   await once(driver, 'spawn');
 
   const call = async (method, path, body) => {

@@ -1,4 +1,4 @@
-// A day's hours in Safari's engine. Run it with `xvfb-run --auto-servernum node --test e2e/webkit/working-day.js`.
+// A day's hours in Safari's engine. Run it with `npm run test:webkit`.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { smallFirm } from '../../api/test/support/firm.js';

@@ -3,4 +3,4 @@
 export const VERSION_HEADER = 'Putlog-Rules';
 
 /** Raise it when a rule changes so that an app built before would show wrong hours, or offer what is now refused. */
-export const RULES_VERSION = 2;
+export const RULES_VERSION = 3;

@@ -9,9 +9,9 @@ export const cisStatusOn = (person, date) =>
   (person.earlier_cis?.find((earlier) => date < earlier.until) ?? person).cis_status;
 
 /** Whether a change to `status` makes an employee a subcontractor, or the other way round. */
-export const changesSides = (person, status) => isSubcontractor(person) !== isSubcontractor({ cis_status: status });
+export const switchesCis = (person, status) => isSubcontractor(person) !== isSubcontractor({ cis_status: status });
 
-/** The person's `earlier_cis` once they have changed sides on the date `from`. With no date, they were never on the other. */
+/** The person's `earlier_cis` once they have switched between payroll and CIS on the date `from`. With no date, it was always so. */
 export const earlierCisFrom = (person, from) => {
   if (!from && person.earlier_cis.length) throw invalid('Enter their first day.', 'cis_from');
   if (!from) return [];
@@ -23,17 +23,17 @@ export const earlierCisFrom = (person, from) => {
 export const redatedCis = ({ earlier_cis: earlier }, from) =>
   earlier.length ? earlierCisFrom({ ...earlier.at(-1), earlier_cis: earlier.slice(0, -1) }, from) : [];
 
-export const whoChangedSides = (people) => people.filter((person) => person.earlier_cis.length);
+export const whoSwitchedCis = (people) => people.filter((person) => person.earlier_cis.length);
 
-/** Marks each item that was earned on the other side from the one that its person is on now. */
-export const withSides = (people, items) => {
-  const changed = byId(whoChangedSides(people));
+/** Marks each item that was earned as an employee by someone now under CIS, or the other way round. */
+export const markFormerPay = (people, items) => {
+  const changed = byId(whoSwitchedCis(people));
   return items.map((item) => {
     const person = changed.get(item.user_id);
-    return { ...item, formerly: Boolean(person) && changesSides(person, cisStatusOn(person, item.date)) };
+    return { ...item, formerly: Boolean(person) && switchesCis(person, cisStatusOn(person, item.date)) };
   });
 };
 
-/** The last status that the person had on the other side. */
+/** The last status that the person had before they switched. */
 export const formerStatusOf = (person) =>
-  person.earlier_cis.filter((earlier) => changesSides(person, earlier.cis_status)).pop().cis_status;
+  person.earlier_cis.filter((earlier) => switchesCis(person, earlier.cis_status)).pop().cis_status;

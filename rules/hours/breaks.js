@@ -2,7 +2,7 @@
 import { groupBy, sortBy, sum, unique } from '../basics/collections.js';
 import { HOUR, londonDate, minuteOf, toMs } from '../basics/time.js';
 import { LONG_SHIFT } from './flags.js';
-import { isFrozen } from './shifts.js';
+import { hasFinalTimes } from './shifts.js';
 
 export const lastSayOfEach = (taps, kind) => [
   ...new Map(
@@ -46,22 +46,22 @@ const topUp = (stints, carrier, owed) => {
 };
 
 const breaksOnDay = (shifts) => {
-  const frozen = shifts.filter(({ entry }) => isFrozen(entry) && !entry.dismissed);
-  const stints = shifts.filter(({ entry }) => !isFrozen(entry)).map(stintOf);
-  const frozenMinutes = sum(frozen, ({ entry }) => entry.break_minutes);
+  const final = shifts.filter(({ entry }) => hasFinalTimes(entry) && !entry.dismissed);
+  const stints = shifts.filter(({ entry }) => !hasFinalTimes(entry)).map(stintOf);
+  const finalMinutes = sum(final, ({ entry }) => entry.break_minutes);
   const withOwn = stints.filter((stint) => stint.own !== null);
-  const chosen = frozenMinutes + sum(withOwn, (stint) => stint.own);
+  const chosen = finalMinutes + sum(withOwn, (stint) => stint.own);
   const gangBreak = Math.max(0, ...stints.map((stint) => gangBreakOf(stint.shift)));
 
   if (gangBreak) {
     const carrier = stints.find((stint) => gangBreakOf(stint.shift) === gangBreak);
-    const owed = Math.max(gangBreak, chosen) - frozenMinutes - sum(stints, (stint) => stint.minutes);
+    const owed = Math.max(gangBreak, chosen) - finalMinutes - sum(stints, (stint) => stint.minutes);
     const untaken = topUp(stints, carrier, owed);
     const chosenTwice = withOwn.filter((stint) => stint.own >= gangBreak).length > 1;
     carrier.disputed ||= untaken > 0 || chosenTwice || (withOwn.length > 0 && chosen < gangBreak);
   }
   // A gang's break that has been approved cannot give way to one chosen since, so both may have been taken.
-  const mayBeTakenTwice = frozen.some((shift) => gangBreakOf(shift) && shift.entry.break_minutes);
+  const mayBeTakenTwice = final.some((shift) => gangBreakOf(shift) && shift.entry.break_minutes);
   for (const stint of withOwn)
     stint.disputed ||= (!gangBreak && stint.own > stint.length) || (mayBeTakenTwice && stint.own > 0);
   return stints;
@@ -75,12 +75,12 @@ const workingDaysOf = (shifts) => {
       last && toMs(entry.in_at) - toMs(last.end) <= HOUR && toMs(entry.in_at) - toMs(last.dayStart) < LONG_SHIFT;
     last = {
       dayStart: followsOn ? last.dayStart : entry.in_at,
-      end: (isFrozen(entry) ? entry.out_at : finishes[0]?.at) ?? entry.in_at,
+      end: (hasFinalTimes(entry) ? entry.out_at : finishes[0]?.at) ?? entry.in_at,
     };
     return londonDate(last.dayStart);
   });
 };
 
-/** For each shift that is not frozen, its break as { minutes, disputed }. `shifts` are in start order. */
+/** For each shift that is not final, its break as { minutes, disputed }. `shifts` are in start order. */
 export const breaksOf = (shifts) =>
   new Map([...workingDaysOf(shifts).values()].flatMap(breaksOnDay).map((stint) => [stint.shift, stint]));

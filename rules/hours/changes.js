@@ -5,7 +5,7 @@ import { lacksRate, termsOn } from '../pay/terms.js';
 import { fillTheDay } from '../rota/absences.js';
 import { isException, raiseFlags, setFlags } from './flags.js';
 import { joinNotes, settle } from './settle.js';
-import { isFrozen } from './shifts.js';
+import { hasFinalTimes } from './shifts.js';
 import { TOLERANCE } from './taps.js';
 
 /** The fields that an audit event records. A change to any of them raises the entry's version. */
@@ -91,8 +91,8 @@ export const changesFrom = (person, steps) => {
     const { tap, shift } = landingOf(step, shifts);
     if (!shift) continue;
     const { id } = shift.entry;
-    if (isFrozen(shift.entry)) settled.set(id, afterLateTap(settled.get(id), tap, entries));
-    const stands = !isFrozen(shift.entry) && shift.finishes[0] === tap;
+    if (hasFinalTimes(shift.entry)) settled.set(id, afterLateTap(settled.get(id), tap, entries));
+    const stands = !hasFinalTimes(shift.entry) && shift.finishes[0] === tap;
     const detail =
       tap.kind === 'start' ? { in_at: tap.at } : { ...step.detail, ...(tap.kind === 'finish' && { stands }) };
     details.set(step.entry.id, detail).set(id, detail);

@@ -65,6 +65,7 @@ const placeTap = (tap, context) => {
 /** Returns the steps that a clock-in or missed shift makes: none for a replay. `job.deleted` marks a job that the company once had. */
 export const clockIn = (tap, context) => {
   const { actor, person, job, now } = context;
+  if (!person.id) throw notFound('person');
   const existing = person.entries.find((entry) => entry.id === tap.id);
   if (existing && existing.clocked_by !== actor.id) throw forbidden('That entry was sent by someone else.');
   if (existing) return [];

@@ -2,7 +2,7 @@
 import { sortBy } from '../basics/collections.js';
 import { HOUR, MINUTE, minuteOf, toMs } from '../basics/time.js';
 import { FOR_NOW } from '../rota/spells.js';
-import { isFrozen } from './shifts.js';
+import { hasFinalTimes } from './shifts.js';
 import { TOLERANCE } from './taps.js';
 
 const TWINS_START_WITHIN = 2 * HOUR;
@@ -28,10 +28,10 @@ const couldBeTwins = (shift, other) =>
   !other.checked &&
   Math.abs(gap(shift.in_at, other.in_at)) <= TWINS_START_WITHIN;
 
-// A shift that has been edited or decided keeps its twins. Only an entry that has just arrived can join a frozen one,
+// A shift that has been edited or decided keeps its twins. Only an entry that has just arrived can join a final one,
 // so that an edit never swallows a neighbour.
 const isBoundTo = (entry, shift) => {
-  if (entry.twin_of === shift.id || !isFrozen(shift)) return entry.twin_of === shift.id;
+  if (entry.twin_of === shift.id || !hasFinalTimes(shift)) return entry.twin_of === shift.id;
   const overlaps = entry.in_at < shift.out_at && shift.in_at < earliestFinish(entry.taps);
   return entry.version === undefined && !shift.dismissed && couldBeTwins(shift, entry) && overlaps;
 };
@@ -87,10 +87,10 @@ export const joinTaps = (entries) => {
     (entry) => entry.in_at,
     (entry) => entry.id,
   );
-  const checked = inOrder.filter((entry) => isFrozen(entry) || entry.checked);
+  const checked = inOrder.filter((entry) => hasFinalTimes(entry) || entry.checked);
   const boundShiftOf = new Map(
     inOrder
-      .filter((entry) => !isFrozen(entry))
+      .filter((entry) => !hasFinalTimes(entry))
       .map((entry) => [entry, checked.find((shift) => isBoundTo(entry, shift))]),
   );
   const waiting = new Set(inOrder.filter((entry) => !boundShiftOf.get(entry)));
@@ -113,7 +113,8 @@ export const joinTaps = (entries) => {
       shift.taps.push(...tapsOf(twin));
     };
     if (checked.includes(entry)) for (const [other, bound] of boundShiftOf) if (bound === entry) take(other);
-    if (!isFrozen(entry)) for (const other of waiting) if (!isFrozen(other) && joins(other, shift)) take(other);
+    if (!hasFinalTimes(entry))
+      for (const other of waiting) if (!hasFinalTimes(other) && joins(other, shift)) take(other);
     weighFinishes(shift, inOrder, passOn);
     shifts.push(shift);
   }

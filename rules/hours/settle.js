@@ -5,7 +5,7 @@ import { FOR_NOW } from '../rota/spells.js';
 import { breaksOf, lastSayOfEach } from './breaks.js';
 import { lengthFlags, setFlags } from './flags.js';
 import { joinTaps } from './joinTaps.js';
-import { isFrozen, overlap, startsInside, workedMinutes } from './shifts.js';
+import { hasFinalTimes, overlap, startsInside, workedMinutes } from './shifts.js';
 import { TOLERANCE } from './taps.js';
 
 const DUPLICATE_REASON = 'There was already a clock-in covering this time.';
@@ -20,7 +20,7 @@ export const joinNotes = (notes) =>
 const fromTaps = (shift, breakTaken) => {
   const { entry, taps, finishes } = shift;
   const [finish] = finishes;
-  const fix = finishes.find((tap) => tap.fix && toMs(tap.at) - toMs(finish.at) <= TOLERANCE)?.fix;
+  const position = finishes.find((tap) => tap.fix && toMs(tap.at) - toMs(finish.at) <= TOLERANCE)?.fix;
   const flags = unique([...entry.flags, ...finishes.flatMap((tap) => tap.flags ?? [])]);
   return {
     ...entry,
@@ -28,8 +28,8 @@ const fromTaps = (shift, breakTaken) => {
     twin_of: null,
     dismissed: false,
     out_at: finish?.at ?? null,
-    out_lat: fix?.[0] ?? null,
-    out_lng: fix?.[1] ?? null,
+    out_lat: position?.[0] ?? null,
+    out_lng: position?.[1] ?? null,
     break_minutes: breakTaken.minutes,
     note: joinNotes([...lastSayOfEach(taps, 'note'), ...finishes].map((tap) => tap.note)),
     flags: setFlags(flags, { second_finish: shift.disputed || breakTaken.disputed }),
@@ -85,7 +85,7 @@ export const settle = (unsettled, since = '') => {
   const shifts = joinTaps(unsettled);
   const breaks = breaksOf(shifts);
   const joined = shifts.flatMap((shift) => {
-    const entry = isFrozen(shift.entry) ? shift.entry : fromTaps(shift, breaks.get(shift));
+    const entry = hasFinalTimes(shift.entry) ? shift.entry : fromTaps(shift, breaks.get(shift));
     return [entry, ...shift.twins.map((twin) => asTwin(twin, entry))];
   });
   const current = joined.map((entry) => (isInReach(entry) ? entry : stored.get(entry.id)));

@@ -12,7 +12,7 @@ export const placeOf = (entry) =>
   (entry.site_address ? siteName(entry.site_address) : (entry.place_words ?? 'No job'));
 
 /** Whether an edit or a decision has fixed the entry's times. An open one that an approver has edited still takes a finish. */
-export const isFrozen = (entry) => !entry.twin_of && Boolean(entry.dismissed || (entry.checked && entry.out_at));
+export const hasFinalTimes = (entry) => !entry.twin_of && Boolean(entry.dismissed || (entry.checked && entry.out_at));
 
 export const workedMinutes = (entry) =>
   entry.out_at ? minuteOf(entry.out_at) - minuteOf(entry.in_at) - entry.break_minutes : null;

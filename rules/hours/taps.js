@@ -1,14 +1,14 @@
 // What a tap does to an entry. An entry keeps its taps, and its finish, break and note are then worked out from them (see
 // joinTaps.js), so the order in which phones sync decides nothing. The phone and the server both run these.
 //
-// A kept tap is { kind, by, at } and, by kind: a finish's break_minutes, day_break_minutes, note, fix and flags;
+// A kept tap is { kind, by, at } and, by kind: a finish's break_minutes, day_break_minutes, note, fix (the position, as [lat, lng]) and flags;
 // a break's break_minutes; a note's note.
 import { pick } from '../basics/collections.js';
 import { metresBetween } from '../basics/distance.js';
 import { invalid } from '../basics/refusal.js';
 import { MINUTE, toMs } from '../basics/time.js';
 import { setFlags } from './flags.js';
-import { checkTimes, isFrozen } from './shifts.js';
+import { checkTimes, hasFinalTimes } from './shifts.js';
 
 export const TOLERANCE = 5 * MINUTE;
 
@@ -21,11 +21,11 @@ export const isSkewed = (tap, now) =>
   (Boolean(tap.sent_at) && Math.abs(toMs(tap.sent_at) - toMs(now)) > TOLERANCE) ||
   [tap.in_at, tap.out_at].some((instant) => instant && toMs(instant) - toMs(now) > TOLERANCE);
 
-const hasFix = (lat, lng) => typeof lat === 'number' && typeof lng === 'number';
+const hasPosition = (lat, lng) => typeof lat === 'number' && typeof lng === 'number';
 
-/** How far an entry's clock-in fix was from a job's pin, and whether that is too far. */
+/** How far an entry's clock-in position was from a job's pin, and whether that is too far. */
 export const measureFromSite = (entry, job) => {
-  const known = hasFix(entry.in_lat, entry.in_lng) && hasFix(job?.site_lat, job?.site_lng);
+  const known = hasPosition(entry.in_lat, entry.in_lng) && hasPosition(job?.site_lat, job?.site_lng);
   const distance = known
     ? metresBetween({ lat: entry.in_lat, lng: entry.in_lng }, { lat: job.site_lat, lng: job.site_lng })
     : null;
@@ -47,7 +47,8 @@ export const startEntry = (tap, { actor, placement, now }) => {
   const { job } = placement;
   const userId = tap.user_id ?? actor.id;
   const missed = Boolean(tap.out_at);
-  const fix = userId === actor.id && hasFix(tap.in_lat, tap.in_lng) ? { lat: tap.in_lat, lng: tap.in_lng } : null;
+  const position =
+    userId === actor.id && hasPosition(tap.in_lat, tap.in_lng) ? { lat: tap.in_lat, lng: tap.in_lng } : null;
   const entry = {
     id: tap.id,
     user_id: userId,
@@ -59,9 +60,9 @@ export const startEntry = (tap, { actor, placement, now }) => {
     in_at: tap.in_at,
     out_at: tap.out_at ?? null,
     break_minutes: (missed && tap.break_minutes) || 0,
-    in_lat: fix?.lat ?? null,
-    in_lng: fix?.lng ?? null,
-    in_accuracy_m: (fix && tap.in_accuracy_m) ?? null,
+    in_lat: position?.lat ?? null,
+    in_lng: position?.lng ?? null,
+    in_accuracy_m: (position && tap.in_accuracy_m) ?? null,
     out_lat: null,
     out_lng: null,
     note: tap.note ?? null,
@@ -85,7 +86,7 @@ export const startEntry = (tap, { actor, placement, now }) => {
     clocked_by: actor.id,
     received_at: now,
     flags: setFlags([], {
-      no_location: !fix,
+      no_location: !position,
       clock_skew: isSkewed(tap, now),
       claimed: missed || tap.claimed || !actor.active,
       unassigned: placement.unassigned,
@@ -108,16 +109,17 @@ export const finishEntry = (entry, tap, { actor, now }) => {
   const flags = setFlags([], { clock_skew: isSkewed(tap, now), claimed: tap.claimed || !actor.active });
   const finish = finishOf(tap, actor, {
     ...(tap.note && { note: tap.note }),
-    ...(entry.user_id === actor.id && hasFix(tap.out_lat, tap.out_lng) && { fix: [tap.out_lat, tap.out_lng] }),
+    ...(entry.user_id === actor.id && hasPosition(tap.out_lat, tap.out_lng) && { fix: [tap.out_lat, tap.out_lng] }),
     ...(flags.length > 0 && { flags }),
   });
   const earlier = finishesOf(entry);
   if (earlier.some((other) => isSameFinish(other, finish))) return null;
   if (earlier.length >= MOST_FINISHES)
     throw invalid(`This shift has been clocked out ${MOST_FINISHES} times. Ask an approver to edit it.`);
-  if (!isFrozen(entry)) checkTimes({ in_at: entry.in_at, out_at: tap.out_at, break_minutes: tap.break_minutes ?? 0 });
+  if (!hasFinalTimes(entry))
+    checkTimes({ in_at: entry.in_at, out_at: tap.out_at, break_minutes: tap.break_minutes ?? 0 });
 
-  const isFirst = !earlier.length && !isFrozen(entry) && (!entry.out_at || Boolean(entry.twin_of));
+  const isFirst = !earlier.length && !hasFinalTimes(entry) && (!entry.out_at || Boolean(entry.twin_of));
   return {
     action: isFirst ? 'clocked_out' : 'clocked_out_again',
     detail: { out_at: tap.out_at, ...pick(finish, ['break_minutes', 'day_break_minutes']) },

@@ -9,8 +9,9 @@ const INVISIBLE = /[\u200b\u200e\u200f\u202a-\u202e\ufeff]/g;
 const KEPT_AS_TEXT = /^="(.*)"$|^'([\d+=-].*)$/;
 const NOTHING = /^([-–—?]+|n\/a|tb[ac])$/i;
 const EXCEL_ERROR = /^#(#+|[A-Z/0]+[!?]?)$/;
-// Plain CSV saves Łukasz as ?ukasz.
+// Excel's plain CSV saves Łukasz as ?ukasz, and its accents and pound signs arrive as the mark for a lost letter.
 const LOST_LETTER = /\ufffd|\?\p{L}/u;
+const LOST_POUND_SIGN = /^\s*\ufffd(?= ?\d)/;
 
 export const textOf = (cell) => {
   if (cell instanceof Date) return cell.toJSON()?.slice(0, 10) ?? '####';
@@ -18,6 +19,7 @@ export const textOf = (cell) => {
   return String(cell ?? '')
     .normalize('NFC')
     .replace(INVISIBLE, '')
+    .replace(LOST_POUND_SIGN, '£')
     .trim()
     .replace(/\s+/g, (gap) => (gap.includes('\n') ? '\n' : ' '))
     .replace(KEPT_AS_TEXT, '$1$2');

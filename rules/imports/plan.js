@@ -7,8 +7,7 @@ import { readPeople } from './readPeople.js';
 import { findTable } from './table.js';
 
 // Each is about what the embedded database stores in a tenth of a second.
-const ROWS_AT_A_TIME = 125;
-const INVITES_AT_A_TIME = 10;
+const ROWS_AT_A_TIME = 20;
 
 const KINDS = { people: { read: readPeople, plan: planPeople }, jobs: { read: readJobs, plan: planJobs } };
 
@@ -28,7 +27,7 @@ export const planImport = (kind, sheets, firm, choices) => {
     },
     batches: [
       ...chunks(steps, ROWS_AT_A_TIME).map((some) => ({ kind, steps: some })),
-      ...chunks(invitees, INVITES_AT_A_TIME).map((ids) => ({ kind: 'invites', steps: ids })),
+      ...chunks(invitees, ROWS_AT_A_TIME).map((ids) => ({ kind: 'invites', steps: ids })),
     ],
   };
 };

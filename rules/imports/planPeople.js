@@ -3,7 +3,7 @@ import { pick } from '../basics/collections.js';
 import { LIMITS } from '../basics/limits.js';
 import { invalid } from '../basics/refusal.js';
 import { isOffice } from '../basics/roles.js';
-import { changesSides } from '../cis/statuses.js';
+import { switchesCis } from '../cis/statuses.js';
 import { codeKeyOf } from './codes.js';
 import { matchPeople } from './matchPeople.js';
 import { inPlaceOf, outcomeOf } from './outcomes.js';
@@ -55,7 +55,7 @@ const adding = ({ values: given, has_namesake: hasNamesake }, { date, newId }) =
 
 const changing = ({ values: given, person }, { actor, date }, mayChangeGuarded) => {
   const different = FIELDS.filter((field) => differs(field, person[field], given[field]));
-  if (person.has_pay && different.includes('cis_status') && changesSides(person, given.cis_status))
+  if (person.has_pay && different.includes('cis_status') && switchesCis(person, given.cis_status))
     throw invalid(
       `${person.name} has approved pay, so change between employee and CIS on their page, which asks from when.`,
     );

@@ -7,7 +7,7 @@ import { lacksRate, PAY_BASES } from './terms.js';
 export const AMOUNTS = ['minutes', 'half_days', 'pence', 'premium_pence'];
 
 export const LINE_KEY = ['source_id', 'date', 'kind', 'pct'];
-export const LINE_VALUES = [...AMOUNTS, 'job_id', 'rate_pence', 'description', 'standing'];
+export const LINE_VALUES = [...AMOUNTS, 'job_id', 'rate_pence', 'description', 'live'];
 
 export const amountsFrom = (valueOf) => {
   const amounts = {};
@@ -67,8 +67,8 @@ export const reconcile = (stored, priced) => {
   const wasTaken = (line) => AMOUNTS.some((field) => line[`taken_${field}`]);
 
   const wanted = [
-    ...priced.map((line) => ({ ...line, standing: true, corrects: corrects(line) })),
-    ...gone.filter(wasTaken).map((line) => ({ ...line, ...NOTHING, job_id: null, standing: false })),
+    ...priced.map((line) => ({ ...line, live: true, corrects: corrects(line) })),
+    ...gone.filter(wasTaken).map((line) => ({ ...line, ...NOTHING, job_id: null, live: false })),
   ];
   const differs = (line) => LINE_VALUES.some((field) => line[field] !== storedByKey.get(keyOf(line))?.[field]);
   return { write: wanted.filter(differs), remove: gone.filter((line) => !wasTaken(line)) };

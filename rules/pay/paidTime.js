@@ -23,16 +23,16 @@ const standardBreakDue = (entries, worked, standard) => {
 
 /** For one day's entries in time order: { entry, minutes, early_minutes, standard_break_minutes }. */
 export const paidTimeOf = (entries, rules, dueAt) => {
-  const stints = entries.map((entry) => {
+  const paidTimes = entries.map((entry) => {
     const early = earlyMinutesOf(entry, entries[0], dueAt, rules.early_minutes);
     return { entry, minutes: entry.minutes - early, early_minutes: early, standard_break_minutes: 0 };
   });
-  const worked = sum(stints, (stint) => stint.minutes);
+  const worked = sum(paidTimes, (paid) => paid.minutes);
   let owed = standardBreakDue(entries, worked, rules.standard_break);
-  for (const stint of sortBy(stints, (each) => -each.minutes)) {
-    stint.standard_break_minutes = Math.min(owed, stint.minutes);
-    stint.minutes -= stint.standard_break_minutes;
-    owed -= stint.standard_break_minutes;
+  for (const paid of sortBy(paidTimes, (each) => -each.minutes)) {
+    paid.standard_break_minutes = Math.min(owed, paid.minutes);
+    paid.minutes -= paid.standard_break_minutes;
+    owed -= paid.standard_break_minutes;
   }
-  return stints;
+  return paidTimes;
 };

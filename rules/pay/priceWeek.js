@@ -38,9 +38,9 @@ const splitAmong = (bands, start, length) =>
 
 export const priceOfMinutes = (minutes, ratePence, pct = BASIC) => scale(minutes * pct, ratePence ?? 0, 6000);
 
-const hourLine = (stint, terms, pct, minutes) => {
+const hourLine = (paid, terms, pct, minutes) => {
   const pence = priceOfMinutes(minutes, terms.rate_pence, pct);
-  return entryLine(stint, terms, {
+  return entryLine(paid, terms, {
     pct,
     minutes,
     pence,
@@ -49,20 +49,20 @@ const hourLine = (stint, terms, pct, minutes) => {
 };
 
 /** `basicSoFar` is the week's minutes before this day that no daily band took. Returns the lines, and that count after it. */
-const priceByHour = (stints, terms, { dayBands, weekBands, basicSoFar }) => {
+const priceByHour = (paidTimes, terms, { dayBands, weekBands, basicSoFar }) => {
   let [inDay, inWeek] = [0, basicSoFar];
-  const lines = stints.flatMap((stint) => {
-    const byDay = splitAmong(dayBands, inDay, stint.minutes);
+  const lines = paidTimes.flatMap((paid) => {
+    const byDay = splitAmong(dayBands, inDay, paid.minutes);
     const stillBasic = sum(byDay, ([pct, minutes]) => (pct === BASIC ? minutes : 0));
     const parts = [...splitAmong(weekBands, inWeek, stillBasic), ...byDay.filter(([pct]) => pct !== BASIC)];
-    inDay += stint.minutes;
+    inDay += paid.minutes;
     inWeek += stillBasic;
 
     const used = parts.filter(([, minutes]) => minutes > 0);
-    if (!used.length) return hourLine(stint, terms, BASIC, 0);
+    if (!used.length) return hourLine(paid, terms, BASIC, 0);
     return [...groupBy(used, ([pct]) => pct)].map(([pct, same]) =>
       hourLine(
-        stint,
+        paid,
         terms,
         pct,
         sum(same, ([, minutes]) => minutes),
@@ -73,16 +73,16 @@ const priceByHour = (stints, terms, { dayBands, weekBands, basicSoFar }) => {
 };
 
 // Each share is the rounded running total less the one before, so the shares add up exactly.
-const priceByDay = (stints, terms, rules) => {
-  const total = sum(stints, (stint) => stint.minutes);
-  if (!total) return stints.map((stint) => entryLine(stint, terms));
+const priceByDay = (paidTimes, terms, rules) => {
+  const total = sum(paidTimes, (paid) => paid.minutes);
+  if (!total) return paidTimes.map((paid) => entryLine(paid, terms));
   const halfDays = total <= rules.half_day_minutes ? 1 : 2;
   const dayPence = scale(terms.rate_pence ?? 0, halfDays, 2);
   let minutesSoFar = 0;
-  return stints.map((stint, index) => {
+  return paidTimes.map((paid, index) => {
     const before = scale(dayPence, minutesSoFar, total);
-    minutesSoFar += stint.minutes;
-    return entryLine(stint, terms, {
+    minutesSoFar += paid.minutes;
+    return entryLine(paid, terms, {
       half_days: index ? 0 : halfDays,
       pence: scale(dayPence, minutesSoFar, total) - before,
     });
@@ -102,7 +102,7 @@ const absenceLine = ({ id, date, kind, half }) =>
 
 /**
  * `entries` are those to pay for, and `terms` the person's dated rows. `dueAtOn(date)` is when they were due.
- * Returns the `lines`, and in `stints` what came off each entry.
+ * Returns the `lines`, and in `paidTimes` what came off each entry.
  */
 export const priceWeek = ({
   entries,
@@ -118,23 +118,23 @@ export const priceWeek = ({
     (entry) => entry.in_at,
     (entry) => entry.id,
   );
-  const [lines, stints] = [[], []];
+  const [lines, paidTimes] = [[], []];
   let basicSoFar = 0;
   for (const [date, onDay] of groupBy(inOrder, (entry) => entry.work_date)) {
     const dayTerms = termsOn(terms, date);
-    const dayStints = paidTimeOf(onDay, rules, rules.early_minutes ? dueAtOn(date) : null);
-    stints.push(...dayStints);
-    if (dayTerms.basis === 'day') lines.push(...priceByDay(dayStints, dayTerms, rules));
-    if (dayTerms.basis === 'price') lines.push(...dayStints.map((stint) => entryLine(stint, dayTerms)));
+    const dayTimes = paidTimeOf(onDay, rules, rules.early_minutes ? dueAtOn(date) : null);
+    paidTimes.push(...dayTimes);
+    if (dayTerms.basis === 'day') lines.push(...priceByDay(dayTimes, dayTerms, rules));
+    if (dayTerms.basis === 'price') lines.push(...dayTimes.map((paid) => entryLine(paid, dayTerms)));
     if (dayTerms.basis === 'hour') {
       const dayBands = dayTerms.overtime ? bandsOn(rules, date, bankHolidays.includes(date)) : [];
       const weekBands = dayTerms.overtime && rules.week ? [rules.week] : [];
-      const priced = priceByHour(dayStints, dayTerms, { dayBands, weekBands, basicSoFar });
+      const priced = priceByHour(dayTimes, dayTerms, { dayBands, weekBands, basicSoFar });
       lines.push(...priced.lines);
       basicSoFar = priced.basicSoFar;
     }
   }
-  return { lines: [...lines, ...extras.map(extraLine), ...absences.map(absenceLine)], stints };
+  return { lines: [...lines, ...extras.map(extraLine), ...absences.map(absenceLine)], paidTimes };
 };
 
 const withStatus = (week, statuses) => ({

@@ -28,7 +28,7 @@ export const keyOfItem = (line) =>
 export const itemsFor = (lines) => {
   const identity = (line) => Object.values(keyOfItem(line)).join(' ');
   return [...groupBy(lines.map(untakenOf), identity).values()]
-    .map((alike) => ({ ...(alike.find((line) => line.standing) ?? alike[0]), ...addUp(alike, [])[0] }))
+    .map((alike) => ({ ...(alike.find((line) => line.live) ?? alike[0]), ...addUp(alike, [])[0] }))
     .filter(holdsSomething);
 };
 

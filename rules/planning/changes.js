@@ -44,7 +44,7 @@ export const changingFrom = (visit, day, values, newId) => {
   if (!differs('from') && visit.from < day) {
     if (hasBegunBefore(after, day) && hasBegunBefore(visit, day) && ON_ITS_DAYS.some(differs))
       return replacingFrom(visit, day, { ...after, from: day, part_of_longer: true }, newId);
-    // A single date that has passed stays one, since that is why it was expected.
+    // Made longer, a past Saturday's visit would no longer be due on that Saturday. So the new days are a visit of their own.
     if (isExpectedAnyDay(visit) && differs('to'))
       return booking({ ...after, id: newId, from: addDays(visit.from, 1), part_of_longer: true });
     after.part_of_longer = !isExpectedAnyDay(visit);

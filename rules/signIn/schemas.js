@@ -26,10 +26,11 @@ const passkeyAnswer = (response) =>
 
 export const newPasskey = z.object({ name, passkey: passkeyAnswer({ attestationObject: base64url }) });
 
-export const signInProof = codeAnswer
+export const emailProof = codeAnswer.extend({ attempt: id.optional() });
+
+export const signInProof = emailProof
   .partial()
   .extend({
-    attempt: id.optional(),
     passkey: passkeyAnswer({ authenticatorData: base64url, signature: base64url }).optional(),
   })
   .refine((proof) => proof.passkey || proof.email, { path: ['email'], error: 'Fill this in.' })

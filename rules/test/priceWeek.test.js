@@ -36,9 +36,9 @@ const aStint = fc.record({
   pause: fc.constantFrom(0, 0, 15, 45),
 });
 
-const entriesFrom = (monday, stints) => {
+const entriesFrom = (monday, paidTimes) => {
   let cursor = toMs(londonInstant(monday, '06:40'));
-  const entries = stints.map(({ gap, length, pause }, index) => {
+  const entries = paidTimes.map(({ gap, length, pause }, index) => {
     const start = cursor + gap * MINUTE;
     cursor = start + length * MINUTE;
     const breakMinutes = Math.min(pause, length);
@@ -58,7 +58,7 @@ const aWeekWith = (rate) =>
   fc
     .record({
       monday: fc.constantFrom(...MONDAYS),
-      stints: fc.array(aStint, { minLength: 1, maxLength: 16, size: 'max' }),
+      paidTimes: fc.array(aStint, { minLength: 1, maxLength: 16, size: 'max' }),
       rules: someRules,
       holiday: fc.nat(9),
       terms: fc.record({
@@ -67,8 +67,8 @@ const aWeekWith = (rate) =>
         overtime: fc.constantFrom(true, true, false),
       }),
     })
-    .map(({ monday, stints, rules, holiday, terms }) => ({
-      entries: entriesFrom(monday, stints),
+    .map(({ monday, paidTimes, rules, holiday, terms }) => ({
+      entries: entriesFrom(monday, paidTimes),
       terms: [terms],
       rules,
       bank_holidays: [addDays(monday, holiday)],

@@ -122,3 +122,17 @@ test('a tap on the morning of a transfer or a loan may still be in the old gang'
   );
   assert.deepEqual(gangsFor(person, 'mill', at(TUE, '08:00')), ['red']);
 });
+
+test('a leaver has no absence after their last day, their own or their gang’s', () => {
+  const rota = rotaWith({
+    people: [{ id: 'tom', added_on: MON, leavings: [{ from: at(MON, '17:00') }] }],
+    absences: [
+      { user_id: 'tom', kind: 'holiday', from: MON, to: TUE },
+      { gang_id: 'red', kind: 'weather', from: WED, to: WED },
+    ],
+  });
+  assert.equal(
+    eachDay((date) => rota.absencesOf('tom', date)[0]?.kind),
+    'holiday - - - - -',
+  );
+});

@@ -6,7 +6,7 @@ import path from 'node:path';
 const SHARED = `basics plumbing signIn notices rota pay hours reminders jobs planning people company account
   whereNow cis payroll siteLogs vehicles equipment audit imports scheduled`;
 
-const SCENES = `Notices SiteLogs Workforce Jobs Timesheets Clock Outbox SignIn Planning WhereNow Cis Payroll Vehicles Equipment
+const SCENES = `Pay Notices SiteLogs Workforce Jobs Timesheets Clock Outbox SignIn Planning WhereNow Cis Payroll Vehicles Equipment
   Import Settings Home Menu`;
 
 const ORDERS = { rules: SHARED, 'api/src/services': SHARED, 'app/src/scenes': SCENES };

@@ -1,9 +1,11 @@
 import { VERSION_HEADER } from '../../../rules/basics/version.js';
-import { codeRequest, companyChoice, signInProof } from '../../../rules/signIn/schemas.js';
+import { EVERYONE } from '../../../rules/basics/roles.js';
+import { codeRequest, companyChoice, emailProof, signInProof } from '../../../rules/signIn/schemas.js';
 import { addressOf } from '../middleware/address.js';
 import { route } from '../middleware/route.js';
 import { Page } from '../models/paging.js';
 import { describeAccount, signIn, switchCompany } from '../services/account/account.js';
+import { proveOwnEmail } from '../services/signIn/ownEmail.js';
 import { redeemPasskey } from '../services/signIn/passkeys/index.js';
 import { endSession, membershipsOf } from '../services/signIn/sessions.js';
 import { redeemCode, sendCode } from '../services/signIn/signInCodes.js';
@@ -52,6 +54,15 @@ export default [
       summary: 'Get a token for another company, or with null for a new one',
     },
     ({ session, body }) => switchCompany(session.email, body.company_id),
+  ),
+
+  route(
+    'POST /me/email',
+    { who: EVERYONE, body: emailProof, replay: 'never', summary: 'Prove your new email, and stay signed in' },
+    async ({ session, body, request }) => {
+      await redeemCode(body, addressOf(request));
+      await proveOwnEmail(session, body.email);
+    },
   ),
 
   route('GET /me', { who: 'signed-in', summary: 'The signed-in person' }, ({ session, request }) =>

@@ -15,7 +15,7 @@ export default [
   ),
   route(
     'POST /jobs/:id/assignments',
-    { who: OFFICE, query: confirming, body: newAssignment, amend, summary: 'Assign a gang' },
+    { who: OFFICE, query: confirming, body: newAssignment, amend, datedFromToday: true, summary: 'Assign a gang' },
     ({ store, params, body, query }) => bookVisit(store, params.id, body, query),
   ),
   route(
@@ -24,13 +24,14 @@ export default [
       who: OFFICE,
       query: confirming,
       body: assignmentChange,
+      datedFromToday: true,
       summary: 'Change an assignment; a running one from a day on',
     },
     ({ store, params, body, query }) => changeVisit(store, params.id, body, query),
   ),
   route(
     'DELETE /assignments/:id',
-    { who: OFFICE, query: confirming, summary: 'Remove an assignment made by mistake' },
+    { who: OFFICE, query: confirming, datedFromToday: true, summary: 'Remove an assignment made by mistake' },
     ({ store, params, query }) => removeVisit(store, params.id, query),
   ),
 ];

@@ -13,15 +13,19 @@ export default [
     { who: APPROVERS, query: z.object(paging), summary: 'List gangs with their members' },
     ({ store, query }) => listGangs(store, query),
   ),
-  route('POST /gangs', { who: OFFICE, body: newGang, amend, summary: 'Form a gang' }, ({ store, body }) =>
-    addGang(store, body),
+  route(
+    'POST /gangs',
+    { who: OFFICE, body: newGang, amend, datedFromToday: true, summary: 'Form a gang' },
+    ({ store, body }) => addGang(store, body),
   ),
   route(
     'PATCH /gangs/:id',
-    { who: OFFICE, body: gangChange, summary: 'Change a gang; joins and leaves date from today' },
+    { who: OFFICE, body: gangChange, datedFromToday: true, summary: 'Change a gang; joins and leaves date from today' },
     ({ store, params, body }) => changeGang(store, params.id, body),
   ),
-  route('DELETE /gangs/:id', { who: OFFICE, summary: 'Disband a gang, keeping its past' }, ({ store, params }) =>
-    disbandGang(store, params.id),
+  route(
+    'DELETE /gangs/:id',
+    { who: OFFICE, datedFromToday: true, summary: 'Disband a gang, keeping its past' },
+    ({ store, params }) => disbandGang(store, params.id),
   ),
 ];

@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import { name, optional, paging, yesOrNo } from '../../../rules/basics/fields.js';
 import { APPROVERS, EVERYONE, OFFICE } from '../../../rules/basics/roles.js';
-import { TOPIC } from '../../../rules/basics/topics.js';
 import { STAGES } from '../../../rules/jobs/jobs.js';
 import { jobChange, newJob, sitePin, stageMove } from '../../../rules/jobs/schemas.js';
 import { route } from '../middleware/route.js';
@@ -35,22 +34,24 @@ export default [
     ({ store }) => listJobsInHand(store),
   ),
   route('GET /jobs/:id', { who: EVERYONE, summary: 'A job' }, ({ store, params }) => getJob(store, params.id)),
-  route(
-    'POST /jobs',
-    { who: OFFICE, body: newJob, amend, changes: [TOPIC.jobs], summary: 'Add a lead' },
-    ({ store, body }) => addJob(store, body),
+  route('POST /jobs', { who: OFFICE, body: newJob, amend, summary: 'Add a lead' }, ({ store, body }) =>
+    addJob(store, body),
   ),
   route('PATCH /jobs/:id', { who: OFFICE, body: jobChange, summary: 'Change a job' }, onJob(changeJob)),
   route('PUT /jobs/:id/pin', { who: APPROVERS, body: sitePin, summary: 'Set or clear the site pin' }, onJob(changeJob)),
   route(
     'POST /jobs/:id/stage',
-    { who: OFFICE, body: stageMove, amend: amendMove, summary: 'Move a job to another stage' },
+    { who: OFFICE, body: stageMove, amend: amendMove, datedFromToday: true, summary: 'Move a job to another stage' },
     onJob(moveJob),
   ),
   route(
     'DELETE /jobs/:id',
-    { who: OFFICE, summary: 'Delete a job, or archive one that must be kept' },
+    { who: OFFICE, datedFromToday: true, summary: 'Delete a job, or archive one that must be kept' },
     onJob(removeJob),
   ),
-  route('POST /jobs/:id/restore', { who: OFFICE, summary: 'Restore an archived job' }, onJob(restoreJob)),
+  route(
+    'POST /jobs/:id/restore',
+    { who: OFFICE, datedFromToday: true, summary: 'Restore an archived job' },
+    onJob(restoreJob),
+  ),
 ];

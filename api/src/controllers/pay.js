@@ -28,15 +28,17 @@ export default [
   ),
   route(
     'PUT /pay-rules',
-    { who: ADMIN, body: payRulesChange, summary: 'Set the pay rules from a Monday' },
+    { who: ADMIN, body: payRulesChange, datedFromToday: true, summary: 'Set the pay rules from a Monday' },
     ({ store, body }) => setPayRules(store, body),
   ),
-  route('DELETE /pay-rules/:id', { who: ADMIN, summary: 'Cancel the pay rules from one Monday' }, ({ store, params }) =>
-    cancelPayRules(store, params.id),
+  route(
+    'DELETE /pay-rules/:id',
+    { who: ADMIN, datedFromToday: true, summary: 'Cancel the pay rules from one Monday' },
+    ({ store, params }) => cancelPayRules(store, params.id),
   ),
   route(
     'PUT /users/:id/terms',
-    { who: ADMIN, body: termsChange, summary: 'Replace a person’s dated terms' },
+    { who: ADMIN, body: termsChange, datedFromToday: true, summary: 'Replace a person’s dated terms' },
     ({ store, params, body }) => changeTerms(store, params.id, body),
   ),
   route('GET /bank-holidays', { who: OFFICE, query: year, summary: 'A year’s bank holidays' }, ({ store, query }) =>

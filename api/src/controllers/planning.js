@@ -25,17 +25,28 @@ export default [
   ),
   route(
     'POST /rota/changes',
-    { who: OFFICE, query: confirming, body: planChanges, summary: 'Book, change and remove visits, all or none' },
+    {
+      who: OFFICE,
+      query: confirming,
+      body: planChanges,
+      datedFromToday: true,
+      summary: 'Book, change and remove visits, all or none',
+    },
     ({ store, body, query }) => changeBoard(store, body.changes, query),
   ),
   route(
     'POST /loans',
-    { who: APPROVERS, body: newLoan, amend: amendLoan, summary: 'Lend a person to another gang' },
+    { who: APPROVERS, body: newLoan, amend: amendLoan, datedFromToday: true, summary: 'Lend a person to another gang' },
     ({ store, body }) => lend(store, body),
   ),
   route(
     'DELETE /loans/:id',
-    { who: APPROVERS, query: z.object({ date: optional(date) }), summary: 'End a loan from today, or from a date' },
+    {
+      who: APPROVERS,
+      query: z.object({ date: optional(date) }),
+      datedFromToday: true,
+      summary: 'End a loan from today, or from a date',
+    },
     ({ store, params, query }) => endLoan(store, params.id, query.date),
   ),
   route(

@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import { name, optional, paging } from '../../../rules/basics/fields.js';
 import { ADMIN, EVERYONE, OFFICE } from '../../../rules/basics/roles.js';
-import { TOPIC } from '../../../rules/basics/topics.js';
 import { newPerson, personChange } from '../../../rules/people/schemas.js';
 import { route } from '../middleware/route.js';
 import { addPerson, amendPerson, changePerson, getPerson, listPeople } from '../services/people/people.js';
@@ -21,14 +20,14 @@ export default [
       who: ADMIN,
       body: newPerson,
       amend: ({ store, body }) => amendPerson(store, body),
-      changes: [TOPIC.people],
+      datedFromToday: true,
       summary: 'Add a person, inviting them if they have an email',
     },
     ({ store, body }) => addPerson(store, body),
   ),
   route(
     'PATCH /users/:id',
-    { who: OFFICE, body: personChange, summary: 'Change a person' },
+    { who: OFFICE, body: personChange, datedFromToday: true, summary: 'Change a person' },
     ({ store, params, body }) => changePerson(store, params.id, body),
   ),
 ];

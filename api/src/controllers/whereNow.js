@@ -10,9 +10,9 @@ export default [
     'GET /where-now',
     {
       who: EVERYONE,
-      query: z.object({ date: optional(date), have: z.string().max(1000).optional() }),
+      query: z.object({ date: optional(date) }),
       summary: 'Who is working where',
     },
-    ({ store, query }) => whereNow(store, query.date ?? today(), query.have),
+    ({ store, query }) => whereNow(store, query.date ?? today()),
   ),
 ];

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { name } from '../../../rules/basics/fields.js';
-import { settleWrite } from '../middleware/replay.js';
+import { outcomeOfWrite } from '../middleware/replay.js';
 import { route } from '../middleware/route.js';
 
 export default [
@@ -12,6 +12,6 @@ export default [
       replay: 'never',
       summary: 'Find out whether a write whose reply was lost was done. If not, it now never will be',
     },
-    (call) => settleWrite(call, call.body.key),
+    (call) => outcomeOfWrite(call, call.body.key),
   ),
 ];

@@ -27,10 +27,8 @@ const strip = (value, myId, inherited) => {
   return kept;
 };
 
-export const seesEverything = (me) => !me || isOffice(me);
-
 /**
  * Every reply passes through here. Outside the office, it loses all money but the caller's own pay, and other people's tax details.
  * An object is the caller's own when its `id` or `user_id`, or that of the nearest object around it, is theirs.
  */
-export const redact = (data, me) => (seesEverything(me) ? data : strip(data, me.id, false));
+export const redact = (data, me) => (!me || isOffice(me) ? data : strip(data, me.id, false));

@@ -72,7 +72,7 @@ export const actOnce = async ([key, ...otherKeys], run) => {
 };
 
 /** What became of the caller's write with this Idempotency-Key. One that has not arrived is withdrawn, so the answer is final. */
-export const settleWrite = async ({ session, me }, header) => {
+export const outcomeOfWrite = async ({ session, me }, header) => {
   for (const sender of [me?.id, session.email].filter(Boolean)) {
     const first = await claim({
       hash: hashOfKey(sender, header),

@@ -1,8 +1,7 @@
 import { pipeline } from 'node:stream/promises';
 import { Page } from '../models/paging.js';
 import { Download } from '../services/plumbing/download.js';
-import { WrittenJson } from '../services/plumbing/writtenJson.js';
-import { redact, seesEverything } from './redact.js';
+import { redact } from './redact.js';
 
 const BLOCK_BYTES = 64 * 1024;
 
@@ -29,10 +28,6 @@ const sendFile = async (response, { name, type, streams }) => {
 export const reply = (response, result, me) => {
   response.setHeader('Cache-Control', 'no-store');
   if (result instanceof Download) return sendFile(response, result);
-  if (result instanceof WrittenJson)
-    return seesEverything(me)
-      ? response.type('json').send(`{"ok":true,"data":${result.text}}`)
-      : reply(response, JSON.parse(result.text), me);
   if (result instanceof Page)
     return response.json({ ok: true, data: redact(result.rows, me), next_cursor: result.nextCursor });
   return response.json({ ok: true, data: redact(result ?? null, me) });

@@ -23,13 +23,14 @@ import { heedClock } from './wrongClock.js';
  * bodyBytes     the most JSON that it takes, if more than usual
  * receive  reads a body that is not JSON, once the caller is let in. It also gets { me, finished }, the last a promise
  * slow     whether it holds the database for long, and so lets taps that are under way finish first
+ * datedFromToday  whether it dates anything by the server's clock, and so is refused while that looks wrong
  * changes  the topics that office screens should refetch afterwards
  * replay   'stored' (the default) runs a write in a transaction and keeps its reply for a repeat;
  *          'natural' is for a handler that is atomic and recognises a repeat by itself;
  *          'never' is for a reply that holds a secret
  *
  * The handler gets { me, session, store, params, query, body, request, response } and returns the data,
- * a Page, a Download or a WrittenJson.
+ * a Page or a Download.
  */
 export const route = (signature, options, handler) => {
   if (!options.who) throw new Error(`${signature} must say who may call it.`);
@@ -66,7 +67,7 @@ const answer = async (definition, request, response, finished) => {
   await definition.receive?.(request, response, { me, finished });
   const query = definition.query && validate(definition.query, request.query);
   const body = definition.body && validate(definition.body, request.body ?? {});
-  if (me && definition.method !== 'get') await heedClock(definition.signature);
+  if (me && definition.method !== 'get') await heedClock(definition);
   if (definition.slow) await letOthersFinish();
   const store = me && storeFor(me);
   const result = await carryOut(definition, { me, session, store, params, query, body, request, response });

@@ -26,10 +26,11 @@ export const startApi = async (settings = {}) => {
     assert.deepEqual(faults, []);
   });
 
+  const newCode = async (email) => (await issueCode(email, randomUUID())).code;
   const signIn = async (email) => {
-    const { code } = await issueCode(email, randomUUID());
+    const code = await newCode(email);
     const { token, user } = await clientFor(url).post('/auth/verify', { email, code });
     return Object.assign(clientFor(url, token), { id: user.id, email });
   };
-  return { url, sql, faults, signIn, anonymous: clientFor(url) };
+  return { url, sql, faults, newCode, signIn, anonymous: clientFor(url) };
 };

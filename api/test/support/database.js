@@ -19,11 +19,24 @@ export const queryPostgres = async (url, statement) => {
 
 const onServer = (statement) => queryPostgres(POSTGRES_URL, statement);
 
+// PostgreSQL reads the machine's clock, so these come before its own two functions in a test's database.
+const shareTestClock = (name) => {
+  const shifted = (clock) => `
+    CREATE FUNCTION test_clock.${clock}() RETURNS timestamptz
+    RETURN pg_catalog.${clock}() + interval '${globalThis.clockAheadMs} milliseconds';`;
+  return queryPostgres(
+    new URL(name, POSTGRES_URL).href,
+    `CREATE SCHEMA test_clock; ${shifted('now')} ${shifted('clock_timestamp')}
+     ALTER DATABASE ${name} SET search_path = public, test_clock, pg_catalog`,
+  );
+};
+
 /** The settings for a server with nothing in it, and a way to remove what it stores. */
 export const emptyStorage = async ({ embedded = !POSTGRES_URL } = {}) => {
   const folder = await mkdtemp(path.join(tmpdir(), 'putlog-test-'));
   const name = `putlog_test_${randomUUID().replaceAll('-', '')}`;
   if (!embedded) await onServer(`CREATE DATABASE ${name}`);
+  if (!embedded && globalThis.clockAheadMs) await shareTestClock(name);
   return {
     env: {
       DATA_DIR: folder,

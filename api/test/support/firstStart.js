@@ -2,7 +2,7 @@
 import { execFile } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
-import { cp, mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
@@ -33,5 +33,6 @@ export const skipFirstStart = async (env) => {
   if (env.DATABASE_URL || existsSync(database)) return;
   const kept = keptFolder();
   if (!existsSync(kept)) await make(kept);
-  await cp(path.join(kept, 'database'), database, { recursive: true });
+  // Several times quicker than Node's own copy.
+  await promisify(execFile)('cp', ['-Rp', path.join(kept, 'database'), database]);
 };

@@ -3,12 +3,12 @@ import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { DAY } from '../../../rules/basics/time.js';
 import { clientFor } from './client.js';
 import { emptyStorage } from './database.js';
 import { skipFirstStart } from './firstStart.js';
 
 const COMMAND = fileURLToPath(new URL('../../src/index.js', import.meta.url));
-const WRONG_CLOCK = fileURLToPath(new URL('./wrongClock.cjs', import.meta.url));
 
 // The test scripts set this, because a test's embedded database is gone before optimising its code would pay.
 const NODE_FLAGS = process.execArgv.filter((flag) => flag === '--liftoff-only');
@@ -59,14 +59,12 @@ export const spawnServer = async (env, options) => {
     const { token, user } = await clientFor(url).post('/auth/verify', { email, code }, from);
     return Object.assign(clientFor(url, token), { id: user.id, email });
   };
-  return { url, pid: child.pid, printed, output, codeFor, signIn, stop };
+  const newCode = (email) => codeFor(email, () => clientFor(url).try.post('/auth/code', { email }));
+  return { url, pid: child.pid, printed, output, codeFor, newCode, signIn, stop };
 };
 
 /** Settings that start the command with a clock that is `days` out, and ticks. */
-export const clockOutBy = (days) => ({
-  NODE_OPTIONS: `--require ${JSON.stringify(WRONG_CLOCK)}`,
-  CLOCK_OUT_BY_DAYS: days,
-});
+export const clockOutBy = (days) => ({ TEST_CLOCK_AHEAD_MS: globalThis.clockAheadMs + days * DAY });
 
 /** Empty storage for one test, and a way to start servers on it. All of it is cleared away when the test ends. */
 export const freshInstall = async (t, options) => {

@@ -27,17 +27,12 @@ export const signIn = async (proof) => {
   updateSession({ codeAsked: null });
 };
 
-/** Signs in with the person's new email, and stays in this company whatever others that email has. */
 export const useProveEmail = () => {
   const client = useQueryClient();
-  return async (proof) => {
-    const { server, user } = useSession.getState();
-    const { token } = await verify(proof);
-    const post = (path, body) => callApi(server + path, { method: 'POST', token, body });
-    await beginSession((await post('/auth/switch', { company_id: user.company_id })).data);
-    post('/auth/sign-out').catch(() => {});
-    await refetchTopics(client, null);
-  };
+  return (proof) =>
+    request('/me/email', { method: 'POST', body: { ...proof, attempt } }).finally(() =>
+      refetchTopics(client, [TOPIC.people]),
+    );
 };
 
 export const createCompany = async (values) => {

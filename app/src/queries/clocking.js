@@ -2,9 +2,9 @@ import { v4 as uuid } from 'uuid';
 import { pick } from '../../../rules/basics/collections.js';
 import { nowInstant } from '../../../rules/basics/time.js';
 import { checkTimes } from '../../../rules/hours/shifts.js';
-import { currentFix } from '../services/location';
+import { currentPosition } from '../services/location';
 import { outboxOf } from '../services/outbox';
-import { choiceItem, clockInItem, clockOutItem, fixFor } from '../services/outbox/clockItems.js';
+import { choiceItem, clockInItem, clockOutItem, positionFor } from '../services/outbox/clockItems.js';
 import { useMe } from './core';
 
 const labelFor = (person, place) => ({ ...place, user_id: person.id, user_name: person.name });
@@ -48,8 +48,8 @@ export const useClocking = () => {
   const storeTaps = (items) => {
     const isMine = (item) => item.label.user_id === me.id && !item.body.claimed;
     const locate = async () => {
-      const fix = await currentFix();
-      return (item) => fixFor(item, isMine(item) ? fix : null);
+      const position = await currentPosition();
+      return (item) => positionFor(item, isMine(item) ? position : null);
     };
     outbox.add(items, items.some(isMine) ? locate() : null);
     return () => outcomeOf(outbox, items);

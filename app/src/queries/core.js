@@ -40,19 +40,16 @@ export const useMe = () => useSession((session) => session.user);
 
 const asKept = (kept) => kept;
 
-const loadWhole = async (url, { signal }) => (await request(url, { signal })).data;
-
 /**
  * `keep` stores the reply on the phone, for opening with no signal. `sent_before` then says how much of the outbox it reflects.
  * `standIn(kept)` chooses what to show until the server answers, where the phone holds the same data elsewhere too.
- * `load(url, context)` is for a read that asks only for what has changed.
  */
-export const readOptions = (userId, url, { topics, keep, standIn = asKept, load = loadWhole }) => ({
+export const readOptions = (userId, url, { topics, keep, standIn = asKept }) => ({
   queryKey: [url],
   meta: { topics },
-  queryFn: async (context) => {
+  queryFn: async ({ signal }) => {
     const sentBefore = outboxOf(userId).getSnapshot().sent;
-    const data = await watchIfSlow(load(url, context));
+    const { data } = await watchIfSlow(request(url, { signal }));
     if (!keep) return data;
     const kept = Array.isArray(data) ? data : { ...data, sent_before: sentBefore };
     cacheOf(userId).write(url, kept);
@@ -82,11 +79,11 @@ const useRestWhileBehind = (queryKey) => {
 };
 
 /** One reply. Other options are React Query's. */
-export const useRead = (path, { query, topics, keep, standIn, load, ...options }) => {
+export const useRead = (path, { query, topics, keep, standIn, ...options }) => {
   const url = withQuery(path, query);
   useRenewedDaily(url);
   return useQuery({
-    ...readOptions(useMe().id, url, { topics, keep, standIn, load }),
+    ...readOptions(useMe().id, url, { topics, keep, standIn }),
     ...options,
     ...useRestWhileBehind([url]),
   });
@@ -131,16 +128,14 @@ export const useList = (path, { query, topics, whole, keep, standIn, ...options 
   return { url, data, dataUpdatedAt, rows, error, hasNextPage, isFetching, isPlaceholderData, fetchNextPage, refetch };
 };
 
-const isUpToDate = ({ state }) => state.dataUpdatedAt > 0 && !state.isInvalidated;
-
-/** The rows of `path` that its lists hold, the freshest list first. `upToDate` leaves out lists that are due a refetch. */
-export const rowsLoaded = (client, path, { upToDate } = {}) => {
-  const predicate = (list) => list.meta?.path === path && (!upToDate || isUpToDate(list));
-  const lists = client.getQueryCache().findAll({ predicate });
-  return sortBy(lists, (list) => -list.state.dataUpdatedAt)
+/** The rows of `path` that its lists hold, the freshest list first. */
+export const rowsLoaded = (client, path) =>
+  sortBy(
+    client.getQueryCache().findAll({ predicate: (list) => list.meta?.path === path }),
+    (list) => -list.state.dataUpdatedAt,
+  )
     .flatMap((list) => list.state.data?.pages ?? [])
     .flatMap((page) => page.data);
-};
 
 /** Returns `(method, path, body) => data` (see `createWriter`). Reads of `topics` are refetched afterwards, whatever the outcome. */
 export const useWrite = (...topics) => {

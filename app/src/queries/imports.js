@@ -7,7 +7,7 @@ import { uploadFile } from '../services/attachments';
 import { pickDocument } from '../services/device/documents';
 import { dropKept, keepText, uriOfKept } from '../services/device/files';
 import { shareText } from '../services/device/shareFile';
-import { refetchTopics } from './core';
+import { refetchTopics, useRead } from './core';
 
 const BYTE_ORDER_MARK = '\ufeff';
 const TOPICS = { people: [TOPIC.people, TOPIC.gangs, TOPIC.entries], jobs: [TOPIC.jobs] };
@@ -53,4 +53,10 @@ export const useConfirmImport = (kind, source) => {
     send(`/imports/${kind}`, source, { ...choices, id: preview.id, expected: preview.fingerprint }).finally(() =>
       refetchTopics(client, TOPICS[kind]),
     );
+};
+
+/** While `importing`, how much of a large import has been stored, from 0 to 1. Otherwise nothing. */
+export const useImportProgress = (importing) => {
+  const { data } = useRead('/imports/progress', { topics: [], enabled: importing, refetchInterval: 1000, gcTime: 0 });
+  return importing ? data?.done : null;
 };

@@ -1,4 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { sortBy } from '../../../rules/basics/collections.js';
 import { isApprover } from '../../../rules/basics/roles.js';
 import { TOPIC } from '../../../rules/basics/topics.js';
 import { withQuery } from '../services/http.js';
@@ -39,12 +40,13 @@ export const useJobs = (filters = {}) => {
 export const useJob = (id) => {
   const me = useMe();
   const client = useQueryClient();
-  const among = (jobs) => jobs?.find((job) => job.id === id);
-  const standIn = (kept) =>
-    among(rowsLoaded(client, '/jobs', { upToDate: true })) ??
-    kept ??
-    among(rowsLoaded(client, '/jobs')) ??
-    among(keptInHand(me.id));
+  const standIn = (kept) => {
+    const held = [...(keptInHand(me.id) ?? []), ...rowsLoaded(client, '/jobs'), kept];
+    return sortBy(
+      held.filter((job) => job?.id === id),
+      (job) => job.updated_at,
+    ).pop();
+  };
   return useRead(`/jobs/${id}`, { topics: TOPICS, keep: true, standIn, enabled: Boolean(id) });
 };
 

@@ -3,9 +3,7 @@ import { byId, pick } from '../../../rules/basics/collections.js';
 import { withSiteNames } from '../../../rules/basics/siteName.js';
 import { endOfDay, MINUTE, startOfDay } from '../../../rules/basics/time.js';
 import { TOPIC } from '../../../rules/basics/topics.js';
-import { haveOf, joinRoll, withHeldPieces } from '../../../rules/whereNow/pieces.js';
 import { placeEveryone } from '../../../rules/whereNow/whereNow.js';
-import { request } from '../services/api';
 import { withLocalTaps } from '../services/outbox/localEntries.js';
 import { useOnline } from './connection';
 import { useRead } from './core';
@@ -40,16 +38,10 @@ const drawn = new WeakMap();
 const viewOf = (data, items, receipts) => {
   const last = drawn.get(data);
   if (last?.items === items && last.receipts === receipts) return last.view;
-  const roll = joinRoll(data.date, data.pieces);
+  const { roll } = data;
   const view = draw(roll, data.as_of, withLocalTaps(roll.entries, data.sent_before ?? Infinity, { items, receipts }));
   drawn.set(data, { items, receipts, view });
   return view;
-};
-
-const loadChangedPieces = async (url, { signal, client, queryKey }) => {
-  const held = client.getQueryData(queryKey);
-  const { data } = await request(`${url}${url.includes('?') ? '&' : '?'}have=${haveOf(held)}`, { signal });
-  return withHeldPieces(data, held);
 };
 
 /** Who is where on `date`, or now. `view` includes this phone's unsent taps; `stale` means that the server cannot be heard. */
@@ -59,7 +51,6 @@ export const useWhereNow = (date) => {
     query: { date },
     topics: TOPICS,
     keep: !date,
-    load: loadChangedPieces,
     refetchInterval: !date && MINUTE,
   });
   const { data } = query;

@@ -15,8 +15,7 @@ import whereNow from './WhereNow/screens';
 import workforce from './Workforce/screens';
 
 /**
- * Every screen but the tabs, by name: { component, menu?: { label, Icon, who, when?, reads? } }. The Menu lists them in this
- * order, and runs each `reads`, a query hook, ahead.
+ * Every screen but the tabs, by name: { component, menu?: { label, Icon, who, when? } }. The Menu lists them in this order.
  */
 export const SCREENS = {
   ...whereNow,

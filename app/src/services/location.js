@@ -1,4 +1,4 @@
-// A fix is { lat, lng, accuracy }. An iPhone takes some ten seconds over a single precise reading, so we watch instead.
+// A position is { lat, lng, accuracy }. An iPhone takes some ten seconds over a single precise reading, so we watch instead.
 import { AppState } from 'react-native';
 import { mayLocate, questionHidesApp, watchPosition } from './device/position';
 
@@ -33,7 +33,7 @@ const isAllowed = () =>
 // An iPhone marks a position that it does not trust with a negative accuracy.
 const isUsable = ({ coords, timestamp }) => coords.accuracy >= 0 && Date.now() - timestamp <= OLDEST_MS;
 
-const bestFix = ({ waitMs, enoughMetres }) => {
+const bestPosition = ({ waitMs, enoughMetres }) => {
   let best = null;
   return within({ ms: waitMs, soFar: () => best }, (finish) =>
     watchPosition((position) => {
@@ -45,10 +45,10 @@ const bestFix = ({ waitMs, enoughMetres }) => {
   );
 };
 
-const findFix = async (effort) => ((await isAllowed()) ? bestFix(effort) : null);
+const findPosition = async (effort) => ((await isAllowed()) ? bestPosition(effort) : null);
 
-/** For a clock tap: the best fix within five seconds of being allowed one, or null. */
-export const currentFix = () => findFix(FOR_A_TAP);
+/** For a clock tap: the best position within five seconds of being allowed one, or null. */
+export const currentPosition = () => findPosition(FOR_A_TAP);
 
 /** For a site's pin, which every later clock-in is measured from. */
-export const preciseFix = () => findFix(FOR_A_PIN);
+export const precisePosition = () => findPosition(FOR_A_PIN);

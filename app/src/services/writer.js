@@ -1,7 +1,7 @@
 import { v4 as uuid } from 'uuid';
 import { Refusal } from '../../../rules/basics/refusal.js';
 
-const SETTLE_TIMEOUT_MS = 8000;
+const FIND_OUT_TIMEOUT_MS = 8000;
 
 const asAmendment = (path) => `${path}${path.includes('?') ? '&' : '?'}amend=true`;
 
@@ -17,7 +17,7 @@ export const createWriter = (request, onFoundSaved) => {
   const unanswered = new Map();
 
   const findOut = async ({ key }) =>
-    (await request('/writes/settle', { method: 'POST', body: { key }, timeout: SETTLE_TIMEOUT_MS })).data;
+    (await request('/writes/settle', { method: 'POST', body: { key }, timeout: FIND_OUT_TIMEOUT_MS })).data;
 
   const findOutLater = async (attempt) => {
     const outcome = await findOut(attempt);
@@ -25,7 +25,7 @@ export const createWriter = (request, onFoundSaved) => {
     return outcome;
   };
 
-  const settle = async (attempt) => {
+  const resolveDoubt = async (attempt) => {
     const outcome = await findOut(attempt).catch((error) => {
       throw Object.assign(error, { findOut: () => findOutLater(attempt) });
     });
@@ -40,7 +40,7 @@ export const createWriter = (request, onFoundSaved) => {
     } catch (error) {
       if (wasRefused(error)) throw error;
       unanswered.set(target, { target, content, key });
-      const { done, reply } = await settle(unanswered.get(target));
+      const { done, reply } = await resolveDoubt(unanswered.get(target));
       if (done) return reply;
       throw error;
     }
@@ -49,7 +49,7 @@ export const createWriter = (request, onFoundSaved) => {
   return async (method, path, body) => {
     const write = { method, body, target: `${method} ${path.split('?')[0]}`, content: JSON.stringify([path, body]) };
     const earlier = unanswered.get(write.target);
-    const outcome = earlier && (await settle(earlier));
+    const outcome = earlier && (await resolveDoubt(earlier));
     if (outcome?.done && earlier.content === write.content) return outcome.reply;
     try {
       return await send(path, write);

@@ -70,13 +70,10 @@ export default [
       if (changed) await fill(page, 'Code', wrongFor(code));
       expect((await office.get(`/users/${admin.id}`)).email).toBe(email);
 
-      // The change has ended the old email's sessions.
       signal.restore();
       await page.reload();
-      await expect(text(page, 'You have been signed out')).toBeVisible();
-      await fill(page, 'Code', await askForCode(scene, email));
-      await tap(page, 'Sign in');
-      await expect(text(page, /Alex/).first()).toBeVisible();
+      await expect(text(page, email).first()).toBeVisible();
+      await expect(text(page, /You have been signed out|needs a code/)).toHaveCount(0);
     },
   },
   {

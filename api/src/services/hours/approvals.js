@@ -1,40 +1,34 @@
 import { byId } from '../../../../rules/basics/collections.js';
 import { notFound, refusalOf } from '../../../../rules/basics/refusal.js';
-import { nowInstant } from '../../../../rules/basics/time.js';
-import { changesFrom } from '../../../../rules/hours/changes.js';
 import { answer, approve, dismiss, query, reject, waiveBreak, withdraw } from '../../../../rules/hours/decisions.js';
 import { edit } from '../../../../rules/hours/edit.js';
 import { priceApproved, priceExpected } from '../../../../rules/pay/priceWeek.js';
 import { Job } from '../../models/Job.js';
 import { pricesByEntry } from '../pay/lines.js';
 import { loadWeeks, weekOfEntry } from '../pay/weeks.js';
-import { onEntry } from './clocking.js';
+import { entryIn } from './clocking.js';
 import { getEntry, getPricedEntry, present } from './entries.js';
-import { takeDecision } from './ledger/index.js';
-import { loadLedgerOfEach } from './ledger/load.js';
+import { holdLedgers, outcomeOf, storeDecisions } from './ledger/index.js';
+import { loadLedgers } from './ledger/load.js';
 
 const targetOf = async (store, entryId, body) => {
-  const jobId = body.job_id ? (await store(Job).get(body.job_id)).id : (await getEntry(store, entryId)).job_id;
-  return { entryId, jobId, since: body.in_at };
+  const entry = await getEntry(store, entryId);
+  const job = body.job_id && (await store(Job).get(body.job_id));
+  return { userId: entry.user_id, entryId, jobId: job?.id ?? entry.job_id, since: body.in_at };
 };
 
 const deciding = (rule) => async (store, entryId, body) => {
-  const decide = onEntry(entryId, (entry, context) => [rule(entry, body, context)]);
-  const [outcome] = await takeDecision(store, await targetOf(store, entryId, body), decide);
-  if (!outcome) throw notFound('entry');
+  const [ledger] = await holdLedgers(store, [await targetOf(store, entryId, body)]);
+  const step = rule(entryIn(ledger, entryId), body, ledger);
+  await storeDecisions(store, [outcomeOf(ledger, [step])]);
   return getPricedEntry(store, entryId, { justChanged: true });
 };
 
 /** The entry as an edit would leave it, with its price. Nothing is stored. */
 export const previewEdit = async (store, entryId, change) => {
-  const [ledger] = await loadLedgerOfEach([{ store, target: await targetOf(store, entryId, change) }]);
-  if (!ledger) throw notFound('entry');
-  const step = onEntry(entryId, (entry, context) => edit(entry, change, context))({
-    ...ledger,
-    actor: store.actor,
-    now: nowInstant(),
-  });
-  const entries = changesFrom(ledger.person, [step]).map(({ after }) => after);
+  const [ledger] = await loadLedgers([{ store, target: await targetOf(store, entryId, change) }]);
+  const step = edit(entryIn(ledger, entryId), change, ledger);
+  const entries = outcomeOf(ledger, [step]).changes.map(({ after }) => after);
   const edited = byId(entries).get(entryId);
   const [week] = await loadWeeks(store, [weekOfEntry(edited)], { changedEntries: entries });
   const { lines } = (edited.status === 'approved' ? priceApproved : priceExpected)(week);
@@ -50,26 +44,34 @@ export const answerEntry = deciding(answer);
 export const editEntry = deciding(edit);
 export const dismissEntry = deciding(dismiss);
 
+/** The steps that approve a ledger's `wanted` entries. Why each cannot be approved, or nothing, goes into `errors`. */
+const approvalsIn = ({ actor, person, now }, wanted, errors) => {
+  const steps = [];
+  for (const entry of person.entries.filter(({ id }) => wanted.has(id))) {
+    // Each approval counts against the next, so that two overlapping entries in one request cannot both pass.
+    const entries = [...person.entries, ...steps.map((step) => step.entry)];
+    const refusal = refusalOf(() =>
+      steps.push(approve(entry, wanted.get(entry.id), { actor, now, person: { entries } })),
+    );
+    errors.set(entry.id, refusal?.message);
+  }
+  return steps;
+};
+
 /** Approves what it can, and says why not for each of the rest. */
 export const approveEntries = async (store, requested) => {
-  const wanted = new Map(requested.map((request) => [request.id, request]));
+  const wanted = byId(requested);
   const errors = new Map([...wanted.keys()].map((id) => [id, notFound('entry').message]));
-  await takeDecision(store, { entryIds: [...wanted.keys()] }, ({ actor, person, now }) => {
-    // Each approval counts against the next, so that two overlapping entries in one request cannot both pass.
-    const entries = [...person.entries];
-    const steps = [];
-    for (const entry of person.entries.filter(({ id }) => wanted.has(id))) {
-      const refusal = refusalOf(() => {
-        steps.push(approve(entry, wanted.get(entry.id), { actor, now, person: { entries } }));
-        entries.push(steps.at(-1).entry);
-      });
-      errors.set(entry.id, refusal?.message);
-    }
-    return steps;
-  });
-  const outcomes = [...errors].map(([id, error]) => ({ id, error }));
+  const targets = await store.sql(
+    'SELECT user_id AS "userId", min(in_at) AS since FROM clock_entries WHERE company_id = $1 AND id = ANY ($2) GROUP BY user_id',
+    [[...wanted.keys()]],
+  );
+  const ledgers = await holdLedgers(store, targets);
+  const outcomes = ledgers.map((ledger) => outcomeOf(ledger, approvalsIn(ledger, wanted, errors)));
+  await storeDecisions(store, outcomes);
+  const answers = [...errors].map(([id, error]) => ({ id, error }));
   return {
-    approved: outcomes.filter(({ error }) => !error).map(({ id }) => id),
-    refused: outcomes.filter(({ error }) => error),
+    approved: answers.filter(({ error }) => !error).map(({ id }) => id),
+    refused: answers.filter(({ error }) => error),
   };
 };

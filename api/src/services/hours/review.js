@@ -54,9 +54,9 @@ const reflag = async (store, weeks) => {
     const week = weekFor.get(weekKey(weekOfEntry(entry)));
     const absencesOn = (date) => week.days_off.filter((absence) => absence.date === date);
     const change = reflagged(entry, { terms: week.terms, absencesOn });
-    return change ? { ...change, actor_id: week.actor_id } : [];
+    return change ? { ...change, company_id: entry.company_id, actor_id: week.actor_id } : [];
   });
-  if (changes.length) await saveChanges(store, changes);
+  if (changes.length) await saveChanges(changes);
 };
 
 /** Resolves false once none is left. */
@@ -68,7 +68,10 @@ const reviewSome = (store) =>
       [WEEKS_AT_A_TIME],
     );
     if (!next.length) return false;
-    await lockLedgers(store, { userIds: next.map((week) => week.user_id) });
+    await lockLedgers(
+      store,
+      next.map((week) => week.user_id),
+    );
     const claimed = await store.sql(
       `DELETE FROM weeks_to_review w USING json_populate_recordset(NULL::weeks_to_review, $2) next
        WHERE w.company_id = $1 AND (w.week_start, w.user_id) = (next.week_start, next.user_id)
@@ -121,7 +124,7 @@ export const finishReviews = async (store) => {
 export const reviewWeeks = async (store, scope) => {
   if (scope.userIds) {
     // A tap that read the old terms or absences is sent round again.
-    await lockLedgers(store, scope);
+    await lockLedgers(store, scope.userIds);
     const weeks = await findWeeks(store, scope);
     if (!weeks.length) return;
     await noteWeeks(store, weeks, store.actor.id);

@@ -53,13 +53,13 @@ export const loadWeekSheets = async (store, { monday, userIds, entries }) => {
   const [storedPrice, expectedPrice] = [stored, [...expected.values()].flatMap(({ lines }) => lines)].map(
     pricesByEntry,
   );
-  const stints = new Map(
-    [...expected.values()].flatMap((priced) => priced.stints).map((stint) => [stint.entry.id, stint]),
+  const paidTimes = new Map(
+    [...expected.values()].flatMap((priced) => priced.paidTimes).map((paid) => [paid.entry.id, paid]),
   );
   const priced = entries.map((entry) => ({
     ...entry,
     ...(entry.status === 'approved' ? storedPrice : expectedPrice)(entry.id),
-    ...pick(stints.get(entry.id) ?? {}, ['early_minutes', 'standard_break_minutes']),
+    ...pick(paidTimes.get(entry.id) ?? {}, ['early_minutes', 'standard_break_minutes']),
   }));
 
   const seen = byId(entries);

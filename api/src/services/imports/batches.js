@@ -5,14 +5,16 @@ import { Refusal } from '../../../../rules/basics/refusal.js';
 import { sql, transaction } from '../../db/connection.js';
 import { storeFor } from '../../models/store.js';
 import { holdPay } from '../pay/lines.js';
-import { letOthersFinish } from '../plumbing/givingWay.js';
-import { storeJobs } from './jobs.js';
-import { invitePeople, storePeople } from './people.js';
+import { writeInSteps } from '../plumbing/givingWay.js';
+import { storeJob } from './jobs.js';
+import { invitePerson, storePerson } from './people.js';
 
-const STORERS = { people: storePeople, jobs: storeJobs, invites: invitePeople };
+const STORERS = { people: storePerson, jobs: storeJob, invites: invitePerson };
 const OVERTAKEN = 'Someone changed this while the import was being saved. Import the row again.';
 
-const storeSteps = (store, { kind, steps }) => STORERS[kind](store, steps);
+const storeSteps = async (store, { kind, steps }) => {
+  for (const step of steps) await STORERS[kind](store, step);
+};
 
 /** A refusal, or the database turning down the values. Trying the same rows again would not help. */
 export const isClash = (error) => error instanceof Refusal || /^2[23]...$/.test((error.parent ?? error).code);
@@ -80,8 +82,12 @@ const storeNextBatch = (store) =>
     return true;
   });
 
-// An import is over in seconds, and the checkpoints of `writeInSteps` would slow it.
-export const finishImports = async (store) => {
-  do await letOthersFinish();
-  while (await storeNextBatch(store));
+export const finishImports = (store) => writeInSteps(() => storeNextBatch(store));
+
+/** How much of the import that is being stored is done, from 0 to 1; or null if there is none. */
+export const importProgress = async (store) => {
+  const [progress] = await store.sql(
+    'SELECT 1 - count(*) / (max(place) + 1.0) AS done FROM import_batches WHERE company_id = $1',
+  );
+  return progress;
 };

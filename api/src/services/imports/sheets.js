@@ -1,20 +1,15 @@
 // A file's bytes as sheets of cells. What kind of file it is comes from its content, never from its name.
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { unzipSync } from 'fflate';
 import { fileTypeFromBuffer } from 'file-type';
-import iconv from 'iconv-lite';
-import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import readExcelFile from 'read-excel-file/universal';
 import { invalid, Refusal } from '../../../../rules/basics/refusal.js';
 import { IMPORT_LIMITS, sheetTooLarge } from '../../../../rules/imports/limits.js';
-import { withStrayLettersLost } from '../../../../rules/imports/strayLetters.js';
 import { withCellsAsShown } from './asShown.js';
 
 // Failing these, Papa takes commas. As a rival they would often win wrongly, since addresses and amounts hold them.
 const SEPARATORS = ['\t', ';', '|'];
-
-// Those that Excel saves. Offered a Mac's as well, the library takes short Windows files for it.
-const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'cp1252'];
 
 // Named one by one, since text can begin as other formats do: Excel's UTF-16 is taken for MP3.
 const WORKBOOKS = ['xlsx', 'xlsm', 'zip'];
@@ -35,10 +30,8 @@ const readWorkbook = async (bytes) => {
 };
 
 const readText = (bytes) => {
-  const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: IMPORT_LIMITS.fileBytes });
-  const decoded = iconv.decode(bytes, encoding);
-  const text = /1252/.test(encoding) ? withStrayLettersLost(decoded) : decoded;
-  const lines = text.split(/\r\n|\r|\n/);
+  // UTF-8, or the UTF-16 that a byte order mark names. A letter in any other encoding is marked as lost.
+  const lines = legacyHookDecode(bytes).split(/\r\n|\r|\n/);
   const filled = lines.slice(0, lines.findLastIndex(Boolean) + 1);
   const { data, errors } = Papa.parse(filled.join('\n'), { delimitersToGuess: SEPARATORS });
   const unclosed = errors.find((error) => error.type === 'Quotes');

@@ -31,8 +31,11 @@ export const listJobs = async (store, query) => {
   return store(Job).page({ [Op.and]: filters }, query, { by: ['created_at'], descending: true });
 };
 
-export const addJob = async (store, values) =>
-  store(Job).create({ ...values, ref: await takeReference(store, values.ref) });
+export const addJob = async (store, values) => {
+  announce(store.actor.company_id, TOPIC.jobs);
+  const closures = withSpell([], isClosed(values), values.created_at ?? nowInstant());
+  return store(Job).create({ ...values, closures, ref: await takeReference(store, values.ref) });
+};
 
 /** Tells the office and the job's gangs to refetch `topic`. */
 export const announceForJob = async (store, jobId, topic = TOPIC.jobs) =>

@@ -42,7 +42,7 @@ const byPerson = (rows) => groupBy(rows, (row) => row.user_id);
 
 export const pricesByEntry = (lines) => {
   const linesOf = groupBy(
-    lines.filter((line) => isWork(line) && line.standing !== false),
+    lines.filter((line) => isWork(line) && line.live !== false),
     (line) => line.source_id,
   );
   return (entryId) => priceFrom(linesOf.get(entryId));

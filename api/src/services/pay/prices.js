@@ -28,6 +28,6 @@ export const withLines = async (store, entry) => {
   const [week] = await loadWeeks(store, [weekOfEntry(entry)]);
   const priced = (entry.status === 'approved' ? priceApproved : priceExpected)(week);
   const lines = priced.lines.filter((line) => line.source_id === entry.id);
-  const stint = priced.stints.find((each) => each.entry.id === entry.id) ?? {};
-  return { ...entry, ...priceFrom(lines), lines, ...pick(stint, ['early_minutes', 'standard_break_minutes']) };
+  const paid = priced.paidTimes.find((each) => each.entry.id === entry.id) ?? {};
+  return { ...entry, ...priceFrom(lines), lines, ...pick(paid, ['early_minutes', 'standard_break_minutes']) };
 };

@@ -2,7 +2,7 @@
 import { chunks } from '../../../../rules/basics/collections.js';
 import { isOffice } from '../../../../rules/basics/roles.js';
 import { addDays, daysBetween } from '../../../../rules/basics/time.js';
-import { whoChangedSides, withSides } from '../../../../rules/cis/statuses.js';
+import { whoSwitchedCis, markFormerPay } from '../../../../rules/cis/statuses.js';
 import { AMOUNTS, isUnpricedLine } from '../../../../rules/pay/lines.js';
 import { hoursReportName } from '../../../../rules/payroll/fileNames.js';
 import { isInRow, rowsFor } from '../../../../rules/payroll/run.js';
@@ -22,7 +22,7 @@ const selectLines = (store, { from, to, userIds, withEntry }, select, rest) => {
     ? 'true'
     : `(l.user_id = ${bind(store.actor.id)} OR ${entryConditions(store.actor, {}, bind)})`;
   const lines = `pay_lines l ${withEntry || !isOffice(store.actor) ? WITH_ENTRY : ''}
-    WHERE l.company_id = $1 AND l.user_id = ANY (${bind(userIds)}) AND l.date BETWEEN ${bind(from)} AND ${bind(to)} AND l.standing AND ${visible}`;
+    WHERE l.company_id = $1 AND l.user_id = ANY (${bind(userIds)}) AND l.date BETWEEN ${bind(from)} AND ${bind(to)} AND l.live AND ${visible}`;
   return givingWay(() => store.sql(`SELECT ${select} FROM ${lines} ${rest}`, values));
 };
 
@@ -34,9 +34,9 @@ const loadRows = async (store, people, range) => {
   for (const some of chunks(people, Math.ceil(PERSON_DAYS_PER_QUERY / (daysBetween(range.from, range.to) + 1)))) {
     const scope = { ...range, userIds: some.map((person) => person.id) };
     // Pay goes by its date for those who have changed between payroll and CIS.
-    const grouped = whoChangedSides(some).length ? `${GROUPED}, l.date` : GROUPED;
+    const grouped = whoSwitchedCis(some).length ? `${GROUPED}, l.date` : GROUPED;
     const columns = `${grouped}, ${sums}, min(l.date) AS first, max(l.date) AS last`;
-    const parts = withSides(some, await selectLines(store, scope, columns, `GROUP BY ${grouped}`));
+    const parts = markFormerPay(some, await selectLines(store, scope, columns, `GROUP BY ${grouped}`));
     const datesOf = (row) => parts.filter((part) => isInRow(part, row)).flatMap((part) => [part.first, part.last]);
     rows.push(...rowsFor(some, parts).map((row) => ({ ...row, dates: datesOf(row).sort() })));
   }
@@ -57,7 +57,7 @@ async function* itemsOf(store, people, row) {
       columns,
       'ORDER BY in_at, l.source_id, l.pct',
     );
-    yield* withSides(people, items)
+    yield* markFormerPay(people, items)
       .filter((item) => isInRow(item, row))
       .map((item) => (isUnpricedLine(item) ? { ...item, pence: null } : item));
   }

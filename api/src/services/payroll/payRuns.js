@@ -3,7 +3,7 @@ import { pounds } from '../../../../rules/basics/money.js';
 import { forbidden, invalid, notFound, stale } from '../../../../rules/basics/refusal.js';
 import { isAdmin } from '../../../../rules/basics/roles.js';
 import { TOPIC } from '../../../../rules/basics/topics.js';
-import { withSides } from '../../../../rules/cis/statuses.js';
+import { markFormerPay } from '../../../../rules/cis/statuses.js';
 import { AMOUNTS } from '../../../../rules/pay/lines.js';
 import { payRunFileName } from '../../../../rules/payroll/fileNames.js';
 import {
@@ -57,7 +57,7 @@ export const makePayRun = async (store, values) => {
   await finishReviews(store);
   const people = await peopleByName(store);
   const lines = await store.sql(`SELECT l.*, ${ITEM_DETAILS} FROM pay_lines l ${WITH_ENTRY} WHERE ${UNTAKEN}`, [to]);
-  const untaken = withSides(people, itemsFor(lines));
+  const untaken = markFormerPay(people, itemsFor(lines));
   const everyone = rowsFor(people, untaken);
   const heldOver = everyone.filter(isHeldOver);
   const isHeld = (item) => heldOver.some((row) => isInRow(item, row));

@@ -1,6 +1,6 @@
 import { byId, groupBy, sortBy, sum } from '../../../../rules/basics/collections.js';
 import { endOfDay, weekStart } from '../../../../rules/basics/time.js';
-import { whoChangedSides, withSides } from '../../../../rules/cis/statuses.js';
+import { whoSwitchedCis, markFormerPay } from '../../../../rules/cis/statuses.js';
 import { AMOUNTS } from '../../../../rules/pay/lines.js';
 import { holdsSomething, isHeldOver, itemsFor, rowsFor, totalsOf, untakenOf } from '../../../../rules/payroll/run.js';
 import { peopleByName } from './items.js';
@@ -43,13 +43,13 @@ const findLeftBehind = (store, to) =>
 
 // Added up by the database, but for those whose pay goes by its date.
 const loadUntaken = async (store, people, to) => {
-  const values = [to, whoChangedSides(people).map((person) => person.id)];
+  const values = [to, whoSwitchedCis(people).map((person) => person.id)];
   const sums = await store.sql(
     `SELECT ${GROUPED}, ${SUMS} FROM pay_lines l WHERE ${UNTAKEN} AND user_id <> ALL ($3) GROUP BY ${GROUPED}`,
     values,
   );
   const dated = await store.sql(`SELECT * FROM pay_lines l WHERE ${UNTAKEN} AND user_id = ANY ($3)`, values);
-  return [...sums.map(untakenOf).filter(holdsSomething), ...withSides(people, itemsFor(dated))];
+  return [...sums.map(untakenOf).filter(holdsSomething), ...markFormerPay(people, itemsFor(dated))];
 };
 
 /** What a run up to `to` would take, and whose weeks it would leave behind. */

@@ -1,4 +1,4 @@
-import { byId, groupBy, sortByName, unique } from '../../../../rules/basics/collections.js';
+import { groupBy, sortByName, unique } from '../../../../rules/basics/collections.js';
 import { invalid, notFound } from '../../../../rules/basics/refusal.js';
 import { isApprover, isOffice } from '../../../../rules/basics/roles.js';
 import { nowInstant, today } from '../../../../rules/basics/time.js';
@@ -14,7 +14,7 @@ import { endLoansTo } from '../planning/loans.js';
 import { endVisitsOf } from '../planning/visits.js';
 import { announce } from '../plumbing/live.js';
 import { presentMembers, withSupervisors } from '../rota/reach.js';
-import { settleFirstMembers } from './firstMembers.js';
+import { firstDayInNewGang } from './firstMembers.js';
 
 const withMembers = async (store, gangs) => {
   const members = sortByName(await presentMembers(store, { gangIds: gangs.map((gang) => gang.id) }));
@@ -38,9 +38,11 @@ export const listGangs = async (store, query) => {
 };
 
 const checkName = async (store, name) => {
-  const gangs = await store(Gang).all({ disbanded_on: null });
-  if (gangs.some((gang) => gang.name.toLowerCase() === name.toLowerCase()))
-    throw invalid('Another gang already has that name.', 'name');
+  const namesakes = await store.sql(
+    'SELECT FROM gangs WHERE company_id = $1 AND lower(name) = lower($2) AND disbanded_on IS NULL',
+    [name],
+  );
+  if (namesakes.length) throw invalid('Another gang already has that name.', 'name');
 };
 
 const checkSupervisor = async (store, id) => {
@@ -57,39 +59,73 @@ const checkMembers = async (store, ids) => {
   if (leaver) throw invalid(`${leaver.name} has left the company.`, 'member_ids');
 };
 
-/** Someone who joins a gang leaves the others, but for those that they lead. */
-const moveOutOfOthers = async (store, userIds) => {
-  const spells = await store(GangMember).all({ user_id: userIds, left_on: null });
-  const gangs = byId(await store(Gang).all({ id: spells.map((spell) => spell.gang_id) }));
-  for (const spell of spells) {
-    if (gangs.get(spell.gang_id).supervisor_id !== spell.user_id)
-      await store(GangMember).update(spell, { left_on: today() });
-  }
+/** Tells them and their supervisors. A gang's absences are its members' too, so their weeks are looked at again. */
+const membersChanged = async (store, userIds) => {
+  announce(store.actor.company_id, TOPIC.gangs, await withSupervisors(store, userIds));
+  await reviewWeeks(store, { userIds, from: today() });
 };
 
-const setMembers = async (store, gang, userIds, { isNew } = {}) => {
-  const present = await store(GangMember).all({ gang_id: gang.id, left_on: null });
-  const going = present.filter((spell) => !userIds.includes(spell.user_id));
-  const coming = userIds.filter((id) => !present.some((spell) => spell.user_id === id));
-  const toTell = await withSupervisors(store, unique([...userIds, ...present.map((spell) => spell.user_id)]));
+const presentMemberships = (store, userIds) =>
+  store.sql(
+    `SELECT m.*, (SELECT supervisor_id FROM gangs WHERE id = m.gang_id) FROM gang_members m
+     WHERE company_id = $1 AND user_id = ANY ($2) AND left_on IS NULL`,
+    [userIds],
+  );
 
-  for (const spell of going) await store(GangMember).update(spell, { left_on: today() });
-  await moveOutOfOthers(store, coming);
-  const joinedOn = isNew ? await settleFirstMembers(store, coming) : () => today();
-  for (const id of coming) await store(GangMember).create({ gang_id: gang.id, user_id: id, joined_on: joinedOn(id) });
-  announce(gang.company_id, TOPIC.gangs, toTell);
-  await reviewWeeks(store, { userIds: [...coming, ...going.map((spell) => spell.user_id)], from: today() });
+const leave = async (store, memberships) => {
+  for (const membership of memberships) await store(GangMember).update(membership, { left_on: today() });
+};
+
+/** The one way into a gang. They leave their others, but for those that they lead. `isFirst` is for a new gang's members. */
+export const joinGang = async (store, gangId, userIds, { isFirst } = {}) => {
+  const present = await presentMemberships(store, userIds);
+  const coming = userIds.filter((id) => !present.some((each) => each.user_id === id && each.gang_id === gangId));
+  if (!coming.length) return;
+  await getLiveGang(store, gangId);
+  const old = present.filter((each) => coming.includes(each.user_id) && each.supervisor_id !== each.user_id);
+  announce(
+    store.actor.company_id,
+    TOPIC.gangs,
+    old.map((each) => each.supervisor_id),
+  );
+  await leave(store, old);
+  for (const id of coming) {
+    const joinedOn = isFirst ? await firstDayInNewGang(store, id) : today();
+    await store(GangMember).create({ gang_id: gangId, user_id: id, joined_on: joinedOn });
+  }
+  await membersChanged(store, coming);
+};
+
+const setMembers = async (store, gang, userIds) => {
+  const present = await store(GangMember).all({ gang_id: gang.id, left_on: null });
+  await membersChanged(
+    store,
+    present.map((each) => each.user_id),
+  );
+  await leave(
+    store,
+    present.filter((each) => !userIds.includes(each.user_id)),
+  );
+  await joinGang(store, gang.id, userIds);
   return (await withMembers(store, [gang]))[0];
 };
 
-export const addGang = async (store, { member_ids: memberIds, ...values }) => {
+/** A gang with only its supervisor in it. */
+export const formGang = async (store, values) => {
   await holdPay(store);
   await checkSupervisor(store, values.supervisor_id);
-  await checkMembers(store, memberIds);
   await checkName(store, values.name);
   const leads = [{ user_id: values.supervisor_id, from: null, to: null }];
   const gang = await store(Gang).create({ ...values, leads, colour: await store(Gang).count() });
-  return setMembers(store, gang, unique([values.supervisor_id, ...memberIds]), { isNew: true });
+  await joinGang(store, gang.id, [gang.supervisor_id], { isFirst: true });
+  return gang;
+};
+
+export const addGang = async (store, { member_ids: memberIds, ...values }) => {
+  const gang = await formGang(store, values);
+  await checkMembers(store, memberIds);
+  await joinGang(store, gang.id, unique(memberIds), { isFirst: true });
+  return (await withMembers(store, [gang]))[0];
 };
 
 /** With no `member_ids`, a supervisor who is replaced stays as a member. */

@@ -4,9 +4,8 @@ import { forbidden, invalid, stale } from '../../../../rules/basics/refusal.js';
 import { isAdmin, isOffice } from '../../../../rules/basics/roles.js';
 import { inDateOrder, nowInstant, today } from '../../../../rules/basics/time.js';
 import { TOPIC } from '../../../../rules/basics/topics.js';
-import { changesSides, earlierCisFrom, redatedCis } from '../../../../rules/cis/statuses.js';
+import { switchesCis, earlierCisFrom, redatedCis } from '../../../../rules/cis/statuses.js';
 import { asPersonFields, sameTerms } from '../../../../rules/pay/terms.js';
-import { payrollKey } from '../../../../rules/people/payrollNumbers.js';
 import { withSpell } from '../../../../rules/rota/spells.js';
 import { matching } from '../../models/store.js';
 import { User } from '../../models/User.js';
@@ -19,19 +18,20 @@ import { invite } from '../signIn/invites.js';
 import { holdBackOwnEmail } from '../signIn/ownEmail.js';
 import { endSessionsOf } from '../signIn/sessions.js';
 import { followSupervisor } from './gangs.js';
-import { changeTermsByFields, firstTerms, presentTerms, storeFirstTerms, storeTerms } from './terms.js';
+import { changeTermsByFields, firstTerms, presentTerms, storeFirstTerms, storeTerms, termsOfPerson } from './terms.js';
 
 const PAY_FIELDS = ['pay_basis', 'hourly_rate_pence', 'day_rate_pence', 'overtime'];
 const ADMIN_ONLY = ['role', 'email', 'active', ...PAY_FIELDS];
+
+const withTerms = (person, rates) => ({ ...person, rates, ...asPersonFields(presentTerms(person, rates)) });
 
 const withTermsAndGangs = async (store, people) => {
   const userIds = people.map((person) => person.id);
   const termsOf = await termsByPerson(store, userIds);
   const gangsOf = groupBy(await presentMembers(store, { userIds }), (member) => member.id);
   return people.map((person) => {
-    const rates = termsOf.get(person.id) ?? [];
     const gangs = (gangsOf.get(person.id) ?? []).map((member) => ({ id: member.gang_id, name: member.gang_name }));
-    return { ...person, gangs: sortByName(gangs), rates, ...asPersonFields(presentTerms(person, rates)) };
+    return { ...withTerms(person, termsOf.get(person.id) ?? []), gangs: sortByName(gangs) };
   });
 };
 
@@ -47,19 +47,26 @@ export const listPeople = async (store, query) => {
 
 // Not a constraint, since numbers that already clashed have to stay until someone mends them.
 const checkPayrollNumber = async (store, number, id) => {
-  const people = await store(User).all(
-    { payroll_number: { [Op.ne]: null } },
-    { attributes: ['id', 'name', 'payroll_number'] },
+  const [holder] = await store.sql(
+    `SELECT name, payroll_number FROM users
+     WHERE company_id = $1 AND ltrim(lower(payroll_number), '0') = ltrim(lower($2), '0') AND id IS DISTINCT FROM $3`,
+    [number, id],
   );
-  const holder = people.find((person) => person.id !== id && payrollKey(person.payroll_number) === payrollKey(number));
   if (holder) throw invalid(`${holder.name} already has payroll number ${holder.payroll_number}.`, 'payroll_number');
 };
 
-export const addPerson = async (store, values) => {
+/** The one way that a person is added, by a form or an import. It sends no invite. */
+export const createPerson = async (store, values) => {
   await holdPay(store);
   if (values.payroll_number) await checkPayrollNumber(store, values.payroll_number);
   const person = await store(User).create(values);
   await storeFirstTerms(store, person, values);
+  announce(person.company_id, TOPIC.people);
+  return person;
+};
+
+export const addPerson = async (store, values) => {
+  const person = await createPerson(store, values);
   await invite(store, person);
   return getPerson(store, person.id);
 };
@@ -73,9 +80,10 @@ const checkAnAdminRemains = async (store, { isSteppingDown }) => {
     );
 };
 
-export const changePerson = async (store, id, given) => {
+/** The one way that a person is changed, by a form or an import. It sends no invite. */
+export const updatePerson = async (store, id, given) => {
   await holdPay(store);
-  const before = await getPerson(store, id);
+  const before = withTerms(await store(User).get(id), await termsOfPerson(store, id));
   const change = isAdmin(store.actor) ? await holdBackOwnEmail(store, before, given) : given;
   const changes = (field) => change[field] !== undefined && change[field] !== before[field];
   if (!isAdmin(store.actor) && (ADMIN_ONLY.some(changes) || change.rate_from))
@@ -86,17 +94,23 @@ export const changePerson = async (store, id, given) => {
   const values = pick(change, Object.keys(User.getAttributes()));
   if (changes('active')) values.left_at = change.active ? null : nowInstant();
   if (changes('email')) values.signed_in_at = null;
-  if (changes('cis_status') && changesSides(before, change.cis_status))
+  if (changes('cis_status') && switchesCis(before, change.cis_status))
     values.earlier_cis = earlierCisFrom(before, change.cis_from);
   else if (change.cis_from) values.earlier_cis = redatedCis(before, change.cis_from);
   const leavings = withSpell(before.leavings, !(change.active ?? before.active), nowInstant());
   const after = await store(User).update(before, values, { derived: { leavings } });
-  await checkAnAdminRemains(store, { isSteppingDown: isAdmin(before) && (changes('role') || changes('active')) });
-  if (changes('email')) await Promise.all([endSessionsOf(store, id), invite(store, after)]);
+  if (isAdmin(before)) await checkAnAdminRemains(store, { isSteppingDown: changes('role') || changes('active') });
+  if (changes('email')) await endSessionsOf(store, id);
   if (changes('role') || changes('active')) await followSupervisor(store, after);
   if (changes('active')) await reviewWeeks(store, { userIds: [id], from: today() });
   await changeTermsByFields(store, before, after, change);
   announce(before.company_id, TOPIC.people, await withSupervisors(store, [id]));
+  return { before, after };
+};
+
+export const changePerson = async (store, id, change) => {
+  const { before, after } = await updatePerson(store, id, change);
+  if (after.email !== before.email) await invite(store, after);
   return getPerson(store, id);
 };
 

@@ -1,18 +1,13 @@
 // Long work is done in short steps, with room between them for other people's taps.
 import { setTimeout as sleep } from 'node:timers/promises';
-import { inTransaction, isEmbedded, sequelize, sql } from '../../db/connection.js';
+import { inTransaction, isEmbedded, sql } from '../../db/connection.js';
 
-const MOST_PAUSES = 20;
-const PAUSE_MS = 2;
+const PAUSE_MS = 10;
 const LOG_BYTES_PER_CHECKPOINT = 12_000_000;
 
 /** The embedded database has one connection, and a tap makes several trips to it. Without this, each would wait for a step. */
 export const letOthersFinish = async () => {
-  if (!isEmbedded || inTransaction()) return;
-  for (let pauses = 0; pauses < MOST_PAUSES; pauses += 1) {
-    await sleep(PAUSE_MS);
-    if (!sequelize.connectionManager.pool.using) return;
-  }
+  if (isEmbedded && !inTransaction()) await sleep(PAUSE_MS);
 };
 
 // The embedded database answers nobody during a checkpoint, so several small ones are better than the next scheduled one.

@@ -6,7 +6,7 @@ import { NO_RECORDS } from '../../../../rules/rota/rota.js';
 import { prepared } from '../../db/connection.js';
 import { CALENDAR_COLUMNS, calendarRecords } from './calendar.js';
 
-const asList = (query) => `(SELECT coalesce(json_agg(found), '[]') FROM (${query}) found)`;
+export const asList = (query) => `(SELECT coalesce(json_agg(found), '[]') FROM (${query}) found)`;
 
 const dateInLondon = (instant) => `(${instant} AT TIME ZONE 'Europe/London')::date`;
 
@@ -107,21 +107,17 @@ export const withJobsOf = async (store, jobs, entries) => {
  * Gangs come with the supervisors to tell of a change.
  */
 export const rotaColumnsFor = ({ company, user, since, job }) => `
-  (SELECT json_agg(m) FROM (
+  ${asList(`
     SELECT m.gang_id, m.user_id, m.joined_on, m.left_on, g.supervisor_id, g.leads
-    FROM gang_members m, LATERAL (SELECT * FROM gangs WHERE id = m.gang_id LIMIT 1) g WHERE m.user_id = ${user}
-  ) m) AS memberships,
-  (SELECT json_agg(l) FROM (
+    FROM gang_members m, LATERAL (SELECT * FROM gangs WHERE id = m.gang_id LIMIT 1) g WHERE m.user_id = ${user}`)} AS memberships,
+  ${asList(`
     SELECT l.gang_id, l.user_id, l."from", l."to", l.created_at, g.supervisor_id, g.leads
-    FROM loans l, LATERAL (SELECT * FROM gangs WHERE id = l.gang_id LIMIT 1) g WHERE l.user_id = ${user} AND l."to" >= ${since}
-  ) l) AS loans,
-  (SELECT json_agg(a) FROM (
+    FROM loans l, LATERAL (SELECT * FROM gangs WHERE id = l.gang_id LIMIT 1) g WHERE l.user_id = ${user} AND l."to" >= ${since}`)} AS loans,
+  ${asList(`
     SELECT gang_id, job_id, "from", "to", start_time FROM job_assignments WHERE job_id = ${job}
     UNION ALL SELECT gang_id, job_id, "from", "to", start_time FROM job_assignments
-    WHERE company_id = ${company} AND start_time >= '16:00' AND coalesce("to" >= ${since}, true)
-  ) a) AS assignments,
-  (SELECT json_agg(b) FROM (
+    WHERE company_id = ${company} AND start_time >= '16:00' AND coalesce("to" >= ${since}, true)`)} AS assignments,
+  ${asList(`
     SELECT user_id, gang_id, kind, "from", "to", half FROM absences WHERE user_id = ${user} AND "to" >= ${since}
     UNION ALL SELECT user_id, gang_id, kind, "from", "to", half FROM absences
-    WHERE company_id = ${company} AND gang_id IS NOT NULL AND kind <> 'weather' AND "to" >= ${since}
-  ) b) AS absences`;
+    WHERE company_id = ${company} AND gang_id IS NOT NULL AND kind <> 'weather' AND "to" >= ${since}`)} AS absences`;

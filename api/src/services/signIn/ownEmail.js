@@ -1,11 +1,12 @@
-// A person's change to their own email waits until they sign in with the new one, so a slip cannot lock them out.
+// A person's change to their own email waits until they prove the new one, so a slip cannot lock them out.
 import { LIMITS } from '../../../../rules/basics/limits.js';
 import { invalid } from '../../../../rules/basics/refusal.js';
 import { TOPIC } from '../../../../rules/basics/topics.js';
+import { transaction } from '../../db/connection.js';
 import { storeFor } from '../../models/store.js';
 import { User } from '../../models/User.js';
 import { announce } from '../plumbing/live.js';
-import { endSessionsOf } from './sessions.js';
+import { endSessionsOf, moveSession } from './sessions.js';
 
 /** Returns `change`, less a new email of the caller's own, which is kept aside. */
 export const holdBackOwnEmail = async (store, person, { email, ...rest }) => {
@@ -36,6 +37,17 @@ export const takeProvedEmail = async (email, { user_id: id, company_id: companyI
   const store = storeFor({ id, company_id: companyId });
   await store(User).update(await store(User).get(id, { lock: true }), { email });
   await dropUnprovedEmail(store, id);
-  await endSessionsOf(store, id);
+  await endSessionsOf(store, id, { except: email });
   announce(companyId, TOPIC.people);
 };
+
+/** For a code that has just been redeemed. The session that sent it carries on under the new email, and all others end. */
+export const proveOwnEmail = (session, email) =>
+  transaction(async () => {
+    if (session.email === email) return;
+    const { id, company_id: companyId } = session.user;
+    if (email !== (await unprovedEmailOf(storeFor(session.user), session.user)))
+      throw invalid('That change of email has lapsed. Enter the new email again.');
+    await moveSession(session, email);
+    await takeProvedEmail(email, { user_id: id, company_id: companyId });
+  });

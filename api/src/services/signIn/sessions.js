@@ -74,5 +74,12 @@ export const bindSession = async (session, user) =>
 
 export const endSession = (session) => sql('DELETE FROM sessions WHERE token_hash = $1', [session.tokenHash]);
 
-export const endSessionsOf = (store, userId) =>
-  store.sql('DELETE FROM sessions WHERE company_id = $1 AND user_id = $2', [userId]);
+export const moveSession = (session, email) =>
+  sql('UPDATE sessions SET email = $2 WHERE token_hash = $1', [session.tokenHash, email]);
+
+/** `except` is an email whose sessions stay. */
+export const endSessionsOf = (store, userId, { except } = {}) =>
+  store.sql('DELETE FROM sessions WHERE company_id = $1 AND user_id = $2 AND email IS DISTINCT FROM $3', [
+    userId,
+    except,
+  ]);

@@ -4,7 +4,6 @@ import { isOffice } from '../../../../rules/basics/roles.js';
 import { addDays, endOfDay, nowInstant, startOfDay } from '../../../../rules/basics/time.js';
 import { maySee } from '../../../../rules/hours/access.js';
 import { readRota } from '../../../../rules/rota/rota.js';
-import { splitRoll } from '../../../../rules/whereNow/pieces.js';
 import { callRoll } from '../../../../rules/whereNow/roll.js';
 import { placeEveryone } from '../../../../rules/whereNow/whereNow.js';
 import { prepared } from '../../db/connection.js';
@@ -12,8 +11,6 @@ import { binder } from '../../models/store.js';
 import { User } from '../../models/User.js';
 import { BRIEF } from '../hours/entries.js';
 import { inBatches } from '../plumbing/batches.js';
-import { digest } from '../plumbing/digest.js';
-import { WrittenJson } from '../plumbing/writtenJson.js';
 import { loadMyRota, withJobsOf } from '../rota/records.js';
 
 // Started that day, or running into it from the day before, or still open from any earlier day.
@@ -62,41 +59,25 @@ const loadRoll = async (store, date, now) => {
   return { ...roll, jobs: jobs.map((job) => pick(job, ['id', 'ref', 'site_address'])) };
 };
 
-const DIGEST_LENGTH = 10;
-
-// When hundreds of screens ask at once, they queue here and not in front of people's taps.
-const inTurn = pLimit(2);
-
-const takeRoll = (store, date) =>
-  inTurn(async () => {
-    const now = nowInstant();
-    const roll = await loadRoll(store, date, now);
-    const pieces = splitRoll(roll).map((piece) => JSON.stringify(piece));
-    return { now, roll, pieces, digests: pieces.map((piece) => digest(piece).slice(0, DIGEST_LENGTH)) };
-  });
-
-// The whole office sees one picture, and asks for it together after every tap.
-const takeOfficeRoll = inBatches(async (asks) => Array(asks.length).fill(await takeRoll(asks[0].store, asks[0].date)));
-
 const sitesIn = (roll, now) =>
   placeEveryone(roll, now).sites.map((site) => ({
     job_id: site.job_id,
     people: site.people.map((person) => pick(person, ['user_id', 'state', 'in_at'])),
   }));
 
-/**
- * The `roll`, and in `sites` the same picture ready made. The app draws for itself, adding its unsent taps: it says which
- * pieces of the roll it has, in `have`, and gets null in place of each that has not changed.
- */
-export const whereNow = async (store, date, have) => {
-  const taking = isOffice(store.actor)
-    ? takeOfficeRoll(`${store.actor.company_id} ${date}`, { store, date })
-    : takeRoll(store, date);
-  const { now, roll, pieces, digests } = await taking;
-  if (!have) return { as_of: now, sites: sitesIn(roll, now), roll };
-  const held = have.split('.');
-  const changed = pieces.map((piece, index) => (digests[index] === held[index] ? 'null' : piece));
-  return new WrittenJson(
-    `{"as_of":"${now}","date":"${date}","digests":${JSON.stringify(digests)},"pieces":[${changed}]}`,
-  );
-};
+// When hundreds of screens ask at once, they queue here and not in front of people's taps.
+const inTurn = pLimit(2);
+
+const look = ({ store, date }) =>
+  inTurn(async () => {
+    const now = nowInstant();
+    const roll = await loadRoll(store, date, now);
+    return { as_of: now, sites: sitesIn(roll, now), roll };
+  });
+
+// The whole office sees one picture, and asks for it together after every tap.
+const lookTogether = inBatches(async (asks) => Array(asks.length).fill(await look(asks[0])));
+
+/** The `roll`, from which the app draws with its unsent taps added, and in `sites` the same picture ready made. */
+export const whereNow = (store, date) =>
+  isOffice(store.actor) ? lookTogether(`${store.actor.company_id} ${date}`, { store, date }) : look({ store, date });

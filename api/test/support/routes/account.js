@@ -25,6 +25,12 @@ const signInProof = async ({ admin }) => {
   return { body: { email: admin.email, code: '123456', passkey: device.get(await owner.post('/auth/challenge')) } };
 };
 
+// Proving the email that they already have is a repeat, and changes nothing.
+const ownEmailProof = async ({ addPerson, server }) => {
+  const sender = await addPerson('Pat Proof', 'worker', { hourly_rate_pence: null });
+  return { sender, body: { email: sender.email, code: await server.newCode(sender.email) } };
+};
+
 export default {
   'GET /healthz': [ANYONE],
   'GET /crash-reports': [ANYONE],
@@ -37,6 +43,7 @@ export default {
   'GET /auth/companies': [[...SIGNED_IN, 'leaver']],
   'POST /auth/switch': [[...SIGNED_IN, 'leaver'], ({ caller }) => ({ body: { company_id: caller.companyId } })],
   'GET /me': [SIGNED_IN],
+  'POST /me/email': [STAFF, ownEmailProof],
   'GET /passkeys': [SIGNED_IN],
   'POST /passkeys/challenge': [SIGNED_IN],
   'POST /passkeys': [SIGNED_IN, async ({ caller }) => ({ body: await newPasskey(caller) })],

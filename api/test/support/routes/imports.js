@@ -8,6 +8,7 @@ const sheet = (heading, columns) => () => ({
 });
 
 export default {
+  'GET /imports/progress': [OFFICE],
   'POST /imports/people': [ADMIN, sheet('Name,Notes', 'name,')],
   'POST /imports/jobs': [OFFICE, sheet('Site,Client', 'address,client')],
 };

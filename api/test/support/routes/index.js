@@ -41,6 +41,7 @@ export const tableFirm = async (server) => {
   await admin.patch(`/users/${callers.leaver.id}`, { active: false });
   return {
     ...firm,
+    server,
     callers,
     colleague,
     gang,

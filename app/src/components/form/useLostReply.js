@@ -10,12 +10,12 @@ export const useLostReply = () => {
   const [doubt, setDoubt] = useState(null);
   useEffect(() => {
     if (doubt?.outcome !== 'unknown') return undefined;
-    const settle = (change) => setDoubt((present) => (present === doubt ? { ...doubt, ...change } : present));
+    const record = (change) => setDoubt((present) => (present === doubt ? { ...doubt, ...change } : present));
     const timer = setTimeout(
       () =>
         doubt.findOut().then(
-          ({ done }) => settle({ outcome: done ? 'saved' : 'not_saved' }),
-          () => settle({ outcome: 'unknown' }),
+          ({ done }) => record({ outcome: done ? 'saved' : 'not_saved' }),
+          () => record({ outcome: 'unknown' }),
         ),
       ASK_EVERY_MS,
     );

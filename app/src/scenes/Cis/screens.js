@@ -1,20 +1,15 @@
 import { FileText, PoundSterling } from 'lucide-react-native';
 import { EVERYONE, OFFICE } from '../../../../rules/basics/roles.js';
-import { today } from '../../../../rules/basics/time.js';
-import { taxMonthOf } from '../../../../rules/cis/cis.js';
-import { useCisSummary } from '../../queries/cis';
 import { Cis } from './Cis';
 import { MyStatements } from './MyStatements';
 import { Payment } from './Payment';
 import { PaymentForm } from './PaymentForm';
 import { VoidForm } from './VoidForm';
 
-const useThisMonthsSummary = () => useCisSummary(taxMonthOf(today()).from);
-
 export default {
   Cis: {
     component: Cis,
-    menu: { label: 'CIS & Finance', Icon: PoundSterling, who: OFFICE, reads: useThisMonthsSummary },
+    menu: { label: 'CIS & Finance', Icon: PoundSterling, who: OFFICE },
   },
   MyStatements: {
     component: MyStatements,

@@ -3,11 +3,11 @@ import { Banner } from '../../components/Banner';
 import { ListRow } from '../../components/ListRow';
 import { TickRow } from '../../components/TickRow';
 import { Small } from '../../components/Type';
-import { standingOf } from './gangMembers';
+import { describeMember } from './gangMembers';
 
 export const GangMemberRow = ({ person, plan, mayTap, ticked, onChange }) => {
   const navigation = useNavigation();
-  const row = { title: person.name, detail: standingOf(person, plan) };
+  const row = { title: person.name, detail: describeMember(person, plan) };
   if (mayTap) return <TickRow {...row} ticked={ticked} onChange={onChange} />;
   if (person.forgotten)
     return (

@@ -62,7 +62,7 @@ export const isTickedAtFirst = (person, mode, gang, plan) => {
   return totalMinutes(thatDay) > LONG_ENOUGH_FOR_A_BREAK || plan.now - toMs(finished.out_at) < HOUR;
 };
 
-export const standingOf = (person, plan) => {
+export const describeMember = (person, plan) => {
   const { open, finished, absences } = person;
   const sending = (entry) => dotted(entry.pending && 'pending', entry.not_accepted && 'not accepted');
   if (open)

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { ask } from '../../components/prompts';
 import { TickRow } from '../../components/TickRow';
 import { Small } from '../../components/Type';
-import { useConfirmImport } from '../../queries/imports';
+import { useConfirmImport, useImportProgress } from '../../queries/imports';
 import { counted } from '../../utils/format';
 import { invitesInWords, WORDING } from './wording';
 
@@ -32,16 +32,21 @@ export const Confirm = ({ kind, source, query, choices, onChoose, onImported }) 
   const [leaveOut, setLeaveOut] = useState(false);
   const [invite, setInvite] = useState(false);
   const [notice, setNotice] = useState(null);
+  const [importing, setImporting] = useState(false);
+  const done = useImportProgress(importing);
   const { added, changed, problems, offers } = query.data;
   const invites = invite ? offers.invites : 0;
 
   const submit = async () => {
     if (offers.office?.length && !(await askAboutOffice(offers.office))) return;
+    setImporting(true);
     try {
       onImported(await confirm(query.data, { ...choices, leave_out_problems: leaveOut, invite }));
     } catch (error) {
       setNotice(noticeOf(error));
       if (error.status === 409) await query.refetch();
+    } finally {
+      setImporting(false);
     }
   };
 
@@ -75,6 +80,7 @@ export const Confirm = ({ kind, source, query, choices, onChoose, onImported }) 
         />
       )}
       {notice && <Banner role="alert" tone="danger" {...notice} />}
+      {Boolean(done) && <Banner role="status" title={`Saving: ${Math.floor(100 * done)}% done`} />}
       {nextStep()}
     </>
   );

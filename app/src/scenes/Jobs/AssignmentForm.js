@@ -12,7 +12,7 @@ import { useMe } from '../../queries/core';
 import { useAssignmentActions, useAssignments } from '../../queries/jobs';
 import { useGangs } from '../../queries/workforce';
 import { TASK_OPTIONS } from '../../utils/planWords';
-import { askIfNeeded } from '../Workforce/askIfNeeded';
+import { askIfNeeded } from '../../components/askIfNeeded';
 
 const KEEPS_NO_PAST =
   'Those days will no longer show the gang as due, and hours for them that are still on phones will not be accepted.';

@@ -3,7 +3,7 @@ import { Banner } from '../../components/Banner';
 import { Detail } from '../../components/Detail';
 import { useMe } from '../../queries/core';
 import { fullDate } from '../../utils/format';
-import { JobStanding } from './JobStanding';
+import { JobStage } from './JobStage';
 import { RemoveOrRestore } from './RemoveOrRestore';
 import { SitePin } from './SitePin';
 import { StageButtons } from './StageButtons';
@@ -16,7 +16,7 @@ export const OverviewTab = ({ job }) => {
       {job.archived && (
         <Banner title="Archived" message="It is off the jobs list and the rota. Its hours and costs still count." />
       )}
-      <JobStanding job={job} />
+      <JobStage job={job} />
       {office && !job.archived && <StageButtons job={job} />}
       <Detail label="Reference" value={job.ref} />
       <Detail label="Client" value={job.client_name} />

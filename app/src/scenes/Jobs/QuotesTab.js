@@ -3,7 +3,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
 import { useQuotes } from '../../queries/quotes';
-import { JobStanding } from './JobStanding';
+import { JobStage } from './JobStage';
 import { QuoteCard } from './QuoteCard';
 
 export const QuotesTab = ({ job }) => {
@@ -12,7 +12,7 @@ export const QuotesTab = ({ job }) => {
   const hasAccepted = quotes.rows.some((quote) => quote.status === 'accepted');
   return (
     <>
-      <JobStanding job={job} />
+      <JobStage job={job} />
       <Loaded query={quotes}>
         {() =>
           quotes.rows.length ? (

@@ -12,19 +12,19 @@ import { Across } from '../../components/Layout';
 import { ask } from '../../components/prompts';
 import { useMe } from '../../queries/core';
 import { useSetSitePin } from '../../queries/jobs';
-import { preciseFix } from '../../services/location';
+import { precisePosition } from '../../services/location';
 
 const schema = z.object({ pin: z.object({ lat: z.number(), lng: z.number() }).nullable() });
 
 // A pin is judged against at every clock-in, so a rough one would flag them all.
-const WORST_FIX_M = 100;
+const WORST_ACCURACY_M = 100;
 
 const distanceText = (metres) => (metres < 1000 ? `${Math.ceil(metres)} m` : `${(metres / 1000).toFixed(1)} km`);
 
-const askToMove = (pin, fix) =>
+const askToMove = (pin, position) =>
   ask({
     title: 'Move the site pin?',
-    message: `You are ${distanceText(metresBetween(pin, fix))} from the present one. Clock-ins will be checked against the new one.`,
+    message: `You are ${distanceText(metresBetween(pin, position))} from the present one. Clock-ins will be checked against the new one.`,
     yes: 'Move the pin',
   });
 
@@ -36,13 +36,14 @@ export const SitePin = ({ job }) => {
   if (!isApprover(me)) return null;
 
   const pinHere = async () => {
-    const fix = await preciseFix();
-    if (!fix) throw new Error('Your location could not be read. Allow location for Putlog, or type the coordinates.');
-    if (fix.accuracy > WORST_FIX_M)
+    const position = await precisePosition();
+    if (!position)
+      throw new Error('Your location could not be read. Allow location for Putlog, or type the coordinates.');
+    if (position.accuracy > WORST_ACCURACY_M)
       throw new Error(
-        `Your location is only known to ${distanceText(fix.accuracy)}. Try again in the open, or type the coordinates.`,
+        `Your location is only known to ${distanceText(position.accuracy)}. Try again in the open, or type the coordinates.`,
       );
-    if (!pin || (await askToMove(pin, fix))) await setPin(fix);
+    if (!pin || (await askToMove(pin, position))) await setPin(position);
   };
   return (
     <>

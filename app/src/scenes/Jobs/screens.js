@@ -1,6 +1,5 @@
 import { ChartColumn } from 'lucide-react-native';
 import { OFFICE } from '../../../../rules/basics/roles.js';
-import { useProfitReport } from '../../queries/costs';
 import { AssignmentForm } from './AssignmentForm';
 import { CostForm } from './CostForm';
 import { Job } from './Job';
@@ -16,5 +15,5 @@ export default {
   QuoteForm: { component: QuoteForm },
   CostForm: { component: CostForm },
   RefusedLog: { component: RefusedLog },
-  Reports: { component: Reports, menu: { label: 'Reports', Icon: ChartColumn, who: OFFICE, reads: useProfitReport } },
+  Reports: { component: Reports, menu: { label: 'Reports', Icon: ChartColumn, who: OFFICE } },
 };

@@ -1,6 +1,5 @@
 import { Column } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
-import { ReadAhead } from '../../components/ReadAhead';
 import { Screen } from '../../components/Screen';
 import { Small } from '../../components/Type';
 import { useMe } from '../../queries/core';
@@ -24,7 +23,6 @@ export const Menu = ({ navigation }) => {
         ))}
       </Column>
       <SignOutButton />
-      <ReadAhead reads={rows.flatMap(([, { menu }]) => menu.reads ?? [])} />
     </Screen>
   );
 };

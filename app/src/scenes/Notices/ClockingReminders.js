@@ -13,7 +13,7 @@ import { TickRow } from '../../components/TickRow';
 import { Heading, Small } from '../../components/Type';
 import { useMe } from '../../queries/core';
 import { useReminderActions, useReminderSettings } from '../../queries/reminders';
-import { hasNotifications, hasStandingNotice } from '../../services/device/notifications';
+import { hasNotifications, hasOngoingNotice } from '../../services/device/notifications';
 
 const rowsFor = ({ time }) =>
   [
@@ -27,7 +27,7 @@ const rowsFor = ({ time }) =>
       title: 'Not clocked in yet',
       detail: `${LATE_MINUTES} minutes after you were due`,
     },
-    hasStandingNotice && {
+    hasOngoingNotice && {
       name: 'clocked_in',
       title: 'Clocked in since',
       detail: 'Stays in your notifications until you clock out',

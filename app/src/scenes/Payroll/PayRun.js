@@ -30,14 +30,14 @@ const OwnFiles = ({ run, group }) => (
 
 const CisOfRun = ({ run }) => {
   const navigation = useNavigation();
-  const standing = run.cis_payments.filter((payment) => !payment.void_reason);
+  const unvoided = run.cis_payments.filter((payment) => !payment.void_reason);
   if (!run.cis_payments.length)
     return <Button label="Record CIS payments" onPress={() => navigation.navigate('RunCisForm', { id: run.id })} />;
   return (
     <Banner
       tone="good"
-      title={`${counted(standing.length, 'CIS payment')} recorded`}
-      message={`${pounds(sum(standing, (payment) => payment.net_pence))} to pay, after ${pounds(sum(standing, (payment) => payment.deduction_pence))} deducted`}
+      title={`${counted(unvoided.length, 'CIS payment')} recorded`}
+      message={`${pounds(sum(unvoided, (payment) => payment.net_pence))} to pay, after ${pounds(sum(unvoided, (payment) => payment.deduction_pence))} deducted`}
       onPress={() => navigation.navigate('Cis', { date: run.cis_payments[0].paid_on })}
     />
   );

@@ -1,6 +1,5 @@
 import { Banknote, Download } from 'lucide-react-native';
 import { APPROVERS, OFFICE } from '../../../../rules/basics/roles.js';
-import { usePayRuns } from '../../queries/payroll';
 import { ExportHours } from './ExportHours';
 import { NewPayRun } from './NewPayRun';
 import { PayRun } from './PayRun';
@@ -9,7 +8,7 @@ import { RunCisForm } from './RunCisForm';
 import { SageNumbersForm } from './SageNumbersForm';
 
 export default {
-  PayRuns: { component: PayRuns, menu: { label: 'Pay runs', Icon: Banknote, who: OFFICE, reads: usePayRuns } },
+  PayRuns: { component: PayRuns, menu: { label: 'Pay runs', Icon: Banknote, who: OFFICE } },
   NewPayRun: { component: NewPayRun },
   PayRun: { component: PayRun },
   RunCisForm: { component: RunCisForm },

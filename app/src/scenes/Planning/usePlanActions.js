@@ -20,7 +20,7 @@ import { ask, toast } from '../../components/prompts';
 import { fetchPlannedWeek, useChangePlan, useReopenJob } from '../../queries/rota';
 import { counted, dayName } from '../../utils/format';
 import { describeDates } from '../../utils/planWords';
-import { askIfNeeded } from '../Workforce/askIfNeeded';
+import { askIfNeeded } from '../../components/askIfNeeded';
 
 /** Every change to the plan, with the `last` one kept so that it can be undone: { words, changes, date }. */
 export const usePlanActions = (rota) => {

@@ -19,7 +19,7 @@ import { useAction } from '../../components/useAction';
 import { useMe } from '../../queries/core';
 import { useBankHolidays, usePayActions } from '../../queries/pay';
 import { fullDate } from '../../utils/format';
-import { confirmRepricing, requireRepricing } from '../Workforce/confirmRepricing';
+import { confirmRepricing, requireRepricing } from '../Pay/confirmRepricing';
 
 const newHoliday = bankHolidayChange.extend({ name });
 

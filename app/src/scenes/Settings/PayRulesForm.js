@@ -16,7 +16,7 @@ import { Heading } from '../../components/Type';
 import { useMe } from '../../queries/core';
 import { usePayActions, usePayRules } from '../../queries/pay';
 import { dayName } from '../../utils/format';
-import { requireRepricing } from '../Workforce/confirmRepricing';
+import { requireRepricing } from '../Pay/confirmRepricing';
 import { BandFields, DayBandFields, HOURS } from './BandFields';
 import { presetOf } from './payRuleWords';
 import { SampleWeek } from './SampleWeek';

@@ -5,7 +5,7 @@ import { Field } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useExtraActions } from '../../queries/pay';
 import { JobField } from '../Jobs/JobField';
-import { askIfNeeded } from '../Workforce/askIfNeeded';
+import { askIfNeeded } from '../../components/askIfNeeded';
 import { PersonField } from '../Workforce/PersonField';
 
 const COMMON = ['Lodging', 'Fares', 'Bonus', 'Price work'].map((value) => ({ value, label: value }));

@@ -68,7 +68,7 @@ export const WeekPay = ({ sheet, unsent }) => {
       {...describePart(sheet.pay ? part : { ...part, pence: undefined, rate_pence: undefined })}
     />
   );
-  const standing = sheet.pay ? whereItStands(sheet) : [];
+  const stages = sheet.pay ? whereItStands(sheet) : [];
   const unpriced = sheet.lines.some(isUnpricedLine);
   return (
     <>
@@ -92,9 +92,9 @@ export const WeekPay = ({ sheet, unsent }) => {
           {unsent && <Small>Hours still on this phone are priced once they are sent.</Small>}
         </Card>
       )}
-      {standing.length > 0 && (
+      {stages.length > 0 && (
         <Card>
-          {standing.map((row) => (
+          {stages.map((row) => (
             <Amount key={row.label} {...row} />
           ))}
         </Card>

@@ -1,6 +1,5 @@
 import { Truck } from 'lucide-react-native';
 import { APPROVERS } from '../../../../rules/basics/roles.js';
-import { useVehicles } from '../../queries/vehicles';
 import { BookingForm } from './BookingForm';
 import { DocumentForm } from './DocumentForm';
 import { MaintenanceForm } from './MaintenanceForm';
@@ -9,7 +8,7 @@ import { VehicleForm } from './VehicleForm';
 import { Vehicles } from './Vehicles';
 
 export default {
-  Vehicles: { component: Vehicles, menu: { label: 'Vehicles', Icon: Truck, who: APPROVERS, reads: useVehicles } },
+  Vehicles: { component: Vehicles, menu: { label: 'Vehicles', Icon: Truck, who: APPROVERS } },
   Vehicle: { component: Vehicle },
   VehicleForm: { component: VehicleForm },
   BookingForm: { component: BookingForm },

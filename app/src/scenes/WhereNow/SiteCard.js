@@ -9,7 +9,7 @@ import { Body, Tiny } from '../../components/Type';
 import { dotted } from '../../utils/format';
 import { colours, gangColour, sizes } from '../../utils/theme';
 import { LIFT, Scenery, sceneryHeight, SIDE, TOP } from './Scenery';
-import { Standing } from './Standing';
+import { PersonOnSite } from './PersonOnSite';
 import { useComingsAndGoings } from './useComingsAndGoings';
 
 export const GAP = 4;
@@ -65,7 +65,7 @@ export const SiteCard = ({ card, width, view, stale, shorten, onSelect }) => {
         {lifts.flatMap((lift, level) => {
           const place = Math.min(Math.max(USUAL_PLACE, roomFor(lift)), deck / lift.length);
           return lift.map((person, index) => (
-            <Standing
+            <PersonOnSite
               key={person.user_id}
               person={person}
               name={shorten(person.name)}

@@ -3,10 +3,8 @@ import { date as dateField } from '../../../../rules/basics/fields.js';
 import { addDays, today } from '../../../../rules/basics/time.js';
 import { Banner } from '../../components/Banner';
 import { Loaded } from '../../components/Loaded';
-import { ReadAhead } from '../../components/ReadAhead';
 import { Screen } from '../../components/Screen';
 import { Stepper } from '../../components/Stepper';
-import { usePlannedWeek } from '../../queries/rota';
 import { useWhereNow } from '../../queries/whereNow';
 import { dayName, optionsFrom, recently } from '../../utils/format';
 import { WeekPlan } from '../Planning/WeekPlan';
@@ -19,8 +17,6 @@ import { SitesView } from './SitesView';
 
 const VIEWS = { sites: SitesView, day: DayView, list: ListView };
 const TABS = optionsFrom(['sites', 'day', 'week', 'list']);
-
-const useThisWeeksPlan = () => usePlannedWeek().query;
 
 const Present = ({ tabs }) => {
   const tab = tabs.value;
@@ -85,7 +81,6 @@ const Present = ({ tabs }) => {
           />
         )}
       </Loaded>
-      <ReadAhead reads={[useThisWeeksPlan]} />
       {selected && <PersonSheet person={selected} view={view} onClose={() => select(null)} />}
     </Screen>
   );

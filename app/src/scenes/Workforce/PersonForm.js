@@ -3,7 +3,7 @@ import { pick } from '../../../../rules/basics/collections.js';
 import { invalid } from '../../../../rules/basics/refusal.js';
 import { EVERYONE, isAdmin, isOffice } from '../../../../rules/basics/roles.js';
 import { isSubcontractor } from '../../../../rules/cis/cis.js';
-import { changesSides } from '../../../../rules/cis/statuses.js';
+import { switchesCis } from '../../../../rules/cis/statuses.js';
 import { placeOf } from '../../../../rules/hours/shifts.js';
 import { overtimeByDefault } from '../../../../rules/pay/terms.js';
 import { newPerson, personChange } from '../../../../rules/people/schemas.js';
@@ -52,9 +52,9 @@ export const PersonForm = ({ route }) => {
 
   // The date stays on show once a save whose reply was lost has made the change, so that it can still be corrected.
   const opened = useRef();
-  const isChangingSides = (values, person) => {
+  const isSwitchingCis = (values, person) => {
     opened.current ??= person;
-    const differsFrom = (stored) => changesSides(stored, values.cis_status);
+    const differsFrom = (stored) => switchesCis(stored, values.cis_status);
     return Boolean(person) && (differsFrom(person) || (Boolean(values.cis_from) && differsFrom(opened.current)));
   };
 
@@ -69,7 +69,7 @@ export const PersonForm = ({ route }) => {
   const checkAndSave = async (request, values, person) => {
     if (!person) await checkRate(request);
     await checkOfficeRole(values, person);
-    if (isChangingSides(values, person) && !values.cis_from) throw invalid('Enter their first day.', 'cis_from');
+    if (isSwitchingCis(values, person) && !values.cis_from) throw invalid('Enter their first day.', 'cis_from');
     if (request.active === false) await checkClockedOut(person);
     return save(request);
   };
@@ -98,7 +98,7 @@ export const PersonForm = ({ route }) => {
           }}
         />
       </Labelled>
-      {isChangingSides(values, person) && (
+      {isSwitchingCis(values, person) && (
         <Field
           name="cis_from"
           label={isSubcontractor(values) ? 'First day under CIS' : 'First day as an employee'}

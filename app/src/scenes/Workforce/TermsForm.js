@@ -14,7 +14,7 @@ import { usePayActions } from '../../queries/pay';
 import { usePerson } from '../../queries/workforce';
 import { firstName, fullDate } from '../../utils/format';
 import { describeTerms } from '../../utils/payWords';
-import { confirmRepricing, requireRepricing } from './confirmRepricing';
+import { confirmRepricing, requireRepricing } from '../Pay/confirmRepricing';
 import { checkRate, TermsFields } from './TermsFields';
 
 const schema = newPerson

@@ -1,6 +1,5 @@
 import { Users } from 'lucide-react-native';
 import { OFFICE } from '../../../../rules/basics/roles.js';
-import { usePeople } from '../../queries/workforce';
 import { AbsenceForm } from './AbsenceForm';
 import { GangForm } from './GangForm';
 import { Person } from './Person';
@@ -9,7 +8,7 @@ import { TermsForm } from './TermsForm';
 import { Workforce } from './Workforce';
 
 export default {
-  Workforce: { component: Workforce, menu: { label: 'Workforce', Icon: Users, who: OFFICE, reads: usePeople } },
+  Workforce: { component: Workforce, menu: { label: 'Workforce', Icon: Users, who: OFFICE } },
   Person: { component: Person },
   PersonForm: { component: PersonForm },
   GangForm: { component: GangForm },

@@ -8,7 +8,7 @@ const CHANNELS = [
 ];
 
 const REMINDER = 'reminder ';
-const STANDING = 'clocked in';
+const ONGOING = 'clocked in';
 
 // Exact alarms need a permission that Google Play keeps for alarm clocks and calendars.
 const INEXACT = { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE };
@@ -28,7 +28,7 @@ notifee.onBackgroundEvent(async () => {});
 
 export const hasNotifications = true;
 
-export const hasStandingNotice = Platform.OS === 'android';
+export const hasOngoingNotice = Platform.OS === 'android';
 
 export const mayNotify = async () => isAllowed(await notifee.getNotificationSettings());
 
@@ -40,12 +40,12 @@ export const showNotification = async (title, body) => {
 };
 
 /** `notice` is { title, body, since }, or null to take it down. */
-export const setStandingNotice = async (notice) => {
-  if (!hasStandingNotice) return;
-  if (!notice) return notifee.cancelNotification(STANDING);
+export const setOngoingNotice = async (notice) => {
+  if (!hasOngoingNotice) return;
+  if (!notice) return notifee.cancelNotification(ONGOING);
   const running = { ongoing: true, autoCancel: false, showChronometer: true, timestamp: Date.parse(notice.since) };
   await notifee.createChannels(CHANNELS);
-  await notifee.displayNotification(notification('clocked_in', { id: STANDING, ...notice }, running));
+  await notifee.displayNotification(notification('clocked_in', { id: ONGOING, ...notice }, running));
 };
 
 /** Makes `reminders`, each { kind, at, title, body }, the only ones that are waiting or showing. Those past are not shown again. */

@@ -2,9 +2,9 @@
 const never = async () => false;
 
 export const hasNotifications = false;
-export const hasStandingNotice = false;
+export const hasOngoingNotice = false;
 export const mayNotify = never;
 export const askToNotify = never;
 export const showNotification = never;
-export const setStandingNotice = never;
+export const setOngoingNotice = never;
 export const setReminders = never;

@@ -56,10 +56,10 @@ export const clockOutItem = (entry, tap) =>
 export const choiceItem = (entry, kind, tap) =>
   itemOn(entry, { id: `${kind} ${entry.id} ${tap.at}`, kind, route: kind, body: tap });
 
-export const fixFor = (item, fix) => {
-  if (!fix) return {};
-  if (item.kind === 'clock_in') return { in_lat: fix.lat, in_lng: fix.lng, in_accuracy_m: fix.accuracy };
-  return { out_lat: fix.lat, out_lng: fix.lng };
+export const positionFor = (item, position) => {
+  if (!position) return {};
+  if (item.kind === 'clock_in') return { in_lat: position.lat, in_lng: position.lng, in_accuracy_m: position.accuracy };
+  return { out_lat: position.lat, out_lng: position.lng };
 };
 
 /** `post(path, body)` resolves with the API's reply. Returns the receipt, with the person's `others` that the tap bears on. */

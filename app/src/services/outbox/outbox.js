@@ -9,7 +9,7 @@ const ATTEMPTS = 5;
 const OFFLINE_RETRY_MS = 3000;
 const FAILED_RETRY_MS = 60_000;
 const QUIET_MS = 250;
-// Long enough for the question about location to be answered, and then for a fix.
+// Long enough for the question about location to be answered, and then for a position.
 const LONGEST_HOLD_MS = 30_000;
 
 /**
@@ -139,7 +139,7 @@ export const createOutbox = ({ storage, key, send, lastRestore, onFailed, onGone
     replace,
     discard: (ids) => replace(ids, []),
 
-    /** Stores the items in one write, or throws. `extra` may promise more of each one's body, such as a fix; a restart goes without it. */
+    /** Stores the items in one write, or throws. `extra` may promise more of each one's body, such as a position; a restart goes without it. */
     add: (items, extra) => {
       queue.swap([], extra ? items.map((item) => ({ ...item, held: true })) : items);
       tell();

@@ -2,20 +2,20 @@ import { siteName } from '../../../../rules/basics/siteName.js';
 import { londonTime, nowInstant } from '../../../../rules/basics/time.js';
 import { remindersFor } from '../../../../rules/reminders/reminders.js';
 import { request } from '../api';
-import { mayNotify, setReminders, setStandingNotice } from '../device/notifications';
+import { mayNotify, setReminders, setOngoingNotice } from '../device/notifications';
 
-export const NO_REMINDERS = { reminders: [], standing: null };
+export const NO_REMINDERS = { reminders: [], ongoing: null };
 
 /** What the phone should hold for `person`, who is as `remindersFor` takes them. */
 export const planReminders = (person, now) => {
   const { open, rota, settings } = person;
   const address = open?.site_address ?? rota.jobs.get(open?.job_id)?.site_address;
-  const standing = open && {
+  const ongoing = open && {
     title: `Clocked in since ${londonTime(open.in_at)}`,
     body: address ? `${siteName(address)}. Tap to open Putlog.` : 'Tap to open Putlog.',
     since: open.in_at,
   };
-  return { reminders: remindersFor(person, now), standing: (settings.clocked_in && standing) || null };
+  return { reminders: remindersFor(person, now), ongoing: (settings.clocked_in && ongoing) || null };
 };
 
 let toldOf;
@@ -34,9 +34,9 @@ let lastChange = Promise.resolve();
 /** Changes take turns, so that a slow one cannot bring back a reminder that a later tap removed. */
 export const holdReminders = async (plan) => {
   const change = async () => {
-    const { reminders, standing } = (await mayNotify()) ? plan : NO_REMINDERS;
+    const { reminders, ongoing } = (await mayNotify()) ? plan : NO_REMINDERS;
     await setReminders(reminders);
-    await setStandingNotice(standing);
+    await setOngoingNotice(ongoing);
     return reminders;
   };
   lastChange = lastChange.then(change, change);

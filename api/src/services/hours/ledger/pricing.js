@@ -4,7 +4,7 @@ import { recordAuditEvents } from '../../../models/audit.js';
 import { storeLines } from '../../pay/lines.js';
 import { distinctWeeks, loadWeeks, weekOfEntry } from '../../pay/weeks.js';
 
-const approvedSidesOf = ({ before, after }) => [before, after].filter((entry) => entry?.status === 'approved');
+const approvedVersionsOf = ({ before, after }) => [before, after].filter((entry) => entry?.status === 'approved');
 
 /** An entry's price can move with a rate or a neighbour. That is recorded, but its version stays, so no approval goes stale. */
 const recordRepricing = async (store, weeks, prices, alreadyRecorded) => {
@@ -29,13 +29,13 @@ export const repriceWeeks = async (store, weeks) =>
 /** Prices the weeks whose approved hours `changes` touch. Returns the changes, with those entries' prices before and after. */
 export const priceChanges = async (store, changes) => {
   const entries = changes.map((change) => change.after);
-  const weeks = await loadWeeks(store, distinctWeeks(changes.flatMap(approvedSidesOf).map(weekOfEntry)), {
+  const weeks = await loadWeeks(store, distinctWeeks(changes.flatMap(approvedVersionsOf).map(weekOfEntry)), {
     changedEntries: entries,
   });
   const prices = await storeLines(store, weeks);
   await recordRepricing(store, weeks, prices, byId(entries));
   return changes.map((change) => {
-    if (!approvedSidesOf(change).length) return change;
+    if (!approvedVersionsOf(change).length) return change;
     const { id } = change.after;
     return {
       ...change,

@@ -37,8 +37,6 @@ const entriesIn = (json) => `json_populate_recordset(NULL::clock_entries, ${json
 // Each write happens only if the `go_ahead` step of the same statement found a row.
 const IF_GOING_AHEAD = 'EXISTS (SELECT FROM go_ahead)';
 
-const GO_AHEAD_ANYWAY = 'go_ahead AS (SELECT)';
-
 /**
  * Goes ahead only if every ledger is still at the version that was read, and raises them.
  * Skipping locked people means that a batch never waits for one of them while it holds the others.
@@ -83,29 +81,19 @@ const eventFor = ({ before, after, ...change }) => ({
 const insertEvents = (changes, bind) =>
   `audited AS (${insertAuditEvents(bind(JSON.stringify(changes.map(eventFor))))} WHERE ${IF_GOING_AHEAD})`;
 
-/** Stores entries and their audit events in one statement. Each change also has `company_id`, `actor_id` and `at`. */
-const saving = (changes, goAhead) => {
+/**
+ * Stores entries and their audit events in one statement. Each change also has `company_id`, `actor_id` and `at`.
+ * `unlocked` are people who were read without a lock. If one has changed since, it stores nothing and resolves false.
+ */
+export const saveChanges = async (changes, unlocked = []) => {
   const { bind, values } = binder(1);
   const entriesOf = (some) => some.map((change) => ({ ...change.after, company_id: change.company_id }));
   const added = entriesOf(changes.filter((change) => !change.before));
   const changed = entriesOf(changes.filter((change) => change.before));
 
-  const steps = [goAhead(bind)];
+  const steps = [goAheadIfUnmoved(unlocked, bind)];
   if (added.length) steps.push(insertEntries(added, bind));
   if (changed.length) steps.push(updateEntries(changed, bind));
   steps.push(insertEvents(changes, bind));
-  return { statement: `WITH ${steps} SELECT FROM go_ahead`, values };
-};
-
-/** For ledgers that are locked. */
-export const saveChanges = (store, changes) => {
-  const ours = changes.map((change) => ({ ...change, company_id: store.actor.company_id }));
-  const { statement, values } = saving(ours, () => GO_AHEAD_ANYWAY);
-  return sql(statement, values);
-};
-
-/** For ledgers read without a lock, of any companies. Stores nothing, and returns false, if one of `people` has moved on or is locked. */
-export const saveIfUnmoved = async (changes, people) => {
-  const { statement, values } = saving(changes, (bind) => goAheadIfUnmoved(people, bind));
-  return (await sql(prepared(statement), values)).length > 0;
+  return (await sql(prepared(`WITH ${steps} SELECT FROM go_ahead`), values)).length > 0;
 };

@@ -4,7 +4,7 @@ import { Body } from '../../components/Type';
 import { StageChip } from './StageChip';
 
 /** The stage and, for those who are sent it, the agreed value. */
-export const JobStanding = ({ job }) => (
+export const JobStage = ({ job }) => (
   <Across $spread $wrap>
     <StageChip stage={job.stage} />
     {job.agreed_value_pence !== undefined && (

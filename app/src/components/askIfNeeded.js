@@ -1,5 +1,5 @@
-import { invalid } from '../../../../rules/basics/refusal.js';
-import { ask } from '../../components/prompts';
+import { invalid } from '../../../rules/basics/refusal.js';
+import { ask } from './prompts';
 
 /** Calls `send(confirmed)`. If the server wants to be sure first, asks with its words, and sends again. */
 export const askIfNeeded = (send) =>

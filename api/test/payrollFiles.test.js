@@ -271,6 +271,21 @@ test('around a change to or from CIS, a run is what its preview showed, and a de
   await assertRun([['registered', 0]], []);
 });
 
+test('each kind of day off has its own column', async () => {
+  const { admin, worker } = await backdate(server, await smallFirm(server));
+  const columns = { holiday: 'Holiday days', sick: 'Sick days', weather: 'Rained-off days', training: 'Training days' };
+  for (const [place, kind] of Object.keys(columns).entries()) {
+    const from = addDays(MONDAY, 7 * place);
+    await admin.post('/absences', { user_id: worker.id, kind, from, to: addDays(from, place) });
+  }
+  const run = await admin.post('/pay-runs', payRun({ to: addDays(MONDAY, 28) }));
+  const [row] = await readCsv(admin, `/pay-runs/${run.id}/export`);
+  assert.deepEqual(
+    [...Object.values(columns), 'Other days off'].map((column) => row[column]),
+    ['1', '2', '3', '4', ''],
+  );
+});
+
 test('a day off for a whole gang is in each person’s row of a run', async () => {
   const firm = await backdate(server, await smallFirm(server));
   await firm.admin.post('/absences', { gang_id: firm.gang.id, kind: 'weather', from: MONDAY, to: MONDAY });

@@ -27,7 +27,7 @@ const Moving = ({ motion, children }) => {
 };
 
 /** A figure on the boards, with their name and time below. `box` is their place in the drawing. */
-export const Standing = ({ person, name, date, colour, box, onPress }) => {
+export const PersonOnSite = ({ person, name, date, colour, box, onPress }) => {
   const figure = <Figure person={person} colour={colour} height={FIGURE_HEIGHT} />;
   const warned = person.late || person.warnings.length > 0;
   return (
