@@ -22,6 +22,12 @@ const DEVICE_LIBRARIES = {
   message: 'Reach device libraries through an adapter in services/device.',
 };
 
+const ONLY_THE_DOOR = [
+  'ImportDeclaration[source.value=/payChanges.queue/]',
+  'TemplateElement[value.raw=/_to_review|^pay of /]',
+  'Literal[value=/_to_review/]',
+].map((selector) => ({ selector, message: 'Only the door takes the pay lock or queues repricing. Use changePay.' }));
+
 const apiLayer = (layer) =>
   forbidImports(
     [`api/src/${layer}/**`],
@@ -84,10 +90,16 @@ export default [
     rules: {
       'no-restricted-syntax': [
         'error',
+        ...ONLY_THE_DOOR,
         { selector: 'CallExpression[callee.name=/^(sql|store)$/]', message: 'Reach the database through a service.' },
         { selector: 'MemberExpression[property.name="sql"]', message: 'Reach the database through a service.' },
       ],
     },
+  },
+  {
+    files: ['api/src/**'],
+    ignores: ['api/src/controllers/**', 'api/src/db/migrations/**', 'api/src/services/payChanges/**'],
+    rules: { 'no-restricted-syntax': ['error', ...ONLY_THE_DOOR] },
   },
   ...API_LAYERS.map(apiLayer),
   appLayer('scenes', DEVICE_LIBRARIES),

@@ -162,7 +162,7 @@ test('an admin chooses how the firm pays, sees what it moves, and is stopped by 
   await expect(sample).toContainText('£1,235.00');
   await tap(page, 'Save');
   await expect(text(page, /for 1 person: £20.00 more/)).toBeVisible();
-  await tap(page, 'Yes, change it');
+  await tap(page, 'Yes, go ahead');
   await expect.poll(() => labourOn(firm.admin, firm.job)).toBe(22_000);
   await expect(button(page, /^How do you pay/)).toHaveCount(0);
 
@@ -171,6 +171,6 @@ test('an admin chooses how the firm pays, sees what it moves, and is stopped by 
   await choose(form, 'Break not taken off');
   await tap(form, 'Save');
   await expect(text(form, /Will be: 07:30 – 03:00 next day · 19:30/)).toBeVisible();
-  await tap(form, 'Change it');
+  await tap(form, 'Cancel');
   expect(await labourOn(firm.admin, firm.job)).toBe(22_000);
 });

@@ -153,11 +153,7 @@ test('an edit can be previewed, and can choose the Yard', async () => {
   const date = freeDay();
   const entry = await approvedDay(firm, date);
   const change = { version: entry.version, reason: 'Checked', out_at: at('03:00', addDays(date, 1)) };
-  assertHas(await admin.post(`/clock-entries/${entry.id}/preview`, change), {
-    minutes: 1140,
-    cost_pence: 38_000,
-    flags: ['no_location', 'over_16h', 'overnight'],
-  });
+  await assertRefused(admin.try.patch(`/clock-entries/${entry.id}?confirmed=false`, change), 409, /£220.00 more/);
   assertHas(await edit(admin, entry, { activity: 'yard' }), {
     minutes: 480,
     job_id: null,

@@ -232,7 +232,7 @@ describe('what is unclear is a problem beside its row', () => {
 });
 
 describe('a row is matched to someone in the firm', () => {
-  const person = (id, name, more) => ({ id, name, role: 'worker', active: true, rates: [], gang_ids: [], ...more });
+  const person = (id, name, more) => ({ id, name, role: 'worker', active: true, rates: [], gangs: [], ...more });
   const firm = {
     people: [
       person('dot', 'Dot Harker', { payroll_number: '0021', email: 'dot@example.com' }),

@@ -72,11 +72,7 @@ test('a bank holiday has its own bands, and removing it reprices the day after s
   const { work, admin, job } = await firmWith(PAY_PRESETS.week39);
   assert.equal((await work('2025-01-01', '07:30', 600)).cost_pence, 40_000);
   const change = { date: '2025-01-01', name: null };
-  assert.deepEqual(await admin.post('/pay-changes/preview', { bank_holiday: change }), {
-    people: 1,
-    more_pence: 0,
-    less_pence: 18_000,
-  });
+  await assertRefused(admin.try.put('/bank-holidays?confirmed=false', change), 409, /1 person: £180.00 less/);
   assert.equal(await labourOn(admin, job), 40_000);
   await admin.put('/bank-holidays', change);
   assert.equal(await labourOn(admin, job), 22_000);
@@ -191,11 +187,7 @@ test('a dated row of terms can be back-dated or cancelled, after saying what tha
   await admin.patch(`/users/${worker.id}`, { hourly_rate_pence: 2200, rate_from: addDays(today(), 80) });
   const { rates: seen } = await admin.patch(`/users/${worker.id}`, { hourly_rate_pence: 2500 });
   const terms = [seen[0], { ...seen[1], from: MONDAY }];
-  assert.deepEqual(await admin.post('/pay-changes/preview', { terms: { user_id: worker.id, rows: terms } }), {
-    people: 1,
-    more_pence: 4000,
-    less_pence: 0,
-  });
+  await assertRefused(admin.try.put(`/users/${worker.id}/terms?confirmed=false`, { terms, seen }), 409, /£40.00 more/);
   assert.deepEqual(
     [(await admin.put(`/users/${worker.id}/terms`, { terms, seen })).rates, await labourOn(admin, job)],
     [terms, 20_000],
@@ -208,7 +200,7 @@ test('rules start on a Monday and govern only their own weeks', async () => {
   for (const date of [MONDAY, addDays(MONDAY, 7)]) await work(date, '07:30', 600);
   await assertRefused(admin.try.put('/pay-rules', { from: TUESDAY }), 422, /Monday/);
   const rules = { from: addDays(MONDAY, 7), days: OVER_EIGHT };
-  assert.deepEqual(await admin.post('/pay-changes/preview', { rules }), { people: 1, more_pence: 2000, less_pence: 0 });
+  await assertRefused(admin.try.put('/pay-rules?confirmed=false', rules), 409, /1 person: £20.00 more/);
   const { id } = await admin.put('/pay-rules', rules);
   assert.equal(await labourOn(admin, job), 42_000);
   await admin.delete(`/pay-rules/${id}`);

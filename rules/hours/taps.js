@@ -102,8 +102,6 @@ const isSameFinish = (a, b) =>
   a.at === b.at &&
   ['break_minutes', 'day_break_minutes'].every((field) => (a[field] ?? 0) === (b[field] ?? 0));
 
-export const finishesOf = (entry) => entry.taps.filter((tap) => tap.kind === 'finish');
-
 /** Returns a step for `changesFrom`, or null when this very tap has been taken already. */
 export const finishEntry = (entry, tap, { actor, now }) => {
   const flags = setFlags([], { clock_skew: isSkewed(tap, now), claimed: tap.claimed || !actor.active });
@@ -112,7 +110,7 @@ export const finishEntry = (entry, tap, { actor, now }) => {
     ...(entry.user_id === actor.id && hasPosition(tap.out_lat, tap.out_lng) && { fix: [tap.out_lat, tap.out_lng] }),
     ...(flags.length > 0 && { flags }),
   });
-  const earlier = finishesOf(entry);
+  const earlier = entry.taps.filter((other) => other.kind === 'finish');
   if (earlier.some((other) => isSameFinish(other, finish))) return null;
   if (earlier.length >= MOST_FINISHES)
     throw invalid(`This shift has been clocked out ${MOST_FINISHES} times. Ask an approver to edit it.`);

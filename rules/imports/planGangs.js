@@ -34,8 +34,8 @@ export const planGangs = (rows, firm) => {
   const gangsCalled = groupBy(firm.gangs, (gang) => gangKeyOf(gang.name));
   const gangNames = new Map(firm.gangs.map((gang) => [gang.id, gang.name]));
   const membersOf = groupBy(
-    firm.people.filter((person) => person.active).flatMap((person) => person.gang_ids),
-    (id) => id,
+    firm.people.flatMap((person) => person.gangs),
+    (gang) => gang.id,
   );
   const [replaced, notes] = [new Map(), []];
 

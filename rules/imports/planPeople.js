@@ -74,7 +74,7 @@ const changing = ({ values: given, person }, { actor, date }, mayChangeGuarded) 
     details: [...fields.map((field) => inPlaceOf(LABELS[field], person[field], given[field])), ...pay.details],
     notes,
     step: { id: person.id, values: pick(given, fields), pay: pay.fields },
-    gang_ids: person.gang_ids,
+    gang_ids: person.gangs.map((gang) => gang.id),
     is_guarded: guarded.length > 0 && !isActor,
   };
 };

@@ -15,6 +15,8 @@ export const amountsFrom = (valueOf) => {
   return amounts;
 };
 
+export const holdsSomething = (line) => AMOUNTS.some((field) => line[field]);
+
 const NOTHING = amountsFrom(() => 0);
 
 export const isWork = (line) => line.kind in PAY_BASES;

@@ -73,15 +73,6 @@ export const payRulesChange = payRules.extend({ moved_from: date.optional() });
 /** A null name says that the date is not a bank holiday. */
 export const bankHolidayChange = z.object({ id: id.optional(), date, name: name.nullable() });
 
-export const payChange = z
-  .object({
-    terms: z.object({ user_id: id, rows: datedTerms }).optional(),
-    rules: payRulesChange.optional(),
-    cancelled_rules_from: date.optional(),
-    bank_holiday: bankHolidayChange.optional(),
-  })
-  .refine((change) => Object.keys(change).length > 0, 'Give a change to preview.');
-
 const extraFields = z.object({
   id: id.optional(),
   date: recordDate,

@@ -4,14 +4,12 @@ import { pounds } from '../basics/money.js';
 import { invalid } from '../basics/refusal.js';
 import { isSubcontractor } from '../cis/cis.js';
 import { formerStatusOf } from '../cis/statuses.js';
-import { addUp, AMOUNTS, amountsFrom, isWork, totalPence } from '../pay/lines.js';
+import { addUp, amountsFrom, holdsSomething, isWork, totalPence } from '../pay/lines.js';
 
 /** Lines that agree in these make one part of a person's pay. */
 export const PART = ['kind', 'pct', 'rate_pence', 'description', 'correction'];
 
 const KINDS_IN_ORDER = ['hour', 'day', 'price', 'extra', 'absence'];
-
-export const holdsSomething = (item) => AMOUNTS.some((field) => item[field]);
 
 /** What a run would take of a stored line, or of several added together. */
 export const untakenOf = (line) => ({

@@ -119,3 +119,14 @@ export const repeating = ({ lastWeek, thisWeek, monday, day, isBookable, isWorki
       booking({ ...visit, ...run, id: newId(), stop_order: null, part_of_longer: !isExpectedAnyDay(visit) }),
     );
   });
+
+const ON_EVERY_DAY = ['gang_id', 'job_id', 'from', 'start_time', 'stop_order'];
+
+/** The first date on which a change makes any difference to who is due where, if there is one. */
+export const firstDayChanged = ({ before, after }) => {
+  const isSame = (field) => (before[field] ?? null) === (after[field] ?? null);
+  const onlyEndMoved =
+    before && after && ON_EVERY_DAY.every(isSame) && isExpectedAnyDay(before) === isExpectedAnyDay(after);
+  if (!onlyEndMoved) return [before?.from, after?.from].filter(Boolean).sort()[0];
+  return isSame('to') ? null : addDays([before.to, after.to].filter(Boolean).sort()[0], 1);
+};

@@ -3,10 +3,10 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
 /** The same names serve `rules/` and `api/src/services/`. */
-const SHARED = `basics plumbing signIn notices rota pay hours reminders jobs planning people company account
+const SHARED = `basics plumbing signIn notices rota pay hours payChanges reminders jobs planning people company account
   whereNow cis payroll siteLogs vehicles equipment audit imports scheduled`;
 
-const SCENES = `Pay Notices SiteLogs Workforce Jobs Timesheets Clock Outbox SignIn Planning WhereNow Cis Payroll Vehicles Equipment
+const SCENES = `Notices SiteLogs Workforce Jobs Timesheets Clock Outbox SignIn Planning WhereNow Cis Payroll Vehicles Equipment
   Import Settings Home Menu`;
 
 const ORDERS = { rules: SHARED, 'api/src/services': SHARED, 'app/src/scenes': SCENES };

@@ -1,6 +1,8 @@
 import * as z from 'zod';
 import { date, id, optional, paging, yesOrNo } from '../../../rules/basics/fields.js';
 import { ADMIN, APPROVERS, EVERYONE } from '../../../rules/basics/roles.js';
+import { answer, approve, dismiss, query, reject, waiveBreak, withdraw } from '../../../rules/hours/decisions.js';
+import { edit } from '../../../rules/hours/edit.js';
 import {
   approval,
   breakTap,
@@ -15,17 +17,7 @@ import {
 } from '../../../rules/hours/schemas.js';
 import { STATUSES } from '../../../rules/hours/shifts.js';
 import { route } from '../middleware/route.js';
-import {
-  answerEntry,
-  approveEntry,
-  dismissEntry,
-  editEntry,
-  previewEdit,
-  queryEntry,
-  rejectEntry,
-  waiveBreakOn,
-  withdrawEntry,
-} from '../services/hours/approvals.js';
+import { decideEntry } from '../services/hours/approvals.js';
 import { takeBreak, takeClockIn, takeClockOut, takeNote } from '../services/hours/clocking.js';
 import { loadClockPlan } from '../services/hours/clockPlan.js';
 import { getEntryWithOverlaps, listEntries } from '../services/hours/entries.js';
@@ -46,6 +38,9 @@ const forEntry =
   (change) =>
   ({ store, params, body }) =>
     change(store, params.id, body);
+
+const decision = (signature, rule, options) =>
+  route(signature, { ...options, movesPay: true }, ({ store, params, body }) => decideEntry(store, params.id, body, rule));
 
 export default [
   route(
@@ -71,58 +66,21 @@ export default [
   route(
     'GET /clock-entries',
     { who: EVERYONE, query: filters, summary: 'List entries, newest first' },
-    ({ store, query }) => listEntries(store, query),
+    (call) => listEntries(call.store, call.query),
   ),
   route(
     'GET /clock-entries/:id',
     { who: EVERYONE, summary: 'An entry, with those that it overlaps' },
     forEntry(getEntryWithOverlaps),
   ),
-  route(
-    'PATCH /clock-entries/:id',
-    { who: EVERYONE, body: entryEdit, summary: 'Edit an entry, or correct your own rejected one' },
-    forEntry(editEntry),
-  ),
-  route(
-    'POST /clock-entries/:id/approve',
-    { who: APPROVERS, body: approval, summary: 'Approve an entry' },
-    forEntry(approveEntry),
-  ),
-  route(
-    'POST /clock-entries/:id/reject',
-    { who: APPROVERS, body: reasoned, summary: 'Reject an entry' },
-    forEntry(rejectEntry),
-  ),
-  route(
-    'POST /clock-entries/:id/dismiss',
-    { who: EVERYONE, body: dismissal, summary: 'Set aside a rejection or a late tap' },
-    forEntry(dismissEntry),
-  ),
-  route(
-    'POST /clock-entries/:id/preview',
-    { who: ADMIN, body: entryEdit, replay: 'never', summary: 'What an edit would make of an entry' },
-    forEntry(previewEdit),
-  ),
-  route(
-    'POST /clock-entries/:id/withdraw',
-    { who: ADMIN, body: reasoned, summary: 'Take back an approval' },
-    forEntry(withdrawEntry),
-  ),
-  route(
-    'POST /clock-entries/:id/waive-break',
-    { who: APPROVERS, body: breakWaiver, summary: 'Waive the standard break on an entry’s day' },
-    forEntry(waiveBreakOn),
-  ),
-  route(
-    'POST /clock-entries/:id/query',
-    { who: EVERYONE, body: question, summary: 'Ask about one of your own entries' },
-    forEntry(queryEntry),
-  ),
-  route(
-    'POST /clock-entries/:id/answer',
-    { who: APPROVERS, body: reasoned, summary: 'Answer a worker’s query' },
-    forEntry(answerEntry),
-  ),
+  decision('PATCH /clock-entries/:id', edit, { who: EVERYONE, body: entryEdit, summary: 'Edit an entry, or correct your own rejected one' }),
+  decision('POST /clock-entries/:id/approve', approve, { who: APPROVERS, body: approval, summary: 'Approve an entry' }),
+  decision('POST /clock-entries/:id/reject', reject, { who: APPROVERS, body: reasoned, summary: 'Reject an entry' }),
+  decision('POST /clock-entries/:id/dismiss', dismiss, { who: EVERYONE, body: dismissal, summary: 'Set aside a rejection or a late tap' }),
+  decision('POST /clock-entries/:id/withdraw', withdraw, { who: ADMIN, body: reasoned, summary: 'Take back an approval' }),
+  decision('POST /clock-entries/:id/waive-break', waiveBreak, { who: APPROVERS, body: breakWaiver, summary: 'Waive the standard break on an entry’s day' }),
+  decision('POST /clock-entries/:id/query', query, { who: EVERYONE, body: question, summary: 'Ask about one of your own entries' }),
+  decision('POST /clock-entries/:id/answer', answer, { who: APPROVERS, body: reasoned, summary: 'Answer a worker’s query' }),
   route(
     'GET /clock-plan',
     {
@@ -130,6 +88,6 @@ export default [
       query: z.object({ whole_company: yesOrNo.optional() }),
       summary: 'What a phone needs to clock for a week offline',
     },
-    ({ store, query }) => loadClockPlan(store, { wholeCompany: query.whole_company }),
+    (call) => loadClockPlan(call.store, { wholeCompany: call.query.whole_company }),
   ),
 ];

@@ -20,7 +20,7 @@ export default [
   route('GET /company', { who: OFFICE, summary: 'The company’s details' }, ({ store }) => getCompany(store)),
   route(
     'PATCH /company',
-    { who: ADMIN, body: companyChange, datedFromToday: true, summary: 'Change the company’s details' },
+    { who: ADMIN, body: companyChange, datedFromToday: true, movesPay: true, summary: 'Change the company’s details' },
     ({ store, body }) => changeCompany(store, body),
   ),
   route('GET /company/set-up', { who: OFFICE, summary: 'Which set-up steps are done' }, ({ store }) =>

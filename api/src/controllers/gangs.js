@@ -7,25 +7,23 @@ import { addGang, changeGang, disbandGang, listGangs } from '../services/people/
 
 const amend = ({ store, body: { id, ...values } }) => changeGang(store, id, values);
 
+const CHANGING = { who: OFFICE, datedFromToday: true, movesPay: true };
+
 export default [
   route(
     'GET /gangs',
     { who: APPROVERS, query: z.object(paging), summary: 'List gangs with their members' },
     ({ store, query }) => listGangs(store, query),
   ),
-  route(
-    'POST /gangs',
-    { who: OFFICE, body: newGang, amend, datedFromToday: true, summary: 'Form a gang' },
-    ({ store, body }) => addGang(store, body),
+  route('POST /gangs', { ...CHANGING, body: newGang, amend, summary: 'Form a gang' }, ({ store, body }) =>
+    addGang(store, body),
   ),
   route(
     'PATCH /gangs/:id',
-    { who: OFFICE, body: gangChange, datedFromToday: true, summary: 'Change a gang; joins and leaves date from today' },
+    { ...CHANGING, body: gangChange, summary: 'Change a gang; joins and leaves date from today' },
     ({ store, params, body }) => changeGang(store, params.id, body),
   ),
-  route(
-    'DELETE /gangs/:id',
-    { who: OFFICE, datedFromToday: true, summary: 'Disband a gang, keeping its past' },
-    ({ store, params }) => disbandGang(store, params.id),
+  route('DELETE /gangs/:id', { ...CHANGING, summary: 'Disband a gang, keeping its past' }, ({ store, params }) =>
+    disbandGang(store, params.id),
   ),
 ];

@@ -24,6 +24,8 @@ const amend = async ({ store, body }) => changeJob(store, await getJob(store, bo
 // The stage that the sender saw is out of date by their own doing.
 const amendMove = onJob((store, job, move) => moveJob(store, job, { ...move, from: job.stage }));
 
+const CLOSING = { who: OFFICE, datedFromToday: true, movesPay: true };
+
 export default [
   route('GET /jobs', { who: EVERYONE, query: filters, summary: 'List jobs, newest first' }, ({ store, query }) =>
     listJobs(store, query),
@@ -41,17 +43,13 @@ export default [
   route('PUT /jobs/:id/pin', { who: APPROVERS, body: sitePin, summary: 'Set or clear the site pin' }, onJob(changeJob)),
   route(
     'POST /jobs/:id/stage',
-    { who: OFFICE, body: stageMove, amend: amendMove, datedFromToday: true, summary: 'Move a job to another stage' },
+    { ...CLOSING, body: stageMove, amend: amendMove, summary: 'Move a job to another stage' },
     onJob(moveJob),
   ),
   route(
     'DELETE /jobs/:id',
-    { who: OFFICE, datedFromToday: true, summary: 'Delete a job, or archive one that must be kept' },
+    { ...CLOSING, summary: 'Delete a job, or archive one that must be kept' },
     onJob(removeJob),
   ),
-  route(
-    'POST /jobs/:id/restore',
-    { who: OFFICE, datedFromToday: true, summary: 'Restore an archived job' },
-    onJob(restoreJob),
-  ),
+  route('POST /jobs/:id/restore', { ...CLOSING, summary: 'Restore an archived job' }, onJob(restoreJob)),
 ];

@@ -1,18 +1,9 @@
 import * as z from 'zod';
-import { confirming } from '../../../rules/basics/fields.js';
 import { ADMIN, OFFICE } from '../../../rules/basics/roles.js';
-import {
-  bankHolidayChange,
-  newExtra,
-  newExtras,
-  payChange,
-  payRulesChange,
-  termsChange,
-} from '../../../rules/pay/schemas.js';
+import { bankHolidayChange, newExtra, newExtras, payRulesChange, termsChange } from '../../../rules/pay/schemas.js';
 import { route } from '../middleware/route.js';
 import { amendBankHoliday, listBankHolidays, setBankHoliday } from '../services/company/bankHolidays.js';
 import { addExtra, addExtras, removeExtra, replaceExtras } from '../services/payroll/extras.js';
-import { previewPayChange } from '../services/payroll/payChanges.js';
 import { cancelPayRules, listPayRules, setPayRules } from '../services/payroll/payRules.js';
 import { changeTerms } from '../services/people/people.js';
 
@@ -22,23 +13,23 @@ const amend = ({ store, body, earlier }) => replaceExtras(store, [earlier].flat(
 
 const amendHoliday = ({ store, body, earlier }) => amendBankHoliday(store, earlier, body);
 
+const TERMS = { who: ADMIN, datedFromToday: true, movesPay: true };
+
 export default [
   route('GET /pay-rules', { who: OFFICE, summary: 'The firm’s pay rules, oldest first' }, ({ store }) =>
     listPayRules(store),
   ),
   route(
     'PUT /pay-rules',
-    { who: ADMIN, body: payRulesChange, datedFromToday: true, summary: 'Set the pay rules from a Monday' },
+    { ...TERMS, body: payRulesChange, summary: 'Set the pay rules from a Monday' },
     ({ store, body }) => setPayRules(store, body),
   ),
-  route(
-    'DELETE /pay-rules/:id',
-    { who: ADMIN, datedFromToday: true, summary: 'Cancel the pay rules from one Monday' },
-    ({ store, params }) => cancelPayRules(store, params.id),
+  route('DELETE /pay-rules/:id', { ...TERMS, summary: 'Cancel the pay rules from one Monday' }, ({ store, params }) =>
+    cancelPayRules(store, params.id),
   ),
   route(
     'PUT /users/:id/terms',
-    { who: ADMIN, body: termsChange, datedFromToday: true, summary: 'Replace a person’s dated terms' },
+    { ...TERMS, body: termsChange, summary: 'Replace a person’s dated terms' },
     ({ store, params, body }) => changeTerms(store, params.id, body),
   ),
   route('GET /bank-holidays', { who: OFFICE, query: year, summary: 'A year’s bank holidays' }, ({ store, query }) =>
@@ -46,25 +37,26 @@ export default [
   ),
   route(
     'PUT /bank-holidays',
-    { who: ADMIN, body: bankHolidayChange, amend: amendHoliday, summary: 'Add a bank holiday, or remove one' },
+    {
+      who: ADMIN,
+      body: bankHolidayChange,
+      amend: amendHoliday,
+      movesPay: true,
+      summary: 'Add a bank holiday, or remove one',
+    },
     ({ store, body }) => setBankHoliday(store, body),
   ),
   route(
-    'POST /pay-changes/preview',
-    { who: ADMIN, body: payChange, replay: 'never', summary: 'How many people and pounds a change would move' },
-    ({ store, body }) => previewPayChange(store, body),
-  ),
-  route(
     'POST /extras',
-    { who: OFFICE, query: confirming, body: newExtra, amend, summary: 'Add an extra for a person' },
+    { who: OFFICE, body: newExtra, amend, movesPay: true, summary: 'Add an extra for a person' },
     ({ store, body, query }) => addExtra(store, body, query),
   ),
   route(
     'POST /extras/several',
-    { who: OFFICE, query: confirming, body: newExtras, amend, summary: 'Add the same extra for several people' },
+    { who: OFFICE, body: newExtras, amend, movesPay: true, summary: 'Add the same extra for several people' },
     ({ store, body, query }) => addExtras(store, body, query),
   ),
-  route('DELETE /extras/:id', { who: OFFICE, summary: 'Remove an extra' }, ({ store, params }) =>
+  route('DELETE /extras/:id', { who: OFFICE, movesPay: true, summary: 'Remove an extra' }, ({ store, params }) =>
     removeExtra(store, params.id),
   ),
 ];

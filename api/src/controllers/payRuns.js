@@ -28,7 +28,7 @@ export default [
   ),
   route(
     'POST /pay-runs',
-    { who: OFFICE, body: newPayRun, changes: [TOPIC.payRuns], summary: 'Make a pay run' },
+    { who: OFFICE, body: newPayRun, changes: [TOPIC.payRuns], movesPay: { isRun: true }, summary: 'Make a pay run' },
     ({ store, body }) => makePayRun(store, body),
   ),
   route('GET /pay-runs/:id', { who: OFFICE, summary: 'A pay run' }, ({ store, params }) => getPayRun(store, params.id)),
@@ -49,7 +49,13 @@ export default [
   ),
   route(
     'POST /pay-runs/:id/cis-payments',
-    { who: OFFICE, body: runCisPayments, changes: [TOPIC.cis], summary: 'Record a run’s subcontractor pay under CIS' },
+    {
+      who: OFFICE,
+      body: runCisPayments,
+      changes: [TOPIC.cis],
+      movesPay: true,
+      summary: 'Record a run’s subcontractor pay under CIS',
+    },
     ({ store, params, body }) => recordCisOfRun(store, params.id, body),
   ),
 ];

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { confirming, date, optional } from '../../../rules/basics/fields.js';
+import { date, optional } from '../../../rules/basics/fields.js';
 import { APPROVERS, OFFICE } from '../../../rules/basics/roles.js';
 import { today } from '../../../rules/basics/time.js';
 import { newAbsence, newLoan, planChanges } from '../../../rules/planning/schemas.js';
@@ -12,6 +12,8 @@ import { loadPlannedWeek } from '../services/planning/week.js';
 const amendLoan = ({ store, body }) => removeLoan(store, body.id).then(() => lend(store, body));
 
 const amendAbsence = ({ store, body }) => removeAbsence(store, body.id, {}).then(() => addAbsence(store, body));
+
+const DATED = { datedFromToday: true, movesPay: true };
 
 export default [
   route(
@@ -27,36 +29,42 @@ export default [
     'POST /rota/changes',
     {
       who: OFFICE,
-      query: confirming,
+
       body: planChanges,
       datedFromToday: true,
+      movesPay: { asks: true },
       summary: 'Book, change and remove visits, all or none',
     },
-    ({ store, body, query }) => changeBoard(store, body.changes, query),
+    ({ store, body }) => changeBoard(store, body.changes),
   ),
   route(
     'POST /loans',
-    { who: APPROVERS, body: newLoan, amend: amendLoan, datedFromToday: true, summary: 'Lend a person to another gang' },
+    { ...DATED, who: APPROVERS, body: newLoan, amend: amendLoan, summary: 'Lend a person to another gang' },
     ({ store, body }) => lend(store, body),
   ),
   route(
     'DELETE /loans/:id',
     {
+      ...DATED,
       who: APPROVERS,
       query: z.object({ date: optional(date) }),
-      datedFromToday: true,
       summary: 'End a loan from today, or from a date',
     },
     ({ store, params, query }) => endLoan(store, params.id, query.date),
   ),
   route(
     'POST /absences',
-    { who: APPROVERS, body: newAbsence, amend: amendAbsence, summary: 'Mark a person or a gang off' },
+    { who: APPROVERS, body: newAbsence, amend: amendAbsence, movesPay: true, summary: 'Mark a person or a gang off' },
     ({ store, body }) => addAbsence(store, body),
   ),
   route(
     'DELETE /absences/:id',
-    { who: APPROVERS, query: z.object({ date: optional(date) }), summary: 'Undo an absence, or one day of it' },
+    {
+      who: APPROVERS,
+      query: z.object({ date: optional(date) }),
+      movesPay: true,
+      summary: 'Undo an absence, or one day of it',
+    },
     ({ store, params, query }) => removeAbsence(store, params.id, query),
   ),
 ];

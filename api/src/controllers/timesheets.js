@@ -35,7 +35,7 @@ export default [
   ),
   route(
     'POST /timesheets/approve',
-    { who: APPROVERS, body: bulkApproval, slow: true, summary: 'Approve many entries' },
+    { who: APPROVERS, body: bulkApproval, slow: true, movesPay: true, summary: 'Approve many entries' },
     ({ store, body }) => approveEntries(store, body.entries),
   ),
   route(

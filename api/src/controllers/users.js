@@ -21,13 +21,14 @@ export default [
       body: newPerson,
       amend: ({ store, body }) => amendPerson(store, body),
       datedFromToday: true,
+      movesPay: true,
       summary: 'Add a person, inviting them if they have an email',
     },
     ({ store, body }) => addPerson(store, body),
   ),
   route(
     'PATCH /users/:id',
-    { who: OFFICE, body: personChange, datedFromToday: true, summary: 'Change a person' },
+    { who: OFFICE, body: personChange, datedFromToday: true, movesPay: true, summary: 'Change a person' },
     ({ store, params, body }) => changePerson(store, params.id, body),
   ),
 ];

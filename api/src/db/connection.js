@@ -109,6 +109,3 @@ export const unlessTaken = async (name, work) => {
     await sequelize.connectionManager.destroyConnection(connection);
   }
 };
-
-/** Waits for `lockName` and holds it off, but is shared with others who call this. */
-export const shareName = (name) => sql('SELECT pg_advisory_xact_lock_shared(hashtextextended($1, 0))', [name]);

@@ -1,26 +1,13 @@
-import { create } from 'zustand';
-import { stored } from '../services/stored';
-import { useMe } from './core';
+import { useKept } from './seen';
 
-const NOTHING = { place_id: null, note: null, entry_id: null, break_minutes: 0 };
-
-const useRedraws = create(() => 0);
+const NOTHING = { place_id: null, note: null, entry_id: null };
 
 /**
  * What a person has chosen today and no tap has taken yet: where they will clock in, and a note as they type it.
  * It is stored and shared, so that Home and Clock agree and a closed app loses nothing.
  */
 export const useClockDraft = (date) => {
-  const key = `clock-draft/${useMe().id}`;
-  useRedraws();
-  const read = () => {
-    const kept = { ...NOTHING, date, ...JSON.parse(stored.read(key)) };
-    return kept.date === date || kept.entry_id ? kept : NOTHING;
-  };
-  const change = (values) => {
-    stored.write(key, JSON.stringify({ ...read(), ...values, date }));
-    useRedraws.setState((count) => count + 1, true);
-  };
-  const clear = () => Object.keys(NOTHING).some((field) => read()[field] !== NOTHING[field]) && change(NOTHING);
-  return { draft: read(), change, clear };
+  const [kept, keep] = useKept('clock-draft');
+  const draft = kept.date === date || kept.entry_id ? { ...NOTHING, ...kept } : NOTHING;
+  return { draft, change: (values) => keep({ ...draft, ...values, date }), clear: () => 'date' in kept && keep({}) };
 };

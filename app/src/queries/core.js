@@ -145,6 +145,13 @@ export const useWrite = (...topics) => {
   return (method, path, body) => write(method, path, body).finally(refetch);
 };
 
+/** For a write that the server may want confirmed: `(method, path, body)` gives the `send` that `askIfNeeded` takes. */
+export const useConfirmedWrite = (...topics) => {
+  const write = useWrite(...topics);
+  return (method, path, body) => (confirmed) =>
+    write(method, `${path}${path.includes('?') ? '&' : '?'}confirmed=${confirmed}`, body);
+};
+
 /** What was kept as the present week may be last week by now. */
 export const onlyForWeek = (query, monday) =>
   query.data && query.data.week_start !== monday

@@ -2,10 +2,9 @@ import { chunks, pick } from '../../../rules/basics/collections.js';
 import { daysBetween, today, weekStart } from '../../../rules/basics/time.js';
 import { TOPIC } from '../../../rules/basics/topics.js';
 import { APPROVALS_AT_A_TIME } from '../../../rules/hours/timesheets.js';
-import { request } from '../services/api';
 import { withQuery } from '../services/http.js';
 import { counted } from '../utils/format';
-import { onlyForWeek, readOptions, useList, useMe, useRead, useWrite } from './core';
+import { onlyForWeek, readOptions, useConfirmedWrite, useList, useMe, useRead, useWrite } from './core';
 
 const TOPICS = [TOPIC.entries, TOPIC.gangs, TOPIC.people];
 const SHEET_TOPICS = [...TOPICS, TOPIC.pay, TOPIC.absences, TOPIC.company];
@@ -46,6 +45,7 @@ export const useExceptions = (week) =>
 /** Each decision carries the version of the entry that it is given, which is the one on screen. */
 export const useDecisions = () => {
   const write = useWrite(TOPIC.entries, TOPIC.pay);
+  const confirmedWrite = useConfirmedWrite(TOPIC.entries, TOPIC.pay);
   const deciding = (action) => (entry, more) =>
     write('POST', `/clock-entries/${entry.id}/${action}`, { version: entry.version, ...more });
   return {
@@ -57,7 +57,7 @@ export const useDecisions = () => {
     restoreBreak: (entry, more) => deciding('waive-break')(entry, { ...more, waived: false }),
     query: deciding('query'),
     answer: deciding('answer'),
-    edit: (entry, change) => write('PATCH', `/clock-entries/${entry.id}`, change),
+    edit: (entry, change) => confirmedWrite('PATCH', `/clock-entries/${entry.id}`, change),
     approveAll: async (entries) => {
       const [approved, refused] = [[], []];
       const stop = (error) => {
@@ -74,6 +74,3 @@ export const useDecisions = () => {
     },
   };
 };
-
-export const previewEdit = async (entry, change) =>
-  (await request(`/clock-entries/${entry.id}/preview`, { method: 'POST', body: change })).data;

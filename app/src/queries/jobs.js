@@ -2,10 +2,9 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { sortBy } from '../../../rules/basics/collections.js';
 import { isApprover } from '../../../rules/basics/roles.js';
 import { TOPIC } from '../../../rules/basics/topics.js';
-import { withQuery } from '../services/http.js';
 import { cacheOf } from '../services/stored';
 import { useToday } from '../utils/useToday';
-import { readOptions, rowsLoaded, useList, useMe, useRead, useWrite } from './core';
+import { readOptions, rowsLoaded, useConfirmedWrite, useList, useMe, useRead, useWrite } from './core';
 
 const TOPICS = [TOPIC.jobs, TOPIC.assignments, TOPIC.gangs];
 
@@ -76,14 +75,9 @@ export const useAssignments = (jobId) =>
   useList(`/jobs/${jobId}/assignments`, { topics: [TOPIC.assignments, TOPIC.gangs], whole: true });
 
 export const useAssignmentActions = (jobId) => {
-  const write = useWrite(TOPIC.assignments);
+  const write = useConfirmedWrite(TOPIC.assignments);
   return {
-    save: (id, values, confirmed) =>
-      write(
-        id ? 'PUT' : 'POST',
-        withQuery(id ? `/assignments/${id}` : `/jobs/${jobId}/assignments`, { confirmed }),
-        values,
-      ),
-    remove: (id, confirmed) => write('DELETE', withQuery(`/assignments/${id}`, { confirmed })),
+    save: (id, values) => write(id ? 'PUT' : 'POST', id ? `/assignments/${id}` : `/jobs/${jobId}/assignments`, values),
+    remove: (id) => write('DELETE', `/assignments/${id}`),
   };
 };

@@ -1,7 +1,5 @@
 import { TOPIC } from '../../../rules/basics/topics.js';
-import { request } from '../services/api';
-import { withQuery } from '../services/http.js';
-import { useRead, useWrite } from './core';
+import { useConfirmedWrite, useRead } from './core';
 
 const REPRICED = [TOPIC.pay, TOPIC.entries];
 
@@ -9,11 +7,9 @@ export const usePayRules = () => useRead('/pay-rules', { topics: [TOPIC.pay] });
 
 export const useBankHolidays = (year) => useRead('/bank-holidays', { query: { year }, topics: [TOPIC.company] });
 
-export const previewPayChange = async (change) =>
-  (await request('/pay-changes/preview', { method: 'POST', body: change })).data;
-
+/** Each returns a function for `askIfNeeded`. */
 export const usePayActions = () => {
-  const write = useWrite(...REPRICED, TOPIC.people, TOPIC.company);
+  const write = useConfirmedWrite(...REPRICED, TOPIC.people, TOPIC.company);
   return {
     setRules: (rules) => write('PUT', '/pay-rules', rules),
     cancelRules: (rules) => write('DELETE', `/pay-rules/${rules.id}`),
@@ -23,10 +19,9 @@ export const usePayActions = () => {
 };
 
 export const useExtraActions = () => {
-  const write = useWrite(...REPRICED);
+  const write = useConfirmedWrite(...REPRICED);
   return {
-    add: (values, confirmed) =>
-      write('POST', withQuery(values.user_ids ? '/extras/several' : '/extras', { confirmed }), values),
-    remove: (id) => write('DELETE', `/extras/${id}`),
+    add: (values) => write('POST', values.user_ids ? '/extras/several' : '/extras', values),
+    remove: (id) => write('DELETE', `/extras/${id}`)(true),
   };
 };

@@ -7,7 +7,7 @@ import { CLOSED_STAGES } from '../../../rules/jobs/jobs.js';
 import { NO_RECORDS, readRota } from '../../../rules/rota/rota.js';
 import { request } from '../services/api';
 import { withQuery } from '../services/http.js';
-import { onlyForWeek, useList, useRead, useWrite } from './core';
+import { onlyForWeek, useConfirmedWrite, useList, useRead, useWrite } from './core';
 
 const ROTA_RECORDS = Object.keys(NO_RECORDS);
 
@@ -30,8 +30,8 @@ export const usePlannedWeek = (monday = weekStart(today())) => {
 export const fetchPlannedWeek = async (week) => (await request(`/rota?week=${week}`)).data;
 
 export const useChangePlan = () => {
-  const write = useWrite(TOPIC.assignments);
-  return (changes, confirmed) => write('POST', withQuery('/rota/changes', { confirmed }), { changes });
+  const write = useConfirmedWrite(TOPIC.assignments);
+  return (changes) => write('POST', '/rota/changes', { changes });
 };
 
 export const useAbsenceActions = () => {

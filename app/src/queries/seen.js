@@ -5,16 +5,19 @@ import { useMe } from './core';
 
 const useRedraws = create(() => 0);
 
-/** What this person has been shown on this phone, by name: `[seen, remember]`. `remember` replaces it all, so it stays small. */
-export const useSeen = (name) => {
-  const key = `seen/${useMe().id}/${name}`;
+/** Something of this person's on this phone, as `[kept, keep]`. `keep` replaces it all, so it stays small. */
+export const useKept = (folder, name) => {
+  const key = [folder, useMe().id, name].filter(Boolean).join('/');
   useRedraws();
-  const remember = useCallback(
-    (seen) => {
-      stored.write(key, JSON.stringify(seen));
+  const keep = useCallback(
+    (kept) => {
+      stored.write(key, JSON.stringify(kept));
       useRedraws.setState((count) => count + 1, true);
     },
     [key],
   );
-  return [JSON.parse(stored.read(key)) ?? {}, remember];
+  return [JSON.parse(stored.read(key)) ?? {}, keep];
 };
+
+/** What this person has been shown, by name. */
+export const useSeen = (name) => useKept('seen', name);

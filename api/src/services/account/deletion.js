@@ -4,7 +4,7 @@ import { TOPIC } from '../../../../rules/basics/topics.js';
 import { sql } from '../../db/connection.js';
 import { storeFor } from '../../models/store.js';
 import { User } from '../../models/User.js';
-import { holdPay } from '../pay/lines.js';
+import { changePay } from '../payChanges/door.js';
 import { announce } from '../plumbing/live.js';
 
 const SIGN_IN_TABLES = ['sessions', 'passkeys', 'passkey_challenges', 'invites', 'unproved_emails'];
@@ -18,10 +18,8 @@ const checkColleaguesKeepAnAdmin = async (store) => {
     throw invalid(`You are the only admin of ${name}. Make someone else an admin first.`);
 };
 
-const removeContactDetails = async (person) => {
-  const store = storeFor(person);
-  // Changes of role hold this too, so two admins cannot each leave the firm to the other.
-  await holdPay(store);
+const removeContactDetails = async (store) => {
+  const person = store.actor;
   // In SQL, so that the audit event does not copy what is being removed.
   await store.sql(
     'UPDATE users SET email = NULL, phone = NULL, signed_in_at = NULL WHERE company_id = $1 AND id = $2',
@@ -38,6 +36,7 @@ export const deleteAccount = async (email) => {
   const people = await sql('SELECT id, company_id, name, role FROM users WHERE email = $1 ORDER BY company_id', [
     email,
   ]);
-  for (const person of people) await removeContactDetails(person);
+  // Changes of role go through the door too, so two admins cannot each leave the firm to the other.
+  for (const person of people) await changePay(storeFor(person), removeContactDetails);
   for (const table of SIGN_IN_TABLES) await sql(`DELETE FROM ${table} WHERE email = $1`, [email]);
 };

@@ -1,7 +1,5 @@
 import { TOPIC } from '../../../../rules/basics/topics.js';
 import { Page } from '../../models/paging.js';
-import { reviewWeeks } from '../hours/review.js';
-import { holdPay } from '../pay/lines.js';
 import { announce, WHOLE_COMPANY } from '../plumbing/live.js';
 import { calendarRecords, loadCalendarColumns } from '../rota/calendar.js';
 import { auditCompany } from './companies.js';
@@ -10,11 +8,10 @@ export const listBankHolidays = async (store, year) =>
   new Page(calendarRecords(await loadCalendarColumns(store), `${year}-01-01`, `${year}-12-31`).bank_holidays);
 
 export const setBankHoliday = async (store, { date, name }) => {
-  await holdPay(store);
+  await store.affects({ from: date, to: date });
   const [before] = calendarRecords(await loadCalendarColumns(store), date, date).bank_holidays;
   await store.sql('UPDATE companies SET holiday_changes = holiday_changes || $2 WHERE id = $1', [{ [date]: name }]);
   await auditCompany(store, 'changed', { bank_holiday: before ?? null }, { bank_holiday: name && { date, name } });
-  await reviewWeeks(store, { from: date, to: date });
   announce(store.actor.company_id, TOPIC.company, WHOLE_COMPANY);
   return { date, name };
 };

@@ -6,10 +6,7 @@ import { TOPIC } from '../../../../rules/basics/topics.js';
 import { recordAuditEvents } from '../../models/audit.js';
 import { storeFor } from '../../models/store.js';
 import { User } from '../../models/User.js';
-import { reviewWeeks } from '../hours/review.js';
-import { holdPay } from '../pay/lines.js';
 import { announce, WHOLE_COMPANY } from '../plumbing/live.js';
-import { loadCalendarColumns } from '../rota/calendar.js';
 import { bindSession } from '../signIn/sessions.js';
 import { checkMayStartCompany } from '../signIn/signUp.js';
 import { startNewCalendar } from './calendar.js';
@@ -47,17 +44,15 @@ export const createCompany = async (session, values) => {
 
 /** The keys of `change` are columns, so it must come from a schema or from code. */
 export const changeCompany = async (store, change) => {
-  await holdPay(store);
   const before = await getCompany(store);
   const fields = Object.keys(change).filter((field) => change[field] !== undefined);
   if (!fields.length) return before;
-  const calendarChanged = await startNewCalendar(store, change);
+  await startNewCalendar(store, change);
   await store.sql(
     `UPDATE companies SET (${fields}) = (SELECT ${fields} FROM json_populate_record(NULL::companies, $2)) WHERE id = $1`,
     [change],
   );
   await auditCompany(store, 'changed', pick(before, fields), change);
-  if (calendarChanged) await reviewWeeks(store, { from: (await loadCalendarColumns(store)).calendar_from });
   announce(before.id, TOPIC.company, WHOLE_COMPANY);
   return getCompany(store);
 };

@@ -1,48 +1,25 @@
 import { byId } from '../../../../rules/basics/collections.js';
 import { notFound, refusalOf } from '../../../../rules/basics/refusal.js';
-import { answer, approve, dismiss, query, reject, waiveBreak, withdraw } from '../../../../rules/hours/decisions.js';
-import { edit } from '../../../../rules/hours/edit.js';
-import { priceApproved, priceExpected } from '../../../../rules/pay/priceWeek.js';
+import { londonDate } from '../../../../rules/basics/time.js';
+import { approve } from '../../../../rules/hours/decisions.js';
 import { Job } from '../../models/Job.js';
-import { pricesByEntry } from '../pay/lines.js';
-import { loadWeeks, weekOfEntry } from '../pay/weeks.js';
 import { entryIn } from './clocking.js';
-import { getEntry, getPricedEntry, present } from './entries.js';
+import { getEntry, getPricedEntry } from './entries.js';
 import { holdLedgers, outcomeOf, storeDecisions } from './ledger/index.js';
-import { loadLedgers } from './ledger/load.js';
 
-const targetOf = async (store, entryId, body) => {
+/** Applies one of the rules in decisions.js or edit.js to an entry. Call it inside the door to pay. */
+export const decideEntry = async (store, entryId, body, rule) => {
   const entry = await getEntry(store, entryId);
-  const job = body.job_id && (await store(Job).get(body.job_id));
-  return { userId: entry.user_id, entryId, jobId: job?.id ?? entry.job_id, since: body.in_at };
-};
-
-const deciding = (rule) => async (store, entryId, body) => {
-  const [ledger] = await holdLedgers(store, [await targetOf(store, entryId, body)]);
+  const jobId = body.job_id ? (await store(Job).get(body.job_id)).id : entry.job_id;
+  const [from, to] = [entry.work_date, londonDate(body.in_at ?? entry.in_at)].sort();
+  if (entry.status === 'approved') await store.affects({ userIds: [entry.user_id], from, to });
+  const [ledger] = await holdLedgers(store, [
+    { userId: entry.user_id, entryId, jobId, since: body.in_at, wholeDay: true },
+  ]);
   const step = rule(entryIn(ledger, entryId), body, ledger);
   await storeDecisions(store, [outcomeOf(ledger, [step])]);
   return getPricedEntry(store, entryId, { justChanged: true });
 };
-
-/** The entry as an edit would leave it, with its price. Nothing is stored. */
-export const previewEdit = async (store, entryId, change) => {
-  const [ledger] = await loadLedgers([{ store, target: await targetOf(store, entryId, change) }]);
-  const step = edit(entryIn(ledger, entryId), change, ledger);
-  const entries = outcomeOf(ledger, [step]).changes.map(({ after }) => after);
-  const edited = byId(entries).get(entryId);
-  const [week] = await loadWeeks(store, [weekOfEntry(edited)], { changedEntries: entries });
-  const { lines } = (edited.status === 'approved' ? priceApproved : priceExpected)(week);
-  return { ...present(edited), ...pricesByEntry(lines)(entryId) };
-};
-
-export const approveEntry = deciding(approve);
-export const rejectEntry = deciding(reject);
-export const withdrawEntry = deciding(withdraw);
-export const waiveBreakOn = deciding(waiveBreak);
-export const queryEntry = deciding(query);
-export const answerEntry = deciding(answer);
-export const editEntry = deciding(edit);
-export const dismissEntry = deciding(dismiss);
 
 /** The steps that approve a ledger's `wanted` entries. Why each cannot be approved, or nothing, goes into `errors`. */
 const approvalsIn = ({ actor, person, now }, wanted, errors) => {

@@ -29,27 +29,17 @@ export const loadClockPlan = async (store, { wholeCompany }) => {
     wholeCompany,
   });
   const otherIds = rota.people.map((person) => person.id).filter((id) => id !== me.id);
-  const ofOthers = (bind) => `e.user_id = ANY (${bind(otherIds)})`;
-  const groups = await Promise.all([
-    findEntries(store, { user_id: me.id, from: addDays(weekStart(date), -1) }, { columns: OWN }),
-    findEntries(
-      store,
-      { user_id: me.id, where: () => `e.status <> 'approved' AND e.status <> 'submitted' AND NOT e.dismissed` },
-      { columns: OWN },
-    ),
-    otherIds.length ? findEntries(store, { status: 'open', where: ofOthers }, { columns: BRIEF }) : [],
+  const own = (filters) => findEntries(store, { user_id: me.id, ...filters }, { columns: OWN });
+  const others = (filters, condition = 'true') =>
     otherIds.length
-      ? findEntries(
-          store,
-          { from: addDays(date, -1), where: (bind) => `${ofOthers(bind)} AND e.out_at >= ${bind(startOfDay(date))}` },
-          { columns: BRIEF },
-        )
-      : [],
-    findEntries(
-      store,
-      { user_id: me.id, from: addDays(date, -ANSWERS_SHOWN_FROM), where: () => 'e.answer IS NOT NULL' },
-      { columns: OWN },
-    ),
+      ? findEntries(store, { ...filters, where: (bind) => `e.user_id = ANY (${bind(otherIds)}) AND ${condition}` }, { columns: BRIEF })
+      : [];
+  const groups = await Promise.all([
+    own({ from: addDays(weekStart(date), -1) }),
+    own({ where: () => `e.status <> 'approved' AND e.status <> 'submitted' AND NOT e.dismissed` }),
+    own({ from: addDays(date, -ANSWERS_SHOWN_FROM), where: () => 'e.answer IS NOT NULL' }),
+    others({ status: 'open' }),
+    others({ from: addDays(date, -1) }, `e.out_at >= '${startOfDay(date)}'`),
   ]);
   const entries = [...byId(groups.flat()).values()];
   const seenIn = entries.filter((entry) => entry.status === 'open').map((entry) => entry.user_id);

@@ -6,7 +6,7 @@ import { flagsAt } from '../../../../rules/hours/flags.js';
 import { overlap } from '../../../../rules/hours/shifts.js';
 import { pageOf, readCursor } from '../../models/paging.js';
 import { binder } from '../../models/store.js';
-import { withLines, withPrices } from '../pay/prices.js';
+import { withPrices } from '../pay/prices.js';
 
 /** What a row, a cell or a bar needs. */
 export const BRIEF = `e.id, e.user_id, e.job_id, e.activity, e.gang_id, e.work_date, e.in_at, e.out_at, e.break_minutes, e.minutes,
@@ -83,7 +83,7 @@ export const getPricedEntry = async (store, id, options) =>
   (await withPrices(store, [await getEntry(store, id, options)]))[0];
 
 export const getEntryWithOverlaps = async (store, id) => {
-  const entry = await withLines(store, await getEntry(store, id));
+  const entry = await getPricedEntry(store, id);
   const where = (bind) =>
     `e.status <> 'rejected' AND (e.out_at IS NULL OR e.out_at > ${bind(entry.in_at)}) AND e.id <> ${bind(id)}`;
   const clashes = !entry.twin_of && (entry.flags.includes('overlap') || entry.flags.includes('duplicate'));

@@ -7,6 +7,7 @@ import { totalPence } from '../../../../rules/pay/lines.js';
 import { readRota } from '../../../../rules/rota/rota.js';
 import { User } from '../../models/User.js';
 import { withPrices } from '../pay/prices.js';
+import { storedLinesOf } from '../pay/weeks.js';
 import { loadMyRota, loadRotaRecords } from '../rota/records.js';
 import { findEntries } from './entries.js';
 import { absencesIn, loadWeekSheets } from './weekSheets.js';
@@ -24,7 +25,8 @@ const loadOutstanding = async (store, userId) => {
   return totals;
 };
 
-const payOf = async (store, userId, { lines, stored }) => {
+const payOf = async (store, userId, monday, { lines }) => {
+  const stored = await storedLinesOf(store, [{ user_id: userId, week_start: monday }]);
   const runIds = unique(stored.map((line) => line.last_run_id)).filter(Boolean);
   return {
     pay_pence: totalPence(lines),
@@ -55,7 +57,7 @@ const loadPersonWeek = async (store, userId, monday, found) => {
     entries,
     ...pick(sheet, ['lines', 'hints']),
     absences: absencesIn(rota, userId, monday),
-    ...(seesPay && (await payOf(store, userId, sheet))),
+    ...(seesPay && (await payOf(store, userId, monday, sheet))),
   };
 };
 

@@ -4,8 +4,8 @@ import { isOffice } from '../../../../rules/basics/roles.js';
 import { addDays, daysFrom, startOfDay, toInstant } from '../../../../rules/basics/time.js';
 import { AVERAGED_WEEKS, hintsFor } from '../../../../rules/hours/hints.js';
 import { priceExpected } from '../../../../rules/pay/priceWeek.js';
-import { pricesByEntry } from '../pay/lines.js';
-import { loadWeeks, storedLinesOf } from '../pay/weeks.js';
+import { priceEntries } from '../pay/prices.js';
+import { loadWeeks } from '../pay/weeks.js';
 
 const WORKED = `status IN ('submitted', 'approved')`;
 
@@ -41,36 +41,21 @@ export const absencesIn = (rota, userId, monday) =>
 
 /**
  * Prices one week for `userIds`. `entries` are theirs that the caller may see.
- * Returns those entries with their prices, and `sheetOf(userId)`: { lines, stored, hints }.
+ * Returns those entries with their prices, and `sheetOf(userId)`: { lines, hints }.
  */
 export const loadWeekSheets = async (store, { monday, userIds, entries }) => {
   const wanted = userIds.map((userId) => ({ user_id: userId, week_start: monday }));
   const weeks = await loadWeeks(store, wanted);
-  const stored = await storedLinesOf(store, wanted);
   const histories = byId(await loadHistories(store, userIds, monday));
-  const expected = new Map(weeks.map((week) => [week.user_id, { week, ...priceExpected(week) }]));
-
-  const [storedPrice, expectedPrice] = [stored, [...expected.values()].flatMap(({ lines }) => lines)].map(
-    pricesByEntry,
-  );
-  const paidTimes = new Map(
-    [...expected.values()].flatMap((priced) => priced.paidTimes).map((paid) => [paid.entry.id, paid]),
-  );
-  const priced = entries.map((entry) => ({
-    ...entry,
-    ...(entry.status === 'approved' ? storedPrice : expectedPrice)(entry.id),
-    ...pick(paidTimes.get(entry.id) ?? {}, ['early_minutes', 'standard_break_minutes']),
-  }));
-
+  const weekFor = new Map(weeks.map((week) => [week.user_id, week]));
   const seen = byId(entries);
   const sheetOf = (userId) => {
-    const { week, lines } = expected.get(userId);
+    const week = weekFor.get(userId);
     const seesAll = isOffice(store.actor) || userId === store.actor.id;
     return {
-      lines: lines.filter((line) => seesAll || seen.has(line.source_id)),
-      stored: stored.filter((line) => line.user_id === userId),
+      lines: priceExpected(week).lines.filter((line) => seesAll || seen.has(line.source_id)),
       hints: hintsOf(week, histories.get(userId)),
     };
   };
-  return { entries: priced, sheetOf };
+  return { entries: priceEntries(entries, weeks), sheetOf };
 };

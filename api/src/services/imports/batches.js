@@ -2,9 +2,9 @@
 // An import is recorded whole, with its first batch, in one transaction. From then on it will be stored, a batch at a time,
 // by this process or by the next to start.
 import { Refusal } from '../../../../rules/basics/refusal.js';
-import { sql, transaction } from '../../db/connection.js';
+import { transaction } from '../../db/connection.js';
 import { storeFor } from '../../models/store.js';
-import { holdPay } from '../pay/lines.js';
+import { changePay } from '../payChanges/door.js';
 import { writeInSteps } from '../plumbing/givingWay.js';
 import { storeJob } from './jobs.js';
 import { invitePerson, storePerson } from './people.js';
@@ -20,9 +20,8 @@ const storeSteps = async (store, { kind, steps }) => {
 export const isClash = (error) => error instanceof Refusal || /^2[23]...$/.test((error.parent ?? error).code);
 
 /** Resolves false, storing nothing, if another import has taken `number`: the plan is then out of date. */
-export const recordImport = (store, { number, kind, replayKey, requestHash, result, batches }) =>
-  transaction(async () => {
-    await holdPay(store);
+export const recordImport = (importer, { number, kind, replayKey, requestHash, result, batches }) =>
+  changePay(importer, async (store) => {
     const recorded = await store.sql(
       `INSERT INTO imports (company_id, number, kind, actor_id, replay_key, request_hash, result)
        VALUES ($1, $2, $3, $4, $5, $6, $7) ON CONFLICT DO NOTHING RETURNING 1`,
@@ -39,48 +38,45 @@ export const recordImport = (store, { number, kind, replayKey, requestHash, resu
     return true;
   });
 
-/** Resolves false if `work` clashed, and was undone. */
-const attempt = async (work) => {
-  await sql('SAVEPOINT before_rows');
-  try {
-    await work();
-    return true;
-  } catch (error) {
-    if (!isClash(error)) throw error;
-    await sql('ROLLBACK TO before_rows');
-    return false;
-  }
+const NEXT_BATCH = `
+  SELECT b.*, (SELECT to_json(u) FROM (SELECT id, company_id, role FROM users WHERE id = i.actor_id) u) AS importer
+  FROM import_batches b JOIN imports i USING (company_id, number) WHERE company_id = $1 ORDER BY number, place LIMIT 1`;
+
+/** Takes a batch's first `count` steps out of it and returns them; or none, if another process got there first. */
+const takeSteps = async (store, { number, place, content }, count) => {
+  const { kind, steps } = JSON.parse(content);
+  const taken = await store.sql(
+    'DELETE FROM import_batches WHERE company_id = $1 AND number = $2 AND place = $3 AND content = $4 RETURNING 1',
+    [number, place, content],
+  );
+  const rest = JSON.stringify({ kind, steps: steps.slice(count) });
+  if (taken.length && count < steps.length)
+    await store.sql('INSERT INTO import_batches VALUES ($1, $2, $3, $4)', [number, place, rest]);
+  return { kind, steps: taken.length ? steps.slice(0, count) : [] };
 };
 
-/** A row that someone's own change has overtaken must not stop the rest. */
-const storeBatch = async (store, { number, kind, steps }) => {
-  if (await attempt(() => storeSteps(store, { kind, steps }))) return;
-  const problems = [];
-  for (const step of steps)
-    if (!(await attempt(() => storeSteps(store, { kind, steps: [step] }))))
-      problems.push({ row: step.row, outcome: step.outcome, error: OVERTAKEN });
-  await store.sql('UPDATE imports SET late_problems = late_problems || $3 WHERE company_id = $1 AND number = $2', [
-    number,
-    JSON.stringify(problems),
-  ]);
-};
+/** Resolves false if they clashed, and were undone. */
+const tryFirst = (batch, count) =>
+  changePay(storeFor(batch.importer), async (store) => storeSteps(store, await takeSteps(store, batch, count))).then(
+    () => true,
+    (error) => (isClash(error) ? false : Promise.reject(error)),
+  );
 
-/** Resolves false once none is left. */
-const storeNextBatch = (store) =>
+const leaveOutFirst = (store, batch) =>
   transaction(async () => {
-    await holdPay(store);
-    const [batch] = await store.sql(
-      `DELETE FROM import_batches b USING imports i
-       WHERE (b.company_id, b.number, b.place) = (
-         SELECT company_id, number, place FROM import_batches WHERE company_id = $1 ORDER BY number, place LIMIT 1
-       ) AND (i.company_id, i.number) = (b.company_id, b.number)
-       RETURNING b.number, b.content, i.actor_id`,
-    );
-    if (!batch) return false;
-    const importer = storeFor({ id: batch.actor_id, company_id: store.actor.company_id });
-    await storeBatch(importer, { number: batch.number, ...JSON.parse(batch.content) });
-    return true;
+    const { steps } = await takeSteps(store, batch, 1);
+    await store.sql('UPDATE imports SET late_problems = late_problems || $3 WHERE company_id = $1 AND number = $2', [
+      batch.number,
+      JSON.stringify(steps.map(({ row, outcome }) => ({ row, outcome, error: OVERTAKEN }))),
+    ]);
   });
+
+/** Resolves false once none is left. A row that someone's own change has overtaken does not stop the rest. */
+const storeNextBatch = async (store) => {
+  const [batch] = await store.sql(NEXT_BATCH);
+  if (batch && !(await tryFirst(batch, Infinity)) && !(await tryFirst(batch, 1))) await leaveOutFirst(store, batch);
+  return Boolean(batch);
+};
 
 export const finishImports = (store) => writeInSteps(() => storeNextBatch(store));
 

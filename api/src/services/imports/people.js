@@ -1,10 +1,9 @@
-import { chunks, groupBy } from '../../../../rules/basics/collections.js';
+import { chunks } from '../../../../rules/basics/collections.js';
 import { today } from '../../../../rules/basics/time.js';
 import { Gang } from '../../models/Gang.js';
 import { User } from '../../models/User.js';
-import { termsByPerson } from '../pay/weeks.js';
 import { formGang, joinGang } from '../people/gangs.js';
-import { createPerson, updatePerson } from '../people/people.js';
+import { createPerson, updatePerson, withTermsAndGangs } from '../people/people.js';
 import { invite } from '../signIn/invites.js';
 import { readAll } from './readAll.js';
 
@@ -15,19 +14,8 @@ const PEOPLE_PER_READ = 500;
 
 export const loadWorkforce = async (store) => {
   const people = [];
-  for (const some of chunks(await readAll(store, 'users', COMPARED), PEOPLE_PER_READ)) {
-    const ids = some.map((person) => person.id);
-    const termsOf = await termsByPerson(store, ids);
-    const spells = await store.sql(
-      'SELECT user_id, gang_id FROM gang_members WHERE company_id = $1 AND user_id = ANY ($2) AND left_on IS NULL',
-      [ids],
-    );
-    const spellsOf = groupBy(spells, (spell) => spell.user_id);
-    for (const person of some) {
-      const gangIds = spellsOf.get(person.id)?.map((spell) => spell.gang_id) ?? [];
-      people.push({ ...person, rates: termsOf.get(person.id) ?? [], gang_ids: gangIds.sort() });
-    }
-  }
+  for (const some of chunks(await readAll(store, 'users', COMPARED), PEOPLE_PER_READ))
+    people.push(...(await withTermsAndGangs(store, some)));
   const gangs = await readAll(store, 'gangs', 'name, supervisor_id, disbanded_on');
   return { people, gangs: gangs.filter((gang) => !gang.disbanded_on), actor: store.actor, date: today() };
 };

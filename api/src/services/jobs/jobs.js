@@ -1,16 +1,17 @@
 import { ForeignKeyConstraintError, Op } from 'sequelize';
 import { forbidden, stale } from '../../../../rules/basics/refusal.js';
 import { isOffice } from '../../../../rules/basics/roles.js';
-import { nowInstant } from '../../../../rules/basics/time.js';
+import { nowInstant, today } from '../../../../rules/basics/time.js';
 import { TOPIC } from '../../../../rules/basics/topics.js';
 import { isClosed } from '../../../../rules/jobs/jobs.js';
 import { directionOf, isDeletable } from '../../../../rules/jobs/stages.js';
 import { withSpell } from '../../../../rules/rota/spells.js';
 import { sql } from '../../db/connection.js';
 import { Job } from '../../models/Job.js';
+import { JobAssignment } from '../../models/JobAssignment.js';
 import { matching } from '../../models/store.js';
 import { announce } from '../plumbing/live.js';
-import { jobIdsInReach, peopleOnJob } from '../rota/reach.js';
+import { affectPlan, jobIdsInReach, peopleOnJob } from '../rota/reach.js';
 import { takeReference } from './references.js';
 
 /** The job, if the caller may see it. */
@@ -41,8 +42,17 @@ export const addJob = async (store, values) => {
 export const announceForJob = async (store, jobId, topic = TOPIC.jobs) =>
   announce(store.actor.company_id, topic, await peopleOnJob(store, jobId));
 
+/** Nobody is due at a job that is closed or deleted, and pay can depend on when they were due. */
+const affectVisitsTo = async (store, job, from) => {
+  const visits = await store(JobAssignment).all({ job_id: job.id });
+  if (!visits.length) return;
+  const first = from ?? visits.map((visit) => visit.from).sort()[0];
+  await affectPlan(store, TOPIC.jobs, { gangIds: visits.map((visit) => visit.gang_id), from: first, to: today() });
+};
+
 export const changeJob = async (store, job, values, options) => {
   await announceForJob(store, job.id);
+  if (isClosed({ ...job, ...values }) !== isClosed(job)) await affectVisitsTo(store, job, today());
   const derived = { closures: withSpell(job.closures, isClosed({ ...job, ...values }), nowInstant()) };
   const keepsRef = values.ref === undefined || values.ref === job.ref;
   const ref = keepsRef ? job.ref : await takeReference(store, values.ref, job.id);
@@ -58,6 +68,7 @@ export const moveJob = (store, job, { stage, from = job.stage, reason }) => {
 
 // The foreign keys know what holds on to a job, also against a record that is being added at this moment.
 const deleteUnlessHeld = async (store, job) => {
+  await affectVisitsTo(store, job);
   await sql('SAVEPOINT before_deleting');
   try {
     await store(Job).remove(job);

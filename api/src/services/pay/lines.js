@@ -11,7 +11,6 @@ import {
   reconcile,
 } from '../../../../rules/pay/lines.js';
 import { priceApproved } from '../../../../rules/pay/priceWeek.js';
-import { lockName, shareName } from '../../db/connection.js';
 import { announce } from '../plumbing/live.js';
 import { storedLinesOf } from './weeks.js';
 
@@ -30,17 +29,9 @@ const SAVE = `
   SELECT $1, job_id, ${JOB_TOTALS} FROM json_populate_recordset(NULL::job_totals, $4) ORDER BY job_id
   ON CONFLICT (job_id) DO UPDATE SET ${JOB_TOTALS.map((column) => `${column} = total.${column} + excluded.${column}`)}`;
 
-const payOf = (store) => `pay of ${store.actor.company_id}`;
-
-/** For a pay run, or a change to what prices depend on. Take it before locking any row. */
-export const holdPay = (store) => lockName(payOf(store));
-
-/** For pricing weeks, which may go on together but never during `holdPay`. Take it before locking any row. */
-export const sharePay = (store) => shareName(payOf(store));
-
 const byPerson = (rows) => groupBy(rows, (row) => row.user_id);
 
-export const pricesByEntry = (lines) => {
+const pricesByEntry = (lines) => {
   const linesOf = groupBy(
     lines.filter((line) => isWork(line) && line.live !== false),
     (line) => line.source_id,

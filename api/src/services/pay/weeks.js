@@ -71,19 +71,15 @@ const dueAt = (rota, userId, date) => {
 
 /**
  * Each week with its entries, terms, rules, extras and absences. `changedEntries` stand in for the stored ones.
- * `suppose` alters the { termsOf, datedRules, records } that were loaded, to see what a change would do.
  */
-export const loadWeeks = async (store, weeks, { changedEntries = [], suppose = (loaded) => loaded } = {}) => {
+export const loadWeeks = async (store, weeks, { changedEntries = [] } = {}) => {
   if (!weeks.length) return [];
   const userIds = unique(weeks.map((week) => week.user_id));
   const mondays = weeks.map((week) => week.week_start).sort();
   const entries = byId([...(await entriesOfWeeks(store, weeks)), ...changedEntries]);
   const extras = await inWeeks(store, weeks, `SELECT * FROM extras WHERE ${ON_ITS_DATES}`);
-  const { termsOf, datedRules, records } = suppose({
-    termsOf: await termsByPerson(store, userIds),
-    datedRules: await loadPayRules(store),
-    records: await loadRotaRecords(store, { from: mondays[0], to: addDays(mondays.at(-1), 6), userIds }),
-  });
+  const [termsOf, datedRules] = [await termsByPerson(store, userIds), await loadPayRules(store)];
+  const records = await loadRotaRecords(store, { from: mondays[0], to: addDays(mondays.at(-1), 6), userIds });
   const rota = readRota(records, LOOKING_BACK);
 
   const entriesIn = groupBy(entries.values(), (entry) => weekKey(weekOfEntry(entry)));

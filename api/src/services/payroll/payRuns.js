@@ -20,8 +20,6 @@ import {
 import { PayRun } from '../../models/PayRun.js';
 import { paymentsOfRun, recordPayment } from '../cis/payments.js';
 import { changeCompany, getCompany } from '../company/companies.js';
-import { finishReviews } from '../hours/review.js';
-import { holdPay } from '../pay/lines.js';
 import { announce } from '../plumbing/live.js';
 import { detailCsv, RUN_FORMAT, summaryCsv } from './csv.js';
 import { ITEM_DETAILS, itemsOfRun, peopleByName, WITH_ENTRY } from './items.js';
@@ -52,9 +50,7 @@ const checkAgainstRestore = async (store, alreadyPaid) => {
 
 export const makePayRun = async (store, values) => {
   const { id, to, expected_pence: expected, already_paid: alreadyPaid = false } = values;
-  await holdPay(store);
   await checkAgainstRestore(store, alreadyPaid);
-  await finishReviews(store);
   const people = await peopleByName(store);
   const lines = await store.sql(`SELECT l.*, ${ITEM_DETAILS} FROM pay_lines l ${WITH_ENTRY} WHERE ${UNTAKEN}`, [to]);
   const untaken = markFormerPay(people, itemsFor(lines));
@@ -129,7 +125,6 @@ export const downloadPayRun = async (store, id, file) => {
 
 /** A run's subcontractor pay becomes CIS payments, once. `changes` give other amounts, and an amount of nothing makes no payment. */
 export const recordCisOfRun = async (store, id, { paid_on: paidOn, rows: changes }) => {
-  await holdPay(store);
   const run = await getPayRun(store, id);
   if (run.cis_payments.length) throw stale(`The CIS payments for pay run ${run.number} have already been recorded.`);
   const rows = rowsIn(run.rows, 'cis');

@@ -1,8 +1,8 @@
 import { byId, groupBy, sortBy, sum } from '../../../../rules/basics/collections.js';
 import { endOfDay, weekStart } from '../../../../rules/basics/time.js';
 import { whoSwitchedCis, markFormerPay } from '../../../../rules/cis/statuses.js';
-import { AMOUNTS } from '../../../../rules/pay/lines.js';
-import { holdsSomething, isHeldOver, itemsFor, rowsFor, totalsOf, untakenOf } from '../../../../rules/payroll/run.js';
+import { AMOUNTS, holdsSomething } from '../../../../rules/pay/lines.js';
+import { isHeldOver, itemsFor, rowsFor, totalsOf, untakenOf } from '../../../../rules/payroll/run.js';
 import { peopleByName } from './items.js';
 
 const MOST_LEFT_BEHIND = 200;

@@ -7,13 +7,10 @@ import { endSpell, FOR_NOW, spellAt, startSpell } from '../../../../rules/rota/s
 import { Gang } from '../../models/Gang.js';
 import { GangMember } from '../../models/GangMember.js';
 import { User } from '../../models/User.js';
-import { reviewWeeks } from '../hours/review.js';
-import { holdPay } from '../pay/lines.js';
-import { getLiveGang } from '../planning/aftermath.js';
 import { endLoansTo } from '../planning/loans.js';
 import { endVisitsOf } from '../planning/visits.js';
 import { announce } from '../plumbing/live.js';
-import { presentMembers, withSupervisors } from '../rota/reach.js';
+import { getLiveGang, presentMembers, withSupervisors } from '../rota/reach.js';
 import { firstDayInNewGang } from './firstMembers.js';
 
 const withMembers = async (store, gangs) => {
@@ -59,12 +56,6 @@ const checkMembers = async (store, ids) => {
   if (leaver) throw invalid(`${leaver.name} has left the company.`, 'member_ids');
 };
 
-/** Tells them and their supervisors. A gang's absences are its members' too, so their weeks are looked at again. */
-const membersChanged = async (store, userIds) => {
-  announce(store.actor.company_id, TOPIC.gangs, await withSupervisors(store, userIds));
-  await reviewWeeks(store, { userIds, from: today() });
-};
-
 const presentMemberships = (store, userIds) =>
   store.sql(
     `SELECT m.*, (SELECT supervisor_id FROM gangs WHERE id = m.gang_id) FROM gang_members m
@@ -88,20 +79,20 @@ export const joinGang = async (store, gangId, userIds, { isFirst } = {}) => {
     TOPIC.gangs,
     old.map((each) => each.supervisor_id),
   );
+  await store.affects({ userIds: coming, from: today() });
   await leave(store, old);
   for (const id of coming) {
     const joinedOn = isFirst ? await firstDayInNewGang(store, id) : today();
     await store(GangMember).create({ gang_id: gangId, user_id: id, joined_on: joinedOn });
   }
-  await membersChanged(store, coming);
+  announce(store.actor.company_id, TOPIC.gangs, await withSupervisors(store, coming));
 };
 
 const setMembers = async (store, gang, userIds) => {
   const present = await store(GangMember).all({ gang_id: gang.id, left_on: null });
-  await membersChanged(
-    store,
-    present.map((each) => each.user_id),
-  );
+  const presentIds = present.map((each) => each.user_id);
+  announce(gang.company_id, TOPIC.gangs, await withSupervisors(store, presentIds));
+  await store.affects({ userIds: presentIds, from: today() });
   await leave(
     store,
     present.filter((each) => !userIds.includes(each.user_id)),
@@ -112,7 +103,6 @@ const setMembers = async (store, gang, userIds) => {
 
 /** A gang with only its supervisor in it. */
 export const formGang = async (store, values) => {
-  await holdPay(store);
   await checkSupervisor(store, values.supervisor_id);
   await checkName(store, values.name);
   const leads = [{ user_id: values.supervisor_id, from: null, to: null }];
@@ -130,7 +120,6 @@ export const addGang = async (store, { member_ids: memberIds, ...values }) => {
 
 /** With no `member_ids`, a supervisor who is replaced stays as a member. */
 export const changeGang = async (store, id, { member_ids: memberIds, ...values }) => {
-  await holdPay(store);
   const [before] = await withMembers(store, [await getLiveGang(store, id)]);
   const { supervisor_id: supervisorId = before.supervisor_id, name = before.name } = values;
   const replaced = supervisorId !== before.supervisor_id;
@@ -146,7 +135,6 @@ export const changeGang = async (store, id, { member_ids: memberIds, ...values }
 
 /** From today it has no people, visits or loans. Its past stays, and its supervisor still approves the hours worked in it. */
 export const disbandGang = async (store, id) => {
-  await holdPay(store);
   const gang = await getLiveGang(store, id);
   await endVisitsOf(store, id);
   await endLoansTo(store, id);

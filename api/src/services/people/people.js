@@ -9,8 +9,6 @@ import { asPersonFields, sameTerms } from '../../../../rules/pay/terms.js';
 import { withSpell } from '../../../../rules/rota/spells.js';
 import { matching } from '../../models/store.js';
 import { User } from '../../models/User.js';
-import { reviewWeeks } from '../hours/review.js';
-import { holdPay } from '../pay/lines.js';
 import { termsByPerson } from '../pay/weeks.js';
 import { announce } from '../plumbing/live.js';
 import { peopleLedBy, presentMembers, withSupervisors } from '../rota/reach.js';
@@ -25,7 +23,7 @@ const ADMIN_ONLY = ['role', 'email', 'active', ...PAY_FIELDS];
 
 const withTerms = (person, rates) => ({ ...person, rates, ...asPersonFields(presentTerms(person, rates)) });
 
-const withTermsAndGangs = async (store, people) => {
+export const withTermsAndGangs = async (store, people) => {
   const userIds = people.map((person) => person.id);
   const termsOf = await termsByPerson(store, userIds);
   const gangsOf = groupBy(await presentMembers(store, { userIds }), (member) => member.id);
@@ -57,7 +55,6 @@ const checkPayrollNumber = async (store, number, id) => {
 
 /** The one way that a person is added, by a form or an import. It sends no invite. */
 export const createPerson = async (store, values) => {
-  await holdPay(store);
   if (values.payroll_number) await checkPayrollNumber(store, values.payroll_number);
   const person = await store(User).create(values);
   await storeFirstTerms(store, person, values);
@@ -82,7 +79,6 @@ const checkAnAdminRemains = async (store, { isSteppingDown }) => {
 
 /** The one way that a person is changed, by a form or an import. It sends no invite. */
 export const updatePerson = async (store, id, given) => {
-  await holdPay(store);
   const before = withTerms(await store(User).get(id), await termsOfPerson(store, id));
   const change = isAdmin(store.actor) ? await holdBackOwnEmail(store, before, given) : given;
   const changes = (field) => change[field] !== undefined && change[field] !== before[field];
@@ -97,12 +93,12 @@ export const updatePerson = async (store, id, given) => {
   if (changes('cis_status') && switchesCis(before, change.cis_status))
     values.earlier_cis = earlierCisFrom(before, change.cis_from);
   else if (change.cis_from) values.earlier_cis = redatedCis(before, change.cis_from);
+  if (changes('active')) await store.affects({ userIds: [id], from: today() });
   const leavings = withSpell(before.leavings, !(change.active ?? before.active), nowInstant());
   const after = await store(User).update(before, values, { derived: { leavings } });
   if (isAdmin(before)) await checkAnAdminRemains(store, { isSteppingDown: changes('role') || changes('active') });
   if (changes('email')) await endSessionsOf(store, id);
   if (changes('role') || changes('active')) await followSupervisor(store, after);
-  if (changes('active')) await reviewWeeks(store, { userIds: [id], from: today() });
   await changeTermsByFields(store, before, after, change);
   announce(before.company_id, TOPIC.people, await withSupervisors(store, [id]));
   return { before, after };
@@ -115,7 +111,6 @@ export const changePerson = async (store, id, change) => {
 };
 
 export const changeTerms = async (store, id, { terms, seen }) => {
-  await holdPay(store);
   const { rates } = await getPerson(store, id);
   const isAsSeen =
     rates.length === seen.length &&

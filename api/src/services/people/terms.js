@@ -10,19 +10,18 @@ import {
   termsOn,
 } from '../../../../rules/pay/terms.js';
 import { Rate } from '../../models/Rate.js';
-import { reviewWeeks } from '../hours/review.js';
 import { termsByPerson } from '../pay/weeks.js';
 
 export const termsOfPerson = async (store, userId) => (await termsByPerson(store, [userId])).get(userId) ?? [];
 
-/** Makes `terms` the person's dated rows, and reprices from the first date on which they differ. Call `holdPay` first. */
+/** Makes `terms` the person's dated rows, and reprices from the first date on which they differ. */
 export const storeTerms = async (store, userId, terms) => {
   const rows = inDateOrder(await store(Rate).all({ user_id: userId }));
+  const from = firstDifference(rows, terms);
+  if (from !== undefined) await store.affects({ userIds: [userId], from });
   const isIn = (list) => (row) => list.some((other) => other.from === row.from && sameTerms(other, row));
   for (const row of rows) if (!isIn(terms)(row)) await store(Rate).remove(row);
   for (const row of terms) if (!isIn(rows)(row)) await store(Rate).create({ ...row, user_id: userId });
-  const from = firstDifference(rows, terms);
-  if (from !== undefined) await reviewWeeks(store, { userIds: [userId], from });
 };
 
 export const presentTerms = (person, terms) =>

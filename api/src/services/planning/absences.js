@@ -8,16 +8,14 @@ import { readRota } from '../../../../rules/rota/rota.js';
 import { Absence } from '../../models/Absence.js';
 import { Gang } from '../../models/Gang.js';
 import { User } from '../../models/User.js';
-import { holdPay } from '../pay/lines.js';
+import { affectPlan } from '../rota/reach.js';
 import { loadRotaRecords } from '../rota/records.js';
-import { planChanged } from './aftermath.js';
 
 const whoIsOff = ({ user_id: userId, gang_id: gangId }) => (userId ? { userIds: [userId] } : { gangIds: [gangId] });
 
 /** The records over an absence's dates, if the caller may mark that person or gang off. */
 const recordsToMark = async (store, absence) => {
   const { user_id: userId, gang_id: gangId, from, to } = absence;
-  await holdPay(store);
   await (userId ? store(User).get(userId) : store(Gang).get(gangId));
   const records = await loadRotaRecords(store, { from, to, ...whoIsOff(absence) });
   const rota = readRota(records, nowInstant());
@@ -29,8 +27,10 @@ const recordsToMark = async (store, absence) => {
   return { rota, absences: records.absences };
 };
 
-const absenceChanged = (store, absence) =>
-  planChanged(store, TOPIC.absences, { ...whoIsOff(absence), from: absence.from, to: absence.to });
+const affectAbsence = (store, { from, to, ...absence }) => {
+  const mayPayActor = Boolean(absence.gang_id) && absence.kind === 'weather';
+  return affectPlan(store, TOPIC.absences, { ...whoIsOff(absence), from, to, isAddition: true, mayPayActor });
+};
 
 export const addAbsence = async (store, values) => {
   const { rota, absences } = await recordsToMark(store, values);
@@ -43,14 +43,13 @@ export const addAbsence = async (store, values) => {
       `${userId ? 'They are' : 'That gang is'} already marked off on some of those days. Undo that first.`,
       'from',
     );
+  await affectAbsence(store, values);
   const absence = await store(Absence).create(values);
-  await absenceChanged(store, absence);
   return { ...absence, days: workingDays.length * (values.half ? 0.5 : 1) };
 };
 
 /** With a `date`, only that day is taken out of it. */
 export const removeAbsence = async (store, id, { date }) => {
-  await holdPay(store);
   const absence = await store(Absence).get(id);
   await recordsToMark(store, date ? { ...absence, from: date, to: date } : absence);
   if (date && !dateWithin(date, absence.from, absence.to)) throw stale('That day is no longer part of this absence.');
@@ -61,7 +60,7 @@ export const removeAbsence = async (store, id, { date }) => {
       ]
     : [];
   const [kept, later] = pieces.filter(({ from, to }) => from <= to);
+  await affectAbsence(store, absence);
   await (kept ? store(Absence).update(absence, kept) : store(Absence).remove(absence));
   if (later) await store(Absence).create({ ...absence, ...later, id: randomUUID() });
-  await absenceChanged(store, absence);
 };

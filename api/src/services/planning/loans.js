@@ -7,17 +7,15 @@ import { readRota } from '../../../../rules/rota/rota.js';
 import { Gang } from '../../models/Gang.js';
 import { Loan } from '../../models/Loan.js';
 import { User } from '../../models/User.js';
-import { holdPay } from '../pay/lines.js';
 import { announce } from '../plumbing/live.js';
+import { affectPlan, getLiveGang } from '../rota/reach.js';
 import { loadRotaRecords } from '../rota/records.js';
-import { getLiveGang, planChanged } from './aftermath.js';
 
 const isOwnOn = (rota, actor, userId, date) =>
   rota.ownGangIdsOf(userId, date).some((gangId) => inChargeOf(actor, gangId));
 
 /** The person's rota over the loan, if the caller may lend them. */
 const rotaToLend = async (store, { user_id: userId, from, to }) => {
-  await holdPay(store);
   await store(User).get(userId);
   const rota = readRota(await loadRotaRecords(store, { from, to, userIds: [userId] }), nowInstant());
   if (!isOffice(store.actor) && !isOwnOn(rota, store.actor, userId, from))
@@ -25,10 +23,10 @@ const rotaToLend = async (store, { user_id: userId, from, to }) => {
   return rota;
 };
 
-const loanChanged = async (store, loan) => {
+const affectLoan = async (store, loan) => {
   const { supervisor_id: borrower } = await store(Gang).get(loan.gang_id);
   announce(store.actor.company_id, TOPIC.gangs, [borrower]);
-  await planChanged(store, TOPIC.gangs, { userIds: [loan.user_id], from: loan.from, to: loan.to });
+  await affectPlan(store, TOPIC.gangs, { userIds: [loan.user_id], from: loan.from, to: loan.to });
 };
 
 export const lend = async (store, values) => {
@@ -47,13 +45,11 @@ export const lend = async (store, values) => {
       `${person.name} is already lent to ${clash.gang_name} on some of those days. End that loan first.`,
       'from',
     );
-  const loan = await store(Loan).create(values);
-  await loanChanged(store, loan);
-  return loan;
+  await affectLoan(store, values);
+  return store(Loan).create(values);
 };
 
 const holdLoan = async (store, id) => {
-  await holdPay(store);
   const loan = await store(Loan).get(id);
   await rotaToLend(store, loan);
   return loan;
@@ -61,8 +57,8 @@ const holdLoan = async (store, id) => {
 
 export const removeLoan = async (store, id) => {
   const loan = await holdLoan(store, id);
+  await affectLoan(store, loan);
   await store(Loan).remove(loan);
-  await loanChanged(store, loan);
 };
 
 /** From `date`, or today. The days before that stay. */
@@ -71,8 +67,8 @@ export const endLoan = async (store, id, date) => {
   const loan = await holdLoan(store, id);
   if (loan.to < day) throw invalid('That loan has already ended.');
   if (loan.from >= day) return removeLoan(store, id);
-  await store(Loan).update(loan, { to: addDays(day, -1) }, { action: 'ended' });
-  return loanChanged(store, loan);
+  await affectLoan(store, loan);
+  return store(Loan).update(loan, { to: addDays(day, -1) }, { action: 'ended' });
 };
 
 export const endLoansTo = async (store, gangId) => {

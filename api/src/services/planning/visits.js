@@ -4,14 +4,18 @@ import { byId, pick, unique } from '../../../../rules/basics/collections.js';
 import { invalid, Refusal, stale } from '../../../../rules/basics/refusal.js';
 import { today } from '../../../../rules/basics/time.js';
 import { TOPIC } from '../../../../rules/basics/topics.js';
-import { booking, changingFrom, replacingFrom, VISIT_FIELDS } from '../../../../rules/planning/changes.js';
+import {
+  booking,
+  changingFrom,
+  firstDayChanged,
+  replacingFrom,
+  VISIT_FIELDS,
+} from '../../../../rules/planning/changes.js';
 import { Gang } from '../../models/Gang.js';
 import { JobAssignment } from '../../models/JobAssignment.js';
 import { getJob } from '../jobs/jobs.js';
-import { holdPay } from '../pay/lines.js';
 import { loadPayRules } from '../pay/weeks.js';
-import { getLiveGang, planChanged } from './aftermath.js';
-import { checkApprovedPay, firstDayChanged } from './paidDays.js';
+import { affectPlan, getLiveGang } from '../rota/reach.js';
 
 export const listVisitsOfJob = async (store, jobId, query) => {
   await getJob(store, jobId);
@@ -75,20 +79,20 @@ const makeWayFor = async (store, visitId) => {
   return changes;
 };
 
+const affectVisits = async (store, changes) => {
+  const gangIds = unique(changes.flatMap(({ before, after }) => [before?.gang_id, after?.gang_id])).filter(Boolean);
+  // Only the early allowance makes pay depend on a visit, so without one no earlier day is reached.
+  const reachesBack = (await loadPayRules(store)).some((rules) => rules.early_minutes > 0);
+  const from = [today(), ...(reachesBack ? changes.map(firstDayChanged).filter(Boolean) : [])].sort()[0];
+  await affectPlan(store, TOPIC.assignments, { gangIds, from, to: today() });
+};
+
 /** Makes all the changes or none, and returns what was done, which can be sent back swapped to undo it. */
-export const changePlan = async (store, changes, { confirmed } = {}) => {
-  await holdPay(store);
+export const changePlan = async (store, changes) => {
+  await affectVisits(store, changes);
   const done = [];
   for (const change of changes) done.push(await apply(store, change));
   for (const { after } of done.filter((change) => change.after)) done.push(...(await makeWayFor(store, after.id)));
-
-  const visits = done.flatMap(({ before, after }) => [before, after]).filter(Boolean);
-  const gangIds = unique(visits.map((visit) => visit.gang_id));
-  // Only the early allowance makes pay depend on a visit, so without one no earlier day needs reviewing.
-  const reachesBack = (await loadPayRules(store)).some((rules) => rules.early_minutes > 0);
-  const from = [today(), ...(reachesBack ? done.map(firstDayChanged) : [])].sort()[0];
-  if (from < today()) await checkApprovedPay(store, { gangIds, from }, confirmed);
-  await planChanged(store, TOPIC.assignments, { gangIds, from, to: today() });
   return done.map(({ before, after }) => ({
     before: before && pick(before, VISIT_FIELDS),
     after: after && pick(after, VISIT_FIELDS),
@@ -96,8 +100,8 @@ export const changePlan = async (store, changes, { confirmed } = {}) => {
 };
 
 /** The same, for the week's board, which draws a job once in a gang's day. So a second visit on the same days is refused. */
-export const changeBoard = async (store, changes, options) => {
-  const done = await changePlan(store, changes, options);
+export const changeBoard = async (store, changes) => {
+  const done = await changePlan(store, changes);
   for (const { after } of changes.filter((change) => change.after)) {
     const [visit] = await store(JobAssignment).all({ id: after.id });
     if (visit && (await alongside(store, visit)).some((other) => other.job_id === visit.job_id))
@@ -106,29 +110,24 @@ export const changeBoard = async (store, changes, options) => {
   return done;
 };
 
-export const bookVisit = async (store, jobId, values, options) => {
+export const bookVisit = async (store, jobId, values) => {
   await getJob(store, jobId);
   const id = values.id ?? randomUUID();
-  await changePlan(store, booking({ ...values, id, job_id: jobId }), options);
-  return store(JobAssignment).get(id);
-};
-
-const holdVisit = async (store, id) => {
-  await holdPay(store);
+  await changePlan(store, booking({ ...values, id, job_id: jobId }));
   return store(JobAssignment).get(id);
 };
 
 /** Returns the visit as it goes on, which is a new one if it was running. */
-export const changeVisit = async (store, id, { applies_from: day, ...values }, options) => {
-  const visit = await holdVisit(store, id);
+export const changeVisit = async (store, id, { applies_from: day, ...values }) => {
+  const visit = await store(JobAssignment).get(id);
   const wanted = { to: null, start_time: null, ...values, stop_order: values.stop_order ?? visit.stop_order };
   const changes = changingFrom(visit, day ?? today(), wanted, randomUUID());
-  await changePlan(store, changes, options);
+  await changePlan(store, changes);
   return store(JobAssignment).get(changes.at(-1).after.id);
 };
 
-export const removeVisit = async (store, id, options) => {
-  await changePlan(store, [{ before: await holdVisit(store, id), after: null }], options);
+export const removeVisit = async (store, id) => {
+  await changePlan(store, [{ before: await store(JobAssignment).get(id), after: null }]);
 };
 
 /** Ends a gang's visits with yesterday, and removes those that had not begun. */

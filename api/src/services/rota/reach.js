@@ -1,7 +1,10 @@
 // Who and what someone can reach through their gangs: for deciding what they see, and whom to tell of a change.
 import { LIMITS } from '../../../../rules/basics/limits.js';
+import { invalid } from '../../../../rules/basics/refusal.js';
 import { isApprover, OFFICE } from '../../../../rules/basics/roles.js';
 import { today } from '../../../../rules/basics/time.js';
+import { Gang } from '../../models/Gang.js';
+import { announce } from '../plumbing/live.js';
 
 const userIds = (rows) => rows.map((row) => row.user_id);
 
@@ -38,7 +41,18 @@ export const everInGang = (gang) => `
   SELECT user_id FROM gang_members WHERE company_id = $1 AND gang_id = ${gang}
   UNION SELECT user_id FROM loans WHERE company_id = $1 AND gang_id = ${gang}`;
 
-export const everInGangs = async (store, gangIds) => userIds(await store.sql(everInGang('ANY ($2)'), [gangIds]));
+/** Call it before changing the plan of some people or gangs. It tells them, and the door to pay. */
+export const affectPlan = async (store, topic, { gangIds = [], userIds: ids = [], ...reach }) => {
+  const everyone = [...new Set([...ids, ...userIds(await store.sql(everInGang('ANY ($2)'), [gangIds]))])];
+  announce(store.actor.company_id, topic, await withSupervisors(store, everyone));
+  await store.affects({ ...reach, userIds: everyone });
+};
+
+export const getLiveGang = async (store, id) => {
+  const gang = await store(Gang).get(id);
+  if (gang.disbanded_on) throw invalid(`${gang.name} has been disbanded.`, 'gang_id');
+  return gang;
+};
 
 /** Each gang's present members, leavers aside, as { gang_id, gang_name, id, name, role }. Give `gangIds` or `userIds`. */
 export const presentMembers = (store, { gangIds = [], userIds: ids = [] }) =>

@@ -133,10 +133,6 @@ export default {
     [...CONCERNED, 'leaver'],
     async (firm) => choice(await submitted(firm), { note: 'Wet' }),
   ],
-  'POST /clock-entries/:id/preview': [
-    ADMIN,
-    async (firm) => decision(await approved(firm), { reason: 'Checked', break_minutes: 30, job_id: firm.job.id }),
-  ],
   'POST /clock-entries/:id/withdraw': [
     ADMIN,
     async (firm) => decision(await approved(firm), { reason: 'Not on site' }),

@@ -96,10 +96,6 @@ export default {
   ],
   'GET /bank-holidays': [OFFICE, () => ({ query: { year: 2027 } })],
   'PUT /bank-holidays': [ADMIN, () => ({ body: { date: '2090-08-16', name: 'Trades day' } })],
-  'POST /pay-changes/preview': [
-    ADMIN,
-    ({ colleague }) => ({ body: { terms: { user_id: colleague.id, rows: terms } } }),
-  ],
   'POST /extras': [OFFICE, (firm) => ({ body: { ...extra(firm), user_id: firm.colleague.id } })],
   'POST /extras/several': [OFFICE, (firm) => ({ body: { ...extra(firm), user_ids: [firm.colleague.id] } })],
   'DELETE /extras/:id': [OFFICE, (firm) => made(firm.admin, '/extras', { ...extra(firm), user_id: firm.colleague.id })],

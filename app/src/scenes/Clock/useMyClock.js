@@ -30,8 +30,7 @@ export const useMyClock = () => {
     const entry = draft.entry_id ? entries.find(({ id }) => id === draft.entry_id) : open;
     if (!entry) return draft.entry_id && plan.query.data && clear();
     if (draft.note !== null && draft.note.trim() !== (entry.note ?? '')) clocking.writeNote(entry, draft.note);
-    if (draft.break_minutes) clocking.chooseBreak(entry, draft.break_minutes);
-    return (draft.note !== null || draft.break_minutes || draft.place_id) && clear();
+    return clear();
   };
 
   return {

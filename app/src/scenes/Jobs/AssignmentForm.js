@@ -60,13 +60,13 @@ export const AssignmentForm = ({ route }) => {
           initial={assignment ? { ...assignment, applies_from: appliesFrom } : { from: today() }}
           onSave={async (values) => {
             if (assignment) await checkPastKept(assignment, values);
-            return askIfNeeded((confirmed) => save(id, values, confirmed));
+            return askIfNeeded(save(id, values));
           }}
           remove={
             assignment && {
               label: 'Remove assignment',
               question: removalOf(assignment),
-              onRemove: () => askIfNeeded((confirmed) => remove(id, confirmed)),
+              onRemove: () => askIfNeeded(remove(id)),
             }
           }
         >

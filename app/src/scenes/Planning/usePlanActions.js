@@ -29,7 +29,7 @@ export const usePlanActions = (rota) => {
 
   const actions = useMemo(() => {
     const { isWorkingDay } = rota;
-    const send = (changes) => askIfNeeded((confirmed) => changePlan(changes, confirmed));
+    const send = (changes) => askIfNeeded(changePlan(changes));
     const save = async (words, changes) => setLast({ words, changes: await send(changes), date: today() });
 
     const checkNotOnSite = async (visit, date) => {

@@ -5,6 +5,7 @@ import { isAdmin } from '../../../../rules/basics/roles.js';
 import { today } from '../../../../rules/basics/time.js';
 import { bankHolidayChange } from '../../../../rules/pay/schemas.js';
 import { NATIONS } from '../../../../rules/rota/calendar.js';
+import { askIfNeeded } from '../../components/askIfNeeded';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Field } from '../../components/form/Field';
 import { InlineForm } from '../../components/form/InlineForm';
@@ -19,7 +20,6 @@ import { useAction } from '../../components/useAction';
 import { useMe } from '../../queries/core';
 import { useBankHolidays, usePayActions } from '../../queries/pay';
 import { fullDate } from '../../utils/format';
-import { confirmRepricing, requireRepricing } from '../Pay/confirmRepricing';
 
 const newHoliday = bankHolidayChange.extend({ name });
 
@@ -43,11 +43,10 @@ export const BankHolidays = () => {
   const remove = async (holiday) => {
     const change = { date: holiday.date, name: null };
     const question = { title: `Make ${fullDate(holiday.date)} an ordinary day?`, yes: 'Remove it', danger: true };
-    if ((await ask(question)) && (await confirmRepricing({ bank_holiday: change }))) await setBankHoliday(change);
+    if (await ask(question)) await askIfNeeded(setBankHoliday(change));
   };
   const add = async (change) => {
-    await requireRepricing({ bank_holiday: change });
-    await setBankHoliday(change);
+    await askIfNeeded(setBankHoliday(change));
     setYear(Number(change.date.slice(0, 4)));
     setAdding(false);
   };

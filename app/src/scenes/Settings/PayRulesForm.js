@@ -5,6 +5,7 @@ import { PAY_PRESETS } from '../../../../rules/pay/presets.js';
 import { payRulesChange } from '../../../../rules/pay/schemas.js';
 import { Choices } from '../../components/Choices';
 import { useFormState } from '../../components/form/context';
+import { askIfNeeded } from '../../components/askIfNeeded';
 import { EditOrCreate } from '../../components/form/EditOrCreate';
 import { Field } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -16,7 +17,6 @@ import { Heading } from '../../components/Type';
 import { useMe } from '../../queries/core';
 import { usePayActions, usePayRules } from '../../queries/pay';
 import { dayName } from '../../utils/format';
-import { requireRepricing } from '../Pay/confirmRepricing';
 import { BandFields, DayBandFields, HOURS } from './BandFields';
 import { presetOf } from './payRuleWords';
 import { SampleWeek } from './SampleWeek';
@@ -91,11 +91,10 @@ const Fields = () => {
 export const PayRulesForm = ({ route }) => {
   const { setRules, cancelRules } = usePayActions();
   const save = async (rules) => {
-    await requireRepricing({ rules });
-    await setRules(rules);
+    await askIfNeeded(setRules(rules));
     toast('Saved. Hours are priced this way from now on');
   };
-  const cancel = (rules) => requireRepricing({ cancelled_rules_from: rules.from }).then(() => cancelRules(rules));
+  const cancel = (rules) => askIfNeeded(cancelRules(rules));
 
   return (
     <EditOrCreate id={useMe().company_id} query={usePayRules()}>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { entryEdit } from '../../../../rules/hours/schemas.js';
-import { placeOf } from '../../../../rules/hours/shifts.js';
+import { placeOf, workedMinutes } from '../../../../rules/hours/shifts.js';
+import { askIfNeeded } from '../../components/askIfNeeded';
 import { Banner } from '../../components/Banner';
 import { EditOrCreate } from '../../components/form/EditOrCreate';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -8,7 +9,6 @@ import { ReasonField } from '../../components/form/ReasonField';
 import { useDecisions, useEntry } from '../../queries/entries';
 import { statusOf, timesAndHours } from '../../utils/entryWords';
 import { dotted } from '../../utils/format';
-import { confirmEdit } from './confirmEdit';
 import { EntryPlaceField } from './EntryPlaceField';
 import { ShiftFields } from './ShiftFields';
 import { readShift, shiftAsTyped } from './shiftTimes';
@@ -16,6 +16,11 @@ import { readShift, shiftAsTyped } from './shiftTimes';
 const REASONS = ['Forgot to clock out', 'Clocked in late', 'Break not taken off', 'Wrong job'];
 
 const valuesOf = (entry) => ({ ...shiftAsTyped(entry), job_id: entry.job_id, activity: entry.activity });
+
+const describeEdit = (entry, change) => {
+  const edited = { ...entry, ...change };
+  return `Was: ${timesAndHours(entry)}\nWill be: ${timesAndHours({ ...edited, minutes: workedMinutes(edited) })}`;
+};
 
 export const EntryForm = ({ route }) => {
   const query = useEntry(route.params.id);
@@ -49,7 +54,7 @@ export const EntryForm = ({ route }) => {
           schema={entryEdit}
           initial={valuesOf(entry)}
           toRequest={toRequest}
-          onSave={(change) => confirmEdit(entry, change).then(() => edit(entry, change))}
+          onSave={(change) => askIfNeeded(edit(entry, change), describeEdit(entry, change))}
         >
           {(form) => (
             <>

@@ -20,7 +20,7 @@ export const ExtraForm = ({ route }) => {
       title="Add an extra"
       schema={forSeveral ? newExtras : newExtra}
       initial={{ date, ...(forSeveral ? { user_ids: userIds.split(',').filter(Boolean) } : { user_id: userId }) }}
-      onSave={(values) => askIfNeeded((confirmed) => add(values, confirmed))}
+      onSave={(values) => askIfNeeded(add(values))}
     >
       {({ values, change }) => (
         <>

@@ -4,6 +4,7 @@ import { invalid } from '../../../../rules/basics/refusal.js';
 import { today } from '../../../../rules/basics/time.js';
 import { asPersonFields, fromPersonFields, lacksRate, termsOn } from '../../../../rules/pay/terms.js';
 import { newPerson } from '../../../../rules/people/schemas.js';
+import { askIfNeeded } from '../../components/askIfNeeded';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EditOrCreate } from '../../components/form/EditOrCreate';
@@ -14,7 +15,6 @@ import { usePayActions } from '../../queries/pay';
 import { usePerson } from '../../queries/workforce';
 import { firstName, fullDate } from '../../utils/format';
 import { describeTerms } from '../../utils/payWords';
-import { confirmRepricing, requireRepricing } from '../Pay/confirmRepricing';
 import { checkRate, TermsFields } from './TermsFields';
 
 const schema = newPerson
@@ -39,12 +39,10 @@ export const TermsForm = ({ navigation, route }) => {
       if (!isFirst && !terms.from) throw invalid('Fill this in.', 'from');
       await checkRate(values);
       const rows = [...others.filter((other) => other.from !== terms.from), terms];
-      await requireRepricing({ terms: { user_id: userId, rows } });
-      return setTerms(person, rows);
+      return askIfNeeded(setTerms(person, rows));
     };
     const cancel = async () => {
-      if (!(await confirmRepricing({ terms: { user_id: userId, rows: others } }))) return;
-      await setTerms(person, others);
+      await askIfNeeded(setTerms(person, others));
       navigation.goBack();
     };
 

@@ -6,7 +6,6 @@ import { TOPIC } from '../../../../../rules/basics/topics.js';
 import { changesFrom } from '../../../../../rules/hours/changes.js';
 import { inTransaction, transaction } from '../../../db/connection.js';
 import { breaksConstraint } from '../../../db/outage.js';
-import { sharePay } from '../../pay/lines.js';
 import { inBatches } from '../../plumbing/batches.js';
 import { reportFault } from '../../plumbing/faults.js';
 import { announce } from '../../plumbing/live.js';
@@ -76,7 +75,6 @@ export const takeTap = async (store, target, stepsFor) =>
 
 /** The first step of a decision: the ledgers, which are the caller's until the transaction ends. Each target has a `userId`. */
 export const holdLedgers = async (store, targets) => {
-  await sharePay(store);
   await lockLedgers(
     store,
     targets.map((target) => target.userId),

@@ -1,0 +1,34 @@
+import { clamp } from '../../../../rules/basics/collections.js';
+import { daysBetween, endOfDay, startOfDay, today } from '../../../../rules/basics/time.js';
+import { everInGang } from '../rota/reach.js';
+
+const [FIRST_DATE, LAST_DATE] = ['2000-01-01', '2099-12-31'];
+const WEEKS_IN_A_STEP = 150;
+
+const mondayOf = (date) => `${date} + 1 - extract(isodow FROM ${date})::int`;
+
+// $2 is the people. $3 and $4 are the dates, and $5 and $6 their instants.
+const WEEKS_WITH_PAY = `
+  WITH people AS (SELECT id FROM users WHERE company_id = $1 AND id = ANY ($2))
+  SELECT DISTINCT user_id, ${mondayOf('date')} AS week_start FROM (
+    SELECT user_id, work_date AS date FROM clock_entries
+    WHERE company_id = $1 AND user_id = ANY ($2) AND in_at >= $5 AND in_at < $6 AND status <> 'approved'
+    UNION ALL SELECT user_id, date FROM pay_lines WHERE user_id = ANY ($2) AND date BETWEEN $3 AND $4
+    UNION ALL SELECT user_id, date FROM extras WHERE user_id = ANY ($2) AND date BETWEEN $3 AND $4
+    UNION ALL SELECT p.id, day::date FROM absences b
+    JOIN people p ON p.id = b.user_id OR p.id IN (${everInGang('b.gang_id')}),
+    generate_series(greatest(b."from", $3)::timestamp, least(b."to", $4)::timestamp, '1 day') day
+    WHERE b.company_id = $1 AND b."to" >= $3 AND b."from" <= $4
+  ) dated`;
+
+/** How many people's weeks from that date can be read in one short step. */
+export const peopleAtATime = (from) => {
+  const weeks = Math.max(1, daysBetween(from ?? FIRST_DATE, today()) / 7);
+  return Math.floor(clamp(WEEKS_IN_A_STEP / weeks, 1, WEEKS_IN_A_STEP));
+};
+
+/** These people's weeks between two dates, of which either may be open, that could hold any pay. */
+export const findWeeks = (store, { userIds, from, to }) => {
+  const [first, last] = [from ?? FIRST_DATE, to ?? LAST_DATE];
+  return store.sql(WEEKS_WITH_PAY, [userIds, first, last, startOfDay(first), endOfDay(last)]);
+};
