@@ -1,7 +1,5 @@
 // A run takes the difference between the lines as they stand and what earlier runs took, so nothing is paid twice.
 import { groupBy, pick, sortBy, sum, unique } from '../basics/collections.js';
-import { pounds } from '../basics/money.js';
-import { invalid } from '../basics/refusal.js';
 import { isSubcontractor } from '../cis/cis.js';
 import { formerStatusOf } from '../cis/statuses.js';
 import { addUp, amountsFrom, holdsSomething, isWork, totalPence } from '../pay/lines.js';
@@ -90,19 +88,3 @@ export const isHeldOver = (row) => isSubcontractor(row) && row.pay_pence < 0;
 export const isInRow = (item, row) => item.user_id === row.user_id && Boolean(item.formerly) === Boolean(row.formerly);
 
 export const hasHoursButNoPay = (row) => row.minutes > 0 && row.pay_pence === 0;
-
-/**
- * A run that replaces a lost one must take just what that one paid. With less, the hours still to come back from phones
- * would be paid again. With more, some would never be paid.
- */
-export const checkLostRun = (lostPence, { pay_pence: pence }) => {
-  if (typeof lostPence !== 'number') throw invalid('Enter what the lost run came to, before tax.', 'lost_pence');
-  if (pence === lostPence) return;
-  const gap = pounds(Math.abs(pence - lostPence));
-  throw invalid(
-    pence < lostPence
-      ? `That is ${gap} more than Putlog has. Wait for phones to send their hours, approve them, and enter again any that are lost.`
-      : `That is ${gap} less than Putlog has. Check the date, and withdraw any hours that the lost run did not pay.`,
-    'lost_pence',
-  );
-};

@@ -10,7 +10,7 @@ export const newPayRun = z.object({
   to: recordDate,
   expected_pence: optional(z.int()),
   already_paid: z.boolean().optional(),
-  lost_pence: optional(pence),
+  lost_pence: optional(z.int()),
 });
 
 export const runFile = z.object({

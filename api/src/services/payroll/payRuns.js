@@ -1,13 +1,12 @@
 import { pick } from '../../../../rules/basics/collections.js';
 import { pounds } from '../../../../rules/basics/money.js';
-import { forbidden, invalid, notFound, stale } from '../../../../rules/basics/refusal.js';
-import { isAdmin } from '../../../../rules/basics/roles.js';
+import { invalid, notFound, stale } from '../../../../rules/basics/refusal.js';
 import { TOPIC } from '../../../../rules/basics/topics.js';
 import { markFormerPay } from '../../../../rules/cis/statuses.js';
 import { AMOUNTS } from '../../../../rules/pay/lines.js';
 import { payRunFileName } from '../../../../rules/payroll/fileNames.js';
+import { checkLostRun } from '../../../../rules/payroll/lostRun.js';
 import {
-  checkLostRun,
   isHeldOver,
   isInRow,
   itemsFor,
@@ -19,12 +18,12 @@ import {
 } from '../../../../rules/payroll/run.js';
 import { PayRun } from '../../models/PayRun.js';
 import { paymentsOfRun, recordPayment } from '../cis/payments.js';
-import { changeCompany, getCompany } from '../company/companies.js';
 import { announce } from '../plumbing/live.js';
 import { detailCsv, RUN_FORMAT, summaryCsv } from './csv.js';
 import { ITEM_DETAILS, itemsOfRun, peopleByName, WITH_ENTRY } from './items.js';
 import { describePackageFile, downloadPackageFile } from './packageFiles.js';
 import { UNTAKEN, withUsualPay } from './preview.js';
+import { checkAgainstRestore } from './restoreGuard.js';
 
 const ITEM = [
   ...['user_id', 'source_id', 'formerly', ...PART, ...AMOUNTS],
@@ -33,20 +32,6 @@ const ITEM = [
 
 const nextNumber = async (store) =>
   (await store.sql('SELECT coalesce(max(number), 0) + 1 AS number FROM pay_runs WHERE company_id = $1'))[0].number;
-
-// A restored backup knows nothing of runs made after it, so the next run would pay their hours again.
-const checkAgainstRestore = async (store, alreadyPaid) => {
-  const company = await getCompany(store);
-  if (!alreadyPaid && !company.restore_checked)
-    throw invalid(
-      'Putlog was restored from a backup. An admin must first confirm that no pay run was made after it, or make that run again as already paid.',
-    );
-  if (!alreadyPaid) return;
-  if (!isAdmin(store.actor)) throw forbidden('Only an admin can mark a run as already paid.');
-  if (!company.restored_from)
-    throw invalid('A run is marked as already paid only to replace one that a restore lost.', 'already_paid');
-  await changeCompany(store, { restore_checked: true });
-};
 
 export const makePayRun = async (store, values) => {
   const { id, to, expected_pence: expected, already_paid: alreadyPaid = false } = values;

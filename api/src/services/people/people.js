@@ -13,8 +13,9 @@ import { termsByPerson } from '../pay/weeks.js';
 import { announce } from '../plumbing/live.js';
 import { peopleLedBy, presentMembers, withSupervisors } from '../rota/reach.js';
 import { invite } from '../signIn/invites.js';
+import { closeOldEmail } from '../signIn/oldEmail.js';
 import { holdBackOwnEmail } from '../signIn/ownEmail.js';
-import { endSessionsOf } from '../signIn/sessions.js';
+import { checkAnAdminRemains } from './admins.js';
 import { followSupervisor } from './gangs.js';
 import { changeTermsByFields, firstTerms, presentTerms, storeFirstTerms, storeTerms, termsOfPerson } from './terms.js';
 
@@ -68,15 +69,6 @@ export const addPerson = async (store, values) => {
   return getPerson(store, person.id);
 };
 
-// An email that has never signed in may be mistyped, so it does not count when an admin steps down.
-const checkAnAdminRemains = async (store, { isSteppingDown }) => {
-  const proof = isSteppingDown ? 'signed_in_at' : 'email';
-  if (!(await store(User).count({ role: 'admin', active: true, [proof]: { [Op.ne]: null } })))
-    throw invalid(
-      'The company needs an admin who can sign in. Make someone else an admin, and have them sign in, first.',
-    );
-};
-
 /** The one way that a person is changed, by a form or an import. It sends no invite. */
 export const updatePerson = async (store, id, given) => {
   const before = withTerms(await store(User).get(id), await termsOfPerson(store, id));
@@ -96,8 +88,8 @@ export const updatePerson = async (store, id, given) => {
   if (changes('active')) await store.affects({ userIds: [id], from: today() });
   const leavings = withSpell(before.leavings, !(change.active ?? before.active), nowInstant());
   const after = await store(User).update(before, values, { derived: { leavings } });
-  if (isAdmin(before)) await checkAnAdminRemains(store, { isSteppingDown: changes('role') || changes('active') });
-  if (changes('email')) await endSessionsOf(store, id);
+  await checkAnAdminRemains(store, before);
+  if (changes('email')) await closeOldEmail(store, before);
   if (changes('role') || changes('active')) await followSupervisor(store, after);
   await changeTermsByFields(store, before, after, change);
   announce(before.company_id, TOPIC.people, await withSupervisors(store, [id]));

@@ -2,21 +2,18 @@ import { useEffect, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import { pounds } from '../../../../rules/basics/money.js';
 import { invalid } from '../../../../rules/basics/refusal.js';
-import { isAdmin } from '../../../../rules/basics/roles.js';
 import { today } from '../../../../rules/basics/time.js';
-import { checkLostRun } from '../../../../rules/payroll/run.js';
+import { checkLostRun } from '../../../../rules/payroll/lostRun.js';
 import { newPayRun } from '../../../../rules/payroll/schemas.js';
 import { Banner } from '../../components/Banner';
-import { useBinding } from '../../components/form/context';
 import { Field } from '../../components/form/Field';
 import { InlineForm } from '../../components/form/InlineForm';
-import { TickField } from '../../components/form/TickField';
 import { ask } from '../../components/prompts';
 import { Screen } from '../../components/Screen';
-import { useMe } from '../../queries/core';
 import { useMakePayRun, usePayRunPreview, usePayRuns } from '../../queries/payroll';
 import { fullDate } from '../../utils/format';
 import { LeftBehind } from './LeftBehind';
+import { LostRunFields } from './LostRunFields';
 import { PayRows } from './PayRows';
 import { PayTotals } from './PayTotals';
 
@@ -25,25 +22,7 @@ const NO_DATE = { data: { rows: [] } };
 const NO_LONGER_UNDER_CIS =
   'It is from their time under CIS, so it cannot come off their wages. Once it is settled, add it as an extra on one of those days.';
 
-const LostRunFields = () => {
-  const { value: isLostRun } = useBinding('already_paid');
-  return (
-    <>
-      <TickField name="already_paid" label="Already paid" hint="It replaces a run that the restore lost." />
-      {Boolean(isLostRun) && (
-        <Field
-          name="lost_pence"
-          label="What the lost run came to"
-          kind="money"
-          hint="Before tax, for employees and subcontractors together. Take it from the run’s file or your payroll."
-        />
-      )}
-    </>
-  );
-};
-
 export const NewPayRun = ({ navigation, route }) => {
-  const me = useMe();
   const [to, setTo] = useState(route.params?.to ?? today());
   const preview = usePayRunPreview(to);
   const make = useMakePayRun();
@@ -53,7 +32,6 @@ export const NewPayRun = ({ navigation, route }) => {
   useEffect(() => {
     if (isMade) navigation.replace('PayRun', { id });
   }, [isMade, navigation, id]);
-  const mayBeLostRun = isAdmin(me) && Boolean(me.company.restored_from);
 
   /** Makes the run for the sum that is confirmed. If that has moved, the new one is shown and confirmed in turn. */
   const confirmAndMake = async (values, shown, preamble = '') => {
@@ -94,7 +72,7 @@ export const NewPayRun = ({ navigation, route }) => {
           }
         />
       ))}
-      {mayBeLostRun && <LostRunFields />}
+      <LostRunFields />
     </InlineForm>
   );
 
