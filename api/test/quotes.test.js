@@ -118,3 +118,23 @@ test('accepting a revised quote replaces the agreed value only when asked', asyn
   await tryMark(await draft(job, line(1, 80_000)), 'accepted', { replace_value: true });
   assertHas(await reread(job), { agreed_value_pence: 80_000 });
 });
+
+test('of two changes to the lines that were on screen, the later is refused', async () => {
+  const job = await addJob('Mill Lane');
+  const quote = await draft(job, line(1, 500), line(1, 600));
+  const seen = quote.lines.map((row) => row.id);
+  const change = (qty) => admin.try.put(`/quotes/${quote.id}`, { lines: [line(qty, 500)], seen_line_ids: seen });
+  const [first, later] = (await Promise.all([2, 3].map(change))).sort((a, b) => a.status - b.status);
+  await assertRefused(later, 409, /just changed this quote’s lines/);
+  assert.deepEqual(await admin.get(`/jobs/${job.id}/quotes`), [first.data]);
+});
+
+test('an archived job is restored before its quote is sent or accepted', async () => {
+  const job = await addJob('Mill Lane');
+  const quote = await draft(job, line(1, 500));
+  for (const stage of ['quoted', 'won']) await admin.post(`/jobs/${job.id}/stage`, { stage });
+  await admin.delete(`/jobs/${job.id}`);
+  for (const status of ['sent', 'accepted']) await assertRefused(tryMark(quote, status), 422, /Restore it first/);
+  await admin.post(`/jobs/${job.id}/restore`);
+  assertHas(await mark(quote, 'accepted'), { status: 'accepted' });
+});

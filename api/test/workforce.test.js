@@ -178,6 +178,15 @@ describe('gangs', () => {
     assertHas(await clockIn(worker, other.job, at('08:00', later)), { gang_id: other.gang.id });
   });
 
+  test('of two changes to the members that were on screen, the later is refused', async () => {
+    const { admin, office, worker, gang } = await smallFirm(server);
+    const change = (who, ids) => who.try.patch(`/gangs/${gang.id}`, { member_ids: ids, seen_member_ids: [worker.id] });
+    const replies = await Promise.all([change(admin, []), change(office, [worker.id, office.id])]);
+    const [first, later] = replies.sort((a, b) => a.status - b.status);
+    await assertRefused(later, 409, /just changed this gang’s members/);
+    assertHas((await admin.get('/gangs'))[0], { member_ids: first.data.member_ids });
+  });
+
   test('a worker cannot lead a gang', async () => {
     const { office, worker } = await smallFirm(server);
     await assertRefused(

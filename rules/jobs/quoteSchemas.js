@@ -18,9 +18,10 @@ const lines = z
     when: ({ issues }) => !issues.length,
   });
 
-export const quoteChange = z.object({ lines });
+export const newQuote = z.object({ id: id.optional(), lines });
 
-export const newQuote = quoteChange.extend({ id: id.optional() });
+/** Each save gives the lines new ids, so `seen_line_ids` says which save was on screen. */
+export const quoteChange = z.object({ lines, seen_line_ids: z.array(id).max(LIMITS.quoteLines).optional() });
 
 export const quoteStatus = z.object({
   status: z.enum(Object.keys(QUOTE_MOVES)),

@@ -26,6 +26,7 @@ export const effectOnJob = (job, quote, status, replaceValue) => {
   if (!QUOTE_MOVES[quote.status].includes(status))
     throw invalid(`This quote is ${quote.status}, so it cannot be marked ${status}. Revise it to make a new version.`);
   if (status === 'rejected') return {};
+  if (job.archived) throw invalid('This job is archived. Restore it first.');
   if (job.stage === 'lost') throw invalid('This job is lost. Reopen it first.');
   if (status === 'sent') return job.stage === 'lead' ? { stage: 'quoted' } : {};
   return {

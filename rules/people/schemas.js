@@ -36,4 +36,4 @@ export const newGang = z.object({
   member_ids: z.array(id).max(LIMITS.gangMembers),
 });
 
-export const gangChange = newGang.omit({ id: true }).partial();
+export const gangChange = newGang.omit({ id: true }).extend({ seen_member_ids: newGang.shape.member_ids }).partial();

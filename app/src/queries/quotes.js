@@ -6,7 +6,10 @@ export const useQuotes = (jobId) => useList(`/jobs/${jobId}/quotes`, { topics: [
 export const useQuoteActions = (jobId) => {
   const write = useWrite(TOPIC.quotes, TOPIC.jobs);
   return {
-    save: (id, values) => (id ? write('PUT', `/quotes/${id}`, values) : write('POST', `/jobs/${jobId}/quotes`, values)),
+    save: (draft, values) =>
+      draft
+        ? write('PUT', `/quotes/${draft.id}`, { ...values, seen_line_ids: draft.lines.map((line) => line.id) })
+        : write('POST', `/jobs/${jobId}/quotes`, values),
     mark: (quote, status, replaceValue) =>
       write('POST', `/quotes/${quote.id}/status`, {
         status,

@@ -1,5 +1,6 @@
 import { groupBy } from '../../../../rules/basics/collections.js';
 import { invalid, stale } from '../../../../rules/basics/refusal.js';
+import { checkAsSeen } from '../../../../rules/basics/seen.js';
 import { nowInstant } from '../../../../rules/basics/time.js';
 import { effectOnJob, quoteTotal } from '../../../../rules/jobs/quotes.js';
 import { Quote } from '../../models/Quote.js';
@@ -43,11 +44,16 @@ export const addQuote = async (store, jobId, { id, lines }) => {
   return whole(store, quote);
 };
 
-export const changeDraft = async (store, id, { lines }) => {
+export const changeDraft = async (store, id, { lines, seen_line_ids: seenIds }) => {
   const { quote } = await takeQuote(store, id);
   if (quote.status !== 'draft')
     throw invalid(`This quote is ${quote.status}, so it cannot be changed. Revise it to make a new version.`);
-  await store.sql('DELETE FROM quote_lines WHERE company_id = $1 AND quote_id = $2', [id]);
+  const old = await store.sql('DELETE FROM quote_lines WHERE company_id = $1 AND quote_id = $2 RETURNING id', [id]);
+  checkAsSeen(
+    seenIds,
+    old.map((line) => line.id),
+    'this quote’s lines',
+  );
   await storeLines(store, quote, lines);
   return whole(store, await store(Quote).update(quote, { total_pence: quoteTotal(lines) }));
 };

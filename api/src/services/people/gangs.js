@@ -1,6 +1,7 @@
 import { groupBy, sortByName, unique } from '../../../../rules/basics/collections.js';
 import { invalid, notFound } from '../../../../rules/basics/refusal.js';
 import { isApprover, isOffice } from '../../../../rules/basics/roles.js';
+import { checkAsSeen } from '../../../../rules/basics/seen.js';
 import { nowInstant, today } from '../../../../rules/basics/time.js';
 import { TOPIC } from '../../../../rules/basics/topics.js';
 import { endSpell, FOR_NOW, spellAt, startSpell } from '../../../../rules/rota/spells.js';
@@ -119,8 +120,9 @@ export const addGang = async (store, { member_ids: memberIds, ...values }) => {
 };
 
 /** With no `member_ids`, a supervisor who is replaced stays as a member. */
-export const changeGang = async (store, id, { member_ids: memberIds, ...values }) => {
+export const changeGang = async (store, id, { member_ids: memberIds, seen_member_ids: seenIds, ...values }) => {
   const [before] = await withMembers(store, [await getLiveGang(store, id)]);
+  checkAsSeen(seenIds, before.member_ids, 'this gang’s members');
   const { supervisor_id: supervisorId = before.supervisor_id, name = before.name } = values;
   const replaced = supervisorId !== before.supervisor_id;
   if (replaced) await checkSupervisor(store, supervisorId);

@@ -23,7 +23,7 @@ export const QuoteForm = ({ route }) => {
           schema={id ? quoteChange : newQuote}
           initial={{ lines: quote ? linesOf(quote) : [FIRST_LINE] }}
           draft={draft}
-          onSave={(values) => save(id, values)}
+          onSave={(values) => save(id && quote, values)}
         >
           <QuoteLines />
         </FormScreen>

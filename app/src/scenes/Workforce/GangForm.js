@@ -71,7 +71,9 @@ export const GangForm = ({ route }) => {
           title={gang ? 'Edit gang' : 'Form a gang'}
           schema={gang ? gangChange : newGang}
           initial={gang ? pick(gang, ['name', 'supervisor_id', 'member_ids']) : { member_ids: [] }}
-          onSave={save}
+          onSave={(values) =>
+            save(gang && values.member_ids ? { ...values, seen_member_ids: gang.member_ids } : values)
+          }
           remove={gang && { label: 'Disband the gang', question: { ...DISBAND, yes: 'Disband' }, onRemove: disband }}
         >
           {(form) => fields(gang, form)}
