@@ -96,6 +96,16 @@ test('the server hears once that the phone will ask, when the signal returns', a
   expect(toldServer).toBe(1);
 });
 
+test('where Android may hold the reminder back, the email is left to come until exact alarms are allowed', async () => {
+  centre.exactAlarms = false;
+  await openApp();
+  await press('Clock in');
+  expect([toldServer, waitingToday()]).toEqual([Platform.OS === 'android' ? 0 : 1, ['17:30 Still on site?']]);
+  centre.exactAlarms = true;
+  await act(async () => setAppState('active'));
+  await waitFor(() => expect(toldServer).toBe(1));
+});
+
 test('a slow change does not bring back the reminder of a finished shift', async () => {
   await openApp();
   centre.delay = new Promise((resolve) => setTimeout(resolve, 10_000));

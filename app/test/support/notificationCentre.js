@@ -6,7 +6,14 @@ const STATUS = { unasked: Platform.OS === 'ios' ? -1 : 0, refused: 0, allowed: 1
 const channels = new Set();
 const [waiting, showing] = [new Map(), new Map()];
 
-const AS_NEW = { permission: 'allowed', answer: 'allowed', questions: 0, delay: null, failure: null };
+const AS_NEW = {
+  permission: 'allowed',
+  answer: 'allowed',
+  exactAlarms: true,
+  questions: 0,
+  delay: null,
+  failure: null,
+};
 
 // Android drops a notification whose channel was never made.
 const show = (notification) => {
@@ -44,7 +51,10 @@ const changing =
   };
 
 const cancel = (id) => [waiting, showing].forEach((held) => held.delete(id));
-const settings = async () => ({ authorizationStatus: STATUS[centre.permission] });
+const settings = async () => ({
+  authorizationStatus: STATUS[centre.permission],
+  ...(Platform.OS === 'android' && { android: { alarm: Number(centre.exactAlarms) } }),
+});
 
 NativeModules.NotifeeApiModule = {
   addListener: () => {},

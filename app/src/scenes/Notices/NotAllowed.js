@@ -1,26 +1,34 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { Banner } from '../../components/Banner';
-import { mayNotify } from '../../services/device/notifications';
+import { mayNotify, openAlarmSettings, remindsOnTime } from '../../services/device/notifications';
 import { openSettings } from '../../services/device/permissions';
 
-/** Says so while the phone refuses Putlog's notifications. */
+const REFUSED = {
+  title: 'Notifications are not allowed',
+  message: 'This phone cannot remind you. “Still on site?” comes by email instead.',
+  onPress: openSettings,
+};
+
+const LATE = {
+  title: 'Reminders may be an hour late',
+  message: 'Allow “Alarms and reminders” for Putlog. Until then, “Still on site?” comes by email too.',
+  onPress: openAlarmSettings,
+};
+
+const findHindrance = async () => {
+  if (!(await mayNotify())) return REFUSED;
+  return (await remindsOnTime()) ? null : LATE;
+};
+
+/** Says so while the phone refuses Putlog's notifications, or may delay them. */
 export const NotAllowed = () => {
-  const [allowed, setAllowed] = useState(true);
+  const [hindrance, setHindrance] = useState(null);
   useEffect(() => {
-    const check = () => mayNotify().then(setAllowed);
+    const check = () => findHindrance().then(setHindrance);
     check();
     const watch = AppState.addEventListener('change', check);
     return () => watch.remove();
   }, []);
-  return (
-    !allowed && (
-      <Banner
-        title="Notifications are not allowed"
-        message="This phone cannot remind you. “Still on site?” comes by email instead."
-        action="Settings"
-        onPress={openSettings}
-      />
-    )
-  );
+  return hindrance && <Banner {...hindrance} action="Settings" />;
 };

@@ -1,5 +1,11 @@
 import { Platform } from 'react-native';
-import notifee, { AlarmType, AndroidImportance, AuthorizationStatus, TriggerType } from 'react-native-notify-kit';
+import notifee, {
+  AlarmType,
+  AndroidImportance,
+  AndroidNotificationSetting,
+  AuthorizationStatus,
+  TriggerType,
+} from 'react-native-notify-kit';
 
 const CHANNELS = [
   { id: 'reminders', name: 'Clocking reminders', importance: AndroidImportance.HIGH, sound: 'default' },
@@ -10,8 +16,8 @@ const CHANNELS = [
 const REMINDER = 'reminder ';
 const ONGOING = 'clocked in';
 
-// Exact alarms need a permission that Google Play keeps for alarm clocks and calendars.
-const INEXACT = { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE };
+// Where exact alarms are not allowed, the library sets an inexact one by itself.
+const EXACT = { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE };
 
 const notification = (channelId, { id, title, body }, android) => ({
   ...(id && { id }),
@@ -33,6 +39,12 @@ export const hasOngoingNotice = Platform.OS === 'android';
 export const mayNotify = async () => isAllowed(await notifee.getNotificationSettings());
 
 export const askToNotify = async () => isAllowed(await notifee.requestPermission());
+
+/** Android 14 and later hold a reminder back by up to an hour, until the user allows "Alarms and reminders". */
+export const remindsOnTime = async () =>
+  (await notifee.getNotificationSettings()).android.alarm !== AndroidNotificationSetting.DISABLED;
+
+export const openAlarmSettings = () => notifee.openAlarmPermissionSettings();
 
 export const showNotification = async (title, body) => {
   await notifee.createChannels(CHANNELS);
@@ -57,7 +69,7 @@ export const setReminders = async (reminders) => {
 
   await notifee.createChannels(CHANNELS);
   for (const [id, reminder] of wanted) {
-    const trigger = { type: TriggerType.TIMESTAMP, timestamp: Date.parse(reminder.at), alarmManager: INEXACT };
+    const trigger = { type: TriggerType.TIMESTAMP, timestamp: Date.parse(reminder.at), alarmManager: EXACT };
     if (trigger.timestamp > Date.now())
       await notifee.createTriggerNotification(notification('reminders', { id, ...reminder }), trigger);
   }

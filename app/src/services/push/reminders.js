@@ -2,7 +2,7 @@ import { siteName } from '../../../../rules/basics/siteName.js';
 import { londonTime, nowInstant } from '../../../../rules/basics/time.js';
 import { remindersFor } from '../../../../rules/reminders/reminders.js';
 import { request } from '../api';
-import { mayNotify, setReminders, setOngoingNotice } from '../device/notifications';
+import { mayNotify, remindsOnTime, setReminders, setOngoingNotice } from '../device/notifications';
 
 export const NO_REMINDERS = { reminders: [], ongoing: null };
 
@@ -25,6 +25,8 @@ const tellServer = async (reminders) => {
   const reminder = reminders.find(({ kind, at }) => kind === 'still_on_site' && at > nowInstant());
   if (!reminder) toldOf = null;
   if (!reminder || toldOf === JSON.stringify(reminder)) return;
+  // The phone's may come an hour late, so the email is still needed.
+  if (!(await remindsOnTime())) return;
   await request('/reminders/set-on-phone', { method: 'POST' });
   toldOf = JSON.stringify(reminder);
 };

@@ -15,9 +15,9 @@
   <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
   <uses-permission android:name="android.permission.DOWNLOAD_WITHOUT_NOTIFICATION" tools:node="remove" />
 
-  <!-- Reminders to clock. They may come a few minutes late, so they need no exact alarm. -->
+  <!-- Reminders to clock. Without an exact alarm, which the user grants, one can be an hour late. -->
   <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
-  <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:node="remove" />
+  <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" />
   <uses-permission android:name="android.permission.ACCESS_NOTIFICATION_POLICY" tools:node="remove" />
 
   <!-- The permissions above would otherwise keep the app off devices without this hardware. -->
