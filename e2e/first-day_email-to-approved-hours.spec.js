@@ -51,6 +51,7 @@ test('a newcomer gets from a new email to an approved timesheet, and bad input l
   await expect(page.getByRole('heading', { name: 'Mill Lane' })).toBeVisible();
   await tap(page, 'Back');
   await tap(page, /^Assign the gang/);
+  await tap(page.getByRole('dialog', { name: 'Which job?' }), /^Mill Lane/);
   await pickOption(page, 'Gang', 'Gang A');
   await fill(page, 'First day', '1/1/26');
   await tap(page, 'Save');

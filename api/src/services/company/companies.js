@@ -3,6 +3,7 @@ import { pick } from '../../../../rules/basics/collections.js';
 import { invalid } from '../../../../rules/basics/refusal.js';
 import { nowInstant } from '../../../../rules/basics/time.js';
 import { TOPIC } from '../../../../rules/basics/topics.js';
+import { CLOSED_STAGES } from '../../../../rules/jobs/jobs.js';
 import { recordAuditEvents } from '../../models/audit.js';
 import { storeFor } from '../../models/store.js';
 import { User } from '../../models/User.js';
@@ -57,13 +58,21 @@ export const changeCompany = async (store, change) => {
   return getCompany(store);
 };
 
-/** How far a new firm has got with setting up. */
-export const setUpProgress = async (store) =>
-  (
-    await store.sql(`
-      SELECT (SELECT count(*) > 1 FROM (SELECT FROM users WHERE company_id = $1 LIMIT 2) two) AS people,
-        EXISTS (SELECT FROM gangs WHERE company_id = $1) AS gang,
-        EXISTS (SELECT FROM job_assignments WHERE company_id = $1) AS assigned,
-        EXISTS (SELECT FROM pay_rules WHERE company_id = $1) AS pay_rules,
-        (SELECT id FROM jobs WHERE company_id = $1 ORDER BY created_at DESC LIMIT 1) AS job_id`)
-  )[0];
+const IS_OPEN = 'NOT archived AND stage <> ALL ($2)';
+
+/** How far a new firm has got with setting up. Until someone has clocked in, a finished job does not count. */
+export const setUpProgress = async (store) => {
+  const [progress] = await store.sql(
+    `SELECT (SELECT count(*) > 1 FROM (SELECT FROM users WHERE company_id = $1 LIMIT 2) two) AS people,
+       EXISTS (SELECT FROM gangs WHERE company_id = $1) AS gang,
+       EXISTS (
+         SELECT FROM job_assignments a WHERE company_id = $1
+           AND (EXISTS (SELECT FROM clock_entries WHERE company_id = $1)
+             OR EXISTS (SELECT FROM jobs WHERE id = a.job_id AND ${IS_OPEN}))
+       ) AS assigned,
+       EXISTS (SELECT FROM pay_rules WHERE company_id = $1) AS pay_rules,
+       (SELECT id FROM jobs WHERE company_id = $1 AND ${IS_OPEN} ORDER BY created_at DESC LIMIT 1) AS job_id`,
+    [CLOSED_STAGES],
+  );
+  return progress;
+};

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { newCompany } from '../../../../rules/company/schemas.js';
+import { newCompanyForm } from '../../../../rules/company/schemas.js';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/form/Field';
 import { InlineForm } from '../../components/form/InlineForm';
@@ -38,7 +38,7 @@ export const CreateCompany = () => {
         Joining a firm that already uses Putlog? Ask its owner to add {me?.email}, then sign in again.
       </Body>
       {mayCreate && (
-        <InlineForm schema={newCompany} initial={{}} onSave={createCompany} submitLabel="Create company">
+        <InlineForm schema={newCompanyForm} initial={{}} onSave={createCompany} submitLabel="Create company">
           <Field name="name" label="Company name" kind="name" />
           <Field name="owner_name" label="Your name" kind="name" />
           <Field name="utr" label="Company UTR (optional)" kind="capitals" />
