@@ -10,6 +10,8 @@ const chooseFile = async (page, name, content) => {
   await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
 };
 
+const FINISHED_JOB = ['0309', 'Calder Build', 'Old Hall', 'HX7 6AA', 'Invoiced', '£900', '01/06/2026'];
+
 const tick = (page, name) => page.getByRole('checkbox', { name }).click();
 
 // Screens behind this one stay in the page.
@@ -26,6 +28,8 @@ test('a new owner gets to a gang that can clock in, typing no person or job', as
   await page.goto(server.url);
   await signInThroughScreen(page, server, anEmail('owner'));
   await fill(page, 'Company name', 'Ridge Scaffolding');
+  await tap(page, 'Create company');
+  await expect(text(page, 'Fill this in.')).toBeVisible();
   await fill(page, 'Your name', 'Robin Ridge');
   await tap(page, 'Create company');
 
@@ -38,19 +42,22 @@ test('a new owner gets to a gang that can clock in, typing no person or job', as
   await tap(page, 'Done');
 
   await tap(page, 'Import jobs');
-  await chooseFile(page, 'jobs.xlsx', workbookOf({ Jobs: JOBS }));
-  await tap(page, 'Import 3 jobs');
-  await expect(text(page, '3 jobs added, 0 changed and 0 left alone.')).toBeVisible();
+  await chooseFile(page, 'jobs.xlsx', workbookOf({ Jobs: [JOBS[0], FINISHED_JOB, ...JOBS.slice(1)] }));
+  await tap(page, 'Import 4 jobs');
+  await expect(text(page, '4 jobs added, 0 changed and 0 left alone.')).toBeVisible();
   await tap(page, 'Done');
 
   await tap(page, /^Assign the gang/);
+  const jobs = page.getByRole('dialog', { name: 'Which job?' });
+  await expect(button(jobs, /Calder Build|D’Arcy/)).toHaveCount(3);
+  await tap(jobs, /^Weir House, Block 2/);
   await pickOption(page, 'Gang', 'North');
   await fill(page, 'First day', 'today');
   await tap(page, 'Save');
   await expect(button(page, 'Import people')).toBeHidden();
 
   const phone = await open(await server.signIn(workersEmail));
-  await expect(text(phone, /Weir House/).first()).toBeVisible();
+  await expect(text(phone, /Block 2/).first()).toBeVisible();
   await tap(phone, 'Clock in');
   await expect(text(phone, 'Sent · the office has it')).toBeVisible();
 });
@@ -62,13 +69,22 @@ test('pasted rows are matched by hand, a problem is left out, and a lost reply d
   const page = await open(firm.admin);
   await openFromMenu(page, 'Workforce');
   await tap(page, 'Import from a spreadsheet');
-  await fill(page, 'Or paste rows', 'Lad\tRole\tRate\nKit Lowe\tOffice\t18\nJo Bell\tWorker\t18,50\nWill Work\t\t21');
+  await fill(
+    page,
+    'Or paste rows',
+    'Lad\tRole\tRate\tContact\nKit Lowe\tOffice\t18\nJo Bell\tWorker\t18,50\nWill Work\tErector\t21\tw@example.com',
+  );
   await tap(page, 'Check these rows');
   await expect(text(page, /No column is matched to “Name”/)).toBeVisible();
   await tap(page, /^2 columns matched/);
   await tap(page, /^Lad/);
   await choose(page, /^Name$/);
+  await tap(page, /^Contact/);
+  await choose(page, /^Email$/);
   await tap(page, 'Done');
+  await tick(page, /^These are workers/);
+  await expect(text(page, /The Will Work in Putlog has another email/)).toBeVisible();
+  await choose(page, 'Same person');
   await expect(text(page, '1 to add · 1 to change · 1 with a problem')).toBeVisible();
   await expect(text(page, /Rate “18,50”: A comma before the pence is unclear/)).toBeVisible();
   await expect(text(page, /£20.00 an hour → £21.00 an hour, from today/)).toBeVisible();

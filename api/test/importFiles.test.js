@@ -20,7 +20,7 @@ const EMPTY_FIRM = {
 };
 
 const plan = async (kind, file, { firm, ...choices } = {}) =>
-  planImport(kind, await sheetsIn(Buffer.from(file)), { ...EMPTY_FIRM, ...firm }, { has_headings: true, ...choices });
+  planImport(kind, await sheetsIn(Buffer.from(file)), { ...EMPTY_FIRM, ...firm }, choices);
 
 /** What would be stored, with no problem on the way. */
 const storedFrom = async (...args) => {
@@ -48,6 +48,12 @@ const WAYS_OF_SAVING = {
   'mixed line ends': (rows) => csvOf(rows).replace('\n', '\r\n'),
   'a title, with semicolons': (rows) => csvOf([['Ridge Ltd, January'], [], ...rows], { delimiter: ';' }),
   'a title, with tabs': (rows) => csvOf([['Ridge Ltd, January'], [], ...rows], { delimiter: '\t' }),
+  'notes with semicolons': ([top, ...rows]) =>
+    csvOf([[...top, 'Notes'], ...rows.map((cells) => [...cells, 'front; rear; gable'])]),
+  'tabs, and notes of several lines': ([top, ...rows]) =>
+    csvOf([['Ridge Ltd'], [...top, 'Notes'], ...rows.map((cells) => [...cells, 'front,\nrear,\ngable, both'])], {
+      delimiter: '\t',
+    }),
   'empty rows, and the headings again': ([top, ...rows]) => csvOf([top, rows[0], [], top, ...rows.slice(1), ['', '']]),
   'headings in capitals': ([top, ...rows]) => csvOf([top.map((heading) => ` ${heading.toUpperCase()} `), ...rows]),
   'columns reversed, and one more': (rows) => csvOf(rows.map((cells) => ['Notes', ...cells].reverse())),
@@ -177,7 +183,58 @@ test('the user’s own match is used, with headings or without', async () => {
   await assertProblems(problemsIn('people', 'Name,Rate,Rate\nDot,20,21'), /^1: Two columns are headed “Rate”/);
   const columns = ['name', '', 'rate'];
   assert.equal((await storedFrom('people', 'Name,Rate,Rate\nDot,20,21', { columns }))[0].hourly_rate_pence, 2100);
-  assert.equal((await storedFrom('people', 'Dot\tx\t20\nBaz\tx\t15', { columns, has_headings: false })).length, 2);
+  assert.equal((await storedFrom('people', 'Who,x,Wage\nDot,x,20', { columns, has_headings: true })).length, 1);
+});
+
+const namesFrom = async (...args) => (await storedFrom('people', ...args)).map((person) => person.name);
+
+test('rows with no headings keep their first person, even beside a word that could be a heading', async () => {
+  for (const file of [
+    'Dot\tLabourer\nBaz\tLabourer',
+    'Dot\tLabourer\nBaz\tOperative\n',
+    'Dot,Employee\nBaz,Employee',
+  ]) {
+    await assertProblems(problemsIn('people', file), /^1: No column is matched/);
+    assert.deepEqual(await namesFrom(file, { columns: ['name', 'role'] }), ['Dot', 'Baz']);
+    assert.match((await plan('people', file)).preview.notes[0], /row 1 is imported too/);
+  }
+  assert.deepEqual(await namesFrom('Operative,Day rate\nDot,180'), ['Dot']);
+});
+
+test('two columns are two, whatever empty rows or title they have', async () => {
+  for (const file of ['Name\tRate\nDot\t20\n\nBaz\t15', 'Staff\nName;Rate\nDot;20\nBaz;15'])
+    assert.deepEqual(await namesFrom(file), ['Dot', 'Baz']);
+});
+
+test('an amount that a formula gave is taken to the nearest penny', async () => {
+  const worth = (...values) => [['Client', 'Site', 'Value'], ...values.map((value, n) => ['Cal', `${n} Row`, value])];
+  const pence = async (file) => (await storedFrom('jobs', file)).map((job) => job.agreed_value_pence);
+  assert.deepEqual(await pence(workbookOf({ Jobs: worth(7000 / 3, 1.005, 99.999) })), [233_333, 101, 10_000]);
+  assert.deepEqual(await pence(csvOf(worth('2333.3333333', '£4,666.6667'))), [233_333, 466_667]);
+  await assertProblems(problemsIn('jobs', csvOf(worth('12.400'))), /more than two digits/);
+});
+
+test('someone whose leaving date has passed is not added or invited', async () => {
+  const file = `Name,Email,Phone,Leaving date
+    Old Hand,old@example.com,ask Dot,31/12/2026
+    Last Day,last@example.com,,6/1/27
+    Back Again,back@example.com,,1/3/25
+    Back Again,back@example.com,,  /  /`;
+  assert.deepEqual(await namesFrom(file), ['Last Day', 'Back Again']);
+  const { preview } = await plan('people', file);
+  assert.equal(preview.offers.invites, 2);
+  assert.match(preview.rows[0].notes[0], /left on 31 Dec 2026/);
+});
+
+test('job titles that are not known can all be taken as workers', async () => {
+  const file = 'Name,Job title\nDot,Foreman\nBaz,Erector\nKit,Erector\nJo,Banksman';
+  const { result, preview } = await plan('people', file);
+  assert.deepEqual([result.problems.length, preview.offers.unknown_titles], [3, ['Erector', 'Banksman']]);
+  const people = await storedFrom('people', file, { unknown_titles_are_workers: true });
+  assert.deepEqual(
+    people.map((person) => person.role),
+    ['supervisor', 'worker', 'worker', 'worker'],
+  );
 });
 
 describe('what is unclear is a problem beside its row', () => {
@@ -231,7 +288,19 @@ describe('what is unclear is a problem beside its row', () => {
   });
 });
 
-describe('a row is matched to someone in the firm', () => {
+/** For a sheet of one row: its outcome unanswered, then answered as the same record and as another. */
+const outcomesOf = async (kind, file, firm) => {
+  const outcomeWith = async (answer) => {
+    const { preview, batches } = await plan(kind, file, { firm, ...answer });
+    const [{ outcome, details }] = preview.rows;
+    if (outcome === 'changed') return batches[0].steps[0].id;
+    return outcome === 'problem' ? details[0] : outcome;
+  };
+  const outcomes = await Promise.all([{}, { same_rows: [2] }, { other_rows: [2] }].map(outcomeWith));
+  return [...new Set(outcomes)].join(' | ');
+};
+
+describe('a row is matched to someone in the firm, or asks', () => {
   const person = (id, name, more) => ({ id, name, role: 'worker', active: true, rates: [], gangs: [], ...more });
   const firm = {
     people: [
@@ -239,31 +308,86 @@ describe('a row is matched to someone in the firm', () => {
       person('ciaran', 'Ciarán O’Dowd', { email: 'ciaran@example.com' }),
       person('smith1', 'John Smith', { payroll_number: '1' }),
       person('smith2', 'John Smith', { payroll_number: '2' }),
+      person('jones', 'John Jones', { email: 'jj@example.com', phone: '07700 900001' }),
       person('gone', 'Old Hand', { active: false }),
     ],
   };
-  const matchOf = async (cells) => {
-    const { preview, batches } = await plan('people', `Works No,Email,Name,Phone\n${cells},07700 900999`, { firm });
-    const [{ outcome, details }] = preview.rows;
-    return outcome === 'changed' ? batches[0].steps[0].id : `${outcome} ${details[0] ?? ''}`;
-  };
   for (const [cells, expected] of [
-    ['21,,Dorothy Harker', /^dot$/],
-    ['9,ciaran@example.com,Kieran', /^ciaran$/],
+    ['21,,Dot Harker', /^dot$/],
+    ['21,new@example.com,Dot', /^dot$/],
+    ['9,ciaran@example.com,Ciaran', /^ciaran$/],
     [',,"O\'DOWD, CIARAN"', /^ciaran$/],
     ['2,,John Smith', /^smith2$/],
-    ['3,,John Smith', /^added/],
-    [',,John Smith', /^problem More than one person/],
-    ['21,ciaran@example.com,Dot Harker', /^problem The payroll number is Dot Harker’s/],
-    [',,Old Hand', /^unchanged/],
+    [',jj@example.com,John Jones', /^jones$/],
+    ['3,,John Smith', /^added$/],
+    [',,Old Hand', /^unchanged$/],
+    [',,John Smith', /^More than one person/],
+    ['21,ciaran@example.com,Dot Harker', /^The payroll number is Dot Harker’s/],
+    [',john@example.com,John Jones', /has another email .* and phone .*same person\? \| jones \| added$/],
+    ['21,,Baz Harker', /^Dot Harker has this payroll number.*same person\? \| dot \| .*their own payroll number/],
+    ['22,dot@example.com,Dot Harker', /another payroll number \(0021\).* \| dot \| .*their own email/],
   ])
-    test(cells, async () => assert.match(await matchOf(cells), expected));
+    test(cells, async () =>
+      assert.match(await outcomesOf('people', `Works No,Email,Name,Phone\n${cells},07700 900999`, firm), expected),
+    );
+
+  test('a mistyped number does not make its owner’s own row someone new', async () => {
+    const { preview } = await plan('people', 'Works No,Name\n21,Baz Tull\n,Dot Harker', { firm });
+    assert.deepEqual(
+      preview.rows.map((row) => row.outcome),
+      ['problem', 'unchanged'],
+    );
+  });
+});
+
+describe('a row is matched to a job of the firm’s, or asks', () => {
+  const job = (id, ref, client, site, stage = 'won') => ({ id, ref, client_name: client, site_address: site, stage });
+  const firm = {
+    jobs: [
+      job('mill', 'J-0002', 'Cal', '1 Mill Lane, LS1 4AB'),
+      job('weir', '310', 'Cal', 'Weir House, HX7 6AB'),
+      job('done', 'J-0003', 'Cal', 'Old Hall', 'invoiced'),
+    ].map((each) => ({ ...each, agreed_value_pence: null })),
+  };
+  for (const [cells, expected] of [
+    ['J-0002,CAL,1 Mill Lane', /^mill$/],
+    ['J-0002,,', /^mill$/],
+    ['310,Cal,Lock House', /^weir$/],
+    ['J-0002,Cal,9 Chapel Row', /^J-0002 is Cal’s job at 1 Mill Lane.*same job\? \| mill \| added$/],
+    ['310,Dale,9 Chapel Row', /same job\? \| weir \| added$/],
+    ['J-0002,Cal,Weir House', /same job\? \| mill \| weir$/],
+    ['311,Cal,1 Mill Lane', /^mill$/],
+    ['311,Cal,Weir House', /^added$/],
+    ['311,Cal,Old Hall', /same job\? \| done \| added$/],
+    ['J-0009,Cal,1 Mill Lane', /same job\? \| mill \| added$/],
+  ])
+    test(cells, async () =>
+      assert.match(await outcomesOf('jobs', `Ref,Client,Site,Value\n${cells},900`, firm), expected),
+    );
+
+  test('a job that gains a reference takes it, unless two rows could be that job', async () => {
+    const gains = 'Ref,Client,Site\n311,Cal,1 Mill Lane';
+    assert.deepEqual(await storedFrom('jobs', gains, { firm }), [{ ref: '311' }]);
+    await assertProblems(problemsIn('jobs', `${gains}\n312,Cal,1 Mill Lane`, { firm }), /same job\?/, /same job\?/);
+    assert.equal((await plan('jobs', `${gains}\nJ-0002,Cal,1 Mill Lane`, { firm })).result.added, 1);
+  });
+
+  for (const [cells, expected] of [
+    ['Lock House,,', 'Lock House'],
+    ['Lock House,,LS2 7EY', 'Lock House, LS2 7EY'],
+    ['Weir House,Hebden,', 'Weir House, Hebden, HX7 6AB'],
+    [',Hebden,', 'Weir House, Hebden, HX7 6AB'],
+  ])
+    test(`a postcode stays only with its address: ${cells}`, async () =>
+      assert.deepEqual(await storedFrom('jobs', `Ref,Client,Site,Town,Postcode\n310,Cal,${cells}`, { firm }), [
+        { site_address: expected },
+      ]));
 });
 
 test('a gang with no supervisor is led by whoever imports it, and has a limit', async () => {
   const crew = Array.from({ length: 201 }, (_, number) => [`Hand ${number}`, number % 2 ? 'RED GANG' : 'Red']);
   const { result, preview, batches } = await plan('people', csvOf([['Name', 'Gang'], ...crew]));
-  assert.deepEqual(preview.notes, ['Red has no supervisor in this sheet, so you will lead it until you choose one.']);
+  assert.deepEqual(preview.notes, ['Red has no supervisor in this sheet, so you will lead it until it has one.']);
   assert.equal(batches[0].steps[0].gang.supervisor_id, 'owner');
   assert.deepEqual(result.problems, [{ row: 202, error: 'Red cannot have more than 200 members.' }]);
 });

@@ -7,7 +7,7 @@ import { keyOf } from './words.js';
 const EXCEL_DIGITS = 15;
 const INVISIBLE = /[\u200b\u200e\u200f\u202a-\u202e\ufeff]/g;
 const KEPT_AS_TEXT = /^="(.*)"$|^'([\d+=-].*)$/;
-const NOTHING = /^([-–—?]+|n\/a|tb[ac])$/i;
+const NOTHING = /^([-–—?/ ]+|n\/a|tb[ac])$/i;
 const EXCEL_ERROR = /^#(#+|[A-Z/0]+[!?]?)$/;
 // Excel's plain CSV saves Łukasz as ?ukasz, and its accents and pound signs arrive as the mark for a lost letter.
 const LOST_LETTER = /\ufffd|\?\p{L}/u;
@@ -24,6 +24,8 @@ export const textOf = (cell) => {
     .replace(/\s+/g, (gap) => (gap.includes('\n') ? '\n' : ' '))
     .replace(KEPT_AS_TEXT, '$1$2');
 };
+
+export const isEmpty = (text) => !text || NOTHING.test(text);
 
 const checkLegible = (text) => {
   if (EXCEL_ERROR.test(text)) throw invalid('This is an error from the spreadsheet.');
@@ -44,7 +46,7 @@ export const readCells = (cells, readers, fields) => {
   const [values, errors] = [{}, []];
   for (const [field, read] of Object.entries(readers)) {
     const text = textOf(cells[field]);
-    if (!text || NOTHING.test(text)) continue;
+    if (isEmpty(text)) continue;
     const refusal = refusalOf(() => {
       checkLegible(text);
       values[field] = read(text, cells[field]);
@@ -70,8 +72,12 @@ export const readCode = (text, cell) => {
   return oneLine(text);
 };
 
-// Payroll packages write £12.50 as 12.5000. Three places stay unclear, since 12.500 may be twelve thousand.
-export const readAmount = (text) => readMoney(text.replace(/(\.\d\d)00$/, '$1'));
+/** To the nearest penny, since a formula leaves more places. Three places in text stay unclear: 12.500 may be twelve thousand. */
+export const readAmount = (text, cell) => {
+  const [, toThePenny, beyond] = /^(.*\.\d\d)(\d+)$/.exec(text) ?? [];
+  if (!beyond || (beyond.length === 1 && typeof cell !== 'number')) return readMoney(text);
+  return readMoney(toThePenny) + Number(beyond[0] >= '5');
+};
 
 /** Turns { value: 'one spelling, another' } into a function from any spelling to its value. */
 export const spellings = (lists) => {

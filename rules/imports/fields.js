@@ -27,6 +27,11 @@ const PERSON_FIELDS = {
   day_rate: field('Day rate', 'day rate, daily rate, rate per day, per day'),
   cis_status: field('CIS status', 'cis status, cis, cis rate, cis deduction, cis deduction rate, deduction rate'),
   utr: field('UTR', 'utr, utr no, unique taxpayer ref, unique tax ref'),
+  left_on: field(
+    'Leaving date',
+    `leaving date, leave date, date left, date of leaving, left, left on, leaver date, termination date, work end date,
+     employment end date, end date, finish date`,
+  ),
 };
 
 const JOB_FIELDS = {

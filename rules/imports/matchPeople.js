@@ -1,12 +1,33 @@
 // Says which of the firm's people each row is: by payroll number, then email, then a name that fits only one.
 import { groupBy } from '../basics/collections.js';
 import { codeFinder, codeKeyOf } from './codes.js';
-import { earlierRowFinder } from './outcomes.js';
+import { differs } from './differs.js';
+import { earlierRowFinder, withError } from './outcomes.js';
+import { asking } from './questions.js';
 import { nameKeyOf } from './words.js';
 
-const withError = (row, error) => ({ ...row, errors: [...row.errors, error] });
+const WORDS = { name: 'name', payroll_number: 'payroll number', email: 'email', phone: 'phone', utr: 'UTR' };
 
-const byNumberOrEmail = (rows, people) => {
+/** For each field that a person can be found by, those that cast doubt on it by being different. */
+const CHECKED = {
+  payroll_number: ['name'],
+  email: ['name', 'payroll_number'],
+  name: ['email', 'phone', 'utr'],
+};
+
+/** The row as that of `person`, who was found by the field `by`. It asks first if the row may be someone else's. */
+const matching = (row, person, by, choices) => {
+  const doubts = CHECKED[by].filter((field) => person[field] && differs(field, person, row.values));
+  if (!doubts.length) return { ...row, person };
+  const others = doubts.map((field) => `${WORDS[field]} (${person[field]})`).join(' and ');
+  const fact = doubts.includes('name')
+    ? `${person.name} has this ${WORDS[by]} in Putlog.`
+    : `The ${person.name} in Putlog has another ${others}.`;
+  const ifOther = by === 'name' ? row : withError(row, `Give them their own ${WORDS[by]} in the sheet.`);
+  return asking(row, `${fact} Is this the same person?`, choices, { ifSame: { ...row, person }, ifOther });
+};
+
+const byNumberOrEmail = (rows, people, choices) => {
   const withNumber = codeFinder(people, 'payroll_number');
   const withEmail = new Map(people.filter((person) => person.email).map((person) => [person.email, person]));
   return rows.map((row) => {
@@ -15,11 +36,12 @@ const byNumberOrEmail = (rows, people) => {
       return withError(row, `The payroll number is ${numbered[0].name}’s, but the email is ${emailed.name}’s.`);
     if (!emailed && numbered.length > 1)
       return withError(row, `${numbered[0].name} and ${numbered[1].name} both have this payroll number. Change one.`);
-    return { ...row, person: emailed ?? numbered[0] };
+    if (emailed) return matching(row, emailed, 'email', choices);
+    return numbered.length ? matching(row, numbered[0], 'payroll_number', choices) : row;
   });
 };
 
-const byName = (rows, people) => {
+const byName = (rows, people, choices) => {
   const matched = new Set(rows.map((row) => row.person));
   const peopleCalled = groupBy(
     people.filter((person) => !matched.has(person)),
@@ -40,7 +62,7 @@ const byName = (rows, people) => {
     if (fitting.length > 1) return unclear(row, `More than one person in Putlog is called ${name}.`);
     if (rowsCalled.get(key).some((other) => other !== row && !other.person))
       return withError(row, `More than one row could be the ${name} in Putlog. Give them their payroll number there.`);
-    return { ...row, person: fitting[0] };
+    return matching(row, fitting[0], 'name', choices);
   });
 };
 
@@ -59,4 +81,5 @@ const refuseRepeats = (rows) => {
 };
 
 /** The rows, each with its `person` if it has one, or an error if that is unclear. */
-export const matchPeople = (rows, people) => refuseRepeats(byName(byNumberOrEmail(rows, people), people));
+export const matchPeople = (rows, people, choices) =>
+  refuseRepeats(byName(byNumberOrEmail(rows, people, choices), people, choices));

@@ -1,12 +1,14 @@
-// What an import would do with a row: { row, title, outcome, details, notes }, and the `step` that does it.
+// What an import would do with a row: { row, title, outcome, details, notes, question }, and the `step` that does it.
 import { Refusal } from '../basics/refusal.js';
 
+export const withError = (row, error) => ({ ...row, errors: [...row.errors, error] });
+
 /** `plan` returns the rest of the row's outcome, or refuses. */
-export const outcomeOf = ({ row, title, errors }, plan) => {
-  const problem = (details) => ({ row, title, outcome: 'problem', details, notes: [] });
+export const outcomeOf = ({ row, title, errors, question }, plan) => {
+  const problem = (details) => ({ row, title, question, outcome: 'problem', details, notes: [] });
   if (errors.length) return problem(errors);
   try {
-    return { row, title, details: [], notes: [], ...plan() };
+    return { row, title, question, details: [], notes: [], ...plan() };
   } catch (error) {
     if (error instanceof Refusal) return problem([error.message]);
     throw error;

@@ -13,16 +13,16 @@ const KINDS = { people: { read: readPeople, plan: planPeople }, jobs: { read: re
 
 /** What importing `sheets` into `firm` would do: the `result`, the `preview` to show, and the `batches` to store. */
 export const planImport = (kind, sheets, firm, choices) => {
-  const { layout, records } = findTable(sheets, kind, choices);
-  const table = KINDS[kind].read(layout.error ? [] : records);
+  const { layout, records, notes: layoutNotes } = findTable(sheets, kind, choices);
+  const table = KINDS[kind].read(layout.error ? [] : records, choices);
   const { rows, notes, offers, steps, invitees } = KINDS[kind].plan(table, firm, choices);
   const problems = layout.error ? [{ row: layout.heading_row ?? 1, error: layout.error }] : problemsAmong(rows);
   return {
     result: { ...countsOf(rows), problems },
     preview: {
       layout,
-      rows: rows.map((row) => pick(row, ['row', 'title', 'outcome', 'details', 'notes'])),
-      notes: [...table.notes, ...notes],
+      rows: rows.map((row) => pick(row, ['row', 'title', 'outcome', 'details', 'notes', 'question'])),
+      notes: [...layoutNotes, ...table.notes, ...notes],
       offers,
     },
     batches: [

@@ -1,4 +1,5 @@
-// Forms gangs from the Gang column, and moves people into them. An import never replaces a gang's supervisor.
+// Forms gangs from the Gang column, and moves people into them. The only leader that an import replaces is a stand-in:
+// someone who was given the gang because the sheet that formed it had no supervisor.
 import { groupBy } from '../basics/collections.js';
 import { LIMITS } from '../basics/limits.js';
 import { isApprover } from '../basics/roles.js';
@@ -11,17 +12,38 @@ const gangKeyOf = (name) =>
     .filter((word) => word !== 'gang')
     .join(' ') || name.toLowerCase();
 
-const formGang = (rows, { actor, newId }) => {
-  const leader = rows.find((row) => row.role === 'supervisor') ?? rows.find(isApprover);
-  return { id: newId(), name: rows[0].gang_name, supervisor_id: leader?.step.id ?? actor.id, is_new: true };
+const supervisorAmong = (crew) => crew.find((row) => row.role === 'supervisor');
+
+const formGang = (crew, { actor, newId }) => {
+  const leader = supervisorAmong(crew) ?? crew.find(isApprover);
+  const details = { id: newId(), name: crew[0].gang_name, supervisor_id: leader?.step.id ?? actor.id };
+  return { ...details, is_new: true, has_stand_in: !supervisorAmong(crew) };
+};
+
+const changed = (row, detail, step) => ({
+  ...row,
+  outcome: row.outcome === 'added' ? 'added' : 'changed',
+  details: [...row.details, detail],
+  step: { ...row.step, ...step },
+});
+
+const heirTo = (gang, crew) => {
+  const supervisor = gang.has_stand_in && supervisorAmong(crew);
+  return supervisor && supervisor.step.id !== gang.supervisor_id ? supervisor : null;
+};
+
+/** The stand-in leaves the gang, unless the sheet lists them in it. */
+const takingOver = (row, gang, crew, people) => {
+  const standIn = people.find((person) => person.id === gang.supervisor_id);
+  const stays = crew.some((other) => other.step.id === standIn.id);
+  const takeOver = { gang_id: gang.id, leaver_id: stays ? null : standIn.id };
+  return changed(row, `Leads ${gang.name}, in place of ${standIn.name}`, { take_over: takeOver });
 };
 
 const joining = (row, gang, gangNames) => {
   const leads = gang.supervisor_id === row.step.id;
   const old = leads ? '' : row.gang_ids.map((id) => gangNames.get(id)).join(', ');
-  const detail = leads ? `Leads ${gang.name}` : inPlaceOf('Gang', old, gang.name);
-  const outcome = row.outcome === 'added' ? 'added' : 'changed';
-  return { ...row, outcome, details: [...row.details, detail], step: { ...row.step, gang } };
+  return changed(row, leads ? `Leads ${gang.name}` : inPlaceOf('Gang', old, gang.name), { gang });
 };
 
 const noRoomFor = ({ row, title }, gang) => {
@@ -44,9 +66,11 @@ export const planGangs = (rows, firm) => {
     const alike = gangsCalled.get(key) ?? [];
     const gang = alike.find(({ name }) => name === crew[0].gang_name) ?? alike[0] ?? formGang(crew, firm);
     if (gang.is_new && !crew.some((row) => row.step.id === gang.supervisor_id))
-      notes.push(`${gang.name} has no supervisor in this sheet, so you will lead it until you choose one.`);
+      notes.push(`${gang.name} has no supervisor in this sheet, so you will lead it until it has one.`);
+    const heir = heirTo(gang, crew);
+    if (heir) replaced.set(heir, takingOver(heir, gang, crew, firm.people));
     let members = gang.is_new ? 0 : (membersOf.get(gang.id)?.length ?? 1) - 1;
-    for (const row of crew.filter((each) => !each.gang_ids.includes(gang.id))) {
+    for (const row of crew.filter((each) => each !== heir && !each.gang_ids.includes(gang.id))) {
       const leads = row.step.id === gang.supervisor_id;
       if (!leads) members += 1;
       replaced.set(row, leads || members <= LIMITS.gangMembers ? joining(row, gang, gangNames) : noRoomFor(row, gang));

@@ -1,16 +1,16 @@
 // Works out what importing jobs would do. `firm` is { jobs, last_job_number, now, newId }.
-import dayjs from 'dayjs';
-import { groupBy, pick } from '../basics/collections.js';
+import { pick } from '../basics/collections.js';
 import { pounds } from '../basics/money.js';
 import { invalid } from '../basics/refusal.js';
 import { toInstant, toMs } from '../basics/time.js';
 import { STAGES } from '../jobs/jobs.js';
 import { newJob } from '../jobs/schemas.js';
 import { directionOf } from '../jobs/stages.js';
-import { siteAddressOf, siteKeyOf } from './addresses.js';
+import { siteAddressOf } from './addresses.js';
 import { checked } from './cells.js';
-import { codeFinder, codeKeyOf } from './codes.js';
-import { earlierRowFinder, inPlaceOf, outcomeOf } from './outcomes.js';
+import { dateInWords } from './dates.js';
+import { matchJobs } from './matchJobs.js';
+import { inPlaceOf, outcomeOf } from './outcomes.js';
 import { keyOf } from './words.js';
 
 const LABELS = {
@@ -26,7 +26,7 @@ const FIELDS = Object.keys(LABELS);
 const SHOWN = {
   stage: (stage) => stage.replace('_', ' '),
   agreed_value_pence: pounds,
-  start_date: (date) => dayjs(`${date}T12:00`).format('D MMM YYYY'),
+  start_date: dateInWords,
 };
 
 const shown = (field, value) => (value === null ? null : (SHOWN[field] ?? String)(value));
@@ -37,32 +37,15 @@ export const stageDirectionOf = (from, to) => {
   return isFurtherOn ? 'forward' : directionOf(from, to);
 };
 
-const asJob = (values, job) => {
+const asJob = ({ values, job, gains_ref: gainsRef }) => {
   const address = siteAddressOf(values, job?.site_address);
   return {
-    ref: job?.ref ?? values.ref,
+    ref: job && !gainsRef ? job.ref : values.ref,
     client_name: job && keyOf(job.client_name) === keyOf(values.client ?? '') ? job.client_name : values.client,
     site_address: address && checked(newJob.shape.site_address, address),
     stage: values.stage,
     agreed_value_pence: values.value,
     start_date: values.start_date,
-  };
-};
-
-const clientAndSiteOf = (job) => `${keyOf(job.client_name ?? '')} ${siteKeyOf(job.site_address ?? '')}`;
-
-/** Returns a function that finds a row's job: by its reference or, if it has none, by its client and site. */
-const jobFinder = (jobs) => {
-  const withRef = codeFinder(jobs, 'ref');
-  const atSite = groupBy(jobs, clientAndSiteOf);
-  const [refSeen, siteSeen, jobSeen] = [earlierRowFinder(), earlierRowFinder(), earlierRowFinder()];
-  return ({ row, values }) => {
-    const site = clientAndSiteOf(asJob(values));
-    const found = values.ref ? withRef(values.ref) : (atSite.get(site) ?? []);
-    if (found.length > 1) throw invalid(`This could be job ${found[0].ref} or ${found[1].ref}. Give its reference.`);
-    const earlier = refSeen(values.ref && codeKeyOf(values.ref), row) ?? jobSeen(found[0], row);
-    if (earlier) throw invalid(`Row ${earlier} is the same job.`);
-    return { job: found[0], neighbour: siteSeen(site, row) };
   };
 };
 
@@ -107,15 +90,10 @@ const changing = (given, job) => {
   };
 };
 
-export const planJobs = (table, firm) => {
-  const [findJob, nextRef] = [jobFinder(firm.jobs), refMaker(table.rows, firm)];
-  const planJob = (row) => {
-    const { job, neighbour } = findJob(row);
-    const given = asJob(row.values, job);
-    if (!given.ref && neighbour) throw invalid(`Row ${neighbour} has the same client and site. Give each a reference.`);
-    return job ? changing(given, job) : adding(given, { ...firm, nextRef });
-  };
-  const rows = table.rows.map((row) => outcomeOf(row, () => planJob(row)));
+export const planJobs = (table, firm, choices) => {
+  const nextRef = refMaker(table.rows, firm);
+  const planJob = (row) => (row.job ? changing(asJob(row), row.job) : adding(asJob(row), { ...firm, nextRef }));
+  const rows = matchJobs(table.rows, firm.jobs, choices).map((row) => outcomeOf(row, () => planJob(row)));
   // Jobs are listed newest first, so a millisecond between them keeps the sheet's order.
   const steps = rows.flatMap(({ row, outcome, step }) =>
     step ? { row, outcome, ...step, created_at: toInstant(toMs(firm.now) - row) } : [],

@@ -1,15 +1,15 @@
 // Works out what importing people would do. `firm` is { people, gangs, actor, date, newId }.
-import { pick } from '../basics/collections.js';
+import { pick, sortBy } from '../basics/collections.js';
 import { LIMITS } from '../basics/limits.js';
 import { invalid } from '../basics/refusal.js';
 import { isOffice } from '../basics/roles.js';
 import { switchesCis } from '../cis/statuses.js';
-import { codeKeyOf } from './codes.js';
+import { dateInWords } from './dates.js';
+import { differs } from './differs.js';
 import { matchPeople } from './matchPeople.js';
 import { inPlaceOf, outcomeOf } from './outcomes.js';
 import { planGangs } from './planGangs.js';
 import { planPay } from './planPay.js';
-import { addsNothingTo, keyOf, nameKeyOf, wordsOf } from './words.js';
 
 const LABELS = {
   name: 'Name',
@@ -24,20 +24,6 @@ const FIELDS = Object.keys(LABELS);
 
 /** These decide who can sign in and what they see, so they change only when asked. */
 const GUARDED = ['role', 'email'];
-
-const digitsOf = (phone) => keyOf(phone).replace(/^440?/, '0');
-
-/** Ways in which a sheet may write what is already stored. */
-const SAME = {
-  name: (stored, given) => nameKeyOf(stored) === nameKeyOf(given) || addsNothingTo(stored, given),
-  phone: (stored, given) => digitsOf(stored) === digitsOf(given),
-  payroll_number: (stored, given) => codeKeyOf(stored) === codeKeyOf(given),
-};
-
-const differs = (field, stored, given) =>
-  given !== undefined && given !== stored && !(stored && SAME[field]?.(stored, given));
-
-const sharesAWord = (one, other) => wordsOf(one).some((word) => wordsOf(other).includes(word));
 
 const adding = ({ values: given, has_namesake: hasNamesake }, { date, newId }) => {
   if (!given.name) throw invalid('This row has no name.');
@@ -54,7 +40,7 @@ const adding = ({ values: given, has_namesake: hasNamesake }, { date, newId }) =
 };
 
 const changing = ({ values: given, person }, { actor, date }, mayChangeGuarded) => {
-  const different = FIELDS.filter((field) => differs(field, person[field], given[field]));
+  const different = FIELDS.filter((field) => differs(field, person, given));
   if (person.has_pay && different.includes('cis_status') && switchesCis(person, given.cis_status))
     throw invalid(
       `${person.name} has approved pay, so change between employee and CIS on their page, which asks from when.`,
@@ -66,8 +52,6 @@ const changing = ({ values: given, person }, { actor, date }, mayChangeGuarded) 
   const fields = different.filter((field) => !held.includes(field));
   const pay = planPay(given, person, date);
   const notes = [...pay.notes, ...held.map((field) => `${LABELS[field]} is not changed to ${given[field]}.`)];
-  if (fields.includes('name') && !sharesAWord(person.name, given.name))
-    notes.push(`Check that this is the same person as ${person.name}.`);
   return {
     title: person.name,
     outcome: fields.length || pay.fields ? 'changed' : 'unchanged',
@@ -95,14 +79,28 @@ const planPerson = (row, firm, choices) => {
   };
 };
 
+/** Nothing else in a leaver's row matters, and its number or email may since have gone to another row. */
+const leftAlone = ({ row, title, values }) => {
+  const note = `The sheet says that they left on ${dateInWords(values.left_on)}, so they are not added or changed.`;
+  return { row, title, outcome: 'unchanged', details: [], notes: [note] };
+};
+
+const outcomesOf = (rows, firm, choices) => {
+  const hasLeft = (row) => row.values.left_on < firm.date;
+  const staying = matchPeople(
+    rows.filter((row) => !hasLeft(row)),
+    firm.people,
+    choices,
+  );
+  const planned = staying.map((row) => outcomeOf(row, () => planPerson(row, firm, choices)));
+  return sortBy([...planned, ...rows.filter(hasLeft).map(leftAlone)], ({ row }) => row);
+};
+
 const leadsNewGang = (step) => step.gang?.is_new && step.gang.supervisor_id === step.id;
 
 /** Returns each row's outcome, the `steps` to take, the `invitees`' ids, and the `offers`: what the admin may choose or must be asked. */
 export const planPeople = (table, firm, choices) => {
-  const planned = matchPeople(table.rows, firm.people).map((row) =>
-    outcomeOf(row, () => planPerson(row, firm, choices)),
-  );
-  const { rows, notes } = planGangs(planned, firm);
+  const { rows, notes } = planGangs(outcomesOf(table.rows, firm, choices), firm);
   const steps = rows
     .filter((row) => ['added', 'changed'].includes(row.outcome))
     .map(({ row, outcome, step }) => ({ row, outcome, ...step }));
@@ -118,6 +116,7 @@ export const planPeople = (table, firm, choices) => {
       invites: invitees.length,
       invites_for_later: uninvited.length - invitees.length,
       roles_and_emails: rows.filter((row) => row.is_guarded).length,
+      unknown_titles: table.unknownTitles,
       office: rows.flatMap((row) => row.given_the_office || []),
     },
   };

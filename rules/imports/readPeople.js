@@ -1,9 +1,11 @@
 // Turns a table's records into people, as { row, title, values, errors }. Nothing here knows who is in the firm.
+import { unique } from '../basics/collections.js';
 import { name } from '../basics/fields.js';
 import { invalid, refusalOf } from '../basics/refusal.js';
 import { rate as rateSchema } from '../pay/schemas.js';
 import { newPerson } from '../people/schemas.js';
-import { checked, oneLine, readAmount, readCells, readCode, spellings, textOf } from './cells.js';
+import { checked, isEmpty, oneLine, readAmount, readCells, readCode, spellings, textOf } from './cells.js';
+import { dateColumn } from './dates.js';
 import { IMPORT_KINDS } from './fields.js';
 import { addsNothingTo, wordsOf } from './words.js';
 
@@ -42,12 +44,17 @@ const readPhone = (text) => {
   return checked(FORM.phone, readCode(whole));
 };
 
-const readRole = (text) => {
+const roleOf = (text) => {
   const words = wordsOf(text).join(' ');
   if (officeRoleOf(text)) return officeRoleOf(text);
   if (LEADS.test(words)) return 'supervisor';
-  if (WORKS.test(words) || WORKS_TOO.test(words)) return 'worker';
-  throw invalid('Use Worker, Supervisor, Office or Admin.');
+  return WORKS.test(words) || WORKS_TOO.test(words) ? 'worker' : undefined;
+};
+
+/** A title that is taken for a worker's gives no role. So someone new is a worker, and anyone else keeps theirs. */
+const readRole = (text, { unknown_titles_are_workers: areWorkers }) => {
+  if (!roleOf(text) && !areWorkers) throw invalid('Use Worker, Supervisor, Office or Admin.');
+  return roleOf(text);
 };
 
 const readBasis = (text) => {
@@ -56,11 +63,11 @@ const readBasis = (text) => {
 };
 
 /** "£20.50", "£180 a day" or "Price", as { rate_pence?, basis? }. */
-const readRate = (text) => {
+const readRate = (text, cell) => {
   if (basisOf(text) === 'price' && !/\d/.test(text)) return { basis: 'price' };
   const [, amount, unit] = /^(.*\d)([^\d]*)$/s.exec(text) ?? [];
   const basis = unit && basisOf(unit);
-  return { rate_pence: checked(rateSchema, readAmount(basis ? amount : text)), basis };
+  return { rate_pence: checked(rateSchema, readAmount(basis ? amount : text, cell)), basis };
 };
 
 const readCisStatus = (text, cells) => {
@@ -70,14 +77,14 @@ const readCisStatus = (text, cells) => {
   return status;
 };
 
-const readersFor = (cells) => ({
+const readersFor = (cells, { leavingDates, choices }) => ({
   payroll_number: (text, cell) => checked(FORM.payroll_number, readCode(text, cell)),
   name: readName,
   forename: readName,
   surname: readName,
   phone: readPhone,
   email: (text) => checked(FORM.email, text),
-  role: readRole,
+  role: (text) => readRole(text, choices),
   gang: (text) => checked(name, oneLine(text)),
   rate: readRate,
   basis: readBasis,
@@ -85,6 +92,7 @@ const readersFor = (cells) => ({
   day_rate: readRate,
   cis_status: (text) => readCisStatus(text, cells),
   utr: (text) => checked(FORM.utr, text),
+  left_on: leavingDates.read,
 });
 
 /** Beside a Surname column, a Name column may hold the forename alone. */
@@ -105,8 +113,8 @@ const payOf = ({ rate, basis, hourly_rate: hourly, day_rate: daily }) => {
   return { rate_pence: fitting[0]?.rate_pence, basis: basis || fitting[0]?.basis || undefined };
 };
 
-const readPerson = ({ row, cells, fault }) => {
-  const { values: read, errors } = readCells(cells, readersFor(cells), IMPORT_KINDS.people.fields);
+const readPerson = ({ row, cells, fault }, sheet) => {
+  const { values: read, errors } = readCells(cells, readersFor(cells, sheet), IMPORT_KINDS.people.fields);
   const { forename, surname, rate, hourly_rate: hourly, day_rate: daily, ...values } = read;
   const refusal = refusalOf(() => {
     values.name = wholeNameOf(read) && checked(name, wholeNameOf(read));
@@ -116,4 +124,12 @@ const readPerson = ({ row, cells, fault }) => {
   return { row, title: values.name, values, errors: fault ? [fault] : errors };
 };
 
-export const readPeople = (records) => ({ rows: records.map(readPerson), notes: [] });
+export const readPeople = (records, choices) => {
+  const leavingDates = dateColumn(records, 'left_on');
+  const titles = unique(records.map(({ cells }) => textOf(cells.role)));
+  return {
+    rows: records.map((record) => readPerson(record, { leavingDates, choices })),
+    notes: leavingDates.notes,
+    unknownTitles: titles.filter((title) => !isEmpty(title) && !roleOf(title)),
+  };
+};

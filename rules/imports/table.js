@@ -16,6 +16,9 @@ const SHORT_FORMS = new Map([
 ]);
 const TOTAL = /^(grand|sub)?totals?$/;
 
+// Headings that a cell of an ordinary row may hold too, as its role, its basis or its CIS status.
+const ALSO_VALUES = /^(employee|operative|hourly(rate)?|dayrate|per(hour|day)|cis|price)$/;
+
 const shownOf = (cell) => textOf(cell).slice(0, LONGEST_HEADING);
 
 const headingKeyOf = (heading) =>
@@ -34,12 +37,18 @@ const headingsOf = (fields) => {
 const filledRowsOf = (sheet) =>
   sheet.rows.flatMap((cells, place) => (cells.some(textOf) ? { row: place + 1, cells } : []));
 
+/** How many fields a row names. "Operative" beside a name does not make that a row of headings. */
+const scoreOf = (cells, meaningOf) => {
+  const filled = cells.slice(0, IMPORT_LIMITS.columns).filter(textOf);
+  const known = filled.filter(meaningOf);
+  if (known.length < filled.length && known.every((cell) => ALSO_VALUES.test(keyOf(shownOf(cell))))) return 0;
+  return new Set(known.map((cell) => meaningOf(cell).field)).size;
+};
+
 /** The row near the top that names the most fields, or else the first. */
 const findHeadings = (rows, meaningOf) => {
-  const scored = rows.slice(0, ROWS_BEFORE_HEADINGS).map(({ cells }, place) => {
-    const meanings = cells.slice(0, IMPORT_LIMITS.columns).flatMap((cell) => meaningOf(cell) ?? []);
-    return { place, score: new Set(meanings.map((meaning) => meaning.field)).size };
-  });
+  const nearTop = rows.slice(0, ROWS_BEFORE_HEADINGS);
+  const scored = nearTop.map(({ cells }, place) => ({ place, score: scoreOf(cells, meaningOf) }));
   return sortBy(scored, (each) => -each.score)[0];
 };
 
@@ -71,18 +80,23 @@ const faultOf = (cells, { headings, usualWidth }) => {
   return TOTAL.test(keyOf(shownOf(cells.find(textOf)))) ? 'This looks like a row of totals.' : null;
 };
 
+const noHeadingsIn = ([first]) =>
+  `No headings were found, so row ${first.row} is imported too. If it holds headings, say so where the columns are matched.`;
+
 const byField = (cells, fieldNames) =>
   Object.fromEntries(fieldNames.flatMap((field, place) => (field ? [[field, cells[place]]] : [])));
 
 /**
- * `sheets` are { name, rows }. Returns the `layout` that was found, with any `error` in it, and the `records`,
+ * `sheets` are { name, rows }. Returns the `layout` that was found, with any `error` in it, `notes`, and the `records`,
  * which are { row, cells: { field: cell }, fault }. Rows are numbered as the spreadsheet shows them.
  */
 export const findTable = (sheets, kind, choices) => {
   const { fields, needs } = IMPORT_KINDS[kind];
   const meaningOf = headingsOf(fields);
   const { sheet, names } = chooseSheet(sheets, choices.sheet, meaningOf);
-  const top = choices.has_headings ? findHeadings(sheet.rows, meaningOf).place : -1;
+  const likeliest = findHeadings(sheet.rows, meaningOf);
+  const hasHeadings = choices.has_headings ?? likeliest.score > 0;
+  const top = hasHeadings ? likeliest.place : -1;
   const isHeadingsAgain = ({ cells }) => String(cells) === String(sheet.rows[top]?.cells);
   const rows = sheet.rows.slice(top + 1).filter((row) => !isHeadingsAgain(row));
   if (rows.length > IMPORT_LIMITS.rows) throw tooManyRows();
@@ -108,6 +122,7 @@ export const findTable = (sheets, kind, choices) => {
       columns: headings.map((heading, place) => ({ heading, example: exampleAt(place), field: matched[place] })),
       error: error || null,
     },
+    notes: hasHeadings || choices.has_headings === false ? [] : [noHeadingsIn(rows)],
     records: rows.map(({ row, cells }) => ({
       row,
       cells: byField(cells, matched),

@@ -25,8 +25,22 @@ export const pastedSource = (text) => ({ id: uuid(), name: 'Pasted rows', text }
 export const shareTemplate = (kind) =>
   shareText({ name: `putlog-${kind}.csv`, type: 'text/csv', text: BYTE_ORDER_MARK + templateOf(kind) });
 
+/** `answers` are 'same' or 'other', by row number. */
+const fieldsOf = ({ columns, answers, ...choices }) => {
+  const rowsAnswered = (answer) =>
+    Object.keys(answers)
+      .filter((row) => answers[row] === answer)
+      .join(',');
+  return {
+    ...choices,
+    columns: columns?.join(','),
+    same_rows: rowsAnswered('same'),
+    other_rows: rowsAnswered('other'),
+  };
+};
+
 const send = async (path, source, choices) => {
-  const fields = { ...choices, columns: choices.columns?.join(',') };
+  const fields = fieldsOf(choices);
   if (source.uri) return uploadFile(path, fields, source);
   const kept = await keepText(BYTE_ORDER_MARK + source.text, 'csv');
   try {

@@ -1,32 +1,48 @@
-import { chunks } from '../../../../rules/basics/collections.js';
+import { chunks, unique } from '../../../../rules/basics/collections.js';
 import { today } from '../../../../rules/basics/time.js';
 import { Gang } from '../../models/Gang.js';
 import { User } from '../../models/User.js';
-import { formGang, joinGang } from '../people/gangs.js';
+import { changeGang, formGang, joinGang } from '../people/gangs.js';
 import { createPerson, updatePerson, withTermsAndGangs } from '../people/people.js';
+import { presentMembers } from '../rota/reach.js';
 import { invite } from '../signIn/invites.js';
 import { readAll } from './readAll.js';
 
 const COMPARED = `name, email, phone, role, cis_status, utr, payroll_number, active, signed_in_at, EXISTS (
   SELECT FROM invites WHERE user_id = users.id AND email = users.email AND state IN ('waiting', 'sent', 'printed')
 ) AS was_invited, EXISTS (SELECT FROM pay_lines WHERE user_id = users.id) AS has_pay`;
+// Once the gang has changed hands, its leader is someone's choice.
+const HAS_STAND_IN = 'formed_without_supervisor AND jsonb_array_length(leads) = 1 AS has_stand_in';
 const PEOPLE_PER_READ = 500;
 
 export const loadWorkforce = async (store) => {
   const people = [];
   for (const some of chunks(await readAll(store, 'users', COMPARED), PEOPLE_PER_READ))
     people.push(...(await withTermsAndGangs(store, some)));
-  const gangs = await readAll(store, 'gangs', 'name, supervisor_id, disbanded_on');
+  const gangs = await readAll(store, 'gangs', `name, supervisor_id, disbanded_on, ${HAS_STAND_IN}`);
   return { people, gangs: gangs.filter((gang) => !gang.disbanded_on), actor: store.actor, date: today() };
 };
 
+const placeInGang = async (store, id, { is_new: isNew, has_stand_in: hasStandIn, ...gang }) => {
+  if (isNew && !(await store(Gang).count({ id: gang.id }))) {
+    await formGang(store, gang);
+    if (hasStandIn)
+      await store.sql('UPDATE gangs SET formed_without_supervisor = true WHERE company_id = $1 AND id = $2', [gang.id]);
+  }
+  await joinGang(store, gang.id, [id], { isFirst: isNew });
+};
+
+const takeOverGang = async (store, id, { gang_id: gangId, leaver_id: leaverId }) => {
+  const members = (await presentMembers(store, { gangIds: [gangId] })).map((member) => member.id);
+  const staying = members.filter((member) => member !== leaverId);
+  await changeGang(store, gangId, { supervisor_id: id, member_ids: unique([...staying, id]) });
+};
+
 /** Does what the person's form and their gang's would. A new gang is formed with the first row that names it. */
-export const storePerson = async (store, { id, is_new: isNew, values, pay, gang }) => {
+export const storePerson = async (store, { id, is_new: isNew, values, pay, gang, take_over: takeOver }) => {
   await (isNew ? createPerson(store, { id, ...values, ...pay }) : updatePerson(store, id, { ...values, ...pay }));
-  if (!gang) return;
-  const { is_new: isNewGang, ...details } = gang;
-  if (isNewGang && !(await store(Gang).count({ id: gang.id }))) await formGang(store, details);
-  await joinGang(store, gang.id, [id], { isFirst: isNewGang });
+  if (gang) await placeInGang(store, id, gang);
+  if (takeOver) await takeOverGang(store, id, takeOver);
 };
 
 export const invitePerson = async (store, id) => {

@@ -4,12 +4,14 @@ import { unzipSync } from 'fflate';
 import { fileTypeFromBuffer } from 'file-type';
 import Papa from 'papaparse';
 import readExcelFile from 'read-excel-file/universal';
+import { sortBy } from '../../../../rules/basics/collections.js';
 import { invalid, Refusal } from '../../../../rules/basics/refusal.js';
 import { IMPORT_LIMITS, sheetTooLarge } from '../../../../rules/imports/limits.js';
 import { withCellsAsShown } from './asShown.js';
 
-// Failing these, Papa takes commas. As a rival they would often win wrongly, since addresses and amounts hold them.
-const SEPARATORS = ['\t', ';', '|'];
+// The comma is last, so that it loses a tie: addresses and amounts hold commas whatever the separator.
+const SEPARATORS = ['\t', ';', '|', ','];
+const ROWS_SAMPLED = 100;
 
 // Named one by one, since text can begin as other formats do: Excel's UTF-16 is taken for MP3.
 const WORKBOOKS = ['xlsx', 'xlsm', 'zip'];
@@ -29,11 +31,16 @@ const readWorkbook = async (bytes) => {
   return (await readExcelFile(withCellsAsShown(bytes))).map(({ sheet, data }) => ({ name: sheet, rows: data }));
 };
 
+/** The one that leaves the fewest rows whole. Papa's own guess goes by averages, which a title, an empty row or a note upsets. */
+const separatorIn = (text) => {
+  const rowsOf = (delimiter) => Papa.parse(text, { delimiter, preview: ROWS_SAMPLED, skipEmptyLines: true }).data;
+  return sortBy(SEPARATORS, (separator) => rowsOf(separator).filter((cells) => cells.length === 1).length)[0];
+};
+
 const readText = (bytes) => {
   // UTF-8, or the UTF-16 that a byte order mark names. A letter in any other encoding is marked as lost.
-  const lines = legacyHookDecode(bytes).split(/\r\n|\r|\n/);
-  const filled = lines.slice(0, lines.findLastIndex(Boolean) + 1);
-  const { data, errors } = Papa.parse(filled.join('\n'), { delimitersToGuess: SEPARATORS });
+  const text = legacyHookDecode(bytes).replace(/\r\n?/g, '\n');
+  const { data, errors } = Papa.parse(text, { delimiter: separatorIn(text) });
   const unclosed = errors.find((error) => error.type === 'Quotes');
   if (unclosed) throw invalid(`Row ${unclosed.row + 1} has a quotation mark out of place. Take it out.`, 'file');
   return [{ name: null, rows: data }];

@@ -47,7 +47,7 @@ export const Columns = ({ kind, layout, choices, onChoose }) => {
             label="Sheet"
             options={layout.sheets.map((name) => ({ value: name, label: name }))}
             value={layout.sheet}
-            onChange={(sheet) => onChoose({ sheet, columns: null })}
+            onChange={(sheet) => onChoose({ sheet, columns: null, has_headings: null, answers: {} })}
           />
         </Labelled>
       )}
@@ -63,7 +63,7 @@ export const Columns = ({ kind, layout, choices, onChoose }) => {
           <TickRow
             title="The sheet has headings"
             detail={layout.heading_row && `In row ${layout.heading_row}`}
-            ticked={choices.has_headings}
+            ticked={choices.has_headings ?? Boolean(layout.heading_row)}
             onChange={(ticked) => onChoose({ has_headings: ticked })}
           />
           {filled.map(({ place, title, example, field }) => (

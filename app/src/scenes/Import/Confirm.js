@@ -7,7 +7,7 @@ import { TickRow } from '../../components/TickRow';
 import { Small } from '../../components/Type';
 import { useConfirmImport, useImportProgress } from '../../queries/imports';
 import { counted } from '../../utils/format';
-import { invitesInWords, WORDING } from './wording';
+import { adviceOn, invitesInWords, titlesInWords, WORDING } from './wording';
 
 const MOST_NAMED = 10;
 
@@ -52,7 +52,7 @@ export const Confirm = ({ kind, source, query, choices, onChoose, onImported }) 
 
   const nextStep = () => {
     if (query.isFetching) return <Small centred>Checking the rows again…</Small>;
-    if (problems.length && !leaveOut) return <Small>Mend the problems and start again, or leave those rows out.</Small>;
+    if (problems.length && !leaveOut) return <Small>{adviceOn(query.data)}</Small>;
     if (added + changed)
       return <Button label={`Import ${counted(added + changed, ...WORDING[kind].nouns)}`} onPress={submit} />;
     if (invites) return <Button label={`Send ${counted(invites, 'invite')}`} onPress={submit} />;
@@ -61,6 +61,14 @@ export const Confirm = ({ kind, source, query, choices, onChoose, onImported }) 
 
   return (
     <>
+      {offers.unknown_titles?.length > 0 && (
+        <TickRow
+          title="These are workers"
+          detail={titlesInWords(offers.unknown_titles)}
+          ticked={choices.unknown_titles_are_workers}
+          onChange={(ticked) => onChoose({ unknown_titles_are_workers: ticked })}
+        />
+      )}
       {offers.roles_and_emails > 0 && (
         <TickRow
           title="Change roles and emails too"

@@ -12,17 +12,18 @@ import { Confirm } from './Confirm';
 import { OutcomeRow } from './OutcomeRow';
 import { OUTCOMES, summaryOf, WORDING } from './wording';
 
-// What needs a look comes first, so that it is not lost among thousands of rows.
+// What needs a look comes first, so that it is not lost among thousands of rows. A row that is answered stays where it was.
 const inOrderOfInterest = (rows) =>
   sortBy(
     rows,
+    (row) => (row.question ? row.row : Infinity),
     (row) => row.outcome !== 'problem',
     (row) => !row.notes.length,
     (row) => Object.keys(OUTCOMES).indexOf(row.outcome),
   );
 
 export const Preview = ({ kind, source, onStartAgain, onImported }) => {
-  const [choices, setChoices] = useState({ has_headings: true });
+  const [choices, setChoices] = useState({ answers: {} });
   const query = useImportPreview(kind, source, choices);
   const choose = (more) => setChoices({ ...choices, ...more });
 
@@ -53,7 +54,14 @@ export const Preview = ({ kind, source, onStartAgain, onImported }) => {
       rows={inOrderOfInterest(preview.rows)}
       keyExtractor={(row) => String(row.row)}
       header={header(preview)}
-      renderRow={(row) => <OutcomeRow {...row} />}
+      renderRow={(row) => (
+        <OutcomeRow
+          {...row}
+          kind={kind}
+          answer={choices.answers[row.row]}
+          onAnswer={(answer) => choose({ answers: { ...choices.answers, [row.row]: answer } })}
+        />
+      )}
       empty={{ title: 'The rows will appear once the columns are matched' }}
     />
   );

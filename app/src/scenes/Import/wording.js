@@ -6,12 +6,20 @@ export const WORDING = {
     nouns: ['person', 'people'],
     columns: 'Name (or Forename and Surname), Phone, Email, Role, Gang, Rate, Per, CIS status, UTR and Payroll number',
     again: 'Someone who is already in Putlog is found by payroll number, email or name, and updated.',
+    answers: [
+      { value: 'same', label: 'Same person' },
+      { value: 'other', label: 'Someone else' },
+    ],
   },
   jobs: {
     title: 'Import jobs',
     nouns: ['job', 'jobs'],
     columns: 'Reference, Client, Site address, Postcode, Stage, Value and Start date',
     again: 'A job that is already in Putlog is found by its reference, and updated.',
+    answers: [
+      { value: 'same', label: 'Same job' },
+      { value: 'other', label: 'Another job' },
+    ],
   },
 };
 
@@ -30,8 +38,19 @@ export const summaryOf = ({ added, changed, unchanged, problems }) =>
     problems.length > 0 && `${problems.length} with ${problems.length === 1 ? 'a problem' : 'problems'}`,
   );
 
+export const adviceOn = ({ rows }) =>
+  rows.some((row) => row.details.includes(row.question))
+    ? 'Answer the questions below, or leave those rows out.'
+    : 'Mend the problems and start again, or leave those rows out.';
+
 export const resultOf = (kind, { added, changed, unchanged }) =>
   `${counted(added, ...WORDING[kind].nouns)} added, ${changed} changed and ${unchanged} left alone.`;
+
+const MOST_TITLES = 8;
+
+export const titlesInWords = (titles) =>
+  titles.slice(0, MOST_TITLES).join(', ') +
+  (titles.length > MOST_TITLES ? ` and ${titles.length - MOST_TITLES} more` : '');
 
 export const invitesInWords = ({ invites, invites_for_later: later }) =>
   dotted(
