@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
-import { button, fill, openFromMenu, openTab, pickOption, tap, text } from './support/app.js';
+import { button, choose, fill, openFromMenu, openTab, pickOption, tap, text } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
+import { weakSignal } from './support/forms/weakSignal.js';
 
 const card = (page, name) => page.getByRole('group', { name, exact: true });
 
@@ -83,4 +84,54 @@ test('a voided payment leaves the summary, the CSV and the printed page, where a
       '£367',
       '£440.00',
     ]);
+});
+
+test('a former subcontractor is paid once, at the rate on screen, through lost replies', async ({ firm, open }) => {
+  const person = await hire(firm, 'Piotr Nowak');
+  await firm.admin.patch(`/users/${person.id}`, { cis_status: 'none', cis_from: '2026-06-01' });
+  let signal;
+  const page = await open(firm.office, {
+    path: 'menu/cis-payment-form',
+    serviceWorkers: 'block',
+    prepare: async (blank) => (signal = await weakSignal(blank)),
+  });
+  const saveAndLoseReply = async () => {
+    signal.loseNextReply();
+    await tap(page, 'Save');
+    await expect.poll(signal.isDown).toBe(true);
+    await expect(text(page, 'Not confirmed yet')).toBeVisible();
+    signal.restore();
+  };
+  await pickOption(page, 'Subcontractor', 'Piotr Nowak');
+  await fill(page, 'Gross', '1000');
+  await expect(card(page, 'To be recorded')).toContainText('Deduction at 20%£200.00');
+  await saveAndLoseReply();
+  await choose(page, '30%');
+  await expect(card(page, 'To be recorded')).toContainText('Deduction at 30%£300.00');
+  await saveAndLoseReply();
+  await tap(page, 'Save');
+  await expect(card(page, 'Piotr Nowak')).toContainText('Gross£1,000.00Materials£0.00Deduction at 30%£300.00');
+
+  await page.evaluate(() => (window.print = () => null) && null);
+  await tap(page, 'Their statement');
+  await expect(page).toHaveTitle('cis-2027-01-06-to-2027-02-05-statement-Piotr-Nowak');
+  await openTab(page, 'Payments');
+  await tap(page, /£700\.00 net/);
+  await expect(text(page, 'UTR when this was recorded')).toBeVisible();
+});
+
+test('a big firm’s summary draws only the subcontractors in view', async ({ firm, open }) => {
+  for (let number = 1; number <= 30; number += 1) {
+    const { id } = await hire(firm, `Sub ${number}`);
+    await firm.office.post('/cis/payments', { user_id: id, paid_on: '2026-06-10', gross_pence: 100 });
+  }
+  const page = await open(firm.office, { path: 'menu/cis?date=2026-06-10' });
+  await expect(card(page, 'Total')).toContainText('30 subcontractors');
+  await expect(card(page, 'Sub 1')).toBeVisible();
+  await expect(card(page, 'Sub 30')).toHaveCount(0);
+  await card(page, 'Total').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 20_000);
+    await expect(card(page, 'Sub 30')).toBeVisible({ timeout: 500 });
+  }).toPass();
 });

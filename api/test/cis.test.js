@@ -60,7 +60,7 @@ test('a payment keeps the rate of its day, and the summary has one line for the 
   const person = await hire(admin, 'unregistered');
   const first = await pay(admin, person, { gross_pence: 10_060, materials_pence: 1_070 });
   await admin.patch(`/users/${person.id}`, { cis_status: 'registered', utr: '22345 67890 K' });
-  await pay(admin, person, { gross_pence: 10_060, materials_pence: 1_070 });
+  await pay(admin, person, { gross_pence: 10_060, materials_pence: 1_070, rate_pct: 20 });
   await admin.patch(`/users/${person.id}`, { cis_status: 'none', utr: '2108834503', active: false });
 
   assert.deepEqual(pick(await admin.get(`/cis/payments/${first.id}`), ['rate_pct', 'utr']), {
@@ -73,6 +73,35 @@ test('a payment keeps the rate of its day, and the summary has one line for the 
   assert.deepEqual([rows[0].utr, rows[0].rates_pct], ['2108834503', [20, 30]]);
   // The month's totals are rounded down, not each payment.
   assert.deepEqual([rows[0].return_gross_pence, rows[0].return_materials_pence], [20_100, 2_100]);
+});
+
+test('a payment takes the rate of its date, unless the office chooses another', async () => {
+  const { admin } = await emptyFirm(api);
+  const person = await hire(admin, 'none');
+  const earlier = [
+    { until: '2026-05-01', cis_status: 'none' },
+    { until: '2026-07-01', cis_status: 'unregistered' },
+    { until: '2026-09-01', cis_status: 'registered' },
+  ];
+  await api.sql('UPDATE users SET earlier_cis = $2 WHERE id = $1', [person.id, JSON.stringify(earlier)]);
+  const rates = [];
+  for (const date of ['2026-04-30', '2026-06-30', '2026-07-01', '2026-09-04'])
+    rates.push((await pay(admin, person, { paid_on: date })).rate_pct);
+  assert.deepEqual(rates, [30, 30, 20, 20]);
+  assert.equal((await pay(admin, person, { rate_pct: 0 })).deduction_pence, 0);
+});
+
+test('a save that is sent again with changes records the rate that it would have had the first time', async () => {
+  const { admin } = await emptyFirm(api);
+  const person = await hire(admin, 'registered');
+  const saveTwice = async (path, first, second) => {
+    const body = payment(person, { id: randomUUID(), reason: 'Wrong rate' });
+    await admin.post(path, { ...body, ...first });
+    return admin.post(`${path}?amend=true`, { ...body, ...second });
+  };
+  assert.equal((await saveTwice('/cis/payments', { rate_pct: 0 }, {})).rate_pct, 20);
+  const old = await pay(admin, person, { rate_pct: 30 });
+  assert.equal((await saveTwice(`/cis/payments/${old.id}/correct`, { use_present_rate: true }, {})).rate_pct, 30);
 });
 
 test('lines are in alphabetical order, and a UTR that arrives after the payment is shown', async () => {
@@ -93,6 +122,8 @@ test('a broken rule is refused beside its field, and nothing is recorded', async
   const [employee, person] = [await hire(admin, 'none'), await hire(admin, 'registered')];
   for (const [field, body] of [
     ['user_id', payment(employee)],
+    ['user_id', payment(employee, { rate_pct: 20 })],
+    ['rate_pct', payment(person, { rate_pct: 25 })],
     ['materials_pence', payment(person, { materials_pence: 100_001 })],
     ['gross_pence', payment(person, { gross_pence: -1 })],
     ['gross_pence', payment(person, { gross_pence: 100_000.5 })],

@@ -4,6 +4,8 @@ import { addDays } from '../basics/time.js';
 
 const RATES = { gross: 0, registered: 20, unregistered: 30 };
 
+export const CIS_RATES = Object.values(RATES);
+
 export const isSubcontractor = (person) => person.cis_status in RATES;
 
 export const cisRateOf = (person) => {

@@ -4,14 +4,14 @@ import { EVERYONE, OFFICE } from '../../../rules/basics/roles.js';
 import { TOPIC } from '../../../rules/basics/topics.js';
 import { cisCorrection, cisVoiding, newCisPayment } from '../../../rules/cis/schemas.js';
 import { route } from '../middleware/route.js';
-import { correctPayment, getPayment, listPayments, recordPayment, voidPayment } from '../services/cis/payments.js';
+import { getPayment, listPayments, recordPayment, replacePayment, voidPayment } from '../services/cis/payments.js';
 import { myStatement, summariseMonth, summaryAsCsv } from '../services/cis/summary.js';
 
 const taxMonth = z.object({ date });
 const filters = z.object({ ...paging, date: optional(date) });
 
-const amend = ({ store, body, earlier }) =>
-  correctPayment(store, earlier.id, { reason: 'Changed as it was being saved', ...body, id: undefined });
+const amend = ({ store, params, body, earlier }) =>
+  replacePayment(store, earlier.id, { reason: 'Changed as it was being saved', ...body, id: undefined }, params.id);
 
 export default [
   route(
@@ -45,7 +45,7 @@ export default [
   route(
     'POST /cis/payments/:id/correct',
     { who: OFFICE, body: cisCorrection, amend, summary: 'Void a CIS payment and record another in its place' },
-    ({ store, params, body }) => correctPayment(store, params.id, body),
+    ({ store, params, body }) => replacePayment(store, params.id, body, params.id),
   ),
   route(
     'GET /cis/statement',

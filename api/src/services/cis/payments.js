@@ -1,8 +1,10 @@
 import { Op } from 'sequelize';
 import { byId } from '../../../../rules/basics/collections.js';
 import { invalid } from '../../../../rules/basics/refusal.js';
+import { today } from '../../../../rules/basics/time.js';
 import { TOPIC } from '../../../../rules/basics/topics.js';
-import { deductionFor, isSubcontractor, taxMonthOf } from '../../../../rules/cis/cis.js';
+import { deductionFor, taxMonthOf } from '../../../../rules/cis/cis.js';
+import { cisRateOn, usualRateOf } from '../../../../rules/cis/rates.js';
 import { CisPayment } from '../../models/CisPayment.js';
 import { Job } from '../../models/Job.js';
 import { User } from '../../models/User.js';
@@ -30,17 +32,14 @@ export const listPayments = async (store, query) => {
 export const paymentsOfRun = async (store, runId) =>
   withNames(store, await store(CisPayment).all({ pay_run_id: runId }));
 
-/**
- * The rate is copied, so that a later change to the person leaves the record alone. It is that of their present status, unless
- * `rate` is given, or they have stopped being a subcontractor since `formerStatus`.
- */
-export const recordPayment = async (store, values, { rate, formerStatus } = {}) => {
+/** The rate is copied, so that a later change to the person leaves the record alone. `options` are those of `usualRateOf`. */
+export const recordPayment = async (store, { use_present_rate: usePresentRate, ...values }, options) => {
   const person = await store(User).get(values.user_id);
   if (values.job_id) await store(Job).get(values.job_id);
+  const usualRate = usePresentRate ? cisRateOn(person, today()) : usualRateOf(person, values.paid_on, options);
   const payment = { ...values, materials_pence: values.materials_pence ?? 0, utr: person.utr };
-  const payee = isSubcontractor(person) ? person : { ...person, cis_status: formerStatus };
   announce(person.company_id, TOPIC.cis, [person.id]);
-  return store(CisPayment).create({ ...payment, ...deductionFor(payee, payment, rate) });
+  return store(CisPayment).create({ ...payment, ...deductionFor(person, payment, values.rate_pct ?? usualRate) });
 };
 
 export const voidPayment = async (store, id, reason) => {
@@ -50,13 +49,9 @@ export const voidPayment = async (store, id, reason) => {
   return store(CisPayment).update(payment, { void_reason: reason }, { action: 'voided', reason });
 };
 
-/** Voids a payment and records another in its place. What was withheld was at the old rate, so that stays unless told otherwise. */
-export const correctPayment = async (store, id, { reason, use_present_rate: usePresentRate, ...values }) => {
+/** Voids the payment `id` and records another in its place. `correctedId` is the payment whose rate it keeps, if any. */
+export const replacePayment = async (store, id, { reason, ...values }, correctedId) => {
   const old = await voidPayment(store, id, reason);
-  const keepsRate = !usePresentRate && values.user_id === old.user_id;
-  return recordPayment(
-    store,
-    { ...values, pay_run_id: old.pay_run_id, replaces_id: id },
-    { rate: keepsRate ? old.rate_pct : undefined },
-  );
+  const corrected = correctedId && (await store(CisPayment).get(correctedId));
+  return recordPayment(store, { ...values, pay_run_id: old.pay_run_id, replaces_id: id }, { corrected });
 };

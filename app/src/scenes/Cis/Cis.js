@@ -18,7 +18,7 @@ export const Cis = ({ navigation, route }) => {
   return (
     <Screen
       title="CIS & Finance"
-      list={tab === 'payments'}
+      list
       tabs={{ options: TABS, value: tab, onChange: setTab }}
       pinned={<Stepper label={monthName(month)} unit="tax month" onStep={step} />}
       add={{ label: 'Record a payment', onPress: () => navigation.navigate('CisPaymentForm') }}

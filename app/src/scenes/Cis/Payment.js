@@ -19,7 +19,7 @@ export const Payment = ({ navigation, route }) => {
               <Banner tone="danger" title="Void, and left out of the summary" message={payment.void_reason} />
             )}
             <Detail label="Subcontractor" value={payment.name} />
-            <Detail label="UTR" value={payment.utr ?? 'None when this was recorded'} />
+            <Detail label="UTR when this was recorded" value={payment.utr ?? 'None'} />
             <Detail label="Paid on" value={fullDate(payment.paid_on)} />
             <Detail label="Job" value={payment.site_address} />
             <Card>

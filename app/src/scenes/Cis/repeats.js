@@ -6,6 +6,8 @@ import { fullDate } from '../../utils/format';
 
 const SAME = ['user_id', 'paid_on', 'gross_pence'];
 
+export const isRepeatOf = (one, other) => SAME.every((field) => one[field] === other[field]);
+
 /** Asks before recording any of `payments`, all of one date, that is there already. `exceptIds` are those being replaced. */
 export const checkNotRepeated = async (payments, exceptIds = []) => {
   const repeats = (await fetchPaymentsAround(payments[0].paid_on)).filter(
@@ -14,7 +16,7 @@ export const checkNotRepeated = async (payments, exceptIds = []) => {
       !exceptIds.includes(other.id) &&
       // The server records a run once, so its own payments are a save whose reply was lost.
       !(other.pay_run_id && other.pay_run_id === payments[0].pay_run_id) &&
-      payments.some((payment) => SAME.every((field) => other[field] === payment[field])),
+      payments.some((payment) => isRepeatOf(payment, other)),
   );
   const message = repeats
     .map(

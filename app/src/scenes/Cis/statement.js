@@ -34,9 +34,11 @@ const pageOf = (summary, row) => {
   return `<section>${tag('h1', 'Payment and deduction statement')}${tag('p', 'Construction Industry Scheme')}${sections}${tag('p', 'Keep this statement for your tax return.')}</section>`;
 };
 
+const forFileName = (name) => name.replace(/[\s/\\:*?"<>|.#%]+/g, '-');
+
 /** A page for each of `rows`. */
 export const shareStatements = (summary, rows = summary.rows) => {
-  const name = `${fileName(summary)}-statement${rows.length > 1 ? 's' : ''}`;
+  const name = `${fileName(summary)}-${rows.length === 1 ? `statement-${forFileName(rows[0].name)}` : 'statements'}`;
   return sharePdf({
     name,
     html: printable(

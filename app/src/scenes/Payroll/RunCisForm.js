@@ -2,7 +2,8 @@ import { byId, sum } from '../../../../rules/basics/collections.js';
 import { pounds } from '../../../../rules/basics/money.js';
 import { invalid } from '../../../../rules/basics/refusal.js';
 import { today } from '../../../../rules/basics/time.js';
-import { deductionFor, isSubcontractor } from '../../../../rules/cis/cis.js';
+import { deductionFor } from '../../../../rules/cis/cis.js';
+import { statusForPayment } from '../../../../rules/cis/rates.js';
 import { rowsIn } from '../../../../rules/payroll/run.js';
 import { runCisPayments } from '../../../../rules/payroll/schemas.js';
 import { EditOrCreate } from '../../components/form/EditOrCreate';
@@ -50,11 +51,10 @@ const Payment = ({ person, index, figures }) => (
 const RunCis = ({ run, people }) => {
   const record = useRecordCisOfRun(run.id);
   const rows = rowsIn(run.rows, 'cis');
-  // Someone who has since become an employee is paid under the status that they had.
-  const payeeOf = (row) =>
-    isSubcontractor(people.get(row.user_id))
-      ? people.get(row.user_id)
-      : { ...people.get(row.user_id), cis_status: row.cis_status };
+  const payeeOf = (row, paidOn) => {
+    const person = people.get(row.user_id);
+    return { ...person, cis_status: statusForPayment(person, paidOn) ?? row.cis_status };
+  };
   const toRequest = (values) => {
     const index = values.rows.findIndex((row) => row.materials_pence > (row.gross_pence ?? 0));
     if (index >= 0) throw invalid('Materials cannot be more than the gross.', `rows.${index}.materials_pence`);
@@ -77,7 +77,7 @@ const RunCis = ({ run, people }) => {
       }
     >
       {({ values }) => {
-        const figures = rows.map((row, index) => figuresOf(payeeOf(row), values.rows[index]));
+        const figures = rows.map((row, index) => figuresOf(payeeOf(row, values.paid_on), values.rows[index]));
         const total = (field) => [field, sum(figures, (each) => each[field])];
         return (
           <>
@@ -88,7 +88,7 @@ const RunCis = ({ run, people }) => {
               />
             </Card>
             {rows.map((row, index) => (
-              <Payment key={row.user_id} person={payeeOf(row)} index={index} figures={figures[index]} />
+              <Payment key={row.user_id} person={people.get(row.user_id)} index={index} figures={figures[index]} />
             ))}
           </>
         );
