@@ -110,3 +110,17 @@ test('a return recorded in error is undone, and can then be recorded again', asy
   assertHas((await office.get('/equipment/issues?search=harness+will'))[0], { id: issue.id, returned_on: null });
   assertHas((await giveBack(office, issue, FRIDAY)).data, { returned_on: FRIDAY });
 });
+
+test('search finds a size and a category', async () => {
+  const { office, supervisor, worker, issueTo } = await stockedFirm();
+  const boots = await office.post('/equipment/items', { name: 'Boots', category: 'workwear', size: '10' });
+  await issueTo(worker, { item_id: boots.id });
+  await issueTo(worker, { size: 'XL' });
+  await issueTo(supervisor);
+  const sizesFound = async (list, search) =>
+    (await office.get(`/equipment/${list}?search=${search}`)).map((row) => row.size).sort();
+  assert.deepEqual(await sizesFound('items', 'ppe'), ['M']);
+  assert.deepEqual(await sizesFound('items', 'boots size 10'), ['10']);
+  assert.deepEqual(await sizesFound('issues', 'harness xl'), ['XL']);
+  assert.deepEqual(await sizesFound('issues', 'will workwear'), ['10']);
+});

@@ -7,6 +7,9 @@ export const useItems = (search) =>
 export const useIssues = (filters) =>
   useList('/equipment/issues', { query: filters, topics: [TOPIC.equipment, TOPIC.people], keep: !filters.search });
 
+export const useKitHeldBy = (userId) =>
+  useList('/equipment/issues', { query: { user_id: userId }, topics: [TOPIC.equipment], whole: true });
+
 export const useEquipmentActions = () => {
   const write = useWrite(TOPIC.equipment);
   return {

@@ -11,8 +11,12 @@ import { announce, WHOLE_COMPANY } from '../plumbing/live.js';
 
 const idsOf = (rows) => rows.map((row) => row.id);
 
+// A row reads "size 10", and only the 10 is stored.
+const wordsOf = (search) => (search ?? '').split(/\s+/).filter((word) => word.toLowerCase() !== 'size');
+
 export const listItems = async (store, query) => {
-  const page = await store(EquipmentItem).page(matching(query.search, ['name']), query, { by: ['name'] });
+  const found = matching(wordsOf(query.search).join(' '), ['name', 'category', 'size']);
+  const page = await store(EquipmentItem).page(found, query, { by: ['name'] });
   const held = byId(
     await store.sql(
       `SELECT item_id AS id, sum(qty) AS qty FROM equipment_issues
@@ -37,13 +41,18 @@ export const removeItem = async (store, id) => {
   await store(EquipmentItem).remove(item);
 };
 
-// Each word may be in the item's name or the person's, as in "will harness".
-const namedLike = async (store, search) => {
-  const named = async (Model, word) => idsOf(await store(Model).all(matching(word, ['name']), { attributes: ['id'] }));
-  const either = async (word) => ({
-    [Op.or]: [{ item_id: await named(EquipmentItem, word) }, { user_id: await named(User, word) }],
+// Each word may be in the item, the size issued or the person's name, as in "will harness xl".
+const issuesMatching = async (store, search) => {
+  const idsWith = async (Model, word, columns) =>
+    idsOf(await store(Model).all(matching(word, columns), { attributes: ['id'] }));
+  const anywhere = async (word) => ({
+    [Op.or]: [
+      { item_id: await idsWith(EquipmentItem, word, ['name', 'category']) },
+      { user_id: await idsWith(User, word, ['name']) },
+      matching(word, ['size']),
+    ],
   });
-  return { [Op.and]: await Promise.all(search.split(/\s+/).map(either)) };
+  return { [Op.and]: await Promise.all(wordsOf(search).map(anywhere)) };
 };
 
 /** Office sees everyone's. Anyone else sees their own. */
@@ -54,7 +63,7 @@ export const listIssues = async (store, query) => {
   const filters = [
     holder ? { user_id: holder } : {},
     { returned_on: query.returned ? { [Op.ne]: null } : null },
-    query.search ? await namedLike(store, query.search) : {},
+    query.search ? await issuesMatching(store, query.search) : {},
   ];
   const page = await store(EquipmentIssue).page({ [Op.and]: filters }, query, {
     by: [query.returned ? 'returned_on' : 'issued_on'],

@@ -6,6 +6,7 @@ import { usePerson } from '../../queries/workforce';
 import { dotted, fullDate, inWords } from '../../utils/format';
 import { gangsOf } from '../../utils/planWords';
 import { CIS_OPTIONS } from './cisOptions';
+import { KitHeld } from './KitHeld';
 import { PersonEmail } from './PersonEmail';
 import { TermsHistory } from './TermsHistory';
 
@@ -27,6 +28,7 @@ export const Person = ({ navigation, route }) => {
         {(person) => (
           <>
             <Detail label="Role" value={inWords(person.role) + (person.active ? '' : ' (has left)')} />
+            {!person.active && <KitHeld userId={id} />}
             <PersonEmail person={person} />
             <Detail label="Phone" value={person.phone} />
             <Detail label="Gang" value={gangsOf(person) || 'None'} />
