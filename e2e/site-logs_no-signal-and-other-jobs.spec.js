@@ -51,3 +51,18 @@ test('a touch above the signature sheet asks before it throws a signature away',
   await tap(phone, 'Done');
   await expect(phone.getByRole('img', { name: 'The signature' })).toBeVisible();
 });
+
+test('a job that is assigned while the app is open is in Jobs with no signal', async ({ firm, open }) => {
+  const phone = await open(firm.worker, { path: 'jobs' });
+  await expect(button(phone, /^Mill Lane/)).toBeVisible();
+  await readyForOffline(phone);
+  // The list is not refreshed while its tab is behind. This makes sure of it.
+  await phone.route(/\/jobs\?/, (route) => route.abort());
+  await firm.addJob('Elm Road', firm.gang);
+  await phone.waitForFunction(() =>
+    Object.entries(localStorage).some(([key, kept]) => key.endsWith('/jobs-in-hand') && kept.includes('Elm Road')),
+  );
+  await phone.context().setOffline(true);
+  await phone.reload();
+  await expect(button(phone, /J-000/)).toHaveText([/^Elm Road/, /^Mill Lane/]);
+});

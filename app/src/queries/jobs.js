@@ -1,5 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { sortBy } from '../../../rules/basics/collections.js';
+import { byId, sortBy } from '../../../rules/basics/collections.js';
 import { isApprover } from '../../../rules/basics/roles.js';
 import { TOPIC } from '../../../rules/basics/topics.js';
 import { cacheOf } from '../services/stored';
@@ -25,15 +25,23 @@ export const useJobsInHand = () => {
   });
 };
 
+/** The newest copy of each job, filtered and ordered as the server would. */
+const listedFrom = (copies, { stage, archived = false }) =>
+  sortBy(
+    [...byId(sortBy(copies, (job) => job.updated_at)).values()].filter(
+      (job) => job.archived === archived && (!stage || job.stage === stage),
+    ),
+    (job) => job.created_at,
+  ).reverse();
+
 export const useJobs = (filters = {}) => {
   const me = useMe();
-  const isWholeList = !Object.values(filters).some(Boolean);
-  return useList('/jobs', {
-    query: filters,
-    topics: TOPICS,
-    keep: !filters.search,
-    standIn: () => (isWholeList ? keptInHand(me.id) : undefined),
-  });
+  const keep = !filters.search;
+  const withInHand = (rows) => listedFrom([...rows, ...(keptInHand(me.id) ?? [])], filters);
+  const list = useList('/jobs', { query: filters, topics: TOPICS, keep, standIn: () => withInHand([]) });
+  // A list is renewed only while it is on screen, so the jobs in hand can be newer than one that the server has not confirmed.
+  const isUnconfirmed = Boolean(list.error) || !list.dataUpdatedAt;
+  return keep && isUnconfirmed ? { ...list, rows: withInHand(list.rows) } : list;
 };
 
 export const useJob = (id) => {

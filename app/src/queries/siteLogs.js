@@ -1,12 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
+import { unique } from '../../../rules/basics/collections.js';
 import { refusalOf } from '../../../rules/basics/refusal.js';
 import { TOPIC } from '../../../rules/basics/topics.js';
 import { checkFileSize } from '../../../rules/siteLogs/attachments.js';
 import { fetchAttachment } from '../services/attachments';
 import { keepText, readText, uriOfKept } from '../services/device/files';
-import { hasDraft } from '../services/drafts';
+import { draftValues } from '../services/drafts';
 import { outboxOf } from '../services/outbox';
 import { itemsOfLog, logItems, redirected, withUnsent } from '../services/outbox/logItems';
 import { dropUpload } from '../services/outbox/uploads';
@@ -68,9 +69,10 @@ const filesIn = ({ photos, voice }) => (voice ? [...photos, voice.file] : photos
 
 export const useLogDraft = (jobId) => useDraft(draftNameOf(jobId), filesIn);
 
-export const useHasLogDraft = (jobId) => {
+/** The ids of the jobs for which a draft is waiting. They are read again whenever the screen comes to the front. */
+export const useJobsWithLogDrafts = () => {
   const me = useMe();
-  return useIsFocused() && hasDraft(me.id, draftNameOf(jobId));
+  return useIsFocused() ? unique(draftValues(me.id, draftNameOf('')).map((log) => log.job_id)) : [];
 };
 
 /** Returns `accept(type, file)`: true if a newly kept file can go in the log. Otherwise it is deleted, with a refusal if too big. */

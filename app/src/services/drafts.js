@@ -3,21 +3,20 @@ import { outboxOf } from './outbox';
 import { dropUpload } from './outbox/uploads';
 import { stored } from './stored';
 
-const inUse = new Set();
-
 const keyOf = (userId, name) => `draft/${userId}/${name}`;
 
-// The same form can be open under two tabs, and each needs a draft of its own.
-const freeKey = (key) => (inUse.has(key) ? freeKey(`${key}/again`) : key);
+// Release 0.2.0 could keep further drafts of a form, under longer keys. They come up in turn.
+const keptKeys = (userId, name) => stored.keysFrom(keyOf(userId, name)).sort();
 
-export const hasDraft = (userId, name) => Boolean(stored.read(keyOf(userId, name)));
+/** What is typed in each draft whose name starts with `name`. */
+export const draftValues = (userId, name) => keptKeys(userId, name).map((key) => JSON.parse(stored.read(key)).values);
 
 /**
  * One person's draft of one form. `saved` is what was last given to `keep`, in an earlier sitting. `keep(null)` removes it.
  * `filesIn(values)` lists its kept files. One that leaves the draft is deleted, unless the outbox has taken it.
  */
 export const openDraft = (userId, name, filesIn = () => []) => {
-  const key = freeKey(keyOf(userId, name));
+  const key = keptKeys(userId, name)[0] ?? keyOf(userId, name);
   const saved = JSON.parse(stored.read(key) ?? 'null');
   let files = saved ? filesIn(saved.values) : [];
   return {
@@ -32,11 +31,6 @@ export const openDraft = (userId, name, filesIn = () => []) => {
         .items.map((item) => item.file);
       const wanted = new Set([...files, ...queued].map((file) => file?.name));
       for (const file of before) if (!wanted.has(file.name)) dropUpload({ file });
-    },
-    /** Marks it as open, and returns the way to let it go. */
-    take: () => {
-      inUse.add(key);
-      return () => inUse.delete(key);
     },
   };
 };

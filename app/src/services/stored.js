@@ -9,12 +9,15 @@ const readKept = (key) => {
   return kept?.rules === RULES_VERSION ? kept.value : undefined;
 };
 
+const keysFrom = (prefix) => storage.keys().filter((key) => key.startsWith(prefix));
+
 const removeAll = (prefix) => {
-  for (const key of storage.keys()) if (key.startsWith(prefix)) storage.remove(key);
+  for (const key of keysFrom(prefix)) storage.remove(key);
 };
 
 /** For what must not be lost. When storage is full, the cache gives way. */
 export const stored = {
+  keysFrom,
   read: storage.read,
   remove: storage.remove,
   write: (key, text) => {

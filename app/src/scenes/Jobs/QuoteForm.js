@@ -15,8 +15,10 @@ export const QuoteForm = ({ route }) => {
   const { jobId, id, copyOf } = route.params;
   const { save } = useQuoteActions(jobId);
   const draft = useDraft(`quote/${id ?? copyOf ?? jobId}`);
+  const quotes = useQuotes(jobId);
+  if (!draft) return null;
   return (
-    <EditOrCreate query={useQuotes(jobId)} id={id ?? copyOf} find>
+    <EditOrCreate query={quotes} id={id ?? copyOf} find>
       {(quote) => (
         <FormScreen
           title={id ? `Quote ${quote.version}` : 'New quote'}

@@ -3,13 +3,13 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Loaded } from '../../components/Loaded';
 import { OutOfDate } from '../../components/OutOfDate';
-import { useHasLogDraft, useSiteLogs } from '../../queries/siteLogs';
+import { useJobsWithLogDrafts, useSiteLogs } from '../../queries/siteLogs';
 import { LogCard } from './LogCard';
 
 export const LogsTab = ({ job }) => {
   const navigation = useNavigation();
   const logs = useSiteLogs(job.id);
-  const hasDraft = useHasLogDraft(job.id);
+  const hasDraft = useJobsWithLogDrafts().includes(job.id);
   return (
     <>
       <Button

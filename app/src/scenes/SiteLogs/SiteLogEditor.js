@@ -22,6 +22,7 @@ export const SiteLogEditor = ({ route }) => {
   const address = useJob(jobId).data?.site_address ?? site;
   const draft = useLogDraft(jobId);
   const queueLog = useQueueLog();
+  if (!draft) return null;
 
   const save = async ({ signature, signer_name: signerName, ...log }, { photos, voice }) => {
     await queueLog(log, { photos, voice, signature, signerName }, address && siteName(address));

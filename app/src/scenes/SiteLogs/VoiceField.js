@@ -1,7 +1,8 @@
 import { Mic, Square, Trash2 } from 'lucide-react-native';
 import { useState } from 'react';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { useBinding } from '../../components/form/context';
+import { useBinding, useFormState } from '../../components/form/context';
 import { Labelled } from '../../components/form/Labelled';
 import { IconButton } from '../../components/IconButton';
 import { Across } from '../../components/Layout';
@@ -12,11 +13,16 @@ import { PermissionNotice } from './PermissionNotice';
 import { useRecorder } from './useRecorder';
 import { VoiceNote } from './VoiceNote';
 
+const CUT_OFF = { title: 'Your voice note was not kept', message: 'The recording was cut off. Record it again.' };
+
 export const VoiceField = () => {
+  // The draft cannot hold a recording that is under way, but it does hold `voice_begun`.
+  const form = useFormState();
   const accept = useNewFiles();
   const [denied, setDenied] = useState(false);
   const { seconds, start, finish } = useRecorder((file, duration) => {
     if (accept('voice', file)) change({ file, duration_s: duration });
+    form.change('voice_begun', null);
   });
   const recording = seconds !== null;
   const {
@@ -28,7 +34,9 @@ export const VoiceField = () => {
   const begin = async () => {
     const allowed = await mayUse('microphone');
     setDenied(!allowed);
-    if (allowed) await start();
+    if (!allowed) return;
+    await start();
+    form.change('voice_begun', true);
   };
 
   return (
@@ -36,6 +44,7 @@ export const VoiceField = () => {
       {recording && (
         <Button look="danger" Icon={Square} label={`Stop recording · ${minutesAndSeconds(seconds)}`} onPress={finish} />
       )}
+      {!recording && form.values.voice_begun && <Banner {...CUT_OFF} />}
       {!recording && !note && <Button look="secondary" Icon={Mic} label="Record voice note" onPress={begin} />}
       {note && (
         <Across>
