@@ -1,6 +1,7 @@
 import { approvedDay, FRIDAY, MONDAY, THURSDAY, TUESDAY, WEDNESDAY, workDay } from '../api/test/support/hours.js';
 import { button, choose, fill, goTo, openFromMenu, openTab, tap, text } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
+import { tickedIn } from './support/forms/steps.js';
 
 const group = (page, name) => page.getByRole('group', { name, exact: typeof name === 'string' });
 
@@ -117,4 +118,40 @@ test('a job is moved on and back, archived, restored and deleted', async ({ firm
   await goTo(page, 'Jobs');
   await choose(page, 'Lead');
   await expect(button(page, /J-000/)).toHaveText([/Quay Street/]);
+});
+
+test('closing the question about the agreed value leaves the quote as it was', async ({ firm, open }) => {
+  const { office, job } = firm;
+  await office.patch(`/jobs/${job.id}`, { agreed_value_pence: 60_000 });
+  await office.post(`/jobs/${job.id}/quotes`, { lines: [{ description: 'Erect', qty: 1, unit_pence: 70_000 }] });
+  const page = await open(office, { path: `jobs/job?id=${job.id}&tab=quotes` });
+  await tap(page, 'Mark accepted');
+  await tap(page, 'Accept');
+  await tap(page.getByRole('dialog', { name: 'Update the agreed value?' }), 'Close');
+  await tap(page, 'Mark sent');
+  await expect(group(page, 'Quote 1')).toContainText('Sent');
+  await tap(page, 'Mark accepted');
+  await tap(page, 'Accept');
+  await tap(page, 'Keep £600.00');
+  await expect(group(page, 'Quote 1')).toContainText('Accepted');
+});
+
+test('a quote’s or a gang’s form does not save over a change that lands as it saves', async ({ firm, open }) => {
+  const { admin, office, job, gang } = firm;
+  const line = { description: 'Erect', qty: 1, unit_pence: 70_000 };
+  const quote = await office.post(`/jobs/${job.id}/quotes`, { lines: [line] });
+  const page = await open(office, { path: `jobs/quote-form?jobId=${job.id}&id=${quote.id}` });
+  const saveJustAfter = async (method, path, theirs) => {
+    await page.route(`**${path}*`, (route) => admin[method](path, theirs).then(() => route.continue()), { times: 1 });
+    await tap(page, 'Save');
+    await tap(page, 'Use theirs');
+  };
+  await fill(page, 'Quantity', '2');
+  await saveJustAfter('put', `/quotes/${quote.id}`, { lines: [{ ...line, qty: 3 }] });
+  expect(await office.get(`/jobs/${job.id}/quotes`)).toMatchObject([{ total_pence: 210_000 }]);
+
+  await page.goto(`${office.url}/app/menu/gang-form?id=${gang.id}`);
+  await tickedIn('Olive Office')(page, 'Members');
+  await saveJustAfter('patch', `/gangs/${gang.id}`, { member_ids: [] });
+  expect(await office.get('/gangs')).toMatchObject([{ member_ids: [] }]);
 });

@@ -112,7 +112,7 @@ const moveThrough = async (who, job, stages) => {
   for (const stage of stages) await who.post(`/jobs/${job.id}/stage`, { stage });
 };
 
-test('work that was not won earns nothing, and jobs with no hours or costs are listed apart', async () => {
+test('work that was not won, and jobs with no hours or costs are listed apart', async () => {
   const { admin, addJob } = await emptyFirm(server);
   const add = async (site, value, cost, ...stages) => {
     const job = await addJob(site, null, { agreed_value_pence: value });
@@ -123,22 +123,44 @@ test('work that was not won earns nothing, and jobs with no hours or costs are l
   await add('Lost at once', 5_000_000, 0, 'lost');
   await add('Not started', 100_000, 0, 'quoted', 'won');
   const lost = await add('Won then lost', 140_000, 65_000, 'quoted', 'won', 'quoted', 'lost');
-  await add('Surveyed lead', 900_000, 5000);
+  const lead = await add('Surveyed lead', 900_000, 5000);
   await add('Losing money', 10_000, 30_000, 'quoted', 'won');
   const report = await admin.get('/reports/profitability');
   assert.deepEqual(
     report.map((job) => [job.site_address, job.standing, job.profit_pence, job.margin_pct]),
     [
       ['Losing money', 'earning', -20_000, -200],
-      ['Surveyed lead', 'not_won', -5000, null],
+      ['Surveyed lead', 'not_won', 895_000, 99.4],
       ['Won then lost', 'not_won', -65_000, null],
       ['Lost at once', 'not_started', null, null],
       ['Not started', 'not_started', null, null],
     ],
   );
+  assertHas(await profitOf(admin, lead), { standing: 'not_won', profit_pence: 895_000, margin_pct: 99.4 });
   assertHas(await profitOf(admin, lost), { profit_pence: -65_000, margin_pct: null });
   const { next_cursor: cursor } = await admin.try.get('/reports/profitability?limit=2');
   assert.deepEqual(await admin.get(`/reports/profitability?cursor=${cursor}`), report.slice(2));
+});
+
+test('a job with unpriced hours is not ranked until they have a rate', async () => {
+  const { admin, job, gang, addJob, addPerson } = await smallFirm(server);
+  const starter = await addPerson('New Start', 'worker', { hourly_rate_pence: null });
+  await admin.patch(`/gangs/${gang.id}`, { member_ids: [starter.id] });
+  await admin.patch(`/jobs/${job.id}`, { agreed_value_pence: 100_000 });
+  await approve(admin, await workDay(admin, job, MONDAY, { user_id: starter.id, reason: 'Cover' }));
+  const other = await addJob('Quay Street', null, { agreed_value_pence: 100_000 });
+  await moveThrough(admin, other, ['quoted', 'won']);
+  await addCost(admin, other, 'hire', 50_000);
+  const ranking = async () => (await admin.get('/reports/profitability')).map((row) => [row.id, row.standing]);
+  assert.deepEqual(await ranking(), [
+    [other.id, 'earning'],
+    [job.id, 'unpriced'],
+  ]);
+  await admin.patch(`/users/${starter.id}`, { hourly_rate_pence: 1500 });
+  assert.deepEqual(await ranking(), [
+    [job.id, 'earning'],
+    [other.id, 'earning'],
+  ]);
 });
 
 test('the report runs from best margin to worst and then none, across pages, with archived jobs', async () => {

@@ -5,7 +5,7 @@ import { QUESTION, useIsAnySheetOpen, useSheetTurn } from './sheetStack';
 import { Toast } from './Toast';
 
 const QuestionSheet = ({ question }) => (
-  <SheetModal turn={useSheetTurn(QUESTION)} title={question.title} onClose={() => question.answer(false)}>
+  <SheetModal turn={useSheetTurn(QUESTION)} title={question.title} onClose={() => question.answer(null)}>
     <Question question={question} />
   </SheetModal>
 );

@@ -11,9 +11,20 @@ import { withPrices } from '../pay/prices.js';
 // A lost job earns nothing, whatever value it was given.
 const PROFIT = `CASE WHEN stage = 'lost' THEN nullif(-cost_pence, 0) ELSE agreed_value_pence - cost_pence END`;
 
+const STANDINGS = ['earning', 'unpriced', 'not_won', 'not_started'];
+
+// A job with approved hours is being worked, even if nobody has moved its stage on.
+const SECTION = `CASE
+  WHEN cost_pence = 0 AND approved_minutes = 0 THEN ${STANDINGS.indexOf('not_started')}
+  WHEN stage = 'lost' OR (stage IN ('lead', 'quoted') AND approved_minutes = 0) THEN ${STANDINGS.indexOf('not_won')}
+  WHEN unpriced_minutes > 0 THEN ${STANDINGS.indexOf('unpriced')}
+  ELSE ${STANDINGS.indexOf('earning')} END`;
+
+const withStanding = ({ section, ...job }) => ({ ...job, standing: STANDINGS[section] });
+
 // Read from running totals, so the work grows with the number of jobs and not with the hours and costs behind them.
 const figuresOf = (wanted) => `
-  SELECT *, ${PROFIT} AS profit_pence,
+  SELECT *, ${SECTION} AS section, ${PROFIT} AS profit_pence,
     CASE WHEN stage <> 'lost' THEN round((agreed_value_pence - cost_pence) * 100.0 / nullif(agreed_value_pence, 0), 1) END AS margin_pct
   FROM (
     SELECT *, labour_pence + hire_pence + accommodation_pence + other_pence AS cost_pence FROM (
@@ -35,7 +46,7 @@ export const profitOfJob = async (store, id) => {
   if (!job) throw notFound('job');
   const waiting = await store.sql(`SELECT id, user_id, work_date, status, minutes FROM ${WAITING}`, [[id]]);
   const priced = await withPrices(store, waiting);
-  return { ...job, unapproved_minutes: totalMinutes(priced), unapproved_pence: totalPay(priced) };
+  return { ...withStanding(job), unapproved_minutes: totalMinutes(priced), unapproved_pence: totalPay(priced) };
 };
 
 // Without their cost, which would mean pricing the week of everyone on these jobs.
@@ -54,24 +65,15 @@ const activeBetween = (from, to, bind) => `(
         AND status <> 'rejected' ORDER BY in_at LIMIT 1)
 )`;
 
-const STANDINGS = ['earning', 'not_won', 'not_started'];
-
-// A job with approved hours is being worked, even if nobody has moved its stage on.
-const STANDING = `CASE
-  WHEN cost_pence = 0 AND approved_minutes = 0 THEN ${STANDINGS.indexOf('not_started')}
-  WHEN stage = 'lost' OR (stage IN ('lead', 'quoted') AND approved_minutes = 0) THEN ${STANDINGS.indexOf('not_won')}
-  ELSE ${STANDINGS.indexOf('earning')} END`;
-
 const ORDER = ['section', 'place', 'ref'];
 
-const asReported = ({ section, place, ...job }) => {
-  const standing = STANDINGS[section];
-  if (standing === 'earning') return { ...job, standing };
-  return { ...job, standing, profit_pence: standing === 'not_won' ? -job.cost_pence : null, margin_pct: null };
+const asReported = ({ place, ...figures }) => {
+  const job = withStanding(figures);
+  return job.standing === 'not_started' ? { ...job, profit_pence: null, margin_pct: null } : job;
 };
 
 /**
- * Best margin first, and jobs with none after them. Then work that was not won, and last jobs with no hours or costs.
+ * Best margin first, and jobs with none after them. The other standings follow, since their margins cannot be compared.
  * The dates choose the jobs; the figures are always for the whole job.
  */
 export const profitReport = async (store, { from, to, limit, cursor }) => {
@@ -81,7 +83,7 @@ export const profitReport = async (store, { from, to, limit, cursor }) => {
   const rows = await store.sql(
     `SELECT * FROM (
        SELECT *, CASE section WHEN 0 THEN coalesce(-margin_pct, 'Infinity') ELSE cost_pence END AS place
-       FROM (SELECT *, ${STANDING} AS section FROM (${figuresOf(wanted)}) figures) sectioned
+       FROM (${figuresOf(wanted)}) figures
      ) ranked
      WHERE ${after} ORDER BY ${ORDER} LIMIT ${bind(limit + 1)}`,
     values,

@@ -8,7 +8,7 @@ import { Small } from '../../components/Type';
 import { dotted, inWords } from '../../utils/format';
 import { colours } from '../../utils/theme';
 import { Amount } from './Amount';
-import { marginText, poundsOrDash, profitTone } from './profitText';
+import { ifWonText, marginText, poundsOrDash, profitTone } from './profitText';
 
 export const ProfitPanel = ({ figures }) => {
   const { agreed_value_pence: agreed, cost_pence: spent } = figures;
@@ -27,6 +27,7 @@ export const ProfitPanel = ({ figures }) => {
           </Small>
         </Column>
       )}
+      {Boolean(ifWonText(figures)) && <Small>{ifWonText(figures)}</Small>}
       {figures.stage === 'lost' && <Small>This job was lost, so it earns nothing.</Small>}
       {agreed === null && figures.stage !== 'lost' && (
         <Small>Accept a quote, or give the job an agreed value, to see its profit.</Small>

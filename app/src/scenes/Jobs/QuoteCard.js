@@ -50,7 +50,8 @@ export const QuoteCard = ({ job, quote, mayAccept }) => {
   const confirmMark = async (status) => {
     const question = questionsAbout(job, quote)[status];
     if (question && !(await ask(question))) return;
-    await mark(quote, status, status === 'accepted' && (await offerNewValue(job, quote)));
+    const replaceValue = status === 'accepted' && (await offerNewValue(job, quote));
+    if (replaceValue !== null) await mark(quote, status, replaceValue);
   };
 
   return (

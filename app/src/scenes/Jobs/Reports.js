@@ -8,7 +8,7 @@ import { Body, Heading, Small } from '../../components/Type';
 import { useProfitReport } from '../../queries/costs';
 import { dotted, fullDate, inWords } from '../../utils/format';
 import { useWide } from '../../utils/useWide';
-import { marginText, poundsOrDash, profitTone } from './profitText';
+import { ifWonText, marginText, poundsOrDash, profitTone } from './profitText';
 import { ReportDates } from './ReportDates';
 import { ReportLine } from './ReportLine';
 
@@ -25,7 +25,11 @@ const WORKINGS = [
 
 const WIDE_COLUMNS = [...WORKINGS, ...RESULTS.map((column) => ({ ...column, width: column.width + 26 }))];
 
-const APART = { not_won: 'Not won, so earning nothing', not_started: 'No approved hours or costs yet' };
+const APART = {
+  unpriced: 'Some hours have no rate',
+  not_won: 'Not won',
+  not_started: 'No approved hours or costs yet',
+};
 
 const scopeOf = ({ from, to }) =>
   ['Jobs with hours or costs', from && `from ${fullDate(from)}`, to && `to ${fullDate(to)}`].filter(Boolean).join(' ');
@@ -65,6 +69,10 @@ export const Reports = ({ navigation }) => {
         )}
       >
         <Small>{dotted(job.ref, inWords(job.stage), job.archived && 'archived')}</Small>
+        {Boolean(ifWonText(job)) && <Small>{ifWonText(job)}</Small>}
+        {job.unpriced_minutes > 0 && (
+          <Small tone="warn">{hoursAndMinutes(job.unpriced_minutes)} hours unpriced, so profit is too high</Small>
+        )}
         {job.unapproved_minutes > 0 && (
           <Small tone="warn">{hoursAndMinutes(job.unapproved_minutes)} hours unapproved</Small>
         )}

@@ -6,5 +6,9 @@ export const marginText = (figures) => (figures.margin_pct === null ? '—' : `$
 
 export const profitTone = (figures) => {
   if (figures.profit_pence === null) return 'muted';
-  return figures.profit_pence < 0 ? 'danger' : 'good';
+  if (figures.profit_pence < 0) return 'danger';
+  return ['unpriced', 'not_won'].includes(figures.standing) ? 'muted' : 'good';
 };
+
+export const ifWonText = ({ standing, stage, cost_pence: spent }) =>
+  standing === 'not_won' && stage !== 'lost' && `A profit only if it is won. Until then it has cost ${pounds(spent)}.`;
