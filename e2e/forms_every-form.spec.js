@@ -21,7 +21,7 @@ test('the table has every form, with its dates and its edits', () => {
     const rows = FORMS.filter((row) => `${row.form}.js` === file);
     const lacks = (pattern, ...keys) => pattern.test(source) && !rows.some((row) => keys.some((key) => row[key]));
     if (rows.length < count) gaps.push(`${file} needs a row for each form`);
-    if (lacks(/kind="(date|expiry)"|<DateRangeFields/, 'dates', 'expiries')) gaps.push(`${file} needs its dates`);
+    if (lacks(/kind="(date|upcoming)"|<DateRangeFields/, 'dates', 'upcoming')) gaps.push(`${file} needs its dates`);
     if (lacks(/<EditOrCreate[^>]* id=\{(?!true)/, 'colleague')) gaps.push(`${file} needs a colleague`);
   }
   for (const row of FORMS)
@@ -67,10 +67,10 @@ const openForm = async (row, { firm: plain, open, server }) => {
 };
 
 /** Types "28/12" into each date on New Year's Day, and returns what must then be stored. */
-const typeDatesWithNoYear = async (page, { dates = {}, expiries = {} }) => {
+const typeDatesWithNoYear = async (page, { dates = {}, upcoming = {} }) => {
   const meant = [
     ...Object.entries(dates).map((entry) => [...entry, `${YEAR - 1}-12-28`]),
-    ...Object.entries(expiries).map((entry) => [...entry, `${YEAR}-12-28`]),
+    ...Object.entries(upcoming).map((entry) => [...entry, `${YEAR}-12-28`]),
   ];
   for (const [label, , date] of meant) {
     await field(page, label).waitFor();
@@ -110,7 +110,7 @@ for (const row of FORMS) {
   }
 
   test(
-    title(`${row.dates || row.expiries ? 'a date with no year, and ' : ''}a lost reply`),
+    title(`${row.dates || row.upcoming ? 'a date with no year, and ' : ''}a lost reply`),
     async ({ firm, open, server }) => {
       const form = await openForm(row, { firm, open, server });
       const dates = await typeDatesWithNoYear(form.page, row);

@@ -108,3 +108,19 @@ test('a booking is typed in, and then moved', async ({ firm, open }) => {
   await tap(page, 'Save');
   await expect.poll(booked).toEqual([['07:30', '16:30'].map((time) => londonInstant(addDays(today(), 1), time))]);
 });
+
+test('a booking with no year is for the next such day, ends at the midnight meant, and is then shown', async ({
+  firm,
+  open,
+}) => {
+  const { page, booked } = await openCalendar(firm, open);
+  await tap(page, 'Book by typing the times');
+  await fill(page, 'Day', '18/8');
+  await fill(page, 'From', '18:00');
+  await fill(page, 'Until', '00:00');
+  await fill(page, 'Back on (optional)', '19/8');
+  await expect(text(page, 'AB12 CDE · Ford Transit')).toBeVisible();
+  await saveWithDriver(page, 'Will Work');
+  await expect(button(page, /^Will Work Wed 18 Aug 18:00 to 24:00/)).toBeVisible();
+  expect(await booked()).toEqual([['2027-08-18T17:00:00.000Z', '2027-08-18T23:00:00.000Z']]);
+});

@@ -39,7 +39,12 @@ test('an uploaded certificate renews the badge and opens again, and work is logg
   await fill(page, 'Expiry (optional)', '1/3/2090');
   await chooseFile(page, 'Choose a file', 'huge.pdf', Buffer.alloc(15 * 1024 * 1024 + 1));
   await expect(text(page, 'That document is larger than 15 MB.')).toBeVisible();
-  await chooseFile(page, 'Choose a file', 'notes.pdf', Buffer.from('Not a PDF at all'));
+  await chooseFile(page, /^(huge.pdf|Choose a file)$/, 'empty.pdf', Buffer.alloc(0));
+  await expect(text(page, 'That document is an empty file.')).toBeVisible();
+  await tap(page, 'Save');
+  await expect(text(page, 'Check “File”.')).toBeVisible();
+  await expect(text(page, 'That document is an empty file.')).toBeVisible();
+  await chooseFile(page, 'empty.pdf', 'notes.pdf', Buffer.from('Not a PDF at all'));
   await tap(page, 'Save');
   await expect(text(page, /it is not a PDF or a picture/)).toBeVisible();
   await chooseFile(page, 'notes.pdf', 'mot.pdf', PDF);
@@ -64,6 +69,28 @@ test('an uploaded certificate renews the badge and opens again, and work is logg
   await tap(page, 'Remove record');
   await tap(page, 'Remove');
   await expect(text(page, 'No work logged')).toBeVisible();
+});
+
+test('an expiry is not moved earlier without asking', async ({ firm, open }) => {
+  const van = await addVan(firm.office, { mot_expiry: '2090-03-01' });
+  const page = await open(firm.office, { path: `menu/vehicle?id=${van.id}&tab=documents` });
+  const file = async (expiry, answer) => {
+    await tap(page, 'Add a document');
+    await chooseFile(page, 'Choose a file', 'mot.pdf', PDF);
+    await fill(page, 'Expiry (optional)', expiry);
+    await tap(page, 'Save');
+    await tap(page, answer);
+  };
+  await file('1/3/2088', 'Keep 1 Mar 2090');
+  await expect(text(page, 'The date in force is 1 Mar 2090.')).toBeVisible();
+  await file('1/3/2089', 'Change it to 1 Mar 2089');
+  await expect(text(page, 'MOT to 1 Mar 2089')).toBeVisible();
+
+  await tap(page, 'Edit');
+  await fill(page, 'MOT expiry (optional)', '1/3/2087');
+  await tap(page, 'Save');
+  await tap(page, 'Change it to 1 Mar 2087');
+  await expect(text(page, 'MOT to 1 Mar 2087')).toBeVisible();
 });
 
 test('a notice arrives live or when the app next opens, once, and only if its toggle is on', async ({ firm, open }) => {

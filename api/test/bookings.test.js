@@ -145,3 +145,13 @@ test('a leaver’s bookings still to come are listed and marked', async () => {
     [['AB12 CDE', inDays(5), false]],
   );
 });
+
+test('a retired vehicle’s booking can be shortened, but not lengthened or moved', async () => {
+  const { office, van, monday, path } = await setUp();
+  const booking = await office.post(path, monday('09:00', '17:00'));
+  await office.patch(`/vehicles/${van.id}`, { retired: true });
+  const change = (...times) => office.try.put(`/bookings/${booking.id}`, monday(...times));
+  assert.equal((await change('09:00', '12:00')).status, 200);
+  assert.match((await change('09:00', '13:00')).error, /no longer in use/);
+  assert.match((await change('08:00', '11:00')).error, /no longer in use/);
+});

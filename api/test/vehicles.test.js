@@ -30,11 +30,14 @@ test('the list pages with retired vehicles last', async () => {
   assert.deepEqual([first.data[0].reg, second.data[0].reg, second.next_cursor], ['B2', 'A1', null]);
 });
 
-test('the date given most recently counts, whether typed or with a document', async () => {
+test('an expiry moves earlier only when it is typed, or a document is told to replace it', async () => {
   const { admin } = await emptyFirm(api);
   const van = await addVan(admin, { mot_expiry: inDays(280) });
   const shown = async () => (await admin.get(`/vehicles/${van.id}`)).mot_expiry;
-  await addDocument(admin, van, { kind: 'mot', expiry: inDays(14) });
+  await addDocument(admin, van, { kind: 'mot', expiry: inDays(-85) });
+  await addDocument(admin, van, { kind: 'mot', expiry: inDays(20) });
+  assert.deepEqual([await shown(), await admin.get('/notices')], [inDays(280), []]);
+  await addDocument(admin, van, { kind: 'mot', expiry: inDays(14), replaces_expiry: true });
   assert.equal(await shown(), inDays(14));
   assert.deepEqual(
     (await admin.get('/expiring-documents')).map((row) => row.expiry),
@@ -48,8 +51,20 @@ test('the date given most recently counts, whether typed or with a document', as
     [
       [null, inDays(280)],
       [inDays(14), inDays(280)],
+      [inDays(20), inDays(280)],
+      [inDays(-85), inDays(280)],
     ],
   );
+  await admin.patch(`/vehicles/${van.id}`, { mot_expiry: inDays(5) });
+  assert.equal(await shown(), inDays(5));
+});
+
+test('another document that is named MOT does not pass for the MOT, even on the same date', async () => {
+  const { admin } = await emptyFirm(api);
+  const van = await addVan(admin, { mot_expiry: inDays(20) });
+  await addDocument(admin, van, { kind: 'other', name: 'MOT', expiry: inDays(20) });
+  for (const path of ['/expiring-documents', '/notices'])
+    assert.deepEqual((await admin.get(path)).map((row) => row.name).sort(), ['MOT', 'Other document “MOT”']);
 });
 
 test('a cost, maintenance or kit record is at most 31 days ahead', async () => {

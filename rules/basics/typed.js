@@ -97,7 +97,7 @@ export const readDate = (text, now = today()) =>
   sortBy(datesMeant(text, now), (date) => Math.abs(daysBetween(now, date)))[0];
 
 /** With no year it is the next such date. */
-export const readExpiry = (text, now = today()) => {
+export const readUpcomingDate = (text, now = today()) => {
   const dates = datesMeant(text, now);
   return dates.find((date) => date >= now) ?? dates.pop();
 };

@@ -4,7 +4,7 @@ import * as fields from '../basics/fields.js';
 import {
   readCoordinates,
   readDate,
-  readExpiry,
+  readUpcomingDate,
   readFinish,
   readInstant,
   readMoney,
@@ -62,10 +62,10 @@ test('a date with no year is the nearest, and an expiry the next', () => {
   assert.equal(readDate('3/1', '2026-12-28'), '2027-01-03');
   assert.equal(readDate('1 June', '2027-01-06'), '2027-06-01');
   assert.equal(readDate('29/2', '2028-03-10'), '2028-02-29');
-  assert.equal(readExpiry('28/12', '2027-01-06'), '2027-12-28');
-  assert.equal(readExpiry('6/1', '2027-01-06'), '2027-01-06');
-  assert.equal(readExpiry('5/1', '2027-01-06'), '2028-01-05');
-  assert.equal(readExpiry('5/1/27', '2027-01-06'), '2027-01-05');
+  assert.equal(readUpcomingDate('28/12', '2027-01-06'), '2027-12-28');
+  assert.equal(readUpcomingDate('6/1', '2027-01-06'), '2027-01-06');
+  assert.equal(readUpcomingDate('5/1', '2027-01-06'), '2028-01-05');
+  assert.equal(readUpcomingDate('5/1/27', '2027-01-06'), '2027-01-05');
 });
 
 test('a time in the skipped or the repeated hour names its cause, and reads back once its zone is given', () => {

@@ -23,9 +23,15 @@ export const newBooking = bookingFields.extend({ id: id.optional() }).refine(...
 
 export const bookingChange = bookingFields.refine(...endsAfterStart);
 
-/** `id` is that of the uploaded file. */
+/** `id` is that of the uploaded file. An `expiry` before the one in force counts only with `replaces_expiry`. */
 export const newDocument = z
-  .object({ id, kind: z.enum(DOCUMENT_KINDS), name: optional(name), expiry: optional(date) })
+  .object({
+    id,
+    kind: z.enum(DOCUMENT_KINDS),
+    name: optional(name),
+    expiry: optional(date),
+    replaces_expiry: z.boolean().optional(),
+  })
   .refine((document) => document.kind !== 'other' || document.name, {
     path: ['name'],
     error: 'Say what it is, such as Road tax.',

@@ -5,6 +5,16 @@ export const DOCUMENT_KINDS = ['mot', 'insurance', 'other'];
 /** The documents that every vehicle needs. One of any other kind is named by whoever adds it. */
 export const REQUIRED_DOCUMENTS = { mot: 'MOT', insurance: 'Insurance' };
 
+/** Whether a document of the kind Other could be taken for one of those. */
+export const isLookalike = ({ kind, name }) => kind === 'other' && /^\s*(mot|insurance)\b/i.test(name ?? '');
+
+/** What a document is called wherever its kind is not shown. */
+export const titleOf = (document) => (isLookalike(document) ? `Other document “${document.name}”` : document.name);
+
+/** Whether two documents are the same thing, so that one renews the other. */
+export const isSameDocument = (one, other) =>
+  one.kind === other.kind && (one.kind !== 'other' || one.name.toLowerCase() === other.name.toLowerCase());
+
 export const WARNING_DAYS = 30;
 export const NOTICE_DAYS = [WARNING_DAYS, 7];
 

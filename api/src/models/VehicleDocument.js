@@ -1,4 +1,4 @@
-import { DATEONLY, defineModel, INSTANT, TEXT, UUID } from './define.js';
+import { BOOLEAN, DATEONLY, defineModel, INSTANT, TEXT, UUID } from './define.js';
 
 export const VehicleDocument = defineModel('vehicle_documents', 'vehicle document', {
   vehicle_id: UUID,
@@ -7,5 +7,6 @@ export const VehicleDocument = defineModel('vehicle_documents', 'vehicle documen
   object_key: TEXT,
   content_type: TEXT,
   expiry: DATEONLY,
+  replaces_expiry: BOOLEAN,
   created_at: INSTANT,
 });

@@ -1,11 +1,24 @@
 import { useRef } from 'react';
 import { TOPIC } from '../../../rules/basics/topics.js';
+import { isSameDocument } from '../../../rules/vehicles/vehicles.js';
+import { request } from '../services/api';
 import { fetchAttachment, uploadAttachment } from '../services/attachments';
 import { openDocument } from '../services/device/documents';
 import { useList, useWrite } from './core';
 
 export const useDocuments = (vehicleId) =>
   useList(`/vehicles/${vehicleId}/documents`, { topics: [TOPIC.vehicles], whole: true });
+
+/** Asks the server now for the expiry that `document` would renew. There is none if it is its own, from a save whose reply was lost. */
+export const fetchExpiryInForce = async (vehicleId, document) => {
+  const [vehicle, documents] = await Promise.all([
+    request(`/vehicles/${vehicleId}`),
+    request(`/vehicles/${vehicleId}/documents`),
+  ]);
+  const filed = documents.data.filter((each) => isSameDocument(each, document));
+  const inForce = vehicle.data[`${document.kind}_expiry`] ?? filed[0]?.expiry_in_force;
+  return filed.some((each) => each.id === document.id && each.expiry === inForce) ? null : inForce;
+};
 
 const unlessNotFound = (error) => {
   if (error.status !== 404) throw error;

@@ -42,7 +42,7 @@ export default [
     stored: ({ admin }) => admin.get('/vehicles'),
     saved: { reg: 'AB12 CDE' },
     change: { enter: { Registration: 'ab12cdf' }, saved: { reg: 'AB12 CDF' } },
-    expiries: { 'MOT expiry (optional)': 'mot_expiry', 'Insurance expiry (optional)': 'insurance_expiry' },
+    upcoming: { 'MOT expiry (optional)': 'mot_expiry', 'Insurance expiry (optional)': 'insurance_expiry' },
   },
   {
     form: 'Vehicles/VehicleForm',
@@ -68,7 +68,7 @@ export default [
     stored: ofVan('bookings'),
     saved: endingAt('17:00'),
     change: { enter: { Until: '18' }, saved: endingAt('18:00') },
-    dates: { Day: null, 'Back on (optional)': null },
+    upcoming: { Day: null, 'Back on (optional)': null },
   },
   {
     form: 'Vehicles/BookingForm',
@@ -89,7 +89,7 @@ export default [
     ...newDocument,
     use: 'add a document',
     change: { enter: { 'Expiry (optional)': inDays(200) }, saved: { expiry: inDays(200) } },
-    expiries: { 'Expiry (optional)': 'expiry' },
+    upcoming: { 'Expiry (optional)': 'expiry' },
   },
   {
     ...newDocument,

@@ -12,7 +12,7 @@
 //            `thenTap` is a button that the form needs before it saves over the first
 // queued     it saves to the outbox and closes, so there is no second save, unless `change.reopen` is a button that opens it again
 // opensRecord  it opens what it made once it knows, so there is no second save
-// dates      { label: the stored field, or null not to save it } for each date; `expiries` is the same for expiry dates
+// dates      { label: the stored field, or null not to save it } for each date; `upcoming` is the same for those that mean the next such day
 // colleague  for an edit: `other` changes another field, to `kept`, and `same` changes the one in `enter`.
 //            `keepMine` names that button if it is not the kit's; `refused` is the message if there is none
 //

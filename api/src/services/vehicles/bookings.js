@@ -66,9 +66,9 @@ const checkFree = async (store, booking) => {
 };
 
 // Holding the vehicle makes two bookings at once take turns.
-const holdVehicle = async (store, id) => {
+const holdVehicle = async (store, id, { takesMoreTime }) => {
   const vehicle = await store(Vehicle).get(id, { lock: true });
-  if (vehicle.retired) throw invalid('That vehicle is no longer in use.');
+  if (vehicle.retired && takesMoreTime) throw invalid('That vehicle is no longer in use.');
   announceFleet(store);
 };
 
@@ -78,7 +78,7 @@ const checkDriver = async (store, id) => {
 };
 
 export const book = async (store, vehicleId, values) => {
-  await holdVehicle(store, vehicleId);
+  await holdVehicle(store, vehicleId, { takesMoreTime: true });
   await checkDriver(store, values.driver_id);
   await checkFree(store, { ...values, vehicle_id: vehicleId });
   return store(VehicleBooking).create({ ...values, vehicle_id: vehicleId });
@@ -86,7 +86,8 @@ export const book = async (store, vehicleId, values) => {
 
 export const changeBooking = async (store, id, values) => {
   const booking = await store(VehicleBooking).get(id, { lock: true });
-  await holdVehicle(store, booking.vehicle_id);
+  const takesMoreTime = values.starts_at < booking.starts_at || values.ends_at > booking.ends_at;
+  await holdVehicle(store, booking.vehicle_id, { takesMoreTime });
   if (values.driver_id !== booking.driver_id) await checkDriver(store, values.driver_id);
   await checkFree(store, { ...booking, ...values });
   return store(VehicleBooking).update(booking, { job_id: null, ...values });

@@ -1,6 +1,6 @@
 import { pick } from '../../../../rules/basics/collections.js';
 import { invalid } from '../../../../rules/basics/refusal.js';
-import { REQUIRED_DOCUMENTS } from '../../../../rules/vehicles/vehicles.js';
+import { isSameDocument, REQUIRED_DOCUMENTS } from '../../../../rules/vehicles/vehicles.js';
 import { afterCommit } from '../../db/connection.js';
 import { Attachment } from '../../models/Attachment.js';
 import { Vehicle } from '../../models/Vehicle.js';
@@ -17,8 +17,7 @@ export const listDocuments = async (store, vehicleId, query) => {
     descending: true,
   });
   const expiries = await expiriesOf(store, [vehicleId]);
-  const inForceFor = ({ kind, name }) =>
-    expiries.find((row) => row.kind === kind && row.name.toLowerCase() === name.toLowerCase())?.expiry ?? null;
+  const inForceFor = (document) => expiries.find((row) => isSameDocument(row, document))?.expiry ?? null;
   return page.withRows(page.rows.map((document) => ({ ...document, expiry_in_force: inForceFor(document) })));
 };
 

@@ -18,7 +18,7 @@ const noticesFor = (person, documents, date) =>
     if (daysBefore === null) return [];
     return {
       user_id: person.id,
-      subject: `${document.expiry} ${document.vehicle_id} ${document.document} ${daysBefore}`,
+      subject: `${document.expiry} ${document.vehicle_id} ${document.name.toLowerCase()} ${daysBefore}`,
       details: { ...pick(document, ['vehicle_id', 'reg', 'name', 'expiry']), days_before: daysBefore },
     };
   });

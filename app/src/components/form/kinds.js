@@ -4,7 +4,7 @@ import { addDays, today } from '../../../../rules/basics/time.js';
 import {
   readCoordinates,
   readDate,
-  readExpiry,
+  readUpcomingDate,
   readMoney,
   readNumber,
   readTime,
@@ -37,5 +37,5 @@ export const KINDS = {
   time: { read: readTime, input: { ...DIGITS_AND_MARKS, placeholder: 'hh:mm' } },
   coordinates: { read: readCoordinates, show: ({ lat, lng }) => `${lat}, ${lng}`, input: DIGITS_AND_MARKS },
   date: DATE,
-  expiry: { ...DATE, read: (text) => readExpiry(text) },
+  upcoming: { ...DATE, read: (text) => readUpcomingDate(text) },
 };

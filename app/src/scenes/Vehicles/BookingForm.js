@@ -1,4 +1,5 @@
 import { invalid } from '../../../../rules/basics/refusal.js';
+import { londonDate } from '../../../../rules/basics/time.js';
 import { bookingChange, newBooking } from '../../../../rules/vehicles/schemas.js';
 import { EditOrCreate } from '../../components/form/EditOrCreate';
 import { Field } from '../../components/form/Field';
@@ -9,6 +10,7 @@ import { fetchBookingWarnings, useBooking, useBookingActions } from '../../queri
 import { JobField } from '../Jobs/JobField';
 import { PersonField } from '../Workforce/PersonField';
 import { timesAsTyped, withInstants } from './bookingTimes';
+import { VehicleName } from './VehicleName';
 
 const CANCEL = {
   title: 'Cancel this booking?',
@@ -27,7 +29,7 @@ const confirmWarnings = async (vehicleId, booking) => {
 };
 
 /** Opens with a booking's `id`, a dragged `starts_at` and `ends_at`, or just a `date`. */
-export const BookingForm = ({ route }) => {
+export const BookingForm = ({ navigation, route }) => {
   const { vehicleId, id, date, ...dragged } = route.params;
   const { save, remove } = useBookingActions(vehicleId);
   return (
@@ -39,13 +41,15 @@ export const BookingForm = ({ route }) => {
           initial={date ? { first_day: date } : { ...booking, ...timesAsTyped(booking ?? dragged) }}
           toRequest={withInstants}
           onSave={(values) => confirmWarnings(vehicleId, values).then(() => save(id, values))}
+          onSaved={(saved) => navigation.popTo('Vehicle', { id: vehicleId, date: londonDate(saved.starts_at) })}
           remove={booking && { label: 'Cancel booking', question: CANCEL, onRemove: () => remove(id) }}
         >
+          <VehicleName id={vehicleId} />
           <PersonField name="driver_id" label="Driver" initialTitle={booking?.driver_name} />
-          <Field name="first_day" label="Day" kind="date" />
+          <Field name="first_day" label="Day" kind="upcoming" />
           <Field name="starts_at" label="From" kind={TYPED_TIME} />
           <Field name="ends_at" label="Until" kind={TYPED_TIME} />
-          <Field name="last_day" label="Back on (optional)" kind="date" hint="The same day if empty." />
+          <Field name="last_day" label="Back on (optional)" kind="upcoming" hint="The same day if empty." />
           <JobField name="job_id" label="Job (optional)" optional initialTitle={booking?.site_address} />
         </FormScreen>
       )}

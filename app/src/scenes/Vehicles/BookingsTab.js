@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { date } from '../../../../rules/basics/fields.js';
 import { isOffice } from '../../../../rules/basics/roles.js';
 import { siteName } from '../../../../rules/basics/siteName.js';
 import { addDays, today, weekStart } from '../../../../rules/basics/time.js';
@@ -19,7 +19,7 @@ import { WeekCalendar } from './WeekCalendar';
 export const BookingsTab = ({ vehicle }) => {
   const navigation = useNavigation();
   const office = isOffice(useMe());
-  const [monday, setMonday] = useState(weekStart(today()));
+  const monday = weekStart(date.safeParse(useRoute().params.date).data ?? today());
   const bookings = useWeekOfBookings(vehicle.id, monday);
   const openForm = (params) => navigation.navigate('BookingForm', { vehicleId: vehicle.id, ...params });
   const open = ({ id }) => openForm({ id });
@@ -30,7 +30,7 @@ export const BookingsTab = ({ vehicle }) => {
       <Stepper
         label={`Week of ${fullDate(monday)}`}
         unit="week"
-        onStep={(step) => setMonday(addDays(monday, 7 * step))}
+        onStep={(step) => navigation.setParams({ date: addDays(monday, 7 * step) })}
       />
       <Loaded query={bookings}>
         {() => (

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { londonDate } from '../../../../rules/basics/time.js';
+import { titleOf } from '../../../../rules/vehicles/vehicles.js';
 import { Button } from '../../components/Button';
 import { Across, Card } from '../../components/Layout';
 import { ask } from '../../components/prompts';
@@ -36,7 +37,7 @@ export const DocumentsTab = ({ vehicle }) => {
       <Records list={useDocuments(vehicle.id)} empty={NONE}>
         {(document) => (
           <Card key={document.id} $gap={6}>
-            <Strong>{document.name}</Strong>
+            <Strong>{titleOf(document)}</Strong>
             <Small>
               {dotted(
                 document.expiry ? `Valid to ${fullDate(document.expiry)}` : 'No expiry',

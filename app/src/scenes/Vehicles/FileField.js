@@ -9,16 +9,17 @@ import { pickDocument } from '../../services/device/documents';
 
 const { described, maxBytes } = ATTACHMENT_TYPES.document;
 
+const problemWith = (file) => file && refusalOf(() => checkFileSize('document', file.size))?.message;
+
 /** Its value is { id, uri, name }. The id stays with the file, so that sending it again stores it once. */
 export const FileField = ({ name, label }) => {
-  const { setFieldError } = useFormState();
-  const { value, error, change } = useBinding(name, label);
+  const { values, setFieldError } = useFormState();
+  const { value, error, change } = useBinding(name, label, problemWith(values[name]));
   const choose = async () => {
     const file = await pickDocument();
     if (!file) return;
-    const refusal = refusalOf(() => checkFileSize('document', file.size));
-    change(refusal ? null : { ...file, id: uuid() });
-    setFieldError(name, refusal?.message);
+    change({ ...file, id: uuid() });
+    setFieldError(name, problemWith(file));
   };
   return (
     <Labelled label={label} hint={`Choose ${described}, up to ${megabytes(maxBytes)}.`} error={error}>

@@ -4,6 +4,7 @@ import { EditOrCreate } from '../../components/form/EditOrCreate';
 import { Field } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
 import { useMaintenance, useMaintenanceActions } from '../../queries/vehicles';
+import { VehicleName } from './VehicleName';
 
 const REMOVE = { title: 'Remove this record?' };
 
@@ -20,6 +21,7 @@ export const MaintenanceForm = ({ route }) => {
           onSave={(values) => save(id, values)}
           remove={record && { label: 'Remove record', question: REMOVE, onRemove: () => remove(id) }}
         >
+          <VehicleName id={vehicleId} />
           <Field name="date" label="Date" kind="date" />
           <Field name="work" label="Work done" kind="long" />
           <Field name="mileage" label="Mileage (optional)" kind="number" />

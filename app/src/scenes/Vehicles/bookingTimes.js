@@ -22,11 +22,12 @@ export const withInstants = (values) => {
   };
   const lastDay = values.last_day ?? values.first_day;
   const end = read(lastDay, 'ends_at');
-  // Until midnight means to the end of that day, however it is typed.
-  const isMidnight = Boolean(end) && londonTime(end) === '00:00';
+  // 24:00 ends the day that it is typed for. 00:00 starts it, unless that would be before the booking has begun.
+  const isEndOfDay =
+    Boolean(end) && londonTime(end) === '00:00' && (/^\s*24/.test(values.ends_at) || lastDay === values.first_day);
   return {
     ...values,
     starts_at: read(values.first_day, 'starts_at'),
-    ends_at: isMidnight ? read(addDays(lastDay, 1), 'ends_at') : end,
+    ends_at: isEndOfDay ? read(addDays(lastDay, 1), 'ends_at') : end,
   };
 };
