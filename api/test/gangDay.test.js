@@ -165,10 +165,10 @@ test('an edit can be previewed, and can choose the Yard', async () => {
 test('a query joins the exceptions, even once approved, until it is answered', async () => {
   const other = await smallFirm(server);
   const entry = await approvedDay(other, MONDAY);
-  const exceptions = async () => (await other.supervisor.get('/timesheets/exceptions')).entries.map(({ id }) => id);
+  const exceptions = async () => (await other.admin.get('/timesheets/exceptions')).entries.map(({ id }) => id);
   const queried = await other.worker.post(`/clock-entries/${entry.id}/query`, { reason: 'I stayed till five' });
   assert.deepEqual([queried.status, await exceptions()], ['approved', [entry.id]]);
-  await other.supervisor.post(`/clock-entries/${entry.id}/answer`, {
+  await other.admin.post(`/clock-entries/${entry.id}/answer`, {
     version: queried.version,
     reason: 'The van left at four',
   });
@@ -228,5 +228,8 @@ test('hours sent again after a withdrawal are never clean', async () => {
     version: paid.version,
     reason: 'Not on site',
   });
-  assertHas(await edit(supervisor, withdrawn, {}), { status: 'submitted', flags: ['claimed', 'no_location'] });
+  assertHas(await edit(supervisor, withdrawn, {}), {
+    status: 'submitted',
+    flags: ['claimed', 'no_location', 'withdrawn'],
+  });
 });

@@ -393,7 +393,7 @@ test('a repeated extra, and a change to a past visit that moves approved pay, ea
   await approve(admin, await workShift(worker, job, at('07:00'), at('15:30')));
   const [visit] = await admin.get(`/jobs/${job.id}/assignments`);
   await assertRefused(office.try.delete(`/assignments/${visit.id}?confirmed=true`), 403, /£10.00 (more|less)/);
-  await assertRefused(admin.try.delete(`/assignments/${visit.id}`), 409, /£10.00 of approved pay for one person/);
+  await assertRefused(admin.try.delete(`/assignments/${visit.id}`), 409, /approved pay for 1 person: £10.00 more/);
   assert.equal(await labourOn(admin, job), 16_000);
   await admin.delete(`/assignments/${visit.id}?confirmed=true`);
   assert.equal(await labourOn(admin, job), 17_000);

@@ -28,7 +28,7 @@ test('a back-dated rate reprices its first day from midnight, in summer too, and
   const { admin, worker, job } = firm;
   const work = async (from, to) => approve(admin, await workShift(worker, job, `${from}+01:00`, `${to}+01:00`));
   const entries = [
-    await work('2025-06-01T22:00', '2025-06-01T23:00'),
+    await work('2025-06-01T20:00', '2025-06-01T21:00'),
     await work('2025-06-02T00:00', '2025-06-02T01:00'),
   ];
   await setRate(firm, 3000, '2025-06-02');

@@ -85,7 +85,7 @@ test('entries are filtered by job, status and London dates, both ends included',
   const { office, worker, job } = firm;
   const second = await firm.addJob('Second Street', firm.gang);
   const june = await approve(office, await workShift(worker, job, '2026-06-30T22:00+01:00', '2026-07-01T00:10+01:00'));
-  const july = await workShift(worker, second, '2026-07-01T00:30+01:00', '2026-07-01T06:00+01:00');
+  const july = await workShift(worker, second, '2026-07-01T02:30+01:00', '2026-07-01T06:00+01:00');
   const listed = async (query) => (await office.get(`/clock-entries?${query}`)).map(({ id }) => id);
   assert.deepEqual(await listed('from=2026-06-30&to=2026-06-30'), [june.id]);
   assert.deepEqual(await listed('from=2026-07-01'), [july.id]);

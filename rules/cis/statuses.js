@@ -11,9 +11,11 @@ export const cisStatusOn = (person, date) =>
 /** Whether a change to `status` makes an employee a subcontractor, or the other way round. */
 export const switchesCis = (person, status) => isSubcontractor(person) !== isSubcontractor({ cis_status: status });
 
-/** The person's `earlier_cis` once they have switched between payroll and CIS on the date `from`. With no date, it was always so. */
+const hasSwitched = (person) => person.earlier_cis.some((earlier) => switchesCis(person, earlier.cis_status));
+
+/** The person's `earlier_cis` once their status has changed on the date `from`. With no date, it was always the new one. */
 export const earlierCisFrom = (person, from) => {
-  if (!from && person.earlier_cis.length) throw invalid('Enter their first day.', 'cis_from');
+  if (!from && hasSwitched(person)) throw invalid('Enter their first day.', 'cis_from');
   if (!from) return [];
   const before = { until: from, cis_status: cisStatusOn(person, addDays(from, -1)) };
   return [...person.earlier_cis.filter((earlier) => earlier.until < from), before];
@@ -23,7 +25,7 @@ export const earlierCisFrom = (person, from) => {
 export const redatedCis = ({ earlier_cis: earlier }, from) =>
   earlier.length ? earlierCisFrom({ ...earlier.at(-1), earlier_cis: earlier.slice(0, -1) }, from) : [];
 
-export const whoSwitchedCis = (people) => people.filter((person) => person.earlier_cis.length);
+export const whoSwitchedCis = (people) => people.filter(hasSwitched);
 
 /** Marks each item that was earned as an employee by someone now under CIS, or the other way round. */
 export const markFormerPay = (people, items) => {

@@ -1,12 +1,13 @@
 // Turns steps into the changes to store: one for each step, and one for every other entry that settling touched.
-import { byId, pick, sum, unique } from '../basics/collections.js';
+import { byId, pick } from '../basics/collections.js';
 import { londonDate, toMs } from '../basics/time.js';
 import { lacksRate, termsOn } from '../pay/terms.js';
 import { fillTheDay } from '../rota/absences.js';
-import { isException, raiseFlags, setFlags } from './flags.js';
-import { joinNotes, settle } from './settle.js';
+import { isException, setFlags } from './flags.js';
+import { afterLateTap, driftIn } from './lateTaps.js';
+import { settle } from './settle.js';
 import { hasFinalTimes } from './shifts.js';
-import { TOLERANCE } from './taps.js';
+import { FOLLOWS_ON_WITHIN } from './workDate.js';
 
 /** The fields that an audit event records. A change to any of them raises the entry's version. */
 export const AUDITED_FIELDS = [
@@ -20,31 +21,10 @@ export const auditedValues = (entry) => entry && pick(entry, IN_EVENTS);
 
 const differs = (before, after) => AUDITED_FIELDS.some((field) => String(before[field]) !== String(after[field]));
 
-const withDayFlags = (entry, { terms, absencesOn }) => {
-  const date = londonDate(entry.in_at);
-  const absent = fillTheDay(absencesOn(date).filter((absence) => absence.kind !== 'weather'));
-  return { ...entry, flags: setFlags(entry.flags, { no_rate: lacksRate(termsOn(terms, date)), absent }) };
-};
-
-const isFarApart = (a, b) => !a || Math.abs(toMs(a) - toMs(b)) > TOLERANCE;
-
-/** What a tap does to a shift that has been edited or decided: it changes no time, but is pointed out if it disagrees. */
-const afterLateTap = (shift, tap, entries) => {
-  const breaksThatDay = sum(
-    entries.filter((entry) => entry.work_date === shift.work_date && !entry.dismissed),
-    (entry) => entry.break_minutes,
-  );
-  const otherFinish = tap.kind === 'finish' && isFarApart(shift.out_at, tap.at);
-  const otherStart = tap.kind === 'start' && tap.at < shift.in_at && isFarApart(shift.in_at, tap.at);
-  const otherBreak =
-    (tap.break_minutes ?? shift.break_minutes) !== shift.break_minutes || tap.day_break_minutes > breaksThatDay;
-  const flags = unique([...shift.flags, ...(tap.flags ?? [])]);
-  return {
-    ...shift,
-    note: joinNotes([shift.note, tap.note]),
-    late_tap: shift.late_tap || otherFinish || otherStart || otherBreak,
-    flags: raiseFlags(flags, { second_finish: otherFinish && Boolean(shift.out_at) }),
-  };
+/** `person` has their `terms`, and `dayOn(date)` from the rota. */
+const withDayFlags = (entry, { terms, dayOn }) => {
+  const absent = fillTheDay(dayOn(entry.work_date).absences.filter((absence) => absence.kind !== 'weather'));
+  return { ...entry, flags: setFlags(entry.flags, { no_rate: lacksRate(termsOn(terms, entry.work_date)), absent }) };
 };
 
 /** The tap that a step brings, and the shift that it ended up with. A clock-in matters only if it became a twin. */
@@ -63,9 +43,14 @@ const knockOnAction = (before, after) => {
   return after.status === 'open' ? 'reopened' : 'marked_duplicate';
 };
 
-/** Whether other entries of the day must be loaded in order to settle this one. */
+const couldLeadPastMidnight = (entry) =>
+  londonDate(toMs(entry.out_at ?? entry.in_at) + FOLLOWS_ON_WITHIN) > entry.work_date;
+
+/** Whether the rest of its day must be loaded in order to settle this entry, or the next. */
 const isShared = (entry) =>
-  entry.clocked_by !== entry.user_id || entry.taps.some((tap) => tap.by !== entry.user_id || tap.day_break_minutes);
+  entry.clocked_by !== entry.user_id ||
+  entry.taps.some((tap) => tap.by !== entry.user_id || tap.day_break_minutes) ||
+  couldLeadPastMidnight(entry);
 
 const changeOf = (before, entry, step, detail = null) => ({
   before,
@@ -75,33 +60,45 @@ const changeOf = (before, entry, step, detail = null) => ({
   detail,
 });
 
-/**
- * `person` has their `entries`, `terms` and `absencesOn(date)`, and `since`, from when those entries are complete.
- * A step is { entry, action, reason?, detail?, tap? }. A change is { before, after, action, reason, detail }.
- */
-export const changesFrom = (person, steps) => {
-  if (!steps.length) return [];
-  const previous = byId(person.entries);
-  const stepped = byId([...person.entries, ...steps.map((step) => withDayFlags(step.entry, person))]);
-  const { entries, shifts } = settle([...stepped.values()], person.since);
-  const settled = byId(entries);
+/** The person's entries by id once `steps` have been settled, and the `details` for their audit events. */
+const settleSteps = (person, steps) => {
+  const stepped = byId([...person.entries, ...steps.map((step) => step.entry)]);
+  const { entries, shifts, days } = settle([...stepped.values()], person.since);
+  const [settled, details] = [byId(entries), new Map()];
 
-  const details = new Map(steps.map((step) => [step.entry.id, step.detail]));
+  let landedOn;
   for (const step of steps) {
     const { tap, shift } = landingOf(step, shifts);
     if (!shift) continue;
     const { id } = shift.entry;
-    if (hasFinalTimes(shift.entry)) settled.set(id, afterLateTap(settled.get(id), tap, entries));
-    const stands = !hasFinalTimes(shift.entry) && shift.finishes[0] === tap;
+    const isFinal = hasFinalTimes(shift.entry);
+    if (isFinal)
+      landedOn = settled.set(id, afterLateTap(settled.get(id), { shift, tap, day: days.get(shift.date) })).get(id);
+    const stands = !isFinal && shift.finishes[0] === tap;
     const detail =
       tap.kind === 'start' ? { in_at: tap.at } : { ...step.detail, ...(tap.kind === 'finish' && { stands }) };
     details.set(step.entry.id, detail).set(id, detail);
   }
+  for (const { id } of driftIn(days, () => settle(person.entries, person.since).days, landedOn))
+    settled.set(id, { ...settled.get(id), late_tap: true });
+  return { settled, details };
+};
 
+/**
+ * `person` has their `entries`, `terms` and `dayOn(date)`, and `since`, from when those entries are complete.
+ * A step is { entry, action, reason?, detail?, tap? }. A change is { before, after, action, reason, detail }.
+ */
+export const changesFrom = (person, steps) => {
+  const previous = byId(person.entries);
+  if (steps.every((step) => step.changesNothingElse))
+    return steps.map((step) => changeOf(previous.get(step.entry.id), step.entry, step, step.detail));
+
+  const { settled, details } = settleSteps(person, steps);
   const stepFor = new Map(steps.map((step) => [step.entry.id, step]));
   return [...settled.values()].flatMap((entry) => {
     const [before = null, step] = [previous.get(entry.id), stepFor.get(entry.id)];
-    return step || differs(before, entry) ? changeOf(before, entry, step, details.get(entry.id)) : [];
+    if (!step && !differs(before, entry)) return [];
+    return changeOf(before, withDayFlags(entry, person), step, details.get(entry.id) ?? step?.detail);
   });
 };
 

@@ -2,28 +2,26 @@
 import { pick } from '../basics/collections.js';
 import { invalid } from '../basics/refusal.js';
 import { londonDate } from '../basics/time.js';
-import { gangsFor } from '../rota/gangs.js';
-import { planFor } from './clocking.js';
-import { checkNotPaidTwice, freezing } from './decisions.js';
+import { planFor, waysToWork } from './clocking.js';
+import { changing, checkNotPaidTwice } from './decisions.js';
 import { lengthFlags, raiseFlags, setFlags } from './flags.js';
 import { checkPayable, CHECKS, isCorrection } from './mayDecide.js';
 import { checkTimes } from './shifts.js';
 import { isSkewed, measureFromSite } from './taps.js';
 
 const placeAgain = (entry, context) => {
-  const { person, company } = context;
-  if (entry.activity && !company.activities_enabled)
+  const ways = waysToWork(entry, context);
+  const booked = ways.filter((way) => way.visit);
+  if (entry.activity && !context.company.activities_enabled && !booked.length)
     throw invalid('Your company has not turned on Yard and Travel time.', 'job_id');
-  const job = entry.job_id ? context.job : null;
-  const gangIds = gangsFor(person, entry.job_id, entry.in_at);
-  const gangId = gangIds.includes(entry.gang_id) ? entry.gang_id : (gangIds[0] ?? entry.gang_id);
-  const plan = planFor({ job, gang_id: gangId }, entry.in_at, context);
-  const unassigned = !entry.activity && !(job && gangIds.length);
+  const choices = entry.job_id ? booked : ways;
+  const way = choices.find((each) => each.gang_id === entry.gang_id) ?? choices[0] ?? { gang_id: entry.gang_id };
+  const { job_closed: jobClosed, ...plan } = planFor(way, entry.in_at, context);
+  const unassigned = !entry.activity && !booked.length;
   return {
     ...entry,
-    gang_id: gangId,
-    night_visit: plan.night_visit,
-    flags: setFlags(entry.flags, { unassigned, job_closed: plan.job_closed }),
+    ...plan,
+    flags: setFlags(entry.flags, { unassigned, job_closed: jobClosed && Boolean(entry.job_id) }),
   };
 };
 
@@ -49,10 +47,11 @@ export const edit = (entry, change, context) => {
     checkNotPaidTwice(edited, person);
   } else if (edited.out_at) edited.status = 'submitted';
 
-  const moved = differs('job_id', 'activity') || londonDate(edited.in_at) !== entry.work_date;
+  const moved = differs('job_id', 'activity') || londonDate(edited.in_at) !== londonDate(entry.in_at);
   if (differs('job_id', 'activity') || (moved && edited.job_id)) edited = placeAgain(edited, context);
   if (differs('job_id')) edited = measureFromSite(edited, edited.job_id && job);
-  if (differs('in_at')) edited.start_edited = !isCorrection(actor, entry);
+  // With no date, settling gives it one, even if it is approved.
+  if (differs('in_at')) Object.assign(edited, { start_edited: !isCorrection(actor, entry), work_date: null });
   // A shift that is still running takes its finish from a tap, but keeps this break.
   if (differs('break_minutes') && !edited.out_at)
     edited.taps = [
@@ -65,5 +64,6 @@ export const edit = (entry, change, context) => {
     claimed: isCorrection(actor, entry) || entry.dismissed,
     clock_skew: retimed && isSkewed(edited, now),
   });
-  return freezing('edited', { ...edited, edited: entry.edited || retimed || moved }, { actor, reason: change.reason });
+  const after = { ...edited, edited: entry.edited || retimed || moved, checked: true, late_tap: false };
+  return changing('edited', entry, after, { actor, now, reason: change.reason, isChanged: retimed || moved });
 };

@@ -10,11 +10,13 @@ export const FLAG_WORDS = {
   claimed: 'Times claimed, not tapped on the day',
   unassigned: 'Not assigned to this job',
   second_finish: 'Finishes or breaks that disagree',
+  second_start: 'Clock-ins over 30 minutes apart',
   far_from_site: 'Clocked in away from the site',
   no_rate: 'No pay rate set',
   absent: 'Marked off that day',
   overnight: 'Ran past midnight',
   job_closed: 'The job was already closed',
+  withdrawn: 'Sent again after an admin withdrew it',
   queried: 'Queried by the worker',
 };
 
@@ -33,9 +35,9 @@ export const setFlags = (flags, switches) => {
 /** Adds those given as true, and removes none. */
 export const raiseFlags = (flags, conditions) => unique([...flags, ...setFlags([], conditions)]).sort();
 
-export const lengthFlags = ({ in_at: start, out_at: finish, night_visit: onNights }) => ({
+export const lengthFlags = ({ in_at: start, out_at: finish, work_date: date, night_visit: onNights }) => ({
   over_16h: Boolean(finish) && toMs(finish) - toMs(start) > LONG_SHIFT,
-  overnight: Boolean(finish) && !onNights && londonDate(toMs(finish) - MINUTE) > londonDate(start),
+  overnight: Boolean(finish) && !onNights && londonDate(toMs(finish) - MINUTE) > (date ?? londonDate(start)),
 });
 
 /** An open entry passes 16 hours with no write to notice it, so that flag is added when it is read. */
@@ -50,7 +52,7 @@ export const flagInWords = (flag, entry) =>
 /** What an approver should look at in this entry, in plain words. */
 export const warningsOf = (entry) => [
   ...entry.flags.filter((flag) => WARNING_FLAGS.includes(flag)).map((flag) => flagInWords(flag, entry)),
-  ...(entry.late_tap ? ['A tap arrived after this was checked'] : []),
+  ...(entry.late_tap ? ['The day changed after this was checked'] : []),
 ];
 
 export const isClean = (entry) => entry.status === 'submitted' && !warningsOf(entry).length;

@@ -5,24 +5,43 @@ import { FOR_NOW } from '../rota/spells.js';
 import { hasFinalTimes } from './shifts.js';
 import { TOLERANCE } from './taps.js';
 
-const TWINS_START_WITHIN = 2 * HOUR;
+// Any later, and it is another shift after a forgotten clock-out.
+const TWINS_START_WITHIN = 8 * HOUR;
 
 /** A clock-out this soon after someone else moved the person on may be about the same moment. A later one is about the next site. */
-const SAME_MOMENT = 30 * MINUTE;
+export const SAME_MOMENT = 30 * MINUTE;
 
 const samePlace = (a, b) => a.job_id === b.job_id && a.activity === b.activity;
 
 const gap = (earlier, later) => toMs(later) - toMs(earlier);
 
-const earliestFinish = (taps) =>
-  taps
-    .filter((tap) => tap.kind === 'finish')
-    .map((tap) => tap.at)
-    .sort()[0] ?? FOR_NOW;
+const isTyped = (tap) => Boolean(tap.flags?.includes('claimed'));
+
+/** The first is the one that stands: the earliest that was really tapped, or else the earliest that was typed. */
+const finishesIn = (taps) =>
+  sortBy(
+    taps.filter((tap) => tap.kind === 'finish'),
+    isTyped,
+    (tap) => tap.at,
+    (tap) => tap.break_minutes ?? 0,
+    (tap) => tap.by,
+  );
+
+const finishIn = (taps) => finishesIn(taps)[0]?.at ?? FOR_NOW;
+
+/** One person can clock a shift twice from two phones. The clock-in that was never finished is then the same shift. */
+const isLeftByOtherPhone = (unfinished, finished) =>
+  unfinished.in_at < finished.in_at &&
+  finishIn(unfinished.taps) === FOR_NOW &&
+  finishIn(finished.taps) !== FOR_NOW &&
+  gap(unfinished.in_at, finished.in_at) <= SAME_MOMENT;
+
+const isFromAnotherPhone = (a, b) =>
+  a.clocked_by !== b.clocked_by || isLeftByOtherPhone(a, b) || isLeftByOtherPhone(b, a);
 
 const couldBeTwins = (shift, other) =>
   samePlace(shift, other) &&
-  shift.clocked_by !== other.clocked_by &&
+  isFromAnotherPhone(shift, other) &&
   !shift.missed &&
   !other.missed &&
   !other.checked &&
@@ -32,12 +51,12 @@ const couldBeTwins = (shift, other) =>
 // so that an edit never swallows a neighbour.
 const isBoundTo = (entry, shift) => {
   if (entry.twin_of === shift.id || !hasFinalTimes(shift)) return entry.twin_of === shift.id;
-  const overlaps = entry.in_at < shift.out_at && shift.in_at < earliestFinish(entry.taps);
+  const overlaps = entry.in_at < shift.out_at && shift.in_at < finishIn(entry.taps);
   return entry.version === undefined && !shift.dismissed && couldBeTwins(shift, entry) && overlaps;
 };
 
 const joins = (entry, shift) =>
-  entry.in_at < earliestFinish(shift.taps) &&
+  entry.in_at < finishIn(shift.taps) &&
   couldBeTwins(shift.entry, entry) &&
   shift.twins.every((twin) => twin.clocked_by !== entry.clocked_by);
 
@@ -56,13 +75,8 @@ const weighFinishes = (shift, entries, passOn) => {
         !members.includes(entry),
     );
 
-  const finishes = sortBy(
-    shift.taps.filter((tap) => tap.kind === 'finish'),
-    (tap) => tap.at,
-    (tap) => tap.break_minutes ?? 0,
-    (tap) => tap.by,
-  );
-  const isLate = (tap) => gap(finishes[0].at, tap.at) > TOLERANCE;
+  const finishes = finishesIn(shift.taps);
+  const isLate = (tap) => Math.abs(gap(finishes[0].at, tap.at)) > TOLERANCE;
   const onward =
     finishes.some(isLate) &&
     finishes
@@ -70,12 +84,12 @@ const weighFinishes = (shift, entries, passOn) => {
       .map(begunBy)
       .find(Boolean);
   const isSameMove = (tap) =>
-    Boolean(begunBy(tap)) && samePlace(begunBy(tap), onward) && tap.at < earliestFinish(onward.taps);
+    Boolean(begunBy(tap)) && samePlace(begunBy(tap), onward) && tap.at < finishIn(onward.taps);
 
   shift.finishes = finishes.filter((tap) => {
     if (!isLate(tap) || (onward && isSameMove(tap))) return true;
     const isAllOnePhone = [shift.entry, onward].every((entry) => entry?.clocked_by === tap.by);
-    const passed = Boolean(onward) && !isAllOnePhone && passOn(tap, onward);
+    const passed = Boolean(onward) && tap.at > onward.in_at && !isAllOnePhone && passOn(tap, onward);
     shift.disputed ||= !passed || gap(finishes[0].at, tap.at) <= SAME_MOMENT;
     return !passed;
   });

@@ -31,7 +31,7 @@ export const checkPayable = (entry, now) => {
 };
 
 const checkUnlocked = (actor) => {
-  if (!isAdmin(actor)) throw forbidden('Approved hours are locked. Only an admin can change them.');
+  if (!isAdmin(actor)) throw forbidden('These hours are approved, so only an admin can change them.');
 };
 
 export const CHECKS = {
@@ -41,6 +41,8 @@ export const CHECKS = {
     checkStatus(entry, 'submitted');
     if (entry.flags.includes('unassigned') && !isOffice(actor))
       throw forbidden('Only the office can approve hours on a job that was not assigned.');
+    if (entry.flags.includes('withdrawn') && !isAdmin(actor))
+      throw forbidden('An admin withdrew these hours, so only an admin can approve them.');
     checkPayable(entry, now);
   },
   reject: (actor, entry, version) => {
@@ -68,6 +70,7 @@ export const CHECKS = {
     checkApprover(actor, entry);
     checkVersion(entry, version);
     checkStatus(entry, 'submitted', 'approved');
+    if (entry.status === 'approved') checkUnlocked(actor);
   },
   query: (actor, entry) => {
     if (entry.user_id !== actor.id) throw forbidden('You can query only your own hours.');
@@ -75,6 +78,7 @@ export const CHECKS = {
   },
   answer: (actor, entry, version) => {
     checkApprover(actor, entry);
+    if (entry.status === 'approved') checkUnlocked(actor);
     checkVersion(entry, version);
     if (!entry.flags.includes('queried')) throw invalid('There is no question waiting on this entry.');
   },

@@ -83,6 +83,7 @@ export const startEntry = (tap, { actor, placement, now }) => {
     break_waived: false,
     dismissed: false,
     late_tap: false,
+    query_met: false,
     clocked_by: actor.id,
     received_at: now,
     flags: setFlags([], {

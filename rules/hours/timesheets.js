@@ -21,17 +21,20 @@ export const weekGrid = (
   });
 };
 
-/** Those of `dates` on which someone was due on a job and not off, but has no hours. `datesWorked` is by person. */
+/** Those of `dates` on which someone was expected, but has no hours. `datesWorked` is by person. */
 export const missingDays = (rota, dates, datesWorked) =>
   dates.flatMap((date) =>
-    [...rota.people.values()]
-      .filter(({ id }) => !datesWorked.get(id)?.includes(date) && rota.isOnBooks(id, date) && !rota.isOff(id, date))
-      .flatMap(({ id, name }) => {
-        const stop = rota.firstStopOf(id, date);
-        return stop
-          ? { id: `${id} ${date}`, user_id: id, user_name: name, date, ...pick(stop, ['gang_id', 'job_id']) }
-          : [];
-      }),
+    [...rota.people.values()].flatMap(({ id, name }) => {
+      const day = !datesWorked.get(id)?.includes(date) && rota.dayOf(id, date);
+      if (!day?.on_books || !day.due_at) return [];
+      return {
+        id: `${id} ${date}`,
+        user_id: id,
+        user_name: name,
+        date,
+        ...pick(day.stops[0], ['gang_id', 'job_id', 'activity']),
+      };
+    }),
   );
 
 /** The app approves this many in a request. On the embedded database, everyone's taps wait for each. */

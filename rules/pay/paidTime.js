@@ -8,12 +8,17 @@ const earlyMinutesOf = (entry, first, dueAt, allowance) => {
   return clamp(minuteOf(dueAt) - minuteOf(entry.in_at), 0, entry.minutes);
 };
 
-const restTaken = (entries) => {
-  const gaps = entries
-    .slice(1)
-    .map((entry, index) => Math.max(0, minuteOf(entry.in_at) - minuteOf(entries[index].out_at)));
-  return sum(entries, (entry) => entry.break_minutes) + sum(gaps, (gap) => gap);
+/** The minutes between a day's entries, which are in start order. With their breaks, that is the day's rest. */
+export const gapsBetween = (entries) => {
+  let end = -Infinity;
+  return sum(entries, (entry) => {
+    const gap = end > -Infinity ? Math.max(0, minuteOf(entry.in_at) - end) : 0;
+    end = Math.max(end, minuteOf(entry.out_at ?? entry.in_at));
+    return gap;
+  });
 };
+
+const restTaken = (entries) => gapsBetween(entries) + sum(entries, (entry) => entry.break_minutes);
 
 // Never more than the day is over its threshold, so that a longer day never pays less.
 const standardBreakDue = (entries, worked, standard) => {

@@ -97,11 +97,24 @@ const extraLine = (extra) =>
     pence: extra.amount_pence,
   });
 
-const absenceLine = ({ id, date, kind, half }) =>
-  line({ source_id: id, date, kind: 'absence', description: kind, half_days: half ? 1 : 2 });
+const isOverriddenByHours = ({ kind, half }) => !half && ['holiday', 'sick'].includes(kind);
+
+/** Absences count only on a usual working day, and hours worked come before a whole day of holiday or sickness. */
+export const countedAbsences = (day, hasWorked) =>
+  day.is_usual ? day.absences.filter((absence) => !(hasWorked && isOverriddenByHours(absence))) : [];
+
+const absenceLines = (day, entries) =>
+  countedAbsences(
+    day,
+    entries.some((entry) => entry.work_date === day.date && entry.minutes > 0),
+  )
+    .filter((absence) => !absence.before_runs)
+    .map(({ id, kind, half }) =>
+      line({ source_id: id, date: day.date, kind: 'absence', description: kind, half_days: half ? 1 : 2 }),
+    );
 
 /**
- * `entries` are those to pay for, and `terms` the person's dated rows. `dueAtOn(date)` is when they were due.
+ * `entries` are those to pay for, and `terms` the person's dated rows. `days` are their days from the rota.
  * Returns the `lines`, and in `paidTimes` what came off each entry.
  */
 export const priceWeek = ({
@@ -109,9 +122,8 @@ export const priceWeek = ({
   terms,
   rules = NO_PAY_RULES,
   extras = [],
-  absences = [],
+  days = [],
   bank_holidays: bankHolidays = [],
-  dueAtOn = () => null,
 }) => {
   const inOrder = sortBy(
     entries,
@@ -122,7 +134,11 @@ export const priceWeek = ({
   let basicSoFar = 0;
   for (const [date, onDay] of groupBy(inOrder, (entry) => entry.work_date)) {
     const dayTerms = termsOn(terms, date);
-    const dayTimes = paidTimeOf(onDay, rules, rules.early_minutes ? dueAtOn(date) : null);
+    const dayTimes = paidTimeOf(
+      onDay,
+      rules,
+      rules.early_minutes ? days.find((day) => day.date === date)?.start_at : null,
+    );
     paidTimes.push(...dayTimes);
     if (dayTerms.basis === 'day') lines.push(...priceByDay(dayTimes, dayTerms, rules));
     if (dayTerms.basis === 'price') lines.push(...dayTimes.map((paid) => entryLine(paid, dayTerms)));
@@ -134,7 +150,10 @@ export const priceWeek = ({
       basicSoFar = priced.basicSoFar;
     }
   }
-  return { lines: [...lines, ...extras.map(extraLine), ...absences.map(absenceLine)], paidTimes };
+  return {
+    lines: [...lines, ...extras.map(extraLine), ...days.flatMap((day) => absenceLines(day, entries))],
+    paidTimes,
+  };
 };
 
 const withStatus = (week, statuses) => ({

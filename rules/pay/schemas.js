@@ -16,9 +16,14 @@ export const termsRow = z
     from: date.nullable(),
     basis: z.enum(Object.keys(PAY_BASES)),
     rate_pence: optional(rate),
-    overtime: z.boolean(),
+    overtime: z.boolean().nullable(),
+    overtime_set: z.boolean().optional(),
   })
-  .overwrite((row) => ({ ...row, rate_pence: row.basis === 'price' ? null : (row.rate_pence ?? null) }));
+  .overwrite(({ overtime_set: isSet = true, ...row }) => ({
+    ...row,
+    overtime: isSet ? row.overtime : null,
+    rate_pence: row.basis === 'price' ? null : (row.rate_pence ?? null),
+  }));
 
 const termsRows = z.array(termsRow).max(200);
 

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { date, dateSoFar, email, id, name, optional, phone, text, utr } from '../basics/fields.js';
+import { date, email, id, name, optional, phone, text, utr } from '../basics/fields.js';
 import { LIMITS } from '../basics/limits.js';
 import { EVERYONE } from '../basics/roles.js';
 import { verificationNumber } from '../basics/taxReferences.js';
@@ -17,16 +17,23 @@ export const newPerson = z.object({
   pay_basis: z.enum(Object.keys(PAY_BASES)).optional(),
   hourly_rate_pence: optional(rate),
   day_rate_pence: optional(rate),
-  overtime: z.boolean().optional(),
+  overtime: z.boolean().nullable().optional(),
   cis_status: z.enum(CIS_STATUSES).optional(),
   utr: optional(utr),
   verification_number: optional(verificationNumber),
   payroll_number: optional(text(40)),
+  started_on: optional(date),
+  working_days: optional(z.array(z.int().min(1).max(7)).min(1, 'Choose at least one day.').max(7)),
 });
 
 export const personChange = newPerson
   .omit({ id: true })
-  .extend({ active: z.boolean(), rate_from: optional(date), cis_from: optional(dateSoFar) })
+  .extend({
+    active: z.boolean(),
+    rate_from: optional(date),
+    cis_from: optional(date),
+    working_days_from: optional(date),
+  })
   .partial();
 
 export const newGang = z.object({

@@ -4,14 +4,6 @@ import { dayInWeek, daysFrom } from '../basics/time.js';
 import { fillTheDay, shareOutDay } from '../rota/absences.js';
 import { inStopOrder } from '../rota/visits.js';
 
-const personOn = (rota, person, gangId, date) => ({
-  ...pick(person, ['id', 'name']),
-  leads: rota.leaderOf(gangId, date) === person.id,
-  absences: rota.absencesOf(person.id, date),
-  loan: rota.loanOf(person.id, date) ?? null,
-  own_gang_ids: rota.ownGangIdsOf(person.id, date),
-});
-
 // Days, bars and people are worked out when first read, as a screen shows only a few of a large firm's gangs.
 const once = (work) => {
   let result;
@@ -19,11 +11,17 @@ const once = (work) => {
 };
 
 /** Those who belong to the gang on a date, or are lent to it. */
-const everyoneOn = (rota, gang, date) => {
-  const belongs = ({ id }) =>
-    rota.isOnBooks(id, date) && [...rota.ownGangIdsOf(id, date), ...rota.gangIdsOf(id, date)].includes(gang.id);
-  return sortByName(rota.everyoneOf(gang.id).filter(belongs)).map((person) => personOn(rota, person, gang.id, date));
-};
+const everyoneOn = (rota, gang, date) =>
+  sortByName(rota.everyoneOf(gang.id)).flatMap(({ id, name }) => {
+    const day = rota.dayOf(id, date);
+    if (!day.on_books || ![day.gang_id, day.own_gang_id].includes(gang.id)) return [];
+    return {
+      id,
+      name,
+      leads: rota.leaderOf(gang.id, date) === id,
+      ...pick(day, ['absences', 'loan', 'own_gang_id', 'is_usual', 'due_at']),
+    };
+  });
 
 const dayOf = (rota, gang, date, currentDate) => {
   const everyone = once(() => everyoneOn(rota, gang, date));
@@ -35,14 +33,16 @@ const dayOf = (rota, gang, date, currentDate) => {
       (person) => !person.leads,
     ),
   );
-  const [visits, absences] = [rota.dueVisitsOf(gang.id, date), rota.gangAbsencesOf(gang.id, date)];
-  const hasHands = () => people().some((person) => !fillTheDay(person.absences));
+  const visits = rota.dueVisitsOf(gang.id, date);
+  const isWorking = rota.isWorkingDay(date) || visits.length > 0;
+  const absences = isWorking ? rota.gangAbsencesOf(gang.id, date) : [];
+  const hasHands = () => people().some((person) => person.is_usual && !fillTheDay(person.absences));
   return {
     date,
     visits,
     absences,
     isOff: fillTheDay(shareOutDay(absences)),
-    isWorking: rota.isWorkingDay(date) || visits.length > 0,
+    isWorking,
     isUnplanned: date >= currentDate && rota.isWorkingDay(date) && !visits.length && hasHands(),
     get people() {
       return people();

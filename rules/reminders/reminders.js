@@ -1,9 +1,9 @@
 // When to remind one person to clock. Their phone schedules these, and the server emails "Still on site?" if no phone has.
 import { sortBy } from '../basics/collections.js';
-import { siteName } from '../basics/siteName.js';
 import { daysFrom, HOUR, londonDate, londonTime, MINUTE, nearestInstant, toInstant, toMs } from '../basics/time.js';
 import { LONG_SHIFT } from '../hours/flags.js';
-import { dueTimeWith } from '../rota/absences.js';
+import { placeOf } from '../hours/shifts.js';
+import { FOLLOWS_ON_WITHIN } from '../hours/workDate.js';
 import { isNightStart } from '../rota/visits.js';
 
 /** `time` is the firm's. The rest are a person's own. */
@@ -13,7 +13,6 @@ export const LATE_MINUTES = 15;
 export const NIGHT_SHIFT_HOURS = 10;
 
 const DAYS_START = '04:00';
-const LONGEST_GAP = HOUR;
 const SHORTEST_SHIFT = HOUR;
 const DAYS_AHEAD = 7;
 
@@ -21,12 +20,12 @@ const later = (instant, ms) => toInstant(toMs(instant) + ms);
 
 const counts = (entry) => entry.status !== 'rejected';
 
-/** A move to another site, or an hour off the clock, carries on the same shift. */
+/** A move to another site, or a short while off the clock, carries on the same shift. */
 export const shiftStartOf = (open, entries) => {
   const finished = entries.filter((entry) => entry.out_at && counts(entry));
   let start = open.in_at;
   for (const entry of sortBy(finished, (each) => -toMs(each.in_at)))
-    if (entry.in_at < start && toMs(start) - toMs(entry.out_at) <= LONGEST_GAP) start = entry.in_at;
+    if (entry.in_at < start && toMs(start) - toMs(entry.out_at) <= FOLLOWS_ON_WITHIN) start = entry.in_at;
   return start;
 };
 
@@ -44,7 +43,7 @@ export const stillOnSiteAt = (open, entries, time) => {
 };
 
 export const stillOnSite = ({ userId, rota, entries, open, settings }) => {
-  if (!open || !settings.still_on_site || rota.isOff(userId, londonDate(open.in_at))) return null;
+  if (!open || !settings.still_on_site || rota.dayOf(userId, open.work_date).is_off) return null;
   return {
     kind: 'still_on_site',
     at: stillOnSiteAt(open, entries, settings.time),
@@ -54,16 +53,15 @@ export const stillOnSite = ({ userId, rota, entries, open, settings }) => {
 };
 
 const notClockedIn = ({ userId, rota, entries, open, settings }, date) => {
-  const stop = rota.firstStopOf(userId, date);
-  if (!stop || !settings.not_clocked_in || rota.isOff(userId, date) || rota.hasLeft(userId, date)) return null;
-  const time = dueTimeWith(rota.absencesOf(userId, date), stop.start_time);
-  const at = later(nearestInstant(date, time), LATE_MINUTES * MINUTE);
-  const hasWorked = entries.some((entry) => counts(entry) && londonDate(entry.in_at) === date);
+  const { stops, due_at: dueAt } = rota.dayOf(userId, date);
+  if (!dueAt || !settings.not_clocked_in) return null;
+  const at = later(dueAt, LATE_MINUTES * MINUTE);
+  const hasWorked = entries.some((entry) => counts(entry) && entry.work_date === date);
   const isAtWork = open && at < later(open.in_at, LONG_SHIFT);
   if (hasWorked || isAtWork) return null;
-  const site = siteName(rota.jobs.get(stop.job_id).site_address);
+  const site = placeOf({ ...rota.jobs.get(stops[0].job_id), activity: stops[0].activity });
   // A supervisor may have clocked them in since this phone last had a signal.
-  const body = `You were due at ${site} at ${time}, and this phone has no clock-in. Open Putlog to check.`;
+  const body = `You were due at ${site} at ${londonTime(dueAt)}, and this phone has no clock-in. Open Putlog to check.`;
   return { kind: 'not_clocked_in', at, title: 'Not clocked in yet', body };
 };
 

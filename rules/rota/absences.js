@@ -30,7 +30,7 @@ export const shareOutDay = (absences) => {
   });
 };
 
-const NOON = '12:00';
+export const NOON = '12:00';
 const AFTER_LUNCH = '13:00';
 
 export const isOffAt = (absences, time) =>

@@ -7,6 +7,7 @@ export const readCalendar = ({ calendars, bank_holidays: bankHolidays }) => {
   const holidayNames = new Map(bankHolidays.map(({ date, name }) => [date, name]));
   return {
     bankHolidayOn: (date) => holidayNames.get(date),
+    workingDaysOn: (date) => inForceOn(calendars, date).working_days,
     isWorkingDay: (date) => inForceOn(calendars, date).working_days.includes(weekday(date)) && !holidayNames.has(date),
     startTimeOn: (date) => inForceOn(calendars, date).start_time,
   };

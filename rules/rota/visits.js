@@ -5,6 +5,11 @@ export const TASKS = ['erect', 'adapt', 'strike', 'other'];
 
 const NIGHTS_START = '16:00';
 
+export const NIGHTS_END = '08:00';
+
+/** Where a visit or an entry is: a job, the Yard or Travel. */
+export const placeIdOf = (row) => row?.job_id ?? row?.activity;
+
 export const isNightStart = (time) => time >= NIGHTS_START;
 
 /** What is left of a longer visit after a change is still expected on working days only. */
@@ -15,6 +20,6 @@ export const inStopOrder = (visits) =>
     visits,
     (visit) => visit.stop_order,
     (visit) => visit.start_time ?? '',
-    (visit) => visit.job_id,
+    placeIdOf,
     (visit) => visit.id,
   );

@@ -44,7 +44,7 @@ for (const [action, state, allowed] of [
   ['withdraw', {}, ''],
   ['query', { status: 'approved' }, 'worker'],
   ['answer', { flags: ['queried'] }, IN_CHARGE],
-  ['waiveBreak', { status: 'approved' }, IN_CHARGE],
+  ['waiveBreak', { status: 'approved' }, 'admin'],
   ['dismiss', {}, ''],
   ['dismiss', { status: 'rejected' }, `${IN_CHARGE} worker`],
   ['dismiss', { status: 'rejected', late_tap: true }, IN_CHARGE],

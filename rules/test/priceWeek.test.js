@@ -2,7 +2,17 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { groupBy, sum } from '../basics/collections.js';
-import { addDays, londonDate, londonInstant, MINUTE, minuteOf, toInstant, toMs, weekStart } from '../basics/time.js';
+import {
+  addDays,
+  daysFrom,
+  londonDate,
+  londonInstant,
+  MINUTE,
+  minuteOf,
+  toInstant,
+  toMs,
+  weekStart,
+} from '../basics/time.js';
 import { totalPence } from '../pay/lines.js';
 import { paidTimeOf } from '../pay/paidTime.js';
 import { DAY_KEYS, NO_PAY_RULES } from '../pay/payRules.js';
@@ -72,18 +82,18 @@ const aWeekWith = (rate) =>
       terms: [terms],
       rules,
       bank_holidays: [addDays(monday, holiday)],
-      dueAtOn: (date) => londonInstant(date, '07:30'),
+      days: daysFrom(monday, 9).map((date) => ({ date, start_at: londonInstant(date, '07:30'), absences: [] })),
     }));
 
 const anyWeek = aWeekWith(fc.integer({ min: 1, max: 30_000 }));
 
 /** The rules, followed a minute at a time. Returns the paid minutes, each as { entry, date, pct }. */
-const paidMinutesOf = ({ entries, terms: [terms], rules, bank_holidays: holidays, dueAtOn }) => {
+const paidMinutesOf = ({ entries, terms: [terms], rules, bank_holidays: holidays }) => {
   const paid = [];
   let basicInWeek = 0;
   for (const date of new Set(entries.map((entry) => entry.work_date))) {
     const day = entries.filter((entry) => entry.work_date === date);
-    const due = Date.parse(dueAtOn(date));
+    const due = Date.parse(londonInstant(date, '07:30'));
     const cameEarly = due - Date.parse(day[0].in_at) <= rules.early_minutes * 60_000;
     const ticks = day.map((entry) =>
       Array.from({ length: entry.minutes }, (_, index) => ({

@@ -7,8 +7,8 @@ import { NO_RECORDS, readRota } from '../rota/rota.js';
 
 const MONDAY = '2026-06-08';
 const at = (time, date = MONDAY) => londonInstant(date, time);
-const openSince = (time, date) => ({ in_at: at(time, date), out_at: null, status: 'open' });
-const worked = (from, to) => ({ in_at: at(from), out_at: at(to), status: 'submitted' });
+const openSince = (time, date) => ({ work_date: date ?? MONDAY, in_at: at(time, date), out_at: null, status: 'open' });
+const worked = (from, to) => ({ work_date: MONDAY, in_at: at(from), out_at: at(to), status: 'submitted' });
 const offOn = (date, half = null) => ({ user_id: 'tom', kind: 'holiday', from: date, to: date, half });
 
 const RECORDS = {

@@ -56,7 +56,7 @@ const sync = (shifts, order) => {
         )
       : startEntry({ id, user_id: 'worker', in_at: instant(shift.start) }, context);
     const changes = changesFrom(
-      { entries: [...entries.values()], terms: RATES, absencesOn: () => [] },
+      { entries: [...entries.values()], terms: RATES, dayOn: () => ({ absences: [] }) },
       step ? [step] : [],
     );
     entries = byId([...entries.values(), ...changes.map((change) => change.after)]);
@@ -77,9 +77,12 @@ test('times, statuses and flags do not depend on the order in which taps arrive'
   );
 });
 
-test('with one person tapping, every clock-in is kept, its earliest finish stands, and the earliest that is free is the one open entry', () => {
+test('with one person tapping at different sites, every clock-in is kept, its earliest finish stands, and the earliest that is free is the one open entry', () => {
   const check = (shifts, order) => {
-    const entries = sync(shifts, order);
+    const entries = sync(
+      shifts.map((shift, job) => ({ ...shift, job })),
+      order,
+    );
     const earliest = ({ start, finishes }) =>
       finishes.length ? instant(start + Math.min(...finishes.map((finish) => finish.length))) : null;
     assert.deepEqual(
@@ -88,9 +91,7 @@ test('with one person tapping, every clock-in is kept, its earliest finish stand
     );
 
     const isInside = (entry, other) =>
-      other.out_at &&
-      shownMinute(other.in_at) <= shownMinute(entry.in_at) &&
-      shownMinute(entry.in_at) < shownMinute(other.out_at);
+      other.out_at && (entry.in_at < other.in_at || shownMinute(entry.in_at) < shownMinute(other.out_at));
     const free = entries.filter((entry) => !entry.out_at && !entries.some((other) => isInside(entry, other)));
     const [open] = sortBy(free, (entry) => entry.in_at + entry.id);
     for (const entry of entries) {

@@ -33,11 +33,11 @@ const TWINS = {
     shifts: ['07:25-16:00 515', '07:35-16:00 505'],
     flags: ['overlap', 'overlap'],
   },
-  'clock-ins over two hours apart are two shifts': {
+  'clock-ins hours apart for one shift are still one, and are flagged': {
     will: shift('own', '07:00', '16:00'),
     sue: shift('gang', '09:01', '16:00'),
-    shifts: ['07:00-16:00 540', '09:01-16:00 419'],
-    flags: ['overlap', 'overlap'],
+    shifts: ['07:00-16:00 540'],
+    flags: ['second_start'],
   },
   'two moves to the same place, twenty minutes apart, are one': {
     will: moved('12:00'),

@@ -17,7 +17,9 @@ const placed = (time, { due = '07:30', entries = [], absences }) => {
   });
   const roll = {
     date: DATE,
-    people: [{ id: 'will', name: 'Will', gang_ids: ['a'], absences }],
+    people: [
+      { id: 'will', name: 'Will', gang_id: 'a', stops: ['mill'], due_at: at(absences ? '13:00' : due), absences },
+    ],
     gangs: [{ id: 'a', stops: [{ job_id: 'mill', start_time: due, due: true }] }],
     jobs: [{ id: 'mill', site_address: 'Mill Lane' }],
     entries: entries.map(shift),

@@ -2,34 +2,39 @@
 import { byId, groupBy, sortBy, unique } from '../basics/collections.js';
 import { londonDate, londonTime, nearestInstant } from '../basics/time.js';
 import { flagsAt, isException, isLeftOn, warningsOf } from '../hours/flags.js';
-import { dueTimeWith, fillTheDay, isOffAt } from '../rota/absences.js';
-import { isNightStart } from '../rota/visits.js';
+import { fillTheDay, isOffAt } from '../rota/absences.js';
+import { isNightStart, placeIdOf } from '../rota/visits.js';
 
 /** The stop where most of the gang is clocked in, or else its first. */
 const currentStop = (gang, openEntries) => {
-  const headcount = (stop) => openEntries.filter((entry) => entry.job_id === stop.job_id).length;
+  const headcount = (stop) => openEntries.filter((entry) => placeIdOf(entry) === placeIdOf(stop)).length;
   return sortBy(
     gang.stops.filter((stop) => stop.due),
     (stop) => -headcount(stop),
   )[0];
 };
 
-/** The stop that someone who has clocked out is still due at: today's, if they finished last night's shift before it, or tonight's. */
-const stopStillToCome = (gang, last, date) =>
-  [gang?.stop, ...(gang?.stops ?? [])].find(
-    (stop) =>
-      stop?.due &&
-      nearestInstant(date, stop.start_time) >= last.out_at &&
-      (last.work_date < date || isNightStart(stop.start_time)),
-  );
+/** Where someone who is not clocked in is expected, as { stop, due_at }: with most of their gang, or at their first stop. */
+const expectedOf = (person, gang) => {
+  const stop = [gang?.stop, ...(gang?.stops ?? [])].find((each) => each && person.stops.includes(placeIdOf(each)));
+  return stop ? { stop, due_at: person.due_at } : null;
+};
+
+/** After a clock-out they are still expected for today's start, if that was last night's shift, or for a stop tonight. */
+const expectedAgain = (person, gang, last, date) => {
+  if (last.work_date < date && person.due_at >= last.out_at) return expectedOf(person, gang);
+  const isTonight = (stop) => isNightStart(stop.start_time) && nearestInstant(date, stop.start_time) >= last.out_at;
+  const stop = gang?.stops.find((each) => person.stops.includes(placeIdOf(each)) && isTonight(each));
+  return stop ? { stop, due_at: nearestInstant(date, stop.start_time) } : null;
+};
 
 const placePerson = (person, entries, { roll, gangs, now }) => {
   const open = entries.find((entry) => entry.status === 'open');
-  const last = open ?? entries.filter((entry) => entry.out_at && !isLeftOn(entry, roll.date, entry.out_at)).pop();
-  const own = person.gang_ids.map((id) => gangs.get(id)).filter(Boolean);
+  const isWorked = (entry) => entry.out_at && entry.status !== 'rejected' && !isLeftOn(entry, roll.date, entry.out_at);
+  const last = open ?? entries.filter(isWorked).pop();
+  const night = last ? null : person.last_night;
   const isTodays = open || last?.work_date === roll.date;
-  const gang =
-    (isTodays && gangs.get(last.gang_id)) || (own.find((each) => each.stop) ?? own[0] ?? gangs.get(last?.gang_id));
+  const gang = gangs.get((isTodays && last.gang_id) || night?.gang_id || person.gang_id) ?? gangs.get(last?.gang_id);
   const placed = {
     user_id: person.id,
     name: person.name,
@@ -50,16 +55,23 @@ const placePerson = (person, entries, { roll, gangs, now }) => {
   };
   if (open) return { ...placed, state: 'in' };
   if (person.elsewhere) return { ...placed, state: 'elsewhere', job_id: null };
-  const stop = last ? stopStillToCome(gang, last, roll.date) : gang?.stop;
-  if (last && !stop) return { ...placed, state: 'finished' };
+  const expected = night ?? (last ? expectedAgain(person, gang, last, roll.date) : expectedOf(person, gang));
+  if (last && !expected) return { ...placed, state: 'finished' };
 
   const absent = { ...placed, entry: null, in_at: null, job_id: null, activity: null };
   const isMorningOff =
     londonDate(now) === roll.date && placed.absences[0]?.half === 'am' && isOffAt(placed.absences, londonTime(now));
-  if (fillTheDay(placed.absences) || isMorningOff) return { ...absent, state: 'off' };
-  if (!stop) return { ...absent, state: 'unassigned' };
-  const dueAt = nearestInstant(roll.date, dueTimeWith(placed.absences, stop.start_time));
-  return { ...absent, state: 'not_seen', job_id: stop.job_id, due_at: dueAt, late: now >= dueAt };
+  if (!night && (fillTheDay(placed.absences) || isMorningOff)) return { ...absent, state: 'off' };
+  if (!expected) return { ...absent, state: person.loan && !gang ? 'lent' : 'unassigned' };
+  const { stop, due_at: dueAt } = expected;
+  return {
+    ...absent,
+    state: 'not_seen',
+    job_id: stop.job_id,
+    activity: stop.activity ?? null,
+    due_at: dueAt,
+    late: now >= dueAt,
+  };
 };
 
 const describeSite = (jobId, people, { gangs, jobs }) => {
@@ -76,7 +88,7 @@ const describeSite = (jobId, people, { gangs, jobs }) => {
     late: present.filter((person) => person.late).length,
     to_check: present.filter((person) => person.warnings.length).length,
     deserted: !clockedIn && present.some((person) => person.late || person.left_on),
-    next: unique(gangsHere.flatMap(laterStops).map((stop) => jobs.get(stop.job_id))),
+    next: unique(gangsHere.flatMap(laterStops).map((stop) => jobs.get(stop.job_id))).filter(Boolean),
   };
 };
 

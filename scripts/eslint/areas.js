@@ -3,8 +3,8 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
 /** The same names serve `rules/` and `api/src/services/`. */
-const SHARED = `basics plumbing signIn notices rota pay hours payChanges reminders jobs planning people company account
-  whereNow cis payroll siteLogs vehicles equipment audit imports scheduled`;
+const SHARED = `basics plumbing signIn notices rota cis pay hours payChanges reminders jobs planning people company account
+  whereNow payroll siteLogs vehicles equipment audit imports scheduled`;
 
 const SCENES = `Notices SiteLogs Workforce Jobs Timesheets Clock Outbox SignIn Planning WhereNow Cis Payroll Vehicles Equipment
   Import Settings Home Menu`;

@@ -40,7 +40,9 @@ const forEntry =
     change(store, params.id, body);
 
 const decision = (signature, rule, options) =>
-  route(signature, { ...options, movesPay: true }, ({ store, params, body }) => decideEntry(store, params.id, body, rule));
+  route(signature, { ...options, movesPay: true }, ({ store, params, body }) =>
+    decideEntry(store, params.id, body, rule),
+  );
 
 export default [
   route(
@@ -63,24 +65,46 @@ export default [
     { ...TAP, body: noteTap, summary: 'Write your note on a shift' },
     forEntry(takeNote),
   ),
-  route(
-    'GET /clock-entries',
-    { who: EVERYONE, query: filters, summary: 'List entries, newest first' },
-    (call) => listEntries(call.store, call.query),
+  route('GET /clock-entries', { who: EVERYONE, query: filters, summary: 'List entries, newest first' }, (call) =>
+    listEntries(call.store, call.query),
   ),
   route(
     'GET /clock-entries/:id',
     { who: EVERYONE, summary: 'An entry, with those that it overlaps' },
     forEntry(getEntryWithOverlaps),
   ),
-  decision('PATCH /clock-entries/:id', edit, { who: EVERYONE, body: entryEdit, summary: 'Edit an entry, or correct your own rejected one' }),
+  decision('PATCH /clock-entries/:id', edit, {
+    who: EVERYONE,
+    body: entryEdit,
+    summary: 'Edit an entry, or correct your own rejected one',
+  }),
   decision('POST /clock-entries/:id/approve', approve, { who: APPROVERS, body: approval, summary: 'Approve an entry' }),
   decision('POST /clock-entries/:id/reject', reject, { who: APPROVERS, body: reasoned, summary: 'Reject an entry' }),
-  decision('POST /clock-entries/:id/dismiss', dismiss, { who: EVERYONE, body: dismissal, summary: 'Set aside a rejection or a late tap' }),
-  decision('POST /clock-entries/:id/withdraw', withdraw, { who: ADMIN, body: reasoned, summary: 'Take back an approval' }),
-  decision('POST /clock-entries/:id/waive-break', waiveBreak, { who: APPROVERS, body: breakWaiver, summary: 'Waive the standard break on an entry’s day' }),
-  decision('POST /clock-entries/:id/query', query, { who: EVERYONE, body: question, summary: 'Ask about one of your own entries' }),
-  decision('POST /clock-entries/:id/answer', answer, { who: APPROVERS, body: reasoned, summary: 'Answer a worker’s query' }),
+  decision('POST /clock-entries/:id/dismiss', dismiss, {
+    who: EVERYONE,
+    body: dismissal,
+    summary: 'Set aside a rejection or a late tap',
+  }),
+  decision('POST /clock-entries/:id/withdraw', withdraw, {
+    who: ADMIN,
+    body: reasoned,
+    summary: 'Take back an approval',
+  }),
+  decision('POST /clock-entries/:id/waive-break', waiveBreak, {
+    who: APPROVERS,
+    body: breakWaiver,
+    summary: 'Waive the standard break on an entry’s day',
+  }),
+  decision('POST /clock-entries/:id/query', query, {
+    who: EVERYONE,
+    body: question,
+    summary: 'Ask about one of your own entries',
+  }),
+  decision('POST /clock-entries/:id/answer', answer, {
+    who: APPROVERS,
+    body: reasoned,
+    summary: 'Answer a worker’s query',
+  }),
   route(
     'GET /clock-plan',
     {

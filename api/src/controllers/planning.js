@@ -5,11 +5,9 @@ import { today } from '../../../rules/basics/time.js';
 import { newAbsence, newLoan, planChanges } from '../../../rules/planning/schemas.js';
 import { route } from '../middleware/route.js';
 import { addAbsence, removeAbsence } from '../services/planning/absences.js';
-import { endLoan, lend, removeLoan } from '../services/planning/loans.js';
+import { amendLoan, endLoan, lend } from '../services/planning/loans.js';
 import { changeBoard } from '../services/planning/visits.js';
 import { loadPlannedWeek } from '../services/planning/week.js';
-
-const amendLoan = ({ store, body }) => removeLoan(store, body.id).then(() => lend(store, body));
 
 const amendAbsence = ({ store, body }) => removeAbsence(store, body.id, {}).then(() => addAbsence(store, body));
 
@@ -39,7 +37,13 @@ export default [
   ),
   route(
     'POST /loans',
-    { ...DATED, who: APPROVERS, body: newLoan, amend: amendLoan, summary: 'Lend a person to another gang' },
+    {
+      ...DATED,
+      who: APPROVERS,
+      body: newLoan,
+      amend: ({ store, body }) => amendLoan(store, body),
+      summary: 'Lend a person to another gang',
+    },
     ({ store, body }) => lend(store, body),
   ),
   route(
@@ -55,7 +59,7 @@ export default [
   route(
     'POST /absences',
     { who: APPROVERS, body: newAbsence, amend: amendAbsence, movesPay: true, summary: 'Mark a person or a gang off' },
-    ({ store, body }) => addAbsence(store, body),
+    ({ store, body, query }) => addAbsence(store, body, query),
   ),
   route(
     'DELETE /absences/:id',

@@ -1,4 +1,4 @@
-import { BOOLEAN, DATEONLY, defineModel, TEXT, UUID } from './define.js';
+import { BOOLEAN, DATEONLY, defineModel, INSTANT, TEXT, UUID } from './define.js';
 
 export const Absence = defineModel('absences', 'absence', {
   user_id: UUID,
@@ -8,4 +8,5 @@ export const Absence = defineModel('absences', 'absence', {
   to: DATEONLY,
   half: TEXT,
   before_runs: BOOLEAN,
+  created_at: INSTANT,
 });

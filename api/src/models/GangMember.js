@@ -1,9 +1,10 @@
-import { DATEONLY, defineModel, UUID } from './define.js';
+import { DATEONLY, defineModel, INSTANT, UUID } from './define.js';
 
-/** A spell in a gang. Its supervisor has one too. */
+/** A person's time in a gang. They have one at a time. */
 export const GangMember = defineModel('gang_members', 'gang member', {
   gang_id: UUID,
   user_id: UUID,
   joined_on: DATEONLY,
   left_on: DATEONLY,
+  left_at: INSTANT,
 });

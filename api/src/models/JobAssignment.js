@@ -2,6 +2,7 @@ import { BOOLEAN, DATEONLY, defineModel, INTEGER, TEXT, UUID } from './define.js
 
 export const JobAssignment = defineModel('job_assignments', 'assignment', {
   job_id: UUID,
+  activity: TEXT,
   gang_id: UUID,
   from: DATEONLY,
   to: DATEONLY,

@@ -1,5 +1,5 @@
 import { invalid } from '../../../rules/basics/refusal.js';
-import { BOOLEAN, defineModel, INSTANT, JSONB, TEXT } from './define.js';
+import { BOOLEAN, DATEONLY, defineModel, INSTANT, JSONB, TEXT } from './define.js';
 
 export const User = defineModel(
   'users',
@@ -15,6 +15,8 @@ export const User = defineModel(
     utr: TEXT,
     verification_number: TEXT,
     payroll_number: TEXT,
+    started_on: DATEONLY,
+    working_weeks: JSONB,
     active: BOOLEAN,
     left_at: INSTANT,
     leavings: JSONB,

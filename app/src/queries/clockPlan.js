@@ -1,14 +1,14 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
-import { byId, groupBy, pick, sortBy } from '../../../rules/basics/collections.js';
+import { byId, groupBy, pick, sortBy, unique } from '../../../rules/basics/collections.js';
 import { isOffice } from '../../../rules/basics/roles.js';
 import { londonDate, MINUTE } from '../../../rules/basics/time.js';
 import { ROTA_TOPICS, TOPIC } from '../../../rules/basics/topics.js';
 import { flagsAt } from '../../../rules/hours/flags.js';
 import { ACTIVITIES } from '../../../rules/hours/shifts.js';
-import { nightInProgress } from '../../../rules/rota/gangs.js';
+import { presentDayOf } from '../../../rules/hours/workDate.js';
 import { NO_RECORDS } from '../../../rules/rota/rota.js';
-import { isExpectedAnyDay, isNightStart } from '../../../rules/rota/visits.js';
+import { isNightStart, placeIdOf } from '../../../rules/rota/visits.js';
 import { runningEntry, withLocalTaps } from '../services/outbox/localEntries.js';
 import { useNow } from '../utils/useNow';
 import { readOptions, useMe, useRead } from './core';
@@ -48,40 +48,29 @@ export const useClockPlan = ({ wholeCompany } = {}) => {
       flags: flagsAt(entry, now),
     }));
 
-    const stopsOf = (gangIds, day = date) =>
-      [
-        ...byId(
-          gangIds
-            .flatMap((gangId) => rota.visitsOf(gangId, day))
-            .map((visit) => ({ ...visit, id: visit.job_id }))
-            .reverse(),
-        ).values(),
-      ]
-        .reverse()
-        .map((stop, _, stops) => ({
-          ...stop,
-          ...siteOf(stop.job_id),
-          job_ref: rota.jobs.get(stop.job_id)?.ref,
-          night_visit: isNightStart(rota.startTimeOf(stop.start_time ? stop : stops[0], day)),
-        }));
+    const asPlaces = (visits, day) =>
+      visits.map((visit) => ({
+        ...{ ...visit, id: placeIdOf(visit), ...siteOf(visit.job_id), job_ref: rota.jobs.get(visit.job_id)?.ref },
+        night_visit: isNightStart(rota.startTimeOf(visit.start_time ? visit : visits[0], day)),
+      }));
+    const stopsOfGang = (gangId, day) => asPlaces(rota.visitsOf(gangId, day), day);
+    const withStops = (day) => ({ ...day, stops: asPlaces(day.stops, day.date) });
     const activities = me.company.activities_enabled ? Object.keys(ACTIVITIES) : [];
-    const lastNightsStops = (gangId) =>
-      nightInProgress(plan.assignments, gangId, now).flatMap((day) => stopsOf([gangId], day));
-    const placesOf = (gangIds) => [
-      ...byId([...gangIds.flatMap(lastNightsStops), ...stopsOf(gangIds)]).values(),
-      ...activities.map((activity) => ({ id: activity, activity, gang_id: gangIds[0] ?? null })),
-    ];
+    const placesOf = (gangIds, day) => {
+      const stops = unique([day, date]).flatMap((each) => gangIds.flatMap((gangId) => stopsOfGang(gangId, each)));
+      const all = [...stops, ...activities.map((activity) => ({ id: activity, activity, gang_id: gangIds[0] ?? null }))];
+      return all.filter((place) => place === all.find(({ id }) => id === place.id));
+    };
 
     const byPerson = groupBy(entries, (entry) => entry.user_id);
     const entriesOf = (userId) => byPerson.get(userId) ?? [];
     return {
       ...plan,
-      ...{ date, rota, entries, entriesOf, stopsOf, placesOf },
-      people: plan.people.filter((person) => !rota.hasLeft(person.id, date)),
+      ...{ date, rota, entries, entriesOf, stopsOfGang, placesOf },
+      people: plan.people.filter((person) => rota.dayOf(person.id, date).employed),
       openEntryOf: (userId) => runningEntry(entriesOf(userId), now),
-      gangIdsOf: (userId) => rota.gangIdsOf(userId, date),
-      dueStopsOf: (userId, day) =>
-        stopsOf(rota.gangIdsOf(userId, day), day).filter((stop) => rota.isWorkingDay(day) || isExpectedAnyDay(stop)),
+      dayOf: (userId, day) => withStops(rota.dayOf(userId, day)),
+      presentDayOf: (userId) => withStops(presentDayOf(rota, userId, entries, now)),
     };
   }, [plan, rota, known, now, me.company.activities_enabled]);
 

@@ -48,13 +48,15 @@ export const useDecisions = () => {
   const confirmedWrite = useConfirmedWrite(TOPIC.entries, TOPIC.pay);
   const deciding = (action) => (entry, more) =>
     write('POST', `/clock-entries/${entry.id}/${action}`, { version: entry.version, ...more });
+  const asking = (action, fixed) => (entry, more) =>
+    confirmedWrite('POST', `/clock-entries/${entry.id}/${action}`, { version: entry.version, ...more, ...fixed });
   return {
     approve: deciding('approve'),
     reject: deciding('reject'),
     dismiss: deciding('dismiss'),
-    withdraw: deciding('withdraw'),
-    waiveBreak: (entry, more) => deciding('waive-break')(entry, { ...more, waived: true }),
-    restoreBreak: (entry, more) => deciding('waive-break')(entry, { ...more, waived: false }),
+    withdraw: asking('withdraw'),
+    waiveBreak: asking('waive-break', { waived: true }),
+    restoreBreak: asking('waive-break', { waived: false }),
     query: deciding('query'),
     answer: deciding('answer'),
     edit: (entry, change) => confirmedWrite('PATCH', `/clock-entries/${entry.id}`, change),

@@ -35,7 +35,7 @@ export const useChangePlan = () => {
 };
 
 export const useAbsenceActions = () => {
-  const write = useWrite(TOPIC.absences, TOPIC.entries);
+  const write = useConfirmedWrite(TOPIC.absences, TOPIC.entries, TOPIC.pay);
   return {
     add: (values) => write('POST', '/absences', values),
     /** With a `date`, only that day of it. */
@@ -44,7 +44,7 @@ export const useAbsenceActions = () => {
 };
 
 export const useLoanActions = () => {
-  const write = useWrite(TOPIC.gangs);
+  const write = useConfirmedWrite(TOPIC.gangs, TOPIC.pay);
   return {
     lend: (values) => write('POST', '/loans', values),
     end: (loan, date) => write('DELETE', `/loans/${loan.id}?date=${date}`),

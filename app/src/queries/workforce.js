@@ -2,7 +2,7 @@ import { nowInstant } from '../../../rules/basics/time.js';
 import { TOPIC } from '../../../rules/basics/topics.js';
 import { request } from '../services/api';
 import { withQuery } from '../services/http.js';
-import { useList, useRead, useWrite } from './core';
+import { useConfirmedWrite, useList, useRead, useWrite } from './core';
 
 export const usePeople = (search) =>
   useList('/users', { query: { search }, topics: [TOPIC.people, TOPIC.gangs], whole: true });
@@ -12,7 +12,7 @@ export const usePerson = (id) => useRead(`/users/${id}`, { topics: [TOPIC.people
 export const useGangs = () => useList('/gangs', { topics: [TOPIC.gangs, TOPIC.people], whole: true });
 
 export const useSavePerson = (id) => {
-  const write = useWrite(TOPIC.people, TOPIC.entries);
+  const write = useConfirmedWrite(TOPIC.people, TOPIC.entries, TOPIC.pay);
   return (values) => (id ? write('PATCH', `/users/${id}`, values) : write('POST', '/users', values));
 };
 

@@ -12,3 +12,15 @@ export const shortener = (names) => {
   const forms = FORMS.map((form) => [form, groupBy(new Set(names), form)]);
   return (name) => forms.find(([form, sharing]) => sharing.get(form(name))?.length === 1)?.[0](name) ?? name;
 };
+
+/** The people, with the end of a phone number, or else a count, after any name that two of them share. */
+export const tellApart = (people) => {
+  const sharing = groupBy(people, (person) => person.name);
+  return people.map((person) => {
+    const namesakes = sharing.get(person.name);
+    const mark = person.phone
+      ? `phone ending ${person.phone.replace(/\D/g, '').slice(-3)}`
+      : namesakes.indexOf(person) + 1;
+    return namesakes.length > 1 ? { ...person, name: `${person.name} (${mark})` } : person;
+  });
+};

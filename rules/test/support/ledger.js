@@ -6,6 +6,7 @@ import { clockIn, clockOut, setBreak, setNote } from '../../hours/clocking.js';
 import { approve, reject } from '../../hours/decisions.js';
 import { edit } from '../../hours/edit.js';
 import { isException } from '../../hours/flags.js';
+import { NO_RECORDS, readRota } from '../../rota/rota.js';
 
 export const MONDAY = '2025-02-03';
 const NOW = '2025-02-10T12:00:00.000Z';
@@ -24,15 +25,25 @@ export const at = (time) => {
   return new Date(`${addDays(MONDAY, Number(days))}T${clock}Z`).toISOString();
 };
 
-const contextFor = (who, entries, jobId, { visits = [visitTo('mill'), visitTo('quay')] }) => ({
-  actor: ACTORS[who],
-  now: NOW,
+const rotaWith = ({ visits = [visitTo('mill'), visitTo('quay')] }) =>
+  readRota(
+    {
+      ...NO_RECORDS,
+      calendars: [{ from: null, working_days: [1, 2, 3, 4, 5], start_time: '07:30' }],
+      people: [{ id: 'will', added_on: '2025-01-01' }],
+      gangs: [{ id: 'red', leads: [{ user_id: 'sue', from: null, to: null }] }],
+      memberships: [{ gang_id: 'red', user_id: 'will' }],
+      assignments: visits,
+    },
+    NOW,
+  );
+
+const contextFor = (who, entries, jobId, rota) => ({
+  ...{ actor: ACTORS[who], now: NOW, rota, company: { activities_enabled: true } },
   job: jobId && { id: jobId, closures: [] },
-  company: { activities_enabled: true, calendars: [{ from: null, start_time: '07:30' }] },
   person: {
-    ...{ id: 'will', name: 'Will', active: true, entries, absencesOn: () => [] },
-    ...{ terms: [{ from: null, basis: 'hour', rate_pence: 2000 }], memberships: [{ gang_id: 'red' }] },
-    ...{ loans: [], assignments: visits },
+    ...{ id: 'will', name: 'Will', active: true, entries, dayOn: (date) => rota.dayOf('will', date) },
+    terms: [{ from: null, basis: 'hour', rate_pence: 2000 }],
   },
 });
 
@@ -53,10 +64,11 @@ const ACTS = {
 
 /** The entries, in start order, after `acts` such as ['sue', 'out', 'first', '16:00', { day_break_minutes: 30 }]. */
 export const play = (acts, plan = {}) => {
+  const rota = rotaWith(plan);
   let entries = [];
   for (const [who, what, id, time, more = {}] of acts) {
     const entry = byId(entries).get(id) ?? { id, job_id: 'mill' };
-    const context = contextFor(who, entries, { ...entry, ...more }.job_id, plan);
+    const context = contextFor(who, entries, { ...entry, ...more }.job_id, rota);
     const changes = changesFrom(context.person, ACTS[what](entry, time, more, context));
     entries = [...byId([...entries, ...changes.map((change) => change.after)]).values()];
   }

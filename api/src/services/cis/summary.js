@@ -1,6 +1,6 @@
 import { pick, sortByName, sum } from '../../../../rules/basics/collections.js';
 import { forReturn, taxMonthOf } from '../../../../rules/cis/cis.js';
-import { getCompany } from '../company/companies.js';
+
 import { amount, csvDownload } from '../plumbing/download.js';
 
 const AMOUNTS = {
@@ -24,7 +24,7 @@ const BY_SUBCONTRACTOR = `
 /** One line for each subcontractor paid in the tax month that holds `date`. A month with no lines is nil. */
 export const summariseMonth = async (store, date, userId = null) => {
   const month = taxMonthOf(date);
-  const contractor = pick(await getCompany(store), ['name', 'utr', 'employer_reference']);
+  const [contractor] = await store.sql('SELECT name, utr, employer_reference FROM companies WHERE id = $1');
   const rows = (await store.sql(BY_SUBCONTRACTOR, [month.from, month.to, userId])).map((row) => ({
     ...row,
     return_gross_pence: forReturn(row.gross_pence),

@@ -1,6 +1,6 @@
 import { byId } from '../../../../rules/basics/collections.js';
 import { notFound, refusalOf } from '../../../../rules/basics/refusal.js';
-import { londonDate } from '../../../../rules/basics/time.js';
+import { addDays, londonDate } from '../../../../rules/basics/time.js';
 import { approve } from '../../../../rules/hours/decisions.js';
 import { Job } from '../../models/Job.js';
 import { entryIn } from './clocking.js';
@@ -11,8 +11,9 @@ import { holdLedgers, outcomeOf, storeDecisions } from './ledger/index.js';
 export const decideEntry = async (store, entryId, body, rule) => {
   const entry = await getEntry(store, entryId);
   const jobId = body.job_id ? (await store(Job).get(body.job_id)).id : entry.job_id;
-  const [from, to] = [entry.work_date, londonDate(body.in_at ?? entry.in_at)].sort();
-  if (entry.status === 'approved') await store.affects({ userIds: [entry.user_id], from, to });
+  // A new start may belong to the day before its own.
+  const [first, to] = [entry.work_date, londonDate(body.in_at ?? entry.in_at)].sort();
+  if (entry.status === 'approved') await store.affects({ userIds: [entry.user_id], from: addDays(first, -1), to });
   const [ledger] = await holdLedgers(store, [
     { userId: entry.user_id, entryId, jobId, since: body.in_at, wholeDay: true },
   ]);

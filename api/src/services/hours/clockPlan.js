@@ -5,11 +5,12 @@ import { loadMyRota, withJobsOf } from '../rota/records.js';
 import { BRIEF, findEntries, NAMED } from './entries.js';
 
 const DAYS_BEFORE = 7;
-const DAYS_AHEAD = 8;
+// My week shows seven days, and must still be right after a week with no signal.
+const DAYS_AHEAD = 14;
 
-const ANSWERS_SHOWN_FROM = 90;
+const NEWS_SHOWN_FROM = 90;
 
-const OWN = `${NAMED}, e.note, e.query, e.answer`;
+const OWN = `${NAMED}, e.note, e.query, e.answer, e.news`;
 
 /** Those of `userIds` who are clocked in. A supervisor may know that much of someone who is with another gang. */
 const clockedIn = async (store, userIds) => {
@@ -37,13 +38,13 @@ export const loadClockPlan = async (store, { wholeCompany }) => {
   const groups = await Promise.all([
     own({ from: addDays(weekStart(date), -1) }),
     own({ where: () => `e.status <> 'approved' AND e.status <> 'submitted' AND NOT e.dismissed` }),
-    own({ from: addDays(date, -ANSWERS_SHOWN_FROM), where: () => 'e.answer IS NOT NULL' }),
+    own({ from: addDays(date, -NEWS_SHOWN_FROM), where: () => 'e.answer IS NOT NULL OR e.news IS NOT NULL' }),
     others({ status: 'open' }),
-    others({ from: addDays(date, -1) }, `e.out_at >= '${startOfDay(date)}'`),
+    others({ from: addDays(date, -1) }, `(e.night_visit OR e.out_at >= '${startOfDay(date)}')`),
   ]);
   const entries = [...byId(groups.flat()).values()];
   const seenIn = entries.filter((entry) => entry.status === 'open').map((entry) => entry.user_id);
   const unseenIds = isOffice(me) ? [] : otherIds.filter((id) => !seenIn.includes(id));
   const elsewhere = unseenIds.length ? await clockedIn(store, unseenIds) : [];
-  return { as_of: nowInstant(), ...rota, entries, elsewhere, jobs: await withJobsOf(store, rota.jobs, entries) };
+  return { as_of: nowInstant(), known_until: addDays(date, DAYS_AHEAD), ...rota, entries, elsewhere, jobs: await withJobsOf(store, rota.jobs, entries) };
 };

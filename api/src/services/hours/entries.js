@@ -15,7 +15,7 @@ export const BRIEF = `e.id, e.user_id, e.job_id, e.activity, e.gang_id, e.work_d
 const NAMES = `(SELECT name FROM users WHERE id = e.user_id) AS user_name, (SELECT site_address FROM jobs WHERE id = e.job_id),
   (SELECT ref FROM jobs WHERE id = e.job_id) AS job_ref`;
 
-export const NAMED = `${BRIEF}, e.rejected_reason, e.edited, e.missed, e.place_words, e.break_waived, ${NAMES}`;
+export const NAMED = `${BRIEF}, e.rejected_reason, e.edited, e.missed, e.place_words, e.break_waived, e.withdrawn_at, ${NAMES}`;
 
 const WHOLE = `e.*, ${NAMES}, (SELECT name FROM gangs WHERE id = e.gang_id) AS gang_name,
   (SELECT name FROM users WHERE id = e.clocked_by) AS clocked_by_name`;
@@ -36,8 +36,9 @@ export const entryConditions = (me, { from, to, ...filters }, bind) =>
   [
     'e.company_id = $1',
     inScope(entryScopeOf(me), bind),
-    from && `e.in_at >= ${bind(startOfDay(from))}`,
-    to && `e.in_at < ${bind(endOfDay(to))}`,
+    // The instants are for the index. A night's later entries start on the day after their date.
+    from && `e.in_at >= ${bind(startOfDay(from))} AND e.work_date >= ${bind(from)}`,
+    to && `e.in_at < ${bind(endOfDay(addDays(to, 1)))} AND e.work_date <= ${bind(to)}`,
     ...['user_id', 'job_id', 'gang_id', 'status'].map(
       (column) => filters[column] && `e.${column} = ${bind(filters[column])}`,
     ),

@@ -1,6 +1,15 @@
 import { byId, sortBy, sortByName } from '../../../../rules/basics/collections.js';
-import { inChargeOf, isOffice } from '../../../../rules/basics/roles.js';
-import { daysFrom, endOfDay, nowInstant, startOfDay, today, toInstant, weekOf } from '../../../../rules/basics/time.js';
+import { inChargeOf, isAdmin, isOffice } from '../../../../rules/basics/roles.js';
+import {
+  addDays,
+  daysFrom,
+  endOfDay,
+  nowInstant,
+  startOfDay,
+  today,
+  toInstant,
+  weekOf,
+} from '../../../../rules/basics/time.js';
 import { LONG_SHIFT } from '../../../../rules/hours/flags.js';
 import { missingDays } from '../../../../rules/hours/timesheets.js';
 import { readRota } from '../../../../rules/rota/rota.js';
@@ -14,7 +23,7 @@ const datesWorked = async (store, { from, to }, userIds) => {
   const people = await store.sql(
     `SELECT user_id, json_agg(DISTINCT work_date) AS dates FROM clock_entries
      WHERE company_id = $1 AND in_at >= $2 AND in_at < $3 AND NOT dismissed AND coalesce(user_id = ANY ($4), true) GROUP BY user_id`,
-    [startOfDay(from), endOfDay(to), isOffice(store.actor) ? null : userIds],
+    [startOfDay(from), endOfDay(addDays(to, 1)), isOffice(store.actor) ? null : userIds],
   );
   return new Map(people.map((person) => [person.user_id, person.dates]));
 };
@@ -41,5 +50,7 @@ export const loadExceptions = async (store, date) => {
     find({ where: () => `e.needs_look AND (e.status <> 'submitted' OR e.late_tap OR 'queried' = ANY (e.flags))` }),
     find({ status: 'open', where: (bind) => `e.in_at < ${bind(toInstant(Date.now() - LONG_SHIFT))}` }),
   ]);
-  return { entries: sortBy([...byId(groups.flat()).values()], (entry) => entry.in_at), missing };
+  // Only an admin can change approved hours, so a query about them goes to one.
+  const isTheirs = (entry) => entry.status !== 'approved' || entry.late_tap || isAdmin(store.actor);
+  return { entries: sortBy([...byId(groups.flat()).values()].filter(isTheirs), (entry) => entry.in_at), missing };
 };

@@ -1,6 +1,14 @@
 import { byId, groupBy, sortBy, sum, unique } from '../../../../rules/basics/collections.js';
 import { isAdmin, isOffice } from '../../../../rules/basics/roles.js';
-import { daysFrom, endOfDay, nowInstant, startOfDay, weekOf, weekStart } from '../../../../rules/basics/time.js';
+import {
+  addDays,
+  daysFrom,
+  endOfDay,
+  nowInstant,
+  startOfDay,
+  weekOf,
+  weekStart,
+} from '../../../../rules/basics/time.js';
 import { hoursIn, isWork, totalPence } from '../../../../rules/pay/lines.js';
 import { readRota } from '../../../../rules/rota/rota.js';
 import { pageOf, readCursor } from '../../models/paging.js';
@@ -17,7 +25,7 @@ export const countPending = async (store) => {
   const conditions = entryConditions(me, { where }, bind);
   const countOf = (kind) =>
     `SELECT work_date, count(*) FROM clock_entries e WHERE ${conditions} AND ${kind} GROUP BY 1`;
-  const queried = `e.needs_look AND e.status <> 'submitted' AND 'queried' = ANY (e.flags)`;
+  const queried = `e.needs_look AND e.status <> 'submitted' AND 'queried' = ANY (e.flags) AND (e.status <> 'approved' OR ${isAdmin(me)})`;
   const days = await store.sql(`${countOf(`e.status = 'submitted'`)} UNION ALL ${countOf(queried)}`, values);
   const weeks = [...groupBy(days, (day) => weekStart(day.work_date))].map(([monday, each]) => ({
     week_start: monday,
@@ -44,7 +52,7 @@ const withPeople = async (store, gangs, found, monday) => {
   const rota = readRota(records, nowInstant());
   const dates = daysFrom(monday, 7);
   const gangIdsOf = (id) =>
-    unique(dates.filter((date) => rota.isOnBooks(id, date)).flatMap((date) => rota.gangIdsOf(id, date)));
+    unique(dates.map((date) => rota.dayOf(id, date)).flatMap((day) => (day.on_books && day.gang_id) || []));
   const inGangs = [
     ...found.map((entry) => ({ id: entry.user_id, name: entry.user_name, gang_id: entry.gang_id ?? NO_GANG })),
     ...records.people.flatMap(({ id, name }) => gangIdsOf(id).map((gangId) => ({ id, name, gang_id: gangId }))),
@@ -60,7 +68,7 @@ const withPeople = async (store, gangs, found, monday) => {
   const describe = ({ id, name, gang_id: gangId }) => {
     const sheet = sheetOf(id);
     const gangOf = (line) =>
-      isWork(line) ? gangOfEntry.get(line.source_id) : (rota.ownGangIdsOf(id, line.date)[0] ?? gangId);
+      isWork(line) ? gangOfEntry.get(line.source_id) : (rota.dayOf(id, line.date).own_gang_id ?? gangId);
     const lines = sheet.lines.filter((line) => gangOf(line) === gangId);
     return {
       id,
@@ -86,13 +94,13 @@ export const loadBoard = async (store, { week, tab, limit, cursor }) => {
   const [lastName, lastId] = cursor ? readCursor(cursor, keys) : ['', NO_GANG];
   const { from, to } = weekOf(week);
   const inTab = (gang) =>
-    `EXISTS (SELECT FROM clock_entries e WHERE e.company_id = $1 AND ${gang} AND in_at >= $2 AND in_at < $3 AND ${IN_TAB[tab]})`;
+    `EXISTS (SELECT FROM clock_entries e WHERE e.company_id = $1 AND ${gang} AND in_at >= $2 AND in_at < $3 AND work_date BETWEEN $9 AND $10 AND ${IN_TAB[tab]})`;
   const gangs = await store.sql(
     `SELECT * FROM (
        SELECT id, name, colour FROM gangs g WHERE company_id = $1 AND ($4 OR id = ANY ($5)) AND ${inTab('e.gang_id = g.id')}
        UNION ALL SELECT '${NO_GANG}', 'No gang', NULL WHERE $4 AND ${inTab('e.gang_id IS NULL')}
      ) listed WHERE (name, id) > ($6, $7) ORDER BY name, id LIMIT $8`,
-    [startOfDay(from), endOfDay(to), isOffice(me), me.led_gang_ids, lastName, lastId, limit + 1],
+    [startOfDay(from), endOfDay(addDays(to, 1)), isOffice(me), me.led_gang_ids, lastName, lastId, limit + 1, from, to],
   );
   const page = pageOf(gangs, limit, keys);
   const ids = page.rows.map((gang) => gang.id);

@@ -35,8 +35,8 @@ const hintsOf = (week, { minutes, last_before: last }) => {
 export const absencesIn = (rota, userId, monday) =>
   daysFrom(monday, 7).flatMap((date) =>
     rota
-      .absencesOf(userId, date)
-      .map((absence) => ({ date, ...pick(absence, ['id', 'kind', 'half', 'gang_id', 'from', 'to']) })),
+      .dayOf(userId, date)
+      .absences.map((absence) => ({ date, ...pick(absence, ['id', 'kind', 'half', 'gang_id', 'from', 'to']) })),
   );
 
 /**

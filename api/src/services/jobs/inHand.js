@@ -14,6 +14,7 @@ export const listJobsInHand = async (store) => {
      WHERE company_id = $1 AND "from" <= $4 AND coalesce("to" >= $3, true) AND gang_id IN (
        SELECT gang_id FROM gang_members WHERE user_id = $2 AND coalesce(left_on >= $3, true)
        UNION SELECT gang_id FROM loans WHERE user_id = $2 AND "to" >= $3
+       UNION SELECT id FROM gangs WHERE company_id = $1 AND supervisor_id = $2 AND disbanded_on IS NULL
      )
      UNION SELECT job_id FROM clock_entries WHERE company_id = $1 AND user_id = $2 AND in_at >= $5`,
     [store.actor.id, from, to, startOfDay(from)],

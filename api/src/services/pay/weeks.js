@@ -1,15 +1,8 @@
 // Loads what `priceWeek` needs. A week is { user_id, week_start }.
 import { byId, groupBy, unique } from '../../../../rules/basics/collections.js';
-import {
-  addDays,
-  daysFrom,
-  endOfDay,
-  inDateOrder,
-  nearestInstant,
-  startOfDay,
-  weekStart,
-} from '../../../../rules/basics/time.js';
+import { addDays, daysFrom, endOfDay, inDateOrder, startOfDay, weekStart } from '../../../../rules/basics/time.js';
 import { payRulesOn } from '../../../../rules/pay/payRules.js';
+import { termsWithStatus } from '../../../../rules/pay/terms.js';
 import { readRota } from '../../../../rules/rota/rota.js';
 import { loadRotaRecords } from '../rota/records.js';
 
@@ -27,7 +20,7 @@ const asWanted = (weeks) =>
       user_id: userId,
       week_start: monday,
       starts: startOfDay(monday),
-      ends: endOfDay(addDays(monday, 6)),
+      ends: endOfDay(addDays(monday, 7)),
     })),
   );
 
@@ -44,11 +37,15 @@ const PRICED_FROM =
   'id, user_id, job_id, work_date, in_at, out_at, break_minutes, minutes, status, start_edited, break_waived';
 
 export const entriesOfWeeks = (store, weeks, columns = PRICED_FROM) =>
-  inWeeks(store, weeks, `SELECT ${columns} FROM clock_entries WHERE in_at >= starts AND in_at < ends`);
+  inWeeks(
+    store,
+    weeks,
+    `SELECT ${columns} FROM clock_entries WHERE in_at >= starts AND in_at < ends AND work_${ON_ITS_DATES}`,
+  );
 
 export const storedLinesOf = (store, weeks) => inWeeks(store, weeks, `SELECT * FROM pay_lines WHERE ${ON_ITS_DATES}`);
 
-export const termsByPerson = async (store, userIds) => {
+export const storedTermsOf = async (store, userIds) => {
   const rows = await store.sql(
     'SELECT user_id, "from", basis, rate_pence, overtime FROM rates WHERE company_id = $1 AND user_id = ANY ($2)',
     [userIds],
@@ -56,21 +53,22 @@ export const termsByPerson = async (store, userIds) => {
   return groupBy(inDateOrder(rows), (row) => row.user_id);
 };
 
+const loadTerms = async (store, userIds) => {
+  const rowsOf = await storedTermsOf(store, userIds);
+  const people = await store.sql(
+    'SELECT id, cis_status, earlier_cis FROM users WHERE company_id = $1 AND id = ANY ($2)',
+    [userIds],
+  );
+  return new Map(people.map((person) => [person.id, termsWithStatus(person, rowsOf.get(person.id) ?? [])]));
+};
+
 export const loadPayRules = (store) => store.sql('SELECT * FROM pay_rules WHERE company_id = $1 ORDER BY "from"');
 
 // Every day is read as a past one, so that a price does not depend on when it was worked out.
 const LOOKING_BACK = '2100-01-01T00:00:00.000Z';
 
-const absenceDaysOf = (rota, userId, dates) =>
-  dates.flatMap((date) => rota.absencesOf(userId, date).map((absence) => ({ ...absence, date })));
-
-const dueAt = (rota, userId, date) => {
-  const stop = rota.firstStopOf(userId, date);
-  return stop && nearestInstant(date, stop.start_time);
-};
-
 /**
- * Each week with its entries, terms, rules, extras and absences. `changedEntries` stand in for the stored ones.
+ * Each week with its entries, terms, rules, extras and `days` from the rota. `changedEntries` stand in for the stored ones.
  */
 export const loadWeeks = async (store, weeks, { changedEntries = [] } = {}) => {
   if (!weeks.length) return [];
@@ -78,7 +76,7 @@ export const loadWeeks = async (store, weeks, { changedEntries = [] } = {}) => {
   const mondays = weeks.map((week) => week.week_start).sort();
   const entries = byId([...(await entriesOfWeeks(store, weeks)), ...changedEntries]);
   const extras = await inWeeks(store, weeks, `SELECT * FROM extras WHERE ${ON_ITS_DATES}`);
-  const [termsOf, datedRules] = [await termsByPerson(store, userIds), await loadPayRules(store)];
+  const [termsOf, datedRules] = [await loadTerms(store, userIds), await loadPayRules(store)];
   const records = await loadRotaRecords(store, { from: mondays[0], to: addDays(mondays.at(-1), 6), userIds });
   const rota = readRota(records, LOOKING_BACK);
 
@@ -87,17 +85,14 @@ export const loadWeeks = async (store, weeks, { changedEntries = [] } = {}) => {
   const datesIn = new Map(unique(mondays).map((monday) => [monday, daysFrom(monday, 7)]));
   return weeks.map((week) => {
     const dates = datesIn.get(week.week_start);
-    const daysOff = absenceDaysOf(rota, week.user_id, dates);
     return {
       ...week,
       entries: entriesIn.get(weekKey(week)) ?? [],
       terms: termsOf.get(week.user_id) ?? [],
       rules: payRulesOn(datedRules, week.week_start),
       extras: extrasIn.get(weekKey(week)) ?? [],
-      days_off: daysOff,
-      absences: daysOff.filter((absence) => !absence.before_runs),
+      days: dates.map((date) => rota.dayOf(week.user_id, date)),
       bank_holidays: dates.filter(rota.bankHolidayOn),
-      dueAtOn: (date) => dueAt(rota, week.user_id, date),
     };
   });
 };

@@ -1,5 +1,5 @@
 import { clamp } from '../../../../rules/basics/collections.js';
-import { daysBetween, endOfDay, startOfDay, today } from '../../../../rules/basics/time.js';
+import { addDays, daysBetween, endOfDay, startOfDay, today } from '../../../../rules/basics/time.js';
 import { everInGang } from '../rota/reach.js';
 
 const [FIRST_DATE, LAST_DATE] = ['2000-01-01', '2099-12-31'];
@@ -12,7 +12,7 @@ const WEEKS_WITH_PAY = `
   WITH people AS (SELECT id FROM users WHERE company_id = $1 AND id = ANY ($2))
   SELECT DISTINCT user_id, ${mondayOf('date')} AS week_start FROM (
     SELECT user_id, work_date AS date FROM clock_entries
-    WHERE company_id = $1 AND user_id = ANY ($2) AND in_at >= $5 AND in_at < $6 AND status <> 'approved'
+    WHERE company_id = $1 AND user_id = ANY ($2) AND in_at >= $5 AND in_at < $6 AND work_date BETWEEN $3 AND $4 AND status <> 'approved'
     UNION ALL SELECT user_id, date FROM pay_lines WHERE user_id = ANY ($2) AND date BETWEEN $3 AND $4
     UNION ALL SELECT user_id, date FROM extras WHERE user_id = ANY ($2) AND date BETWEEN $3 AND $4
     UNION ALL SELECT p.id, day::date FROM absences b
@@ -30,5 +30,5 @@ export const peopleAtATime = (from) => {
 /** These people's weeks between two dates, of which either may be open, that could hold any pay. */
 export const findWeeks = (store, { userIds, from, to }) => {
   const [first, last] = [from ?? FIRST_DATE, to ?? LAST_DATE];
-  return store.sql(WEEKS_WITH_PAY, [userIds, first, last, startOfDay(first), endOfDay(last)]);
+  return store.sql(WEEKS_WITH_PAY, [userIds, first, last, startOfDay(first), endOfDay(addDays(last, 1))]);
 };

@@ -21,8 +21,7 @@ const reflag = async (store, weeks) => {
   const entries = await entriesOfWeeks(store, weeks, '*');
   const changes = entries.flatMap((entry) => {
     const week = weekFor.get(weekKey(weekOfEntry(entry)));
-    const absencesOn = (date) => week.days_off.filter((absence) => absence.date === date);
-    const change = reflagged(entry, { terms: week.terms, absencesOn });
+    const change = reflagged(entry, { terms: week.terms, dayOn: (date) => week.days.find((day) => day.date === date) });
     return change ? { ...change, company_id: entry.company_id, actor_id: week.actor_id } : [];
   });
   if (changes.length) await saveChanges(changes);

@@ -1,5 +1,5 @@
 import { byId, groupBy, sortBy, sum } from '../../../../rules/basics/collections.js';
-import { endOfDay, weekStart } from '../../../../rules/basics/time.js';
+import { addDays, endOfDay, weekStart } from '../../../../rules/basics/time.js';
 import { whoSwitchedCis, markFormerPay } from '../../../../rules/cis/statuses.js';
 import { AMOUNTS, holdsSomething } from '../../../../rules/pay/lines.js';
 import { isHeldOver, itemsFor, rowsFor, totalsOf, untakenOf } from '../../../../rules/payroll/run.js';
@@ -37,8 +37,8 @@ const findLeftBehind = (store, to) =>
   store.sql(
     `SELECT user_id, work_date + 1 - extract(isodow FROM work_date)::int AS week_start,
        ${['open', 'submitted', 'rejected'].map((status) => `count(*) FILTER (WHERE status = '${status}') AS ${status}`)}
-     FROM clock_entries WHERE company_id = $1 AND status <> 'approved' AND in_at < $2 AND NOT dismissed GROUP BY 1, 2`,
-    [endOfDay(to)],
+     FROM clock_entries WHERE company_id = $1 AND status <> 'approved' AND in_at < $2 AND work_date <= $3 AND NOT dismissed GROUP BY 1, 2`,
+    [endOfDay(addDays(to, 1)), to],
   );
 
 // Added up by the database, but for those whose pay goes by its date.

@@ -1,4 +1,4 @@
-import { groupBy, sortByName, unique } from '../../../../rules/basics/collections.js';
+import { byId, groupBy, sortByName, unique } from '../../../../rules/basics/collections.js';
 import { invalid, notFound } from '../../../../rules/basics/refusal.js';
 import { isApprover, isOffice } from '../../../../rules/basics/roles.js';
 import { checkAsSeen } from '../../../../rules/basics/seen.js';
@@ -11,18 +11,19 @@ import { User } from '../../models/User.js';
 import { endLoansTo } from '../planning/loans.js';
 import { endVisitsOf } from '../planning/visits.js';
 import { announce } from '../plumbing/live.js';
-import { getLiveGang, presentMembers, withSupervisors } from '../rota/reach.js';
+import { affectPlan, getLiveGang, presentMembers, withSupervisors } from '../rota/reach.js';
 import { firstDayInNewGang } from './firstMembers.js';
 
 const withMembers = async (store, gangs) => {
   const members = sortByName(await presentMembers(store, { gangIds: gangs.map((gang) => gang.id) }));
   const membersOf = groupBy(members, (member) => member.gang_id);
+  const supervisors = byId(await store(User).all({ id: gangs.map((gang) => gang.supervisor_id), active: true }));
   return gangs.map((gang) => {
-    const everyone = membersOf.get(gang.id) ?? [];
-    const others = everyone.filter((member) => member.id !== gang.supervisor_id);
+    const others = (membersOf.get(gang.id) ?? []).filter((member) => member.id !== gang.supervisor_id);
+    const supervisor = supervisors.get(gang.supervisor_id);
     return {
       ...gang,
-      supervisor_name: everyone.find((member) => member.id === gang.supervisor_id && isApprover(member))?.name ?? null,
+      supervisor_name: supervisor && isApprover(supervisor) ? supervisor.name : null,
       member_ids: others.map((member) => member.id),
       member_names: others.map((member) => member.name),
     };
@@ -57,31 +58,26 @@ const checkMembers = async (store, ids) => {
   if (leaver) throw invalid(`${leaver.name} has left the company.`, 'member_ids');
 };
 
-const presentMemberships = (store, userIds) =>
-  store.sql(
-    `SELECT m.*, (SELECT supervisor_id FROM gangs WHERE id = m.gang_id) FROM gang_members m
-     WHERE company_id = $1 AND user_id = ANY ($2) AND left_on IS NULL`,
-    [userIds],
-  );
+const presentMemberships = (store, where) => store(GangMember).all({ ...where, left_on: null });
 
 const leave = async (store, memberships) => {
-  for (const membership of memberships) await store(GangMember).update(membership, { left_on: today() });
+  const userIds = memberships.map((each) => each.user_id);
+  if (!userIds.length) return;
+  await affectPlan(store, TOPIC.gangs, { userIds, from: today() });
+  for (const each of memberships) await store(GangMember).update(each, { left_on: today(), left_at: nowInstant() });
 };
 
-/** The one way into a gang. They leave their others, but for those that they lead. `isFirst` is for a new gang's members. */
+/** The one way into a gang, which takes them out of any other. `isFirst` is for a new gang's members. */
 export const joinGang = async (store, gangId, userIds, { isFirst } = {}) => {
-  const present = await presentMemberships(store, userIds);
+  const present = await presentMemberships(store, { user_id: userIds });
   const coming = userIds.filter((id) => !present.some((each) => each.user_id === id && each.gang_id === gangId));
   if (!coming.length) return;
   await getLiveGang(store, gangId);
-  const old = present.filter((each) => coming.includes(each.user_id) && each.supervisor_id !== each.user_id);
-  announce(
-    store.actor.company_id,
-    TOPIC.gangs,
-    old.map((each) => each.supervisor_id),
-  );
   await store.affects({ userIds: coming, from: today() });
-  await leave(store, old);
+  await leave(
+    store,
+    present.filter((each) => coming.includes(each.user_id)),
+  );
   for (const id of coming) {
     const joinedOn = isFirst ? await firstDayInNewGang(store, id) : today();
     await store(GangMember).create({ gang_id: gangId, user_id: id, joined_on: joinedOn });
@@ -89,26 +85,30 @@ export const joinGang = async (store, gangId, userIds, { isFirst } = {}) => {
   announce(store.actor.company_id, TOPIC.gangs, await withSupervisors(store, coming));
 };
 
-const setMembers = async (store, gang, userIds) => {
-  const present = await store(GangMember).all({ gang_id: gang.id, left_on: null });
-  const presentIds = present.map((each) => each.user_id);
-  announce(gang.company_id, TOPIC.gangs, await withSupervisors(store, presentIds));
-  await store.affects({ userIds: presentIds, from: today() });
-  await leave(
-    store,
-    present.filter((each) => !userIds.includes(each.user_id)),
-  );
-  await joinGang(store, gang.id, userIds);
-  return (await withMembers(store, [gang]))[0];
+/** A supervisor joins the gang that they are given, unless it is a second one to cover. */
+const joinAsSupervisor = async (store, gang, options) => {
+  const [present] = await presentMemberships(store, { user_id: gang.supervisor_id });
+  const leadsOwn = present && (await store(Gang).get(present.gang_id)).supervisor_id === gang.supervisor_id;
+  if (!leadsOwn) await joinGang(store, gang.id, [gang.supervisor_id], options);
+  announce(gang.company_id, TOPIC.gangs, [gang.supervisor_id]);
 };
 
-/** A gang with only its supervisor in it. */
+/** Everyone but `keptIds` leaves the gang. One of them who leads another gang joins that. */
+const keepOnly = async (store, gang, keptIds) => {
+  const present = await presentMemberships(store, { gang_id: gang.id });
+  const going = present.filter((each) => !keptIds.includes(each.user_id));
+  await leave(store, going);
+  const led = await store(Gang).all({ supervisor_id: going.map((each) => each.user_id), disbanded_on: null });
+  for (const other of sortByName(led)) await joinAsSupervisor(store, other);
+};
+
+/** A gang with nobody in it but its supervisor. */
 export const formGang = async (store, values) => {
   await checkSupervisor(store, values.supervisor_id);
   await checkName(store, values.name);
   const leads = [{ user_id: values.supervisor_id, from: null, to: null }];
   const gang = await store(Gang).create({ ...values, leads, colour: await store(Gang).count() });
-  await joinGang(store, gang.id, [gang.supervisor_id], { isFirst: true });
+  await joinAsSupervisor(store, gang, { isFirst: true });
   return gang;
 };
 
@@ -119,7 +119,7 @@ export const addGang = async (store, { member_ids: memberIds, ...values }) => {
   return (await withMembers(store, [gang]))[0];
 };
 
-/** With no `member_ids`, a supervisor who is replaced stays as a member. */
+/** With no `member_ids`, a supervisor who is replaced stays as a member, if they were one. */
 export const changeGang = async (store, id, { member_ids: memberIds, seen_member_ids: seenIds, ...values }) => {
   const [before] = await withMembers(store, [await getLiveGang(store, id)]);
   checkAsSeen(seenIds, before.member_ids, 'this gang’s members');
@@ -129,10 +129,19 @@ export const changeGang = async (store, id, { member_ids: memberIds, seen_member
   if (memberIds) await checkMembers(store, memberIds);
   if (name.toLowerCase() !== before.name.toLowerCase()) await checkName(store, name);
 
-  const staying = memberIds ?? (await presentMembers(store, { gangIds: [id] })).map((member) => member.id);
+  await affectPlan(store, TOPIC.gangs, { gangIds: [id], userIds: [before.supervisor_id], from: today() });
   const leads = replaced ? startSpell(before.leads, nowInstant(), { user_id: supervisorId }) : before.leads;
   const gang = await store(Gang).update(before, values, { derived: { leads } });
-  return setMembers(store, gang, unique([supervisorId, ...staying]));
+  if (replaced) await joinAsSupervisor(store, gang);
+  if (memberIds) {
+    await keepOnly(store, gang, [supervisorId, ...memberIds]);
+    await joinGang(
+      store,
+      id,
+      unique(memberIds).filter((memberId) => memberId !== supervisorId),
+    );
+  }
+  return (await withMembers(store, [gang]))[0];
 };
 
 /** From today it has no people, visits or loans. Its past stays, and its supervisor still approves the hours worked in it. */
@@ -140,7 +149,10 @@ export const disbandGang = async (store, id) => {
   const gang = await getLiveGang(store, id);
   await endVisitsOf(store, id);
   await endLoansTo(store, id);
-  return setMembers(store, await store(Gang).update(gang, { disbanded_on: today() }, { action: 'disbanded' }), []);
+  const disbanded = await store(Gang).update(gang, { disbanded_on: today() }, { action: 'disbanded' });
+  await keepOnly(store, disbanded, []);
+  announce(gang.company_id, TOPIC.gangs, [gang.supervisor_id]);
+  return (await withMembers(store, [disbanded]))[0];
 };
 
 /** Someone who leaves, or is made a worker, stops leading their gangs from now, and starts again if that is undone. */

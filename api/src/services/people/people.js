@@ -2,35 +2,45 @@ import { Op } from 'sequelize';
 import { groupBy, pick, sortByName } from '../../../../rules/basics/collections.js';
 import { forbidden, invalid, stale } from '../../../../rules/basics/refusal.js';
 import { isAdmin, isOffice } from '../../../../rules/basics/roles.js';
-import { inDateOrder, nowInstant, today } from '../../../../rules/basics/time.js';
+import { inDateOrder, today } from '../../../../rules/basics/time.js';
 import { TOPIC } from '../../../../rules/basics/topics.js';
-import { switchesCis, earlierCisFrom, redatedCis } from '../../../../rules/cis/statuses.js';
-import { asPersonFields, sameTerms } from '../../../../rules/pay/terms.js';
-import { withSpell } from '../../../../rules/rota/spells.js';
+import { switchesCis } from '../../../../rules/cis/statuses.js';
+import { sameTerms } from '../../../../rules/pay/terms.js';
 import { matching } from '../../models/store.js';
 import { User } from '../../models/User.js';
-import { termsByPerson } from '../pay/weeks.js';
+import { storedTermsOf } from '../pay/weeks.js';
 import { announce } from '../plumbing/live.js';
 import { peopleLedBy, presentMembers, withSupervisors } from '../rota/reach.js';
 import { invite } from '../signIn/invites.js';
 import { closeOldEmail } from '../signIn/oldEmail.js';
 import { holdBackOwnEmail } from '../signIn/ownEmail.js';
 import { checkAnAdminRemains } from './admins.js';
+import { datedDetails, workingDaysOf, workingWeeksFrom } from './datedDetails.js';
 import { followSupervisor } from './gangs.js';
-import { changeTermsByFields, firstTerms, presentTerms, storeFirstTerms, storeTerms, termsOfPerson } from './terms.js';
+import {
+  changeTermsByFields,
+  firstTerms,
+  keepPastOvertime,
+  storeFirstTerms,
+  storeTerms,
+  termsOfPerson,
+  withTerms,
+} from './terms.js';
 
 const PAY_FIELDS = ['pay_basis', 'hourly_rate_pence', 'day_rate_pence', 'overtime'];
 const ADMIN_ONLY = ['role', 'email', 'active', ...PAY_FIELDS];
 
-const withTerms = (person, rates) => ({ ...person, rates, ...asPersonFields(presentTerms(person, rates)) });
-
 export const withTermsAndGangs = async (store, people) => {
   const userIds = people.map((person) => person.id);
-  const termsOf = await termsByPerson(store, userIds);
+  const termsOf = await storedTermsOf(store, userIds);
   const gangsOf = groupBy(await presentMembers(store, { userIds }), (member) => member.id);
   return people.map((person) => {
     const gangs = (gangsOf.get(person.id) ?? []).map((member) => ({ id: member.gang_id, name: member.gang_name }));
-    return { ...withTerms(person, termsOf.get(person.id) ?? []), gangs: sortByName(gangs) };
+    return {
+      ...withTerms(person, termsOf.get(person.id) ?? []),
+      working_days: workingDaysOf(person, today()),
+      gangs: sortByName(gangs),
+    };
   });
 };
 
@@ -57,7 +67,10 @@ const checkPayrollNumber = async (store, number, id) => {
 /** The one way that a person is added, by a form or an import. It sends no invite. */
 export const createPerson = async (store, values) => {
   if (values.payroll_number) await checkPayrollNumber(store, values.payroll_number);
-  const person = await store(User).create(values);
+  const person = await store(User).create({
+    ...values,
+    ...(values.working_days && { working_weeks: workingWeeksFrom([], values.working_days, null) }),
+  });
   await storeFirstTerms(store, person, values);
   announce(person.company_id, TOPIC.people);
   return person;
@@ -71,7 +84,8 @@ export const addPerson = async (store, values) => {
 
 /** The one way that a person is changed, by a form or an import. It sends no invite. */
 export const updatePerson = async (store, id, given) => {
-  const before = withTerms(await store(User).get(id), await termsOfPerson(store, id));
+  let rows = await termsOfPerson(store, id);
+  const before = withTerms(await store(User).get(id), rows);
   const change = isAdmin(store.actor) ? await holdBackOwnEmail(store, before, given) : given;
   const changes = (field) => change[field] !== undefined && change[field] !== before[field];
   if (!isAdmin(store.actor) && (ADMIN_ONLY.some(changes) || change.rate_from))
@@ -80,18 +94,16 @@ export const updatePerson = async (store, id, given) => {
   if (changes('payroll_number') && change.payroll_number) await checkPayrollNumber(store, change.payroll_number, id);
 
   const values = pick(change, Object.keys(User.getAttributes()));
-  if (changes('active')) values.left_at = change.active ? null : nowInstant();
   if (changes('email')) values.signed_in_at = null;
-  if (changes('cis_status') && switchesCis(before, change.cis_status))
-    values.earlier_cis = earlierCisFrom(before, change.cis_from);
-  else if (change.cis_from) values.earlier_cis = redatedCis(before, change.cis_from);
-  if (changes('active')) await store.affects({ userIds: [id], from: today() });
-  const leavings = withSpell(before.leavings, !(change.active ?? before.active), nowInstant());
-  const after = await store(User).update(before, values, { derived: { leavings } });
+  const dated = datedDetails(before, change, store.actor);
+  if (dated.from !== undefined) await store.affects({ userIds: [id], from: dated.from });
+  if (changes('cis_status') && switchesCis(before, change.cis_status) && !change.cis_from)
+    rows = await keepPastOvertime(store, before, rows);
+  const after = await store(User).update(before, { ...values, ...dated.values }, { derived: dated.derived });
   await checkAnAdminRemains(store, before);
   if (changes('email')) await closeOldEmail(store, before);
   if (changes('role') || changes('active')) await followSupervisor(store, after);
-  await changeTermsByFields(store, before, after, change);
+  if (isAdmin(store.actor)) await changeTermsByFields(store, id, rows, change);
   announce(before.company_id, TOPIC.people, await withSupervisors(store, [id]));
   return { before, after };
 };
@@ -103,7 +115,7 @@ export const changePerson = async (store, id, change) => {
 };
 
 export const changeTerms = async (store, id, { terms, seen }) => {
-  const { rates } = await getPerson(store, id);
+  const rates = await termsOfPerson(store, (await store(User).get(id)).id);
   const isAsSeen =
     rates.length === seen.length &&
     rates.every((row) => seen.some((other) => other.from === row.from && sameTerms(other, row)));
@@ -116,7 +128,7 @@ export const changeTerms = async (store, id, { terms, seen }) => {
 /** The same form, saved again with other values. Its terms replace the first ones. */
 export const amendPerson = async (store, { id, ...values }) => {
   const details = Object.entries(values).filter(([field]) => !PAY_FIELDS.includes(field));
-  const person = await changePerson(store, id, Object.fromEntries(details));
-  await storeTerms(store, id, firstTerms(person, values));
+  await changePerson(store, id, Object.fromEntries(details));
+  await storeTerms(store, id, firstTerms(values));
   return getPerson(store, id);
 };

@@ -1,8 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { forbidden, invalid, stale } from '../../../../rules/basics/refusal.js';
+import { pick } from '../../../../rules/basics/collections.js';
+import { dayName } from '../../../../rules/basics/dayNames.js';
+import { forbidden, invalid, stale, unconfirmed } from '../../../../rules/basics/refusal.js';
 import { inChargeOf, isOffice } from '../../../../rules/basics/roles.js';
 import { addDays, datesBetween, dateWithin, nowInstant } from '../../../../rules/basics/time.js';
 import { TOPIC } from '../../../../rules/basics/topics.js';
+import { countedAbsences } from '../../../../rules/pay/priceWeek.js';
+import { PAY_BASES } from '../../../../rules/pay/terms.js';
 import { absencesClash } from '../../../../rules/rota/absences.js';
 import { readRota } from '../../../../rules/rota/rota.js';
 import { Absence } from '../../models/Absence.js';
@@ -20,7 +24,7 @@ const recordsToMark = async (store, absence) => {
   const records = await loadRotaRecords(store, { from, to, ...whoIsOff(absence) });
   const rota = readRota(records, nowInstant());
   const gangIdsOn = (date) =>
-    userId ? [...rota.ownGangIdsOf(userId, date), ...rota.gangIdsOf(userId, date)] : [gangId];
+    userId ? Object.values(pick(rota.dayOf(userId, date), ['gang_id', 'own_gang_id'])) : [gangId];
   const isTheirsOn = (date) => gangIdsOn(date).some((id) => inChargeOf(store.actor, id));
   if (!isOffice(store.actor) && !datesBetween(from, to).every(isTheirsOn))
     throw forbidden('You can mark off only a gang that you lead, and people on the days that they are in it.');
@@ -32,20 +36,47 @@ const affectAbsence = (store, { from, to, ...absence }) => {
   return affectPlan(store, TOPIC.absences, { ...whoIsOff(absence), from, to, isAddition: true, mayPayActor });
 };
 
-export const addAbsence = async (store, values) => {
+/** The dates of an absence on which it would apply, each with whether it is a usual working day. */
+const daysIn = (rota, { user_id: userId, gang_id: gangId, from, to }) =>
+  datesBetween(from, to).flatMap((date) => {
+    const day = userId
+      ? rota.dayOf(userId, date)
+      : { is_usual: rota.isWorkingDay(date), booked: rota.dueVisitsOf(gangId, date) };
+    return day.is_usual || day.booked.length ? { date, is_usual: day.is_usual } : [];
+  });
+
+const datesWithApprovedHours = async (store, { user_id: userId, from, to }) => {
+  const lines = await store.sql(
+    `SELECT DISTINCT date FROM pay_lines WHERE company_id = $1 AND user_id = $2 AND date BETWEEN $3 AND $4
+       AND kind = ANY ($5) AND minutes > 0`,
+    [userId, from, to, Object.keys(PAY_BASES)],
+  );
+  return lines.map((line) => line.date);
+};
+
+/** With `confirmed` false, it asks before marking off a day that has approved hours. */
+export const addAbsence = async (store, values, { confirmed } = {}) => {
   const { rota, absences } = await recordsToMark(store, values);
   const { user_id: userId = null, gang_id: gangId = null } = values;
-  const workingDays = datesBetween(values.from, values.to).filter(rota.isWorkingDay);
-  if (!workingDays.length)
-    throw invalid('There is no working day in those dates, so there is nothing to mark off.', 'from');
+  const days = daysIn(rota, values);
+  if (!days.length) throw invalid('There is no working day in those dates, so there is nothing to mark off.', 'from');
   if (absences.some((other) => other.user_id === userId && other.gang_id === gangId && absencesClash(other, values)))
     throw invalid(
       `${userId ? 'They are' : 'That gang is'} already marked off on some of those days. Undo that first.`,
       'from',
     );
+  const worked = userId ? await datesWithApprovedHours(store, values) : [];
+  const counted = days.filter(
+    (day) => countedAbsences({ ...day, absences: [values] }, worked.includes(day.date)).length,
+  );
+  const overridden = days.filter((day) => day.is_usual && !counted.includes(day)).map((day) => dayName(day.date));
+  if (overridden.length && confirmed === false)
+    throw unconfirmed(
+      `They have approved hours on ${overridden.join(' and ')}. The hours stand, and that is not counted as a day off.`,
+    );
   await affectAbsence(store, values);
   const absence = await store(Absence).create(values);
-  return { ...absence, days: workingDays.length * (values.half ? 0.5 : 1) };
+  return { ...absence, days: counted.length * (values.half ? 0.5 : 1) };
 };
 
 /** With a `date`, only that day is taken out of it. */

@@ -1,6 +1,6 @@
 import { Op } from 'sequelize';
 import { forbidden, invalid } from '../../../../rules/basics/refusal.js';
-import { inChargeOf, isOffice } from '../../../../rules/basics/roles.js';
+import { inChargeOf } from '../../../../rules/basics/roles.js';
 import { addDays, datesBetween, nowInstant, today } from '../../../../rules/basics/time.js';
 import { TOPIC } from '../../../../rules/basics/topics.js';
 import { readRota } from '../../../../rules/rota/rota.js';
@@ -11,16 +11,9 @@ import { announce } from '../plumbing/live.js';
 import { affectPlan, getLiveGang } from '../rota/reach.js';
 import { loadRotaRecords } from '../rota/records.js';
 
-const isOwnOn = (rota, actor, userId, date) =>
-  rota.ownGangIdsOf(userId, date).some((gangId) => inChargeOf(actor, gangId));
-
-/** The person's rota over the loan, if the caller may lend them. */
-const rotaToLend = async (store, { user_id: userId, from, to }) => {
-  await store(User).get(userId);
+const daysOf = async (store, { user_id: userId, from, to }) => {
   const rota = readRota(await loadRotaRecords(store, { from, to, userIds: [userId] }), nowInstant());
-  if (!isOffice(store.actor) && !isOwnOn(rota, store.actor, userId, from))
-    throw forbidden('You can lend only the people in a gang that you lead.');
-  return rota;
+  return datesBetween(from, to).map((date) => rota.dayOf(userId, date));
 };
 
 const affectLoan = async (store, loan) => {
@@ -30,16 +23,15 @@ const affectLoan = async (store, loan) => {
 };
 
 export const lend = async (store, values) => {
-  const { user_id: userId, from, to } = values;
-  const rota = await rotaToLend(store, values);
-  const [person, gang] = [await store(User).get(userId), await getLiveGang(store, values.gang_id)];
+  const person = await store(User).get(values.user_id);
+  const days = await daysOf(store, values);
+  if (!days.every((day) => inChargeOf(store.actor, day.own_gang_id)))
+    throw forbidden('You can lend someone only for days on which they are in a gang that you lead.');
+  const gang = await getLiveGang(store, values.gang_id);
   if (!person.active) throw invalid(`${person.name} has left the company.`, 'user_id');
-  const ownGangIds = rota.ownGangIdsOf(userId, from);
-  if (ownGangIds.length === 1 && ownGangIds[0] === gang.id)
+  if (days.every((day) => day.own_gang_id === gang.id))
     throw invalid(`${person.name} is already in ${gang.name}.`, 'gang_id');
-  const clash = datesBetween(from, to)
-    .map((date) => rota.loanOf(userId, date))
-    .find(Boolean);
+  const clash = days.find((day) => day.loan)?.loan;
   if (clash)
     throw invalid(
       `${person.name} is already lent to ${clash.gang_name} on some of those days. End that loan first.`,
@@ -49,29 +41,28 @@ export const lend = async (store, values) => {
   return store(Loan).create(values);
 };
 
-const holdLoan = async (store, id) => {
-  const loan = await store(Loan).get(id);
-  await rotaToLend(store, loan);
-  return loan;
-};
-
-export const removeLoan = async (store, id) => {
-  const loan = await holdLoan(store, id);
-  await affectLoan(store, loan);
-  await store(Loan).remove(loan);
-};
-
-/** From `date`, or today. The days before that stay. */
+/** From `date`, or today. The days before that stay. The office, or the supervisor of either gang, may end it. */
 export const endLoan = async (store, id, date) => {
-  const day = date ?? today();
-  const loan = await holdLoan(store, id);
-  if (loan.to < day) throw invalid('That loan has already ended.');
-  if (loan.from >= day) return removeLoan(store, id);
-  await affectLoan(store, loan);
-  return store(Loan).update(loan, { to: addDays(day, -1) }, { action: 'ended' });
+  const loan = await store(Loan).get(id);
+  const from = [date ?? today(), loan.from].sort()[1];
+  const days = await daysOf(store, { ...loan, from: [from, loan.to].sort()[0] });
+  if (!inChargeOf(store.actor, loan.gang_id) && !days.every((day) => inChargeOf(store.actor, day.own_gang_id)))
+    throw forbidden('Only the office, or the supervisor of one of the two gangs, can end a loan.');
+  if (loan.to < from) throw invalid('That loan has already ended.');
+  await affectLoan(store, { ...loan, from });
+  await (from === loan.from
+    ? store(Loan).remove(loan)
+    : store(Loan).update(loan, { to: addDays(from, -1) }, { action: 'ended' }));
 };
 
+/** The same form, saved again with other values. */
+export const amendLoan = async (store, values) => {
+  await endLoan(store, values.id, (await store(Loan).get(values.id)).from);
+  return lend(store, values);
+};
+
+/** From tomorrow, so that today's taps are still accepted. */
 export const endLoansTo = async (store, gangId) => {
-  for (const loan of await store(Loan).all({ gang_id: gangId, to: { [Op.gte]: today() } }))
-    await endLoan(store, loan.id);
+  for (const loan of await store(Loan).all({ gang_id: gangId, to: { [Op.gt]: today() } }))
+    await endLoan(store, loan.id, addDays(today(), 1));
 };

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Op } from 'sequelize';
 import { byId, pick, unique } from '../../../../rules/basics/collections.js';
 import { invalid, Refusal, stale } from '../../../../rules/basics/refusal.js';
-import { today } from '../../../../rules/basics/time.js';
+import { addDays, today } from '../../../../rules/basics/time.js';
 import { TOPIC } from '../../../../rules/basics/topics.js';
 import {
   booking,
@@ -55,7 +55,9 @@ const apply = async (store, { before, after }) => {
     await store(JobAssignment).remove(stored);
     return { before: stored, after: null };
   }
-  if (after.gang_id !== stored?.gang_id) await getLiveGang(store, after.gang_id);
+  const isOnlyShortened =
+    after.gang_id === stored?.gang_id && after.from >= stored.from && after.to && !(after.to > stored.to);
+  if (!isOnlyShortened) await getLiveGang(store, after.gang_id);
   const values = { ...EMPTY, ...pick(after, VISIT_FIELDS) };
   values.stop_order ??= Math.max(0, ...(await alongside(store, values)).map((other) => other.stop_order)) + 1;
   return {
@@ -130,12 +132,10 @@ export const removeVisit = async (store, id) => {
   await changePlan(store, [{ before: await store(JobAssignment).get(id), after: null }]);
 };
 
-/** Ends a gang's visits with yesterday, and removes those that had not begun. */
+/** Ends a gang's visits with today, whose taps may still be on their way, and removes those that had not begun. */
 export const endVisitsOf = async (store, gangId) => {
-  const visits = await alongside(store, { id: gangId, gang_id: gangId, from: today() });
-  if (visits.length)
-    await changePlan(
-      store,
-      visits.flatMap((visit) => replacingFrom(visit, today(), null)),
-    );
+  const tomorrow = addDays(today(), 1);
+  const visits = await alongside(store, { id: gangId, gang_id: gangId, from: tomorrow });
+  const changes = visits.flatMap((visit) => replacingFrom(visit, tomorrow, null));
+  if (changes.length) await changePlan(store, changes);
 };

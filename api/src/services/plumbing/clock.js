@@ -32,7 +32,9 @@ const remember = (times) => {
 /** Only a write makes an earlier time suspect, so a clock that ran fast while nothing happened can simply be put back. */
 export const noteWrite = async ({ datedFromToday }) => {
   if (datedFromToday && isClockInDoubt())
-    throw unavailable(`The server’s clock says ${today()}, which looks wrong, so this was not saved. Tell whoever runs it.`);
+    throw unavailable(
+      `The server’s clock says ${today()}, which looks wrong, so this was not saved. Tell whoever runs it.`,
+    );
   if (!known || isClockInDoubt() || Date.now() - toMs(known.wrote_at) < HOUR) return;
   await remember({ ran_at: nowInstant(), wrote_at: nowInstant() });
 };

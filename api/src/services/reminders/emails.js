@@ -16,7 +16,7 @@ const CLOCK_DIFFERENCE = 30 * MINUTE;
 
 // Only an address that has signed in is known to be the person's own.
 const CLOCKED_IN = `
-  SELECT e.user_id, e.in_at, u.email, s.choices, s.reminded_at, (SELECT time FROM reminder_times WHERE company_id = $1)
+  SELECT e.user_id, e.in_at, e.work_date, u.email, s.choices, s.reminded_at, (SELECT time FROM reminder_times WHERE company_id = $1)
   FROM clock_entries e JOIN users u ON u.id = e.user_id LEFT JOIN reminder_settings s ON s.user_id = e.user_id
   WHERE e.company_id = $1 AND e.status = 'open' AND u.active AND u.email IS NOT NULL AND u.signed_in_at IS NOT NULL`;
 

@@ -8,10 +8,11 @@ import { announce } from '../plumbing/live.js';
 
 const userIds = (rows) => rows.map((row) => row.user_id);
 
-/** A gang's members at present, and anyone whose loan to it has not ended. $2 is today. */
+/** A gang's members at present, its supervisor, and anyone whose loan to it has not ended. $2 is today. */
 const IN_GANGS = `(
   SELECT gang_id, user_id FROM gang_members WHERE company_id = $1 AND left_on IS NULL
   UNION ALL SELECT gang_id, user_id FROM loans WHERE company_id = $1 AND "to" >= $2
+  UNION ALL SELECT id, supervisor_id FROM gangs WHERE company_id = $1 AND disbanded_on IS NULL
 ) in_gang`;
 
 export const peopleInGangs = async (store, gangIds) =>
@@ -44,7 +45,10 @@ export const everInGang = (gang) => `
 /** Call it before changing the plan of some people or gangs. It tells them, and the door to pay. */
 export const affectPlan = async (store, topic, { gangIds = [], userIds: ids = [], ...reach }) => {
   const everyone = [...new Set([...ids, ...userIds(await store.sql(everInGang('ANY ($2)'), [gangIds]))])];
-  announce(store.actor.company_id, topic, await withSupervisors(store, everyone));
+  announce(store.actor.company_id, topic, [
+    ...(await withSupervisors(store, everyone)),
+    ...(await peopleInGangs(store, gangIds)),
+  ]);
   await store.affects({ ...reach, userIds: everyone });
 };
 
@@ -69,6 +73,7 @@ export const jobIdsInReach = async (store) => {
     `SELECT a.job_id FROM (
        SELECT gang_id, NULL::date AS "from", left_on AS "to" FROM gang_members WHERE user_id = $2
        UNION ALL SELECT gang_id, "from", "to" FROM loans WHERE user_id = $2
+       UNION ALL SELECT id, NULL, disbanded_on FROM gangs WHERE company_id = $1 AND supervisor_id = $2
      ) spell JOIN job_assignments a ON a.company_id = $1 AND a.gang_id = spell.gang_id
      WHERE coalesce(spell."to" >= $3::date - $4::int AND a."from" <= spell."to", true) AND coalesce(a."to" >= spell."from", true)
      UNION SELECT job_id FROM clock_entries WHERE company_id = $1 AND user_id = $2 AND job_id IS NOT NULL AND status = 'approved'

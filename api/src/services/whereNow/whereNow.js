@@ -1,15 +1,16 @@
 import pLimit from 'p-limit';
 import { byId, pick, unique } from '../../../../rules/basics/collections.js';
 import { isOffice } from '../../../../rules/basics/roles.js';
-import { addDays, endOfDay, nowInstant, startOfDay } from '../../../../rules/basics/time.js';
+import { addDays, endOfDay, londonDate, londonTime, nowInstant, startOfDay } from '../../../../rules/basics/time.js';
 import { maySee } from '../../../../rules/hours/access.js';
 import { readRota } from '../../../../rules/rota/rota.js';
+import { NIGHTS_END } from '../../../../rules/rota/visits.js';
 import { callRoll } from '../../../../rules/whereNow/roll.js';
 import { placeEveryone } from '../../../../rules/whereNow/whereNow.js';
 import { prepared } from '../../db/connection.js';
 import { binder } from '../../models/store.js';
 import { User } from '../../models/User.js';
-import { BRIEF } from '../hours/entries.js';
+import { BRIEF, findEntries } from '../hours/entries.js';
 import { inBatches } from '../plumbing/batches.js';
 import { loadMyRota, withJobsOf } from '../rota/records.js';
 
@@ -23,8 +24,8 @@ const entriesTouching = (store, date, userIds) => {
     : `(e.gang_id = ANY (${bind(store.actor.led_gang_ids)}) OR e.user_id = ANY (${bind(userIds)}))`;
   const select = `SELECT ${BRIEF} FROM clock_entries e WHERE company_id = $1 AND ${ours}`;
   return store.sql(
-    prepared(`${select} AND status <> 'open' AND in_at >= ${bind(startOfDay(addDays(date, -1)))} AND in_at < ${bind(end)}
-       AND (in_at >= ${start} OR out_at > ${start})
+    prepared(`${select} AND status <> 'open' AND in_at >= ${bind(startOfDay(addDays(date, -1)))} AND in_at < ${bind(endOfDay(addDays(date, 1)))}
+       AND (work_date = ${bind(date)} OR (work_date < ${bind(date)} AND out_at > ${start}))
      UNION ALL ${select} AND status = 'open' AND in_at < ${bind(end > nowInstant() ? 'infinity' : end)}`),
     values,
   );
@@ -32,7 +33,8 @@ const entriesTouching = (store, date, userIds) => {
 
 const loadRoll = async (store, date, now) => {
   const me = store.actor;
-  const records = await loadMyRota(store, { from: date, to: date, wholeCompany: true });
+  const evening = londonDate(now) === date && londonTime(now) < NIGHTS_END && addDays(date, -1);
+  const records = await loadMyRota(store, { from: evening || date, to: date, wholeCompany: true });
   const touching = await entriesTouching(
     store,
     date,
@@ -48,8 +50,16 @@ const loadRoll = async (store, date, now) => {
     ? await store(User).all({ id: others }, { attributes: ['id', 'name', 'phone', 'role'] })
     : [];
   const rota = readRota({ ...records, people: [...records.people, ...visitors] }, now);
-  const roll = callRoll(rota, date, { viewer: me, entries, hidden });
-  const onJobs = [...roll.gangs.flatMap((gang) => gang.stops), ...entries];
+  const lastNight = evening && {
+    now,
+    entries: await findEntries(store, { from: evening, to: evening, where: () => 'e.night_visit' }, { columns: BRIEF }),
+  };
+  const roll = callRoll(rota, date, { viewer: me, entries, hidden, lastNight });
+  const onJobs = [
+    ...roll.gangs.flatMap((gang) => gang.stops),
+    ...roll.people.flatMap((person) => person.last_night?.stop ?? []),
+    ...entries,
+  ];
   const named = new Set(onJobs.map((row) => row.job_id));
   const jobs = await withJobsOf(
     store,

@@ -3,12 +3,12 @@ import { LogIn } from 'lucide-react-native';
 import styled from 'styled-components/native';
 import { startOfDay } from '../../../../rules/basics/time.js';
 import { placeOf } from '../../../../rules/hours/shifts.js';
+import { placeIdOf } from '../../../../rules/rota/visits.js';
 import { Choices } from '../../components/Choices';
 import { EmptyState } from '../../components/EmptyState';
 import { Column } from '../../components/Layout';
 import { Loaded } from '../../components/Loaded';
 import { Body, Heading, Small } from '../../components/Type';
-import { useMe } from '../../queries/core';
 import { dotted, recently } from '../../utils/format';
 import { describeAbsences, taskName } from '../../utils/planWords';
 import { colours } from '../../utils/theme';
@@ -44,7 +44,6 @@ const buttonFor = (clock, navigation) => {
 /** The job, the big button and where the taps have got to. `clock` is from `useMyClock`. */
 export const ClockPanel = ({ clock }) => {
   const navigation = useNavigation();
-  const me = useMe();
   const { plan, open, place, places } = clock;
   const here = open ?? place;
   if (!here) {
@@ -64,8 +63,8 @@ export const ClockPanel = ({ clock }) => {
   }
 
   const gang = plan.gangs.find((each) => each.id === here.gang_id);
-  const visit = places.find((each) => each.job_id && each.job_id === here.job_id);
-  const absences = plan.rota.absencesOf(me.id, plan.date);
+  const visit = places.find((each) => each.from && each.id === placeIdOf(here));
+  const absences = clock.day.away;
   const lastOut = clock.entries
     .filter((entry) => entry.out_at >= startOfDay(plan.date) && !entry.dismissed)
     .pop()?.out_at;
@@ -77,7 +76,7 @@ export const ClockPanel = ({ clock }) => {
         <Small centred>
           {dotted(
             taskName(visit?.task),
-            when ?? (visit && plan.rota.startTimeOf(visit, plan.date)),
+            when ?? (visit && plan.rota.startTimeOf(visit, clock.day.date)),
             gang?.name,
             here.job_ref,
           )}

@@ -19,9 +19,11 @@ export const GangClock = () => {
   const plan = useClockPlan({ wholeCompany: true });
   const [chosenId, chooseGang] = useState(null);
   const [mode, setMode] = useState('in');
-  const gangs = plan.gangs.filter((gang) => inChargeOf(me, gang.id));
+  const hasOpen = (gang) => plan.entries.some((entry) => entry.gang_id === gang.id && entry.status === 'open');
+  const gangs = plan.gangs.filter((gang) => inChargeOf(me, gang.id) && (!gang.disbanded_on || hasOpen(gang)));
+  const ownGangId = plan.rota.dayOf(me.id, plan.date).gang_id;
   const gang =
-    gangs.find((each) => each.id === chosenId) ?? gangs.find((each) => each.supervisor_id === me.id) ?? gangs[0];
+    [chosenId, ownGangId, ...me.led_gang_ids].map((id) => gangs.find((each) => each.id === id)).find(Boolean) ?? gangs[0];
   const options = gangs.map((each) => ({ value: each.id, label: each.name }));
 
   return (

@@ -5,9 +5,9 @@ import { TickRow } from '../../components/TickRow';
 import { Small } from '../../components/Type';
 import { describeMember } from './gangMembers';
 
-export const GangMemberRow = ({ person, plan, mayTap, ticked, onChange }) => {
+export const GangMemberRow = ({ person, mayTap, ticked, onChange }) => {
   const navigation = useNavigation();
-  const row = { title: person.name, detail: describeMember(person, plan) };
+  const row = { title: person.name, detail: describeMember(person) };
   if (mayTap) return <TickRow {...row} ticked={ticked} onChange={onChange} />;
   if (person.forgotten)
     return (
@@ -20,7 +20,7 @@ export const GangMemberRow = ({ person, plan, mayTap, ticked, onChange }) => {
     );
 
   const isUnaccountedFor =
-    !person.open && !person.finished && !person.isLent && !person.isElsewhere && !person.absences.length;
+    !person.open && !person.finished && !person.isLent && !person.isElsewhere && !person.day.away.length;
   if (!isUnaccountedFor) return <ListRow {...row} />;
   return (
     <ListRow

@@ -3,6 +3,8 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { invalid } from '../../../../rules/basics/refusal.js';
 import { londonTime } from '../../../../rules/basics/time.js';
+import { placeIdOf } from '../../../../rules/rota/visits.js';
+import { useRest } from '../../components/useRest';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Choices } from '../../components/Choices';
@@ -14,7 +16,7 @@ import { BreakChoices } from './BreakChoices';
 import { EarlierTime } from './EarlierTime';
 import { GangMemberRow } from './GangMemberRow';
 import { isTickedAtFirst, mayTapFor, membersToday } from './gangMembers';
-import { placeIdOf, placeOptions, placesAfter } from './shiftState';
+import { placeOptions, placesAfter } from './shiftState';
 import { SyncStatus } from './SyncStatus';
 
 const VERBS = { in: 'Clock in', move: 'Move', out: 'Clock out' };
@@ -27,10 +29,11 @@ export const GangTap = ({ plan, gang, mode }) => {
   const [dayBreak, setDayBreak] = useState(0);
   const [typedAt, setTypedAt] = useState(null);
   const [tapped, setTapped] = useState(false);
+  const [resting, rest] = useRest();
 
   const members = membersToday(plan, gang);
   const atWork = members.find((person) => person.open?.job_id && !person.forgotten)?.open;
-  const places = plan.placesOf([gang.id]);
+  const places = plan.placesOf([gang.id], members.map((person) => person.day.date).sort()[0] ?? plan.date);
   // Fixed when the list opens, so that the destination does not slide on to the next stop once the gang has moved.
   const [placeId, setPlaceId] = useState(() =>
     mode === 'move' ? placesAfter(places, atWork)[0]?.id : placeIdOf(atWork),
@@ -60,7 +63,8 @@ export const GangTap = ({ plan, gang, mode }) => {
     else clockOut(entries, { typedAt, day_break_minutes: dayBreak, nextPlace: mode === 'move' && place });
     for (const person of gone) giveDayBreak({ ...person.finished, user_name: person.name }, dayBreak);
     setTapped(true);
-    setTicks({});
+    rest();
+    setTicks(Object.fromEntries(Object.entries(ticks).filter(([, isTicked]) => !isTicked)));
     setDayBreak(0);
     setTypedAt(null);
   };
@@ -86,7 +90,6 @@ export const GangTap = ({ plan, gang, mode }) => {
           <GangMemberRow
             key={person.id}
             person={person}
-            plan={plan}
             mayTap={mayTapFor(person, { mode, place, dayBreak })}
             ticked={ticked.includes(person)}
             onChange={(on) => setTicks({ ...ticks, [person.id]: on })}
@@ -101,7 +104,7 @@ export const GangTap = ({ plan, gang, mode }) => {
       </ScrollView>
       <View style={styles.foot}>
         <SyncStatus whenSent={tapped && 'Sent · the office has it'} />
-        <Button label={label} disabled={!ticked.length || (mode !== 'out' && !place)} onPress={confirm} />
+        <Button label={label} disabled={resting || !ticked.length || (mode !== 'out' && !place)} onPress={confirm} />
       </View>
     </>
   );

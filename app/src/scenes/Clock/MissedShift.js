@@ -4,6 +4,7 @@ import { invalid } from '../../../../rules/basics/refusal.js';
 import { addDays } from '../../../../rules/basics/time.js';
 import { clockInTap } from '../../../../rules/hours/schemas.js';
 import { placeOf } from '../../../../rules/hours/shifts.js';
+import { placeIdOf } from '../../../../rules/rota/visits.js';
 import { EditOrCreate } from '../../components/form/EditOrCreate';
 import { Field } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
@@ -17,7 +18,6 @@ import { ShiftFields } from '../Timesheets/ShiftFields';
 import { readShift, shiftAsTyped } from '../Timesheets/shiftTimes';
 import { PlaceField } from './PlaceField';
 import { clashesWith, describeClash, ShiftClash } from './ShiftClash';
-import { placeIdOf } from './shiftState';
 import { tellOutcome } from './tellOutcome';
 import { WhoField } from './WhoField';
 
@@ -50,9 +50,9 @@ export const MissedShift = ({ route }) => {
   // Settled once, so that a refetch cannot change the job behind what the field shows.
   const [place, setPlace] = useState();
   if (place === undefined && plan.query.data)
-    setPlace(refused ?? plan.stopsOf(gangId ? [gangId] : plan.rota.gangIdsOf(userId, date), date)[0] ?? null);
+    setPlace(refused ?? plan.stopsOfGang(gangId ?? plan.dayOf(userId, date).gang_id, date)[0] ?? null);
 
-  const members = plan.people.filter(({ id }) => gangId && plan.rota.gangIdsOf(id, date).includes(gangId));
+  const members = plan.people.filter(({ id }) => gangId && plan.dayOf(id, date).gang_id === gangId);
   const userIdsIn = (values) => (gangId ? values.user_ids : [values.user_id]);
   const whereIn = (values) =>
     values.place_words?.trim()
@@ -88,7 +88,7 @@ export const MissedShift = ({ route }) => {
           schema={clockInTap}
           initial={{
             user_id: refused?.user_id ?? userId,
-            user_ids: members.filter(({ id }) => !plan.rota.isOff(id, date)).map(({ id }) => id),
+            user_ids: members.filter(({ id }) => !plan.dayOf(id, date).is_off).map(({ id }) => id),
             job_id: placeIdOf(place),
             ...(refused ? shiftAsTyped(refused) : { date, break_minutes: 0 }),
           }}

@@ -18,7 +18,7 @@ export const NoteButton = ({ clock }) => {
     if (inFront && !writing) saveDraft();
     // Not on every render: `saveDraft` is new each time.
     // eslint-disable-next-line react-hooks/exhaustive-deps
-  }, [inFront, writing, open?.id]);
+  }, [inFront, writing, open?.id, clock.entries.length]);
 
   const close = () => setWriting(false);
   const isOffered = open ? !clock.forgotten : Boolean(clock.place);

@@ -1,16 +1,17 @@
 import { sortByName } from '../../../../rules/basics/collections.js';
 import { HOUR, londonTime, nearestInstant, toMs } from '../../../../rules/basics/time.js';
-import { finishedOn, looksForgotten } from '../../../../rules/hours/flags.js';
+import { finishedOn, LONG_SHIFT, looksForgotten } from '../../../../rules/hours/flags.js';
 import { placeOf, totalMinutes } from '../../../../rules/hours/shifts.js';
 import { isOffAt } from '../../../../rules/rota/absences.js';
-import { isNightStart } from '../../../../rules/rota/visits.js';
+import { isNightStart, placeIdOf } from '../../../../rules/rota/visits.js';
 import { dotted, recently } from '../../utils/format';
 import { describeAbsences } from '../../utils/planWords';
-import { placeIdOf } from './shiftState';
+import { tellApart } from '../../utils/shortNames';
 
 const DUE_AGAIN_WITHIN = 3 * HOUR;
 
 const describe = (person, plan, gang) => {
+  const day = plan.presentDayOf(person.id);
   const open = plan.openEntryOf(person.id);
   const finished = plan
     .entriesOf(person.id)
@@ -26,49 +27,60 @@ const describe = (person, plan, gang) => {
     );
   };
   return {
-    ...person,
-    open,
+    ...{ ...person, day, open },
     forgotten: Boolean(open) && looksForgotten(open, plan.now),
-    finished: finished && !open && !plan.rota.dueVisitsOf(gang.id, plan.date).some(isDueAgain) ? finished : null,
-    absences: plan.rota.absencesOf(person.id, plan.date),
+    // An evening's start may be a night that was never booked as one.
+    mayBeAtWork: Boolean(open) && isNightStart(londonTime(open.in_at)) && plan.now - toMs(open.in_at) < LONG_SHIFT,
+    finished: finished && !open && !plan.dayOf(person.id, plan.date).stops.some(isDueAgain) ? finished : null,
     isElsewhere: plan.elsewhere?.includes(person.id) && !open,
-    isLent: !plan.gangIdsOf(person.id).includes(gang.id),
+    isLent: day.gang_id !== gang.id && day.own_gang_id === gang.id,
   };
 };
 
 /** A gang's people today, with how each stands. Those lent out are listed too, and anyone still clocked in with it. */
 export const membersToday = (plan, gang) => {
-  const belongs = ({ id }) =>
-    [...plan.gangIdsOf(id), ...plan.rota.ownGangIdsOf(id, plan.date), plan.openEntryOf(id)?.gang_id].includes(gang.id);
-  return sortByName(plan.people.filter(belongs)).map((person) => describe(person, plan, gang));
+  const belongs = ({ id }) => {
+    const day = plan.presentDayOf(id);
+    return [day.gang_id, day.own_gang_id, plan.openEntryOf(id)?.gang_id].includes(gang.id);
+  };
+  return tellApart(sortByName(plan.people.filter(belongs))).map((person) => describe(person, plan, gang));
 };
 
 /** Whether a tap in `mode` (in, move or out) could be made for them. The gang's break also reaches those who have clocked out. */
-export const mayTapFor = ({ open, finished, forgotten, isElsewhere, isLent }, { mode, place, dayBreak }) => {
-  if (mode === 'in') return !open && !isElsewhere && !isLent;
+export const mayTapFor = (person, { mode, place, dayBreak }) => {
+  const { open, finished } = person;
+  if (mode === 'in') return !open && !person.isElsewhere && !person.isLent;
   if (finished) return mode === 'out' && dayBreak > 0;
-  return Boolean(open) && !forgotten && (mode === 'out' || placeIdOf(open) !== place?.id);
+  return Boolean(open) && (!person.forgotten || person.mayBeAtWork) && (mode === 'out' || placeIdOf(open) !== place?.id);
 };
 
 const LONG_ENOUGH_FOR_A_BREAK = 5 * 60;
 
-/** Those who are off, have finished or are at work with another gang can be ticked, but are not to begin with. */
+/** Whether an entry is at one of the gang's stops, or wherever its supervisor is. */
+const isWithGang = (entry, gang, plan) => {
+  const places = [...plan.rota.bookingsOf(gang.id, entry.work_date), plan.openEntryOf(gang.supervisor_id)];
+  const isThere = Boolean(entry.activity) || places.map(placeIdOf).includes(entry.job_id);
+  return isThere && [gang.id, null].includes(entry.gang_id ?? null);
+};
+
+/** Those who are off, have finished or are at work somewhere else can be ticked, but are not to begin with. */
 export const isTickedAtFirst = (person, mode, gang, plan) => {
-  const { open, finished, absences } = person;
-  if (mode === 'in') return !finished && !isOffAt(absences, londonTime(plan.now));
-  if (![gang.id, null].includes((open ?? finished).gang_id ?? null)) return false;
-  if (open) return !(absences.length && absences[0].half && isOffAt(absences, londonTime(plan.now)));
+  const { open, finished, day } = person;
+  const isAway = isOffAt(day.away, londonTime(plan.now));
+  if (mode === 'in') return !finished && !isAway && (day.is_usual || !plan.rota.isWorkingDay(day.date));
+  if (!isWithGang(open ?? finished, gang, plan)) return false;
+  if (open) return !(isAway && day.away[0].half);
   const thatDay = plan.entriesOf(person.id).filter((entry) => finishedOn(entry, plan.date));
   return totalMinutes(thatDay) > LONG_ENOUGH_FOR_A_BREAK || plan.now - toMs(finished.out_at) < HOUR;
 };
 
-export const describeMember = (person, plan) => {
-  const { open, finished, absences } = person;
+export const describeMember = (person) => {
+  const { open, finished, day } = person;
   const sending = (entry) => dotted(entry.pending && 'pending', entry.not_accepted && 'not accepted');
   if (open)
-    return dotted(`In at ${placeOf(open)} since ${recently(open.in_at)}`, describeAbsences(absences), sending(open));
-  if (person.isLent) return `Lent to ${plan.rota.loanOf(person.id, plan.date)?.gang_name ?? 'another gang'}`;
+    return dotted(`In at ${placeOf(open)} since ${recently(open.in_at)}`, describeAbsences(day.away), sending(open));
+  if (person.isLent) return `Lent to ${day.loan.gang_name}`;
   if (person.isElsewhere) return 'Clocked in with another gang';
   if (finished) return dotted(`Finished at ${londonTime(finished.out_at)}`, sending(finished));
-  return absences.length ? describeAbsences(absences) : 'Not clocked in';
+  return describeAbsences(day.away) || 'Not clocked in';
 };

@@ -1,7 +1,6 @@
 import { placeOf } from '../../../../rules/hours/shifts.js';
+import { placeIdOf } from '../../../../rules/rota/visits.js';
 import { dotted } from '../../utils/format';
-
-export const placeIdOf = (entry) => entry?.job_id ?? entry?.activity;
 
 export const placeOptions = (places) =>
   places.map((place) => ({ value: place.id, label: dotted(placeOf(place), place.start_time) }));

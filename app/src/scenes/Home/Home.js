@@ -3,7 +3,7 @@ import { Fragment } from 'react';
 import styled from 'styled-components/native';
 import { isApprover, isOffice } from '../../../../rules/basics/roles.js';
 import { Button } from '../../components/Button';
-import { Across, Grow } from '../../components/Layout';
+import { Across, Card, Grow } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { useMe } from '../../queries/core';
 import { dayName, firstName } from '../../utils/format';
@@ -14,6 +14,7 @@ import { SyncStatus } from '../Clock/SyncStatus';
 import { useMyClock } from '../Clock/useMyClock';
 import { ChangedPlan } from '../Planning/ChangedPlan';
 import { DirectionsButton } from '../Planning/DirectionsButton';
+import { MyDayPlan } from '../Planning/MyDayPlan';
 import { Tomorrow } from '../Planning/Tomorrow';
 import { ExpiringDocuments } from '../Vehicles/ExpiringDocuments';
 import { LiveStrip } from '../WhereNow/LiveStrip';
@@ -30,6 +31,18 @@ const MyDay = ({ clock }) => {
   const me = useMe();
   const here = clock.open ?? clock.place;
   const openLog = () => navigation.navigate('SiteLogEditor', { jobId: here.job_id, site: here.site_address });
+  if (clock.isDayOff && clock.plan.query.data)
+    return (
+      <>
+        <ChangedPlan plan={clock.plan} />
+        <Card $gap={8}>
+          <MyDayPlan plan={clock.plan} date={clock.day.date} />
+          <Button look="secondary" label="I am working today" onPress={() => navigation.navigate('ClockTab')} />
+        </Card>
+        <SyncStatus />
+        <Tomorrow plan={clock.plan} />
+      </>
+    );
   return (
     <>
       <ChangedPlan plan={clock.plan} />
@@ -52,7 +65,7 @@ export const Home = () => {
   const clock = useMyClock();
   const sideBySide = useWide() && isOffice(me);
   // An owner who works in a gang gets the clock too.
-  const clocks = !isOffice(me) || Boolean(clock.open) || clock.places.some((place) => place.job_id);
+  const clocks = !isOffice(me) || Boolean(clock.open) || clock.places.some((place) => place.from);
   const Half = sideBySide ? WideHalf : Fragment;
   const Halves = sideBySide ? Across : Fragment;
 

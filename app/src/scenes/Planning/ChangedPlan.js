@@ -15,7 +15,7 @@ export const ChangedPlan = ({ plan }) => {
   const { id } = useMe();
   const [seen, remember] = useSeen('plan');
   const dates = daysFrom(plan.date, 2);
-  const stopsOn = (date) => (plan.rota.isOff(id, date) ? [] : plan.dueStopsOf(id, date));
+  const stopsOn = (date) => plan.dayOf(id, date).stops;
   const summaryOf = (date) =>
     contentOf(stopsOn(date).map((stop) => [pick(stop, WORTH_TELLING), plan.rota.startTimeOf(stop, date)]));
   const present = Object.fromEntries(dates.map((date) => [date, summaryOf(date)]));
@@ -36,7 +36,7 @@ export const ChangedPlan = ({ plan }) => {
     stopsOn(date)
       .map((stop) => dotted(placeOf(stop), plan.rota.startTimeOf(stop, date)))
       .join(', then ') ||
-    describeAbsences(plan.rota.absencesOf(id, date)) ||
+    describeAbsences(plan.dayOf(id, date).absences) ||
     'Nothing planned';
   return dates
     .filter((date) => plan.query.data && date in seen && seen[date] !== present[date])

@@ -17,7 +17,7 @@ export const GangDaySheet = ({ row, date, rota, open, onClose }) => {
   return (
     <BottomSheet title={gang.name} onClose={onClose}>
       <DayStrip date={date} onChange={(chosen) => open({ sheet: 'gang', gangId: gang.id, date: chosen })} />
-      {rota.isWorkingDay(date) ? (
+      {day.isWorking ? (
         <AbsenceActions gangId={gang.id} date={date} absences={day.absences} onDone={onClose} />
       ) : (
         <Small>{dayName(date)} is not a working day.</Small>

@@ -1,5 +1,8 @@
+import { askIfNeeded } from '../../components/askIfNeeded';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { inChargeOf } from '../../../../rules/basics/roles.js';
+import { useMe } from '../../queries/core';
 import { Button } from '../../components/Button';
 import { Labelled } from '../../components/form/Labelled';
 import { Across, Card } from '../../components/Layout';
@@ -11,7 +14,7 @@ import { describeDates, onDay } from '../../utils/planWords';
 
 const GangButtons = ({ except, onChoose }) => {
   const { query } = usePlannedWeek();
-  const others = (week) => week.live_gangs.filter((gang) => !except.includes(gang.id));
+  const others = (week) => week.live_gangs.filter((gang) => gang.id !== except);
   return (
     <Loaded query={query}>
       {(week) => (
@@ -26,9 +29,10 @@ const GangButtons = ({ except, onChoose }) => {
   );
 };
 
-/** For a sheet: lends someone from `gangIds` for `date`, or ends the `loan` that they are on. */
-export const LoanActions = ({ userId, gangIds, loan, date, onDone }) => {
+/** For a sheet: lends someone for `date`, or ends the `loan` that they are on. It offers only what the user may do. */
+export const LoanActions = ({ userId, ownGangId, loan, date, onDone }) => {
   const navigation = useNavigation();
+  const me = useMe();
   const { lend, end } = useLoanActions();
   const [choosing, setChoosing] = useState(false);
   const openForm = () => {
@@ -36,6 +40,7 @@ export const LoanActions = ({ userId, gangIds, loan, date, onDone }) => {
     navigation.navigate('LoanForm', { userId, date });
   };
 
+  if (![ownGangId, loan?.gang_id].some((gangId) => gangId && inChargeOf(me, gangId))) return null;
   if (loan)
     return (
       <Card $gap={8}>
@@ -43,7 +48,7 @@ export const LoanActions = ({ userId, gangIds, loan, date, onDone }) => {
         <Button
           look="secondary"
           label={loan.from < date ? `End the loan from ${dayName(date)}` : 'Cancel the loan'}
-          onPress={() => end(loan, date).then(onDone)}
+          onPress={() => askIfNeeded(end(loan, date)).then(onDone)}
         />
       </Card>
     );
@@ -51,8 +56,8 @@ export const LoanActions = ({ userId, gangIds, loan, date, onDone }) => {
   return (
     <Labelled label={`Lend ${onDay(date)} to`}>
       <GangButtons
-        except={gangIds}
-        onChoose={(gang) => lend({ user_id: userId, gang_id: gang.id, from: date, to: date }).then(onDone)}
+        except={ownGangId}
+        onChoose={(gang) => askIfNeeded(lend({ user_id: userId, gang_id: gang.id, from: date, to: date })).then(onDone)}
       />
       <Button look="quiet" label="Lend for more than a day" onPress={openForm} />
     </Labelled>

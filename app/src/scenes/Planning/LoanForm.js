@@ -1,3 +1,4 @@
+import { askIfNeeded } from '../../components/askIfNeeded';
 import { today } from '../../../../rules/basics/time.js';
 import { newLoan } from '../../../../rules/planning/schemas.js';
 import { Detail } from '../../components/Detail';
@@ -12,6 +13,7 @@ import { gangsOf } from '../../utils/planWords';
 /** Params: `userId`, and the `date` to start from. */
 export const LoanForm = ({ route }) => {
   const { userId, date = today() } = route.params;
+  const { lend } = useLoanActions();
   const { query } = usePlannedWeek();
   const person = usePeople().rows.find(({ id }) => id === userId);
   const options = (query.data?.live_gangs ?? []).map((gang) => ({ id: gang.id, title: gang.name }));
@@ -20,7 +22,7 @@ export const LoanForm = ({ route }) => {
       title="Lend to a gang"
       schema={newLoan}
       initial={{ user_id: userId, from: date, to: date }}
-      onSave={useLoanActions().lend}
+      onSave={(values) => askIfNeeded(lend(values))}
     >
       <Detail label="Who" value={person && dotted(person.name, gangsOf(person))} />
       <PickerField name="gang_id" label="To" list={query} options={options} />

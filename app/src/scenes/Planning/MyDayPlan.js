@@ -1,5 +1,4 @@
 import { placeOf } from '../../../../rules/hours/shifts.js';
-import { fillTheDay } from '../../../../rules/rota/absences.js';
 import { Column } from '../../components/Layout';
 import { Body } from '../../components/Type';
 import { useMe } from '../../queries/core';
@@ -12,17 +11,16 @@ import { VisitCard } from './VisitCard';
 export const MyDayPlan = ({ plan, date, withDirections }) => {
   const { id } = useMe();
   const { rota } = plan;
-  const [stops, absences, loan] = [plan.dueStopsOf(id, date), rota.absencesOf(id, date), rota.loanOf(id, date)];
-  if (fillTheDay(absences)) return <Body bold>{describeAbsences(absences)}</Body>;
+  const { stops, absences, loan, is_off: isOff, is_usual: isUsual } = plan.dayOf(id, date);
+  if (date > plan.known_until) return <Body tone="muted">Not known until there is signal</Body>;
+  if (isOff) return <Body bold>{describeAbsences(absences)}</Body>;
 
   const nothing = rota.bankHolidayOn(date) ? 'Bank holiday' : 'Not a working day';
   return (
     <>
       {absences.length > 0 && <Body bold>{describeAbsences(absences)}</Body>}
       {!stops.length && (
-        <Body tone="muted">
-          {rota.isWorkingDay(date) ? dotted('Nothing planned yet', loan && `with ${loan.gang_name}`) : nothing}
-        </Body>
+        <Body tone="muted">{isUsual ? dotted('Nothing planned yet', loan && `with ${loan.gang_name}`) : nothing}</Body>
       )}
       {stops.map((stop, index) => (
         <Column key={stop.id} $gap={6}>
@@ -30,14 +28,14 @@ export const MyDayPlan = ({ plan, date, withDirections }) => {
             title={placeOf(stop)}
             detail={dotted(
               taskName(stop.task),
-              index ? (stop.start_time ?? ordinal(index + 1)) : rota.startTimeOf(stop, date),
+              stop.start_time ?? ordinal(index + 1),
               loan && `with ${loan.gang_name}`,
             )}
             task={stop.task}
             gang={rota.gangs.get(stop.gang_id)}
           />
           {Boolean(stop.note) && <Body>{stop.note}</Body>}
-          {withDirections && <DirectionsButton stop={stop} look="quiet" grow={false} />}
+          {withDirections && Boolean(stop.job_id) && <DirectionsButton stop={stop} look="quiet" grow={false} />}
         </Column>
       ))}
     </>

@@ -1,6 +1,4 @@
-import { inChargeOf } from '../../../../rules/basics/roles.js';
 import { BottomSheet } from '../../components/BottomSheet';
-import { useMe } from '../../queries/core';
 import { dayName, dotted } from '../../utils/format';
 import { AbsenceActions } from '../Workforce/AbsenceActions';
 import { BookSheet } from './BookSheet';
@@ -9,15 +7,12 @@ import { LoanActions } from './LoanActions';
 import { VisitSheet } from './VisitSheet';
 
 const PersonDaySheet = ({ userId, date, rota, onClose }) => {
-  const me = useMe();
-  const gangIds = rota.ownGangIdsOf(userId, date);
+  const day = rota.dayOf(userId, date);
   return (
     <BottomSheet title={dotted(rota.people.get(userId).name, dayName(date))} onClose={onClose}>
-      {gangIds.some((gangId) => inChargeOf(me, gangId)) && (
-        <LoanActions {...{ userId, gangIds, date }} loan={rota.loanOf(userId, date)} onDone={onClose} />
-      )}
-      {rota.isWorkingDay(date) && (
-        <AbsenceActions userId={userId} date={date} absences={rota.absencesOf(userId, date)} onDone={onClose} />
+      <LoanActions {...{ userId, date }} ownGangId={day.own_gang_id} loan={day.loan} onDone={onClose} />
+      {(day.is_usual || day.booked.length > 0) && (
+        <AbsenceActions userId={userId} date={date} absences={day.absences} onDone={onClose} />
       )}
     </BottomSheet>
   );

@@ -11,7 +11,7 @@ export const Tomorrow = ({ plan }) => {
   const navigation = useNavigation();
   const { id } = useMe();
   const date = addDays(plan.date, 1);
-  const [first] = plan.rota.isOff(id, date) ? [] : plan.dueStopsOf(id, date);
+  const first = plan.dayOf(id, date).stops.find((stop) => stop.job_id);
   return (
     Boolean(plan.query.data) && (
       <Column $gap={6}>

@@ -6,7 +6,7 @@ import { Screen } from '../../components/Screen';
 import { Small } from '../../components/Type';
 import { useCompany } from '../../queries/account';
 import { useMe } from '../../queries/core';
-import { WEEKDAYS } from './weekdays';
+import { WEEKDAYS } from '../../utils/weekdays';
 
 const dayNames = (days) => WEEKDAYS.filter(({ day }) => days.includes(day)).map(({ name }) => name);
 

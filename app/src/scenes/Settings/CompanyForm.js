@@ -8,7 +8,7 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { TickField } from '../../components/form/TickField';
 import { useCompany, useSaveCompany } from '../../queries/account';
 import { useMe } from '../../queries/core';
-import { WorkingDaysField } from './WorkingDaysField';
+import { WorkingDaysField } from '../../components/form/WorkingDaysField';
 
 const NATION_OPTIONS = Object.entries(NATIONS).map(([value, label]) => ({ value, label }));
 

@@ -4,7 +4,7 @@ import { DAY_KEYS } from '../../../../rules/pay/payRules.js';
 import { PAY_PRESETS } from '../../../../rules/pay/presets.js';
 import { dotted, inWords } from '../../utils/format';
 import { multiplierName } from '../../utils/payWords';
-import { WEEKDAYS } from './weekdays';
+import { WEEKDAYS } from '../../utils/weekdays';
 
 export const DAY_NAMES = {
   ...Object.fromEntries(DAY_KEYS.map((key, index) => [key, WEEKDAYS[index].name])),

@@ -1,5 +1,7 @@
+import { askIfNeeded } from '../../components/askIfNeeded';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { IT_IS_CHANGED } from '../../../../rules/hours/decisions.js';
 import { may, whyNot } from '../../../../rules/hours/mayDecide.js';
 import { approval } from '../../../../rules/hours/schemas.js';
 import { Button } from '../../components/Button';
@@ -41,18 +43,21 @@ const SHEETS = {
     common: ['Approved by mistake', 'Not on site', 'Entered twice'],
     submitLabel: 'Withdraw them',
     done: 'Withdrawn',
+    movesPay: true,
   },
   waiveBreak: {
     title: 'Pay the standard break',
     common: ['Worked through', 'Break was on the road'],
     submitLabel: 'Pay it',
     done: 'The break is paid for this day',
+    movesPay: true,
   },
   restoreBreak: {
     title: 'Take the standard break off',
     common: ['They did stop'],
     submitLabel: 'Take it off',
     done: 'The standard break applies again',
+    movesPay: true,
   },
   query: {
     title: 'Query this',
@@ -64,7 +69,7 @@ const SHEETS = {
   answer: {
     title: 'Answer the query',
     label: 'Your answer',
-    common: ['You are right, and it is changed', 'It is right as it stands'],
+    common: [IT_IS_CHANGED, 'It is right as it stands'],
     submitLabel: 'Send the answer',
     done: 'Answered',
   },
@@ -79,7 +84,8 @@ export const EntryActions = ({ entry }) => {
   const allowed = (action) => may(action, me, entry);
   const approve = (values) => decisions.approve(entry, values).then(() => toast('Approved'));
   const decide = async (values) => {
-    await decisions[sheet === 'rejectOpen' ? 'reject' : sheet](entry, values);
+    const decided = decisions[sheet === 'rejectOpen' ? 'reject' : sheet](entry, values);
+    await (SHEETS[sheet].movesPay ? askIfNeeded(decided) : decided);
     setSheet(null);
     toast(SHEETS[sheet].done);
   };
@@ -128,6 +134,7 @@ export const EntryActions = ({ entry }) => {
       {sheet && (
         <ReasonSheet
           {...SHEETS[sheet]}
+          common={SHEETS[sheet].common.filter((words) => words !== IT_IS_CHANGED || entry.query_met)}
           message={[dotted(timesAndHours(entry), statusOf(entry).label), SHEETS[sheet].message]
             .filter(Boolean)
             .join('\n')}

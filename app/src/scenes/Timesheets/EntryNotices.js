@@ -12,10 +12,12 @@ const ADVICE = {
   clock_skew: 'It was more than 5 minutes out, so check these times.',
   claimed: 'A time was typed, a rejected entry was sent again, or it came after they left.',
   unassigned: 'Only the office can approve it.',
+  second_start: 'It is one shift. Check which start is right: both are in the history.',
+  withdrawn: 'They were sent again after an admin withdrew them, so only an admin can approve them.',
   second_finish: 'Every tap is in the history.',
   far_from_site: 'More than 300 m from the site’s pin.',
   no_rate: 'An admin can set one in Workforce, and these hours are then priced.',
-  absent: 'They have a whole day’s absence too. Reject the hours, or undo the absence.',
+  absent: 'They have a whole day’s absence too. Once these hours are approved, that day off is not counted.',
   overnight: 'The visit was not planned for the night, so a clock-out may have been forgotten.',
   job_closed: 'Check that these hours belong on this job.',
 };
@@ -80,7 +82,7 @@ export const EntryNotices = ({ entry, events }) => {
       )}
       {entry.late_tap && (
         <Banner
-          title="A tap arrived after this was checked"
+          title="The day changed after this was checked"
           message={lateTap && `It says ${whatTapSaid(lateTap)}. No time was changed.`}
         />
       )}

@@ -12,7 +12,7 @@ import { ListRow } from '../../components/ListRow';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Heading, Strong } from '../../components/Type';
-import { useWithLocalTaps } from '../../queries/clockPlan';
+import { useClockPlan, useWithLocalTaps } from '../../queries/clockPlan';
 import { useMe } from '../../queries/core';
 import { useWeek } from '../../queries/entries';
 import { dayName } from '../../utils/format';
@@ -47,6 +47,16 @@ const Day = ({ date, entries, absences, onEmpty }) => (
     )}
   </Column>
 );
+
+/** With no signal, and no copy of this week, the clock still knows its shifts. */
+const WeekOnThisPhone = ({ week }) => {
+  const entries = useClockPlan()
+    .entriesOf(useMe().id)
+    .filter((entry) => !entry.dismissed);
+  return daysFrom(week, 7).map((date) => (
+    <Day key={date} date={date} entries={entries.filter((entry) => entry.work_date === date)} absences={NONE} />
+  ));
+};
 
 /** One person's week. Params: `userId` and `name`, if not the user's own, and `week`. */
 export const Week = ({ navigation, route }) => {
@@ -83,6 +93,7 @@ export const Week = ({ navigation, route }) => {
       title={name}
       pinned={<WeekStepper week={week} onChange={(monday) => navigation.setParams({ week: monday })} />}
     >
+      {!query.data && Boolean(query.error) && userId === me.id && <WeekOnThisPhone week={week} />}
       <Loaded query={query}>
         {(sheet) => (
           <>

@@ -24,7 +24,7 @@ export const ListView = ({ view, people, onSelect }) => {
     const heading = (
       <Across $spread>
         <Heading>{title}</Heading>
-        <Strong tone="good">{crews.flat().length} in</Strong>
+        <Strong tone="good">{crews.flat().filter((person) => !person.left_on).length} in</Strong>
       </Across>
     );
     return jobId ? (
@@ -39,7 +39,7 @@ export const ListView = ({ view, people, onSelect }) => {
     <ListRow
       title={person.name}
       detail={dotted(
-        `In since ${recently(person.in_at)}`,
+        `${person.left_on ? 'Left on' : 'In'} since ${recently(person.in_at)}`,
         view.gangs.get(person.gang_id)?.name,
         person.leads && 'supervisor',
       )}

@@ -40,9 +40,9 @@ export const PersonSheet = ({ person, view, onClose }) => {
   const mayClock = view.date === today() && (inCharge || userId === me.id);
   const isOut = state !== 'in' && state !== 'elsewhere';
   const stop = gang?.stop && {
-    job_id: gang.stop.job_id,
+    ...pick(gang.stop, ['job_id', 'activity']),
     gang_id: gang.id,
-    ...pick(view.jobs.get(gang.stop.job_id), ['site_address', 'site_name']),
+    ...pick(view.jobs.get(gang.stop.job_id) ?? {}, ['site_address', 'site_name']),
   };
   const forgotten = state === 'in' && looksForgotten(entry, Date.now());
 
@@ -105,9 +105,13 @@ export const PersonSheet = ({ person, view, onClose }) => {
           />
         )}
       </Across>
-      {inCharge && Boolean(gang) && (
-        <LoanActions userId={userId} gangIds={[gang.id]} loan={person.loan} date={view.date} onDone={onClose} />
-      )}
+      <LoanActions
+        userId={userId}
+        ownGangId={person.loan?.own_gang_id ?? gang?.id}
+        loan={person.loan}
+        date={view.date}
+        onDone={onClose}
+      />
       {inCharge && <AbsenceActions userId={userId} date={view.date} absences={person.absences} onDone={onClose} />}
     </BottomSheet>
   );

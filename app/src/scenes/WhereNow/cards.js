@@ -2,20 +2,27 @@ import { groupBy, sortBy, unique } from '../../../../rules/basics/collections.js
 import { placeOf } from '../../../../rules/hours/shifts.js';
 import { dotted } from '../../utils/format';
 
+const isDueAt = (activity) => (person) => ['in', 'not_seen'].includes(person.state) && person.activity === activity;
+
 const OFF_SITE = [
   {
     id: 'yard',
     title: 'Yard',
     scenery: 'shed',
-    holds: (person) => person.state === 'in' && person.activity === 'yard',
+    holds: isDueAt('yard'),
   },
   {
     id: 'travel',
     title: 'Travelling',
     scenery: 'lorry',
-    holds: (person) => person.state === 'in' && person.activity === 'travel',
+    holds: isDueAt('travel'),
   },
-  { id: 'elsewhere', title: 'With another gang', scenery: 'ground', holds: (person) => person.state === 'elsewhere' },
+  {
+    id: 'elsewhere',
+    title: 'With another gang',
+    scenery: 'ground',
+    holds: (person) => ['elsewhere', 'lent'].includes(person.state),
+  },
   { id: 'finished', title: 'Finished', scenery: 'ground', holds: (person) => person.state === 'finished' },
   { id: 'off', title: 'Off today', scenery: 'ground', holds: (person) => person.state === 'off' },
   { id: 'unassigned', title: 'No job today', scenery: 'ground', holds: (person) => person.state === 'unassigned' },

@@ -5,7 +5,7 @@ export const COUNTS = [
   {
     id: 'in',
     words: 'in',
-    test: (person) => person.state === 'in' || person.state === 'elsewhere',
+    test: (person) => (person.state === 'in' && !person.left_on) || person.state === 'elsewhere',
     tone: () => 'good',
   },
   {

@@ -19,6 +19,7 @@ export const captionOf = (person, date) =>
     not_seen: () => (isDueTonight(person) ? `due ${londonTime(person.due_at)}` : 'not seen'),
     off: () => absenceName(person.absences[0]).toLowerCase(),
     elsewhere: () => 'in',
+    lent: () => 'lent',
     unassigned: () => 'no job',
   })[person.state]();
 
@@ -30,6 +31,7 @@ export const stateOf = (person) =>
       person.late ? 'Not seen, and past their start time' : `Not seen yet, due at ${londonTime(person.due_at)}`,
     off: () => describeAbsences(person.absences),
     elsewhere: () => 'Clocked in with another gang',
+    lent: () => `Lent to ${person.loan.gang_name}`,
     unassigned: () => 'No job assigned',
   })[person.state]();
 
@@ -38,7 +40,7 @@ export const spokenLabel = (person) =>
     person.name,
     person.leads && 'supervisor',
     stateOf(person),
-    person.loan && `lent to ${person.loan.gang_name}`,
+    person.state !== 'lent' && person.loan && `lent to ${person.loan.gang_name}`,
     ...person.warnings,
     person.pending && 'pending on this phone',
   ]

@@ -1,3 +1,4 @@
+import { askIfNeeded } from '../../components/askIfNeeded';
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/Button';
 import { Labelled } from '../../components/form/Labelled';
@@ -12,7 +13,8 @@ export const AbsenceActions = ({ userId, gangId, date, absences, onDone }) => {
   const navigation = useNavigation();
   const { add, remove } = useAbsenceActions();
   const who = userId ? { userId } : { gangId };
-  const mark = (kind) => add({ user_id: userId, gang_id: gangId, kind, from: date, to: date }).then(onDone);
+  const mark = (kind) =>
+    askIfNeeded(add({ user_id: userId, gang_id: gangId, kind, from: date, to: date })).then(onDone);
   const openForm = () => {
     onDone();
     navigation.navigate('AbsenceForm', { ...who, date });
@@ -31,10 +33,15 @@ export const AbsenceActions = ({ userId, gangId, date, absences, onDone }) => {
               grow
               look="secondary"
               label={`Undo ${onDay(date).replace(/^on/, 'for')}${isOwn(absence) ? '' : ' for the gang'}`}
-              onPress={() => remove(absence, date).then(onDone)}
+              onPress={() => askIfNeeded(remove(absence, date)).then(onDone)}
             />
             {absence.from !== absence.to && (
-              <Button grow look="danger" label="Undo every day" onPress={() => remove(absence).then(onDone)} />
+              <Button
+                grow
+                look="danger"
+                label="Undo every day"
+                onPress={() => askIfNeeded(remove(absence)).then(onDone)}
+              />
             )}
           </Across>
         </Card>

@@ -1,3 +1,4 @@
+import { askIfNeeded } from '../../components/askIfNeeded';
 import { today } from '../../../../rules/basics/time.js';
 import { newAbsence } from '../../../../rules/planning/schemas.js';
 import { HALVES } from '../../../../rules/rota/absences.js';
@@ -22,7 +23,7 @@ export const AbsenceForm = ({ route }) => {
   const { userId, gangId, date = today() } = route.params;
   const { add } = useAbsenceActions();
   const name = [...usePeople().rows, ...useGangs().rows].find(({ id }) => id === (userId ?? gangId))?.name;
-  const save = async (values) => toast(`${daysInWords((await add(values)).days * 2)} marked off`);
+  const save = async (values) => toast(`${daysInWords((await askIfNeeded(add(values))).days * 2)} marked off`);
   return (
     <FormScreen
       title="Time off"

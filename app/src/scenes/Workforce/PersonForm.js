@@ -1,3 +1,4 @@
+import { askIfNeeded } from '../../components/askIfNeeded';
 import { useRef } from 'react';
 import { pick } from '../../../../rules/basics/collections.js';
 import { invalid } from '../../../../rules/basics/refusal.js';
@@ -20,6 +21,7 @@ import { useLeaverClock, usePerson, useSavePerson } from '../../queries/workforc
 import { optionsFrom, recently } from '../../utils/format';
 import { CIS_OPTIONS } from './cisOptions';
 import { FutureBookings } from './FutureBookings';
+import { OwnWorkingDays } from './OwnWorkingDays';
 import { checkRate, TermsFields } from './TermsFields';
 
 const ROLES = optionsFrom([...EVERYONE].reverse());
@@ -34,6 +36,8 @@ const DETAILS = [
   'verification_number',
   'payroll_number',
   'active',
+  'started_on',
+  'working_days',
 ];
 const NEWCOMER = { role: 'worker', cis_status: 'none', pay_basis: 'hour', overtime: true };
 
@@ -71,7 +75,9 @@ export const PersonForm = ({ route }) => {
     await checkOfficeRole(values, person);
     if (isSwitchingCis(values, person) && !values.cis_from) throw invalid('Enter their first day.', 'cis_from');
     if (request.active === false) await checkClockedOut(person);
-    return save(request);
+    // Overtime follows their status, unless it was set against it.
+    const followsStatus = !person && request.overtime === overtimeByDefault(request);
+    return askIfNeeded(save(followsStatus ? { ...request, overtime: undefined } : request));
   };
 
   const fields = (person, { values, change }) => (
@@ -117,6 +123,8 @@ export const PersonForm = ({ route }) => {
         />
       )}
       <Field name="payroll_number" label="Payroll number" kind="capitals" />
+      <Field name="started_on" label="Start date (optional)" kind="date" />
+      <OwnWorkingDays person={person} />
       {admin && person && (
         <TickField name="active" label="Still works here" hint="Leavers stay in timesheets and reports." />
       )}

@@ -33,7 +33,13 @@ export const TermsForm = ({ navigation, route }) => {
     const isFirst = !hasRate || row?.from === null;
 
     const save = async (values) => {
-      const terms = { ...fromPersonFields(values, termsOn([])), from: isFirst ? null : values.from };
+      const shown = row ?? termsOn(person.rates, today());
+      const isSet = values.overtime === (row ?? person).overtime ? Boolean(shown.overtime_set) : true;
+      const terms = {
+        ...fromPersonFields(values, termsOn([])),
+        overtime_set: isSet,
+        from: isFirst ? null : values.from,
+      };
       if (lacksRate(terms))
         throw invalid('Fill this in.', terms.basis === 'day' ? 'day_rate_pence' : 'hourly_rate_pence');
       if (!isFirst && !terms.from) throw invalid('Fill this in.', 'from');

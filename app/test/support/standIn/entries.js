@@ -11,7 +11,7 @@ import { flagsAt } from '../../../../rules/hours/flags.js';
 import * as schemas from '../../../../rules/hours/schemas.js';
 import { priceFrom } from '../../../../rules/pay/lines.js';
 import { priceExpected } from '../../../../rules/pay/priceWeek.js';
-import { NO_RECORDS } from '../../../../rules/rota/rota.js';
+import { NO_RECORDS, readRota } from '../../../../rules/rota/rota.js';
 
 const parse = (schema, body) => {
   const parsed = schema.safeParse(body);
@@ -29,25 +29,32 @@ export const entryRoutes = (data) => {
         left_on: null,
       })),
     );
+  const records = () => ({
+    ...NO_RECORDS,
+    calendars: [{ ...NO_RECORDS.calendars[0], working_days: [1, 2, 3, 4, 5] }],
+    memberships: memberships(),
+    people: data.users.map((user) => ({ ...user, added_on: '2020-01-01' })),
+    gangs: data.gangs.map((gang) => ({ ...gang, leads: [{ user_id: gang.supervisor_id, from: null, to: null }] })),
+    assignments: data.assignments,
+  });
   const present = ({ taps, checked, ...entry }) => ({ ...entry, flags: flagsAt(entry, Date.now()) });
   const visibleTo = (me) => data.entries.filter((entry) => maySee(me, entry)).map(present);
 
   const change = ({ me, userId, entryId, jobId }, decide) => {
     const user = byId(data.users).get(userId);
     if (!user) throw notFound();
+    const rota = readRota(records(), nowInstant());
     const person = {
       ...user,
-      assignments: data.assignments,
-      loans: [],
       terms: [{ basis: 'hour', rate_pence: user.hourly_rate_pence }],
-      absencesOn: () => [],
-      memberships: memberships().filter((membership) => membership.user_id === userId),
+      dayOn: (date) => rota.dayOf(userId, date),
       entries: data.entries.filter((entry) => entry.user_id === userId),
     };
     const steps = decide({
       actor: me,
       person,
-      company: { ...NO_RECORDS, ...byId(data.companies).get(me.company_id) },
+      rota,
+      company: byId(data.companies).get(me.company_id),
       job: byId(data.jobs).get(jobId),
       now: nowInstant(),
     });
@@ -83,13 +90,15 @@ export const entryRoutes = (data) => {
         (membership) =>
           membership.user_id === me.id || (me.role === 'supervisor' && inChargeOf(me, membership.gang_id)),
       );
-      const gangs = data.gangs.filter((gang) => crew.some((membership) => membership.gang_id === gang.id));
+      const gangs = records().gangs.filter((gang) => crew.some((membership) => membership.gang_id === gang.id));
       const assignments = data.assignments.filter((assignment) => byId(gangs).has(assignment.gang_id));
       return {
-        ...NO_RECORDS,
+        ...records(),
         as_of: nowInstant(),
         memberships: crew,
-        people: data.users.filter((user) => user === me || crew.some((membership) => membership.user_id === user.id)),
+        people: records().people.filter(
+          (user) => user.id === me.id || crew.some((membership) => membership.user_id === user.id),
+        ),
         gangs,
         assignments,
         jobs: data.jobs.filter((job) => assignments.some((assignment) => assignment.job_id === job.id)),

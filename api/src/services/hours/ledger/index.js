@@ -13,19 +13,15 @@ import { loadLedgers, lockLedgers } from './load.js';
 import { priceChanges } from './pricing.js';
 import { saveChanges } from './save.js';
 
-/** What `steps` make of a ledger, as { person, changes }. */
-export const outcomeOf = ({ actor, person, now }, steps) => {
+/** What `steps` make of a ledger, as { person, changes, supervisorIds }. */
+export const outcomeOf = ({ actor, person, rota, now }, steps) => {
   const made = { company_id: actor.company_id, actor_id: actor.id, at: now };
-  return { person, changes: changesFrom(person, steps).map((change) => ({ ...change, ...made })) };
+  const supervisorIds = [...rota.gangs.values()].map((gang) => gang.supervisor_id);
+  return { person, supervisorIds, changes: changesFrom(person, steps).map((change) => ({ ...change, ...made })) };
 };
 
-const announceOutcome = ({ person, changes }) => {
-  const gangIds = changes.flatMap(({ before, after }) => [before?.gang_id, after.gang_id]);
-  const gangs = [...person.memberships, ...person.loans].filter(
-    (place) => !place.left_on || gangIds.includes(place.gang_id),
-  );
-  announce(changes[0].company_id, TOPIC.entries, [person.id, ...gangs.map((gang) => gang.supervisor_id)]);
-};
+const announceOutcome = ({ person, supervisorIds, changes }) =>
+  announce(changes[0].company_id, TOPIC.entries, [person.id, ...supervisorIds]);
 
 const loadTogether = inBatches(loadLedgers);
 

@@ -1,16 +1,18 @@
-// A ledger is { actor, now, company, job, person }. The person has their terms, their part of the rota, and the entries
-// that a change could bear on. Many are read in one statement, whose plan is kept and may be made while the tables are
-// tiny: each `LIMIT 1` holds a look-up to its primary key, and each `OFFSET 0` has a value worked out once.
+// A ledger is { actor, now, company, rota, job, person }. The person has their terms, and the entries that a change could
+// bear on. Many are read in one statement, whose plan is kept and may be made while the tables are tiny: each `LIMIT 1`
+// holds a look-up to its primary key, and each `OFFSET 0` has a value worked out once.
 import { pick } from '../../../../../rules/basics/collections.js';
-import { dateWithin, inDateOrder, nowInstant, toInstant } from '../../../../../rules/basics/time.js';
-import { NO_RECORDS, readRota } from '../../../../../rules/rota/rota.js';
+import { inDateOrder, nowInstant, toInstant } from '../../../../../rules/basics/time.js';
+import { termsWithStatus } from '../../../../../rules/pay/terms.js';
+import { readRota } from '../../../../../rules/rota/rota.js';
 import { prepared, sql } from '../../../db/connection.js';
-import { CALENDAR_COLUMNS, calendarRecords, calendarsOf } from '../../rota/calendar.js';
-import { asList, rotaColumnsFor } from '../../rota/records.js';
+import { CALENDAR_COLUMNS } from '../../rota/calendar.js';
+import { asList, gangIdsOfPerson, personColumns, recordsIn, recordsOfPerson } from '../../rota/records.js';
 
 const TARGETS = `
   ROWS FROM (json_to_recordset($1) AS (
-    "companyId" uuid, "actorId" uuid, "userId" uuid, "entryId" uuid, since timestamptz, "jobId" uuid, "wholeDay" boolean
+    "companyId" uuid, "actorId" uuid, "userId" uuid, "entryId" uuid, since timestamptz, "jobId" uuid, "wholeDay" boolean,
+    now timestamptz
   )) WITH ORDINALITY target`;
 
 const TARGET_ENTRY = `SELECT user_id, in_at FROM clock_entries WHERE id = "entryId" LIMIT 1`;
@@ -24,7 +26,7 @@ const FIRST_MOMENT = `
 
 const A_DAY = `interval '30 hours'`;
 
-/** Where someone else has tapped, or there is a gang's break, a tap can alter any entry of its day. */
+/** Where someone else has tapped, there is a gang's break or the work runs late, a tap can alter any entry of its day. */
 const MARGIN = `
   SELECT CASE WHEN "wholeDay" OR "actorId" <> u.id OR EXISTS (
     SELECT FROM clock_entries WHERE user_id = u.id AND shared AND coalesce(out_at, in_at) >= first.at - ${A_DAY}
@@ -32,6 +34,12 @@ const MARGIN = `
 
 /** Entries are settled from `since`, with those back to `earliest` as evidence. */
 const HORIZON = `SELECT first.at - margin.width AS since, first.at - 2 * margin.width AS earliest`;
+
+/** The dates for which the rota is needed, and the person's gangs in them. */
+const REACH = `
+  SELECT dates.*, ${gangIdsOfPerson({ user: 'u.id', since: 'first_date' })} AS gang_ids FROM (
+    SELECT horizon.earliest::date - 1 AS first_date, greatest(target.now, target.since, entry.in_at)::date + 1 AS last_date
+  ) dates OFFSET 0`;
 
 /** Older ones come too if they are flagged as overlapping, which brings in both halves of every pair. */
 const ENTRIES = `
@@ -52,16 +60,18 @@ const DELETED_JOB = `
 const asRow = (select) => `(SELECT to_json(found) FROM (${select}) found)`;
 
 const LEDGERS = prepared(`
-  SELECT u.id, u.name, u.active, u.left_at, u.ledger_version, horizon.since,
+  SELECT u.id, u.name, u.active, u.left_at, u.cis_status, u.earlier_cis, u.ledger_version, ${personColumns('u')},
+    horizon.since, first_date, last_date,
     ${asRow(COMPANY)} AS company, coalesce(${asRow(JOB)}, ${asRow(DELETED_JOB)}) AS job,
     ${asList(TERMS)} AS terms, ${asList(ENTRIES)} AS entries,
-    ${rotaColumnsFor({ company: '"companyId"', user: 'u.id', since: 'horizon.since::date - 1', job: '"jobId"' })}
+    ${recordsOfPerson({ user: 'u.id', gangIds: 'gang_ids', since: 'first_date', until: 'last_date' })}
   FROM ${TARGETS}
   LEFT JOIN LATERAL (${TARGET_ENTRY}) entry ON true
   LEFT JOIN LATERAL (${PERSON}) u ON u.company_id = "companyId"
   CROSS JOIN LATERAL (${FIRST_MOMENT}) first
   CROSS JOIN LATERAL (${MARGIN}) margin
   CROSS JOIN LATERAL (${HORIZON}) horizon
+  CROSS JOIN LATERAL (${REACH}) reach
   ORDER BY target.ordinality`);
 
 const readEntry = (entry) =>
@@ -69,30 +79,21 @@ const readEntry = (entry) =>
     in_at: toInstant(entry.in_at),
     out_at: entry.out_at && toInstant(entry.out_at),
     received_at: toInstant(entry.received_at),
+    withdrawn_at: entry.withdrawn_at && toInstant(entry.withdrawn_at),
   });
 
-const absenceFinder = (company, person) => (date) => {
-  const absences = person.absences.filter((absence) => dateWithin(date, absence.from, absence.to));
-  if (!absences.length) return [];
-  const records = {
-    ...NO_RECORDS,
-    ...pick(person, ['memberships', 'loans']),
-    absences,
-    ...calendarRecords(company, date, date),
-  };
-  return readRota(records, nowInstant()).absencesOf(person.id, date);
-};
-
-const readLedger = ({ job, company, ...found }, actor) => {
+const readLedger = (row, actor) => {
+  const now = nowInstant();
+  const jobs = row.assignments.map((visit) => ({ id: visit.job_id, closures: visit.closures }));
+  const records = recordsIn({ ...row, ...row.company, people: [row], jobs }, row.first_date, row.last_date);
+  const rota = readRota(records, now);
   const person = {
-    ...found,
-    terms: inDateOrder(found.terms),
-    loans: found.loans.map((loan) => ({ ...loan, created_at: toInstant(loan.created_at) })),
-    entries: found.entries.map(readEntry),
+    ...pick(row, ['id', 'name', 'active', 'left_at', 'ledger_version', 'since']),
+    terms: row.id ? termsWithStatus(row, inDateOrder(row.terms)) : [],
+    entries: row.entries.map(readEntry),
+    dayOn: (date) => rota.dayOf(row.id, date),
   };
-  person.absencesOn = absenceFinder(company, person);
-  const settings = { activities_enabled: company.activities_enabled, calendars: calendarsOf(company) };
-  return { actor, now: nowInstant(), company: settings, job, person };
+  return { actor, now, company: row.company, rota, job: row.job, person };
 };
 
 /**
@@ -104,6 +105,7 @@ export const loadLedgers = async (asks) => {
     ...target,
     companyId: actor.company_id,
     actorId: actor.id,
+    now: nowInstant(),
   }));
   const rows = await sql(LEDGERS, [JSON.stringify(targets)]);
   return rows.map((row, place) => readLedger(row, asks[place].store.actor));

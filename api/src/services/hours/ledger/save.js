@@ -7,7 +7,7 @@ import { binder } from '../../../models/store.js';
 const CHANGING = [
   ...AUDITED_FIELDS,
   ...['version', 'out_lat', 'out_lng', 'distance_m', 'taps', 'night_visit', 'query', 'answer'],
-  ...['checked', 'edited', 'start_edited', 'needs_look', 'shared'],
+  ...['checked', 'edited', 'start_edited', 'needs_look', 'shared', 'withdrawn_at', 'news', 'query_met'],
 ];
 const FIXED = [
   'company_id',

@@ -1,7 +1,7 @@
-import { useBinding } from '../../components/form/context';
-import { Labelled } from '../../components/form/Labelled';
-import { TickRow } from '../../components/TickRow';
-import { WEEKDAYS } from './weekdays';
+import { useBinding } from './context';
+import { Labelled } from './Labelled';
+import { TickRow } from '../TickRow';
+import { WEEKDAYS } from '../../utils/weekdays';
 
 export const WorkingDaysField = ({ name, label, hint }) => {
   const { value: days, error, change } = useBinding(name, label);
