@@ -77,12 +77,11 @@ scenario('after a transfer the old supervisor cannot lend the worker out', null,
 
 scenario('the office cannot delete a lead that set a paid day’s start', { early_minutes: 30 }, async (firm) => {
   const lead = await firm.addJob('Dock Road');
-  const visit = { gang_id: firm.gang.id, from: MONDAY, to: MONDAY, start_time: '07:00', stop_order: 1 };
+  const gang = await firm.admin.post('/gangs', { name: 'Early', supervisor_id: firm.admin.id, member_ids: [] });
+  const visit = { gang_id: gang.id, from: MONDAY, to: MONDAY, start_time: '07:00' };
   await firm.admin.post(`/jobs/${lead.id}/assignments`, visit);
-  const [mill] = (await firm.admin.get(`/rota?week=${MONDAY}`)).assignments.filter(
-    (each) => each.job_id === firm.job.id,
-  );
-  await firm.admin.patch(`/assignments/${mill.id}`, { stop_order: 2 });
+  await firm.admin.post(`/jobs/${firm.job.id}/assignments`, { ...visit, start_time: null, stop_order: 2 });
+  await firm.admin.post('/loans', { user_id: firm.worker.id, gang_id: gang.id, from: MONDAY, to: MONDAY });
   await approve(firm.admin, await workShift(firm.worker, firm.job, at('07:00'), at('15:00')));
   await makeRun(firm);
   await assertRefused(firm.office.try.delete(`/jobs/${lead.id}`), 403, /£10.00 less/);
@@ -140,7 +139,7 @@ scenario(
     await assertRefused(decide(firm.supervisor, queried, 'answer'), 403);
     await assertRefused(
       decide(firm.admin, queried, 'answer', { reason: IT_IS_CHANGED }),
-      400,
+      422,
       /Nothing has been changed/,
     );
     const changed = await edit(firm.admin, queried, { out_at: at('17:00') });

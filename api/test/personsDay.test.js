@@ -34,7 +34,7 @@ const scenario = (name, play) =>
 
 const stateOf = (firm, person, now, date) =>
   asOf(now, async () => {
-    const roll = await firm.admin.get(`/where-now${date ? `?date=${date}` : ''}`);
+    const { roll } = await firm.admin.get(`/where-now${date ? `?date=${date}` : ''}`);
     return placeEveryone(roll, now).people.find((each) => each.user_id === person.id)?.state;
   });
 

@@ -80,7 +80,7 @@ export default {
     }),
   ],
   'POST /loans': [IN_CHARGE, async (firm) => ({ body: await loan(firm) })],
-  'DELETE /loans/:id': [IN_CHARGE, async (firm) => made(firm.admin, '/loans', await loan(firm))],
+  'DELETE /loans/:id': [APPROVERS, async (firm) => made(firm.admin, '/loans', await loan(firm))],
   'POST /absences': [IN_CHARGE, (firm) => ({ body: absence(firm) })],
   'DELETE /absences/:id': [IN_CHARGE, (firm) => made(firm.admin, '/absences', absence(firm))],
 
