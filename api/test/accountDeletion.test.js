@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { startApi } from './support/api.js';
 import { softPasskey } from './support/authenticator.js';
-import { anEmail, approve, emptyFirm, smallFirm, workShift } from './support/firm.js';
+import { clientFor } from './support/client.js';
+import { anEmail, approve, clockIn, emptyFirm, smallFirm, workShift } from './support/firm.js';
+import { assertHas, assertRefused } from './support/hours.js';
 
 const SITE = 'https://putlog.example.com';
 const api = await startApi({ PUBLIC_URL: SITE });
@@ -52,4 +54,39 @@ test('an owner with no staff to sign in can delete their account', async () => {
   const { admin } = await emptyFirm(api);
   await admin.delete('/me');
   assert.equal((await admin.try.get('/me')).status, 401);
+});
+
+test('an owner cannot leave the firm to an admin who has never signed in', async () => {
+  const { admin } = await emptyFirm(api);
+  const email = anEmail();
+  await admin.post('/users', { name: 'Ann Admin', role: 'admin', email });
+  await assertRefused(admin.try.patch(`/users/${admin.id}`, { email: null }), 422, /have them sign in/);
+  await assertRefused(admin.try.delete('/me'), 422, /have them sign in/);
+  await api.signIn(email);
+  await admin.delete('/me');
+});
+
+test('someone who is clocked in, at any of their firms, clocks out before deleting their account', async () => {
+  const { worker, job } = await smallFirm(api);
+  const entry = await clockIn(worker, job, '2026-06-08T07:00:00Z');
+  const noCompany = clientFor(api.url, (await worker.post('/auth/switch', { company_id: null })).token);
+  for (const phone of [worker, noCompany])
+    await assertRefused(phone.try.delete('/me'), 422, /clocked in at Northgate Scaffolding/);
+  await worker.post(`/clock-entries/${entry.id}/clock-out`, { out_at: '2026-06-08T15:00:00Z' });
+  await worker.delete('/me');
+});
+
+test('a deleted account is marked so, and an import does not put its details back', async () => {
+  const { admin, worker } = await smallFirm(api);
+  await worker.delete('/me');
+  assert.ok((await admin.get(`/users/${worker.id}`)).account_deleted_at);
+
+  const sheet = new FormData();
+  sheet.set('change_roles_and_emails', 'true');
+  sheet.set('file', new Blob([`Name,Phone,Email\nWill Work,07700 900123,${worker.email}`]), 'people.csv');
+  const preview = await admin.post('/imports/people?preview=true', sheet);
+  assertHas(preview, { added: 0, changed: 0, unchanged: 1 });
+  assert.match(preview.rows[0].notes.join(), /deleted their account/);
+
+  assertHas(await admin.patch(`/users/${worker.id}`, { email: worker.email }), { account_deleted_at: null });
 });

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { startApi } from './support/api.js';
 import { softPasskey } from './support/authenticator.js';
-import { emptyFirm } from './support/firm.js';
+import { clientFor } from './support/client.js';
+import { anEmail, emptyFirm } from './support/firm.js';
 
 const SITE = 'https://putlog.example.com';
 const FINGERPRINT = Array(32).fill('AB').join(':');
@@ -81,6 +82,84 @@ test('only its owner sees, adds or removes a passkey, and a removed one no longe
   await admin.delete(`/passkeys/${added.id}`);
   assert.match((await verify(device.get(await challenge()))).error, /has been removed/);
 });
+
+const addPasskey = async (who) => {
+  const device = softPasskey(SITE);
+  await who.post('/passkeys', { name: 'Laptop', passkey: device.create(await who.post('/passkeys/challenge')) });
+  return device;
+};
+
+/** The caller that a reply from signing in gives, or null if it was refused. */
+const callerFrom = ({ data }) => (data ? Object.assign(clientFor(api.url, data.token), { id: data.user.id }) : null);
+const openWith = async (device) => callerFrom(await verify(device.get(await challenge())));
+const peopleOpenTo = async (who) => (await who.get('/auth/companies')).map((each) => each.user_id).sort();
+
+for (const [how, takeAway] of Object.entries({
+  cleared: (admin, leaver) => admin.patch(`/users/${leaver.id}`, { email: null, active: false }),
+  changed: (admin, leaver) => admin.patch(`/users/${leaver.id}`, { email: anEmail() }),
+  'deleted with their account': (admin, leaver) => leaver.delete('/me'),
+}))
+  test(`no passkey, session or code passes with an address that is ${how}`, async () => {
+    const { admin, addPerson } = await emptyFirm(api);
+    const leaver = await addPerson('Lee Leaver', 'office');
+    const { email } = leaver;
+    const device = await addPasskey(leaver);
+    const noCompany = callerFrom(await leaver.try.post('/auth/switch', { company_id: null }));
+    const code = await api.newCode(email);
+    await takeAway(admin, leaver);
+    assert.equal((await api.anonymous.try.post('/auth/verify', { email, code })).status, 422);
+    // The mailbox's password has not been changed yet.
+    const meanwhile = await api.signIn(email);
+    const laterDevice = await addPasskey(meanwhile);
+
+    const starter = await admin.post('/users', { name: 'Sam Starter', role: 'office', email });
+    assert.deepEqual([await openWith(device), await openWith(laterDevice)], [null, null]);
+    for (const old of [leaver, noCompany, meanwhile]) assert.equal((await old.try.get('/auth/companies')).status, 401);
+    const successor = await api.signIn(email);
+    assert.deepEqual([successor.id, await successor.get('/passkeys')], [starter.id, []]);
+    assert.equal((await openWith(await addPasskey(successor))).id, starter.id);
+  });
+
+test('a leaver keeps their other company, and from it can neither open nor delete their successor', async () => {
+  const [firm, other] = [await emptyFirm(api), await emptyFirm(api)];
+  const leaver = await firm.addPerson('Lee Leaver', 'office');
+  const { email } = leaver;
+  const elsewhere = await other.admin.post('/users', { name: 'Lee Leaver', role: 'worker', email });
+  const device = await addPasskey(leaver);
+  const code = await api.newCode(email);
+  await firm.admin.patch(`/users/${leaver.id}`, { email: null });
+  const starter = await firm.admin.post('/users', { name: 'Sam Starter', role: 'office' });
+  await firm.admin.patch(`/users/${starter.id}`, { email });
+
+  const byCode = callerFrom(await api.anonymous.try.post('/auth/verify', { email, code }));
+  const byNewPasskey = await openWith(await addPasskey(byCode));
+  for (const old of [byCode, byNewPasskey, await openWith(device)]) {
+    assert.deepEqual(await peopleOpenTo(old), [elsewhere.id]);
+    assert.equal((await old.try.post('/auth/switch', { company_id: firm.company.id })).status, 404);
+  }
+  await byCode.delete('/me');
+  assert.equal((await firm.admin.get(`/users/${starter.id}`)).email, email);
+});
+
+for (const [how, prove] of Object.entries({
+  'in the app': async (admin, email) => admin.post('/me/email', { email, code: await api.newCode(email) }),
+  'by signing in': async (admin, email, { id }) => (await api.signIn(email)).post('/auth/switch', { company_id: id }),
+}))
+  test(`a passkey follows its owner’s new email, proved ${how}, and opens nobody else at either address`, async () => {
+    const { admin, device, added } = await withPasskey();
+    const { company } = await admin.get('/me');
+    const email = anEmail();
+    await (await emptyFirm(api)).admin.post('/users', { name: 'Sam Stranger', role: 'admin', email });
+    await admin.patch(`/users/${admin.id}`, { email });
+    await prove(admin, email, company);
+
+    const owner = await openWith(device);
+    assert.equal((await owner.get('/me')).email, email);
+    await owner.post('/users', { name: 'Sam Starter', role: 'office', email: admin.email });
+    assert.deepEqual(await peopleOpenTo(await openWith(device)), [admin.id]);
+    await (await api.signIn(email)).delete(`/passkeys/${added.id}`);
+    assert.equal(await openWith(device), null);
+  });
 
 test('signing in needs a code or a passkey', async () => {
   assert.deepEqual((await api.anonymous.try.post('/auth/verify', { email: 'sam@example.com' })).fields, {

@@ -5,6 +5,9 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { gzipSync } from 'node:zlib';
+import { digest } from '../src/services/plumbing/digest.js';
+import { softPasskey } from './support/authenticator.js';
+import { clientFor } from './support/client.js';
 import { EMBEDDED_ONLY, NEEDS_POSTGRES, queryPostgres } from './support/database.js';
 import { freshInstall } from './support/process.js';
 import { readStored } from './support/stored.js';
@@ -61,6 +64,75 @@ test('a backup from before the later migrations is brought forward, and is not r
       MIGRATIONS,
     );
   });
+});
+
+test('passkeys and sessions stored by 0.2.0 open their true owners, and not those who were given the address', async (t) => {
+  const [site, accounts, firm] = ['https://putlog.example.com', 'accounts@example.com', company.rows[0][0]];
+  const [owner, leaver, starter, worker] = Array.from({ length: 4 }, () => randomUUID());
+  const rowsOf = (table, rows) => ({
+    type: 'rows',
+    table,
+    columns: Object.keys(rows[0]),
+    rows: rows.map(Object.values),
+  });
+  const person = (id, email) => ({ id, company_id: firm, name: 'Someone', role: 'admin', email });
+  const change = ([id, actor, before, after], index) => ({
+    ...{ company_id: firm, entity: 'person', entity_id: id, actor_id: actor, action: 'changed', seq: index + 1 },
+    ...{ at: '2026-03-01', before: before && { email: before }, after: { email: after } },
+  });
+  const passkeys = [
+    ['old@example.com', '2026-02-01', owner],
+    ['will@example.com', '2026-02-01', worker],
+    [accounts, '2026-02-01', undefined],
+    [accounts, '2026-04-01', starter],
+  ].map(([email, made, opens]) => ({ email, made, opens, device: softPasskey(site) }));
+  const session = (token, email, id) => ({ token_hash: digest(token), email, company_id: id && firm, user_id: id });
+  const backup = pack(
+    { ...header, migrations: MIGRATIONS.filter((name) => name < '039') },
+    company,
+    rowsOf('users', [
+      person(owner, 'new@example.com'),
+      person(leaver, null),
+      person(starter, accounts),
+      person(worker, 'will@example.com'),
+    ]),
+    rowsOf(
+      'audit_events',
+      [
+        [leaver, owner, accounts, null],
+        [starter, owner, null, accounts],
+        [owner, owner, 'old@example.com', 'new@example.com'],
+      ].map(change),
+    ),
+    rowsOf(
+      'passkeys',
+      passkeys.map(({ email, made, device }) => ({
+        id: randomUUID(),
+        email,
+        name: 'Phone',
+        counter: 0,
+        created_at: made,
+        ...device.stored,
+      })),
+    ),
+    rowsOf('sessions', [
+      session('leaver', accounts, null),
+      session('starter', accounts, starter),
+      session('worker', 'will@example.com', worker),
+    ]),
+    end,
+  );
+  const install = await freshInstall(t);
+  const { status, output } = await restore(install, backup);
+  assert.equal(status, 0, output);
+  const { url } = await install.start({ PUBLIC_URL: site });
+
+  for (const { device, opens } of passkeys) {
+    const passkey = device.get(await clientFor(url).post('/auth/challenge'));
+    assert.equal((await clientFor(url).try.post('/auth/verify', { passkey })).data?.user.id, opens);
+  }
+  for (const [token, opens] of Object.entries({ leaver: undefined, starter, worker }))
+    assert.equal((await clientFor(url, token).try.get('/auth/companies')).data?.[0].user_id, opens);
 });
 
 test('a damaged, foreign or newer file is refused before anything is made', EMBEDDED_ONLY, async (t) => {

@@ -72,7 +72,8 @@ describe('codes', () => {
   test('an address gets 300 codes in an hour, whatever it says it forwards for', async () => {
     await sql('DELETE FROM sign_in_codes');
     await sql(
-      `INSERT INTO sign_in_codes (id, email, address, code_hash) SELECT gen_random_uuid(), n, '127.0.0.1', '' FROM generate_series(1, 299) n`,
+      `INSERT INTO sign_in_codes (id, email, address, code_hash, holder_id)
+       SELECT gen_random_uuid(), n, '127.0.0.1', '', (SELECT id FROM email_holders LIMIT 1) FROM generate_series(1, 299) n`,
     );
     const ask = (headers) => anonymous.try.post('/auth/code', { email: anEmail() }, headers);
     assert.equal((await ask()).status, 200);

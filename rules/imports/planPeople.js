@@ -25,6 +25,8 @@ const FIELDS = Object.keys(LABELS);
 /** These decide who can sign in and what they see, so they change only when asked. */
 const GUARDED = ['role', 'email'];
 
+const DELETED_WITH_ACCOUNT = ['email', 'phone'];
+
 const adding = ({ values: given, has_namesake: hasNamesake }, { date, newId }) => {
   if (!given.name) throw invalid('This row has no name.');
   const values = { role: 'worker', ...pick(given, FIELDS) };
@@ -40,7 +42,8 @@ const adding = ({ values: given, has_namesake: hasNamesake }, { date, newId }) =
 };
 
 const changing = ({ values: given, person }, { actor, date }, mayChangeGuarded) => {
-  const different = FIELDS.filter((field) => differs(field, person, given));
+  const inSheet = FIELDS.filter((field) => differs(field, person, given));
+  const different = inSheet.filter((field) => !(person.account_deleted_at && DELETED_WITH_ACCOUNT.includes(field)));
   if (person.has_pay && different.includes('cis_status') && switchesCis(person, given.cis_status))
     throw invalid(
       `${person.name} has approved pay, so change between employee and CIS on their page, which asks from when.`,
@@ -52,6 +55,7 @@ const changing = ({ values: given, person }, { actor, date }, mayChangeGuarded) 
   const fields = different.filter((field) => !held.includes(field));
   const pay = planPay(given, person, date);
   const notes = [...pay.notes, ...held.map((field) => `${LABELS[field]} is not changed to ${given[field]}.`)];
+  if (different.length < inSheet.length) notes.push('They deleted their account, so their contact details stay off.');
   return {
     title: person.name,
     outcome: fields.length || pay.fields ? 'changed' : 'unchanged',

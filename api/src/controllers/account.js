@@ -23,11 +23,8 @@ export default [
   route(
     'POST /auth/verify',
     { who: 'anyone', body: signInProof, replay: 'never', summary: 'Sign in by code or passkey' },
-    async ({ body, request }) => {
-      if (body.passkey) return signIn(await redeemPasskey(body.passkey));
-      await redeemCode(body, addressOf(request));
-      return signIn(body.email);
-    },
+    async ({ body, request }) =>
+      signIn(await (body.passkey ? redeemPasskey(body.passkey) : redeemCode(body, addressOf(request)))),
   ),
 
   route(
@@ -41,7 +38,7 @@ export default [
   route(
     'GET /auth/companies',
     { who: 'signed-in', leavers: true, summary: 'The companies that this email belongs to' },
-    async ({ session }) => new Page(await membershipsOf(session.email)),
+    async ({ session }) => new Page(await membershipsOf(session.holderId)),
   ),
 
   route(
@@ -53,15 +50,14 @@ export default [
       replay: 'never',
       summary: 'Get a token for another company, or with null for a new one',
     },
-    ({ session, body }) => switchCompany(session.email, body.company_id),
+    ({ session, body }) => switchCompany(session, body.company_id),
   ),
 
   route(
     'POST /me/email',
     { who: EVERYONE, body: emailProof, replay: 'never', summary: 'Prove your new email, and stay signed in' },
     async ({ session, body, request }) => {
-      await redeemCode(body, addressOf(request));
-      await proveOwnEmail(session, body.email);
+      await proveOwnEmail(session, await redeemCode(body, addressOf(request)));
     },
   ),
 

@@ -5,6 +5,6 @@ export default [
   route(
     'DELETE /me',
     { who: 'signed-in', leavers: true, summary: 'Delete your sign-in. Each firm keeps its wage records' },
-    ({ session }) => deleteAccount(session.email),
+    ({ session }) => deleteAccount(session),
   ),
 ];

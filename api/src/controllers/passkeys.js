@@ -21,19 +21,19 @@ export default [
   ),
   route(
     'GET /passkeys',
-    { who: 'signed-in', summary: 'This email’s passkeys' },
-    async ({ session }) => new Page(await listPasskeys(session.email)),
+    { who: 'signed-in', summary: 'Your passkeys' },
+    async ({ session }) => new Page(await listPasskeys(session)),
   ),
   route(
     'POST /passkeys/challenge',
     { who: 'signed-in', replay: 'never', summary: 'Start adding a passkey' },
-    ({ session, request }) => askToAdd(session.email, addressOf(request)),
+    ({ session, request }) => askToAdd(session, addressOf(request)),
   ),
   route('POST /passkeys', { who: 'signed-in', body: newPasskey, summary: 'Add a passkey' }, ({ session, body }) =>
-    addPasskey(session.email, body),
+    addPasskey(session, body),
   ),
   route('DELETE /passkeys/:id', { who: 'signed-in', summary: 'Remove a passkey' }, ({ session, params }) =>
-    removePasskey(session.email, params.id),
+    removePasskey(session, params.id),
   ),
 
   association('apple-app-site-association', 'Lets the iPhone app use this domain’s passkeys', appleAssociation),

@@ -21,6 +21,7 @@ export const User = defineModel(
     left_at: INSTANT,
     leavings: JSONB,
     signed_in_at: INSTANT,
+    account_deleted_at: INSTANT,
     created_at: INSTANT,
   },
   { one_person_per_email: () => invalid('Someone in your company already has that email.', 'email') },

@@ -13,6 +13,13 @@ export const softPasskey = (origin) => {
   const { publicKey, privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
   const { x, y } = publicKey.export({ format: 'jwk' });
   const id = randomBytes(16);
+  const key = cbor([
+    [1, 2],
+    [3, -7],
+    [-1, 1],
+    [-2, Buffer.from(x, 'base64url')],
+    [-3, Buffer.from(y, 'base64url')],
+  ]);
 
   const header = (domain, flags) => Buffer.concat([sha256(domain), Buffer.from([flags, 0, 0, 0, 0])]);
   const answer = (parts) => ({
@@ -25,14 +32,8 @@ export const softPasskey = (origin) => {
   });
 
   return {
+    stored: { credential_id: id.toString('base64url'), public_key: key.toString('base64url') },
     create: ({ challenge, rp }) => {
-      const key = cbor([
-        [1, 2],
-        [3, -7],
-        [-1, 1],
-        [-2, Buffer.from(x, 'base64url')],
-        [-3, Buffer.from(y, 'base64url')],
-      ]);
       const authData = Buffer.concat([
         header(rp.id, PRESENT | UNLOCKED | HAS_KEY),
         Buffer.alloc(16),

@@ -25,26 +25,26 @@ export const describeAccount = async ({ email, user }, appRules) => {
   };
 };
 
-const openCompany = async (email, membership) => {
+const openCompany = async (proof, membership) => {
   const token = await transaction(async () => {
-    if (membership?.unproved) await takeProvedEmail(email, membership);
-    return startSession(email, membership);
+    if (membership?.unproved) await takeProvedEmail(proof, membership);
+    return startSession(proof, membership);
   });
   return { token, user: await describeAccount(await findSession(token)) };
 };
 
-/** For an email that has just been proved, by code or by passkey. Someone with only invites, and several, has to choose. */
-export const signIn = async (email) => {
-  const [first, second] = await membershipsOf(email);
+/** `proof` is from a code or a passkey. Someone with only invites, and several, has to choose. */
+export const signIn = async (proof) => {
+  const [first, second] = await membershipsOf(proof.holderId);
   const mustChoose = Boolean(second?.active) && !first.opened;
-  if (!mustChoose) return openCompany(email, first);
-  const { token, user } = await openCompany(email, null);
+  if (!mustChoose) return openCompany(proof, first);
+  const { token, user } = await openCompany(proof, null);
   return { token, user: { ...user, must_choose: true } };
 };
 
 /** With null, to no company, from where a new one can be made. */
-export const switchCompany = async (email, companyId) => {
-  const membership = (await membershipsOf(email)).find((each) => each.company_id === companyId);
+export const switchCompany = async (proof, companyId) => {
+  const membership = (await membershipsOf(proof.holderId)).find((each) => each.company_id === companyId);
   if (companyId && !membership) throw notFound('company');
-  return openCompany(email, membership);
+  return openCompany(proof, membership);
 };

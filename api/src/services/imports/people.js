@@ -8,7 +8,8 @@ import { presentMembers } from '../rota/reach.js';
 import { invite } from '../signIn/invites.js';
 import { readAll } from './readAll.js';
 
-const COMPARED = `earlier_cis, working_weeks, name, email, phone, role, cis_status, utr, payroll_number, active, signed_in_at, EXISTS (
+const COMPARED = `earlier_cis, working_weeks, name, email, phone, role, cis_status, utr, payroll_number, active, signed_in_at,
+  account_deleted_at, EXISTS (
   SELECT FROM invites WHERE user_id = users.id AND email = users.email AND state IN ('waiting', 'sent', 'printed')
 ) AS was_invited, EXISTS (SELECT FROM pay_lines WHERE user_id = users.id) AS has_pay`;
 // Once the gang has changed hands, its leader is someone's choice.

@@ -11,8 +11,8 @@ import { User } from '../../models/User.js';
 import { storedTermsOf } from '../pay/weeks.js';
 import { announce } from '../plumbing/live.js';
 import { peopleLedBy, presentMembers, withSupervisors } from '../rota/reach.js';
+import { giveEmailTo, handOverEmail } from '../signIn/handovers.js';
 import { invite } from '../signIn/invites.js';
-import { closeOldEmail } from '../signIn/oldEmail.js';
 import { holdBackOwnEmail } from '../signIn/ownEmail.js';
 import { checkAnAdminRemains } from './admins.js';
 import { datedDetails, workingDaysOf, workingWeeksFrom } from './datedDetails.js';
@@ -71,6 +71,7 @@ export const createPerson = async (store, values) => {
     ...values,
     ...(values.working_days && { working_weeks: workingWeeksFrom([], values.working_days, null) }),
   });
+  await giveEmailTo(person);
   await storeFirstTerms(store, person, values);
   announce(person.company_id, TOPIC.people);
   return person;
@@ -101,7 +102,7 @@ export const updatePerson = async (store, id, given) => {
     rows = await keepPastOvertime(store, before, rows);
   const after = await store(User).update(before, { ...values, ...dated.values }, { derived: dated.derived });
   await checkAnAdminRemains(store, before);
-  if (changes('email')) await closeOldEmail(store, before);
+  if (changes('email')) await handOverEmail(store, before, after);
   if (changes('role') || changes('active')) await followSupervisor(store, after);
   if (isAdmin(store.actor)) await changeTermsByFields(store, id, rows, change);
   announce(before.company_id, TOPIC.people, await withSupervisors(store, [id]));

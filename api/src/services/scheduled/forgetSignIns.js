@@ -1,6 +1,7 @@
 import { LIMITS } from '../../../../rules/basics/limits.js';
 import { sql } from '../../db/connection.js';
 import { LONGEST_SLEEP_DAYS } from '../plumbing/clock.js';
+import { forgetIdleHolders } from '../signIn/holders.js';
 
 export const when = '15 3 * * *';
 
@@ -13,4 +14,5 @@ export const run = async () => {
   await sql('DELETE FROM sessions WHERE last_used_at < now() - make_interval(days => $1)', [
     LIMITS.sessionDays + LONGEST_SLEEP_DAYS,
   ]);
+  await forgetIdleHolders();
 };

@@ -6,7 +6,9 @@ import { transaction } from '../../db/connection.js';
 import { storeFor } from '../../models/store.js';
 import { User } from '../../models/User.js';
 import { announce } from '../plumbing/live.js';
-import { endSessionsOf, moveSession } from './sessions.js';
+import { followOwnEmail, giveEmailTo } from './handovers.js';
+import { isPresentHolder } from './holders.js';
+import { moveSession } from './sessions.js';
 
 /** Returns `change`, less a new email of the caller's own, which is kept aside. */
 export const holdBackOwnEmail = async (store, person, { email, ...rest }) => {
@@ -17,6 +19,7 @@ export const holdBackOwnEmail = async (store, person, { email, ...rest }) => {
      ON CONFLICT (user_id) DO UPDATE SET email = excluded.email, created_at = excluded.created_at`,
     [person.id, email],
   );
+  await giveEmailTo({ id: person.id, email });
   return rest;
 };
 
@@ -32,22 +35,25 @@ export const unprovedEmailOf = async (store, person) => {
 export const dropUnprovedEmail = (store, userId) =>
   store.sql('DELETE FROM unproved_emails WHERE company_id = $1 AND user_id = $2', [userId]);
 
-/** For a membership that `email` has only through such a change. Call it in a transaction. */
-export const takeProvedEmail = async (email, { user_id: id, company_id: companyId }) => {
+/** For a membership that `proof` has only through such a change. Call it in a transaction. */
+export const takeProvedEmail = async (proof, { user_id: id, company_id: companyId, email }) => {
   const store = storeFor({ id, company_id: companyId });
-  await store(User).update(await store(User).get(id, { lock: true }), { email });
+  const before = await store(User).get(id, { lock: true });
+  if (before.email === email) return;
+  await store(User).update(before, { email });
   await dropUnprovedEmail(store, id);
-  await endSessionsOf(store, id, { except: email });
+  await followOwnEmail(store, before, proof.holderId);
   announce(companyId, TOPIC.people);
 };
 
 /** For a code that has just been redeemed. The session that sent it carries on under the new email, and all others end. */
-export const proveOwnEmail = (session, email) =>
+export const proveOwnEmail = (session, proof) =>
   transaction(async () => {
+    const { email, holderId } = proof;
     if (session.email === email) return;
     const { id, company_id: companyId } = session.user;
-    if (email !== (await unprovedEmailOf(storeFor(session.user), session.user)))
+    if (email !== (await unprovedEmailOf(storeFor(session.user), session.user)) || !(await isPresentHolder(holderId)))
       throw invalid('That change of email has lapsed. Enter the new email again.');
-    await moveSession(session, email);
-    await takeProvedEmail(email, { user_id: id, company_id: companyId });
+    await moveSession(session, proof);
+    await takeProvedEmail(proof, { user_id: id, company_id: companyId, email });
   });

@@ -8,6 +8,7 @@ import { lockName, sql, transaction } from '../../db/connection.js';
 import { digest } from '../plumbing/digest.js';
 import { reportFault } from '../plumbing/faults.js';
 import { mailCode } from '../plumbing/mail.js';
+import { presentHolderOf } from './holders.js';
 
 const WINDOW_MINUTES = 15;
 
@@ -36,11 +37,12 @@ export const issueCode = (email, address) =>
     await lockName(`codes from ${address}`);
     await checkRoomForCode(email, address);
     const [id, code] = [randomUUID(), String(randomInt(1_000_000)).padStart(6, '0')];
-    await sql('INSERT INTO sign_in_codes (id, email, address, code_hash) VALUES ($1, $2, $3, $4)', [
+    await sql('INSERT INTO sign_in_codes (id, email, address, code_hash, holder_id) VALUES ($1, $2, $3, $4, $5)', [
       id,
       email,
       address,
       digest(email + code),
+      await presentHolderOf(email),
     ]);
     return { id, code };
   });
@@ -69,13 +71,13 @@ const guessesLeft = (address, codes) => {
   return Math.min(LIMITS.guessesPerEmail - fromHere.length, LIMITS.guessesPerEmailFromAnywhere - misses.length);
 };
 
-/** Returns the refusal, if any: throwing it would undo the count of wrong guesses. */
+/** Returns the code, or a refusal: throwing that would undo the count of wrong guesses. */
 const takeGuess = async ({ email, code: guess, attempt }, address) => {
   const attemptHash = attempt && digest(attempt);
   await lockName(`codes to ${email}`);
   // Far enough back that a guess made in a code's last moment still counts for the whole window.
   const codes = await sql(
-    `SELECT id, address, code_hash, missed_from, (NOT used OR used_by = $2) AND ${madeInLast(LIMITS.codeMinutes)} AS live
+    `SELECT id, holder_id, address, code_hash, missed_from, (NOT used OR used_by = $2) AND ${madeInLast(LIMITS.codeMinutes)} AS live
      FROM sign_in_codes WHERE email = $1 AND ${madeInLast(LIMITS.codeMinutes + WINDOW_MINUTES)} ORDER BY seq DESC`,
     [email, attemptHash],
   );
@@ -89,7 +91,7 @@ const takeGuess = async ({ email, code: guess, attempt }, address) => {
   const right = tried.find((code) => code.code_hash === digest(email + guess));
   if (right) {
     await sql('UPDATE sign_in_codes SET used = true, used_by = $2 WHERE id = $1', [right.id, attemptHash]);
-    return null;
+    return right;
   }
   await sql('UPDATE sign_in_codes SET missed_from = array_append(missed_from, $2) WHERE id = ANY ($1)', [
     tried.map((code) => code.id),
@@ -101,8 +103,10 @@ const takeGuess = async ({ email, code: guess, attempt }, address) => {
 /**
  * The newest code works, and so does the newest that was asked for from `address`.
  * It works once, except for the same `attempt`, a secret of its sender's, who may not have had the reply.
+ * Returns what it proves: { email, holderId }.
  */
 export const redeemCode = async (answer, address) => {
-  const refusal = await transaction(() => takeGuess(answer, address));
-  if (refusal) throw refusal;
+  const outcome = await transaction(() => takeGuess(answer, address));
+  if (outcome instanceof Refusal) throw outcome;
+  return { email: answer.email, holderId: outcome.holder_id };
 };

@@ -1,10 +1,11 @@
 import { isAdmin } from '../../../../rules/basics/roles.js';
+import { londonDate } from '../../../../rules/basics/time.js';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Detail } from '../../components/Detail';
 import { useMe } from '../../queries/core';
 import { useEmailActions, useEmailState } from '../../queries/invites';
-import { dateAndTime } from '../../utils/format';
+import { dateAndTime, fullDate } from '../../utils/format';
 import { ProveEmail } from './ProveEmail';
 
 const UNDELIVERED = {
@@ -25,6 +26,14 @@ export const PersonEmail = ({ person }) => {
   const { invite, unproved_email: unproved } = useEmailState(person.id).data ?? {};
   const { inviteAgain, keepPresentEmail } = useEmailActions(person.id);
 
+  if (person.account_deleted_at)
+    return (
+      <Banner
+        tone="plain"
+        title={`They deleted their account on ${fullDate(londonDate(person.account_deleted_at))}`}
+        message="Their email and phone number were taken off, and their hours and pay are kept. Add either again only if they ask."
+      />
+    );
   if (!person.email) return <Detail label="Email" value="None. Their supervisor clocks for them." />;
   if (person.signed_in_at)
     return (

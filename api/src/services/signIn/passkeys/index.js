@@ -6,7 +6,7 @@ import { CHALLENGE_MS, keepChallenge, takeChallenge } from './challenges.js';
 import { passkeySite } from './site.js';
 
 const SHOWN = 'id, name, created_at, last_used_at';
-const MOST_PER_EMAIL = 20;
+const MOST_EACH = 20;
 
 // Loaded on first use: it would add half a second to every start.
 const webauthn = () => import('@simplewebauthn/server');
@@ -30,12 +30,17 @@ const verify = async (verifier, answer, email, more) => {
   return result;
 };
 
-export const listPasskeys = (email) =>
-  sql(`SELECT ${SHOWN} FROM passkeys WHERE email = $1 ORDER BY created_at, id`, [email]);
+// Those from before a change of email have a former holder, which lists the person.
+const OF_SESSION = `holder_id IN (SELECT id FROM email_holders WHERE id = $1 OR people @> ARRAY[$2::uuid])`;
+const ownerOf = (session) => [session.holderId, session.user?.id];
 
-export const askToAdd = async (email, address) => {
-  const held = await sql('SELECT credential_id AS id FROM passkeys WHERE email = $1', [email]);
-  if (held.length >= MOST_PER_EMAIL) throw invalid(`You have ${MOST_PER_EMAIL} passkeys already. Remove one first.`);
+export const listPasskeys = (session) =>
+  sql(`SELECT ${SHOWN} FROM passkeys WHERE ${OF_SESSION} ORDER BY created_at, id`, ownerOf(session));
+
+export const askToAdd = async (session, address) => {
+  const { email } = session;
+  const held = await sql(`SELECT credential_id AS id FROM passkeys WHERE ${OF_SESSION}`, ownerOf(session));
+  if (held.length >= MOST_EACH) throw invalid(`You have ${MOST_EACH} passkeys already. Remove one first.`);
   const { generateRegistrationOptions } = await webauthn();
   const options = await generateRegistrationOptions({
     rpName: 'Putlog',
@@ -60,14 +65,14 @@ const verifyWithoutCertificate = async (options) => {
   return (await webauthn()).verifyRegistrationResponse(options);
 };
 
-export const addPasskey = async (email, { name, passkey }) => {
+export const addPasskey = async ({ email, holderId }, { name, passkey }) => {
   const { credential } = (await verify(verifyWithoutCertificate, passkey, email)).registrationInfo;
   const [added] = await sql(
-    `INSERT INTO passkeys (id, email, name, credential_id, public_key, counter) VALUES ($1, $2, $3, $4, $5, $6)
+    `INSERT INTO passkeys (id, holder_id, name, credential_id, public_key, counter) VALUES ($1, $2, $3, $4, $5, $6)
      ON CONFLICT DO NOTHING RETURNING ${SHOWN}`,
     [
       randomUUID(),
-      email,
+      holderId,
       name,
       credential.id,
       Buffer.from(credential.publicKey).toString('base64url'),
@@ -78,9 +83,12 @@ export const addPasskey = async (email, { name, passkey }) => {
   return added;
 };
 
-export const removePasskey = async (email, id) => {
-  if (!(await sql('DELETE FROM passkeys WHERE email = $1 AND id = $2 RETURNING 1', [email, id])).length)
-    throw notFound('passkey');
+export const removePasskey = async (session, id) => {
+  const removed = await sql(`DELETE FROM passkeys WHERE ${OF_SESSION} AND id = $3 RETURNING 1`, [
+    ...ownerOf(session),
+    id,
+  ]);
+  if (!removed.length) throw notFound('passkey');
 };
 
 /** Names no email and no passkey: the device offers those that it holds. */
@@ -95,9 +103,12 @@ export const askToSignIn = async (address) => {
   return options;
 };
 
-/** The email that this answer proves. */
+/** What this answer proves: { email, holderId }. */
 export const redeemPasskey = async (answer) => {
-  const [held] = await sql('SELECT id, email, public_key, counter FROM passkeys WHERE credential_id = $1', [answer.id]);
+  const [held] = await sql(
+    'SELECT p.*, h.email FROM passkeys p JOIN email_holders h ON h.id = p.holder_id WHERE credential_id = $1',
+    [answer.id],
+  );
   if (!held) throw invalid('That passkey has been removed. Sign in with a code, then add a new one in Settings.');
   const credential = { id: answer.id, publicKey: new Uint8Array(bytes(held.public_key)), counter: held.counter };
   const { authenticationInfo } = await verify((await webauthn()).verifyAuthenticationResponse, answer, null, {
@@ -107,5 +118,5 @@ export const redeemPasskey = async (answer) => {
     held.id,
     authenticationInfo.newCounter,
   ]);
-  return held.email;
+  return { email: held.email, holderId: held.holder_id };
 };
