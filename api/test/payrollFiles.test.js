@@ -187,9 +187,9 @@ test('the preview names what is left behind, and who is far from their usual wee
   ]);
 });
 
-test('after a restore, no run is made until an admin makes the lost one again as already paid', async () => {
+test('after a restore, no run is made until an admin has made each lost one again and said so', async () => {
   const firm = await smallFirm(server);
-  await approvedDay(firm, MONDAY);
+  const entry = await approvedDay(firm, MONDAY);
   await assertRefused(firm.admin.try.post('/pay-runs', payRun({ already_paid: true })), 422, /restore/);
   await server.sql('UPDATE companies SET restored_from = now(), restore_checked = false WHERE id = $1', [
     firm.company.id,
@@ -203,6 +203,10 @@ test('after a restore, no run is made until an admin makes the lost one again as
     already_paid: true,
     pay_pence: 16_000,
   });
+  await edit(firm.admin, await firm.admin.get(`/clock-entries/${entry.id}`), { out_at: at('15:00') });
+  await assertRefused(firm.admin.try.post('/pay-runs', payRun()), 422, /restored from a backup/);
+  assertHas(await firm.admin.post('/pay-runs', lostRun(-2000)), { pay_pence: -2000 });
+  await firm.admin.post('/company/restore-checked');
   await approvedDay(firm, TUESDAY);
   assertHas(await firm.office.post('/pay-runs', payRun()), { already_paid: false, pay_pence: 16_000 });
 });

@@ -92,6 +92,7 @@ test('after a restore, phones send back every lost tap and the lost run is not p
   await approveAll(admin, today());
   await assertRefused(admin.try.post('/pay-runs', aRun()), 422);
   assertHas(await admin.post('/pay-runs', lostRun()), { pay_pence: 32_000 });
+  await admin.post('/company/restore-checked');
   assertHas(await office.post('/pay-runs', aRun()), { minutes: 660, pay_pence: 22_000 });
 
   await t.test(

@@ -9,7 +9,8 @@ import { digest } from '../src/services/plumbing/digest.js';
 import { softPasskey } from './support/authenticator.js';
 import { clientFor } from './support/client.js';
 import { EMBEDDED_ONLY, NEEDS_POSTGRES, queryPostgres } from './support/database.js';
-import { freshInstall } from './support/process.js';
+import { eventually } from './support/eventually.js';
+import { freshInstall, killedAtRename, runCommand, spawnCommand } from './support/process.js';
 import { readStored } from './support/stored.js';
 
 const RELEASES = fileURLToPath(new URL('./fixtures/backups/', import.meta.url));
@@ -174,20 +175,48 @@ test('a restore that fails part-way leaves the database empty', async (t) => {
   );
 });
 
-test('--replace restores in place of the embedded database, which it keeps', EMBEDDED_ONLY, async (t) => {
+test('--replace leaves the old database or the new one, wherever it stops', EMBEDDED_ONLY, async (t) => {
   const install = await freshInstall(t);
-  const replaceWith = (...records) => {
+  const replacing = (...records) => {
     writeFileSync(install.pathOf('given'), pack(header, ...records, end));
-    return install.run('restore', '--replace', install.pathOf('given'));
+    return ['restore', '--replace', install.pathOf('given')];
   };
-  const firms = () => readStored(install.env, (query) => query('SELECT name FROM companies'));
-  const setAside = () => readdirSync(install.pathOf()).filter((name) => name.startsWith('database.replaced'));
-  await replaceWith(company);
+  const namesIn = (query) => query('SELECT name FROM companies');
+  const folders = () => readdirSync(install.pathOf()).filter((name) => name.startsWith('database'));
+  const newFirm = { ...company, rows: [[randomUUID(), 'Restored Firm']] };
+  assert.equal((await install.run(...replacing(company))).status, 0);
 
-  assert.equal((await replaceWith(company, company)).status, 1);
-  assert.deepEqual([await firms(), setAside()], [[{ name: 'Old Firm' }], []]);
-  assert.equal((await replaceWith({ ...company, rows: [[randomUUID(), 'Restored Firm']] })).status, 0);
-  assert.deepEqual([await firms(), setAside().length], [[{ name: 'Restored Firm' }], 1]);
+  assert.equal((await install.run(...replacing(company, company))).status, 1);
+  assert.deepEqual(folders(), ['database']);
+  const interrupted = spawnCommand(install.env, { args: replacing(newFirm) });
+  await eventually(() => interrupted.output().includes('Restoring:'));
+  assert.equal(await interrupted.stop('SIGINT'), 130);
+  assert.deepEqual(await readStored(install.env, namesIn), [{ name: 'Old Firm' }]);
+
+  // The old one has been moved aside, and the new one is not yet in its place.
+  assert.equal((await runCommand({ ...install.env, ...killedAtRename(3) }, replacing(newFirm))).status, null);
+  await (await install.start({})).stop();
+  assert.deepEqual(await readStored(install.env, namesIn), [{ name: 'Restored Firm' }]);
+  assert.match(folders().sort().join(), /^database,database\.replaced-[^,]+$/);
+});
+
+test('a backup made before an earlier restore was accounted for keeps that restore’s date', async (t) => {
+  const install = await freshInstall(t);
+  const firms = {
+    ...company,
+    columns: ['id', 'name', 'restored_from', 'restore_checked'],
+    rows: [true, false].map((checked) => [randomUUID(), `Answered: ${checked}`, '2026-06-01T01:20:00Z', checked]),
+  };
+  assert.equal((await restore(install, pack({ ...header, migrations: MIGRATIONS }, firms, end))).status, 0);
+  assert.deepEqual(
+    await readStored(install.env, (query) =>
+      query('SELECT name, restored_from::date::text, restore_checked FROM companies ORDER BY name'),
+    ),
+    [
+      { name: 'Answered: false', restored_from: '2026-06-01', restore_checked: false },
+      { name: 'Answered: true', restored_from: '2026-06-08', restore_checked: false },
+    ],
+  );
 });
 
 test('another program’s database is left alone', NEEDS_POSTGRES, async (t) => {

@@ -33,6 +33,11 @@ export const readMoney = (text) => {
   return Number(match[1].replace(/,/g, '') + (match[2] ?? '').padEnd(2, '0'));
 };
 
+export const readSignedMoney = (text) => {
+  const unsigned = text.replace(/^([\s£]*)[-−]/, '$1');
+  return unsigned === text ? readMoney(text) : 0 - readMoney(unsigned);
+};
+
 export const readNumber = (text) => {
   const bare = withoutSpaces(text).replace('−', '-');
   if (/^-?(\d{1,3}(,\d{3})+|\d+)(\.\d*)?$|^-?\.\d+$/.test(bare)) return Number(bare.replace(/,/g, ''));

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { decimalHours, pounds } from '../basics/money.js';
-import { readMoney } from '../basics/typed.js';
+import { readMoney, readSignedMoney } from '../basics/typed.js';
 import { totalPay } from '../hours/shifts.js';
 import { priceOfMinutes } from '../pay/priceWeek.js';
 import { termsOn } from '../pay/terms.js';
@@ -35,6 +35,12 @@ test('any amount as shown reads back as itself', () => {
     fc.property(fc.nat(2_000_000_000), (pence) => readMoney(pounds(pence)) === pence),
     { seed: 2, numRuns: 2000 },
   );
+});
+
+test('an amount that may be negative reads back as itself, and has only one minus', () => {
+  for (const pence of [-125_050, -1, 0, 2000]) assert.equal(readSignedMoney(pounds(pence)), pence);
+  assert.deepEqual(['£-20', '− 20', '-0'].map(readSignedMoney), [-2000, -2000, 0]);
+  assert.throws(() => readSignedMoney('--20'));
 });
 
 test('the first rate covers all earlier dates, and a later one starts on its day', () => {

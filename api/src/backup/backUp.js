@@ -2,7 +2,7 @@ import { existsSync, statSync } from 'node:fs';
 import { config } from '../config.js';
 import { listTables } from '../db/catalogue.js';
 import { isEmbedded } from '../db/connection.js';
-import { EMBEDDED_FOLDER } from '../db/embedded/engine.js';
+import { hasEmbeddedDatabase } from '../db/embedded/folders.js';
 import { closeDatabase, connectDatabase } from '../db/open.js';
 import { databaseName, refuseIfMoved, refuseIfReplaced } from '../db/whereabouts.js';
 import { StartupError } from '../startupError.js';
@@ -14,7 +14,7 @@ import { writeBackup } from './write.js';
 
 // It does not migrate, so a backup made before an upgrade's first start is of the old database.
 const dumpDirectly = async (write) => {
-  if (isEmbedded && !existsSync(EMBEDDED_FOLDER))
+  if (isEmbedded && !hasEmbeddedDatabase())
     throw new StartupError(
       `There is no Putlog database in ${config.DATA_DIR}. Set DATA_DIR or DATABASE_URL as it is set for the server.`,
     );

@@ -4,6 +4,7 @@ import { listDataTables, listSequences, quoted } from '../db/catalogue.js';
 import { sql, transaction } from '../db/connection.js';
 import { takeSnapshot } from '../db/embedded/snapshot.js';
 import { appliedMigrations } from '../db/migrate.js';
+import { timeBeforeJump } from '../services/plumbing/clock.js';
 
 export const FORMAT = 1;
 
@@ -12,7 +13,8 @@ const ROWS_PER_RECORD = 500;
 const AS_TEXT = { rowMode: 'array', types: { getTypeParser: () => String } };
 
 const describeDatabase = async () => ({
-  madeAt: nowInstant(),
+  // Dated by a clock that is ahead, it would seem to hold pay runs that came after it.
+  madeAt: timeBeforeJump() ?? nowInstant(),
   migrations: await appliedMigrations(),
   tables: (await listDataTables()).map(({ name, columns }) => ({ name, columns: columns.map((each) => each.name) })),
   sequences: await listSequences(),

@@ -1,10 +1,8 @@
 // A restore into PostgreSQL, with a DATA_DIR that holds an embedded database, is a move from that database.
-import { existsSync } from 'node:fs';
-import { config } from '../config.js';
 import { isEmbedded, sql } from '../db/connection.js';
 import { EmbeddedClient } from '../db/embedded/client.js';
-import { EMBEDDED_FOLDER, stopEngine } from '../db/embedded/engine.js';
-import { lockFolder } from '../db/embedded/lock.js';
+import { stopEngine } from '../db/embedded/engine.js';
+import { hasEmbeddedDatabase, takeDataFolder } from '../db/embedded/folders.js';
 import { hasMovedToPostgres } from '../db/whereabouts.js';
 
 // Every change to a firm's records leaves an event with an id of its own.
@@ -26,8 +24,8 @@ const lastEmbeddedChange = async () => {
 
 /** Null if this restore is no move. Otherwise it keeps the embedded database from being served until the command ends. */
 export const beginMove = async () => {
-  if (isEmbedded || !existsSync(EMBEDDED_FOLDER) || hasMovedToPostgres()) return null;
-  lockFolder(config.DATA_DIR);
+  if (isEmbedded || !hasEmbeddedDatabase() || hasMovedToPostgres()) return null;
+  takeDataFolder();
   const lastChange = await lastEmbeddedChange();
   return { losesNothing: async () => Boolean(lastChange) && lastChange.id === (await sql(LAST_CHANGE))[0]?.id };
 };

@@ -10,7 +10,7 @@ import { StartupError } from '../startupError.js';
 import { beginMove } from './move.js';
 import { trackProgress } from './progress.js';
 import { checkBackup, damaged, readBackup } from './read.js';
-import { inPlaceOfEmbedded } from './setAside.js';
+import { inPlaceOfEmbedded } from './replaceEmbedded.js';
 import { dropRemovedDocuments, loadUpload } from './uploads.js';
 
 const ELSEWHERE = `Nothing was restored. ${isEmbedded ? 'Add --replace to set it aside' : 'Set DATABASE_URL to a new database'}.`;
@@ -60,9 +60,14 @@ const loadRecords = async (file, tables, progress) => {
   }
 };
 
-// Phones watch `restored_at`, which differs even when one backup is restored twice.
 const noteLostWork = async (madeAt) => {
-  await sql('UPDATE companies SET restored_from = $1, restore_checked = false', [madeAt]);
+  // A backup of a firm that had not yet accounted for an earlier restore still lacks the runs which that one lost.
+  await sql(
+    `UPDATE companies SET restore_checked = false,
+       restored_from = CASE WHEN restore_checked THEN $1 ELSE least(restored_from, $1) END`,
+    [madeAt],
+  );
+  // Phones watch this, which differs even when one backup is restored twice.
   await updateServerState({ restored_at: nowInstant() });
 };
 
@@ -77,8 +82,9 @@ const load = async (file, header, move, progress) => {
   await dropRemovedDocuments();
   if (!isWhole) await noteLostWork(header.made_at);
   if (!isEmbedded) {
-    noteMoveToPostgres();
+    // In this order, as the first keeps the empty database from being served if the command is stopped here.
     await noteRestoredDatabase();
+    noteMoveToPostgres();
   }
   return !isWhole;
 };
@@ -95,11 +101,10 @@ export const restore = async (file, { replace }) => {
   checking.finish();
   const move = await beginMove();
   const progress = trackProgress('Restoring');
-  const connectAndLoad = async () => {
-    await connectDatabase();
-    return transaction(() => load(file, header, move, progress)).finally(closeDatabase);
-  };
-  const mayHaveLost = await (replace ? inPlaceOfEmbedded(connectAndLoad) : connectAndLoad());
+  const fill = () => transaction(() => load(file, header, move, progress));
+  const mayHaveLost = await (replace
+    ? inPlaceOfEmbedded(fill)
+    : connectDatabase().then(() => fill().finally(closeDatabase)));
 
   console.log(`Restored ${progress.finish()} from ${file} into ${databaseName()}.`);
   console.log(`The backup was made on ${londonDate(header.made_at)} at ${londonTime(header.made_at)}, London time.`);

@@ -13,7 +13,7 @@ export default [
   ),
   route(
     'POST /company/restore-checked',
-    { who: ADMIN, summary: 'Confirm that no pay run was made after the backup that was restored' },
+    { who: ADMIN, summary: 'Confirm that no pay run is missing after a restore' },
     ({ store }) => confirmNoRunWasLost(store),
   ),
 ];

@@ -1,9 +1,9 @@
-import { existsSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 import { config } from '../config.js';
 import { StartupError } from '../startupError.js';
 import { isEmbedded, sequelize, sql } from './connection.js';
-import { EMBEDDED_FOLDER, startEmbedded, stopEmbedded } from './embedded/engine.js';
+import { startEmbedded, stopEmbedded } from './embedded/engine.js';
+import { hasEmbeddedDatabase } from './embedded/folders.js';
 import { dropOldSnapshots } from './embedded/snapshot.js';
 import { migrate } from './migrate.js';
 import { noteMoveToPostgres, refuseIfMoved, refuseIfReplaced } from './whereabouts.js';
@@ -22,19 +22,19 @@ const checkPostgres = async () => {
     throw new StartupError('The user in DATABASE_URL may not create tables. Make that user the database’s owner.');
 };
 
-/** Connects, and leaves the tables as they are. */
-export const connectDatabase = async () => {
+/** Connects, and leaves the tables as they are. `folder` is for an embedded database other than the usual one. */
+export const connectDatabase = async ({ folder } = {}) => {
   refuseIfMoved();
   process.umask(0o077);
   await mkdir(config.DATA_DIR, { recursive: true }).catch((error) => {
     throw new StartupError(`Cannot use DATA_DIR ${config.DATA_DIR}: ${error.message}.`);
   });
-  await (isEmbedded ? startEmbedded() : checkPostgres());
+  await (isEmbedded ? startEmbedded(folder) : checkPostgres());
 };
 
 // An embedded database is given up only for a PostgreSQL with a firm in it, not for one that was named by mistake.
 const isNowOnPostgres = async () =>
-  !isEmbedded && (!existsSync(EMBEDDED_FOLDER) || (await sql('SELECT FROM companies LIMIT 1')).length > 0);
+  !isEmbedded && (!hasEmbeddedDatabase() || (await sql('SELECT FROM companies LIMIT 1')).length > 0);
 
 export const openDatabase = async () => {
   await connectDatabase();

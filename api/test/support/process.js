@@ -9,6 +9,7 @@ import { emptyStorage } from './database.js';
 import { skipFirstStart } from './firstStart.js';
 
 const COMMAND = fileURLToPath(new URL('../../src/index.js', import.meta.url));
+const KILLER = fileURLToPath(new URL('./killAtRename.cjs', import.meta.url));
 
 // The test scripts set this, because a test's embedded database is gone before optimising its code would pay.
 const NODE_FLAGS = process.execArgv.filter((flag) => flag === '--liftoff-only');
@@ -65,6 +66,12 @@ export const spawnServer = async (env, options) => {
 
 /** Settings that start the command with a clock that is `days` out, and ticks. */
 export const clockOutBy = (days) => ({ TEST_CLOCK_AHEAD_MS: globalThis.clockAheadMs + days * DAY });
+
+/** Settings that kill the command just before it renames a folder for the `count`th time. */
+export const killedAtRename = (count) => ({
+  KILL_AT_RENAME: count,
+  NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --require ${JSON.stringify(KILLER)}`,
+});
 
 /** Empty storage for one test, and a way to start servers on it. All of it is cleared away when the test ends. */
 export const freshInstall = async (t, options) => {

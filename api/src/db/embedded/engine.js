@@ -1,15 +1,13 @@
 // Runs the embedded database in a worker thread, and starts it again when it has failed.
 import { once } from 'node:events';
-import path from 'node:path';
 import { Worker } from 'node:worker_threads';
 import { config } from '../../config.js';
 import { StartupError } from '../../startupError.js';
-import { lockFolder } from './lock.js';
-
-export const EMBEDDED_FOLDER = path.join(config.DATA_DIR, 'database');
+import { EMBEDDED_FOLDER, takeDataFolder } from './folders.js';
 
 const REST_MS = 1000;
 
+let openFolder = EMBEDDED_FOLDER;
 let unlock;
 let running;
 let onFailure;
@@ -22,7 +20,7 @@ const failureFrom = (reason) =>
 const launch = () =>
   new Promise((resolve, reject) => {
     const worker = new Worker(new URL('./worker.js', import.meta.url), {
-      workerData: { folder: EMBEDDED_FOLDER },
+      workerData: { folder: openFolder },
       execArgv: [],
     });
     let ready = false;
@@ -54,8 +52,9 @@ export const openSession = async (whenLost) => {
   return port1;
 };
 
-export const startEmbedded = async () => {
-  unlock = lockFolder(config.DATA_DIR);
+export const startEmbedded = async (folder = EMBEDDED_FOLDER) => {
+  unlock = takeDataFolder();
+  openFolder = folder;
   await (running = launch()).catch((error) => {
     unlock();
     throw new StartupError(`Cannot open the database in ${config.DATA_DIR}. ${error.message}.`);

@@ -7,6 +7,7 @@ import {
   readUpcomingDate,
   readMoney,
   readNumber,
+  readSignedMoney,
   readTime,
 } from '../../../../rules/basics/typed.js';
 import { dayName } from '../../utils/format';
@@ -33,6 +34,7 @@ export const KINDS = {
   code: { input: { inputMode: 'numeric', autoComplete: 'one-time-code' } },
   capitals: { input: { autoCapitalize: 'characters', autoCorrect: false } },
   money: { read: readMoney, show: twoPlaces, input: { inputMode: 'decimal', placeholder: '£' } },
+  signedMoney: { read: readSignedMoney, show: twoPlaces, input: { ...DIGITS_AND_MARKS, placeholder: '£' } },
   number: { read: readNumber, input: { inputMode: 'decimal' } },
   time: { read: readTime, input: { ...DIGITS_AND_MARKS, placeholder: 'hh:mm' } },
   coordinates: { read: readCoordinates, show: ({ lat, lng }) => `${lat}, ${lng}`, input: DIGITS_AND_MARKS },

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { pounds } from '../../../../rules/basics/money.js';
 import { isAdmin } from '../../../../rules/basics/roles.js';
 import { londonDate, londonTime } from '../../../../rules/basics/time.js';
 import { Banner } from '../../components/Banner';
@@ -6,6 +7,7 @@ import { Button } from '../../components/Button';
 import { Across } from '../../components/Layout';
 import { ask } from '../../components/prompts';
 import { useMe } from '../../queries/core';
+import { usePayRuns } from '../../queries/payroll';
 import { useConfirmRestore } from '../../queries/serverStatus';
 import { fullDate } from '../../utils/format';
 
@@ -14,22 +16,28 @@ const WHAT_TO_CHECK =
   'Each phone sends its taps again when it is next opened.';
 
 const FOR_AN_ADMIN =
-  'Was a pay run made after that? If so, wait until its hours are back and approved, then make it again ' +
-  'for the same sum, marked “already paid”. No other run can be made until you answer.';
+  'If so, wait until the hours are back and approved. Then make each again, oldest first, for the same sum and ' +
+  'marked “already paid”. No other run can be made until you say that none is missing.';
 
-const FOR_THE_OFFICE = 'No pay run can be made until an admin has said whether one was made after that.';
+const FOR_THE_OFFICE = 'No pay run can be made until an admin has said that none is missing.';
 
-export const RestoreBanner = () => {
+// It names the last run as well as the backup's time, since a lost run may have been made again already.
+const questionAbout = (run) =>
+  run
+    ? `The last pay run here is run ${run.number}, for ${pounds(run.pay_pence)} up to ${fullDate(run.to)}. Were any made after it?`
+    : 'There is no pay run here. Were any made?';
+
+const LostRunQuestion = ({ from }) => {
   const me = useMe();
   const navigation = useNavigation();
   const confirmRestore = useConfirmRestore();
-  const { restored_from: from, restore_checked: checked } = me.company;
-  if (!from || checked) return null;
+  const runs = usePayRuns();
+  const [last] = runs.rows;
+  const mayAnswer = isAdmin(me) && runs.isSuccess;
 
-  const when = `${fullDate(londonDate(from))} at ${londonTime(from)}`;
   const confirm = async () => {
     const sure = await ask({
-      title: `No pay run since ${when}?`,
+      title: last ? `No pay run after run ${last.number}?` : 'No pay run was ever made?',
       message: 'Check your payroll package. If one was made, its hours would be paid twice.',
       yes: 'None was made',
       danger: true,
@@ -41,15 +49,20 @@ export const RestoreBanner = () => {
     <>
       <Banner
         tone="danger"
-        title={`Restored from the backup of ${when}`}
-        message={`${WHAT_TO_CHECK}\n\n${isAdmin(me) ? FOR_AN_ADMIN : FOR_THE_OFFICE}`}
+        title={`Restored from the backup of ${fullDate(londonDate(from))} at ${londonTime(from)}`}
+        message={`${WHAT_TO_CHECK}\n\n${mayAnswer ? `${questionAbout(last)} ${FOR_AN_ADMIN}` : FOR_THE_OFFICE}`}
       />
-      {isAdmin(me) && (
+      {mayAnswer && (
         <Across $wrap>
-          <Button grow look="secondary" label="Make the lost run" onPress={() => navigation.navigate('PayRuns')} />
-          <Button grow look="secondary" label="No run was made" onPress={confirm} />
+          <Button grow look="secondary" label="Make a lost run" onPress={() => navigation.navigate('PayRuns')} />
+          <Button grow look="secondary" label={last ? 'No later run was made' : 'No run was made'} onPress={confirm} />
         </Across>
       )}
     </>
   );
+};
+
+export const RestoreBanner = () => {
+  const { restored_from: from, restore_checked: checked } = useMe().company;
+  return from && !checked ? <LostRunQuestion from={from} /> : null;
 };

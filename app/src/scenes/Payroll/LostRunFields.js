@@ -15,8 +15,8 @@ export const LostRunFields = () => {
         <Field
           name="lost_pence"
           label="What the lost run came to"
-          kind="money"
-          hint="Before tax, for employees and subcontractors together. Take it from the run’s file or your payroll."
+          kind="signedMoney"
+          hint="Before tax, for employees and subcontractors together. Take it from the run’s file or your payroll. If it took money back, start with a minus."
         />
       )}
     </>
