@@ -210,7 +210,7 @@ const importOvertaken = async (firm, taken) => {
   const store = storeFor({ id: firm.admin.id, company_id: firm.company.id });
   const rows = Array.from({ length: 150 }, (_, place) => [`Hand ${place + 1}`, place + 1]);
   const upload = { file: Buffer.from(csvOf([['Name', 'Works No'], ...rows])), has_headings: true };
-  const plan = await planUpload('people', upload, () => loadWorkforce(store));
+  const plan = await planUpload(firm.company.id, 'people', upload, () => loadWorkforce(store));
   await firm.admin.post('/users', { name: 'Typed In', role: 'worker', payroll_number: taken });
   await recordImport(store, { ...plan, number: 1, kind: 'people', requestHash: '' });
   await finishImports(store);
@@ -234,12 +234,27 @@ test('a large import says how much of it is stored, and only to its own firm', a
   const [{ admin, company }, other] = [await emptyFirm(server), await emptyFirm(server)];
   const store = storeFor({ id: admin.id, company_id: company.id });
   const file = Buffer.from(csvOf([['Name'], ...Array.from({ length: 80 }, (_, place) => [`Hand ${place}`])]));
-  const plan = await planUpload('people', { file }, () => loadWorkforce(store));
+  const plan = await planUpload(company.id, 'people', { file }, () => loadWorkforce(store));
   await recordImport(store, { ...plan, number: 1, kind: 'people', requestHash: '' });
   assert.deepEqual(await admin.get('/imports/progress'), { done: 0.25 });
   assert.deepEqual(await other.admin.get('/imports/progress'), { done: null });
   await finishImports(store);
   assert.deepEqual(await admin.get('/imports/progress'), { done: null });
+});
+
+test('one firm’s queue of workbooks does not hold up another firm’s preview', async () => {
+  const [busy, other] = [await emptyFirm(server), await emptyFirm(server)];
+  const rows = Array.from({ length: 1000 }, (_, place) => [`Hand ${place + 1}`, place + 1]);
+  const workbook = workbookOf({ Staff: [['Name', 'Works No'], ...rows] });
+  let unanswered = 5;
+  const queue = Array.from({ length: unanswered }, () =>
+    imported(busy.admin, 'people?preview=true', workbook).then(() => (unanswered -= 1)),
+  );
+  await Promise.race(queue);
+  await imported(other.admin, 'people?preview=true', 'Name\nWill Work');
+  const overtaken = unanswered;
+  await Promise.all(queue);
+  assert.ok(overtaken >= 2, `It overtook ${overtaken} of the four that were ahead of it.`);
 });
 
 test('an import that is sent twice acts once, and does not undo a later change', async () => {

@@ -9,10 +9,21 @@ import { invalid, Refusal, tooLarge, tooMany } from '../../../rules/basics/refus
 import { ATTACHMENT_TYPES, checkFileSize, megabytes } from '../../../rules/siteLogs/attachments.js';
 import { config } from '../config.js';
 import { checkDiskRoom } from '../services/plumbing/fileStore.js';
+import { fairTurns } from '../services/plumbing/turns.js';
 import { allowWhileMoving } from './deadline.js';
-import { takeTurn } from './turns.js';
 
 const limits = { fileSize: LIMITS.documentBytes, files: 1, fields: 20, fieldSize: 4096, fieldNestingDepth: 0 };
+
+const inTurn = fairTurns(4);
+
+/** Waits for a turn, which is held until the call is over. */
+const takeTurn = (me, finished) =>
+  new Promise((begin) => {
+    inTurn(me.company_id, () => {
+      begin();
+      return finished;
+    });
+  });
 
 const underWay = new Map();
 
@@ -88,7 +99,7 @@ export const receiveUpload = async (request, response, { me, finished, checkSize
   await readForm(request, response, storageIn(scratch, checkSize));
   request.body = { ...request.body, file: undefined };
   if (!request.file) return;
-  await takeTurn(finished);
+  await takeTurn(me, finished);
   request.body.file = Buffer.alloc(request.file.size);
   await scratch.read(request.body.file, 0, request.file.size, 0);
 };

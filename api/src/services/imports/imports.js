@@ -10,7 +10,7 @@ import { planUpload } from './planner.js';
 
 const LOADERS = { people: loadWorkforce, jobs: loadJobs };
 
-const planFor = (store, kind, upload) => planUpload(kind, upload, () => LOADERS[kind](store));
+const planFor = (store, kind, upload) => planUpload(store.actor.company_id, kind, upload, () => LOADERS[kind](store));
 
 export const previewImport = async (store, kind, upload) => {
   const { result, preview } = await planFor(store, kind, upload);

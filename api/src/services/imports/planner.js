@@ -3,6 +3,7 @@
 import { fork } from 'node:child_process';
 import { Refusal } from '../../../../rules/basics/refusal.js';
 import { sheetTooLarge } from '../../../../rules/imports/limits.js';
+import { fairTurns } from '../plumbing/turns.js';
 
 const PLANNER = new URL('./plannerProcess.js', import.meta.url);
 const BOUNDS = { execArgv: ['--max-old-space-size=256'], timeout: 20_000, killSignal: 'SIGKILL' };
@@ -32,11 +33,9 @@ const runPlanner = async (request, loadFirm) => {
   }
 };
 
-let lastInLine = Promise.resolve();
+// Two bound the memory that planners take, and leave one for another firm.
+const inTurn = fairTurns(2);
 
-/** Resolves with { result, preview, batches }. One planner runs at a time, which bounds the memory that they take. */
-export const planUpload = (kind, { file, ...choices }, loadFirm) => {
-  const planning = lastInLine.then(() => runPlanner({ kind, file, choices }, loadFirm));
-  lastInLine = planning.catch(ignore);
-  return planning;
-};
+/** Resolves with { result, preview, batches }. */
+export const planUpload = (companyId, kind, { file, ...choices }, loadFirm) =>
+  inTurn(companyId, () => runPlanner({ kind, file, choices }, loadFirm));
