@@ -7,9 +7,11 @@ import { LIMITS } from '../../rules/basics/limits.js';
 import { startApi } from './support/api.js';
 import { eventually } from './support/eventually.js';
 import { anEmail, emptyFirm } from './support/firm.js';
+import { csvOf, formOf } from './support/sheets.js';
 
 const inbox = [];
 const refused = new Set();
+const putOff = new Set();
 
 const startMailServer = async (port) => {
   const server = new SMTPServer({
@@ -19,7 +21,10 @@ const startMailServer = async (port) => {
       username === 'firm' && password === 'p@ss/word'
         ? done(null, { user: username })
         : done(new Error('Wrong password')),
-    onRcptTo: ({ address }, session, done) => done(refused.has(address) ? new Error('No such mailbox') : null),
+    onRcptTo: ({ address }, session, done) => {
+      if (putOff.has(address)) return done(Object.assign(new Error('Too fast'), { responseCode: 451 }));
+      return done(refused.has(address) ? new Error('No such mailbox') : null);
+    },
     onData: async (stream, { envelope }, done) => {
       inbox.push({
         from: envelope.mailFrom.address,
@@ -40,6 +45,8 @@ const api = await startApi({
   MAIL_FROM: 'Northgate <hours@northgate.example>',
   PUBLIC_URL: 'https://putlog.northgate.example',
 });
+
+const { run: sweepInvites } = await import('../src/services/scheduled/sendInvites.js');
 
 const mailTo = (email) => inbox.findLast((mail) => mail.to.includes(email));
 
@@ -95,6 +102,31 @@ test('an invite that the mail server refuses says so, and can be sent again', as
   await admin.post(`/users/${id}/invite`);
   await becomes('sent', id);
   assert.equal(inbox.filter((mail) => mail.to.includes(email)).length, 1);
+});
+
+test('an import’s invites that the mail server puts off are counted, and go later, once each', async (t) => {
+  t.mock.method(console, 'error', () => {});
+  const { admin } = await emptyFirm(api);
+  const names = ['Ann Later', 'Bob Resent', 'Cat Inside', 'Dan Unknown'];
+  const emails = names.map(anEmail);
+  for (const email of emails.slice(0, 3)) putOff.add(email);
+  refused.add(emails[3]);
+  const sheet = csvOf([['Name', 'Email'], ...names.map((name, index) => [name, emails[index]])]);
+  await admin.post('/imports/people', formOf(sheet, { invite: 'true' }));
+  await sweepInvites();
+  assert.deepEqual(await admin.get('/invites/unsent'), { waiting: 0, delayed: 3, failed: 1 });
+
+  putOff.clear();
+  refused.clear();
+  await admin.post(`/users/${(await admin.get('/users?search=Bob'))[0].id}/invite`);
+  await api.signIn(emails[2]);
+  await sweepInvites();
+  await sweepInvites();
+  assert.deepEqual(
+    emails.map((email) => inbox.filter((mail) => mail.to.includes(email)).length),
+    [1, 1, 0, 0],
+  );
+  assert.deepEqual(await admin.get('/invites/unsent'), { waiting: 0, delayed: 0, failed: 1 });
 });
 
 test('an invite carries no link, phone number or message of its sender’s', async () => {

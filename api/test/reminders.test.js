@@ -11,15 +11,18 @@ import { anEmail, backdate, clockIn, smallFirm, workShift } from './support/firm
 
 const inbox = [];
 const busyFor = new Set();
+const silentFor = new Set();
+let isLoginRefused = false;
 const mailServer = new SMTPServer({
-  disabledCommands: ['STARTTLS', 'AUTH'],
+  disabledCommands: ['STARTTLS'],
+  onAuth: (login, session, done) => (isLoginRefused ? done(new Error('Wrong password')) : done(null, { user: 'firm' })),
   disableReverseLookup: true,
   onData: async (stream, { envelope }, done) => {
     const mail = { to: envelope.rcptTo[0].address, source: await text(stream) };
     if (!mail.source.includes('Subject: Still on site?')) return done();
     if (busyFor.delete(mail.to)) return done(Object.assign(new Error('Try later'), { responseCode: 451 }));
     inbox.push(mail);
-    return done();
+    return silentFor.has(mail.to) || done();
   },
 });
 await once(mailServer.listen(0, '127.0.0.1'), 'listening');
@@ -27,11 +30,12 @@ await once(mailServer.listen(0, '127.0.0.1'), 'listening');
 mailServer.server.unref();
 
 const api = await startApi({
-  SMTP_URL: `smtp://127.0.0.1:${mailServer.server.address().port}`,
+  SMTP_URL: `smtp://firm:secret@127.0.0.1:${mailServer.server.address().port}`,
   MAIL_FROM: 'hours@northgate.example',
 });
 const { storeFor } = await import('../src/models/store.js');
 const { emailDueReminders } = await import('../src/services/reminders/emails.js');
+const { sendWaitingInvites } = await import('../src/services/signIn/invites.js');
 
 const [MONDAY, TUESDAY] = ['2026-06-08', '2026-06-09'];
 const at = (time, date = MONDAY) => londonInstant(date, time);
@@ -105,6 +109,25 @@ test('a busy mail server is tried again, but a reminder that is hours late is dr
 
   await clockIn(supervisor, job, at('07:30'));
   assert.equal(await mailsBy(at('23:00'), supervisor), 0);
+});
+
+test('a refused login is not held against the person', async () => {
+  const { worker, job, run, mailsBy } = await setUp();
+  await clockIn(worker, job, at('07:30'));
+  await sendWaitingInvites();
+  isLoginRefused = true;
+  await asOf(at('17:30'), run);
+  isLoginRefused = false;
+  assert.match(api.faults.pop(), /Sending a reminder: Invalid login/);
+  assert.equal(await mailsBy(at('17:35')), 1);
+});
+
+test('a reminder that the mail server took, but was too slow to acknowledge, is not sent again', async () => {
+  const { worker, job, mailsBy } = await setUp();
+  await clockIn(worker, job, at('07:30'));
+  silentFor.add(worker.email);
+  assert.deepEqual([await mailsBy(at('17:30')), await mailsBy(at('17:35'))], [1, 1]);
+  assert.match(api.faults.pop(), /Sending a reminder: Timeout/);
 });
 
 test('choices are a person’s own and do not undo each other, and the time is the firm’s', async () => {

@@ -2,7 +2,7 @@ import { ADMIN, OFFICE } from '../../../rules/basics/roles.js';
 import { TOPIC } from '../../../rules/basics/topics.js';
 import { route } from '../middleware/route.js';
 import { describeEmailOf } from '../services/account/emailState.js';
-import { inviteAgain } from '../services/signIn/invites.js';
+import { countUnsentInvites, inviteAgain } from '../services/signIn/invites.js';
 import { dropUnprovedEmail } from '../services/signIn/ownEmail.js';
 
 export default [
@@ -10,6 +10,11 @@ export default [
     'GET /users/:id/email',
     { who: OFFICE, summary: 'What became of a person’s invite, and any new email that they have yet to prove' },
     ({ store, params }) => describeEmailOf(store, params.id),
+  ),
+  route(
+    'GET /invites/unsent',
+    { who: ADMIN, summary: 'How many invites are waiting, delayed or failed' },
+    ({ store }) => countUnsentInvites(store),
   ),
   route(
     'POST /users/:id/invite',

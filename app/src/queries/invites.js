@@ -3,6 +3,8 @@ import { useRead, useWrite } from './core';
 
 export const useEmailState = (userId) => useRead(`/users/${userId}/email`, { topics: [TOPIC.people] });
 
+export const useUnsentInvites = () => useRead('/invites/unsent', { topics: [TOPIC.people] });
+
 export const useEmailActions = (userId) => {
   const write = useWrite(TOPIC.people);
   return {

@@ -1,6 +1,7 @@
 import nodemailer from 'nodemailer';
 import { LIMITS } from '../../../../rules/basics/limits.js';
 import { config } from '../../config.js';
+import { reportFault } from './faults.js';
 
 const WAIT_MS = 8000;
 
@@ -13,11 +14,40 @@ const transport =
     socketTimeout: WAIT_MS,
   });
 
-const send = async ({ to, printed, ...mail }) =>
-  transport ? transport.sendMail({ from: config.MAIL_FROM, to: { address: to }, ...mail }) : console.log(printed);
+// The message is read only once the server has agreed to take it.
+if (transport)
+  transport.use('stream', ({ message, data }, done) => {
+    message.processFunc((content) => content.once('end', data.onHandedOver));
+    done();
+  });
+
+// Anything else, such as a refused login or sender, says nothing about the recipient.
+const isRefusalOfRecipient = ({ responseCode, command }) =>
+  responseCode >= 500 && ['RCPT TO', 'DATA'].includes(command);
+
+/**
+ * Resolves with what became of a message: 'sent'; 'refused', for good; or 'delayed', and so worth trying again.
+ * One that the server took whole and never answered counts as sent, since a slow server still delivers it.
+ */
+const send = async (what, { to, printed, ...mail }) => {
+  if (!transport) {
+    console.log(printed);
+    return 'sent';
+  }
+  let isHandedOver = false;
+  const onHandedOver = () => (isHandedOver = true);
+  try {
+    await transport.sendMail({ from: config.MAIL_FROM, to: { address: to }, ...mail, onHandedOver });
+    return 'sent';
+  } catch (error) {
+    reportFault(error, `Sending ${what}`);
+    if (isHandedOver && !error.responseCode) return 'sent';
+    return isRefusalOfRecipient(error) ? 'refused' : 'delayed';
+  }
+};
 
 export const mailCode = (email, code) =>
-  send({
+  send('a sign-in code', {
     to: email,
     subject: `${code} is your Putlog code`,
     text: `Your Putlog sign-in code is ${code}.\n\nIt works once, for ${LIMITS.codeMinutes} minutes. If you did not ask for it, ignore this email.`,
@@ -25,7 +55,7 @@ export const mailCode = (email, code) =>
   });
 
 export const mailReminder = (email, { title, body }) =>
-  send({
+  send('a reminder', {
     to: email,
     subject: title,
     text: `${body}\n\n${config.PUBLIC_URL}/app/\n\nTo stop these emails, open Menu, Settings, Notifications.`,
@@ -48,7 +78,7 @@ const asPlainName = (name) =>
 
 /** The company's name is the only part that its sender chooses. */
 export const mailInvite = ({ email }, companyName) =>
-  send({
+  send('an invite', {
     to: email,
     subject: `${asPlainName(companyName)} has added you to Putlog`,
     text: [

@@ -3,7 +3,6 @@ import { groupBy } from '../../../../rules/basics/collections.js';
 import { addDays, HOUR, londonDate, MINUTE, nowInstant, toInstant, toMs } from '../../../../rules/basics/time.js';
 import { shiftStartOf, stillOnSite, stillOnSiteAt } from '../../../../rules/reminders/reminders.js';
 import { readRota } from '../../../../rules/rota/rota.js';
-import { reportFault } from '../plumbing/faults.js';
 import { mailReminder } from '../plumbing/mail.js';
 import { loadRotaRecords } from '../rota/records.js';
 import { markReminded, unmarkReminded } from './marks.js';
@@ -41,13 +40,7 @@ const findDue = async (store, now) => {
 // Marking comes first, so that two processes cannot both send it.
 const send = async (store, { userId, email, since }, reminder) => {
   if (!(await markReminded(store, userId, since))) return;
-  try {
-    await mailReminder(email, reminder);
-  } catch (error) {
-    reportFault(error, 'Sending a reminder');
-    const isRefusedForGood = error.responseCode >= 500;
-    if (!isRefusedForGood) await unmarkReminded(store, userId);
-  }
+  if ((await mailReminder(email, reminder)) === 'delayed') await unmarkReminded(store, userId);
 };
 
 export const emailDueReminders = async (store, now = nowInstant()) => {

@@ -1,5 +1,6 @@
 // Signing in does not depend on an invite, so neither a dead mail server nor a spent allowance undoes adding a person.
 // An invite is 'waiting', then 'sent' or 'failed'; or 'printed', with no mail server; or 'over_allowance'.
+// One that failed through the mail server's fault has `will_retry`, and waits again later.
 import { LIMITS } from '../../../../rules/basics/limits.js';
 import { invalid, tooMany } from '../../../../rules/basics/refusal.js';
 import { TOPIC } from '../../../../rules/basics/topics.js';
@@ -24,14 +25,11 @@ let stopped = false;
 const sendNext = async () => {
   const [next] = stopped ? [] : await sql(CLAIM_NEXT);
   if (!next) return false;
-  let state = 'sent';
-  try {
-    await mailInvite(next, next.company_name);
-  } catch (error) {
-    reportFault(error, 'Sending an invite');
-    state = 'failed';
-  }
-  await sql('UPDATE invites SET state = $2 WHERE seq = $1', [next.seq, state]);
+  const outcome = await mailInvite(next, next.company_name);
+  await sql(
+    `UPDATE invites SET state = $2, will_retry = $3 AND created_at > now() - interval '2 days' WHERE seq = $1`,
+    [next.seq, outcome === 'sent' ? 'sent' : 'failed', outcome === 'delayed'],
+  );
   announce(next.company_id, TOPIC.people);
   return true;
 };
@@ -44,6 +42,19 @@ const sendAll = async () => {
 export const sendWaitingInvites = () =>
   (sending = sending.then(sendAll).catch((error) => reportFault(error, 'Sending invites')));
 
+// The gap grows with the invite's age. It is dropped if it is no longer needed, or another has been asked for since.
+const QUEUE_RETRIES = `
+  UPDATE invites i SET will_retry = false, tried_at = NULL, state = CASE
+    WHEN EXISTS (SELECT FROM users WHERE id = i.user_id AND email = i.email AND active AND signed_in_at IS NULL)
+      AND NOT EXISTS (SELECT FROM invites WHERE user_id = i.user_id AND seq > i.seq AND state <> 'over_allowance')
+    THEN 'waiting' ELSE state END
+  WHERE will_retry AND tried_at + (tried_at - created_at) / 2 - interval '5 minutes' < now()`;
+
+export const retryInvites = async () => {
+  await sql(QUEUE_RETRIES);
+  await sendWaitingInvites();
+};
+
 export const stopSendingInvites = () => {
   stopped = true;
   return sending;
@@ -53,7 +64,7 @@ const hasAllowanceFor = async (store, email) => {
   await lockName(`invites of ${store.actor.company_id}`);
   const [today] = await store.sql(
     `SELECT count(*) AS by_firm, count(*) FILTER (WHERE email = $2) AS to_email FROM invites
-     WHERE company_id = $1 AND state IN ('waiting', 'sent', 'printed')
+     WHERE company_id = $1 AND (state IN ('waiting', 'sent', 'printed') OR will_retry)
        AND created_at BETWEEN now() - interval '1 day' AND clock_timestamp() + interval '1 minute'`,
     [email],
   );
@@ -75,13 +86,24 @@ export const invite = async (store, { id, email }) => {
   return state;
 };
 
-/** The last invite to a person's present email: { state, created_at }, or null. */
+/** The last invite to a person's present email: { state, will_retry, created_at }, or null. */
 export const lastInviteOf = async (store, person) => {
   const [last = null] = await store.sql(
-    'SELECT state, created_at FROM invites WHERE company_id = $1 AND user_id = $2 AND email = $3 ORDER BY seq DESC LIMIT 1',
+    'SELECT state, will_retry, created_at FROM invites WHERE company_id = $1 AND user_id = $2 AND email = $3 ORDER BY seq DESC LIMIT 1',
     [person.id, person.email],
   );
   return last;
+};
+
+/** Of the last invites to those who have yet to sign in, how many are { waiting, delayed, failed }. */
+export const countUnsentInvites = async (store) => {
+  const [counts] = await store.sql(
+    `SELECT count(*) FILTER (WHERE state = 'waiting') AS waiting, count(*) FILTER (WHERE will_retry) AS delayed,
+       count(*) FILTER (WHERE state IN ('failed', 'over_allowance') AND NOT will_retry) AS failed
+     FROM users u, LATERAL (SELECT * FROM invites WHERE user_id = u.id AND email = u.email ORDER BY seq DESC LIMIT 1) i
+     WHERE u.company_id = $1 AND u.active AND u.signed_in_at IS NULL`,
+  );
+  return counts;
 };
 
 export const inviteAgain = async (store, userId) => {

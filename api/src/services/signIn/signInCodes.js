@@ -6,7 +6,6 @@ import { LIMITS } from '../../../../rules/basics/limits.js';
 import { invalid, Refusal, tooMany, unavailable } from '../../../../rules/basics/refusal.js';
 import { lockName, sql, transaction } from '../../db/connection.js';
 import { digest } from '../plumbing/digest.js';
-import { reportFault } from '../plumbing/faults.js';
 import { mailCode } from '../plumbing/mail.js';
 import { presentHolderOf } from './holders.js';
 
@@ -49,13 +48,9 @@ export const issueCode = (email, address) =>
 
 export const sendCode = async (email, address) => {
   const { id, code } = await issueCode(email, address);
-  try {
-    await mailCode(email, code);
-  } catch (error) {
-    reportFault(error, 'Sending a sign-in code');
-    await sql('DELETE FROM sign_in_codes WHERE id = $1', [id]);
-    throw unavailable('The email could not be sent. Try again in a minute.');
-  }
+  if ((await mailCode(email, code)) === 'sent') return;
+  await sql('DELETE FROM sign_in_codes WHERE id = $1', [id]);
+  throw unavailable('The email could not be sent. Try again in a minute.');
 };
 
 /** A code takes five guesses from the address that asked for it, and five from all others together. */

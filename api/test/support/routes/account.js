@@ -70,6 +70,7 @@ export default {
   'GET /server': [OFFICE],
   'GET /server/last-restore': [[...STAFF, 'leaver']],
   'GET /users/:id/email': [OFFICE, ({ colleague }) => ({ id: colleague.id })],
+  'GET /invites/unsent': [ADMIN],
   'POST /users/:id/invite': [
     ADMIN,
     async ({ admin }) => ({ id: (await admin.post('/users', { name: 'Nat', role: 'worker', email: anEmail() })).id }),

@@ -9,6 +9,7 @@ import { dateAndTime, fullDate } from '../../utils/format';
 import { ProveEmail } from './ProveEmail';
 
 const UNDELIVERED = {
+  delayed: 'The mail server is busy or cannot be reached. Putlog will try again.',
   failed: 'The mail server did not take it. Check the address.',
   over_allowance: 'Your company had sent too many that day.',
   printed: 'This server sends no mail. Their code is in its log.',
@@ -45,7 +46,7 @@ export const PersonEmail = ({ person }) => {
       </>
     );
 
-  const trouble = UNDELIVERED[invite?.state];
+  const trouble = UNDELIVERED[invite?.will_retry ? 'delayed' : invite?.state];
   return (
     <>
       <Detail label="Email" value={`${person.email} (${describeInvite(invite)})`} />
