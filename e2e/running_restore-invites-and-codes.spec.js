@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { SMTPServer } from 'smtp-server';
 import { anEmail, emptyFirm, smallFirm } from '../api/test/support/firm.js';
 import { approvedDay, MONDAY } from '../api/test/support/hours.js';
 import { callersAt } from '../api/test/support/process.js';
@@ -37,7 +39,10 @@ test('after a restore an open phone sends its taps again, and Home asks the admi
   await expect(text(adminsHome, /The last was made/)).toBeVisible();
 });
 
-test('a lost run is made again only for the sum that it paid', async ({ open, install }) => {
+test('a lost run is made again only for the sum that it paid, and Home then asks about later ones', async ({
+  open,
+  install,
+}) => {
   const [lost, fresh] = [await install(), await install()];
   let server = await lost.start();
   const firm = await smallFirm(server);
@@ -52,6 +57,9 @@ test('a lost run is made again only for the sum that it paid', async ({ open, in
   const page = await open(admin, { path: 'menu/new-pay-run' });
   await expect(text(page, '£160.00 before tax')).toBeVisible();
   await page.getByRole('checkbox', { name: /Already paid/ }).click();
+  await fill(page, 'What the lost run came to', '-20');
+  await tap(page, 'Make pay run');
+  await expect(text(page, /£180.00 less than Putlog has/)).toBeVisible();
   await fill(page, 'What the lost run came to', '320');
   await tap(page, 'Make pay run');
   await expect(text(page, /£160.00 more than Putlog has/)).toBeVisible();
@@ -59,6 +67,12 @@ test('a lost run is made again only for the sum that it paid', async ({ open, in
   await tap(page, 'Make pay run');
   await tap(page, 'Yes, make it');
   await expect.poll(() => admin.get('/pay-runs')).toMatchObject([{ already_paid: true, pay_pence: 16_000 }]);
+
+  await page.goto(`${server.url}/app/`);
+  await expect(text(page, /The last pay run here is run 1, for £160.00/)).toBeVisible();
+  await tap(page, 'No later run was made');
+  await tap(page, 'None was made');
+  await expect(text(page, /Restored from the backup/)).toHaveCount(0);
 });
 
 test('the code step outlives the page and a sixth request, and two invites are chosen between', async ({
@@ -109,4 +123,28 @@ test('an admin’s new email waits for its code', async ({ page, server }) => {
   await page.goto(`${server.url}/app/menu/settings`);
   await expect(text(page, email)).toBeVisible();
   expect((await server.signIn(email)).id).toBe(admin.id);
+});
+
+test('an import’s result says when its invites are held up', async ({ open, install }) => {
+  const mailServer = new SMTPServer({
+    disabledCommands: ['STARTTLS', 'AUTH'],
+    disableReverseLookup: true,
+    onRcptTo: (address, session, done) => done(Object.assign(new Error('Too fast'), { responseCode: 451 })),
+  });
+  await once(mailServer.listen(0, '127.0.0.1'), 'listening');
+  mailServer.server.unref();
+  const storage = await install();
+  const withoutMail = await storage.start();
+  const firm = await emptyFirm(withoutMail);
+  await withoutMail.stop();
+  const server = await storage.start({ SMTP_URL: `smtp://127.0.0.1:${mailServer.server.address().port}` });
+
+  const page = await open(callersAt(server, firm.admin)[0]);
+  await tap(page, 'Import people');
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'Choose a file')]);
+  const buffer = Buffer.from(`Name,Email\nAnn Able,${anEmail()}\nBob Baker,${anEmail()}`);
+  await chooser.setFiles({ name: 'staff.csv', mimeType: 'text/csv', buffer });
+  await page.getByRole('checkbox', { name: /^Email invites/ }).click();
+  await tap(page, 'Import 2 people');
+  await expect(text(page, '2 invites held up')).toBeVisible();
 });

@@ -33,7 +33,7 @@ const LostRunQuestion = ({ from }) => {
   const confirmRestore = useConfirmRestore();
   const runs = usePayRuns();
   const [last] = runs.rows;
-  const mayAnswer = isAdmin(me) && runs.isSuccess;
+  const mayAnswer = isAdmin(me) && Boolean(runs.data);
 
   const confirm = async () => {
     const sure = await ask({
