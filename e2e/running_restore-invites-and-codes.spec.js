@@ -70,7 +70,7 @@ test('a lost run is made again only for the sum that it paid, and Home then asks
 
   await page.goto(`${server.url}/app/`);
   await expect(text(page, /The last pay run here is run 1, for £160.00/)).toBeVisible();
-  await tap(page, 'No later run was made');
+  await tap(page, 'No later run');
   await tap(page, 'None was made');
   await expect(text(page, /Restored from the backup/)).toHaveCount(0);
 });

@@ -55,7 +55,7 @@ const LostRunQuestion = ({ from }) => {
       {mayAnswer && (
         <Across $wrap>
           <Button grow look="secondary" label="Make a lost run" onPress={() => navigation.navigate('PayRuns')} />
-          <Button grow look="secondary" label={last ? 'No later run was made' : 'No run was made'} onPress={confirm} />
+          <Button grow look="secondary" label={last ? 'No later run' : 'No run was made'} onPress={confirm} />
         </Across>
       )}
     </>

@@ -32,7 +32,7 @@ export const PersonEmail = ({ person }) => {
       <Banner
         tone="plain"
         title={`They deleted their account on ${fullDate(londonDate(person.account_deleted_at))}`}
-        message="Their email and phone number were taken off, and their hours and pay are kept. Add either again only if they ask."
+        message="Their email and phone number were taken off, so add them again only if they ask. Their hours and pay are kept."
       />
     );
   if (!person.email) return <Detail label="Email" value="None. Their supervisor clocks for them." />;
