@@ -1,5 +1,5 @@
 import { launchOptions } from '../scripts/browser.js';
-import { button, field, fill, tap, text } from './support/app.js';
+import { button, field, fill, goTo, tap, text } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 import { addPhotos, cameraPhoto, keptFiles, recordFor } from './support/siteLogs.js';
 
@@ -57,13 +57,42 @@ test('a draft that is thrown away takes its files with it', async ({ firm, open 
   await expect.poll(() => keptFiles(again)).toBe(0);
 });
 
-test('going back during a recording asks first', async ({ firm, open }) => {
-  const { page } = await startLog(firm, open);
+test('a log that is open under another tab is carried on there, and Home shows that it waits', async ({
+  firm,
+  open,
+}) => {
+  const { page, timeline } = await startLog(firm, open);
+  await fill(page, 'Progress', 'Base lift up');
+  await goTo(page, 'Home');
+  await tap(page, 'Add a site log');
+  await expect(field(page, 'Progress')).toHaveValue('Base lift up');
+  await fill(page, 'Progress', 'Base lift up and boarded');
+
+  const again = await restart(page, timeline);
+  await goTo(again, 'Home');
+  await tap(again, /^Your site log is not saved yet Mill Lane/);
+  await expect(field(again, 'Progress')).toHaveValue('Base lift up and boarded');
+  await tap(again, 'Save');
+  await expect(button(again, 'Add a site log')).toBeVisible();
+  await expect(text(again, 'not saved yet')).toHaveCount(0);
+});
+
+test('going back during a recording asks first, and one that the app’s closing cut off is owned up to', async ({
+  firm,
+  open,
+}) => {
+  const { page, timeline } = await startLog(firm, open);
   await tap(page, 'Record voice note');
   await expect(button(page, /^Stop recording/)).toBeVisible();
   await tap(page, 'Back');
   await tap(page, 'Keep editing');
   await expect(button(page, /^Stop recording/)).toBeVisible();
+
+  const again = await restart(page, timeline);
+  await tap(again, 'Carry on with your site log');
+  await expect(text(again, 'Your voice note was not kept')).toBeVisible();
+  await recordFor(again, 1);
+  await expect(text(again, 'Your voice note was not kept')).toHaveCount(0);
 });
 
 test('a photo removed while another is being added stays removed, and photos alone make a log', async ({

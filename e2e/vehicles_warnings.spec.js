@@ -57,11 +57,19 @@ test('a renewal with no expiry says why the warning stays', async ({ firm, open 
   await expect(text(page, /It has no expiry, so warnings still go by/)).toBeVisible();
 });
 
-test('marking a leaver lists their bookings still to come', async ({ firm, open }) => {
+test('marking a leaver lists their bookings still to come and the kit that they hold', async ({ firm, open }) => {
+  const item = await firm.office.post('/equipment/items', { name: 'Harness', category: 'ppe', size: 'L' });
+  await firm.office.post('/equipment/issues', {
+    item_id: item.id,
+    user_id: firm.worker.id,
+    qty: 2,
+    issued_on: inDays(0),
+  });
   await book(firm, await addVan(firm.office), firm.worker);
   const page = await open(firm.admin, { path: `menu/person-form?id=${firm.worker.id}` });
   await page.getByRole('checkbox', { name: /Still works here/ }).click();
   await expect(text(page, /AB12 CDE · .* 09:00 to 19:00/)).toBeVisible();
+  await expect(text(page, '2 × Harness · size L')).toBeVisible();
 });
 
 test('a notice stays clear of the add button', async ({ firm, open }) => {

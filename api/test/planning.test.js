@@ -259,6 +259,10 @@ test('bank holidays follow the nation, and the firm can add and remove them', as
     (await admin.get('/bank-holidays?year=2030')).map(({ date }) => date).filter((date) => date.includes('-08-'));
   assert.deepEqual(await august(), ['2030-08-26']);
   await admin.patch('/company', { nation: 'scotland' });
+  assert.deepEqual(
+    (await admin.get('/bank-holidays?year=2028')).slice(0, 2).map(({ date, name }) => `${date} ${name}`),
+    ['2028-01-03 New Year’s Day (substitute day)', '2028-01-04 January 2nd (substitute day)'],
+  );
   await admin.put('/bank-holidays', { date: '2030-08-16', name: 'Trades day' });
   assert.deepEqual(await august(), ['2030-08-05', '2030-08-16']);
   await admin.put('/bank-holidays', { date: '2030-08-05', name: null });

@@ -16,6 +16,7 @@ import { ChangedPlan } from '../Planning/ChangedPlan';
 import { DirectionsButton } from '../Planning/DirectionsButton';
 import { MyDayPlan } from '../Planning/MyDayPlan';
 import { Tomorrow } from '../Planning/Tomorrow';
+import { WaitingLogs } from '../SiteLogs/WaitingLogs';
 import { ExpiringDocuments } from '../Vehicles/ExpiringDocuments';
 import { LiveStrip } from '../WhereNow/LiveStrip';
 import { ActiveJobs } from './ActiveJobs';
@@ -76,6 +77,7 @@ export const Home = () => {
       {isOffice(me) && <SetUp />}
       <Rejections entries={clock.entries.filter((entry) => entry !== clock.open)} />
       <Answers entries={clock.entries} />
+      <WaitingLogs />
       {!clocks && <SyncStatus />}
       {isApprover(me) ? (
         <Halves {...(sideBySide && { $top: true, $gap: 14 })}>

@@ -21,6 +21,7 @@ import { useLeaverClock, usePerson, useSavePerson } from '../../queries/workforc
 import { optionsFrom, recently } from '../../utils/format';
 import { CIS_OPTIONS } from './cisOptions';
 import { FutureBookings } from './FutureBookings';
+import { KitHeld } from './KitHeld';
 import { OwnWorkingDays } from './OwnWorkingDays';
 import { checkRate, TermsFields } from './TermsFields';
 
@@ -129,6 +130,7 @@ export const PersonForm = ({ route }) => {
         <TickField name="active" label="Still works here" hint="Leavers stay in timesheets and reports." />
       )}
       {person && values.active === false && <FutureBookings driverId={person.id} />}
+      {person && values.active === false && <KitHeld userId={person.id} />}
     </>
   );
 
