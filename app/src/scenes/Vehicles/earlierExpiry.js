@@ -6,12 +6,12 @@ export const isEarlier = (expiry, inForce) => Boolean(expiry && inForce) && expi
 
 /** Resolves true to move the expiry earlier, and false to keep it. With no answer, nothing is saved. */
 export const askToMoveExpiry = async ({ name, expiry, inForce, message }) => {
-  const answer = await ask({
-    title: `${name}: use an earlier expiry?`,
+  const keeps = await ask({
+    title: `${name}: which expiry counts?`,
     message,
-    yes: `Change it to ${fullDate(expiry)}`,
-    no: `Keep ${fullDate(inForce)}`,
+    yes: `Keep ${fullDate(inForce)}`,
+    no: `Change it to ${fullDate(expiry)}`,
   });
-  if (answer === null) throw invalid('Choose which expiry counts, or change the date.');
-  return answer;
+  if (keeps === null) throw invalid('Choose which expiry counts, or change the date.');
+  return !keeps;
 };
