@@ -6,9 +6,10 @@ const START = '2027-01-07T10:00:00Z';
 
 /** Stands alone, so that a browser can run it too. */
 const shiftClock = (aheadMs) => {
-  const isShifted = 'clockAheadMs' in globalThis;
   globalThis.clockAheadMs = aheadMs;
-  if (isShifted) return;
+  // The mark is on Date, since Jest copies other globals into a sandbox that has a Date of its own.
+  if (Date.isShifted) return;
+  Date.isShifted = true;
   const realNow = Date.now;
   const now = () => realNow() + globalThis.clockAheadMs;
   globalThis.Date = new Proxy(Date, {
