@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { sum, unique } from '../../rules/basics/collections.js';
 import { addDays, daysFrom } from '../../rules/basics/time.js';
 import { PAY_PRESETS } from '../../rules/pay/presets.js';
-import { USUAL_SAGE_NUMBERS } from '../../rules/payroll/packages.js';
+import { USUAL_SAGE_NUMBERS } from '../../rules/payroll/sage.js';
 import { isUnusual } from '../../rules/payroll/run.js';
 import { startApi } from './support/api.js';
 import { approve, backdate, smallFirm, workShift } from './support/firm.js';

@@ -37,11 +37,15 @@ const inOneOrder = (reply) => {
 
 const isDayOff = (line) => line.kind === 'absence';
 
+const withoutDaysOff = (row) => (row.parts ? { ...row, parts: row.parts.filter((part) => !isDayOff(part)) } : row);
+
 // Wrongly given days off come back, and a person is in one gang. `checkDaysOffComeBack` says which.
 const withoutMended = (reply) => {
   if (Array.isArray(reply)) return reply.map((row) => (row.gangs ? { ...row, gangs: row.gangs.slice(0, 1) } : row));
   if (reply.lines) return { ...reply, absences: [], lines: reply.lines.filter((line) => !isDayOff(line)) };
-  return reply.left ? { ...reply, rows: reply.rows.filter((row) => !row.parts?.every(isDayOff)) } : reply;
+  return reply.left
+    ? { ...reply, rows: reply.rows.map(withoutDaysOff).filter((row) => row.parts?.length !== 0) }
+    : reply;
 };
 
 const checkFiguresAndFiles = async (release, owner) => {

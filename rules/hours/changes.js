@@ -1,18 +1,20 @@
 // Turns steps into the changes to store: one for each step, and one for every other entry that settling touched.
 import { byId, pick } from '../basics/collections.js';
 import { londonDate, toMs } from '../basics/time.js';
+import { isOnPrice } from '../pay/prices.js';
+import { countedHalvesOf } from '../pay/priceWork.js';
 import { lacksRate, termsOn } from '../pay/terms.js';
 import { fillTheDay } from '../rota/absences.js';
 import { isException, setFlags } from './flags.js';
 import { afterLateTap, driftIn } from './lateTaps.js';
 import { settle } from './settle.js';
-import { hasFinalTimes } from './shifts.js';
+import { hasFinalTimes, totalMinutes } from './shifts.js';
 import { FOLLOWS_ON_WITHIN } from './workDate.js';
 
 /** The fields that an audit event records. A change to any of them raises the entry's version. */
 export const AUDITED_FIELDS = [
   ...['status', 'in_at', 'out_at', 'break_minutes', 'minutes', 'work_date', 'job_id', 'activity', 'gang_id', 'note'],
-  ...['flags', 'rejected_reason', 'dismissed', 'late_tap', 'break_waived', 'twin_of'],
+  ...['flags', 'rejected_reason', 'dismissed', 'late_tap', 'break_waived', 'day_count', 'twin_of'],
 ];
 
 const IN_EVENTS = [...AUDITED_FIELDS, 'version', 'rate_pence', 'cost_pence'];
@@ -20,6 +22,23 @@ const IN_EVENTS = [...AUDITED_FIELDS, 'version', 'rate_pence', 'cost_pence'];
 export const auditedValues = (entry) => entry && pick(entry, IN_EVENTS);
 
 const differs = (before, after) => AUDITED_FIELDS.some((field) => String(before[field]) !== String(after[field]));
+
+const SHORTEST_DAY_MINUTES = 60;
+
+/** Whether a day rate would be paid for under an hour, and no approver has counted the day. */
+const isShortDay = (entry, { terms, prices = [], entries }) => {
+  if (termsOn(terms, entry.work_date).basis !== 'day' || entry.status !== 'submitted') return false;
+  const day = entries.filter(
+    (each) => each.work_date === entry.work_date && each.status !== 'rejected' && !isOnPrice(each, prices),
+  );
+  const isUnsettled = day.every((each) => each.out_at) && countedHalvesOf(day) === undefined;
+  return isUnsettled && !isOnPrice(entry, prices) && totalMinutes(day) < SHORTEST_DAY_MINUTES;
+};
+
+const withShortDay = (entry, person) => ({
+  ...entry,
+  flags: setFlags(entry.flags, { short_day: isShortDay(entry, person) }),
+});
 
 /** `person` has their `terms`, and `dayOn(date)` from the rota. */
 const withDayFlags = (entry, { terms, dayOn }) => {
@@ -85,7 +104,7 @@ const settleSteps = (person, steps) => {
 };
 
 /**
- * `person` has their `entries`, `terms` and `dayOn(date)`, and `since`, from when those entries are complete.
+ * `person` has their `entries`, `terms`, `prices` and `dayOn(date)`, and `since`, from when those entries are complete.
  * A step is { entry, action, reason?, detail?, tap? }. A change is { before, after, action, reason, detail }.
  */
 export const changesFrom = (person, steps) => {
@@ -95,7 +114,10 @@ export const changesFrom = (person, steps) => {
 
   const { settled, details } = settleSteps(person, steps);
   const stepFor = new Map(steps.map((step) => [step.entry.id, step]));
-  return [...settled.values()].flatMap((entry) => {
+  const afterwards = { ...person, entries: [...settled.values()] };
+  return afterwards.entries.flatMap((each) => {
+    const isInReach = each.status !== 'approved' && !(each.out_at < person.since);
+    const entry = isInReach ? withShortDay(each, afterwards) : each;
     const [before = null, step] = [previous.get(entry.id), stepFor.get(entry.id)];
     if (!step && !differs(before, entry)) return [];
     return changeOf(before, withDayFlags(entry, person), step, details.get(entry.id) ?? step?.detail);
@@ -104,6 +126,6 @@ export const changesFrom = (person, steps) => {
 
 /** The change, if any, that new terms or absences make to an entry's flags. */
 export const reflagged = (entry, person) => {
-  const flagged = withDayFlags(entry, person);
+  const flagged = withDayFlags(entry.status === 'approved' ? entry : withShortDay(entry, person), person);
   return differs(entry, flagged) ? changeOf(entry, flagged) : null;
 };

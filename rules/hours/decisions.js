@@ -1,7 +1,8 @@
 // What approvers and workers decide about an entry. Each returns a step for `changesFrom`.
 import { invalid } from '../basics/refusal.js';
+import { termsOn } from '../pay/terms.js';
 import { setFlags } from './flags.js';
-import { CHECKS } from './mayDecide.js';
+import { CHECKS, checkUnlocked } from './mayDecide.js';
 import { overlap } from './shifts.js';
 
 export const checkNotPaidTwice = (entry, person) => {
@@ -69,9 +70,24 @@ export const dismiss = (entry, { version }, { actor }) => {
   return checking('dismissed', { ...entry, dismissed: true }, { actor });
 };
 
+/** A break or a count belongs to the whole day, so it reaches any of that day's hours that are approved. */
+const checkDayIsUnlocked = (entry, { actor, person }) => {
+  if (person.entries.some((other) => other.work_date === entry.work_date && other.status === 'approved'))
+    checkUnlocked(actor);
+};
+
+export const countDay = (entry, { version, reason, half_days: halves }, { actor, person, now }) => {
+  CHECKS.countDay(actor, entry, version);
+  checkDayIsUnlocked(entry, { actor, person });
+  if (termsOn(person.terms, entry.work_date).basis !== 'day') throw invalid('They are not on a day rate that day.');
+  const counted = { ...entry, day_count: { half_days: halves, at: now } };
+  return changing('day_counted', entry, counted, { actor, reason, now, isChanged: true });
+};
+
 /** With `waived` false, the standard break applies again. */
-export const waiveBreak = (entry, { version, reason, waived }, { actor, now }) => {
+export const waiveBreak = (entry, { version, reason, waived }, { actor, person, now }) => {
   CHECKS.waiveBreak(actor, entry, version);
+  checkDayIsUnlocked(entry, { actor, person });
   const more = { actor, reason, now, isChanged: waived !== entry.break_waived };
   return changing(waived ? 'break_waived' : 'break_restored', entry, { ...entry, break_waived: waived }, more);
 };

@@ -13,6 +13,7 @@ export const FLAG_WORDS = {
   second_start: 'Clock-ins over 30 minutes apart',
   far_from_site: 'Clocked in away from the site',
   no_rate: 'No pay rate set',
+  short_day: 'Under an hour, on a day rate',
   absent: 'Marked off that day',
   overnight: 'Ran past midnight',
   job_closed: 'The job was already closed',

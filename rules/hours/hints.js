@@ -10,8 +10,10 @@ const SAME_SHIFT_MINUTES = 60;
 
 export const AVERAGED_WEEKS = 17;
 
-/** `entries` include the last one before the week. `averagedMinutes` were worked in the 17 weeks that end with it. */
-export const hintsFor = (entries, averagedMinutes) => {
+const FEWEST_WEEKS = 4;
+
+/** `entries` include the last one before the week. `minutes` were worked in the last `weeks`, which leave out holiday and sickness. */
+export const hintsFor = (entries, { minutes: averagedMinutes, weeks }) => {
   const inOrder = sortBy(entries, (entry) => entry.in_at);
   const rests = inOrder.slice(1).flatMap((entry, index) => {
     const minutes = minuteOf(entry.in_at) - minuteOf(inOrder[index].out_at);
@@ -19,6 +21,9 @@ export const hintsFor = (entries, averagedMinutes) => {
       entry.work_date !== inOrder[index].work_date && minutes > SAME_SHIFT_MINUTES && minutes < LEAST_REST_MINUTES;
     return isShort ? { kind: 'short_rest', date: entry.work_date, minutes } : [];
   });
-  const isLong = averagedMinutes > MOST_WEEKLY_MINUTES * AVERAGED_WEEKS;
-  return [...rests, ...(isLong ? [{ kind: 'long_weeks', minutes: Math.round(averagedMinutes / AVERAGED_WEEKS) }] : [])];
+  const isLong = weeks >= FEWEST_WEEKS && averagedMinutes > MOST_WEEKLY_MINUTES * weeks;
+  return [
+    ...rests,
+    ...(isLong ? [{ kind: 'long_weeks', minutes: Math.round(averagedMinutes / weeks), weeks: Math.round(weeks) }] : []),
+  ];
 };

@@ -30,8 +30,15 @@ export const checkPayable = (entry, now) => {
     );
 };
 
-const checkUnlocked = (actor) => {
+export const checkUnlocked = (actor) => {
   if (!isAdmin(actor)) throw forbidden('These hours are approved, so only an admin can change them.');
+};
+
+const checkRulingOnDay = (actor, entry, version) => {
+  checkApprover(actor, entry);
+  checkVersion(entry, version);
+  checkStatus(entry, 'submitted', 'approved');
+  if (entry.status === 'approved') checkUnlocked(actor);
 };
 
 export const CHECKS = {
@@ -66,12 +73,8 @@ export const CHECKS = {
     checkVersion(entry, version);
     if (!needsCorrecting(entry) && !entry.late_tap) throw invalid('There is nothing to dismiss on this entry.');
   },
-  waiveBreak: (actor, entry, version) => {
-    checkApprover(actor, entry);
-    checkVersion(entry, version);
-    checkStatus(entry, 'submitted', 'approved');
-    if (entry.status === 'approved') checkUnlocked(actor);
-  },
+  waiveBreak: checkRulingOnDay,
+  countDay: checkRulingOnDay,
   query: (actor, entry) => {
     if (entry.user_id !== actor.id) throw forbidden('You can query only your own hours.');
     if (entry.flags.includes('queried')) throw invalid('Your last question has not been answered yet.');

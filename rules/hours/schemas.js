@@ -1,5 +1,18 @@
 import * as z from 'zod';
-import { anyInstant, id, instant, latitude, longitude, name, note, optional } from '../basics/fields.js';
+import {
+  date,
+  datesInOrder,
+  anyInstant,
+  id,
+  instant,
+  latitude,
+  longitude,
+  name,
+  note,
+  optional,
+  yesOrNo,
+} from '../basics/fields.js';
+import { daysBetween } from '../basics/time.js';
 import { LIMITS } from '../basics/limits.js';
 import { ACTIVITIES } from './shifts.js';
 
@@ -70,6 +83,12 @@ export const entryEdit = z
 export const approval = z.object({ version, job_id: optional(id) });
 export const reasoned = z.object({ version, reason: note });
 export const breakWaiver = reasoned.extend({ waived: z.boolean().default(true) });
+export const dayCount = reasoned.extend({ half_days: z.int().min(0).max(4) });
 export const question = z.object({ reason: note });
 export const dismissal = z.object({ version });
 export const bulkApproval = z.object({ entries: z.array(z.object({ id, version })).max(LIMITS.bulkApproval) });
+
+export const clientHoursRange = z
+  .object({ from: date, to: date, csv: yesOrNo.optional() })
+  .refine(...datesInOrder)
+  .refine(({ from, to }) => daysBetween(from, to) < 92, { path: ['to'], error: 'Choose at most three months.' });

@@ -81,6 +81,7 @@ export const startEntry = (tap, { actor, placement, now }) => {
     edited: false,
     start_edited: false,
     break_waived: false,
+    day_count: null,
     dismissed: false,
     late_tap: false,
     query_met: false,

@@ -1,23 +1,21 @@
-import { byId, groupBy, pick, sortByName } from '../basics/collections.js';
+import { groupBy, pick, sortByName, sum } from '../basics/collections.js';
 import { daysFrom } from '../basics/time.js';
 import { isException } from './flags.js';
-import { totalMinutes } from './shifts.js';
 
-/** One row for each of `people` ({ id, name }), with a cell for each day of the week. */
-export const weekGrid = (
-  entries,
-  monday,
-  people = entries.map((entry) => ({ id: entry.user_id, name: entry.user_name })),
-) => {
+/** One row for each of the board's `people`, with a cell for each day. A cell's `minutes` are paid ones. */
+export const weekGrid = (entries, monday, people) => {
   const entriesOf = groupBy(entries, (entry) => entry.user_id);
-  return sortByName([...byId(people).values()]).map(({ id, name, absences = [] }) => {
-    const own = entriesOf.get(id) ?? [];
+  return sortByName(people).map((person) => {
     const days = daysFrom(monday, 7).map((date) => {
-      const onDay = own.filter((entry) => entry.work_date === date);
-      const off = absences.filter((absence) => absence.date === date);
-      return { date, entries: onDay, absences: off, minutes: totalMinutes(onDay), needsLook: onDay.some(isException) };
+      const onDay = (entriesOf.get(person.id) ?? []).filter((entry) => entry.work_date === date && !entry.dismissed);
+      const [lines, absences] = [person.lines, person.absences].map((all) => all.filter((each) => each.date === date));
+      return {
+        ...{ date, entries: onDay, lines, absences, minutes: sum(lines, (line) => line.minutes) },
+        needsLook: onDay.some(isException),
+        isMissing: person.missing.includes(date),
+      };
     });
-    return { user_id: id, name, minutes: totalMinutes(own), days };
+    return { ...person, days };
   });
 };
 

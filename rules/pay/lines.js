@@ -1,7 +1,8 @@
 // A stored line also has what pay runs have taken of it, as `taken_minutes` and so on.
 import { groupBy, pick, sum, unique } from '../basics/collections.js';
+import { isPaidDayOff, isWork } from './kinds.js';
 import { BASIC } from './payRules.js';
-import { lacksRate, PAY_BASES } from './terms.js';
+import { lacksRate } from './terms.js';
 
 /** What a line measures, and so what a run takes. */
 export const AMOUNTS = ['minutes', 'half_days', 'pence', 'premium_pence'];
@@ -15,20 +16,34 @@ export const amountsFrom = (valueOf) => {
   return amounts;
 };
 
+export const newLine = (values) => ({
+  ...{ pct: BASIC, job_id: null, rate_pence: null, description: null },
+  ...{ minutes: 0, half_days: 0, pence: 0, premium_pence: 0 },
+  ...values,
+});
+
 export const holdsSomething = (line) => AMOUNTS.some((field) => line[field]);
 
 const NOTHING = amountsFrom(() => 0);
-
-export const isWork = (line) => line.kind in PAY_BASES;
 
 export const isUnpricedLine = (line) => isWork(line) && lacksRate({ basis: line.kind, rate_pence: line.rate_pence });
 
 export const totalPence = (lines) => sum(lines, (line) => line.pence);
 
+export const workMinutes = (lines) => sum(lines.filter(isWork), (line) => line.minutes);
+
+/** A day off that is paid has a line of pay, so its count need not be shown as well. */
+export const withoutPaidCounts = (lines) =>
+  lines.filter(
+    (line) =>
+      line.kind !== 'absence' || !lines.some((other) => isPaidDayOff(other) && other.description === line.description),
+  );
+
 /** Paid time by how it is paid. */
 export const hoursIn = (lines) => {
   const minutesOf = (test) => sum(lines.filter(test), (line) => line.minutes);
   return {
+    paid_minutes: minutesOf(() => true),
     basic_minutes: minutesOf((line) => line.kind === 'hour' && line.pct === BASIC),
     overtime_minutes: minutesOf((line) => line.pct !== BASIC),
     price_minutes: minutesOf((line) => line.kind === 'price'),

@@ -3,7 +3,8 @@ import { groupBy, sum } from '../basics/collections.js';
 import { pounds } from '../basics/money.js';
 import { forbidden } from '../basics/refusal.js';
 import { isAdmin, isOffice } from '../basics/roles.js';
-import { addUp, amountsFrom, holdsSomething, isWork, totalPence } from './lines.js';
+import { addUp, amountsFrom, holdsSomething, totalPence } from './lines.js';
+import { isWork } from './kinds.js';
 
 export const movesBetween = (before, after) => {
   const undone = before.map((line) => ({ ...line, ...amountsFrom((field) => -line[field]) }));
@@ -20,7 +21,8 @@ export const describeMoves = (moves) => {
 };
 
 const addsToPayOrHoliday = (moves) =>
-  totalPence(moves) > 0 || sum(moves, (move) => (move.description === 'holiday' ? move.half_days : 0)) > 0;
+  totalPence(moves) > 0 ||
+  sum(moves, (move) => (move.kind === 'absence' && move.description === 'holiday' ? move.half_days : 0)) > 0;
 
 /**
  * `moves` are of approved pay, and `own` of the actor's, waiting hours included. `takenUntil` is the last date that a run took.

@@ -1,9 +1,11 @@
 import * as z from 'zod';
-import { sortBy, unique } from '../basics/collections.js';
-import { date, id, name, optional, pence, recordDate } from '../basics/fields.js';
+import { sortBy, sum, unique } from '../basics/collections.js';
+import { date, dateSoFar, datesInOrder, id, name, optional, pence, recordDate, time } from '../basics/fields.js';
 import { LIMITS } from '../basics/limits.js';
-import { weekday } from '../basics/time.js';
-import { BASIC, DAY_KEYS, NO_PAY_RULES } from './payRules.js';
+import { pounds } from '../basics/money.js';
+import { daysBetween, weekday } from '../basics/time.js';
+import { BAND_DAYS, BASIC, DAY_KEYS, NO_PAY_RULES, PAID_DAYS_OFF, TIME_AND_A_THIRD } from './payRules.js';
+import { WAGE_BANDS } from './minimumWage.js';
 import { lacksRate, PAY_BASES } from './terms.js';
 
 const MAX_RATE = 1_000_000;
@@ -43,27 +45,53 @@ export const termsChange = z.object({ terms: datedTerms, seen: termsRows });
 
 const minutesUpTo = (most) => z.int().min(0).max(most);
 
-const band = (most) => z.object({ after_minutes: minutesUpTo(most), pct: z.int().min(BASIC).max(500) });
+const isMultiplier = (pct) => pct === TIME_AND_A_THIRD || (Number.isInteger(pct) && pct >= BASIC && pct <= 500);
+
+const multiplier = (whose) => {
+  const message = `For ${whose}, use a whole percent from 100 to 500.`;
+  return z.number(message).refine(isMultiplier, message);
+};
+
+const band = (most, whose) => z.object({ after_minutes: minutesUpTo(most), pct: multiplier(whose) });
+
+const night = z.object({
+  from: time.refine((from) => from >= '12:00', 'A night starts after noon, such as at 18:00.'),
+  pct: multiplier('nights'),
+});
+
+const normalDay = z
+  .int()
+  .min(0)
+  .max(16 * 60, 'A normal day cannot be more than 16 hours.');
 
 const risesInTurn = (bands) =>
   bands
     .slice(1)
     .every((each, index) => each.after_minutes > bands[index].after_minutes && each.pct >= bands[index].pct);
 
-const dayBands = z
-  .array(band(MINUTES_IN_A_DAY))
-  .max(4)
-  .overwrite((bands) => sortBy(bands, (each) => each.after_minutes))
-  .refine(risesInTurn, 'Each band must start later than the one before, and pay at least as much.');
+const dayBands = (day) =>
+  z
+    .array(band(MINUTES_IN_A_DAY, day))
+    .max(4)
+    .overwrite((bands) => sortBy(bands, (each) => each.after_minutes))
+    .refine(risesInTurn, `For ${day}, each band must start later than the one before, and pay at least as much.`);
 
 export const payRules = z.object({
   from: date
     .refine((day) => weekday(day) === 1, 'Pay rules start on a Monday, since a week is priced whole.')
     .optional(),
-  days: z.partialRecord(z.enum([...DAY_KEYS, 'bank_holiday']), dayBands).default({}),
-  week: band(7 * MINUTES_IN_A_DAY)
+  days: z
+    .strictObject(Object.fromEntries(Object.entries(BAND_DAYS).map(([key, day]) => [key, dayBands(day).optional()])))
+    .default({}),
+  week: band(7 * MINUTES_IN_A_DAY, 'the week')
     .nullable()
     .default(null),
+  night: night.nullable().default(null),
+  days_off: z
+    .array(z.enum(Object.keys(PAID_DAYS_OFF)))
+    .max(4)
+    .default([]),
+  normal_day: z.partialRecord(z.enum(DAY_KEYS), normalDay.nullish()).default(NO_PAY_RULES.normal_day),
   standard_break: z
     .object({ after_minutes: minutesUpTo(MINUTES_IN_A_DAY), minutes: z.int().min(1).max(240) })
     .nullable()
@@ -78,11 +106,14 @@ export const payRulesChange = payRules.extend({ moved_from: date.optional() });
 /** A null name says that the date is not a bank holiday. */
 export const bankHolidayChange = z.object({ id: id.optional(), date, name: name.nullable() });
 
+const amount = pence.min(1, 'The amount must be more than nothing.');
+
 const extraFields = z.object({
   id: id.optional(),
   date: recordDate,
   description: name,
-  amount_pence: pence.min(1, 'The amount must be more than nothing.'),
+  amount_pence: amount,
+  nights: optional(z.int().min(1).max(31)),
   job_id: optional(id),
 });
 
@@ -90,4 +121,39 @@ export const newExtra = extraFields.extend({ user_id: id });
 
 export const newExtras = extraFields.extend({
   user_ids: z.array(id).min(1, 'Choose at least one person.').max(LIMITS.gangMembers),
+});
+
+const LONGEST_PRICE_DAYS = 92;
+
+export const priceScope = z
+  .object({ job_id: id, gang_id: optional(id), from: recordDate, to: recordDate })
+  .refine(...datesInOrder)
+  .refine(({ from, to }) => daysBetween(from, to) < LONGEST_PRICE_DAYS, {
+    path: ['to'],
+    error: 'A price covers at most three months. Book a long job a part at a time.',
+  });
+
+const checkShares = ({ shares, amount_pence: whole }, context) => {
+  const total = sum(shares, (share) => share.pence);
+  const refuse = (message) => context.addIssue({ code: 'custom', path: ['shares'], message });
+  if (unique(shares.map((share) => share.user_id)).length < shares.length) refuse('Name each person once.');
+  if (total !== whole) refuse(`The shares come to ${pounds(total)}, and the price is ${pounds(whole)}.`);
+};
+
+export const newPrice = priceScope
+  .safeExtend({
+    id: id.optional(),
+    amount_pence: amount,
+    shares: z
+      .array(z.object({ user_id: id, pence: pence.min(1, 'Give them a share, or leave them out.') }))
+      .min(1, 'Choose at least one person.')
+      .max(LIMITS.gangMembers),
+  })
+  .superRefine(checkShares);
+
+export const newSub = z.object({ id: id.optional(), user_id: id, date: dateSoFar, amount_pence: amount });
+
+export const minimumWages = z.object({
+  year: z.int().min(2025).max(2099),
+  ...Object.fromEntries(Object.keys(WAGE_BANDS).map((name) => [name, pence.min(100).max(10_000)])),
 });

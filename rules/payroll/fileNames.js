@@ -7,3 +7,5 @@ export const payRunFileName = (run, file) => {
 };
 
 export const hoursReportName = (range) => `report-not-for-pay-${range.from}-to-${range.to}-${kindOf(range)}.csv`;
+
+export const clientHoursName = ({ ref, from, to }) => `hours-${ref.replace(/[^\w-]/g, '')}-${from}-to-${to}`;

@@ -2,19 +2,24 @@
 import { groupBy, pick, sortBy, sum, unique } from '../basics/collections.js';
 import { isSubcontractor } from '../cis/cis.js';
 import { formerStatusOf } from '../cis/statuses.js';
-import { addUp, amountsFrom, holdsSomething, isWork, totalPence } from '../pay/lines.js';
+import { isWork, kindOf, LINE_KINDS } from '../pay/kinds.js';
+import { addUp, amountsFrom, holdsSomething, isUnpricedLine, totalPence, workMinutes } from '../pay/lines.js';
+import { piecesOf } from './corrections.js';
 
 /** Lines that agree in these make one part of a person's pay. */
 export const PART = ['kind', 'pct', 'rate_pence', 'description', 'correction'];
 
-const KINDS_IN_ORDER = ['hour', 'day', 'price', 'extra', 'absence'];
+const KINDS_IN_ORDER = Object.keys(LINE_KINDS);
 
 /** What a run would take of a stored line, or of several added together. */
-export const untakenOf = (line) => ({
-  ...line,
-  ...amountsFrom((field) => line[field] - line[`taken_${field}`]),
-  correction: line.corrects,
-});
+export const untakenOf = (line) => {
+  const change = {
+    ...line,
+    ...amountsFrom((field) => line[field] - line[`taken_${field}`]),
+    correction: line.corrects,
+  };
+  return { ...change, pieces: piecesOf(line, change) };
+};
 
 /** What an item has in common with the lines that it is made of. A gang's absence is one source for several people. */
 export const keyOfItem = (line) =>
@@ -24,15 +29,32 @@ export const keyOfItem = (line) =>
 export const itemsFor = (lines) => {
   const identity = (line) => Object.values(keyOfItem(line)).join(' ');
   return [...groupBy(lines.map(untakenOf), identity).values()]
-    .map((alike) => ({ ...(alike.find((line) => line.live) ?? alike[0]), ...addUp(alike, [])[0] }))
+    .map((alike) => ({
+      ...(alike.find((line) => line.live) ?? alike[0]),
+      ...addUp(alike, [])[0],
+      pieces: alike.flatMap((line) => line.pieces),
+    }))
     .filter(holdsSomething);
 };
 
+const addedUp = (alike) => ({
+  ...addUp(alike, PART)[0],
+  ...(alike[0].over && { over: sum(alike, (piece) => piece.over), rise_pence: alike[0].rise_pence }),
+});
+
 export const partsOf = (items) =>
   sortBy(
-    addUp(items, PART).filter(holdsSomething),
+    [
+      ...groupBy(
+        items.flatMap((item) => item.pieces ?? item),
+        (piece) => JSON.stringify(pick(piece, [...PART, 'rise_pence'])),
+      ).values(),
+    ]
+      .map(addedUp)
+      .filter(holdsSomething),
     (part) => Boolean(part.correction),
     (part) => KINDS_IN_ORDER.indexOf(part.kind),
+    (part) => Boolean(part.over),
     (part) => part.pct,
     (part) => part.rate_pence,
     (part) => part.description,
@@ -41,9 +63,9 @@ export const partsOf = (items) =>
 const rowFor = (person, items) => ({
   user_id: person.id,
   ...pick(person, ['name', 'payroll_number', 'cis_status']),
-  minutes: sum(items, (item) => item.minutes),
+  minutes: workMinutes(items),
   rates_pence: sortBy(
-    unique(items.map((item) => item.rate_pence)).filter((rate) => rate !== null),
+    unique(items.filter(isWork).map((item) => item.rate_pence)).filter((rate) => rate !== null),
     (rate) => rate,
   ),
   pay_pence: totalPence(items),
@@ -87,4 +109,8 @@ export const isHeldOver = (row) => isSubcontractor(row) && row.pay_pence < 0;
 
 export const isInRow = (item, row) => item.user_id === row.user_id && Boolean(item.formerly) === Boolean(row.formerly);
 
-export const hasHoursButNoPay = (row) => row.minutes > 0 && row.pay_pence === 0;
+const paysForWork = (part) =>
+  part.pence !== 0 && (kindOf(part).wage || (part.kind === 'extra' && /price/i.test(part.description)));
+
+export const hasHoursButNoPay = ({ minutes, pay_pence: pay, parts }) =>
+  minutes > 0 && (parts ? parts.some(isUnpricedLine) || !parts.some(paysForWork) : pay === 0);

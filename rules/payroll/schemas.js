@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import { unique } from '../basics/collections.js';
 import { id, optional, pence, recordDate, yesOrNo } from '../basics/fields.js';
-import { PACKAGES, SAGE_ELEMENTS } from './packages.js';
+import { PACKAGES } from './packages.js';
+import { SAGE_ELEMENTS } from './sage.js';
 
 const layout = z.enum(Object.keys(PACKAGES));
 
@@ -22,14 +23,30 @@ export const runFile = z.object({
 
 export const packageQuery = z.object({ layout });
 
+const NOT_EVERY_FIRM_HAS = { prices: true, holiday: true, days_off: true };
+
+const sageNumber = z.int().min(1).max(99_999);
+
 export const sageNumbers = z
-  .object(Object.fromEntries(Object.keys(SAGE_ELEMENTS).map((element) => [element, z.int().min(1).max(99_999)])))
+  .object(
+    Object.fromEntries(
+      Object.keys(SAGE_ELEMENTS).map((element) => [
+        element,
+        NOT_EVERY_FIRM_HAS[element] ? optional(sageNumber) : sageNumber,
+      ]),
+    ),
+  )
   .refine(
-    (numbers) => unique(Object.values(numbers)).length === Object.keys(numbers).length,
+    (numbers) =>
+      unique(Object.values(numbers).filter(Boolean)).length === Object.values(numbers).filter(Boolean).length,
     'Give each its own payment number.',
   );
 
-export const packageChoice = z.object({ payroll_package: layout.nullable(), sage_numbers: sageNumbers.optional() });
+export const packageChoice = z.object({
+  payroll_package: layout.nullable(),
+  sage_numbers: sageNumbers.optional(),
+  brightpay_items: z.literal([2, 5]).optional(),
+});
 
 export const runCisPayments = z.object({
   paid_on: recordDate,

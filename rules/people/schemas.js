@@ -4,6 +4,7 @@ import { LIMITS } from '../basics/limits.js';
 import { EVERYONE } from '../basics/roles.js';
 import { verificationNumber } from '../basics/taxReferences.js';
 import { rate } from '../pay/schemas.js';
+import { WAGE_BANDS } from '../pay/minimumWage.js';
 import { PAY_BASES } from '../pay/terms.js';
 
 const CIS_STATUSES = ['none', 'gross', 'registered', 'unregistered'];
@@ -22,6 +23,7 @@ export const newPerson = z.object({
   utr: optional(utr),
   verification_number: optional(verificationNumber),
   payroll_number: optional(text(40)),
+  wage_band: z.enum(Object.keys(WAGE_BANDS)).optional(),
   started_on: optional(date),
   working_days: optional(z.array(z.int().min(1).max(7)).min(1, 'Choose at least one day.').max(7)),
 });

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { decimalHours, pounds } from '../basics/money.js';
 import { readMoney, readSignedMoney } from '../basics/typed.js';
 import { totalPay } from '../hours/shifts.js';
-import { priceOfMinutes } from '../pay/priceWeek.js';
+import { priceOfMinutes } from '../pay/payRules.js';
 import { termsOn } from '../pay/terms.js';
 
 test('minutes are priced before any rounding, and half a penny goes up', () => {

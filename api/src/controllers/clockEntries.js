@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { date, id, optional, paging, yesOrNo } from '../../../rules/basics/fields.js';
 import { ADMIN, APPROVERS, EVERYONE } from '../../../rules/basics/roles.js';
-import { answer, approve, dismiss, query, reject, waiveBreak, withdraw } from '../../../rules/hours/decisions.js';
+import { answer, approve, countDay, dismiss, query, reject, waiveBreak, withdraw } from '../../../rules/hours/decisions.js';
 import { edit } from '../../../rules/hours/edit.js';
 import {
   approval,
@@ -9,6 +9,7 @@ import {
   breakWaiver,
   clockInTap,
   clockOutTap,
+  dayCount,
   dismissal,
   entryEdit,
   noteTap,
@@ -94,6 +95,11 @@ export default [
     who: APPROVERS,
     body: breakWaiver,
     summary: 'Waive the standard break on an entry’s day',
+  }),
+  decision('POST /clock-entries/:id/count-day', countDay, {
+    who: APPROVERS,
+    body: dayCount,
+    summary: 'Count an entry’s day as 0 to 2 days at the day rate',
   }),
   decision('POST /clock-entries/:id/query', query, {
     who: EVERYONE,

@@ -1,10 +1,22 @@
 import * as z from 'zod';
 import { ADMIN, OFFICE } from '../../../rules/basics/roles.js';
-import { bankHolidayChange, newExtra, newExtras, payRulesChange, termsChange } from '../../../rules/pay/schemas.js';
+import {
+  bankHolidayChange,
+  minimumWages,
+  newExtra,
+  newExtras,
+  newPrice,
+  newSub,
+  payRulesChange,
+  priceScope,
+  termsChange,
+} from '../../../rules/pay/schemas.js';
 import { route } from '../middleware/route.js';
 import { amendBankHoliday, listBankHolidays, setBankHoliday } from '../services/company/bankHolidays.js';
 import { addExtra, addExtras, removeExtra, replaceExtras } from '../services/payroll/extras.js';
-import { cancelPayRules, listPayRules, setPayRules } from '../services/payroll/payRules.js';
+import { cancelPayRules, listPayRules, setMinimumWages, setPayRules } from '../services/payroll/payRules.js';
+import { addPrice, amendPrice, draftPrice, removePrice } from '../services/payroll/prices.js';
+import { addSub, amendSub, removeSub } from '../services/payroll/subs.js';
 import { changeTerms } from '../services/people/people.js';
 
 const year = z.object({ year: z.coerce.number().int().min(2000).max(2099) });
@@ -58,5 +70,45 @@ export default [
   ),
   route('DELETE /extras/:id', { who: OFFICE, movesPay: true, summary: 'Remove an extra' }, ({ store, params }) =>
     removeExtra(store, params.id),
+  ),
+  route(
+    'GET /prices/draft',
+    { who: OFFICE, query: priceScope, summary: 'The people, hours and earlier prices for a new price' },
+    ({ store, query }) => draftPrice(store, query),
+  ),
+  route(
+    'POST /prices',
+    {
+      who: OFFICE,
+      body: newPrice,
+      amend: ({ store, body }) => amendPrice(store, body),
+      movesPay: true,
+      summary: 'Add a price, shared among people',
+    },
+    ({ store, body, query }) => addPrice(store, body, query),
+  ),
+  route('DELETE /prices/:id', { who: OFFICE, movesPay: true, summary: 'Remove a price' }, ({ store, params }) =>
+    removePrice(store, params.id),
+  ),
+  route(
+    'POST /subs',
+    {
+      who: OFFICE,
+      body: newSub,
+      amend: ({ store, body }) => amendSub(store, body),
+      movesPay: true,
+      summary: 'Record money already handed over',
+    },
+    ({ store, body }) => addSub(store, body),
+  ),
+  route(
+    'DELETE /subs/:id',
+    { who: OFFICE, movesPay: true, summary: 'Remove a sub that no run has taken' },
+    ({ store, params }) => removeSub(store, params.id),
+  ),
+  route(
+    'PUT /minimum-wages',
+    { who: ADMIN, body: minimumWages, summary: 'Give a year’s minimum wage rates' },
+    ({ store, body }) => setMinimumWages(store, body),
   ),
 ];

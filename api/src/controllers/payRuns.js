@@ -11,9 +11,9 @@ import {
   getPayRun,
   listPayRuns,
   makePayRun,
-  recordCisOfRun,
 } from '../services/payroll/payRuns.js';
 import { previewPayRun } from '../services/payroll/preview.js';
+import { recordCisOfRun, runsToRecord } from '../services/payroll/runCis.js';
 
 export default [
   route(
@@ -25,6 +25,11 @@ export default [
     'GET /pay-runs/preview',
     { who: OFFICE, query: z.object({ to: date }), summary: 'What a run would take and leave' },
     ({ store, query }) => previewPayRun(store, query.to),
+  ),
+  route(
+    'GET /pay-runs/to-record',
+    { who: OFFICE, summary: 'Recent runs with subcontractors still to record' },
+    ({ store }) => runsToRecord(store),
   ),
   route(
     'POST /pay-runs',

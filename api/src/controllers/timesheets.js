@@ -1,17 +1,23 @@
 import * as z from 'zod';
 import { date, datesInOrder, id, optional, paging, yesOrNo } from '../../../rules/basics/fields.js';
-import { APPROVERS, EVERYONE } from '../../../rules/basics/roles.js';
+import { APPROVERS, EVERYONE, OFFICE } from '../../../rules/basics/roles.js';
 import { today } from '../../../rules/basics/time.js';
-import { bulkApproval } from '../../../rules/hours/schemas.js';
+import { bulkApproval, clientHoursRange } from '../../../rules/hours/schemas.js';
 import { route } from '../middleware/route.js';
 import { approveEntries } from '../services/hours/approvals.js';
 import { loadExceptions } from '../services/hours/exceptions.js';
 import { loadWeek } from '../services/hours/personWeek.js';
-import { countPending, loadBoard } from '../services/hours/timesheets.js';
+import { loadBoard } from '../services/hours/board.js';
+import { countPending } from '../services/hours/pending.js';
+import { loadClientHours } from '../services/jobs/clientHours.js';
 import { exportHours } from '../services/payroll/export.js';
 
 const week = optional(date).transform((given) => given ?? today());
-const boardQuery = z.object({ ...paging, week, tab: z.enum(['pending', 'rejected', 'approved']).default('pending') });
+const boardQuery = z.object({
+  ...paging,
+  week,
+  tab: z.enum(['all', 'pending', 'rejected', 'approved']).default('pending'),
+});
 const exportQuery = z.object({ from: date, to: date, detail: yesOrNo.optional() }).refine(...datesInOrder);
 
 export default [
@@ -37,6 +43,11 @@ export default [
     'POST /timesheets/approve',
     { who: APPROVERS, body: bulkApproval, slow: true, movesPay: true, summary: 'Approve many entries' },
     ({ store, body }) => approveEntries(store, body.entries),
+  ),
+  route(
+    'GET /jobs/:id/client-hours',
+    { who: OFFICE, query: clientHoursRange, summary: 'Who was on a job between two dates, with no pay' },
+    ({ store, params, query }) => loadClientHours(store, params.id, query),
   ),
   route(
     'GET /timesheets/export',

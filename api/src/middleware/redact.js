@@ -1,7 +1,7 @@
 import { isOffice } from '../../../rules/basics/roles.js';
 
 const OWN_PAY =
-  /^(hourly_rate|day_rate|rate|cost|pay|amount|premium|waiting|due|back|in_runs|gross|materials|deduction|net)_pence$|^pence$/;
+  /^(hourly_rate|day_rate|rate|cost|pay|amount|premium|waiting|due|back|in_runs|gross|materials|taken|deduction|net)_pence$|^pence$/;
 const PERSONAL = new Set([
   'utr',
   'cis_status',
@@ -9,6 +9,7 @@ const PERSONAL = new Set([
   'payroll_number',
   'rates',
   'pay_basis',
+  'wage_band',
   'overtime',
   'verification_number',
 ]);

@@ -15,6 +15,7 @@ export const User = defineModel(
     utr: TEXT,
     verification_number: TEXT,
     payroll_number: TEXT,
+    wage_band: TEXT,
     started_on: DATEONLY,
     working_weeks: JSONB,
     active: BOOLEAN,

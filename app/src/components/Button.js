@@ -2,7 +2,7 @@ import { ActivityIndicator } from 'react-native';
 import styled from 'styled-components/native';
 import { colours, sizes } from '../utils/theme';
 import { Tap } from './Tap';
-import { Strong } from './Type';
+import { Small, Strong } from './Type';
 import { useAction } from './useAction';
 
 const LOOKS = {
@@ -13,27 +13,38 @@ const LOOKS = {
   header: { fill: 'transparent', edge: 'transparent', tone: 'onBrand' },
 };
 
-/** `onPress` may be async: the button spins meanwhile and shows any failure. `grow` shares a wrapping row with its neighbours. */
-export const Button = ({ label, onPress, look = 'primary', Icon, grow, ...props }) => {
+/** `onPress` may be async: the button spins meanwhile and shows any failure. `grow` shares a wrapping row with its neighbours.
+ * `slim` is for a wide screen's tables. */
+export const Button = ({ label, onPress, look = 'primary', Icon, grow, slim, ...props }) => {
   const [run, busy] = useAction(onPress);
   const { fill, edge, tone } = LOOKS[look];
+  const Label = slim ? Small : Strong;
   return (
-    <Frame onPress={() => run()} aria-label={label} aria-busy={busy} $fill={fill} $edge={edge} $grow={grow} {...props}>
+    <Frame
+      onPress={() => run()}
+      aria-label={label}
+      aria-busy={busy}
+      $fill={fill}
+      $edge={edge}
+      $grow={grow}
+      $slim={slim}
+      {...props}
+    >
       {busy ? (
         <ActivityIndicator aria-hidden color={colours[tone]} />
       ) : (
         Icon && <Icon size={20} color={colours[tone]} />
       )}
-      <Strong tone={tone} centred>
+      <Label bold tone={tone} centred>
         {label}
-      </Strong>
+      </Label>
     </Frame>
   );
 };
 
 const Frame = styled(Tap)`
-  min-height: ${sizes.target + 4}px;
-  padding: 6px 12px;
+  min-height: ${({ $slim }) => ($slim ? 24 : sizes.target + 4)}px;
+  padding: ${({ $slim }) => ($slim ? '0px 4px' : '6px 12px')};
   flex-direction: row;
   align-items: center;
   justify-content: center;

@@ -15,7 +15,7 @@ const PADDING = { padding: sizes.gutter, paddingBottom: 96 };
  * A list from `useList`, in a `<Screen list>`. It draws only what is visible and fetches more near the end.
  * `empty` is EmptyState's props. It goes back to the top for another filter, or another `search` made on the phone.
  */
-export const PagedList = ({ list, rows = list.rows, renderRow, header, empty, search, ...props }) => {
+export const PagedList = ({ list, rows = list.rows, renderRow, header, empty, search, tight, ...props }) => {
   const view = useRef(null);
   useEffect(() => {
     view.current.scrollToOffset({ offset: 0, animated: false });
@@ -27,7 +27,7 @@ export const PagedList = ({ list, rows = list.rows, renderRow, header, empty, se
       ref={view}
       data={isWithdrawn(list) ? [] : rows}
       keyExtractor={(row) => row.id}
-      renderItem={({ item }) => <Spaced>{renderRow(item)}</Spaced>}
+      renderItem={({ item }) => <Spaced $tight={tight}>{renderRow(item)}</Spaced>}
       onEndReached={() => list.hasNextPage && !list.isFetching && !list.error && list.fetchNextPage()}
       ListHeaderComponent={
         <>
@@ -36,7 +36,7 @@ export const PagedList = ({ list, rows = list.rows, renderRow, header, empty, se
               <OutOfDate query={list} />
             </Spaced>
           )}
-          {Boolean(header) && <Spaced>{header}</Spaced>}
+          {Boolean(header) && <Spaced $tight={tight}>{header}</Spaced>}
         </>
       }
       ListEmptyComponent={
@@ -58,5 +58,5 @@ export const PagedList = ({ list, rows = list.rows, renderRow, header, empty, se
 };
 
 const Spaced = styled(Column)`
-  padding-bottom: 10px;
+  padding-bottom: ${({ $tight }) => ($tight ? 2 : 10)}px;
 `;

@@ -2,6 +2,8 @@ import { chunks, pick } from '../../../rules/basics/collections.js';
 import { daysBetween, today, weekStart } from '../../../rules/basics/time.js';
 import { TOPIC } from '../../../rules/basics/topics.js';
 import { APPROVALS_AT_A_TIME } from '../../../rules/hours/timesheets.js';
+import { clientHoursName } from '../../../rules/payroll/fileNames.js';
+import { shareCsv } from './downloads';
 import { withQuery } from '../services/http.js';
 import { counted } from '../utils/format';
 import { onlyForWeek, readOptions, useConfirmedWrite, useList, useMe, useRead, useWrite } from './core';
@@ -33,7 +35,16 @@ export const usePendingCount = () => useRead('/timesheets/pending', { topics: TO
 export const useBoard = (week, tab) =>
   useList('/timesheets/board', {
     query: { week, tab, limit: GANGS_PER_PAGE },
-    topics: SHEET_TOPICS,
+    topics: [...SHEET_TOPICS, TOPIC.assignments],
+  });
+
+export const useClientHours = (jobId, range) =>
+  useRead(`/jobs/${jobId}/client-hours`, { query: range, topics: [TOPIC.entries, TOPIC.jobs] });
+
+export const shareClientHours = (jobId, hours) =>
+  shareCsv(`${clientHoursName(hours)}.csv`, `/jobs/${jobId}/client-hours`, {
+    ...pick(hours, ['from', 'to']),
+    csv: true,
   });
 
 export const useExceptions = (week) =>
@@ -57,6 +68,7 @@ export const useDecisions = () => {
     withdraw: asking('withdraw'),
     waiveBreak: asking('waive-break', { waived: true }),
     restoreBreak: asking('waive-break', { waived: false }),
+    countDay: asking('count-day'),
     query: deciding('query'),
     answer: deciding('answer'),
     edit: (entry, change) => confirmedWrite('PATCH', `/clock-entries/${entry.id}`, change),

@@ -1,5 +1,5 @@
 import { TOPIC } from '../../../rules/basics/topics.js';
-import { useConfirmedWrite, useRead } from './core';
+import { useConfirmedWrite, useRead, useWrite } from './core';
 
 const REPRICED = [TOPIC.pay, TOPIC.entries];
 
@@ -18,8 +18,29 @@ export const usePayActions = () => {
   };
 };
 
+export const usePriceDraft = (scope) =>
+  useRead('/prices/draft', { query: scope, topics: REPRICED, placeholderData: (last) => last });
+
+export const usePriceActions = () => {
+  const write = useConfirmedWrite(...REPRICED, TOPIC.jobs);
+  return {
+    add: (values) => write('POST', '/prices', values),
+    remove: (price) => write('DELETE', `/prices/${price.id}`)(true),
+  };
+};
+
+export const useSubActions = () => {
+  const write = useWrite(TOPIC.pay);
+  return { add: (values) => write('POST', '/subs', values), remove: (id) => write('DELETE', `/subs/${id}`) };
+};
+
+export const useSetMinimumWages = () => {
+  const write = useWrite(TOPIC.company, TOPIC.pay);
+  return (values) => write('PUT', '/minimum-wages', values);
+};
+
 export const useExtraActions = () => {
-  const write = useConfirmedWrite(...REPRICED);
+  const write = useConfirmedWrite(...REPRICED, TOPIC.company);
   return {
     add: (values) => write('POST', values.user_ids ? '/extras/several' : '/extras', values),
     remove: (id) => write('DELETE', `/extras/${id}`)(true),

@@ -5,6 +5,8 @@ import { shareCsv } from './downloads';
 
 export const usePayRuns = () => useList('/pay-runs', { topics: [TOPIC.payRuns] });
 
+export const useRunsToRecord = () => useRead('/pay-runs/to-record', { topics: [TOPIC.payRuns, TOPIC.cis] });
+
 export const usePayRun = (id) => useRead(`/pay-runs/${id}`, { topics: [TOPIC.cis] });
 
 export const usePayRunPreview = (to) =>
@@ -15,7 +17,11 @@ export const usePayRunPreview = (to) =>
   });
 
 export const usePackageFile = (run, layout) =>
-  useRead(`/pay-runs/${run.id}/package`, { query: { layout }, topics: [TOPIC.people], enabled: Boolean(layout) });
+  useRead(`/pay-runs/${run.id}/package`, {
+    query: { layout },
+    topics: [TOPIC.people, TOPIC.company],
+    enabled: Boolean(layout),
+  });
 
 export const useMakePayRun = () => {
   const write = useWrite(TOPIC.payRuns, TOPIC.pay, TOPIC.company);

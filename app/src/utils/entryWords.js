@@ -29,6 +29,7 @@ export const statusOf = (entry) => {
   if (entry.not_accepted) return { label: 'Not accepted', tone: 'danger' };
   if (entry.pending) return { label: 'Pending', tone: 'warn' };
   if (entry.twin_of) return { label: 'Same shift', tone: 'plain' };
+  if (entry.withdrawn_at && entry.status === 'rejected') return { label: 'Withdrawn', tone: 'danger' };
   if (entry.dismissed) return { label: 'Dismissed', tone: 'plain' };
   return STATUS[entry.status];
 };
@@ -36,8 +37,8 @@ export const statusOf = (entry) => {
 export const warningWords = (entry) => warningsOf(entry).join(' · ');
 
 /** What the firm's pay rules took off an entry. */
-export const deductionsOf = ({ early_minutes: early, standard_break_minutes: standard }) =>
+export const deductionsOf = ({ early_minutes: early, standard_break_minutes: standard, lines }) =>
   dotted(
-    early > 0 && `${early} min before the start not paid`,
+    early > 0 && !lines?.some((line) => line.kind !== 'hour') && `${early} min before the start not paid`,
     standard > 0 && `${standard} min standard break taken off`,
   );

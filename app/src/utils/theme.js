@@ -13,6 +13,8 @@ const LIGHT = {
   warnFill: '#fef3c7',
   danger: '#ae1d20',
   dangerFill: '#fde8e8',
+  off: '#17558c',
+  offFill: '#e1edf8',
   wall: '#e9e4d8',
   workwear: '#39424e',
   steel: '#74818f',
@@ -33,6 +35,8 @@ const DARK = {
   warnFill: '#43300b',
   danger: '#ff9b9b',
   dangerFill: '#481a1b',
+  off: '#a5cdf2',
+  offFill: '#1b3044',
   wall: '#37352f',
   workwear: '#8793a3',
   steel: '#93a0ae',
@@ -66,11 +70,33 @@ export const tones = {
 };
 
 // Each carries white text at 4.5:1 or better.
-const GANG_COLOURS = ['#1d6fb8', '#7a3fb0', '#0e7f63', '#3b4f7a', '#be185d', '#4353c9', '#5f7211', '#0b7285'];
+const GANG_COLOURS = [
+  '#1d6fb8',
+  '#7a3fb0',
+  '#0e7f63',
+  '#b45309',
+  '#be185d',
+  '#1e2a5a',
+  '#5f7211',
+  '#6b4a32',
+  '#c62828',
+  '#4d5f6b',
+];
 
 export const gangColour = (gang) => GANG_COLOURS[gang?.colour % GANG_COLOURS.length] ?? colours.slate;
 
-const GANG_COLOURS_ON_DARK = ['#7db8ee', '#c39bea', '#5fd0b0', '#9fb2dc', '#f58cb6', '#9aa5f5', '#b7cc5e', '#62c6d9'];
+const GANG_COLOURS_ON_DARK = [
+  '#7db8ee',
+  '#c39bea',
+  '#5fd0b0',
+  '#f5a95c',
+  '#f58cb6',
+  '#e2e6ff',
+  '#b7cc5e',
+  '#cdab8f',
+  '#ff7b72',
+  '#9db2bf',
+];
 
 /** The same colour for thin lines, which need it lighter on a dark ground. */
 export const gangInk = (gang) =>

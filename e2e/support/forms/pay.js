@@ -1,6 +1,6 @@
 import { approvedDay, MONDAY } from '../../../api/test/support/hours.js';
 import { addDays, today, weekStart } from '../../../rules/basics/time.js';
-import { USUAL_SAGE_NUMBERS } from '../../../rules/payroll/packages.js';
+import { USUAL_SAGE_NUMBERS } from '../../../rules/payroll/sage.js';
 import { one, picked } from './steps.js';
 
 const YEAR = Number(today().slice(0, 4));

@@ -13,7 +13,7 @@ import { checkMayStartCompany } from '../signIn/signUp.js';
 import { startNewCalendar } from './calendar.js';
 
 const COLUMNS = `id, name, utr, employer_reference, working_days, start_time, nation, activities_enabled,
-  payroll_package, sage_numbers, restored_from, restore_checked, created_at`;
+  payroll_package, sage_numbers, brightpay_items, minimum_wages, lodging_pence, restored_from, restore_checked, created_at`;
 
 export const auditCompany = (store, action, before, after) =>
   recordAuditEvents(store.actor, [{ entity: 'company', entity_id: store.actor.company_id, action, before, after }]);

@@ -15,7 +15,7 @@ export const BRIEF = `e.id, e.user_id, e.job_id, e.activity, e.gang_id, e.work_d
 const NAMES = `(SELECT name FROM users WHERE id = e.user_id) AS user_name, (SELECT site_address FROM jobs WHERE id = e.job_id),
   (SELECT ref FROM jobs WHERE id = e.job_id) AS job_ref`;
 
-export const NAMED = `${BRIEF}, e.rejected_reason, e.edited, e.missed, e.place_words, e.break_waived, e.withdrawn_at, ${NAMES}`;
+export const NAMED = `${BRIEF}, e.rejected_reason, e.edited, e.missed, e.place_words, e.break_waived, e.day_count, e.withdrawn_at, ${NAMES}`;
 
 const WHOLE = `e.*, ${NAMES}, (SELECT name FROM gangs WHERE id = e.gang_id) AS gang_name,
   (SELECT name FROM users WHERE id = e.clocked_by) AS clocked_by_name`;

@@ -1,44 +1,70 @@
-import { pick, sum, unique } from '../../../../rules/basics/collections.js';
+import { Op } from 'sequelize';
+import { groupBy, pick, sum } from '../../../../rules/basics/collections.js';
 import { forbidden } from '../../../../rules/basics/refusal.js';
 import { isOffice } from '../../../../rules/basics/roles.js';
-import { nowInstant, weekOf, weekStart } from '../../../../rules/basics/time.js';
+import { nowInstant, today, weekOf, weekStart } from '../../../../rules/basics/time.js';
 import { totalMinutes, totalPay } from '../../../../rules/hours/shifts.js';
 import { totalPence } from '../../../../rules/pay/lines.js';
+import { cisStatusOn } from '../../../../rules/cis/statuses.js';
+import { priceApproved, priceExpected } from '../../../../rules/pay/priceWeek.js';
+import { cisDeductionOf } from '../../../../rules/payroll/toPay.js';
+import { Sub } from '../../models/Sub.js';
 import { readRota } from '../../../../rules/rota/rota.js';
 import { User } from '../../models/User.js';
 import { withPrices } from '../pay/prices.js';
-import { storedLinesOf } from '../pay/weeks.js';
+import { distinctWeeks, loadWeeks, storedLinesOf, weekOfEntry } from '../pay/weeks.js';
 import { loadMyRota, loadRotaRecords } from '../rota/records.js';
-import { findEntries } from './entries.js';
+import { BRIEF, findEntries } from './entries.js';
 import { absencesIn, loadWeekSheets } from './weekSheets.js';
 
 const untakenPence = (line) => line.pence - line.taken_pence;
 
-/** What the next runs hold for a person, over every week. */
+const MOST_WAITING = 200;
+
+/** What the next runs hold for a person, over every week so far, and what their hours that are waiting would add. */
 const loadOutstanding = async (store, userId) => {
   const [totals] = await store.sql(
     `SELECT coalesce(sum(greatest(pence, 0)), 0) AS due_pence, coalesce(sum(least(pence, 0)), 0) AS back_pence FROM (
-       SELECT sum(pence - taken_pence) AS pence FROM pay_lines WHERE company_id = $1 AND user_id = $2 AND untaken GROUP BY date_trunc('week', date)
+       SELECT sum(pence - taken_pence) AS pence FROM pay_lines WHERE company_id = $1 AND user_id = $2 AND untaken AND date <= $3
+       GROUP BY date_trunc('week', date)
      ) weeks`,
-    [userId],
+    [userId, weekOf(today()).to],
   );
-  return totals;
+  const waiting = await findEntries(
+    store,
+    { user_id: userId, status: 'submitted' },
+    { columns: BRIEF, limit: MOST_WAITING },
+  );
+  const weeks = await loadWeeks(store, distinctWeeks(waiting.map(weekOfEntry)));
+  return {
+    ...totals,
+    waiting_pence: sum(weeks, (week) => totalPence(priceExpected(week).lines) - totalPence(priceApproved(week).lines)),
+  };
 };
+
+/** What would be kept back from the lines that were earned under CIS, at the rate of each one's date. */
+const deductionOn = (person, lines) =>
+  sum([...groupBy(lines, (line) => cisStatusOn(person, line.date))], ([status, earned]) =>
+    cisDeductionOf({ cis_status: status, pay_pence: totalPence(earned) }),
+  );
 
 const payOf = async (store, userId, monday, { lines }) => {
   const stored = await storedLinesOf(store, [{ user_id: userId, week_start: monday }]);
-  const runIds = unique(stored.map((line) => line.last_run_id)).filter(Boolean);
+  const { from, to } = weekOf(monday);
   return {
     pay_pence: totalPence(lines),
     pay: {
       waiting_pence: totalPence(lines) - totalPence(stored),
       due_pence: sum(stored, untakenPence),
       in_runs_pence: sum(stored, (line) => line.taken_pence),
+      deduction_pence: deductionOn(await store(User).get(userId), lines),
     },
     runs: await store.sql(
-      'SELECT number, created_at FROM pay_runs WHERE company_id = $1 AND id = ANY ($2) ORDER BY number',
-      [runIds],
+      `SELECT number, created_at, pence FROM pay_run_weeks w JOIN pay_runs r ON r.id = pay_run_id
+       WHERE w.company_id = $1 AND user_id = $2 AND week_start = $3 ORDER BY number`,
+      [userId, monday],
     ),
+    subs: await store(Sub).all({ user_id: userId, date: { [Op.between]: [from, to] } }, { order: [['date']] }),
     outstanding: await loadOutstanding(store, userId),
   };
 };

@@ -1,7 +1,7 @@
 // Weeks as timesheets show them: each entry's price and what came off it, and each person's lines, absences and hints.
 import { byId, pick } from '../../../../rules/basics/collections.js';
 import { isOffice } from '../../../../rules/basics/roles.js';
-import { addDays, daysFrom, startOfDay, toInstant } from '../../../../rules/basics/time.js';
+import { addDays, daysBetween, daysFrom, startOfDay, toInstant, weekStart } from '../../../../rules/basics/time.js';
 import { AVERAGED_WEEKS, hintsFor } from '../../../../rules/hours/hints.js';
 import { priceExpected } from '../../../../rules/pay/priceWeek.js';
 import { priceEntries } from '../pay/prices.js';
@@ -13,6 +13,9 @@ const loadHistories = (store, userIds, monday) =>
   store.sql(
     `SELECT person AS id,
        (SELECT sum(minutes) FROM clock_entries WHERE company_id = $1 AND user_id = person AND in_at >= $3 AND in_at < $5 AND ${WORKED}) AS minutes,
+       (SELECT work_date FROM clock_entries WHERE company_id = $1 AND user_id = person AND ${WORKED} ORDER BY in_at LIMIT 1) AS first_date,
+       (SELECT sum(half_days) FROM pay_lines WHERE user_id = person AND date BETWEEN $6::date - ${7 * (AVERAGED_WEEKS - 1)} AND $6::date + 6
+         AND kind = 'absence' AND description IN ('holiday', 'sick')) AS half_days_off,
        (SELECT to_json(e) FROM (
          SELECT in_at, out_at, work_date FROM clock_entries
          WHERE company_id = $1 AND user_id = person AND in_at >= $3 AND in_at < $4 AND ${WORKED} ORDER BY in_at DESC LIMIT 1
@@ -23,12 +26,15 @@ const loadHistories = (store, userIds, monday) =>
       startOfDay(addDays(monday, -7 * (AVERAGED_WEEKS - 1))),
       startOfDay(monday),
       startOfDay(addDays(monday, 7)),
+      monday,
     ],
   );
 
-const hintsOf = (week, { minutes, last_before: last }) => {
+const hintsOf = (week, { minutes, last_before: last, first_date: first, half_days_off: halvesOff }) => {
+  const weeksHere = Math.min(AVERAGED_WEEKS, daysBetween(weekStart(first ?? week.week_start), week.week_start) / 7 + 1);
+  const weeks = weeksHere - halvesOff / 2 / (week.days[6].usual_days.length || 5);
   const worked = week.entries.filter((entry) => entry.status === 'submitted' || entry.status === 'approved');
-  return hintsFor([...(last ? [{ ...last, in_at: toInstant(last.in_at) }] : []), ...worked], minutes ?? 0);
+  return hintsFor([...(last ? [{ ...last, in_at: toInstant(last.in_at) }] : []), ...worked], { minutes, weeks });
 };
 
 /** Each day's absences of one person, from a rota that the caller may see. */
@@ -41,7 +47,7 @@ export const absencesIn = (rota, userId, monday) =>
 
 /**
  * Prices one week for `userIds`. `entries` are theirs that the caller may see.
- * Returns those entries with their prices, and `sheetOf(userId)`: { lines, hints }.
+ * Returns those entries with their prices, and `sheetOf(userId)`: { lines, datesWorked, hints }.
  */
 export const loadWeekSheets = async (store, { monday, userIds, entries }) => {
   const wanted = userIds.map((userId) => ({ user_id: userId, week_start: monday }));
@@ -54,6 +60,7 @@ export const loadWeekSheets = async (store, { monday, userIds, entries }) => {
     const seesAll = isOffice(store.actor) || userId === store.actor.id;
     return {
       lines: priceExpected(week).lines.filter((line) => seesAll || seen.has(line.source_id)),
+      datesWorked: week.entries.filter((entry) => !entry.dismissed).map((entry) => entry.work_date),
       hints: hintsOf(week, histories.get(userId)),
     };
   };

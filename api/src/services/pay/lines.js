@@ -1,18 +1,12 @@
 // The one way that stored lines change, and with them each job's totals.
 import { groupBy } from '../../../../rules/basics/collections.js';
 import { TOPIC } from '../../../../rules/basics/topics.js';
-import {
-  isWork,
-  JOB_TOTALS,
-  jobTotalMoves,
-  LINE_KEY,
-  LINE_VALUES,
-  priceFrom,
-  reconcile,
-} from '../../../../rules/pay/lines.js';
+import { JOB_TOTALS, jobTotalMoves, LINE_KEY, LINE_VALUES, priceFrom, reconcile } from '../../../../rules/pay/lines.js';
+import { isWork } from '../../../../rules/pay/kinds.js';
 import { priceApproved } from '../../../../rules/pay/priceWeek.js';
 import { announce } from '../plumbing/live.js';
-import { storedLinesOf } from './weeks.js';
+import { nextHolidayWeeks } from './holidayPay.js';
+import { loadWeeks, storedLinesOf } from './weeks.js';
 
 const KEY = ['user_id', ...LINE_KEY];
 const WRITTEN = [...KEY, ...LINE_VALUES, 'corrects'];
@@ -20,7 +14,8 @@ const WRITTEN = [...KEY, ...LINE_VALUES, 'corrects'];
 const SAVE = `
   WITH written AS (
     INSERT INTO pay_lines (company_id, ${WRITTEN}) SELECT $1, ${WRITTEN} FROM json_populate_recordset(NULL::pay_lines, $2)
-    ON CONFLICT (${KEY}) DO UPDATE SET ${LINE_VALUES.map((column) => `${column} = excluded.${column}`)}
+    ON CONFLICT (${KEY}) DO UPDATE SET ${LINE_VALUES.map((column) => `${column} = excluded.${column}`)},
+      former_rate_pence = CASE WHEN pay_lines.last_run_id IS NOT NULL THEN coalesce(pay_lines.former_rate_pence, pay_lines.rate_pence, 0) END
   ), removed AS (
     DELETE FROM pay_lines l USING json_populate_recordset(NULL::pay_lines, $3) gone
     WHERE l.company_id = $1 AND ${KEY.map((column) => `l.${column} = gone.${column}`).join(' AND ')}
@@ -39,11 +34,7 @@ const pricesByEntry = (lines) => {
   return (entryId) => priceFrom(linesOf.get(entryId));
 };
 
-/**
- * Prices weeks from `loadWeeks` and stores what differs. Their people's ledgers must be locked.
- * Returns functions that give an entry's price `before` and `after`.
- */
-export const storeLines = async (store, weeks) => {
+const priceAndSave = async (store, weeks) => {
   const stored = weeks.length ? await storedLinesOf(store, weeks) : [];
   const priced = weeks.flatMap((week) => priceApproved(week).lines.map((line) => ({ ...line, user_id: week.user_id })));
   const [storedOf, pricedOf] = [byPerson(stored), byPerson(priced)];
@@ -62,5 +53,23 @@ export const storeLines = async (store, weeks) => {
       [...write, ...remove].map((line) => line.user_id),
     );
   }
+  return { stored, priced, changed: [...write, ...remove] };
+};
+
+const followIntoHoliday = async (store, changed) => {
+  for (let after = changed; after.length;) {
+    const weeks = await nextHolidayWeeks(store, after);
+    await priceAndSave(store, await loadWeeks(store, weeks));
+    after = weeks.map((week) => ({ user_id: week.user_id, date: week.week_start }));
+  }
+};
+
+/**
+ * Prices weeks from `loadWeeks` and stores what differs. Their people's ledgers must be locked.
+ * Returns functions that give an entry's price `before` and `after`.
+ */
+export const storeLines = async (store, weeks) => {
+  const { stored, priced, changed } = await priceAndSave(store, weeks);
+  await followIntoHoliday(store, changed);
   return { before: pricesByEntry(stored), after: pricesByEntry(priced) };
 };

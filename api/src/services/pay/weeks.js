@@ -1,9 +1,20 @@
 // Loads what `priceWeek` needs. A week is { user_id, week_start }.
 import { byId, groupBy, unique } from '../../../../rules/basics/collections.js';
-import { addDays, daysFrom, endOfDay, inDateOrder, startOfDay, weekStart } from '../../../../rules/basics/time.js';
+import {
+  addDays,
+  daysFrom,
+  endOfDay,
+  inDateOrder,
+  rangesOverlap,
+  startOfDay,
+  weekOf,
+  weekStart,
+} from '../../../../rules/basics/time.js';
 import { payRulesOn } from '../../../../rules/pay/payRules.js';
+import { shareOf } from '../../../../rules/pay/prices.js';
 import { termsWithStatus } from '../../../../rules/pay/terms.js';
 import { readRota } from '../../../../rules/rota/rota.js';
+import { withHolidayPay } from './holidayPay.js';
 import { loadRotaRecords } from '../rota/records.js';
 
 export const weekOfEntry = (entry) => ({ user_id: entry.user_id, week_start: weekStart(entry.work_date) });
@@ -34,7 +45,7 @@ const inWeeks = (store, weeks, select) =>
 const ON_ITS_DATES = 'date BETWEEN week_start AND week_start + 6';
 
 const PRICED_FROM =
-  'id, user_id, job_id, work_date, in_at, out_at, break_minutes, minutes, status, start_edited, break_waived';
+  'id, user_id, job_id, work_date, in_at, out_at, break_minutes, minutes, status, start_edited, break_waived, day_count, dismissed';
 
 export const entriesOfWeeks = (store, weeks, columns = PRICED_FROM) =>
   inWeeks(
@@ -64,11 +75,20 @@ const loadTerms = async (store, userIds) => {
 
 export const loadPayRules = (store) => store.sql('SELECT * FROM pay_rules WHERE company_id = $1 ORDER BY "from"');
 
+/** SQL for the prices in which the person `user` has a share. */
+export const hasShareOf = (user) => `shares @> jsonb_build_array(jsonb_build_object('user_id', ${user}))`;
+
+export const pricesBetween = (store, { from, to }) =>
+  store.sql('SELECT * FROM prices WHERE company_id = $1 AND "to" >= $2 AND "from" <= $3 ORDER BY created_at, id', [
+    from,
+    to,
+  ]);
+
 // Every day is read as a past one, so that a price does not depend on when it was worked out.
 const LOOKING_BACK = '2100-01-01T00:00:00.000Z';
 
 /**
- * Each week with its entries, terms, rules, extras and `days` from the rota. `changedEntries` stand in for the stored ones.
+ * Each week with its entries, terms, rules, extras, prices and `days` from the rota. `changedEntries` stand in for the stored ones.
  */
 export const loadWeeks = async (store, weeks, { changedEntries = [] } = {}) => {
   if (!weeks.length) return [];
@@ -77,13 +97,15 @@ export const loadWeeks = async (store, weeks, { changedEntries = [] } = {}) => {
   const entries = byId([...(await entriesOfWeeks(store, weeks)), ...changedEntries]);
   const extras = await inWeeks(store, weeks, `SELECT * FROM extras WHERE ${ON_ITS_DATES}`);
   const [termsOf, datedRules] = [await loadTerms(store, userIds), await loadPayRules(store)];
-  const records = await loadRotaRecords(store, { from: mondays[0], to: addDays(mondays.at(-1), 6), userIds });
+  const range = { from: mondays[0], to: addDays(mondays.at(-1), 6) };
+  const prices = await pricesBetween(store, range);
+  const records = await loadRotaRecords(store, { ...range, userIds });
   const rota = readRota(records, LOOKING_BACK);
 
   const entriesIn = groupBy(entries.values(), (entry) => weekKey(weekOfEntry(entry)));
   const extrasIn = groupBy(extras, (extra) => weekKey({ ...extra, week_start: weekStart(extra.date) }));
   const datesIn = new Map(unique(mondays).map((monday) => [monday, daysFrom(monday, 7)]));
-  return weeks.map((week) => {
+  const loaded = weeks.map((week) => {
     const dates = datesIn.get(week.week_start);
     return {
       ...week,
@@ -91,8 +113,10 @@ export const loadWeeks = async (store, weeks, { changedEntries = [] } = {}) => {
       terms: termsOf.get(week.user_id) ?? [],
       rules: payRulesOn(datedRules, week.week_start),
       extras: extrasIn.get(weekKey(week)) ?? [],
+      prices: prices.filter((price) => shareOf(price, week.user_id) && rangesOverlap(price, weekOf(week.week_start))),
       days: dates.map((date) => rota.dayOf(week.user_id, date)),
       bank_holidays: dates.filter(rota.bankHolidayOn),
     };
   });
+  return withHolidayPay(store, loaded);
 };

@@ -1,5 +1,9 @@
 import { clamp } from '../../../../rules/basics/collections.js';
 import { addDays, daysBetween, endOfDay, startOfDay, today } from '../../../../rules/basics/time.js';
+import { pricingHorizon } from '../pay/holidayPay.js';
+import { hasShareOf, loadPayRules } from '../pay/weeks.js';
+import { calendarRecords, loadCalendarColumns } from '../rota/calendar.js';
+import { payRulesOn } from '../../../../rules/pay/payRules.js';
 import { everInGang } from '../rota/reach.js';
 
 const [FIRST_DATE, LAST_DATE] = ['2000-01-01', '2099-12-31'];
@@ -7,14 +11,16 @@ const WEEKS_IN_A_STEP = 150;
 
 const mondayOf = (date) => `${date} + 1 - extract(isodow FROM ${date})::int`;
 
-// $2 is the people. $3 and $4 are the dates, and $5 and $6 their instants.
+// $2 is the people. $3 and $4 are the dates, and $5 and $6 their instants. $7 is the bank holidays that are paid.
 const WEEKS_WITH_PAY = `
-  WITH people AS (SELECT id FROM users WHERE company_id = $1 AND id = ANY ($2))
+  WITH people AS (SELECT id, created_at FROM users WHERE company_id = $1 AND id = ANY ($2))
   SELECT DISTINCT user_id, ${mondayOf('date')} AS week_start FROM (
     SELECT user_id, work_date AS date FROM clock_entries
     WHERE company_id = $1 AND user_id = ANY ($2) AND in_at >= $5 AND in_at < $6 AND work_date BETWEEN $3 AND $4 AND status <> 'approved'
     UNION ALL SELECT user_id, date FROM pay_lines WHERE user_id = ANY ($2) AND date BETWEEN $3 AND $4
     UNION ALL SELECT user_id, date FROM extras WHERE user_id = ANY ($2) AND date BETWEEN $3 AND $4
+    UNION ALL SELECT p.id, "to" FROM prices JOIN people p ON ${hasShareOf('p.id')} WHERE company_id = $1 AND "to" BETWEEN $3 AND $4
+    UNION ALL SELECT p.id, day FROM people p, unnest($7::date[]) day WHERE day >= p.created_at::date - 1
     UNION ALL SELECT p.id, day::date FROM absences b
     JOIN people p ON p.id = b.user_id OR p.id IN (${everInGang('b.gang_id')}),
     generate_series(greatest(b."from", $3)::timestamp, least(b."to", $4)::timestamp, '1 day') day
@@ -27,8 +33,20 @@ export const peopleAtATime = (from) => {
   return Math.floor(clamp(WEEKS_IN_A_STEP / weeks, 1, WEEKS_IN_A_STEP));
 };
 
+const paidBankHolidays = async (store, from, to) => {
+  const rules = await loadPayRules(store);
+  if (!rules.some((each) => each.days_off.includes('bank_holiday'))) return [];
+  const holidays = calendarRecords(
+    await loadCalendarColumns(store),
+    from,
+    [to, pricingHorizon()].sort()[0],
+  ).bank_holidays;
+  return holidays.map(({ date }) => date).filter((date) => payRulesOn(rules, date).days_off.includes('bank_holiday'));
+};
+
 /** These people's weeks between two dates, of which either may be open, that could hold any pay. */
-export const findWeeks = (store, { userIds, from, to }) => {
+export const findWeeks = async (store, { userIds, from, to }) => {
   const [first, last] = [from ?? FIRST_DATE, to ?? LAST_DATE];
-  return store.sql(WEEKS_WITH_PAY, [userIds, first, last, startOfDay(first), endOfDay(addDays(last, 1))]);
+  const holidays = await paidBankHolidays(store, first, last);
+  return store.sql(WEEKS_WITH_PAY, [userIds, first, last, startOfDay(first), endOfDay(addDays(last, 1)), holidays]);
 };

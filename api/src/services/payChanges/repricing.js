@@ -7,12 +7,13 @@ import { sql, transaction } from '../../db/connection.js';
 import { lockLedgers } from '../hours/ledger/load.js';
 import { repriceWeeks } from '../hours/ledger/pricing.js';
 import { saveChanges } from '../hours/ledger/save.js';
+import { pricingHorizon } from '../pay/holidayPay.js';
 import { entriesOfWeeks, loadWeeks, weekKey, weekOfEntry } from '../pay/weeks.js';
 import { writeInSteps } from '../plumbing/givingWay.js';
 import { announce } from '../plumbing/live.js';
 import { withSupervisors } from '../rota/reach.js';
 import { findWeeks, peopleAtATime } from './findWeeks.js';
-import { holdPay } from './queue.js';
+import { holdPay, isBehind, queueDatesInView } from './queue.js';
 
 const WEEKS_AT_A_TIME = 25;
 
@@ -21,7 +22,7 @@ const reflag = async (store, weeks) => {
   const entries = await entriesOfWeeks(store, weeks, '*');
   const changes = entries.flatMap((entry) => {
     const week = weekFor.get(weekKey(weekOfEntry(entry)));
-    const change = reflagged(entry, { terms: week.terms, dayOn: (date) => week.days.find((day) => day.date === date) });
+    const change = reflagged(entry, { ...week, dayOn: (date) => week.days.find((day) => day.date === date) });
     return change ? { ...change, company_id: entry.company_id, actor_id: week.actor_id } : [];
   });
   if (changes.length) await saveChanges(changes);
@@ -66,10 +67,14 @@ const findNextWeeks = async (store) => {
 
 const WAITING = 'SELECT company_id FROM weeks_to_review UNION ALL SELECT company_id FROM spans_to_review';
 
-export const companiesToReprice = () => sql(`SELECT DISTINCT company_id FROM (${WAITING}) waiting`);
+export const companiesToReprice = () =>
+  sql(`SELECT company_id FROM (${WAITING}) waiting UNION SELECT id FROM companies WHERE ${isBehind('$1::date')}`, [
+    pricingHorizon(),
+  ]);
 
 /** One short step, under the pay lock. Resolves with whether any is left. */
 export const repriceSome = async (store) => {
+  await queueDatesInView(store);
   await findNextWeeks(store);
   await repriceNextWeeks(store);
   return (await store.sql(`SELECT FROM (${WAITING}) waiting WHERE company_id = $1 LIMIT 1`)).length > 0;

@@ -4,11 +4,13 @@ import { decimalHours, twoPlaces } from '../../../../rules/basics/money.js';
 import { londonDate, londonTime } from '../../../../rules/basics/time.js';
 import { isSubcontractor } from '../../../../rules/cis/cis.js';
 import { ACTIVITIES } from '../../../../rules/hours/shifts.js';
-import { isUnpricedLine, isWork } from '../../../../rules/pay/lines.js';
+import { isPaidDayOff, isWork, kindOf } from '../../../../rules/pay/kinds.js';
+import { isUnpricedLine } from '../../../../rules/pay/lines.js';
+import { PAID_DAYS_OFF } from '../../../../rules/pay/payRules.js';
 import { ABSENCE_KINDS } from '../../../../rules/rota/absences.js';
 import { amount, csvDownload, figure } from '../plumbing/download.js';
 
-export const RUN_FORMAT = 2;
+export const RUN_FORMAT = 3;
 
 const hours = (minutes) => figure(decimalHours(minutes));
 const days = (halves) => (halves ? figure(halves / 2) : null);
@@ -25,14 +27,16 @@ const PERSON = [
 // Money that the caller may not see is left out of the row, and its cells stay empty.
 const money = (heading, penceOf) => ({ heading, value: (row) => (row.hides_pay ? null : amount(penceOf(row))) });
 
-const extrasOf = (row) => total(row, 'pence', (part) => part.kind === 'extra');
+const inColumn = (column) => (row) => total(row, 'pence', (part) => kindOf(part).column === column);
+
+const otherThanWork = (row) => total(row, 'pence', (part) => !isWork(part));
 
 const SUMMARY_1 = [
   ...PERSON,
   { heading: 'Approved hours', value: (row) => hours(row.minutes) },
   { heading: 'Rate', value: (row) => (row.hides_pay ? null : row.rates_pence.map(twoPlaces).join(' and ')) },
   money('Pay at basic rate', (row) =>
-    isAllUnpriced(row) ? null : row.pay_pence - total(row, 'premium_pence') - extrasOf(row),
+    isAllUnpriced(row) ? null : row.pay_pence - total(row, 'premium_pence') - otherThanWork(row),
   ),
   money('Of which corrections', (row) => row.corrections_pence || null),
 ];
@@ -52,7 +56,7 @@ const absenceDays = (heading, kind) => ({
 const SUMMARY_2 = [
   ...SUMMARY_1,
   money('Overtime premium', (row) => total(row, 'premium_pence')),
-  money('Extras', extrasOf),
+  money('Extras', inColumn('extras')),
   money('Total pay', (row) => (isAllUnpriced(row) ? null : row.pay_pence)),
   hoursAt('Basic hours', (pct) => pct === 100),
   hoursAt('Hours at 150%', (pct) => pct === 150),
@@ -66,10 +70,20 @@ const SUMMARY_2 = [
   absenceDays('Other days off', 'other'),
 ];
 
+const SUMMARY_3 = [
+  ...SUMMARY_2,
+  money('Prices', inColumn('prices')),
+  money('Paid days off', inColumn('days_off')),
+  money('Holiday make-up', inColumn('top_ups')),
+  { heading: 'Paid hours off', value: (row) => hours(total(row, 'minutes', isPaidDayOff)) },
+  money('CIS deduction', (row) => row.deduction_pence || null),
+  money('Subs', (row) => row.subs_pence || null),
+  money('Left to pay', (row) => row.to_pay_pence ?? null),
+];
+
 const ofShift = (show) => (item) => (item.out_at ? show(item) : null);
 
-const lineName = (item) =>
-  item.correction ? 'Correction' : ({ extra: 'Extra', absence: 'Absence' }[item.kind] ?? 'Shift');
+const lineName = (item) => (item.correction ? 'Correction' : kindOf(item).name);
 
 const DETAIL_1 = [
   ...PERSON,
@@ -82,7 +96,7 @@ const DETAIL_1 = [
   { heading: 'Paid minutes', value: (item) => figure(item.minutes) },
   { heading: 'Hours', value: (item) => hours(item.minutes) },
   money('Rate', (item) => item.rate_pence),
-  money('Pay at basic rate', (item) => (item.kind === 'extra' ? 0 : item.pence && item.pence - item.premium_pence)),
+  money('Pay at basic rate', (item) => (isWork(item) ? item.pence && item.pence - item.premium_pence : 0)),
   { heading: 'Line', value: lineName },
   { heading: 'Note', value: (item) => item.note },
 ];
@@ -95,12 +109,17 @@ const DETAIL_2 = [
   { heading: 'Days', value: (item) => days(item.half_days) },
   {
     heading: 'Description',
-    value: (item) => (item.kind === 'absence' ? ABSENCE_KINDS[item.description] : item.description),
+    value: (item) =>
+      item.kind === 'extra' ? item.description : { ...PAID_DAYS_OFF, ...ABSENCE_KINDS }[item.description],
   },
   money('Total pay', (item) => item.pence),
 ];
 
-const COLUMNS = { 1: { summary: SUMMARY_1, detail: DETAIL_1 }, 2: { summary: SUMMARY_2, detail: DETAIL_2 } };
+const COLUMNS = {
+  1: { summary: SUMMARY_1, detail: DETAIL_1 },
+  2: { summary: SUMMARY_2, detail: DETAIL_2 },
+  3: { summary: SUMMARY_3, detail: DETAIL_2 },
+};
 
 export const summaryCsv = (name, rows, format = RUN_FORMAT) => csvDownload(name, COLUMNS[format].summary, rows);
 

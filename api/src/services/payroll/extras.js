@@ -1,10 +1,12 @@
 import { unique } from '../../../../rules/basics/collections.js';
 import { dayName } from '../../../../rules/basics/dayNames.js';
-import { pounds } from '../../../../rules/basics/money.js';
+import { pounds, scale } from '../../../../rules/basics/money.js';
 import { unconfirmed } from '../../../../rules/basics/refusal.js';
 import { Extra } from '../../models/Extra.js';
 import { Job } from '../../models/Job.js';
 import { User } from '../../models/User.js';
+
+import { changeCompany } from '../company/companies.js';
 
 const affectExtras = (store, userIds, date) => store.affects({ userIds, from: date, to: date, isAddition: true });
 
@@ -16,12 +18,13 @@ const checkNoRepeats = async (store, people, { date, description }) => {
   if (repeats.length) throw unconfirmed(repeats.map(inWords).join(' '));
 };
 
-/** The same extra for each of several people. The first has the request's id. */
-export const addExtras = async (store, { user_ids: userIds, id, ...values }, { confirmed } = {}) => {
+/** The same extra for each of several people. The first has the request's id. With `nights`, the rate for one is remembered. */
+export const addExtras = async (store, { user_ids: userIds, id, nights, ...values }, { confirmed } = {}) => {
   const [people, extras] = [[], []];
   for (const userId of unique(userIds)) people.push(await store(User).get(userId));
   if (!confirmed) await checkNoRepeats(store, people, values);
   if (values.job_id) await store(Job).get(values.job_id);
+  if (nights) await changeCompany(store, { lodging_pence: scale(values.amount_pence, 1, nights) });
   await affectExtras(store, unique(userIds), values.date);
   for (const person of people)
     extras.push(await store(Extra).create({ ...values, user_id: person.id, id: extras.length ? undefined : id }));

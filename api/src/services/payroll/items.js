@@ -1,13 +1,17 @@
 // An item is a line as a file shows it, with its entry's times and its job. Pay runs and the plain export are both made of them.
 import { groupBy, sortByName } from '../../../../rules/basics/collections.js';
+import { WORK_KINDS } from '../../../../rules/pay/kinds.js';
 import { isInRow } from '../../../../rules/payroll/run.js';
 import { givingWay } from '../plumbing/givingWay.js';
 
 const PAGE = 300;
 
+/** The lines `l` that a run up to the date $2 has something to take from. */
+export const UNTAKEN = 'l.company_id = $1 AND l.date <= $2 AND l.untaken';
+
 /** Joins each line `l` to its entry `e`, if it has one. */
 export const WITH_ENTRY = `LEFT JOIN LATERAL (
-  SELECT * FROM clock_entries WHERE id = l.source_id AND l.kind NOT IN ('extra', 'absence') LIMIT 1
+  SELECT * FROM clock_entries WHERE id = l.source_id AND l.kind IN ('${WORK_KINDS.join("', '")}') LIMIT 1
 ) e ON true`;
 
 export const ITEM_DETAILS = `
@@ -18,7 +22,7 @@ export const ITEM_DETAILS = `
 export const peopleByName = async (store) =>
   sortByName(
     await store.sql(
-      'SELECT id, name, payroll_number, cis_status, earlier_cis FROM users WHERE company_id = $1 ORDER BY id',
+      'SELECT id, name, payroll_number, cis_status, earlier_cis, wage_band FROM users WHERE company_id = $1 ORDER BY id',
     ),
   );
 

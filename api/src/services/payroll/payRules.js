@@ -2,6 +2,7 @@ import { addDays, today, weekStart } from '../../../../rules/basics/time.js';
 import { TOPIC } from '../../../../rules/basics/topics.js';
 import { Page } from '../../models/paging.js';
 import { PayRules } from '../../models/PayRules.js';
+import { changeCompany, getCompany } from '../company/companies.js';
 import { loadPayRules } from '../pay/weeks.js';
 import { announce, WHOLE_COMPANY } from '../plumbing/live.js';
 
@@ -28,3 +29,6 @@ export const setPayRules = async (store, { moved_from: movedFrom, from = weekSta
   const [present] = await store(PayRules).all({ from });
   return present ? store(PayRules).update(present, values) : store(PayRules).create({ ...values, from });
 };
+
+export const setMinimumWages = async (store, { year, ...rates }) =>
+  changeCompany(store, { minimum_wages: { ...(await getCompany(store)).minimum_wages, [year]: rates } });

@@ -5,8 +5,8 @@ import { forbidden, invalid, stale, unconfirmed } from '../../../../rules/basics
 import { inChargeOf, isOffice } from '../../../../rules/basics/roles.js';
 import { addDays, datesBetween, dateWithin, nowInstant } from '../../../../rules/basics/time.js';
 import { TOPIC } from '../../../../rules/basics/topics.js';
-import { countedAbsences } from '../../../../rules/pay/priceWeek.js';
-import { PAY_BASES } from '../../../../rules/pay/terms.js';
+import { countedAbsences } from '../../../../rules/pay/daysOff.js';
+import { WORK_KINDS } from '../../../../rules/pay/kinds.js';
 import { absencesClash } from '../../../../rules/rota/absences.js';
 import { readRota } from '../../../../rules/rota/rota.js';
 import { Absence } from '../../models/Absence.js';
@@ -49,7 +49,7 @@ const datesWithApprovedHours = async (store, { user_id: userId, from, to }) => {
   const lines = await store.sql(
     `SELECT DISTINCT date FROM pay_lines WHERE company_id = $1 AND user_id = $2 AND date BETWEEN $3 AND $4
        AND kind = ANY ($5) AND minutes > 0`,
-    [userId, from, to, Object.keys(PAY_BASES)],
+    [userId, from, to, WORK_KINDS],
   );
   return lines.map((line) => line.date);
 };

@@ -1,4 +1,4 @@
-// Picks up repricing that was queued by a process that then stopped, or by a migration.
+// Picks up repricing that was queued by a process that then stopped, or by a migration, and prices the days off that come into view.
 import { storeFor } from '../../models/store.js';
 import { companiesToReprice, finishRepricing } from '../payChanges/repricing.js';
 

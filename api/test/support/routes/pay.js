@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, today } from '../../../../rules/basics/time.js';
-import { USUAL_SAGE_NUMBERS } from '../../../../rules/payroll/packages.js';
+import { USUAL_SAGE_NUMBERS } from '../../../../rules/payroll/sage.js';
 import { ADMIN, APPROVERS, IN_CHARGE, OFFICE, STAFF } from './who.js';
 
 let weeks = 0;

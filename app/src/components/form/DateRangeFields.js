@@ -1,13 +1,18 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Small } from '../Type';
 import { CalendarPicker } from './CalendarPicker';
 import { useFormState } from './context';
 import { Field } from './Field';
 
 /** The form's `from` and `to`: typed, or tapped one after the other in a calendar. */
-export const DateRangeFields = ({ fromLabel = 'First day', toLabel = 'Last day', toHint }) => {
+export const DateRangeFields = ({ fromLabel = 'First day', toLabel = 'Last day', toHint, onChange }) => {
   const { values, change } = useFormState();
   const { from, to } = values;
+  useEffect(() => {
+    onChange?.({ from, to });
+    // Only for new dates: `onChange` is new each time.
+    // eslint-disable-next-line react-hooks/exhaustive-deps
+  }, [from, to]);
   // { end, month }: which end the next tap sets, and the month that the calendar opened at.
   const [picking, setPicking] = useState(null);
   const toggle = (end) => () => setPicking(picking?.end === end ? null : { end, month: values[end] ?? from });

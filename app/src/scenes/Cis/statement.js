@@ -3,7 +3,7 @@ import { pounds } from '../../../../rules/basics/money.js';
 import { needsVerificationNumber } from '../../../../rules/cis/cis.js';
 import { sharePdf } from '../../services/device/pdf';
 import { fullDate } from '../../utils/format';
-import { printable, tableRow, tag } from './html';
+import { printable, tableRow, tag } from '../../utils/html';
 import { fileName, ratesOf } from './wording';
 
 /** Its sections, each a list of [label, value], for the screen and the page alike. */

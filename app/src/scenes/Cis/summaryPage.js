@@ -1,5 +1,5 @@
 import { pounds } from '../../../../rules/basics/money.js';
-import { printable, tableRow, tag } from './html';
+import { printable, tableRow, tag } from '../../utils/html';
 import { dueNotice, fileName, monthName, NIL_MONTH, ratesOf, ROUNDING, wholePounds } from './wording';
 
 const EXACT = {

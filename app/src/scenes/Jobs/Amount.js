@@ -16,6 +16,8 @@ export const Amount = ({ label, detail, value, bold, tone }) => (
 );
 
 const Figure = styled(Body)`
+  flex-shrink: 0;
+  max-width: 60%;
   text-align: right;
   font-variant: tabular-nums;
 `;

@@ -49,6 +49,13 @@ export const GangTab = ({ job }) => {
         label="Hours on this job"
         onPress={() => navigation.navigate('JobHours', { jobId: job.id })}
       />
+      {office && (
+        <Button
+          look="secondary"
+          label="Hours for the client"
+          onPress={() => navigation.navigate('ClientHours', { jobId: job.id })}
+        />
+      )}
     </>
   );
 };

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { Labelled } from '../../components/form/Labelled';
 import { dayName, dotted } from '../../utils/format';
 
-const AT_FIRST = 5;
+const FEW = 2;
 
 const whatIsLeft = ({ open, submitted, rejected }) =>
   dotted(
@@ -22,7 +22,7 @@ export const LeftBehind = ({ preview }) => {
   return (
     weeks.length > 0 && (
       <Labelled label={`Left for a later run: ${whatIsLeft(preview.left)}`}>
-        {weeks.slice(0, showAll ? undefined : AT_FIRST).map((week) => (
+        {(showAll || weeks.length <= FEW ? weeks : []).map((week) => (
           <Banner
             key={`${week.user_id} ${week.week_start}`}
             title={dotted(week.name, `week of ${dayName(week.week_start, 'D MMM')}`)}
@@ -32,8 +32,8 @@ export const LeftBehind = ({ preview }) => {
             }
           />
         ))}
-        {!showAll && weeks.length > AT_FIRST && (
-          <Button look="quiet" label={`Show all ${weeks.length}`} onPress={() => setShowAll(true)} />
+        {!showAll && weeks.length > FEW && (
+          <Button look="secondary" label="Show whose they are" onPress={() => setShowAll(true)} />
         )}
       </Labelled>
     )

@@ -2,6 +2,9 @@ import { useEffect, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import { pounds } from '../../../../rules/basics/money.js';
 import { invalid } from '../../../../rules/basics/refusal.js';
+import { isAdmin } from '../../../../rules/basics/roles.js';
+import { useMe } from '../../queries/core';
+import { dateParam } from '../../utils/dateParam';
 import { today } from '../../../../rules/basics/time.js';
 import { checkLostRun } from '../../../../rules/payroll/lostRun.js';
 import { newPayRun } from '../../../../rules/payroll/schemas.js';
@@ -23,8 +26,9 @@ const NO_LONGER_UNDER_CIS =
   'It is from their time under CIS, so it cannot come off their wages. Once it is settled, add it as an extra on one of those days.';
 
 export const NewPayRun = ({ navigation, route }) => {
-  const [to, setTo] = useState(route.params?.to ?? today());
+  const [to, setTo] = useState(dateParam(route.params?.to) ?? today());
   const preview = usePayRunPreview(to);
+  const admin = isAdmin(useMe());
   const make = useMakePayRun();
   // The run is opened once it is in the list, which holds even if its reply was lost.
   const [id] = useState(uuid);
@@ -57,30 +61,52 @@ export const NewPayRun = ({ navigation, route }) => {
     return confirmAndMake(values, preview.data);
   };
 
-  const header = (
-    <InlineForm schema={newPayRun} initial={{ id, to }} onSave={save} submitLabel="Make pay run">
-      <Field name="to" label="Hours up to and including" kind="date" onValue={setTo} />
-      {preview.data && <PayTotals run={preview.data} />}
-      {preview.data && <LeftBehind preview={preview.data} />}
-      {preview.data?.held_over.map((row) => (
-        <Banner
-          key={`${row.user_id} ${row.cis_status}`}
-          tone="plain"
-          title={`${row.name} owes back ${pounds(-row.pay_pence)}`}
-          message={
-            row.formerly ? NO_LONGER_UNDER_CIS : 'It comes off the next run in which they have earned that much.'
-          }
-        />
-      ))}
-      <LostRunFields />
-    </InlineForm>
-  );
+  const run = preview.data;
+  const panels = {
+    form: (
+      <InlineForm schema={newPayRun} initial={{ id, to }} onSave={save} submitLabel="Make pay run">
+        <Field name="to" label="Hours up to and including" kind="date" onValue={setTo} />
+        {run && <LeftBehind preview={run} />}
+        <LostRunFields />
+      </InlineForm>
+    ),
+    totals: run && (
+      <>
+        <PayTotals run={run} />
+        {run.held_over.map((row) => (
+          <Banner
+            key={`${row.user_id} ${row.cis_status}`}
+            tone="plain"
+            title={`${row.name} owes back ${pounds(-row.pay_pence)}`}
+            message={
+              row.formerly ? NO_LONGER_UNDER_CIS : 'It comes off the next run in which they have earned that much.'
+            }
+          />
+        ))}
+        {Boolean(run.wage_year_to_add) && (
+          <Banner
+            title={`The minimum wage from April ${run.wage_year_to_add} is not known`}
+            message="Until an admin adds it, pay is checked against the year before’s."
+            {...(admin && {
+              action: 'Add it',
+              onPress: () => navigation.navigate('MinimumWageForm', { year: run.wage_year_to_add }),
+            })}
+          />
+        )}
+      </>
+    ),
+  };
 
   return (
-    <Screen list title="New pay run" action={{ label: 'Past runs', onPress: () => navigation.navigate('PayRuns') }}>
+    <Screen
+      list
+      wide
+      title="New pay run"
+      action={{ label: 'Past runs', onPress: () => navigation.navigate('PayRuns') }}
+    >
       <PayRows
         query={to ? preview : NO_DATE}
-        header={header}
+        panels={panels}
         empty={{ title: to ? 'No approved hours are waiting' : 'Choose a date' }}
       />
     </Screen>

@@ -8,6 +8,8 @@ import { Button } from '../../components/Button';
 import { Choices } from '../../components/Choices';
 import { Labelled } from '../../components/form/Labelled';
 import { Loaded } from '../../components/Loaded';
+import { TickRow } from '../../components/TickRow';
+import { ByHand } from './ByHand';
 import { Small } from '../../components/Type';
 import { useAction } from '../../components/useAction';
 import { useMe } from '../../queries/core';
@@ -21,6 +23,22 @@ const OPTIONS = [
 ];
 
 const describeDifference = ({ name, pence }) => `${name} ${Math.abs(pence)}p ${pence > 0 ? 'more' : 'less'}`;
+
+const BrightPayItems = () => {
+  const { company } = useMe();
+  const remember = useChoosePackage();
+  const [choose] = useAction((takesFive) =>
+    remember({ payroll_package: 'brightpay', brightpay_items: takesFive ? 5 : 2 }),
+  );
+  return (
+    <TickRow
+      title="Ours takes five items of a kind"
+      detail="It does if CSV Import Preferences says 10. Otherwise the file keeps to two."
+      ticked={company.brightpay_items === 5}
+      onChange={choose}
+    />
+  );
+};
 
 const WhatItMakes = ({ run, layout, file }) => {
   const navigation = useNavigation();
@@ -47,7 +65,11 @@ const WhatItMakes = ({ run, layout, file }) => {
           title={`${pounds(problem.pay_pence)} is not in the file`}
           message={problem.error}
           action="Mend"
-          onPress={() => navigation.navigate('PersonForm', { id: problem.user_id })}
+          onPress={() =>
+            problem.needs === 'sage_numbers'
+              ? navigation.navigate('SageNumbersForm')
+              : navigation.navigate('PersonForm', { id: problem.user_id })
+          }
         />
       ))}
       {!isBlocked && file.people > 0 && (
@@ -57,6 +79,8 @@ const WhatItMakes = ({ run, layout, file }) => {
           onPress={() => sharePayRun(run, { layout, ...(leftOut && { leave_out: true }) })}
         />
       )}
+      <ByHand run={run} layout={layout} />
+      {layout === 'brightpay' && <BrightPayItems />}
       {layout === 'sage' && (
         <Button look="quiet" label="Sage payment numbers" onPress={() => navigation.navigate('SageNumbersForm')} />
       )}

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import styled from 'styled-components/native';
 import { sum } from '../../../../rules/basics/collections.js';
 import { pounds } from '../../../../rules/basics/money.js';
+import { rowsIn } from '../../../../rules/payroll/run.js';
+import { asRecorded, stillToRecord } from '../../../../rules/payroll/toPay.js';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Across, Column } from '../../components/Layout';
@@ -30,34 +32,47 @@ const OwnFiles = ({ run, group }) => (
 
 const CisOfRun = ({ run }) => {
   const navigation = useNavigation();
-  const unvoided = run.cis_payments.filter((payment) => !payment.void_reason);
-  if (!run.cis_payments.length)
-    return <Button label="Record CIS payments" onPress={() => navigation.navigate('RunCisForm', { id: run.id })} />;
+  const standing = run.cis_payments.filter((payment) => !payment.void_reason);
+  const waiting = stillToRecord(run.rows, run.cis_payments);
+  const paid = rowsIn(run.rows, 'cis')
+    .filter((row) => !waiting.includes(row))
+    .map((row) => asRecorded(row, standing));
   return (
-    <Banner
-      tone="good"
-      title={`${counted(unvoided.length, 'CIS payment')} recorded`}
-      message={`${pounds(sum(unvoided, (payment) => payment.net_pence))} to pay, after ${pounds(sum(unvoided, (payment) => payment.deduction_pence))} deducted`}
-      onPress={() => navigation.navigate('Cis', { date: run.cis_payments[0].paid_on })}
-    />
+    <>
+      {standing.length > 0 && (
+        <Banner
+          tone="good"
+          title={`${counted(standing.length, 'CIS payment')} recorded`}
+          message={`${pounds(sum(paid, (row) => row.to_pay_pence))} to pay, after ${pounds(sum(standing, (payment) => payment.deduction_pence))} deducted`}
+          onPress={() => navigation.navigate('Cis', { date: standing[0].paid_on })}
+        />
+      )}
+      {waiting.length > 0 && (
+        <>
+          <Small>{counted(waiting.length, 'person', 'people')} still to record.</Small>
+          <Button label="Record CIS payments" onPress={() => navigation.navigate('RunCisForm', { id: run.id })} />
+        </>
+      )}
+    </>
   );
 };
 
-const Files = ({ run }) => {
+const filesOf = (run) => {
   const groups = groupsOf(run);
-  return groups.map((group) => (
-    <Frame key={group.id} role="group" aria-label={`Paying ${group.name}`}>
+  const draw = (group) => (
+    <Frame role="group" aria-label={`Paying ${group.name}`}>
       <Strong>Paying {group.id === 'cis' ? group.name : group.name.toLowerCase()}</Strong>
       {group.id === 'cis' ? <CisOfRun run={run} /> : !run.already_paid && <PackageFile run={run} />}
       <OwnFiles run={run} group={groups.length > 1 ? group.id : undefined} />
     </Frame>
-  ));
+  );
+  return Object.fromEntries(groups.map((group) => [group.id, draw(group)]));
 };
 
 export const PayRun = ({ route }) => {
   const query = usePayRun(route.params.id);
   const run = query.data;
-  const header = run && (
+  const about = run && (
     <>
       <Small>
         Hours up to {fullDate(run.to)}. Made {dateAndTime(run.created_at)}.
@@ -70,12 +85,15 @@ export const PayRun = ({ route }) => {
         />
       )}
       <PayTotals run={run} />
-      <Files run={run} />
     </>
   );
   return (
-    <Screen list title={run ? `Pay run ${run.number}` : 'Pay run'}>
-      <PayRows query={query} header={header} empty={{ title: 'This run took no hours' }} />
+    <Screen list wide title={run ? `Pay run ${run.number}` : 'Pay run'}>
+      <PayRows
+        query={query}
+        panels={run ? { about, ...filesOf(run) } : {}}
+        empty={{ title: 'This run took no hours' }}
+      />
     </Screen>
   );
 };

@@ -1,20 +1,17 @@
 import { pounds } from '../../../../rules/basics/money.js';
 import { hoursAndMinutes } from '../../../../rules/basics/time.js';
-import { hasHoursButNoPay, isUnusual } from '../../../../rules/payroll/run.js';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Layout';
 import { Heading } from '../../components/Type';
 import { counted, dotted } from '../../utils/format';
 import { Amount } from '../Jobs/Amount';
 import { groupsOf } from './groups';
+import { warningsOf } from './runWords';
+
+const MOST_NAMED = 8;
 
 export const PayTotals = ({ run }) => {
-  const namesOf = (test) =>
-    run.rows
-      .filter(test)
-      .map((row) => row.name)
-      .join(', ');
-  const [unusual, unpaid] = [isUnusual, hasHoursButNoPay].map(namesOf);
+  const warned = run.rows.filter((row) => warningsOf(row).length);
   return (
     <>
       <Card role="group" aria-label="Totals" $gap={6}>
@@ -23,18 +20,23 @@ export const PayTotals = ({ run }) => {
           <Amount
             key={group.id}
             label={group.name}
-            detail={dotted(counted(group.rows.length, 'person', 'people'), `${hoursAndMinutes(group.minutes)} hours`)}
+            detail={dotted(
+              counted(group.rows.length, 'person', 'people'),
+              `${hoursAndMinutes(group.minutes)} hours of work`,
+            )}
             value={pounds(group.pay_pence)}
           />
         ))}
       </Card>
-      {Boolean(unpaid) && (
+      {warned.length > 0 && (
         <Banner
-          title="Hours but no pay"
-          message={`${unpaid}. They need a rate, or their price as an extra, and are in no payroll file.`}
+          title={`${counted(warned.length, 'person', 'people')} to check, below`}
+          message={warned
+            .slice(0, MOST_NAMED)
+            .map((row) => row.name)
+            .join(', ')}
         />
       )}
-      {Boolean(unusual) && <Banner title="Far from their usual week" message={unusual} />}
     </>
   );
 };

@@ -1,10 +1,11 @@
+import { useState } from 'react';
 import { byId, sum } from '../../../../rules/basics/collections.js';
 import { pounds } from '../../../../rules/basics/money.js';
 import { invalid } from '../../../../rules/basics/refusal.js';
 import { today } from '../../../../rules/basics/time.js';
 import { deductionFor } from '../../../../rules/cis/cis.js';
 import { statusForPayment } from '../../../../rules/cis/rates.js';
-import { rowsIn } from '../../../../rules/payroll/run.js';
+import { stillToRecord } from '../../../../rules/payroll/toPay.js';
 import { runCisPayments } from '../../../../rules/payroll/schemas.js';
 import { EditOrCreate } from '../../components/form/EditOrCreate';
 import { Field } from '../../components/form/Field';
@@ -25,7 +26,7 @@ const figuresOf = (person, { gross_pence: gross, materials_pence: materials }) =
   };
 };
 
-const Payment = ({ person, index, figures }) => (
+const Payment = ({ person, index, figures, subs }) => (
   <Card role="group" aria-label={person.name} $gap={8}>
     <Strong>{person.name}</Strong>
     <Across $top>
@@ -41,8 +42,9 @@ const Payment = ({ person, index, figures }) => (
         ? dotted(
             `Deduction at ${figures.rate_pct}% ${pounds(figures.deduction_pence)}`,
             `net ${pounds(figures.net_pence)}`,
+            subs > 0 && `${pounds(figures.net_pence - subs)} left to pay after subs`,
           )
-        : 'No payment will be recorded.'}
+        : 'They stay to record.'}
     </Small>
     {!person.utr && <Small tone="warn">No UTR in Workforce</Small>}
   </Card>
@@ -50,7 +52,7 @@ const Payment = ({ person, index, figures }) => (
 
 const RunCis = ({ run, people }) => {
   const record = useRecordCisOfRun(run.id);
-  const rows = rowsIn(run.rows, 'cis');
+  const [rows] = useState(() => stillToRecord(run.rows, run.cis_payments));
   const payeeOf = (row, paidOn) => {
     const person = people.get(row.user_id);
     return { ...person, cis_status: statusForPayment(person, paidOn) ?? row.cis_status };
@@ -88,7 +90,13 @@ const RunCis = ({ run, people }) => {
               />
             </Card>
             {rows.map((row, index) => (
-              <Payment key={row.user_id} person={people.get(row.user_id)} index={index} figures={figures[index]} />
+              <Payment
+                key={row.user_id}
+                person={people.get(row.user_id)}
+                index={index}
+                subs={row.subs_pence}
+                figures={figures[index]}
+              />
             ))}
           </>
         );

@@ -1,4 +1,4 @@
-import { SAGE_ELEMENTS, USUAL_SAGE_NUMBERS } from '../../../../rules/payroll/packages.js';
+import { SAGE_ELEMENTS, USUAL_SAGE_NUMBERS } from '../../../../rules/payroll/sage.js';
 import { sageNumbers } from '../../../../rules/payroll/schemas.js';
 import { EditOrCreate } from '../../components/form/EditOrCreate';
 import { Field } from '../../components/form/Field';

@@ -4,7 +4,7 @@ import { gangColour } from '../../utils/theme';
 
 /** Someone as the plan has them: in a hard hat, in their own gang's colour, unless they are off. */
 export const PlannedFigure = ({ person, gang, rota, height }) => {
-  const home = person.loan ? rota.gangs.get(person.own_gang_ids[0]) : gang;
+  const home = person.loan ? rota.gangs.get(person.own_gang_id) : gang;
   const state = fillTheDay(person.absences) ? 'off' : 'in';
   return <Figure person={{ ...person, state, warnings: [] }} colour={gangColour(home)} height={height} />;
 };

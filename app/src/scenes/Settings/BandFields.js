@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { sortBy, unique } from '../../../../rules/basics/collections.js';
 import { hoursAndMinutes } from '../../../../rules/basics/time.js';
 import { readHours } from '../../../../rules/basics/typed.js';
-import { DAY_KEYS } from '../../../../rules/pay/payRules.js';
+import { BAND_DAYS, DAY_KEYS, TIME_AND_A_THIRD } from '../../../../rules/pay/payRules.js';
 import { Button } from '../../components/Button';
 import { Choices } from '../../components/Choices';
 import { useFormState } from '../../components/form/context';
@@ -15,18 +15,16 @@ import { Across, Column, Grow } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { inWords } from '../../utils/format';
 import { multiplierName } from '../../utils/payWords';
-import { DAY_NAMES, describeBands } from './payRuleWords';
+import { describeBands } from './payRuleWords';
 
 const MOST_BANDS = 4;
-const USUAL_MULTIPLIERS = [125, 150, 200];
+const USUAL_MULTIPLIERS = [125, TIME_AND_A_THIRD, 150, 200];
 
 /** A length of time typed in hours, as 8, 7.5 or 7:30. */
 export const HOURS = { read: readHours, show: hoursAndMinutes, input: { ...KINDS.time.input, placeholder: 'h:mm' } };
 
 /** The band at `name` in the form. */
 export const BandFields = ({ name, label, onRemove }) => {
-  const { values } = useFormState();
-  const multipliers = sortBy(unique([...USUAL_MULTIPLIERS, getIn(values, name).pct]).filter(Boolean), (pct) => pct);
   return (
     <Column $gap={8}>
       <Across $gap={0} style={AT_THE_FOOT}>
@@ -38,13 +36,14 @@ export const BandFields = ({ name, label, onRemove }) => {
         </Grow>
         {onRemove && <IconButton Icon={Trash2} label={`Remove: ${label}`} tone="danger" onPress={onRemove} />}
       </Across>
-      <MultiplierChoices name={name} multipliers={multipliers} />
+      <MultiplierChoices name={name} />
     </Column>
   );
 };
 
-const MultiplierChoices = ({ name, multipliers }) => {
+export const MultiplierChoices = ({ name }) => {
   const { values, change } = useFormState();
+  const multipliers = sortBy(unique([...USUAL_MULTIPLIERS, getIn(values, name).pct]).filter(Boolean), (pct) => pct);
   const options = multipliers.map((pct) => ({ value: pct, label: inWords(multiplierName(pct)) }));
   return (
     <Choices
@@ -96,7 +95,7 @@ export const DayBandFields = () => {
     );
   };
 
-  return Object.entries(DAY_NAMES).map(([key, name]) => (
+  return Object.entries(BAND_DAYS).map(([key, name]) => (
     <Column key={key} $gap={8}>
       <ListRow
         title={name}

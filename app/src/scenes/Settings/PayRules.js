@@ -30,8 +30,18 @@ export const PayRules = ({ navigation }) => {
                 onPress={admin ? () => open({ from: rules.from }) : undefined}
               />
             ))}
+            {!payRulesOn(dated, today()).days_off.length && (
+              <Small>No day off is paid, so holiday and bank holidays reach no payroll file.</Small>
+            )}
             {admin ? (
-              <Button label="Change how you pay" onPress={() => open()} />
+              <>
+                <Button label="Change how you pay" onPress={() => open()} />
+                <Button
+                  look="quiet"
+                  label="Add a year’s minimum wage"
+                  onPress={() => navigation.navigate('MinimumWageForm')}
+                />
+              </>
             ) : (
               <Small>Only an admin can change this.</Small>
             )}

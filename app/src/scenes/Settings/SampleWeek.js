@@ -26,11 +26,11 @@ const ENTRIES = daysFrom(MONDAY, FINISHES.length).map((date, index) => {
   return { ...entry, minutes: workedMinutes(entry) };
 });
 
+const DAYS = ENTRIES.map(({ work_date: date }) => ({ date, start_at: londonInstant(date, '07:30'), absences: [] }));
+
 const priceSample = (values) => {
   const { data: rules } = payRules.safeParse(values);
-  return (
-    rules && priceWeek({ entries: ENTRIES, terms: TERMS, rules, dueAtOn: (date) => londonInstant(date, '07:30') }).lines
-  );
+  return rules && priceWeek({ entries: ENTRIES, terms: TERMS, rules, days: DAYS }).lines;
 };
 
 /** The form's rules applied to one week, by the same pricing as real pay. `brief` gives only the total. */

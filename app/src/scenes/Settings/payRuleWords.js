@@ -1,15 +1,9 @@
 import { contentOf } from '../../../../rules/basics/collections.js';
 import { hoursAndMinutes } from '../../../../rules/basics/time.js';
-import { DAY_KEYS } from '../../../../rules/pay/payRules.js';
+import { PAID_DAYS_OFF } from '../../../../rules/pay/payRules.js';
 import { PAY_PRESETS } from '../../../../rules/pay/presets.js';
 import { dotted, inWords } from '../../utils/format';
 import { multiplierName } from '../../utils/payWords';
-import { WEEKDAYS } from '../../utils/weekdays';
-
-export const DAY_NAMES = {
-  ...Object.fromEntries(DAY_KEYS.map((key, index) => [key, WEEKDAYS[index].name])),
-  bank_holiday: 'Bank holidays',
-};
 
 const describeBand = ({ after_minutes: after, pct }) =>
   `${multiplierName(pct)}${after ? ` after ${hoursAndMinutes(after)}` : ''}`;
@@ -27,6 +21,8 @@ export const presetOf = (rules) =>
 export const describeRules = (rules) =>
   dotted(
     PAY_PRESETS[presetOf(rules)]?.name ?? 'Your own overtime bands',
+    rules.night && `${multiplierName(rules.night.pct)} from ${rules.night.from}`,
+    rules.days_off.length > 0 && `paid: ${rules.days_off.map((kind) => PAID_DAYS_OFF[kind].toLowerCase()).join(', ')}`,
     rules.standard_break && `${rules.standard_break.minutes} min standard break`,
     rules.early_minutes > 0 && `first ${rules.early_minutes} min early not paid`,
   );

@@ -1,85 +1,97 @@
-import { Check, TriangleAlert, X } from 'lucide-react-native';
+import { Check, Hourglass, TriangleAlert, X } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
-import { hoursAndMinutes } from '../../../../rules/basics/time.js';
-import { placeOf } from '../../../../rules/hours/shifts.js';
+import { unique } from '../../../../rules/basics/collections.js';
+import { isWork } from '../../../../rules/pay/kinds.js';
+import { BASIC } from '../../../../rules/pay/payRules.js';
 import { Tap } from '../../components/Tap';
 import { Small, Tiny } from '../../components/Type';
-import { timesOf } from '../../utils/entryWords';
-import { dayName, dotted } from '../../utils/format';
-import { describeAbsences } from '../../utils/planWords';
 import { colours, fonts, sizes } from '../../utils/theme';
+import { WIDE_ROW } from './boardLayout';
+import { basisOf, describeDay, hoursOf, offWords, stateOf } from './dayWords';
 
 const LOOKS = {
   empty: {},
-  off: { tone: 'muted' },
-  check: { tone: 'warn', Mark: TriangleAlert, words: 'to check' },
-  rejected: { tone: 'danger', Mark: X, words: 'rejected' },
-  approved: { tone: 'good', Mark: Check, words: 'approved' },
-  waiting: { tone: 'text' },
+  off: { tone: 'off' },
+  check: { tone: 'warn', Mark: TriangleAlert },
+  rejected: { tone: 'danger', Mark: X },
+  approved: { tone: 'good', Mark: Check },
+  waiting: { tone: 'text', Mark: Hourglass },
 };
 
-const SHORT_ABSENCES = { holiday: 'hol', sick: 'sick', weather: 'rain', training: 'train' };
-
-const lookOf = ({ entries, absences, needsLook }) => {
-  if (!entries.length) return absences.length ? 'off' : 'empty';
-  if (needsLook) return 'check';
-  if (entries.some((entry) => entry.status === 'rejected')) return 'rejected';
-  return entries.every((entry) => entry.status === 'approved') ? 'approved' : 'waiting';
+const SHORT = {
+  'No hours': 'none',
+  'No finish': 'no out',
+  holiday: 'hol',
+  weather: 'rain',
+  training: 'train',
+  sick: 'sick',
 };
 
-const hoursOf = (day) => {
-  if (!day.entries.length) return null;
-  return !day.minutes && day.entries.some((entry) => entry.status === 'open') ? 'in' : hoursAndMinutes(day.minutes);
-};
+const MINUTES_DRAWN = 12 * 60;
 
-export const describeDay = (day) =>
-  [
-    dayName(day.date),
-    hoursOf(day) ?? (!day.absences.length && 'no hours'),
-    LOOKS[lookOf(day)].words,
-    describeAbsences(day.absences),
-  ]
-    .filter(Boolean)
-    .join(' ');
-
-const breakOf = (entry) =>
-  dotted(
-    entry.break_minutes > 0 && `${entry.break_minutes} break`,
-    entry.standard_break_minutes > 0 && `${entry.standard_break_minutes} standard`,
+/** A bar for each part of the day's pay: green at each site in turn, blue for overtime and gold for price work. */
+const Drawing = ({ lines }) => {
+  const worked = lines.filter((line) => isWork(line) && line.minutes);
+  const sources = unique(worked.map((line) => line.source_id));
+  const lookOf = (line) => {
+    if (line.kind === 'price') return styles.price;
+    return line.pct === BASIC
+      ? [styles.basic, sources.indexOf(line.source_id) % 2 && styles.nextSite]
+      : styles.overtime;
+  };
+  return (
+    <View style={styles.drawing}>
+      {worked.map((line) => (
+        <View
+          key={`${line.source_id} ${line.pct}`}
+          style={[styles.bar, lookOf(line), { width: `${(100 * line.minutes) / MINUTES_DRAWN}%` }]}
+        />
+      ))}
+    </View>
   );
+};
 
-/** With `onPress` it is a cell of the full table, and lists its sites, times and breaks. */
-export const DayCell = ({ day, name, onPress }) => {
-  const look = lookOf(day);
-  const { tone, Mark } = LOOKS[look];
-  const mark = Mark && <Mark size={onPress ? 14 : 11} strokeWidth={3} color={colours[tone]} />;
-  const cell = [styles.cell, styles[look]];
-  if (!onPress) {
+/** With `onPress` it is a cell of the wide board. On a phone the whole row is the target. */
+export const DayCell = ({ day, name, flex, roomy, onPress }) => {
+  const state = stateOf(day);
+  const { tone, Mark } = LOOKS[state];
+  const hours = hoursOf(day);
+  const mark = Mark && (
+    <Mark
+      size={onPress ? 13 : 10}
+      strokeWidth={state === 'waiting' ? 2 : 3}
+      color={colours[state === 'waiting' ? 'muted' : tone]}
+    />
+  );
+  if (!onPress)
     return (
-      <View style={cell}>
-        {look !== 'empty' && (
-          <Tiny tone={tone} style={styles.hours}>
-            {hoursOf(day) ?? SHORT_ABSENCES[day.absences[0].kind] ?? 'off'}
+      <View style={[styles.small, styles[state]]}>
+        {Boolean(hours) && (
+          <Tiny tone={tone} numberOfLines={1} style={styles.hours}>
+            {SHORT[hours] ?? hours}
+          </Tiny>
+        )}
+        {state === 'off' && (
+          <Tiny tone={tone} numberOfLines={1} style={styles.hours}>
+            {SHORT[day.absences[0]?.kind] ?? 'off'}
           </Tiny>
         )}
         {mark}
       </View>
     );
-  }
-  const lines = day.entries.flatMap((entry) => [placeOf(entry), timesOf(entry), breakOf(entry)]);
+  const words = offWords(day) || (roomy && basisOf(day));
   return (
-    <Tap aria-label={`${name}, ${describeDay(day)}`} onPress={onPress} style={cell}>
-      {day.entries.length > 0 && (
-        <View style={styles.total}>
-          <Small bold tone={tone}>
-            {hoursOf(day)}
-          </Small>
-          {mark}
-        </View>
+    <Tap aria-label={`${name}, ${describeDay(day)}`} onPress={onPress} style={[styles.cell, flex, styles[state]]}>
+      {mark}
+      {Boolean(hours) && (
+        <Small bold tone={tone} numberOfLines={1} style={styles.figure}>
+          {hours}
+        </Small>
       )}
-      {look !== 'empty' && (
-        <Tiny centred style={styles.lines}>
-          {[...lines, describeAbsences(day.absences)].filter(Boolean).join('\n')}
+      {day.entries.length > 0 && day.minutes > 0 && <Drawing lines={day.lines} />}
+      {Boolean(words) && (
+        <Tiny tone={state === 'off' ? tone : 'muted'} numberOfLines={1} style={fonts.medium}>
+          {words}
         </Tiny>
       )}
     </Tap>
@@ -89,23 +101,35 @@ export const DayCell = ({ day, name, onPress }) => {
 // A gang has dozens of cells, so these skip styled-components' work for each.
 const styles = StyleSheet.create({
   cell: {
+    minWidth: 0,
+    minHeight: WIDE_ROW,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 5,
+    paddingHorizontal: 6,
+    borderRadius: 8,
+    overflow: 'hidden',
+  },
+  small: {
     flex: 1,
     minWidth: 0,
     minHeight: sizes.target,
-    paddingVertical: 3,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 9,
-    borderWidth: 1,
-    borderColor: 'transparent',
   },
-  empty: { borderColor: colours.line },
-  off: { backgroundColor: colours.line },
-  check: { backgroundColor: colours.warnFill, borderColor: colours.amber },
+  empty: {},
+  off: { backgroundColor: colours.offFill },
+  check: { backgroundColor: colours.warnFill },
   rejected: { backgroundColor: colours.dangerFill },
   approved: { backgroundColor: colours.goodFill },
-  waiting: { backgroundColor: colours.sheet },
-  total: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  waiting: { backgroundColor: colours.card },
   hours: { fontSize: 11.5, letterSpacing: -0.4 },
-  lines: { ...fonts.medium, paddingHorizontal: 2 },
+  figure: { flexShrink: 0 },
+  drawing: { flex: 1, minWidth: 16, flexDirection: 'row', gap: 1 },
+  bar: { height: 9, minWidth: 4, flexShrink: 1, borderRadius: 3 },
+  basic: { backgroundColor: colours.good },
+  nextSite: { opacity: 0.55 },
+  overtime: { backgroundColor: colours.umbrella },
+  price: { backgroundColor: colours.timber },
 });

@@ -14,6 +14,7 @@ import { useDecisions } from '../../queries/entries';
 import { statusOf, timesAndHours } from '../../utils/entryWords';
 import { dotted } from '../../utils/format';
 import { JobField } from '../Jobs/JobField';
+import { DayCountSheet } from './DayCountSheet';
 import { ReasonSheet } from './ReasonSheet';
 
 const DISMISS = {
@@ -125,13 +126,15 @@ export const EntryActions = ({ entry }) => {
         )}
         {allowed('waiveBreak') && entry.standard_break_minutes > 0 && opens('waiveBreak', 'Pay the break')}
         {allowed('waiveBreak') && entry.break_waived && opens('restoreBreak', 'Take the break off')}
+        {allowed('countDay') && entry.lines.some((line) => line.kind === 'day') && opens('countDay', 'Count the day')}
         {allowed('withdraw') && opens('withdraw', 'Withdraw', 'danger')}
         {allowed('query') && opens('query', 'Query this')}
       </Across>
       {entry.status === 'submitted' && entry.user_id === me.id && !allowed('reject') && (
         <Small>Waiting for someone else to check it.</Small>
       )}
-      {sheet && (
+      {sheet === 'countDay' && <DayCountSheet entry={entry} onClose={() => setSheet(null)} />}
+      {sheet in SHEETS && (
         <ReasonSheet
           {...SHEETS[sheet]}
           common={SHEETS[sheet].common.filter((words) => words !== IT_IS_CHANGED || entry.query_met)}

@@ -7,7 +7,7 @@ import { Across, Card, Grow } from '../../components/Layout';
 import { Body, Heading, Small } from '../../components/Type';
 import { deductionsOf, distanceInWords, statusOf, timesOf } from '../../utils/entryWords';
 import { dateAndTime, dayName, dotted } from '../../utils/format';
-import { describePart } from '../../utils/payWords';
+import { daysInWords, describePart } from '../../utils/payWords';
 import { EntryActions } from './EntryActions';
 import { EntryNotices } from './EntryNotices';
 import { TimeLine } from './TimeLine';
@@ -49,8 +49,11 @@ export const EntryDetails = ({ entry, events }) => (
       {entry.minutes !== null && !entry.twin_of && (
         <Body>
           {dotted(
-            `${hoursAndMinutes(entry.minutes)} ${entry.status === 'rejected' ? 'not paid' : 'worked'}`,
-            entry.break_minutes ? `${entry.break_minutes} min unpaid break` : 'no break',
+            `${hoursAndMinutes(entry.minutes)} ${entry.status === 'rejected' ? 'not paid' : 'on the clock'}`,
+            entry.day_count && `counted as ${daysInWords(entry.day_count.half_days)}`,
+            entry.break_minutes
+              ? `${entry.break_minutes} min unpaid break`
+              : !entry.standard_break_minutes && 'no break',
           )}
         </Body>
       )}

@@ -14,6 +14,7 @@ const ADVICE = {
   unassigned: 'Only the office can approve it.',
   second_start: 'It is one shift. Check which start is right: both are in the history.',
   withdrawn: 'They were sent again after an admin withdrew them, so only an admin can approve them.',
+  short_day: 'It would be paid as half a day. Count the day, or approve it as it is.',
   second_finish: 'Every tap is in the history.',
   far_from_site: 'More than 300 m from the site’s pin.',
   no_rate: 'An admin can set one in Workforce, and these hours are then priced.',

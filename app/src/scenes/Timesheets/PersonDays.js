@@ -1,55 +1,90 @@
+import { TriangleAlert } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 import { pounds } from '../../../../rules/basics/money.js';
-import { hoursAndMinutes } from '../../../../rules/basics/time.js';
+import { daysFrom, hoursAndMinutes } from '../../../../rules/basics/time.js';
 import { Tap } from '../../components/Tap';
 import { Body, Small, Tiny } from '../../components/Type';
 import { dayName, dotted } from '../../utils/format';
 import { daysInWords, describeHint } from '../../utils/payWords';
-import { DayCell, describeDay } from './DayCell';
+import { colours } from '../../utils/theme';
+import { WIDE_ROW } from './boardLayout';
+import { DayCell } from './DayCell';
+import { describeDay, stateOf } from './dayWords';
 
-const howPaid = (person) =>
+const howPaid = (row) =>
   dotted(
-    person.overtime_minutes > 0 &&
-      `${hoursAndMinutes(person.basic_minutes)} basic, ${hoursAndMinutes(person.overtime_minutes)} overtime`,
-    person.half_days > 0 && `${daysInWords(person.half_days)} at day rate`,
-    person.price_minutes > 0 && 'price work',
-    person.unpriced_minutes > 0 && 'unpriced',
+    row.overtime_minutes > 0 && `${hoursAndMinutes(row.overtime_minutes)} overtime`,
+    row.half_days > 0 && `${daysInWords(row.half_days)} at day rate`,
+    row.price_minutes > 0 && 'price work',
+    row.unpriced_minutes > 0 && 'unpriced',
   );
 
-const standardBreaksOf = (row) => {
-  const days = row.days.filter((day) => day.entries.some((entry) => entry.standard_break_minutes));
-  return days.length > 0 && `standard break ${days.map((day) => dayName(day.date, 'ddd')).join(', ')}`;
-};
+const spoken = (row) =>
+  [row.name, `${hoursAndMinutes(row.paid_minutes)} paid`, howPaid(row), ...row.hints.map(describeHint)].filter(Boolean);
 
-/** One row of the grid. On a phone the row is the target; on a wide screen each cell is. `stacked` puts the name above the days. */
-export const PersonDays = ({ row, person, name, layout, onWeek, onDay }) => {
-  const { wide, stacked, showPay, nameWidth, totalWidth } = layout;
-  const summary = dotted(howPaid(person), !wide && standardBreaksOf(row));
-  const hints = person.hints.map(describeHint);
-  const busyDays = row.days.filter((day) => day.entries.length || day.absences.length);
-  const target = {
-    'aria-label': [row.name, `${hoursAndMinutes(row.minutes)} hours`, summary, ...hints, ...busyDays.map(describeDay)]
-      .filter(Boolean)
-      .join(', '),
-    onPress: onWeek,
-  };
-  const [Row, Name] = wide ? [View, Tap] : [Tap, View];
+const payOf = (row) => (row.unpriced_minutes && !row.pay_pence ? 'unpriced' : pounds(row.pay_pence));
 
+export const BoardHeads = ({ week, layout: { wide, stacked, showPay, nameWidth, flexes } }) => (
+  <View aria-hidden style={styles.line}>
+    {!stacked && <View style={{ width: nameWidth }} />}
+    {daysFrom(week, 7).map((date, index) => (
+      <Tiny key={date} centred={!wide} numberOfLines={1} style={[flexes[index], wide && styles.head]}>
+        {wide ? dayName(date, flexes[index].flex < 1 ? 'dd' : 'ddd D') : dayName(date, 'dd')[0]}
+      </Tiny>
+    ))}
+    {!stacked && <Tiny style={styles.hours}>Paid</Tiny>}
+    {wide && <Tiny style={styles.overtime}>Overtime</Tiny>}
+    {showPay && <Tiny style={styles.pay}>Pay</Tiny>}
+  </View>
+);
+
+/** A row of the wide board, in which the name and each day are targets. */
+export const WideRow = ({ row, layout, onWeek, onDay }) => (
+  <View role="group" aria-label={row.name} style={styles.line}>
+    <Tap aria-label={spoken(row).join(', ')} onPress={onWeek} style={[styles.name, { width: layout.nameWidth }]}>
+      <Body bold numberOfLines={1} style={styles.shortName}>
+        {row.name}
+      </Body>
+      {row.hints.length > 0 && <TriangleAlert size={13} color={colours.warn} />}
+    </Tap>
+    {row.days.map((day, index) => (
+      <DayCell
+        key={day.date}
+        day={day}
+        name={row.name}
+        flex={layout.flexes[index]}
+        roomy={layout.roomy}
+        onPress={() => onDay(day)}
+      />
+    ))}
+    <Small bold tone="text" style={styles.hours}>
+      {hoursAndMinutes(row.paid_minutes)}
+    </Small>
+    <Small style={styles.overtime}>{row.overtime_minutes > 0 && hoursAndMinutes(row.overtime_minutes)}</Small>
+    {layout.showPay && (
+      <Small bold tone="text" style={styles.pay}>
+        {payOf(row)}
+      </Small>
+    )}
+  </View>
+);
+
+/** On a phone the row is the target. */
+export const NarrowRow = ({ row, name, layout: { stacked, nameWidth }, onWeek }) => {
+  const busyDays = row.days.filter((day) => stateOf(day) !== 'empty');
+  const hints = row.hints.map(describeHint);
   const label = (
-    <Body bold numberOfLines={2} style={!wide && !stacked && styles.shortName}>
+    <Body bold numberOfLines={1} style={styles.shortName}>
       {name}
     </Body>
   );
   const total = (
-    <View style={[styles.total, !stacked && { width: totalWidth }]}>
-      <Small bold tone="text">
-        {hoursAndMinutes(row.minutes)}
-      </Small>
-      {showPay && person.pay_pence > 0 && <Small>{pounds(person.pay_pence)}</Small>}
-    </View>
+    <Small bold tone="text" style={styles.hours}>
+      {hoursAndMinutes(row.paid_minutes)}
+    </Small>
   );
   return (
-    <Row {...(!wide && target)}>
+    <Tap aria-label={[...spoken(row), ...busyDays.map(describeDay)].join(', ')} onPress={onWeek}>
       {stacked && (
         <View style={styles.heading}>
           {label}
@@ -57,31 +92,28 @@ export const PersonDays = ({ row, person, name, layout, onWeek, onDay }) => {
         </View>
       )}
       <View style={styles.line}>
-        {!stacked && (
-          <Name style={[styles.name, { width: nameWidth }]} {...(wide && target)}>
-            {label}
-          </Name>
-        )}
+        {!stacked && <View style={{ width: nameWidth }}>{label}</View>}
         {row.days.map((day) => (
-          <DayCell key={day.date} day={day} name={row.name} onPress={wide ? () => onDay(day) : undefined} />
+          <DayCell key={day.date} day={day} />
         ))}
         {!stacked && total}
       </View>
-      {Boolean(summary || hints.length) && (
-        <Tiny style={[styles.summary, !stacked && { marginLeft: nameWidth + 2 }]}>
-          {summary}
-          {hints.length > 0 && <Tiny tone="warn">{`${summary ? ' · ' : ''}${dotted(...hints)}`}</Tiny>}
+      {Boolean(howPaid(row) || hints.length) && (
+        <Tiny tone={hints.length ? 'warn' : 'muted'} style={!stacked && { marginLeft: nameWidth + 2 }}>
+          {dotted(howPaid(row), ...hints)}
         </Tiny>
       )}
-    </Row>
+    </Tap>
   );
 };
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   heading: { flexDirection: 'row', justifyContent: 'space-between' },
-  name: { justifyContent: 'center' },
+  head: { paddingHorizontal: 6 },
+  name: { minHeight: WIDE_ROW, flexDirection: 'row', alignItems: 'center', gap: 4 },
   shortName: { fontSize: 15 },
-  total: { alignItems: 'flex-end', justifyContent: 'center' },
-  summary: { paddingTop: 1, paddingBottom: 3 },
+  hours: { width: 48, flexShrink: 0, textAlign: 'right' },
+  overtime: { width: 64, textAlign: 'right' },
+  pay: { width: 84, textAlign: 'right' },
 });

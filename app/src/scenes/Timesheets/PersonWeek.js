@@ -4,6 +4,7 @@ import { isApprover, isOffice } from '../../../../rules/basics/roles.js';
 import { withSiteNames } from '../../../../rules/basics/siteName.js';
 import { dayInWeek, daysFrom, hoursAndMinutes, londonDate, MINUTE, weekStart } from '../../../../rules/basics/time.js';
 import { totalMinutes } from '../../../../rules/hours/shifts.js';
+import { hoursIn } from '../../../../rules/pay/lines.js';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -11,10 +12,11 @@ import { Across, Column } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
-import { Heading, Strong } from '../../components/Type';
+import { Heading, Small, Strong } from '../../components/Type';
 import { useClockPlan, useWithLocalTaps } from '../../queries/clockPlan';
 import { useMe } from '../../queries/core';
 import { useWeek } from '../../queries/entries';
+import { dateParam } from '../../utils/dateParam';
 import { dayName } from '../../utils/format';
 import { describeHint } from '../../utils/payWords';
 import { describeAbsences } from '../../utils/planWords';
@@ -27,12 +29,15 @@ import { WeekStepper } from './WeekStepper';
 
 const NONE = [];
 
+const onTheClock = (entries) =>
+  `${hoursAndMinutes(totalMinutes(entries.filter((entry) => !entry.not_accepted)))} on the clock`;
+
 const Day = ({ date, entries, absences, onEmpty }) => (
   <Column $gap={6}>
     {entries.length > 0 && (
       <Across $spread>
         <Strong>{dayName(date, 'dddd D MMM')}</Strong>
-        <Strong>{hoursAndMinutes(totalMinutes(entries.filter((entry) => !entry.not_accepted)))}</Strong>
+        <Small>{onTheClock(entries)}</Small>
       </Across>
     )}
     {entries.map((entry) => (
@@ -63,7 +68,7 @@ export const Week = ({ navigation, route }) => {
   const me = useMe();
   const { userId = me.id, name = 'My hours' } = route.params ?? {};
   const currentDate = londonDate(useNow(MINUTE));
-  const week = weekStart(route.params?.week ?? currentDate);
+  const week = weekStart(dateParam(route.params?.week) ?? currentDate);
   const query = useWeek(userId, week);
   const known = useWithLocalTaps(query.data?.entries ?? NONE, query.data?.sent_before ?? Infinity);
   const entries = withSiteNames(
@@ -97,7 +102,10 @@ export const Week = ({ navigation, route }) => {
       <Loaded query={query}>
         {(sheet) => (
           <>
-            <Heading>{hoursAndMinutes(totalMinutes(entries.filter((entry) => !entry.not_accepted)))} hours</Heading>
+            <Across $wrap $gap={6}>
+              <Heading>{hoursAndMinutes(hoursIn(sheet.lines).paid_minutes)} paid</Heading>
+              <Small>{onTheClock(entries)}</Small>
+            </Across>
             {sheet.lines.length + sheet.absences.length > 0 && (
               <WeekBars week={week} lines={sheet.lines} absences={sheet.absences} />
             )}
@@ -122,6 +130,9 @@ export const Week = ({ navigation, route }) => {
             label="Add an extra"
             onPress={() => navigation.navigate('ExtraForm', { userId, date: dayInWeek(week, currentDate) })}
           />
+        )}
+        {isOffice(me) && (
+          <Button grow look="secondary" label="Add a sub" onPress={() => navigation.navigate('SubForm', { userId })} />
         )}
       </Across>
       {emptyDay && <EmptyDaySheet day={emptyDay} onClose={() => setEmptyDay(null)} />}

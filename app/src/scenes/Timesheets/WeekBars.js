@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { sortBy, sum } from '../../../../rules/basics/collections.js';
 import { daysFrom, hoursAndMinutes } from '../../../../rules/basics/time.js';
-import { addUp, isWork } from '../../../../rules/pay/lines.js';
+import { isWork } from '../../../../rules/pay/kinds.js';
+import { addUp } from '../../../../rules/pay/lines.js';
 import { BASIC } from '../../../../rules/pay/payRules.js';
 import { absenceName } from '../../../../rules/rota/absences.js';
 import { Tiny } from '../../components/Type';
@@ -26,7 +27,7 @@ const blocksOn = (date, lines, absences) => {
   );
   const blocks = worked.map(({ pct, minutes }) => ({
     minutes,
-    words: pct === BASIC ? hoursAndMinutes(minutes) : `×${pct / 100}`,
+    words: pct === BASIC ? hoursAndMinutes(minutes) : `×${Number((pct / 100).toFixed(2))}`,
     spoken: `${hoursAndMinutes(minutes)}${pct === BASIC ? '' : ` at ${multiplierName(pct)}`}`,
     fill: pct === BASIC ? colours.brand : OVERTIME_FILLS[Number(pct >= 200)],
     tone: 'onBrand',

@@ -1,10 +1,10 @@
 import { Trash2 } from 'lucide-react-native';
 import styled from 'styled-components/native';
-import { sortBy } from '../../../../rules/basics/collections.js';
+import { sortBy, sum } from '../../../../rules/basics/collections.js';
 import { pounds } from '../../../../rules/basics/money.js';
 import { isOffice } from '../../../../rules/basics/roles.js';
 import { londonDate } from '../../../../rules/basics/time.js';
-import { isUnpricedLine, isWork } from '../../../../rules/pay/lines.js';
+import { isUnpricedLine, withoutPaidCounts } from '../../../../rules/pay/lines.js';
 import { partsOf } from '../../../../rules/payroll/run.js';
 import { IconButton } from '../../components/IconButton';
 import { Across, Card, Grow } from '../../components/Layout';
@@ -12,7 +12,7 @@ import { ask } from '../../components/prompts';
 import { Small } from '../../components/Type';
 import { useAction } from '../../components/useAction';
 import { useMe } from '../../queries/core';
-import { useExtraActions } from '../../queries/pay';
+import { useExtraActions, useSubActions } from '../../queries/pay';
 import { dayName, dotted } from '../../utils/format';
 import { describePart } from '../../utils/payWords';
 import { colours } from '../../utils/theme';
@@ -20,65 +20,96 @@ import { Amount } from '../Jobs/Amount';
 
 const signed = (pence, more, less) => pence !== 0 && { label: pence > 0 ? more : less, value: pounds(pence) };
 
-const runsInWords = (runs) => {
-  if (runs.length === 1)
-    return `In pay run ${runs[0].number}, made ${dayName(londonDate(runs[0].created_at), 'D MMM')}`;
-  return runs.length ? `In pay runs ${runs.map((run) => run.number).join(' and ')}` : 'In a pay run';
-};
+const describeRun = ({ number, created_at: made, pence }) => ({
+  label: dotted(`Run ${number}`, dayName(londonDate(made), 'D MMM'), pence < 0 && 'taken back'),
+  value: pounds(pence),
+});
 
 const whereItStands = ({ pay, runs }) =>
   [
-    pay.in_runs_pence !== 0 && { label: runsInWords(runs), value: pounds(pay.in_runs_pence) },
+    // A week that this phone kept before 0.3.0 has runs with no sums.
+    ...runs.filter((run) => run.pence).map(describeRun),
     signed(pay.due_pence, 'Approved, in the next run', 'To come off the next run'),
     signed(pay.waiting_pence, 'Waiting to be checked', 'Waiting to be checked'),
   ].filter(Boolean);
 
-const acrossWeeks = ({ outstanding: { due_pence: due, back_pence: back } }) =>
-  dotted(due > 0 && `${pounds(due)} is approved and still to come`, back < 0 && `${pounds(-back)} is to be taken back`);
+const acrossWeeks = ({ outstanding: { due_pence: due, back_pence: back, waiting_pence: waiting } }) =>
+  dotted(
+    due > 0 && `${pounds(due)} is approved and still to come`,
+    waiting > 0 && `${pounds(waiting)} is waiting to be checked`,
+    back < 0 && `${pounds(-back)} is to be taken back`,
+  );
 
-const Extra = ({ line, removable }) => {
-  const { remove } = useExtraActions();
-  const message = 'If a pay run has taken it, the next one takes it back.';
+/** An amount with a button that asks, and then calls `onRemove`. */
+const Removable = ({ name, message, onRemove, ...amount }) => {
   const [confirm] = useAction(
-    async () =>
-      (await ask({ title: `Remove ${line.description}?`, message, yes: 'Remove', danger: true })) &&
-      remove(line.source_id),
+    async () => (await ask({ title: `Remove ${name}?`, message, yes: 'Remove', danger: true })) && onRemove(),
   );
   return (
     <Across $gap={0}>
       <Grow>
-        <Amount {...describePart(line)} />
+        <Amount {...amount} />
       </Grow>
-      {removable && <IconButton Icon={Trash2} label={`Remove ${line.description}`} tone="danger" onPress={confirm} />}
+      {Boolean(onRemove) && <IconButton Icon={Trash2} label={`Remove ${name}`} tone="danger" onPress={confirm} />}
     </Across>
+  );
+};
+
+/** What comes off the week's gross pay before it is handed over, as far as Putlog knows. */
+const Deductions = ({ sheet: { pay, subs = [], pay_pence: gross }, office }) => {
+  const { remove } = useSubActions();
+  const off = sum(subs, (sub) => sub.amount_pence) + pay.deduction_pence;
+  return (
+    off > 0 && (
+      <Card>
+        {pay.deduction_pence > 0 && <Amount label="CIS deduction" value={pounds(-pay.deduction_pence)} />}
+        {subs.map((sub) => (
+          <Removable
+            key={sub.id}
+            name="this sub"
+            label={`Sub, already had on ${dayName(sub.date, 'dddd')}`}
+            value={pounds(-sub.amount_pence)}
+            onRemove={office && !sub.taken_pence && (() => remove(sub.id))}
+          />
+        ))}
+        <Amount
+          bold
+          label={gross >= off ? 'Left to pay' : 'To come off later pay'}
+          value={pounds(Math.abs(gross - off))}
+        />
+      </Card>
+    )
   );
 };
 
 /** A week's lines in words and, for those who may see the money, where it has got to. */
 export const WeekPay = ({ sheet, unsent }) => {
   const office = isOffice(useMe());
-  const parts = partsOf(sheet.lines.filter((line) => line.kind !== 'extra'));
-  const extras = sortBy(
-    sheet.lines.filter((line) => line.kind === 'extra'),
-    (line) => line.date,
-  );
-  const amountOf = (part) => (
-    <Amount
-      key={JSON.stringify(part)}
-      {...describePart(sheet.pay ? part : { ...part, pence: undefined, rate_pence: undefined })}
-    />
-  );
+  const { remove } = useExtraActions();
+  const isExtra = (line) => line.kind === 'extra';
+  const parts = partsOf(withoutPaidCounts(sheet.lines).filter((line) => !isExtra(line)));
+  const extras = sortBy(sheet.lines.filter(isExtra), (line) => line.date);
   const stages = sheet.pay ? whereItStands(sheet) : [];
   const unpriced = sheet.lines.some(isUnpricedLine);
   return (
     <>
       {parts.length + extras.length > 0 && (
         <Card>
-          {parts.filter(isWork).map(amountOf)}
-          {extras.map((line) => (
-            <Extra key={line.source_id} line={line} removable={office} />
+          {parts.map((part) => (
+            <Amount
+              key={JSON.stringify(part)}
+              {...describePart(sheet.pay ? part : { ...part, pence: undefined, rate_pence: undefined })}
+            />
           ))}
-          {parts.filter((part) => !isWork(part)).map(amountOf)}
+          {extras.map((line) => (
+            <Removable
+              key={line.source_id}
+              name={line.description}
+              message="If a pay run has taken it, the next one takes it back."
+              onRemove={office && (() => remove(line.source_id))}
+              {...describePart(line)}
+            />
+          ))}
           {sheet.pay && (
             <Total>
               <Amount
@@ -99,6 +130,7 @@ export const WeekPay = ({ sheet, unsent }) => {
           ))}
         </Card>
       )}
+      {sheet.pay && <Deductions sheet={sheet} office={office} />}
       {Boolean(sheet.pay && acrossWeeks(sheet)) && <Small centred>Over all weeks: {acrossWeeks(sheet)}.</Small>}
     </>
   );

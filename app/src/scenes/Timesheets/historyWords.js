@@ -4,6 +4,7 @@ import { hoursAndMinutes } from '../../../../rules/basics/time.js';
 import { FLAG_WORDS } from '../../../../rules/hours/flags.js';
 import { ACTIVITIES } from '../../../../rules/hours/shifts.js';
 import { timesOf } from '../../utils/entryWords';
+import { daysInWords } from '../../utils/payWords';
 import { dateAndTime, dayName, dotted } from '../../utils/format';
 
 const whom = (event) => (event.actor_id === event.user_id ? '' : ' them');
@@ -35,6 +36,7 @@ const SENTENCES = {
   dismissed: (event) => `${event.actor_name} dismissed the entry.`,
   break_waived: (event) => `${event.actor_name} had the standard break paid for this day.`,
   break_restored: (event) => `${event.actor_name} had the standard break taken off again.`,
+  day_counted: (event) => `${event.actor_name} counted the day as ${daysInWords(event.after.day_count.half_days)}.`,
   queried: (event) => `${event.actor_name} asked about it.`,
   answered: (event) => `${event.actor_name} answered.`,
   late_tap_seen: (event) => `${event.actor_name} saw the late tap.`,

@@ -1,5 +1,8 @@
 import { CalendarCheck } from 'lucide-react-native';
 import { APPROVERS } from '../../../../rules/basics/roles.js';
+import { ClientHours } from './ClientHours';
+import { PriceForm } from './PriceForm';
+import { SubForm } from './SubForm';
 import { Entry } from './Entry';
 import { EntryForm } from './EntryForm';
 import { ExtraForm } from './ExtraForm';
@@ -12,4 +15,7 @@ export default {
   JobHours: { component: JobHours },
   EntryForm: { component: EntryForm },
   ExtraForm: { component: ExtraForm },
+  PriceForm: { component: PriceForm },
+  SubForm: { component: SubForm },
+  ClientHours: { component: ClientHours },
 };

@@ -6,6 +6,7 @@ import { EVERYONE, isAdmin, isOffice } from '../../../../rules/basics/roles.js';
 import { isSubcontractor } from '../../../../rules/cis/cis.js';
 import { switchesCis } from '../../../../rules/cis/statuses.js';
 import { placeOf } from '../../../../rules/hours/shifts.js';
+import { WAGE_BANDS } from '../../../../rules/pay/minimumWage.js';
 import { overtimeByDefault } from '../../../../rules/pay/terms.js';
 import { newPerson, personChange } from '../../../../rules/people/schemas.js';
 import { Choices } from '../../components/Choices';
@@ -27,6 +28,8 @@ import { checkRate, TermsFields } from './TermsFields';
 
 const ROLES = optionsFrom([...EVERYONE].reverse());
 
+const BANDS = Object.entries(WAGE_BANDS).map(([value, label]) => ({ value, label }));
+
 const DETAILS = [
   'name',
   'email',
@@ -37,6 +40,7 @@ const DETAILS = [
   'verification_number',
   'payroll_number',
   'active',
+  'wage_band',
   'started_on',
   'working_days',
 ];
@@ -124,6 +128,9 @@ export const PersonForm = ({ route }) => {
         />
       )}
       <Field name="payroll_number" label="Payroll number" kind="capitals" />
+      {person && values.cis_status === 'none' && (
+        <ChoiceField name="wage_band" label="Minimum wage band" options={BANDS} />
+      )}
       <Field name="started_on" label="Start date (optional)" kind="date" />
       <OwnWorkingDays person={person} />
       {admin && person && (

@@ -28,7 +28,7 @@ export const TermsFields = () => {
         name="pay_basis"
         label="Paid"
         options={BASES}
-        hint={basis === 'price' && 'Their hours are recorded and cost nothing. Add the price as an extra.'}
+        hint={basis === 'price' && 'Their hours are recorded, and paid only by their shares of prices.'}
       />
       {basis === 'hour' && <Field name="hourly_rate_pence" label="Hourly rate" kind="money" />}
       {basis === 'hour' && (

@@ -6,6 +6,7 @@ import { inDateOrder, nowInstant, toInstant } from '../../../../../rules/basics/
 import { termsWithStatus } from '../../../../../rules/pay/terms.js';
 import { readRota } from '../../../../../rules/rota/rota.js';
 import { prepared, sql } from '../../../db/connection.js';
+import { hasShareOf } from '../../pay/weeks.js';
 import { CALENDAR_COLUMNS } from '../../rota/calendar.js';
 import { asList, gangIdsOfPerson, personColumns, recordsIn, recordsOfPerson } from '../../rota/records.js';
 
@@ -26,9 +27,11 @@ const FIRST_MOMENT = `
 
 const A_DAY = `interval '30 hours'`;
 
-/** Where someone else has tapped, there is a gang's break or the work runs late, a tap can alter any entry of its day. */
+const HAS_DAY_RATE = `EXISTS (SELECT FROM rates WHERE user_id = u.id AND basis = 'day')`;
+
+/** Where someone else has tapped, there is a gang's break or a day rate, or the work runs late, a tap can alter any entry of its day. */
 const MARGIN = `
-  SELECT CASE WHEN "wholeDay" OR "actorId" <> u.id OR EXISTS (
+  SELECT CASE WHEN "wholeDay" OR "actorId" <> u.id OR ${HAS_DAY_RATE} OR EXISTS (
     SELECT FROM clock_entries WHERE user_id = u.id AND shared AND coalesce(out_at, in_at) >= first.at - ${A_DAY}
   ) THEN ${A_DAY} ELSE interval '0' END AS width OFFSET 0`;
 
@@ -51,6 +54,10 @@ const COMPANY = `SELECT activities_enabled, ${CALENDAR_COLUMNS} FROM companies W
 
 const TERMS = `SELECT "from", basis, rate_pence, overtime FROM rates WHERE user_id = u.id`;
 
+const PRICES = `
+  SELECT job_id, "from", "to" FROM prices
+  WHERE ${HAS_DAY_RATE} AND company_id = "companyId" AND "to" >= first_date AND ${hasShareOf('u.id')}`;
+
 const JOB = `SELECT id, site_lat, site_lng, closures FROM jobs WHERE company_id = "companyId" AND id = "jobId"`;
 
 const DELETED_JOB = `
@@ -63,7 +70,7 @@ const LEDGERS = prepared(`
   SELECT u.id, u.name, u.active, u.left_at, u.cis_status, u.earlier_cis, u.ledger_version, ${personColumns('u')},
     horizon.since, first_date, last_date,
     ${asRow(COMPANY)} AS company, coalesce(${asRow(JOB)}, ${asRow(DELETED_JOB)}) AS job,
-    ${asList(TERMS)} AS terms, ${asList(ENTRIES)} AS entries,
+    ${asList(TERMS)} AS terms, ${asList(PRICES)} AS prices, ${asList(ENTRIES)} AS entries,
     ${recordsOfPerson({ user: 'u.id', gangIds: 'gang_ids', since: 'first_date', until: 'last_date' })}
   FROM ${TARGETS}
   LEFT JOIN LATERAL (${TARGET_ENTRY}) entry ON true
@@ -88,7 +95,7 @@ const readLedger = (row, actor) => {
   const records = recordsIn({ ...row, ...row.company, people: [row], jobs }, row.first_date, row.last_date);
   const rota = readRota(records, now);
   const person = {
-    ...pick(row, ['id', 'name', 'active', 'left_at', 'ledger_version', 'since']),
+    ...pick(row, ['id', 'name', 'active', 'left_at', 'ledger_version', 'since', 'prices']),
     terms: row.id ? termsWithStatus(row, inDateOrder(row.terms)) : [],
     entries: row.entries.map(readEntry),
     dayOn: (date) => rota.dayOf(row.id, date),

@@ -1,5 +1,6 @@
 import escapeHtml from 'validator/lib/escape.js';
-import { colours } from '../../utils/theme';
+import { colours } from './theme';
+
 const STYLE = `
   @page { size: A4; margin: 14mm; }
   body { margin: 0; font: 10pt Helvetica, Arial, sans-serif; }
