@@ -8,6 +8,7 @@ export const TOPIC = {
   entries: 'entries',
   equipment: 'equipment',
   gangs: 'gangs',
+  holiday: 'holiday',
   jobs: 'jobs',
   maintenance: 'maintenance',
   notices: 'notices',

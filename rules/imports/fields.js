@@ -27,6 +27,15 @@ const PERSON_FIELDS = {
   day_rate: field('Day rate', 'day rate, daily rate, rate per day, per day'),
   cis_status: field('CIS status', 'cis status, cis, cis rate, cis deduction, cis deduction rate, deduction rate'),
   utr: field('UTR', 'utr, utr no, unique taxpayer ref, unique tax ref'),
+  started_on: field(
+    'Start date',
+    `start date, date started, started, started on, date joined, joined, join date, date of joining, hire date,
+     work start date, employment start date`,
+  ),
+  holiday_taken: field(
+    'Holiday taken',
+    'holiday taken, holidays taken, holiday days taken, days taken, days already taken, leave taken, annual leave taken',
+  ),
   left_on: field(
     'Leaving date',
     `leaving date, leave date, date left, date of leaving, left, left on, leaver date, termination date, work end date,

@@ -4,6 +4,7 @@ import { LIMITS } from '../basics/limits.js';
 import { invalid } from '../basics/refusal.js';
 import { isOffice } from '../basics/roles.js';
 import { switchesCis } from '../cis/statuses.js';
+import { describeDays } from '../holiday/words.js';
 import { dateInWords } from './dates.js';
 import { differs } from './differs.js';
 import { matchPeople } from './matchPeople.js';
@@ -19,8 +20,17 @@ const LABELS = {
   cis_status: 'CIS',
   utr: 'UTR',
   payroll_number: 'Payroll number',
+  started_on: 'Start date',
+  holiday_taken: 'Holiday taken',
 };
 const FIELDS = Object.keys(LABELS);
+
+const WORDED = { started_on: dateInWords, holiday_taken: describeDays };
+
+const describeChange = (field, before, after) => {
+  const inWords = WORDED[field] ?? String;
+  return inPlaceOf(LABELS[field], before && inWords(before), inWords(after));
+};
 
 /** These decide who can sign in and what they see, so they change only when asked. */
 const GUARDED = ['role', 'email'];
@@ -34,7 +44,7 @@ const adding = ({ values: given, has_namesake: hasNamesake }, { date, newId }) =
   const facts = FIELDS.filter((field) => field !== 'name' && values[field]);
   return {
     outcome: 'added',
-    details: [...facts.map((field) => inPlaceOf(LABELS[field], null, values[field])), ...pay.details],
+    details: [...facts.map((field) => describeChange(field, null, values[field])), ...pay.details],
     notes: [...pay.notes, ...(hasNamesake ? ['Someone of this name, with another payroll number, is in Putlog.'] : [])],
     step: { id: newId(), is_new: true, values, pay: pay.fields },
     gang_ids: [],
@@ -59,7 +69,7 @@ const changing = ({ values: given, person }, { actor, date }, mayChangeGuarded) 
   return {
     title: person.name,
     outcome: fields.length || pay.fields ? 'changed' : 'unchanged',
-    details: [...fields.map((field) => inPlaceOf(LABELS[field], person[field], given[field])), ...pay.details],
+    details: [...fields.map((field) => describeChange(field, person[field], given[field])), ...pay.details],
     notes,
     step: { id: person.id, values: pick(given, fields), pay: pay.fields },
     gang_ids: person.gangs.map((gang) => gang.id),

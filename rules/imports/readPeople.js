@@ -2,6 +2,8 @@
 import { unique } from '../basics/collections.js';
 import { name } from '../basics/fields.js';
 import { invalid, refusalOf } from '../basics/refusal.js';
+import { readNumber } from '../basics/typed.js';
+import { dayCount } from '../holiday/schemas.js';
 import { rate as rateSchema } from '../pay/schemas.js';
 import { newPerson } from '../people/schemas.js';
 import { checked, isEmpty, oneLine, readAmount, readCells, readCode, spellings, textOf } from './cells.js';
@@ -77,7 +79,7 @@ const readCisStatus = (text, cells) => {
   return status;
 };
 
-const readersFor = (cells, { leavingDates, choices }) => ({
+const readersFor = (cells, { startDates, leavingDates, choices }) => ({
   payroll_number: (text, cell) => checked(FORM.payroll_number, readCode(text, cell)),
   name: readName,
   forename: readName,
@@ -92,6 +94,8 @@ const readersFor = (cells, { leavingDates, choices }) => ({
   day_rate: readRate,
   cis_status: (text) => readCisStatus(text, cells),
   utr: (text) => checked(FORM.utr, text),
+  started_on: (text) => checked(FORM.started_on, startDates.read(text)),
+  holiday_taken: (text) => checked(dayCount, readNumber(text.replace(/ ?days?$/i, ''))),
   left_on: leavingDates.read,
 });
 
@@ -125,11 +129,11 @@ const readPerson = ({ row, cells, fault }, sheet) => {
 };
 
 export const readPeople = (records, choices) => {
-  const leavingDates = dateColumn(records, 'left_on');
+  const [startDates, leavingDates] = ['started_on', 'left_on'].map((field) => dateColumn(records, field));
   const titles = unique(records.map(({ cells }) => textOf(cells.role)));
   return {
-    rows: records.map((record) => readPerson(record, { leavingDates, choices })),
-    notes: leavingDates.notes,
+    rows: records.map((record) => readPerson(record, { startDates, leavingDates, choices })),
+    notes: [...startDates.notes, ...leavingDates.notes].slice(0, 1),
     unknownTitles: titles.filter((title) => !isEmpty(title) && !roleOf(title)),
   };
 };

@@ -36,9 +36,14 @@ const visitChange = z
 
 export const planChanges = z.object({ changes: z.array(visitChange).min(1).max(MOST_CHANGES) });
 
-const withinAYear = [
+export const withinAYear = [
   ({ from, to }) => !(daysBetween(from, to) >= LONGEST_DAYS),
   { path: ['to'], error: 'Enter at most a year at a time.' },
+];
+
+export const halfOfOneDay = [
+  ({ half, from, to }) => !half || from === to,
+  { path: ['half'], error: 'Only a single day can be a morning or an afternoon.' },
 ];
 
 export const newLoan = z
@@ -62,7 +67,4 @@ export const newAbsence = z
   })
   .refine(...datesInOrder)
   .refine(...withinAYear)
-  .refine((absence) => !absence.half || absence.from === absence.to, {
-    path: ['half'],
-    error: 'Only a single day can be a morning or an afternoon.',
-  });
+  .refine(...halfOfOneDay);

@@ -4,9 +4,9 @@ import path from 'node:path';
 
 /** The same names serve `rules/` and `api/src/services/`. */
 const SHARED = `basics plumbing signIn notices rota cis pay hours payChanges reminders jobs planning people company account
-  whereNow payroll siteLogs vehicles equipment audit imports scheduled`;
+  holiday whereNow payroll siteLogs vehicles equipment audit imports scheduled`;
 
-const SCENES = `Notices SiteLogs Workforce Jobs Timesheets Clock Outbox SignIn Planning WhereNow Cis Payroll Vehicles Equipment
+const SCENES = `Notices Holiday SiteLogs Workforce Jobs Timesheets Clock Outbox SignIn Planning WhereNow Cis Payroll Vehicles Equipment
   Import Settings Home Menu`;
 
 const ORDERS = { rules: SHARED, 'api/src/services': SHARED, 'app/src/scenes': SCENES };

@@ -4,6 +4,7 @@ import { APPROVERS, OFFICE } from '../../../rules/basics/roles.js';
 import { today } from '../../../rules/basics/time.js';
 import { newAbsence, newLoan, planChanges } from '../../../rules/planning/schemas.js';
 import { route } from '../middleware/route.js';
+import { addAbsenceWithinAllowance } from '../services/holiday/booking.js';
 import { addAbsence, removeAbsence } from '../services/planning/absences.js';
 import { amendLoan, endLoan, lend } from '../services/planning/loans.js';
 import { changeBoard } from '../services/planning/visits.js';
@@ -59,7 +60,7 @@ export default [
   route(
     'POST /absences',
     { who: APPROVERS, body: newAbsence, amend: amendAbsence, movesPay: true, summary: 'Mark a person or a gang off' },
-    ({ store, body, query }) => addAbsence(store, body, query),
+    ({ store, body, query }) => addAbsenceWithinAllowance(store, body, query),
   ),
   route(
     'DELETE /absences/:id',

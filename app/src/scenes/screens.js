@@ -1,6 +1,7 @@
 import cis from './Cis/screens';
 import clock from './Clock/screens';
 import equipment from './Equipment/screens';
+import holiday from './Holiday/screens';
 import imports from './Import/screens';
 import jobs from './Jobs/screens';
 import notices from './Notices/screens';
@@ -21,6 +22,7 @@ export const SCREENS = {
   ...whereNow,
   ...planning,
   ...workforce,
+  ...holiday,
   ...clock,
   ...timesheets,
   ...payroll,

@@ -25,6 +25,11 @@ export const gangsOf = (person) => person.gangs.map((gang) => gang.name).join(',
 
 export const TASK_OPTIONS = optionsFrom(TASKS);
 
+export const PARTS_OF_DAY = [
+  { value: null, label: 'All day' },
+  ...Object.entries(HALVES).map(([value, words]) => ({ value, label: inWords(words) })),
+];
+
 export const ABSENCE_OPTIONS = Object.entries(ABSENCE_KINDS).map(([value, name]) => ({
   value,
   label: value === 'other' ? 'Other' : name,

@@ -19,10 +19,11 @@
 // A form that stores nothing says why in `storesNothing`, and needs only `path` and any `dates`.
 // One that makes a session instead of a record has its own steps: see signIn.js.
 import assets from './assets.js';
+import holiday from './holiday.js';
 import hours from './hours.js';
 import jobs from './jobs.js';
 import pay from './pay.js';
 import people from './people.js';
 import signIn from './signIn.js';
 
-export const FORMS = [...jobs, ...assets, ...people, ...hours, ...pay, ...signIn];
+export const FORMS = [...jobs, ...assets, ...people, ...hours, ...holiday, ...pay, ...signIn];

@@ -1,7 +1,9 @@
-import { chunks, unique } from '../../../../rules/basics/collections.js';
+import { chunks, groupBy, unique } from '../../../../rules/basics/collections.js';
 import { today } from '../../../../rules/basics/time.js';
+import { totalDays } from '../../../../rules/holiday/balance.js';
 import { Gang } from '../../models/Gang.js';
 import { User } from '../../models/User.js';
+import { importedAdjustments, setDaysAlreadyTaken } from '../holiday/adjustments.js';
 import { changeGang, formGang, joinGang } from '../people/gangs.js';
 import { createPerson, updatePerson, withTermsAndGangs } from '../people/people.js';
 import { presentMembers } from '../rota/reach.js';
@@ -9,7 +11,7 @@ import { invite } from '../signIn/invites.js';
 import { readAll } from './readAll.js';
 
 const COMPARED = `earlier_cis, working_weeks, name, email, phone, role, cis_status, utr, payroll_number, active, signed_in_at,
-  account_deleted_at, EXISTS (
+  account_deleted_at, started_on, EXISTS (
   SELECT FROM invites WHERE user_id = users.id AND email = users.email AND state IN ('waiting', 'sent', 'printed')
 ) AS was_invited, EXISTS (SELECT FROM pay_lines WHERE user_id = users.id) AS has_pay`;
 // Once the gang has changed hands, its leader is someone's choice.
@@ -21,6 +23,8 @@ export const loadWorkforce = async (store) => {
   for (const some of chunks(await readAll(store, 'users', COMPARED), PEOPLE_PER_READ))
     people.push(...(await withTermsAndGangs(store, some)));
   const gangs = await readAll(store, 'gangs', `name, supervisor_id, disbanded_on, ${HAS_STAND_IN}`);
+  const takenBy = groupBy(await importedAdjustments(store), (adjustment) => adjustment.user_id);
+  for (const person of people) person.holiday_taken = Math.abs(totalDays(takenBy.get(person.id) ?? []));
   return { people, gangs: gangs.filter((gang) => !gang.disbanded_on), actor: store.actor, date: today() };
 };
 
@@ -41,7 +45,9 @@ const takeOverGang = async (store, id, { gang_id: gangId, leaver_id: leaverId })
 
 /** Does what the person's form and their gang's would. A new gang is formed with the first row that names it. */
 export const storePerson = async (store, { id, is_new: isNew, values, pay, gang, take_over: takeOver }) => {
-  await (isNew ? createPerson(store, { id, ...values, ...pay }) : updatePerson(store, id, { ...values, ...pay }));
+  const { holiday_taken: daysTaken, ...details } = { ...values, ...pay };
+  await (isNew ? createPerson(store, { id, ...details }) : updatePerson(store, id, details));
+  if (daysTaken !== undefined) await setDaysAlreadyTaken(store, id, daysTaken);
   if (gang) await placeInGang(store, id, gang);
   if (takeOver) await takeOverGang(store, id, takeOver);
 };

@@ -85,7 +85,7 @@ export const pricesBetween = (store, { from, to }) =>
   ]);
 
 // Every day is read as a past one, so that a price does not depend on when it was worked out.
-const LOOKING_BACK = '2100-01-01T00:00:00.000Z';
+export const LOOKING_BACK = '2100-01-01T00:00:00.000Z';
 
 /**
  * Each week with its entries, terms, rules, extras, prices and `days` from the rota. `changedEntries` stand in for the stored ones.

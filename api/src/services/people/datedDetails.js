@@ -33,7 +33,13 @@ const leaving = (person, change) =>
     from: today(),
   };
 
-const start = (person, change) => isChanging(person, change, 'started_on') && { values: {}, from: null };
+const start = (person, change, actor) => {
+  if (!isChanging(person, change, 'started_on')) return false;
+  const addsToHoliday = (change.started_on ?? '') < (person.started_on ?? '');
+  if (addsToHoliday && person.id === actor.id && !isAdmin(actor))
+    throw forbidden('An earlier start adds to your own holiday. Only an admin can do it.');
+  return { values: {}, from: null };
+};
 
 /** Their own working days on a date, or null for the firm's. */
 export const workingDaysOf = (person, date) => inForceOn(person.working_weeks, date)?.days ?? null;

@@ -17,16 +17,20 @@ import { loadRotaRecords } from '../rota/records.js';
 
 const whoIsOff = ({ user_id: userId, gang_id: gangId }) => (userId ? { userIds: [userId] } : { gangIds: [gangId] });
 
+export const mayMarkOff = (actor, rota, { user_id: userId, gang_id: gangId, from, to }) => {
+  const gangIdsOn = (date) =>
+    userId ? Object.values(pick(rota.dayOf(userId, date), ['gang_id', 'own_gang_id'])) : [gangId];
+  const isTheirsOn = (date) => gangIdsOn(date).some((id) => inChargeOf(actor, id));
+  return isOffice(actor) || datesBetween(from, to).every(isTheirsOn);
+};
+
 /** The records over an absence's dates, if the caller may mark that person or gang off. */
 const recordsToMark = async (store, absence) => {
   const { user_id: userId, gang_id: gangId, from, to } = absence;
   await (userId ? store(User).get(userId) : store(Gang).get(gangId));
   const records = await loadRotaRecords(store, { from, to, ...whoIsOff(absence) });
   const rota = readRota(records, nowInstant());
-  const gangIdsOn = (date) =>
-    userId ? Object.values(pick(rota.dayOf(userId, date), ['gang_id', 'own_gang_id'])) : [gangId];
-  const isTheirsOn = (date) => gangIdsOn(date).some((id) => inChargeOf(store.actor, id));
-  if (!isOffice(store.actor) && !datesBetween(from, to).every(isTheirsOn))
+  if (!mayMarkOff(store.actor, rota, absence))
     throw forbidden('You can mark off only a gang that you lead, and people on the days that they are in it.');
   return { rota, absences: records.absences };
 };

@@ -3,13 +3,14 @@ import { clientFor } from '../client.js';
 import { anEmail, emptyFirm } from '../firm.js';
 import account from './account.js';
 import assets from './assets.js';
+import holiday from './holiday.js';
 import hours from './hours.js';
 import imports from './imports.js';
 import jobs from './jobs.js';
 import pay from './pay.js';
 import phones from './phones.js';
 
-export const SECTIONS = { account, imports, hours, pay, jobs, assets, phones };
+export const SECTIONS = { account, imports, hours, pay, holiday, jobs, assets, phones };
 export const ROUTE_TABLE = Object.assign({}, ...Object.values(SECTIONS));
 
 /**

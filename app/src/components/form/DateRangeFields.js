@@ -5,7 +5,7 @@ import { useFormState } from './context';
 import { Field } from './Field';
 
 /** The form's `from` and `to`: typed, or tapped one after the other in a calendar. */
-export const DateRangeFields = ({ fromLabel = 'First day', toLabel = 'Last day', toHint, onChange }) => {
+export const DateRangeFields = ({ fromLabel = 'First day', toLabel = 'Last day', toHint, kind = 'date', onChange }) => {
   const { values, change } = useFormState();
   const { from, to } = values;
   useEffect(() => {
@@ -29,8 +29,8 @@ export const DateRangeFields = ({ fromLabel = 'First day', toLabel = 'Last day',
 
   return (
     <>
-      <Field name="from" label={fromLabel} kind="date" onCalendar={toggle('from')} />
-      <Field name="to" label={toLabel} kind="date" hint={toHint} onCalendar={toggle('to')} />
+      <Field name="from" label={fromLabel} kind={kind} onCalendar={toggle('from')} />
+      <Field name="to" label={toLabel} kind={kind} hint={toHint} onCalendar={toggle('to')} />
       {picking && <Small bold>{picking.end === 'from' ? 'Tap the first day.' : 'Tap the last day.'}</Small>}
       {picking && <CalendarPicker month={picking.month} from={from} to={to} onPick={pick} />}
     </>

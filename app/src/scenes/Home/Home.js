@@ -12,6 +12,8 @@ import { ClockPanel } from '../Clock/ClockPanel';
 import { NoteButton } from '../Clock/NoteButton';
 import { SyncStatus } from '../Clock/SyncStatus';
 import { useMyClock } from '../Clock/useMyClock';
+import { HolidayAnswers } from '../Holiday/HolidayAnswers';
+import { RequestsWaiting } from '../Holiday/RequestsWaiting';
 import { ChangedPlan } from '../Planning/ChangedPlan';
 import { DirectionsButton } from '../Planning/DirectionsButton';
 import { MyDayPlan } from '../Planning/MyDayPlan';
@@ -78,11 +80,13 @@ export const Home = () => {
       <Rejections entries={clock.entries.filter((entry) => entry !== clock.open)} />
       <Answers entries={clock.entries} />
       <WaitingLogs />
+      <HolidayAnswers />
       {!clocks && <SyncStatus />}
       {isApprover(me) ? (
         <Halves {...(sideBySide && { $top: true, $gap: 14 })}>
           <Half>
             {clocks && <MyDay clock={clock} />}
+            <RequestsWaiting />
             <LiveStrip halfWidth={sideBySide} />
             <PendingTimesheets />
             <ExpiringDocuments />

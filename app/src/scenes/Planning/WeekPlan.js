@@ -18,6 +18,7 @@ import { counted, dayName } from '../../utils/format';
 import { colours, sizes } from '../../utils/theme';
 import { useToday } from '../../utils/useToday';
 import { useSheetWidth, useWide } from '../../utils/useWide';
+import { RequestsWaiting } from '../Holiday/RequestsWaiting';
 import { DayStrip } from './DayStrip';
 import { GangDayCard } from './GangDayCard';
 import { PlanGrid } from './PlanGrid';
@@ -101,6 +102,7 @@ export const WeekPlan = ({ tabs, date: asked, onDate }) => {
       }
       pinned={
         <>
+          <RequestsWaiting />
           <Across $spread $gap={0}>
             <Stepper
               unit="week"

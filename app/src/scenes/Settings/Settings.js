@@ -1,4 +1,4 @@
-import { Banknote, Bell, Building2, CalendarOff, KeyRound, UserPlus } from 'lucide-react-native';
+import { Banknote, Bell, Building2, CalendarOff, CalendarRange, KeyRound, UserPlus } from 'lucide-react-native';
 import { ADMIN, EVERYONE, isAdmin, OFFICE } from '../../../../rules/basics/roles.js';
 import { Detail } from '../../components/Detail';
 import { Column } from '../../components/Layout';
@@ -27,6 +27,13 @@ const ROWS = [
     Icon: Banknote,
   },
   { screen: 'BankHolidays', who: OFFICE, title: 'Bank holidays', detail: 'Add and remove dates', Icon: CalendarOff },
+  {
+    screen: 'HolidayYearForm',
+    who: ADMIN,
+    title: 'Holiday allowance',
+    detail: 'Days a year, and when the year begins',
+    Icon: CalendarRange,
+  },
   {
     screen: 'Workforce',
     who: ADMIN,

@@ -21,6 +21,7 @@ import { dayName } from '../../utils/format';
 import { describeHint } from '../../utils/payWords';
 import { describeAbsences } from '../../utils/planWords';
 import { useNow } from '../../utils/useNow';
+import { MyHoliday } from '../Holiday/MyHoliday';
 import { EmptyDaySheet } from './EmptyDaySheet';
 import { EntryRow } from './EntryRow';
 import { WeekBars } from './WeekBars';
@@ -116,6 +117,7 @@ export const Week = ({ navigation, route }) => {
           </>
         )}
       </Loaded>
+      {userId === me.id && <MyHoliday />}
       <Across $wrap>
         <Button
           grow

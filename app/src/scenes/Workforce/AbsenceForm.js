@@ -1,7 +1,6 @@
 import { askIfNeeded } from '../../components/askIfNeeded';
 import { today } from '../../../../rules/basics/time.js';
 import { newAbsence } from '../../../../rules/planning/schemas.js';
-import { HALVES } from '../../../../rules/rota/absences.js';
 import { Detail } from '../../components/Detail';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { DateRangeFields } from '../../components/form/DateRangeFields';
@@ -9,14 +8,8 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { toast } from '../../components/prompts';
 import { useAbsenceActions } from '../../queries/rota';
 import { useGangs, usePeople } from '../../queries/workforce';
-import { inWords } from '../../utils/format';
 import { daysInWords } from '../../utils/payWords';
-import { ABSENCE_OPTIONS } from '../../utils/planWords';
-
-const PARTS_OF_DAY = [
-  { value: null, label: 'All day' },
-  ...Object.entries(HALVES).map(([value, words]) => ({ value, label: inWords(words) })),
-];
+import { ABSENCE_OPTIONS, PARTS_OF_DAY } from '../../utils/planWords';
 
 /** Params: `userId` or `gangId`, and the `date` to start from. */
 export const AbsenceForm = ({ route }) => {

@@ -5,6 +5,7 @@ import { Screen } from '../../components/Screen';
 import { usePerson } from '../../queries/workforce';
 import { dotted, fullDate, inWords } from '../../utils/format';
 import { gangsOf } from '../../utils/planWords';
+import { HolidayLeft } from '../Holiday/HolidayLeft';
 import { CIS_OPTIONS } from './cisOptions';
 import { KitHeld } from './KitHeld';
 import { PersonEmail } from './PersonEmail';
@@ -37,6 +38,8 @@ export const Person = ({ navigation, route }) => {
             <Detail label="UTR" value={person.utr} />
             <Detail label="Verification number" value={person.verification_number} />
             <Detail label="Payroll number" value={person.payroll_number} />
+            <Detail label="Start date" value={person.started_on && fullDate(person.started_on)} />
+            <HolidayLeft userId={id} />
             <Button
               label="See their hours"
               look="secondary"

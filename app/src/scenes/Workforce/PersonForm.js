@@ -20,6 +20,7 @@ import { ask } from '../../components/prompts';
 import { useMe } from '../../queries/core';
 import { useLeaverClock, usePerson, useSavePerson } from '../../queries/workforce';
 import { optionsFrom, recently } from '../../utils/format';
+import { LeaversHoliday } from '../Holiday/LeaversHoliday';
 import { CIS_OPTIONS } from './cisOptions';
 import { FutureBookings } from './FutureBookings';
 import { KitHeld } from './KitHeld';
@@ -136,6 +137,7 @@ export const PersonForm = ({ route }) => {
       {admin && person && (
         <TickField name="active" label="Still works here" hint="Leavers stay in timesheets and reports." />
       )}
+      {person && values.active === false && <LeaversHoliday userId={person.id} />}
       {person && values.active === false && <FutureBookings driverId={person.id} />}
       {person && values.active === false && <KitHeld userId={person.id} />}
     </>

@@ -4,6 +4,7 @@ import { today } from '../../../../rules/basics/time.js';
 import { termsOn } from '../../../../rules/pay/terms.js';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
+import { Across } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
@@ -39,13 +40,22 @@ export const Workforce = ({ navigation }) => {
           key="people"
           list={people}
           header={
-            isAdmin(me) && (
+            <Across $wrap>
               <Button
-                label="Import from a spreadsheet"
+                grow
+                label="Holiday left"
                 look="secondary"
-                onPress={() => navigation.navigate('ImportPeople')}
+                onPress={() => navigation.navigate('EveryonesHoliday')}
               />
-            )
+              {isAdmin(me) && (
+                <Button
+                  grow
+                  label="Import from a spreadsheet"
+                  look="secondary"
+                  onPress={() => navigation.navigate('ImportPeople')}
+                />
+              )}
+            </Across>
           }
           empty={{ title: 'Nobody by that name' }}
           renderRow={(person) => (
