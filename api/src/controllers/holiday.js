@@ -35,7 +35,7 @@ export default [
   ),
   route(
     'GET /holiday',
-    { who: OFFICE, query: inYear.extend(paging), slow: true, summary: 'Everyone’s days left' },
+    { who: OFFICE, query: inYear.extend(paging), summary: 'Everyone’s days left' },
     ({ store, query }) => listBalances(store, query),
   ),
   route(

@@ -1,5 +1,5 @@
 import { Op } from 'sequelize';
-import { groupBy, pick } from '../../../../rules/basics/collections.js';
+import { chunks, groupBy, pick } from '../../../../rules/basics/collections.js';
 import { forbidden } from '../../../../rules/basics/refusal.js';
 import { isOffice } from '../../../../rules/basics/roles.js';
 import { nowInstant, today } from '../../../../rules/basics/time.js';
@@ -10,9 +10,12 @@ import { withSpell } from '../../../../rules/rota/spells.js';
 import { HolidayAdjustment } from '../../models/HolidayAdjustment.js';
 import { User } from '../../models/User.js';
 import { LOOKING_BACK } from '../pay/weeks.js';
+import { letOthersFinish } from '../plumbing/givingWay.js';
 import { peopleLedBy } from '../rota/reach.js';
 import { loadRotaRecords } from '../rota/records.js';
 import { getHolidayYear } from './years.js';
+
+const PEOPLE_AT_A_TIME = 5;
 
 /** Those of `days`, each a { user_id, date }, that have approved hours. */
 const daysWorked = (store, days) =>
@@ -56,6 +59,16 @@ export const loadBalances = async (store, people, year, suppose = (records) => r
   }));
 };
 
+/** The same for many people, a few at a time, so that no tap waits long behind it. */
+export const loadManyBalances = async (store, people, year) => {
+  const balances = [];
+  for (const some of chunks(people, PEOPLE_AT_A_TIME)) {
+    await letOthersFinish();
+    balances.push(...(await loadBalances(store, some, year)));
+  }
+  return balances;
+};
+
 const leavingNow = (records) => ({
   ...records,
   people: records.people.map((person) => ({ ...person, leavings: withSpell(person.leavings, true, nowInstant()) })),
@@ -78,7 +91,7 @@ export const onBooksIn = (year) => ({ [Op.or]: [{ active: true }, { left_at: { [
 export const listBalances = async (store, query) => {
   const year = await getHolidayYear(store, query.date);
   const page = await store(User).page(onBooksIn(year), query, { by: ['name'] });
-  const balances = await loadBalances(store, page.rows, year);
+  const balances = await loadManyBalances(store, page.rows, year);
   return page.withRows(
     balances.map(({ dates, adjustments, ...totals }, place) => ({
       ...totals,

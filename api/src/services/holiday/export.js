@@ -4,11 +4,10 @@ import { HOLIDAY_KINDS, totalDays } from '../../../../rules/holiday/balance.js';
 import { totalPence } from '../../../../rules/pay/lines.js';
 import { User } from '../../models/User.js';
 import { amount, csvDownload, figure } from '../plumbing/download.js';
-import { letOthersFinish } from '../plumbing/givingWay.js';
-import { loadBalances, onBooksIn } from './balances.js';
+import { loadManyBalances, onBooksIn } from './balances.js';
 import { getHolidayYear } from './years.js';
 
-const PEOPLE_AT_A_TIME = 25;
+const PEOPLE_PER_READ = 25;
 
 const COLUMNS = [
   { heading: 'Name', value: (row) => row.person.name },
@@ -41,9 +40,8 @@ const rowsOf = (person, { dates, adjustments }, payLines = []) => {
 export const exportHoliday = async (store, { date }) => {
   const year = await getHolidayYear(store, date);
   const rows = [];
-  for (const people of chunks(sortByName(await store(User).all(onBooksIn(year))), PEOPLE_AT_A_TIME)) {
-    await letOthersFinish();
-    const balances = await loadBalances(store, people, year);
+  for (const people of chunks(sortByName(await store(User).all(onBooksIn(year))), PEOPLE_PER_READ)) {
+    const balances = await loadManyBalances(store, people, year);
     const payOf = groupBy(await loadHolidayPay(store, people, year), (line) => line.user_id);
     rows.push(...people.flatMap((person, place) => rowsOf(person, balances[place], payOf.get(person.id))));
   }
