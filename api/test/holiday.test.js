@@ -246,6 +246,7 @@ describe('deciding', () => {
 });
 
 scenario('the record has each day with its pay, and keeps a reason as text', async (firm) => {
+  await firm.admin.put('/pay-rules', { from: MONDAY, days: {}, days_off: ['holiday'] });
   await markOff(firm, oneDay(MONDAY, { half: 'am' }));
   await adjust(firm.office, firm.worker, -2, { date: TUESDAY, reason: '=1+1' });
   await firm.admin.post('/extras', {
@@ -254,7 +255,6 @@ scenario('the record has each day with its pay, and keeps a reason as text', asy
     description: 'holiday',
     amount_pence: 999,
   });
-  await server.sql(`UPDATE pay_lines SET pence = 8000 WHERE user_id = $1 AND kind = 'absence'`, [firm.worker.id]);
   const rows = (await readCsv(firm.office, '/holiday/export')).filter((row) => row.Name === 'Will Work');
   assert.equal(rows.length, 10);
   assertHas(rows[0], { Date: '2025-01-01', Type: 'Bank holiday', 'Days off': '1' });

@@ -3,7 +3,7 @@ import { sum } from '../basics/collections.js';
 import { datesBetween, weekday } from '../basics/time.js';
 import { isSubcontractor } from '../cis/cis.js';
 import { cisStatusOn } from '../cis/statuses.js';
-import { countedAbsences } from '../pay/priceWeek.js';
+import { countedAbsences } from '../pay/daysOff.js';
 import { allowanceFor, toHundredths } from './allowance.js';
 
 export const HOLIDAY_KINDS = { holiday: 'Holiday', bank_holiday: 'Bank holiday' };
