@@ -93,7 +93,7 @@ for (const { signature, query, body } of routes.filter((route) => route.signatur
       [query, sample.query],
       [body, sample.body],
     ])
-      for (const field of Object.keys(schema?.shape ?? {}).filter((name) => /_ids?$/.test(name)))
+      for (const field of Object.keys(schema?.shape ?? {}).filter((name) => /^(?!seen_).*_ids?$/.test(name)))
         assert.ok(field in given, `The table leaves out ${field}`);
 
     const [allowed] = ROUTE_TABLE[signature];

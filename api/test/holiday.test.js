@@ -246,7 +246,7 @@ describe('deciding', () => {
 });
 
 scenario('the record has each day with its pay, and keeps a reason as text', async (firm) => {
-  await firm.admin.put('/pay-rules', { from: MONDAY, days: {}, days_off: ['holiday'] });
+  await firm.admin.put('/pay-rules', { from: MONDAY, days: {}, paid_off: ['holiday'] });
   await markOff(firm, oneDay(MONDAY, { half: 'am' }));
   await adjust(firm.office, firm.worker, -2, { date: TUESDAY, reason: '=1+1' });
   await firm.admin.post('/extras', {

@@ -94,9 +94,11 @@ const checkPerson = async (person, entries, { board, summary, detail, runs, runD
   const { name } = await person.get('/me');
   const week = totalOf(own.filter((entry) => entry.status === 'submitted' || entry.status === 'approved'));
   assertHas(await person.get(`/timesheets?week=${MONDAY}&user_id=${person.id}`), week);
-  const rows = board.flatMap((gang) => weekGrid(gang.entries, MONDAY)).filter((row) => row.user_id === person.id);
+  const rows = board
+    .flatMap((gang) => weekGrid(gang.entries, MONDAY, gang.people))
+    .filter((row) => row.user_id === person.id);
   assert.equal(
-    sum(rows, (row) => row.minutes),
+    sum(rows, (row) => row.paid_minutes),
     week.minutes,
   );
   assert.equal(

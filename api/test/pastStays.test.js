@@ -107,7 +107,7 @@ const change = async (admin, { kind, choice }) => {
           visit,
           day,
           { gangId: gang.id, days: choice % 2, isWorkingDay: (date) => weekday(date) <= 5 },
-          randomUUID(),
+          randomUUID,
         ),
       ),
     cancel: () => plan(() => replacingFrom(visit, day, null)),

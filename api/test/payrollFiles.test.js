@@ -6,7 +6,7 @@ import { sum, unique } from '../../rules/basics/collections.js';
 import { addDays, daysFrom } from '../../rules/basics/time.js';
 import { PAY_PRESETS } from '../../rules/pay/presets.js';
 import { USUAL_SAGE_NUMBERS } from '../../rules/payroll/sage.js';
-import { isUnusual } from '../../rules/payroll/run.js';
+import { isUnusual } from '../../rules/payroll/warnings.js';
 import { startApi } from './support/api.js';
 import { approve, backdate, smallFirm, workShift } from './support/firm.js';
 import {
@@ -42,6 +42,7 @@ const MULTIPLY = {
       return (
         hoursAt('normal', 1) +
         hoursAt('time and a half', 1.5) +
+        hoursAt('time and a quarter', 1.25) +
         hoursAt('double time', 2) +
         days +
         pence(1, row[`Amount${nth}`])

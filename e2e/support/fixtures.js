@@ -53,7 +53,8 @@ export const test = base.extend({
       const context = await browser.newContext(options);
       contexts.push(context);
       context.on('weberror', (error) => errors.push(error.error().stack));
-      await (now ? context.clock.setSystemTime(now) : shareTestClock(context));
+      await shareTestClock(context);
+      if (now) await context.clock.setSystemTime(now);
       const page = await context.newPage();
       await prepare?.(page);
       await signInAs(page, who, path);

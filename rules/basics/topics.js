@@ -1,5 +1,6 @@
 /** What live updates can say has changed. The server announces these, and each of the app's reads names those it needs. */
 export const TOPIC = {
+  seenPlans: 'seen_plans',
   absences: 'absences',
   assignments: 'assignments',
   cis: 'cis',

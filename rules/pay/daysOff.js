@@ -52,7 +52,7 @@ export const daysOffLines = (facts, workLines) => {
   const absences = countedAbsences(day, hasWorked).filter((absence) => !absence.before_runs);
   const bankHoliday = isBankHolidayOff(day, hasWorked) ? [{ id: facts.user_id, kind: 'bank_holiday' }] : [];
   const payable = [...absences, ...bankHoliday].filter(
-    ({ kind }) => terms.is_employee && rules.days_off.includes(kind),
+    ({ kind }) => terms.is_employee && rules.paid_off.includes(kind),
   );
 
   const paid = [];

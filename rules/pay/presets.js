@@ -3,8 +3,8 @@ const band = (afterHours, pct) => ({ after_minutes: hours(afterHours), pct });
 const basicFor = (count) => [band(count, 150), band(count + 4, 200)];
 
 const daysOff = (friday) => ({
-  days_off: ['holiday', 'bank_holiday', 'training'],
-  normal_day: { mon: hours(8), tue: hours(8), wed: hours(8), thu: hours(8), fri: hours(friday) },
+  paid_off: ['holiday', 'bank_holiday', 'training'],
+  normal_minutes: { mon: hours(8), tue: hours(8), wed: hours(8), thu: hours(8), fri: hours(friday) },
 });
 
 /** Starting points for a firm's pay rules. The 39-hour week follows a common pattern in the trade, and claims no compliance. */

@@ -17,7 +17,7 @@ const NO_OVERTIME = { dayBands: [], weekBands: [], leastPct: BASIC };
 const overtimeOn = ([first], rules, bankHolidays) => ({
   dayBands: bandsOn(rules, first.work_date, bankHolidays.includes(first.work_date)),
   weekBands: rules.week ? [rules.week] : [],
-  leastPct: leastPctFrom(first.in_at, rules.night),
+  leastPct: leastPctFrom(first.in_at, rules.nights),
 });
 
 const priceWork = ({ entries, terms: datedTerms, rules, prices, days, bank_holidays: bankHolidays }) => {
@@ -59,7 +59,8 @@ const shareLines = ({ prices, user_id: userId, week_start: monday }) =>
         source_id: price.id,
         date: price.to,
         job_id: price.job_id,
-        pence: shareOf(price, userId).pence,
+        pence: shareOf(price, userId).amount_pence,
+        description: price.description ?? null,
       }),
     );
 

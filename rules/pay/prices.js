@@ -1,4 +1,4 @@
-// A price is { id, job_id, from, to, amount_pence, shares }, and a share { user_id, pence }.
+// A price is { id, job_id, from, to, amount_pence, shares }, and a share { user_id, amount_pence }.
 import { sum } from '../basics/collections.js';
 import { scale } from '../basics/money.js';
 import { dateWithin } from '../basics/time.js';

@@ -86,12 +86,12 @@ export const payRules = z.object({
   week: band(7 * MINUTES_IN_A_DAY, 'the week')
     .nullable()
     .default(null),
-  night: night.nullable().default(null),
-  days_off: z
+  nights: night.nullable().default(null),
+  paid_off: z
     .array(z.enum(Object.keys(PAID_DAYS_OFF)))
     .max(4)
     .default([]),
-  normal_day: z.partialRecord(z.enum(DAY_KEYS), normalDay.nullish()).default(NO_PAY_RULES.normal_day),
+  normal_minutes: z.partialRecord(z.enum(DAY_KEYS), normalDay.nullish()).default(NO_PAY_RULES.normal_minutes),
   standard_break: z
     .object({ after_minutes: minutesUpTo(MINUTES_IN_A_DAY), minutes: z.int().min(1).max(240) })
     .nullable()
@@ -134,7 +134,7 @@ export const priceScope = z
   });
 
 const checkShares = ({ shares, amount_pence: whole }, context) => {
-  const total = sum(shares, (share) => share.pence);
+  const total = sum(shares, (share) => share.amount_pence);
   const refuse = (message) => context.addIssue({ code: 'custom', path: ['shares'], message });
   if (unique(shares.map((share) => share.user_id)).length < shares.length) refuse('Name each person once.');
   if (total !== whole) refuse(`The shares come to ${pounds(total)}, and the price is ${pounds(whole)}.`);
@@ -144,8 +144,9 @@ export const newPrice = priceScope
   .safeExtend({
     id: id.optional(),
     amount_pence: amount,
+    description: optional(name),
     shares: z
-      .array(z.object({ user_id: id, pence: pence.min(1, 'Give them a share, or leave them out.') }))
+      .array(z.object({ user_id: id, amount_pence: pence.min(1, 'Give them a share, or leave them out.') }))
       .min(1, 'Choose at least one person.')
       .max(LIMITS.gangMembers),
   })

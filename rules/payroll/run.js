@@ -2,8 +2,8 @@
 import { groupBy, pick, sortBy, sum, unique } from '../basics/collections.js';
 import { isSubcontractor } from '../cis/cis.js';
 import { formerStatusOf } from '../cis/statuses.js';
-import { isWork, kindOf, LINE_KINDS } from '../pay/kinds.js';
-import { addUp, amountsFrom, holdsSomething, isUnpricedLine, totalPence, workMinutes } from '../pay/lines.js';
+import { isWork, LINE_KINDS } from '../pay/kinds.js';
+import { addUp, amountsFrom, holdsSomething, totalPence, workMinutes } from '../pay/lines.js';
 import { piecesOf } from './corrections.js';
 
 /** Lines that agree in these make one part of a person's pay. */
@@ -95,22 +95,7 @@ export const totalsOf = (rows) => ({
 /** A run's `employees`, its `cis` subcontractors, or with no group everyone. */
 export const rowsIn = (rows, group) => rows.filter((row) => !group || isSubcontractor(row) === (group === 'cis'));
 
-const UNUSUAL_PCT = 40;
-const UNUSUAL_PENCE = 10_000;
-
-/** Whether someone's pay, corrections aside, is far from their usual week. A row of corrections alone is not a week. */
-export const isUnusual = ({ pay_pence: pay, corrections_pence: corrections, usual_pence: usual }) =>
-  Boolean(usual) &&
-  pay !== corrections &&
-  Math.abs(pay - corrections - usual) > Math.max(UNUSUAL_PENCE, (usual * UNUSUAL_PCT) / 100);
-
 /** A subcontractor cannot be paid less than nothing, so what they owe back waits for a run in which they have earned it. */
 export const isHeldOver = (row) => isSubcontractor(row) && row.pay_pence < 0;
 
 export const isInRow = (item, row) => item.user_id === row.user_id && Boolean(item.formerly) === Boolean(row.formerly);
-
-const paysForWork = (part) =>
-  part.pence !== 0 && (kindOf(part).wage || (part.kind === 'extra' && /price/i.test(part.description)));
-
-export const hasHoursButNoPay = ({ minutes, pay_pence: pay, parts }) =>
-  minutes > 0 && (parts ? parts.some(isUnpricedLine) || !parts.some(paysForWork) : pay === 0);

@@ -1,12 +1,13 @@
 // Every change to the plan is a list of { before, after } visits, of which either may be null. Swapping them undoes it.
 import { pick } from '../basics/collections.js';
 import { addDays, datesBetween, dateWithin, daysFrom } from '../basics/time.js';
-import { inStopOrder, isExpectedAnyDay } from '../rota/visits.js';
+import { isExpectedAnyDay } from '../rota/visits.js';
 
 export const VISIT_FIELDS = [
   'id',
   'gang_id',
   'job_id',
+  'activity',
   'from',
   'to',
   'stop_order',
@@ -72,7 +73,11 @@ export const moving = (visit, day, { gangId, days, isWorkingDay }, newId) => {
     stop_order: null,
     part_of_longer: days === 0 && !isExpectedAnyDay(visit),
   };
-  return replacingFrom(visit, day, rest, newId);
+  if (!days || to === from || isWorkingDay(from)) return replacingFrom(visit, day, rest, newId());
+  // A longer visit is due on working days only, so a first day that is not one is a visit of its own.
+  const later = to ? datesBetween(from, to).filter(isWorkingDay).slice(0, -1) : [addDays(from, 1), null];
+  const others = later.length ? booking({ ...rest, id: newId(), from: later[0], to: later.at(-1) }) : [];
+  return [...replacingFrom(visit, day, { ...rest, to: from }, newId()), ...others];
 };
 
 /**
@@ -80,8 +85,9 @@ export const moving = (visit, day, { gangId, days, isWorkingDay }, newId) => {
  * is a visit of its own, and one that is already such a day stays as it is.
  */
 export const stretching = (visit, day, { to, isWorkingDay }, newId) => {
-  if (to < visit.to) return changingFrom(visit, day, { to }, newId());
-  const added = datesBetween(addDays(visit.to, 1), to);
+  const lastDue = datesBetween(visit.from, visit.to).filter(isWorkingDay).pop() ?? visit.to;
+  if (to < lastDue) return changingFrom(visit, day, { to }, newId());
+  const added = datesBetween(addDays(lastDue, 1), to);
   const lastWorking = added.filter(isWorkingDay).pop();
   const copy = (from, last) =>
     booking({ ...visit, id: newId(), from, to: last, stop_order: null, part_of_longer: false });
@@ -102,25 +108,7 @@ export const puttingBefore = (visit, other, day, newId) =>
     ? changingFrom(other, day, { stop_order: visit.stop_order + 1 }, newId)
     : changingFrom(visit, day, { stop_order: other.stop_order }, newId);
 
-const runsOf = (dates) =>
-  dates
-    .filter((date) => !dates.includes(addDays(date, -1)))
-    .map((from) => ({ from, to: dates.find((date) => date >= from && !dates.includes(addDays(date, 1))) }));
-
-/** Last week's visits again, on the days from `day` on which their gang has nothing booked. */
-export const repeating = ({ lastWeek, thisWeek, monday, day, isBookable, isWorkingDay }, newId) =>
-  inStopOrder(lastWeek.filter(isBookable)).flatMap((visit) => {
-    const isFree = (date) =>
-      !thisWeek.some((other) => other.gang_id === visit.gang_id && dateWithin(date, other.from, other.to));
-    const wasDue = (date) =>
-      dateWithin(addDays(date, -7), visit.from, visit.to) && (isWorkingDay(date) || isExpectedAnyDay(visit));
-    const dates = daysFrom(monday, 7).filter((date) => date >= day && wasDue(date) && isFree(date));
-    return runsOf(dates).flatMap((run) =>
-      booking({ ...visit, ...run, id: newId(), stop_order: null, part_of_longer: !isExpectedAnyDay(visit) }),
-    );
-  });
-
-const ON_EVERY_DAY = ['gang_id', 'job_id', 'from', 'start_time', 'stop_order'];
+const ON_EVERY_DAY = ['gang_id', 'job_id', 'activity', 'from', 'start_time', 'stop_order'];
 
 /** The first date on which a change makes any difference to who is due where, if there is one. */
 export const firstDayChanged = ({ before, after }) => {

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { date, datesInOrder, id, note, optional, time } from '../basics/fields.js';
 import { daysBetween } from '../basics/time.js';
+import { ACTIVITIES } from '../hours/shifts.js';
 import { ABSENCE_KINDS, HALVES } from '../rota/absences.js';
 import { TASKS } from '../rota/visits.js';
 
@@ -23,8 +24,18 @@ export const assignmentChange = visitFields
   .extend({ gang_id: id.optional(), applies_from: optional(date) })
   .refine(...datesInOrder);
 
+const place = { job_id: optional(id), activity: optional(z.enum(Object.keys(ACTIVITIES))) };
+
+const hasOnePlace = [
+  (visit) => Boolean(visit.job_id) !== Boolean(visit.activity),
+  { path: ['job_id'], error: 'Choose a job, the Yard or Travel.' },
+];
+
+export const newVisit = newAssignment.safeExtend(place).refine(...hasOnePlace);
+
 const wholeVisit = visitFields
-  .extend({ id, gang_id: id, job_id: id, part_of_longer: z.boolean().optional() })
+  .extend({ id, gang_id: id, ...place, part_of_longer: z.boolean().optional() })
+  .refine(...hasOnePlace)
   .refine(...datesInOrder);
 
 const visitChange = z
@@ -35,6 +46,9 @@ const visitChange = z
   );
 
 export const planChanges = z.object({ changes: z.array(visitChange).min(1).max(MOST_CHANGES) });
+
+/** By date, a fingerprint of the day's plan as a phone showed it. */
+export const seenPlan = z.object({ days: z.array(z.object({ date, mark: id })).max(2) });
 
 export const withinAYear = [
   ({ from, to }) => !(daysBetween(from, to) >= LONGEST_DAYS),

@@ -43,6 +43,7 @@ const dayOf = (rota, gang, date, currentDate) => {
     absences,
     isOff: fillTheDay(shareOutDay(absences)),
     isWorking,
+    isOver: gang.disbanded_on <= date,
     isUnplanned: date >= currentDate && rota.isWorkingDay(date) && !visits.length && hasHands(),
     get people() {
       return people();

@@ -46,7 +46,9 @@ export const readRota = (records, now) => {
   const visitsOf = (gangId, date) => {
     const isOpen = (visit) => !coversDay(jobs.get(visit.job_id)?.closures, date, startTimeOf(visit, date));
     const visits = bookingsOf(gangId, date).filter(isOpen);
-    return visits.filter((visit) => visit === visits.find((other) => placeIdOf(other) === placeIdOf(visit)));
+    // Of two at one place, a day that is not worked keeps the one that was booked for it.
+    const preferred = calendar.isWorkingDay(date) ? visits : [...visits.filter(isExpectedAnyDay), ...visits];
+    return visits.filter((visit) => visit === preferred.find((other) => placeIdOf(other) === placeIdOf(visit)));
   };
 
   /** Where a gang is expected. */

@@ -1,7 +1,7 @@
-// A visit is a gang at a job between two dates. The API and the tables call it an assignment.
+// A visit is a gang at a job, the Yard or on Travel between two dates. The API and the tables call it an assignment.
 import { sortBy } from '../basics/collections.js';
 
-export const TASKS = ['erect', 'adapt', 'strike', 'other'];
+export const TASKS = ['erect', 'adapt', 'inspect', 'strike', 'other'];
 
 const NIGHTS_START = '16:00';
 

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDays, daysBetween, weekday } from '../basics/time.js';
-import { moving, repeating, stretching } from '../planning/changes.js';
+import { moving, stretching } from '../planning/changes.js';
+import { pushingBack } from '../planning/pushBack.js';
+import { repeating } from '../planning/repeat.js';
 
 const MONDAY = '2025-02-03';
 const day = (index) => addDays(MONDAY, index);
@@ -20,8 +22,8 @@ const daysAfter = (changes) =>
 const newId = () => 'new';
 
 test('a visit that is moved over a weekend keeps its number of working days', () => {
-  assert.deepEqual(daysAfter(moving(visit(3, 4), day(3), { gangId: 'a', days: 1, isWorkingDay }, 'new')), [[4, 7]]);
-  assert.deepEqual(daysAfter(moving(visit(4, 4), day(4), { gangId: 'a', days: 1, isWorkingDay }, 'new')), [[5, 5]]);
+  assert.deepEqual(daysAfter(moving(visit(3, 4), day(3), { gangId: 'a', days: 1, isWorkingDay }, newId)), [[4, 7]]);
+  assert.deepEqual(daysAfter(moving(visit(4, 4), day(4), { gangId: 'a', days: 1, isWorkingDay }, newId)), [[5, 5]]);
 });
 
 test('a rest day that is stretched on to, or from, stays a day on which the gang is expected', () => {

@@ -96,7 +96,7 @@ export default [
     body: breakWaiver,
     summary: 'Waive the standard break on an entry’s day',
   }),
-  decision('POST /clock-entries/:id/count-day', countDay, {
+  decision('POST /clock-entries/:id/day-count', countDay, {
     who: APPROVERS,
     body: dayCount,
     summary: 'Count an entry’s day as 0 to 2 days at the day rate',

@@ -1,14 +1,14 @@
 import * as z from 'zod';
 import { date, optional } from '../../../rules/basics/fields.js';
-import { APPROVERS, OFFICE } from '../../../rules/basics/roles.js';
+import { APPROVERS, EVERYONE, OFFICE } from '../../../rules/basics/roles.js';
 import { today } from '../../../rules/basics/time.js';
-import { newAbsence, newLoan, planChanges } from '../../../rules/planning/schemas.js';
+import { newAbsence, newLoan, planChanges, seenPlan } from '../../../rules/planning/schemas.js';
 import { route } from '../middleware/route.js';
 import { addAbsenceWithinAllowance } from '../services/holiday/booking.js';
 import { addAbsence, removeAbsence } from '../services/planning/absences.js';
 import { amendLoan, endLoan, lend } from '../services/planning/loans.js';
 import { changeBoard } from '../services/planning/visits.js';
-import { loadPlannedWeek } from '../services/planning/week.js';
+import { loadPlannedWeek, notePlanSeen } from '../services/planning/week.js';
 
 const amendAbsence = ({ store, body }) => removeAbsence(store, body.id, {}).then(() => addAbsence(store, body));
 
@@ -23,6 +23,11 @@ export default [
       summary: 'A week’s gangs, visits, loans and absences',
     },
     ({ store, query }) => loadPlannedWeek(store, query.week ?? today()),
+  ),
+  route(
+    'PUT /me/seen-plan',
+    { who: EVERYONE, body: seenPlan, replay: 'natural', summary: 'Say what this phone has shown of your plan' },
+    ({ store, body }) => notePlanSeen(store, body.days),
   ),
   route(
     'POST /rota/changes',

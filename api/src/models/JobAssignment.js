@@ -10,5 +10,6 @@ export const JobAssignment = defineModel('job_assignments', 'assignment', {
   start_time: TEXT,
   task: TEXT,
   note: TEXT,
+  dismissed: BOOLEAN,
   part_of_longer: BOOLEAN,
 });

@@ -1,4 +1,4 @@
-import { BIGINT, DATEONLY, defineModel, INSTANT, JSONB, UUID } from './define.js';
+import { BIGINT, DATEONLY, defineModel, INSTANT, JSONB, TEXT, UUID } from './define.js';
 
 export const Price = defineModel('prices', 'price', {
   job_id: UUID,
@@ -6,6 +6,7 @@ export const Price = defineModel('prices', 'price', {
   from: DATEONLY,
   to: DATEONLY,
   amount_pence: BIGINT,
+  description: TEXT,
   shares: JSONB,
   created_at: INSTANT,
 });

@@ -1,10 +1,14 @@
 import { memo } from 'react';
 import { Platform } from 'react-native';
 import styled from 'styled-components/native';
+import { sortBy } from '../../../rules/basics/collections.js';
+import { isApprover } from '../../../rules/basics/roles.js';
+import { useClocks } from '../queries/clockPlan';
+import { useMe } from '../queries/core';
 import { Tap } from '../components/Tap';
 import { PageTitle, Strong, Tiny } from '../components/Type';
 import { colours, sizes } from '../utils/theme';
-import { TABS } from './tabs';
+import { SIDE_BAR_ORDER, TABS } from './tabs';
 import { useTabsDrawnAhead } from './useTabsDrawnAhead';
 
 const SIDE_PADDING = 12;
@@ -25,7 +29,8 @@ const clearOf = (insets, wide) =>
 
 // The bar is drawn again at every move, and at most two of these change.
 const Item = memo(({ routeKey, routeName, isCurrent, wide, navigation }) => {
-  const { name, label = name, Icon } = TABS.find((tab) => routeName === `${tab.name}Tab`);
+  const { name, label: usual = name, approversLabel, Icon } = TABS.find((tab) => routeName === `${tab.name}Tab`);
+  const label = (isApprover(useMe()) && wide && approversLabel) || usual;
   const tone = isCurrent ? 'good' : 'muted';
   // A tab's own stack hears this event, and goes back to its first screen if the tab is already open.
   const open = () => {
@@ -45,7 +50,13 @@ const Item = memo(({ routeKey, routeName, isCurrent, wide, navigation }) => {
 export const TabBar = ({ state, descriptors, navigation, insets, wide }) => {
   useTabsDrawnAhead(navigation);
   const Bar = wide ? SideBar : BottomBar;
-  const shown = state.routes.filter((route) => !descriptors[route.key].options.tabBarHidden);
+  const hidesClock = !useClocks() && wide;
+  const shown = sortBy(
+    state.routes.filter(
+      ({ key, name }) => !descriptors[key].options.tabBarHidden && !(hidesClock && name === 'ClockTab'),
+    ),
+    ({ name }) => (wide ? SIDE_BAR_ORDER.indexOf(name) : 0),
+  );
   return (
     <Bar role="navigation" style={clearOf(insets, wide)}>
       {wide && (

@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { byId, groupBy, pick, sortBy, unique } from '../../../rules/basics/collections.js';
 import { isOffice } from '../../../rules/basics/roles.js';
@@ -87,4 +87,11 @@ export const useClockPlanInHand = () => {
       client.prefetchQuery(readOptions(me.id, url, OPTIONS));
     client.prefetchQuery(ownWeekOptions(me.id));
   }, [client, me.id, office]);
+};
+
+/** Everyone outside the office clocks, and those in it who are in a gang or have hours of their own. */
+export const useClocks = () => {
+  const me = useMe();
+  const select = (plan) => [...plan.memberships, ...plan.entries].some((row) => row.user_id === me.id);
+  return useQuery({ ...readOptions(me.id, '/clock-plan', OPTIONS), select }).data || !isOffice(me);
 };

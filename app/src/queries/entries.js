@@ -68,7 +68,7 @@ export const useDecisions = () => {
     withdraw: asking('withdraw'),
     waiveBreak: asking('waive-break', { waived: true }),
     restoreBreak: asking('waive-break', { waived: false }),
-    countDay: asking('count-day'),
+    countDay: asking('day-count'),
     query: deciding('query'),
     answer: deciding('answer'),
     edit: (entry, change) => confirmedWrite('PATCH', `/clock-entries/${entry.id}`, change),

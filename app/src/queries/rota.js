@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { pick } from '../../../rules/basics/collections.js';
+import { isOffice } from '../../../rules/basics/roles.js';
 import { withSiteNames } from '../../../rules/basics/siteName.js';
 import { londonDate, startOfDay, today, weekStart } from '../../../rules/basics/time.js';
 import { ROTA_TOPICS, TOPIC } from '../../../rules/basics/topics.js';
@@ -7,7 +8,7 @@ import { CLOSED_STAGES } from '../../../rules/jobs/jobs.js';
 import { NO_RECORDS, readRota } from '../../../rules/rota/rota.js';
 import { request } from '../services/api';
 import { withQuery } from '../services/http.js';
-import { onlyForWeek, useConfirmedWrite, useList, useRead, useWrite } from './core';
+import { onlyForWeek, useConfirmedWrite, useList, useMe, useRead, useWrite } from './core';
 
 const ROTA_RECORDS = Object.keys(NO_RECORDS);
 
@@ -22,7 +23,11 @@ export const useRota = (records, now) => {
 /** The present week is kept, for when there is no signal. */
 export const usePlannedWeek = (monday = weekStart(today())) => {
   const isPresent = monday === weekStart(today());
-  const read = useRead('/rota', { query: { week: isPresent ? null : monday }, topics: ROTA_TOPICS, keep: isPresent });
+  const read = useRead('/rota', {
+    query: { week: isPresent ? null : monday },
+    topics: [...ROTA_TOPICS, TOPIC.seenPlans],
+    keep: isPresent,
+  });
   const query = onlyForWeek(read, monday);
   return { query, rota: useRota(query.data, Date.now()) };
 };
@@ -33,6 +38,21 @@ export const useChangePlan = () => {
   const write = useConfirmedWrite(TOPIC.assignments);
   return (changes) => write('POST', '/rota/changes', { changes });
 };
+
+export const useTray = () =>
+  useRead('/rota/tray', { topics: [TOPIC.assignments, TOPIC.jobs], enabled: isOffice(useMe()) });
+
+export const useBookVisit = () => {
+  const write = useConfirmedWrite(TOPIC.assignments);
+  return (visit) => write('POST', '/assignments', visit);
+};
+
+export const useDismissFromTray = () => {
+  const write = useWrite(TOPIC.assignments);
+  return (visitId) => write('POST', `/assignments/${visitId}/dismiss`);
+};
+
+export const sendSeenPlan = (days) => request('/me/seen-plan', { method: 'PUT', body: { days } });
 
 export const useAbsenceActions = () => {
   const write = useConfirmedWrite(TOPIC.absences, TOPIC.entries, TOPIC.pay);

@@ -21,6 +21,12 @@ export const useSaveGang = (id) => {
   return (values) => (id ? write('PATCH', `/gangs/${id}`, values) : write('POST', '/gangs', values));
 };
 
+export const useJoinGang = () => {
+  const write = useWrite(TOPIC.gangs);
+  return (gang, userId) =>
+    write('PATCH', `/gangs/${gang.id}`, { member_ids: [...gang.member_ids, userId], seen_member_ids: gang.member_ids });
+};
+
 export const useDisbandGang = (id) => {
   const write = useWrite(TOPIC.gangs, TOPIC.assignments);
   return () => write('DELETE', `/gangs/${id}`);

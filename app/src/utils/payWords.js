@@ -45,7 +45,7 @@ const LABELS = {
   hour: measured,
   day: measured,
   price: (part) => `${hoursAndMinutes(part.minutes)} on price work`,
-  share: () => 'Share of a price',
+  share: (part) => ['Share of a price', part.description].filter(Boolean).join(', '),
   off_hours: withDayOff,
   off_days: withDayOff,
   top_up: () => 'Holiday, up to the average week',

@@ -1,8 +1,8 @@
 export default `
 SET CONSTRAINTS ALL IMMEDIATE;
 
-ALTER TABLE pay_rules ADD night jsonb, ADD days_off jsonb NOT NULL DEFAULT '[]',
-  ADD normal_day jsonb NOT NULL DEFAULT '{"mon": 480, "tue": 480, "wed": 480, "thu": 480, "fri": 480}';
+ALTER TABLE pay_rules ADD nights jsonb, ADD paid_off jsonb NOT NULL DEFAULT '[]',
+  ADD normal_minutes jsonb NOT NULL DEFAULT '{"mon": 480, "tue": 480, "wed": 480, "thu": 480, "fri": 480}';
 ALTER TABLE companies ADD priced_until date, ADD minimum_wages jsonb NOT NULL DEFAULT '{}',
   ADD brightpay_items int NOT NULL DEFAULT 2, ADD lodging_pence int;
 ALTER TABLE users ADD wage_band text NOT NULL DEFAULT 'adult';
@@ -24,6 +24,7 @@ CREATE TABLE prices (
   "from" date NOT NULL,
   "to" date NOT NULL,
   amount_pence bigint NOT NULL,
+  description text,
   shares jsonb NOT NULL,
   created_at timestamptz(3) NOT NULL,
   FOREIGN KEY (company_id, job_id) REFERENCES jobs (company_id, id),

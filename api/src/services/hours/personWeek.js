@@ -57,8 +57,8 @@ const payOf = async (store, userId, monday, { lines }) => {
       waiting_pence: totalPence(lines) - totalPence(stored),
       due_pence: sum(stored, untakenPence),
       in_runs_pence: sum(stored, (line) => line.taken_pence),
-      deduction_pence: deductionOn(await store(User).get(userId), lines),
     },
+    deduction_pence: deductionOn(await store(User).get(userId), lines),
     runs: await store.sql(
       `SELECT number, created_at, pence FROM pay_run_weeks w JOIN pay_runs r ON r.id = pay_run_id
        WHERE w.company_id = $1 AND user_id = $2 AND week_start = $3 ORDER BY number`,

@@ -9,7 +9,7 @@ const DAYS_PRICED_AHEAD = 35;
 /** Up to this date, stored lines hold every bank holiday, and each holiday's make-up as it now stands. */
 export const pricingHorizon = () => addDays(today(), DAYS_PRICED_AHEAD);
 
-const IS_HOLIDAY = `description = 'holiday' AND kind <> 'extra'`;
+const IS_HOLIDAY = `description = 'holiday' AND kind NOT IN ('extra', 'share')`;
 
 const AVERAGE = `
   SELECT round(avg(pence)) FROM (
@@ -28,7 +28,7 @@ const FIXED = `
   ) day`;
 
 const hasPaidHoliday = (week) =>
-  week.rules.days_off.includes('holiday') &&
+  week.rules.paid_off.includes('holiday') &&
   week.days.some((day) => day.absences.some(({ kind }) => kind === 'holiday'));
 
 /** Gives each week that needs it the `holiday` that `daysOffLines` takes. */

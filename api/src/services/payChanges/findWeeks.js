@@ -35,13 +35,13 @@ export const peopleAtATime = (from) => {
 
 const paidBankHolidays = async (store, from, to) => {
   const rules = await loadPayRules(store);
-  if (!rules.some((each) => each.days_off.includes('bank_holiday'))) return [];
+  if (!rules.some((each) => each.paid_off.includes('bank_holiday'))) return [];
   const holidays = calendarRecords(
     await loadCalendarColumns(store),
     from,
     [to, pricingHorizon()].sort()[0],
   ).bank_holidays;
-  return holidays.map(({ date }) => date).filter((date) => payRulesOn(rules, date).days_off.includes('bank_holiday'));
+  return holidays.map(({ date }) => date).filter((date) => payRulesOn(rules, date).paid_off.includes('bank_holiday'));
 };
 
 /** These people's weeks between two dates, of which either may be open, that could hold any pay. */

@@ -16,7 +16,7 @@ export const queueRepricing = (store, spans) =>
 
 /** The firms that pay for days off, and have not yet priced them up to `horizon`. */
 export const isBehind = (horizon) =>
-  `coalesce(priced_until < ${horizon}, true) AND id IN (SELECT company_id FROM pay_rules WHERE days_off <> '[]')`;
+  `coalesce(priced_until < ${horizon}, true) AND id IN (SELECT company_id FROM pay_rules WHERE paid_off <> '[]')`;
 
 /** Bank holidays and holiday's make-up are priced only so far ahead. This queues the dates that have since come into view. */
 export const queueDatesInView = (store) =>

@@ -110,7 +110,9 @@ const DETAIL_2 = [
   {
     heading: 'Description',
     value: (item) =>
-      item.kind === 'extra' ? item.description : { ...PAID_DAYS_OFF, ...ABSENCE_KINDS }[item.description],
+      ['extra', 'share'].includes(item.kind)
+        ? item.description
+        : { ...PAID_DAYS_OFF, ...ABSENCE_KINDS }[item.description],
   },
   money('Total pay', (item) => item.pence),
 ];

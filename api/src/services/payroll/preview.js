@@ -4,6 +4,7 @@ import { whoSwitchedCis, markFormerPay } from '../../../../rules/cis/statuses.js
 import { AMOUNTS, holdsSomething } from '../../../../rules/pay/lines.js';
 import { isHeldOver, itemsFor, rowsFor, totalsOf, untakenOf } from '../../../../rules/payroll/run.js';
 import { yearToAdd } from '../../../../rules/pay/minimumWage.js';
+import { warningKindsOf } from '../../../../rules/payroll/warnings.js';
 import { takeSubs } from '../../../../rules/payroll/toPay.js';
 import { getCompany } from '../company/companies.js';
 import { peopleByName, UNTAKEN } from './items.js';
@@ -61,6 +62,7 @@ export const previewPayRun = async (store, to) => {
     to,
     rows,
     ...totalsOf(rows),
+    warnings: rows.flatMap((row) => warningKindsOf(row).map((kind) => ({ user_id: row.user_id, kind }))),
     held_over: heldOver,
     wage_year_to_add: wageYear,
     left,

@@ -63,34 +63,41 @@ export const draftPrice = async (store, scope) => {
   };
 };
 
-const doubtsAbout = async (store, price, people) => {
+const describeIdle = async (store, price, people) => {
   const entries = await entriesIn(store, price);
   const idle = price.to < today() ? people.filter(({ id }) => !entries.some((entry) => entry.user_id === id)) : [];
-  const isRepeat = (other) => rangesOverlap(other, price) && people.some(({ id }) => shareOf(other, id));
-  const repeats = (await pricesOfJob(store, price.job_id)).filter(isRepeat);
-  return [
-    ...repeats.map(
+  return idle.map((person) => `${person.name} has no hours on that job in those dates.`);
+};
+
+const describeRepeats = async (store, price, people) =>
+  (await pricesOfJob(store, price.job_id))
+    .filter((other) => rangesOverlap(other, price) && people.some(({ id }) => shareOf(other, id)))
+    .map(
       (other) =>
         `${pounds(other.amount_pence)} is already booked there for some of them, from ${dayName(other.from)} to ${dayName(other.to)}. Both would be paid.`,
-    ),
-    ...idle.map((person) => `${person.name} has no hours on that job in those dates.`),
-  ];
-};
+    );
+
+const gangIdOf = async (store, { shares: [{ user_id: userId }], to }) =>
+  readRota(await loadRotaRecords(store, { from: to, to, userIds: [userId] }), nowInstant()).dayOf(userId, to).gang_id;
 
 const affectPrice = (store, { shares, from, to }) => {
   announce(store.actor.company_id, TOPIC.pay, []);
   return store.affects({ userIds: shares.map((share) => share.user_id), from, to, isAddition: true });
 };
 
+/** A second price over the same work needs confirming. With `confirmed` false, so does one for someone who was not there. */
 export const addPrice = async (store, values, { confirmed } = {}) => {
   await store(Job).get(values.job_id);
   if (values.gang_id) await store(Gang).get(values.gang_id);
   const people = await store(User).all({ id: values.shares.map((share) => share.user_id) });
   if (people.length < values.shares.length) throw notFound('person');
-  const doubts = confirmed ? [] : await doubtsAbout(store, values, people);
+  const doubts = [
+    ...(confirmed ? [] : await describeRepeats(store, values, people)),
+    ...(confirmed === false ? await describeIdle(store, values, people) : []),
+  ];
   if (doubts.length) throw unconfirmed(doubts.join(' '));
   await affectPrice(store, values);
-  return store(Price).create(values);
+  return store(Price).create({ ...values, gang_id: values.gang_id ?? (await gangIdOf(store, values)) });
 };
 
 export const removePrice = async (store, id) => {

@@ -64,23 +64,21 @@ const byPerson = (rows) => {
   return (row) => rowsOf.get(row.user_id)?.map(({ user_id: _, ...rest }) => rest) ?? [];
 };
 
-/** Adds `usual_pence`, `below_minimum`, `shares_without_hours` and `unpaid_days`.
- * A week that is split between payroll and CIS, or has hours still to approve, is not compared with the usual. */
+/** Adds what `warningKindsOf` and the list of days to enter by hand need. A week split between payroll and CIS has no usual pay. */
 export const withWarnings = async (store, rows, { to, people, company }) => {
   const idsOf = (some) => some.map((row) => row.user_id);
   const usualOf = byId(await usualPay(store, idsOf(rows), to));
   const weeksOf = byPerson(await wageWeeks(store, idsOf(rows.filter((row) => !isSubcontractor(row))), to));
   const [sharesOf, daysOf] = [byPerson(await sharesWithoutHours(store, to)), byPerson(await unpaidDays(store, to))];
-  const [partial, personFor] = [
-    new Set(idsOf([...rows.filter((row) => row.formerly), ...(await peopleWithHoursLeft(store, to))])),
-    byId(people),
-  ];
+  const split = new Set(idsOf(rows.filter((row) => row.formerly)));
+  const [waiting, personFor] = [new Set(idsOf(await peopleWithHoursLeft(store, to))), byId(people)];
   return rows.map((row) => {
     const person = personFor.get(row.user_id);
     const isEmployedOn = (date) => !isSubcontractor(row) && !isSubcontractor({ cis_status: cisStatusOn(person, date) });
     return {
       ...row,
-      usual_pence: partial.has(row.user_id) ? null : usualOf.get(row.user_id).pence,
+      has_hours_left: waiting.has(row.user_id),
+      usual_pence: split.has(row.user_id) ? null : usualOf.get(row.user_id).pence,
       below_minimum: weeksOf(row)
         .filter((week) => isEmployedOn(week.week_start))
         .flatMap((week) => shortfallIn(week, person.wage_band, company.minimum_wages) ?? []),

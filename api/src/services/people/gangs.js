@@ -112,10 +112,12 @@ export const formGang = async (store, values) => {
   return gang;
 };
 
+const othersThan = (supervisorId, ids) => unique(ids).filter((id) => id !== supervisorId);
+
 export const addGang = async (store, { member_ids: memberIds, ...values }) => {
   const gang = await formGang(store, values);
   await checkMembers(store, memberIds);
-  await joinGang(store, gang.id, unique(memberIds), { isFirst: true });
+  await joinGang(store, gang.id, othersThan(gang.supervisor_id, memberIds), { isFirst: true });
   return (await withMembers(store, [gang]))[0];
 };
 
@@ -135,11 +137,7 @@ export const changeGang = async (store, id, { member_ids: memberIds, seen_member
   if (replaced) await joinAsSupervisor(store, gang);
   if (memberIds) {
     await keepOnly(store, gang, [supervisorId, ...memberIds]);
-    await joinGang(
-      store,
-      id,
-      unique(memberIds).filter((memberId) => memberId !== supervisorId),
-    );
+    await joinGang(store, id, othersThan(supervisorId, memberIds));
   }
   return (await withMembers(store, [gang]))[0];
 };

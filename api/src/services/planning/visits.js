@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Op } from 'sequelize';
 import { byId, pick, unique } from '../../../../rules/basics/collections.js';
-import { invalid, Refusal, stale } from '../../../../rules/basics/refusal.js';
+import { invalid, Refusal, stale, unconfirmed } from '../../../../rules/basics/refusal.js';
 import { addDays, today } from '../../../../rules/basics/time.js';
 import { TOPIC } from '../../../../rules/basics/topics.js';
 import {
@@ -11,6 +11,10 @@ import {
   replacingFrom,
   VISIT_FIELDS,
 } from '../../../../rules/planning/changes.js';
+import { readCalendar } from '../../../../rules/rota/calendar.js';
+import { isClosed } from '../../../../rules/jobs/jobs.js';
+import { isExpectedAnyDay, placeIdOf } from '../../../../rules/rota/visits.js';
+import { calendarRecords, loadCalendarColumns } from '../rota/calendar.js';
 import { Gang } from '../../models/Gang.js';
 import { JobAssignment } from '../../models/JobAssignment.js';
 import { getJob } from '../jobs/jobs.js';
@@ -24,7 +28,15 @@ export const listVisitsOfJob = async (store, jobId, query) => {
   return page.withRows(page.rows.map((visit) => ({ ...visit, gang_name: gangs.get(visit.gang_id).name })));
 };
 
-const EMPTY = { to: null, start_time: null, task: null, note: null, part_of_longer: false };
+const EMPTY = {
+  job_id: null,
+  activity: null,
+  to: null,
+  start_time: null,
+  task: null,
+  note: null,
+  part_of_longer: false,
+};
 
 const alongside = (store, visit) =>
   store(JobAssignment).all({
@@ -101,22 +113,46 @@ export const changePlan = async (store, changes) => {
   }));
 };
 
-/** The same, for the week's board, which draws a job once in a gang's day. So a second visit on the same days is refused. */
+const BOOKED_ALREADY = 'That gang is already booked there on some of those days.';
+
+/** Whether the gang is due at the visit's place twice in a day. A day that is not worked can be booked inside a longer visit. */
+const isBookedTwice = async (store, visit) => {
+  const others = (await alongside(store, visit)).filter((other) => placeIdOf(other) === placeIdOf(visit));
+  if (!others.length) return false;
+  const columns = await loadCalendarColumns(store);
+  const isRestDay = (each) =>
+    isExpectedAnyDay(each) && !readCalendar(calendarRecords(columns, each.from, each.to)).isWorkingDay(each.from);
+  return others.some((other) => isRestDay(other) === isRestDay(visit));
+};
+
+/** The same, for the week's board, which draws a place once in a gang's day. So a second visit on the same days is refused. */
 export const changeBoard = async (store, changes) => {
   const done = await changePlan(store, changes);
   for (const { after } of changes.filter((change) => change.after)) {
     const [visit] = await store(JobAssignment).all({ id: after.id });
-    if (visit && (await alongside(store, visit)).some((other) => other.job_id === visit.job_id))
-      throw invalid('That gang is already booked on this job on some of those days. Change that visit instead.');
+    if (visit && (await isBookedTwice(store, visit))) throw invalid(`${BOOKED_ALREADY} Change that visit instead.`);
   }
   return done;
 };
 
-export const bookVisit = async (store, jobId, values) => {
-  await getJob(store, jobId);
+export const bookOnBoard = async (store, { id = randomUUID(), ...values }) => {
+  if (values.job_id) await getJob(store, values.job_id);
+  await changeBoard(store, booking({ ...values, id }));
+  return store(JobAssignment).get(id);
+};
+
+/** With `confirmed` false, it asks before booking a closed job, or a gang that is there already. */
+export const bookVisit = async (store, jobId, values, { confirmed } = {}) => {
+  const job = await getJob(store, jobId);
   const id = values.id ?? randomUUID();
   await changePlan(store, booking({ ...values, id, job_id: jobId }));
-  return store(JobAssignment).get(id);
+  const visit = await store(JobAssignment).get(id);
+  if (confirmed === false && isClosed(job))
+    throw unconfirmed(
+      `This job is ${job.archived ? 'archived' : job.stage}, so nobody is due there until it is open again.`,
+    );
+  if (confirmed === false && (await isBookedTwice(store, visit))) throw unconfirmed(BOOKED_ALREADY);
+  return visit;
 };
 
 /** Returns the visit as it goes on, which is a new one if it was running. */

@@ -58,7 +58,7 @@ const recordsSql = (everyone) => `
     ${asList('SELECT * FROM visits')} AS assignments,
     ${asList(`
       SELECT ${GANG} FROM gangs WHERE company_id = $1 AND id IN (SELECT gang_id FROM spans)`)} AS gangs,
-    ${asList('SELECT id, ref, site_address, site_lat, site_lng, closures FROM jobs WHERE id = ANY (ARRAY(SELECT job_id FROM visits))')} AS jobs,
+    ${asList('SELECT id, ref, client_name, site_address, site_lat, site_lng, closures FROM jobs WHERE id = ANY (ARRAY(SELECT job_id FROM visits))')} AS jobs,
     ${asList(`
       SELECT ${ABSENCE} FROM absences b
       WHERE company_id = $1 AND ${during('b')} AND (user_id IN (SELECT id FROM people) OR gang_id IN (SELECT gang_id FROM spans))

@@ -32,6 +32,10 @@ const loan = async ({ admin, colleague }) => {
     ...oneDay(),
   };
 };
+const visit = async ({ admin, gang }) => ({
+  ...{ id: randomUUID(), gang_id: gang.id, ...oneDay() },
+  job_id: (await made(admin, '/jobs', { client_name: 'Harbour Homes', site_address: 'Park View' })).id,
+});
 const absence = ({ colleague }) => ({
   id: randomUUID(),
   user_id: colleague.id,
@@ -48,6 +52,22 @@ const extra = ({ job }) => ({
   job_id: job.id,
 });
 
+const price = ({ job, gang, colleague }) => ({
+  ...{ id: randomUUID(), job_id: job.id, gang_id: gang.id, ...oneDay(freeTuesday()), description: 'Erect' },
+  amount_pence: 50_000,
+  shares: [{ user_id: colleague.id, amount_pence: 50_000 }],
+});
+const sub = ({ colleague }) => ({ id: randomUUID(), user_id: colleague.id, date: freeTuesday(), amount_pence: 1 });
+
+const dayToCount = async ({ admin, gang, job }) => {
+  const person = await admin.post('/users', { name: 'Dan Days', role: 'worker', day_rate_pence: 18_000 });
+  const date = addDays(today(), -1);
+  await admin.post('/loans', { user_id: person.id, gang_id: gang.id, ...oneDay(date) });
+  const shift = { in_at: `${date}T08:00:00Z`, out_at: `${date}T16:00:00Z`, reason: 'No phone' };
+  const entry = await admin.post('/clock-entries', { id: randomUUID(), user_id: person.id, job_id: job.id, ...shift });
+  return { id: entry.id, body: { version: entry.version, half_days: 3, reason: 'A long day' } };
+};
+
 const band = { after_minutes: 480, pct: 150 };
 const rules = () => ({
   from: '2090-01-02',
@@ -55,6 +75,9 @@ const rules = () => ({
   week: band,
   standard_break: { after_minutes: 360, minutes: 30 },
   early_minutes: 0,
+  nights: { from: '18:00', pct: 150 },
+  paid_off: ['holiday'],
+  normal_minutes: { mon: 480 },
 });
 const terms = [{ from: null, basis: 'hour', rate_pence: 1900, overtime: true }];
 
@@ -62,23 +85,13 @@ export default {
   'GET /rota': [APPROVERS, () => ({ query: { week: today() } })],
   'POST /rota/changes': [
     OFFICE,
-    async ({ admin, gang }) => ({
-      body: {
-        changes: [
-          {
-            before: null,
-            after: {
-              id: randomUUID(),
-              gang_id: gang.id,
-              job_id: (await made(admin, '/jobs', { client_name: 'Harbour Homes', site_address: 'Park View' })).id,
-              task: 'erect',
-              ...oneDay(),
-            },
-          },
-        ],
-      },
-    }),
+    async (firm) => ({ body: { changes: [{ before: null, after: { ...(await visit(firm)), task: 'erect' } }] } }),
   ],
+  'GET /rota/tray': [OFFICE],
+  'POST /assignments': [OFFICE, async (firm) => ({ body: await visit(firm) })],
+  'POST /assignments/:id/dismiss': [OFFICE, async (firm) => made(firm.admin, '/assignments', await visit(firm))],
+  'PUT /me/seen-plan': [STAFF, () => ({ body: { days: [{ date: today(), mark: randomUUID() }] } })],
+  'GET /jobs/:id/client-hours': [OFFICE, ({ job }) => ({ id: job.id, query: oneDay(today()) })],
   'POST /loans': [IN_CHARGE, async (firm) => ({ body: await loan(firm) })],
   'DELETE /loans/:id': [APPROVERS, async (firm) => made(firm.admin, '/loans', await loan(firm))],
   'POST /absences': [IN_CHARGE, (firm) => ({ body: absence(firm) })],
@@ -100,6 +113,18 @@ export default {
   'POST /extras/several': [OFFICE, (firm) => ({ body: { ...extra(firm), user_ids: [firm.colleague.id] } })],
   'DELETE /extras/:id': [OFFICE, (firm) => made(firm.admin, '/extras', { ...extra(firm), user_id: firm.colleague.id })],
 
+  'GET /prices/draft': [
+    OFFICE,
+    ({ job, gang }) => ({ query: { job_id: job.id, gang_id: gang.id, ...oneDay(freeTuesday()) } }),
+  ],
+  'POST /prices': [OFFICE, (firm) => ({ body: price(firm) })],
+  'DELETE /prices/:id': [OFFICE, (firm) => made(firm.admin, '/prices', price(firm))],
+  'POST /subs': [OFFICE, (firm) => ({ body: sub(firm) })],
+  'DELETE /subs/:id': [OFFICE, (firm) => made(firm.admin, '/subs', sub(firm))],
+  'PUT /minimum-wages': [ADMIN, () => ({ body: { year: 2090, adult: 1500, young: 1200, apprentice: 900 } })],
+  'POST /clock-entries/:id/day-count': [IN_CHARGE, dayToCount],
+
+  'GET /pay-runs/to-record': [OFFICE],
   'GET /pay-runs': [OFFICE, () => ({ query: { limit: 200, cursor: '' } })],
   'GET /pay-runs/preview': [OFFICE, () => ({ query: { to: '2025-01-01' } })],
   'POST /pay-runs': [OFFICE, async (firm) => ({ body: await payRun(firm) })],

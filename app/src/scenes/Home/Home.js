@@ -27,6 +27,7 @@ import { PendingTimesheets } from './PendingTimesheets';
 import { Rejections } from './Rejections';
 import { ServerWarnings } from './ServerWarnings';
 import { SetUp } from './SetUp';
+import { ToDo } from './ToDo';
 import { UpdatePrompt } from './UpdatePrompt';
 
 const MyDay = ({ clock }) => {
@@ -89,6 +90,7 @@ export const Home = () => {
             <RequestsWaiting />
             <LiveStrip halfWidth={sideBySide} />
             <PendingTimesheets />
+            {isOffice(me) && <ToDo />}
             <ExpiringDocuments />
           </Half>
           <Half>

@@ -1,52 +1,56 @@
 import { useEffect } from 'react';
-import { contentOf, pick } from '../../../../rules/basics/collections.js';
+import { contentOf } from '../../../../rules/basics/collections.js';
 import { daysFrom } from '../../../../rules/basics/time.js';
 import { placeOf } from '../../../../rules/hours/shifts.js';
 import { Banner } from '../../components/Banner';
 import { useMe } from '../../queries/core';
+import { sendSeenPlan } from '../../queries/rota';
 import { useSeen } from '../../queries/seen';
 import { dotted, inWords } from '../../utils/format';
 import { describeAbsences, onDay } from '../../utils/planWords';
+import { useOnScreen } from '../../utils/useOnScreen';
+import { markOf } from './planMark';
 
-const WORTH_TELLING = ['job_id', 'gang_id', 'task', 'note', 'site_address'];
+/** Tells the office what is on this screen. If that fails, it is tried again with the next reply. */
+const useTellingOffice = (marks, query) => {
+  const [told, remember] = useSeen('plan-told');
+  const untold = useOnScreen() && Boolean(query.data) && contentOf(told) !== contentOf(marks) && contentOf(marks);
+  useEffect(() => {
+    if (!untold) return;
+    const days = Object.entries(JSON.parse(untold)).map(([date, mark]) => ({ date, mark }));
+    sendSeenPlan(days).then(
+      () => remember(JSON.parse(untold)),
+      () => {},
+    );
+  }, [untold, remember, query.dataUpdatedAt]);
+};
 
 /** Points out that today or tomorrow is not what this phone last showed, until that is acknowledged. */
 export const ChangedPlan = ({ plan }) => {
   const { id } = useMe();
-  const [seen, remember] = useSeen('plan');
-  const dates = daysFrom(plan.date, 2);
-  const stopsOn = (date) => plan.dayOf(id, date).stops;
-  const summaryOf = (date) =>
-    contentOf(stopsOn(date).map((stop) => [pick(stop, WORTH_TELLING), plan.rota.startTimeOf(stop, date)]));
-  const present = Object.fromEntries(dates.map((date) => [date, summaryOf(date)]));
+  const [seen, remember] = useSeen('plan-marks');
+  const days = daysFrom(plan.date, 2).map((date) => plan.dayOf(id, date));
+  const marks = Object.fromEntries(days.map((day) => [day.date, markOf(day)]));
+  useTellingOffice(marks, plan.query);
 
-  const hasNewDay = Boolean(plan.query.data) && dates.some((date) => !(date in seen));
+  const hasNewDay = Boolean(plan.query.data) && days.some(({ date }) => !(date in seen));
   useEffect(() => {
-    if (hasNewDay)
-      remember({
-        ...present,
-        ...pick(
-          seen,
-          dates.filter((date) => date in seen),
-        ),
-      });
+    if (hasNewDay) remember(Object.fromEntries(days.map(({ date }) => [date, seen[date] ?? marks[date]])));
   });
 
-  const inWordsOn = (date) =>
-    stopsOn(date)
-      .map((stop) => dotted(placeOf(stop), plan.rota.startTimeOf(stop, date)))
-      .join(', then ') ||
-    describeAbsences(plan.dayOf(id, date).absences) ||
+  const inWordsOn = (day) =>
+    day.stops.map((stop) => dotted(placeOf(stop), stop.start_time)).join(', then ') ||
+    describeAbsences(day.absences) ||
     'Nothing planned';
-  return dates
-    .filter((date) => plan.query.data && date in seen && seen[date] !== present[date])
-    .map((date) => (
+  return days
+    .filter(({ date }) => plan.query.data && date in seen && seen[date] !== marks[date])
+    .map((day) => (
       <Banner
-        key={date}
-        title={`${inWords(onDay(date))}’s plan has changed`}
-        message={inWordsOn(date)}
+        key={day.date}
+        title={`${inWords(onDay(day.date))}’s plan has changed`}
+        message={inWordsOn(day)}
         action="OK"
-        onPress={() => remember({ ...seen, [date]: present[date] })}
+        onPress={() => remember({ ...seen, [day.date]: marks[day.date] })}
       />
     ));
 };

@@ -1,5 +1,7 @@
 // What a day shows in place of visits.
 import { StyleSheet, View } from 'react-native';
+import { today } from '../../../../rules/basics/time.js';
+import { Button } from '../../components/Button';
 import { Tap } from '../../components/Tap';
 import { Body, Small, Tiny } from '../../components/Type';
 import { describeAbsences } from '../../utils/planWords';
@@ -18,18 +20,27 @@ export const NothingPlanned = ({ style, ...props }) => {
   );
 };
 
+/** Given the `rota`, it names the day's visits too. */
 export const GangOff = ({ day, rota, style, ...props }) => (
   <Tap style={[styles.box, style]} {...props}>
     <Body bold numberOfLines={1} maxFontSizeMultiplier={1.2}>
       {describeAbsences(day.absences)}
     </Body>
-    {day.visits.length > 0 && (
-      <Tiny numberOfLines={1} style={fonts.medium}>
+    {rota && day.visits.length > 0 && (
+      <Tiny tone="text" numberOfLines={1} style={fonts.medium}>
         {day.visits.map((visit) => siteOfVisit(rota, visit)).join(', ')}
       </Tiny>
     )}
   </Tap>
 );
+
+export const mayPushBack = (day, actions) =>
+  Boolean(actions) && day.isOff && day.date >= today() && day.visits.some((visit) => visit.job_id);
+
+export const PushBack = ({ gang, day, actions, onDone, ...props }) =>
+  mayPushBack(day, actions) && (
+    <Button label="Push back a day" onPress={() => actions.pushBack(gang, day.date).then(onDone)} {...props} />
+  );
 
 export const isRainedOff = (day) => day.absences.some((absence) => absence.kind === 'weather');
 

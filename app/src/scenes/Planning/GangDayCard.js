@@ -10,16 +10,17 @@ import { taskName } from '../../utils/planWords';
 import { shortener } from '../../utils/shortNames';
 import { colours, sizes } from '../../utils/theme';
 import { useSheetWidth } from '../../utils/useWide';
-import { GangOff, isRainedOff, NothingPlanned } from './DayStates';
+import { GangOff, isRainedOff, NothingPlanned, PushBack } from './DayStates';
 import { GangName } from './GangName';
 import { PlannedFigure } from './PlannedFigure';
 import { VisitCard } from './VisitCard';
-import { movesOn, progressOf, siteOfVisit, spokenPerson, timingOf } from './words';
+import { aboutVisit, movesOn, progressOf, siteOfVisit, spokenPerson, timingOf } from './words';
 
 /** One gang's day, on a phone. */
-export const GangDayCard = ({ row, day, rota, mayPlan, open }) => {
+export const GangDayCard = ({ row, day, rota, actions, unseen, open }) => {
   const { gang } = row;
   const { date } = day;
+  const mayPlan = Boolean(actions) && !day.isOver;
   const width = useSheetWidth() - 2 * sizes.gutter;
   const everyone = [...day.people, ...day.lentOut];
   const shorten = shortener(everyone.map((person) => person.name));
@@ -28,6 +29,7 @@ export const GangDayCard = ({ row, day, rota, mayPlan, open }) => {
   const bookingLabel = `Book a visit: ${gang.name}, ${dayName(date)}`;
   const book = () => open({ sheet: 'book', gang, date });
   const moves = movesOn(day, shorten);
+  const notSeen = day.people.filter((person) => unseen.some(({ id }) => id === person.id));
 
   return (
     <View role="group" aria-label={gang.name} style={styles.card}>
@@ -36,19 +38,27 @@ export const GangDayCard = ({ row, day, rota, mayPlan, open }) => {
         <GangName row={row} style={styles.name} onPress={openGang} />
         {mayPlan && <IconButton Icon={Plus} label={bookingLabel} onPress={book} />}
       </Across>
-      {day.isOff && <GangOff day={day} rota={rota} onPress={openGang} />}
+      {day.isOff && <GangOff day={day} onPress={openGang} />}
       {day.isUnplanned && <NothingPlanned onPress={mayPlan ? book : undefined} />}
-      {(day.isOff ? [] : day.visits).map((visit) => (
+      {day.visits.map((visit) => (
         <VisitCard
           key={visit.id}
           title={siteOfVisit(rota, visit)}
-          detail={dotted(taskName(visit.task), timingOf(visit, day), progressOf(rota, visit, date))}
+          detail={dotted(
+            taskName(visit.task),
+            timingOf(visit, day),
+            progressOf(rota, visit, date),
+            aboutVisit(rota, visit),
+          )}
           task={visit.task}
           gang={gang}
           onPress={() => open({ sheet: 'visit', visitId: visit.id, date })}
         />
       ))}
-      {!day.isWorking && <Small>{rota.bankHolidayOn(date) ? 'Bank holiday' : 'Not a working day'}</Small>}
+      <PushBack {...{ gang, day, actions }} />
+      {Boolean(!day.isWorking || rota.bankHolidayOn(date)) && (
+        <Small>{rota.bankHolidayOn(date) ? 'Bank holiday' : 'Not a working day'}</Small>
+      )}
       {day.isWorking && (
         <View style={styles.people}>
           {everyone.map((person) => (
@@ -69,6 +79,9 @@ export const GangDayCard = ({ row, day, rota, mayPlan, open }) => {
         </View>
       )}
       {day.isWorking && moves.length > 0 && <Small>{dotted(...moves)}</Small>}
+      {notSeen.length > 0 && (
+        <Small tone="warn">Not seen the plan: {notSeen.map((person) => shorten(person.name)).join(', ')}</Small>
+      )}
     </View>
   );
 };
@@ -82,7 +95,7 @@ const styles = StyleSheet.create({
     borderRadius: sizes.radius,
     backgroundColor: colours.card,
   },
-  name: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  name: { flex: 1, minWidth: 0, flexDirection: 'row', alignItems: 'center', gap: 8 },
   people: { flexDirection: 'row', flexWrap: 'wrap' },
   place: { minWidth: sizes.target, maxWidth: 96 },
   boards: { height: 42, alignItems: 'center', borderBottomWidth: 4, borderBottomColor: colours.timber },

@@ -22,6 +22,6 @@ export const GangName = ({ row, style, onPress }) => (
 
 const styles = StyleSheet.create({
   target: { minHeight: sizes.target },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  line: { flexShrink: 1, minWidth: 0, flexDirection: 'row', alignItems: 'center', gap: 6 },
   dot: { width: 12, height: 12, borderRadius: 6 },
 });

@@ -10,10 +10,7 @@ import { GangName } from './GangName';
 import { GridDay } from './GridDay';
 import { boxOf, columnAt, GAP, NAME_WIDTH } from './gridLayout';
 import { VisitCard } from './VisitCard';
-import { siteOfVisit, spanOf, timingOf, untilOf } from './words';
-
-const LETTER = 8;
-const ICON_AND_EDGES = 56;
+import { aboutVisit, siteOfVisit, spanOf, timingOf, untilOf } from './words';
 
 const Bar = ({ row, bar, columns, rota, currentDate, drag, open }) => {
   const { visit } = bar;
@@ -24,6 +21,7 @@ const Bar = ({ row, bar, columns, rota, currentDate, drag, open }) => {
     taskName(visit.task),
     timingOf(visit, first),
     endsHere ? spanOf(first.date, last.date) : untilOf(visit),
+    aboutVisit(rota, visit),
   );
   const box = [styles.placed, boxOf(bar, columns)];
   // The day under the pointer. From the keyboard, the first that has not passed.
@@ -34,7 +32,7 @@ const Bar = ({ row, bar, columns, rota, currentDate, drag, open }) => {
   const card = (
     <VisitCard
       {...{ title, detail, task: visit.task, gang: row.gang }}
-      tight={title.length * LETTER > boxOf(bar, columns).width - ICON_AND_EDGES}
+      low
       aria-label={dotted(title, row.gang.name, dayName(first.date), detail)}
       onPress={(event) => drag?.hasJustEnded() || open({ sheet: 'visit', visitId: visit.id, date: dateAt(event) })}
     />
@@ -51,7 +49,7 @@ const Bar = ({ row, bar, columns, rota, currentDate, drag, open }) => {
         <Draggable
           aria-hidden
           testID={`stretch ${title}`}
-          style={[styles.grip, { left: left + width - 14, top: top + 14 }]}
+          style={[styles.grip, { left: left + width - 14, top: top + 10 }]}
           {...drag.stretching(row, bar)}
         />
       )}
@@ -60,19 +58,14 @@ const Bar = ({ row, bar, columns, rota, currentDate, drag, open }) => {
 };
 
 /** A gang's week in the wide grid. Each day comes before the bars that start on it, which is the order for a keyboard. */
-export const GridRow = memo(({ row, columns, rota, currentDate, drag, open }) => {
+export const GridRow = memo(({ row, columns, rota, currentDate, actions, drag, open }) => {
   const shorten = shortener(row.days.flatMap((day) => [...day.people, ...day.lentOut]).map((person) => person.name));
   const date = dayInWeek(row.days[0].date, currentDate);
   return (
     <View role="group" aria-label={row.gang.name} style={{ height: row.height }}>
       <GangName row={row} style={styles.name} onPress={() => open({ sheet: 'gang', gangId: row.id, date })} />
       {row.days.map((day, index) => [
-        <GridDay
-          key={day.date}
-          {...{ row, day, rota, shorten, open }}
-          column={columns[index]}
-          mayPlan={Boolean(drag)}
-        />,
+        <GridDay key={day.date} {...{ row, day, rota, shorten, actions, open }} column={columns[index]} />,
         row.bars
           .filter((bar) => bar.first === index)
           .map((bar) => <Bar key={bar.visit.id} {...{ row, bar, columns, rota, currentDate, drag, open }} />),

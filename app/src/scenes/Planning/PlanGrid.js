@@ -10,9 +10,11 @@ import { boxOf, columnsFor, GAP, placeRows } from './gridLayout';
 import { GridRow } from './GridRow';
 import { useBarDrag } from './useBarDrag';
 
-const DayHead = ({ date, column, isToday }) => (
+const DayHead = ({ date, column, isToday, isHoliday }) => (
   <Small bold numberOfLines={1} tone={isToday ? 'danger' : 'muted'} style={[styles.head, column]}>
-    {column.width < 100 ? dayName(date, 'ddd') : dotted(dayName(date, 'ddd D'), isToday && 'today')}
+    {column.width < 100
+      ? dayName(date, 'ddd')
+      : dotted(dayName(date, 'ddd D'), isToday && 'today', isHoliday && 'bank holiday')}
   </Small>
 );
 
@@ -25,7 +27,7 @@ export const PlanGrid = ({ board, rota, monday, currentDate, actions, open }) =>
 
   const drawRow = ({ item: row }) => (
     <>
-      <GridRow {...{ row, columns, rota, currentDate, open }} drag={actions && handlers} />
+      <GridRow {...{ row, columns, rota, currentDate, actions, open }} drag={actions && handlers} />
       {ghost?.row.id === row.id && <View style={[styles.ghost, boxOf(ghost, columns)]} />}
     </>
   );
@@ -33,7 +35,13 @@ export const PlanGrid = ({ board, rota, monday, currentDate, actions, open }) =>
     <View style={styles.grid}>
       <View aria-hidden style={styles.heads}>
         {daysFrom(monday, 7).map((date, index) => (
-          <DayHead key={date} date={date} column={columns[index]} isToday={date === currentDate} />
+          <DayHead
+            key={date}
+            date={date}
+            column={columns[index]}
+            isToday={date === currentDate}
+            isHoliday={rota.bankHolidayOn(date)}
+          />
         ))}
       </View>
       <LongList data={rows} guessHeight={(row) => row.height} keyExtractor={(row) => row.id} renderItem={drawRow} />

@@ -3,15 +3,16 @@ import { TaskIcon } from '../../components/drawing/TaskIcon';
 import { Tap } from '../../components/Tap';
 import { Body, Tiny } from '../../components/Type';
 import { colours, fonts, gangInk, sizes } from '../../utils/theme';
+import { BAR } from './gridLayout';
 
-/** A visit with its task drawn, edged in its gang's colour. With `onPress` it is a button. `tight` fits two lines of title in its least height. */
-export const VisitCard = ({ title, detail, task, gang, tight, ...props }) => {
+/** A visit with its task drawn, edged in its gang's colour. With `onPress` it is a button. `low` is for the wide grid. */
+export const VisitCard = ({ title, detail, task, gang, low, ...props }) => {
   const Frame = props.onPress ? Tap : View;
   return (
-    <Frame style={[styles.card, { borderLeftColor: gangInk(gang) }]} {...props}>
+    <Frame style={[styles.card, low && styles.low, { borderLeftColor: gangInk(gang) }]} {...props}>
       <TaskIcon task={task} colour={gangInk(gang)} />
       <View style={styles.words}>
-        <Body bold numberOfLines={2} maxFontSizeMultiplier={1.2} style={tight ? styles.tightTitle : styles.title}>
+        <Body bold numberOfLines={low ? 1 : 2} maxFontSizeMultiplier={1.2} style={low ? styles.lowTitle : styles.title}>
           {title}
         </Body>
         {Boolean(detail) && (
@@ -37,5 +38,6 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1, minWidth: 0 },
   title: { fontSize: 15 },
-  tightTitle: { fontSize: 13, lineHeight: 14 },
+  low: { minHeight: BAR },
+  lowTitle: { fontSize: 14, lineHeight: 17 },
 });

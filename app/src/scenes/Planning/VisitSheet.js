@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { byId } from '../../../../rules/basics/collections.js';
 import { invalid } from '../../../../rules/basics/refusal.js';
-import { addDays, daysBetween, daysFrom, today } from '../../../../rules/basics/time.js';
+import { addDays, daysBetween, daysFrom, today, weekStart } from '../../../../rules/basics/time.js';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { Choices } from '../../components/Choices';
@@ -13,6 +13,7 @@ import { useAction } from '../../components/useAction';
 import { dayName, dotted } from '../../utils/format';
 import { describeDates, TASK_OPTIONS, taskName } from '../../utils/planWords';
 import { DayStrip } from './DayStrip';
+import { forgetLastChange } from './usePlanActions';
 import { siteOfVisit } from './words';
 
 const FEW_GANGS = 8;
@@ -85,7 +86,13 @@ const Changes = ({ visit, date, rota, gangs, actions, onClose }) => {
 
 export const VisitSheet = ({ visit, date, rota, gangs, actions, onClose }) => {
   const navigation = useNavigation();
+  const job = rota.jobs.get(visit.job_id);
+  const priced = visit.to
+    ? { from: visit.from, to: visit.to }
+    : { from: [visit.from, weekStart(date)].sort()[1], to: date };
+  const isFirstStop = rota.visitsOf(visit.gang_id, date)[0] === visit;
   const go = (screen, params) => {
+    if (screen === 'AssignmentForm') forgetLastChange();
     onClose();
     navigation.navigate(screen, params);
   };
@@ -96,22 +103,33 @@ export const VisitSheet = ({ visit, date, rota, gangs, actions, onClose }) => {
           rota.gangs.get(visit.gang_id).name,
           describeDates(visit),
           taskName(visit.task),
-          rota.startTimeOf(visit, date),
+          isFirstStop ? rota.startTimeOf(visit, date) : visit.start_time,
+          job?.client_name,
         )}
       </Body>
       <Detail label="Note for the gang" value={visit.note} />
       {actions && date >= today() && <Changes {...{ visit, date, rota, gangs, actions, onClose }} />}
-      <Across $wrap $gap={8}>
-        {actions && (
-          <Button
-            grow
-            look="quiet"
-            label="Time, note and dates"
-            onPress={() => go('AssignmentForm', { jobId: visit.job_id, id: visit.id, date })}
-          />
-        )}
-        <Button grow look="quiet" label="Open the job" onPress={() => go('Job', { id: visit.job_id })} />
-      </Across>
+      {Boolean(job) && (
+        <Across $wrap $gap={8}>
+          {actions && (
+            <Button
+              grow
+              look="quiet"
+              label="Time, note and dates"
+              onPress={() => go('AssignmentForm', { jobId: job.id, id: visit.id, date })}
+            />
+          )}
+          {actions && (
+            <Button
+              grow
+              look="quiet"
+              label="Add a price"
+              onPress={() => go('PriceForm', { jobId: job.id, gangId: visit.gang_id, ...priced })}
+            />
+          )}
+          <Button grow look="quiet" label="Open the job" onPress={() => go('Job', { id: job.id })} />
+        </Across>
+      )}
     </BottomSheet>
   );
 };

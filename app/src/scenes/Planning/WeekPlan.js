@@ -1,7 +1,7 @@
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import styled from 'styled-components/native';
 import { inChargeOf, isOffice } from '../../../../rules/basics/roles.js';
-import { addDays, dayInWeek, weekday, weekStart } from '../../../../rules/basics/time.js';
+import { addDays, dayInWeek, daysFrom, weekday, weekStart } from '../../../../rules/basics/time.js';
 import { weekBoard } from '../../../../rules/planning/weekBoard.js';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -13,7 +13,8 @@ import { Screen } from '../../components/Screen';
 import { Stepper } from '../../components/Stepper';
 import { Small } from '../../components/Type';
 import { useMe } from '../../queries/core';
-import { usePlannedWeek } from '../../queries/rota';
+import { usePlannedWeek, useTray } from '../../queries/rota';
+import { dateParam } from '../../utils/dateParam';
 import { counted, dayName } from '../../utils/format';
 import { colours, sizes } from '../../utils/theme';
 import { useToday } from '../../utils/useToday';
@@ -23,7 +24,8 @@ import { DayStrip } from './DayStrip';
 import { GangDayCard } from './GangDayCard';
 import { PlanGrid } from './PlanGrid';
 import { PlanSheets } from './PlanSheets';
-import { Tray } from './Tray';
+import { Tray, trayItemsOf } from './Tray';
+import { useUnreached } from './useUnreached';
 import { usePlanActions } from './usePlanActions';
 
 const NO_ROWS = [];
@@ -42,8 +44,11 @@ export const WeekPlan = ({ tabs, date: asked, onDate }) => {
   const { actions: officeActions, last } = usePlanActions(rota);
   const actions = isOffice(me) ? officeActions : null;
   const [opened, setOpened] = useState(null);
-  const [heldId, hold] = useState(null);
-  const held = records?.waiting_jobs.find((job) => job.id === heldId);
+  const [heldKey, hold] = useState(null);
+  const waiting = useTray().data;
+  const trayItems = useMemo(() => trayItemsOf(waiting), [waiting]);
+  const held = trayItems.find((item) => item.key === heldKey);
+  const unreached = useUnreached(records, rota, currentDate);
 
   const board = useMemo(
     () =>
@@ -69,18 +74,38 @@ export const WeekPlan = ({ tabs, date: asked, onDate }) => {
   const unplanned = countedRows.flatMap((row) => row.days.filter((day) => day.isUnplanned).map((day) => day.date));
   const mayRepeat = actions && records && addDays(monday, 6) >= currentDate;
 
-  const tray = records && <Tray jobs={records.waiting_jobs} held={held} onHold={hold} />;
+  const tray = records && <Tray items={trayItems} held={held} onHold={hold} />;
+  const opener = (sheet, label, look = 'quiet') => (
+    <Button grow={!wide} look={look} label={label} onPress={() => open({ sheet })} />
+  );
+  const buttons = (
+    <>
+      {unreached.noGang.length > 0 && opener('noGang', `${unreached.noGang.length} in no gang`)}
+      {unreached.unseen.length > 0 && opener('unseen', `${unreached.unseen.length} not seen the plan`)}
+      {board.length > 0 && opener('share', 'Share the plan', 'secondary')}
+    </>
+  );
   const drawBoard = () => {
     if (!board.length) return <EmptyState {...NO_GANGS} />;
     if (wide) return <PlanGrid {...{ board, rota, monday, currentDate, actions, open }} />;
     const drawCard = (row) => (
-      <GangDayCard row={row} day={row.days[weekday(date) - 1]} rota={rota} mayPlan={Boolean(actions)} open={open} />
+      <GangDayCard
+        row={row}
+        day={row.days[weekday(date) - 1]}
+        {...{ rota, actions, open }}
+        unseen={daysFrom(currentDate, 2).includes(date) ? unreached.unseen : NO_ROWS}
+      />
     );
     return (
       <PagedList
         list={{ data: records, refetch: query.refetch }}
         rows={board}
         guessHeight={() => 220}
+        header={
+          <Across $wrap $gap={8}>
+            {buttons}
+          </Across>
+        }
         ListFooterComponent={held ? null : tray}
         renderRow={drawCard}
       />
@@ -91,7 +116,7 @@ export const WeekPlan = ({ tabs, date: asked, onDate }) => {
     <Screen
       list
       wide
-      title="Where now"
+      title={tabs ? 'Where now' : 'Week'}
       tabs={tabs}
       action={
         mayRepeat && {
@@ -114,6 +139,7 @@ export const WeekPlan = ({ tabs, date: asked, onDate }) => {
                 {wide ? `${counted(unplanned.length, 'gang day')} not planned` : `${unplanned.length} to plan`}
               </Small>
             )}
+            {wide && <Across>{buttons}</Across>}
           </Across>
           {!wide && <DayStrip date={date} marked={unplanned} onChange={onDate} />}
         </>
@@ -130,11 +156,19 @@ export const WeekPlan = ({ tabs, date: asked, onDate }) => {
       )}
       {(wide || held) && tray}
       {records && opened && (
-        <PlanSheets {...{ opened, records, board, rota, actions, open }} onClose={() => setOpened(null)} />
+        <PlanSheets
+          {...{ opened, records, board, rota, actions, unreached, trayItems, currentDate, open }}
+          onClose={() => setOpened(null)}
+        />
       )}
     </Screen>
   );
 };
+
+/** Week by itself, for the side bar. Params: the `date`. */
+export const WeekTab = ({ navigation, route }) => (
+  <WeekPlan date={dateParam(route.params?.date)} onDate={(date) => navigation.setParams({ date })} />
+);
 
 const UndoBar = styled(Across)`
   padding-left: ${sizes.gutter}px;

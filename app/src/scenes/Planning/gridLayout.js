@@ -1,12 +1,15 @@
 // Where everything in the wide grid goes. It is worked out, not measured, so that a drag knows what it is over.
 import { sum } from '../../../../rules/basics/collections.js';
+import { movesOn } from './words';
 
 export const NAME_WIDTH = 112;
 export const GAP = 4;
-export const BAR = 48;
-export const FIGURE = { width: 24, height: 30 };
-export const BOARDS = 4;
-export const CAPTION = 20;
+export const BAR = 40;
+export const FIGURE = { width: 34, height: 24 };
+export const BOARDS = 3;
+export const CAPTION = 14;
+export const ADD_BUTTON = 24;
+export const PERSON_HEIGHT = FIGURE.height + BOARDS + CAPTION;
 
 const REST_DAY_WIDTH = 44;
 
@@ -22,7 +25,7 @@ export const columnsFor = (rows, width) => {
   }));
 };
 
-export const figuresPerLine = (column) => Math.floor((column.width - 2 * GAP) / FIGURE.width);
+export const figuresPerLine = (column) => Math.max(1, Math.floor((column.width - GAP - ADD_BUTTON) / FIGURE.width));
 
 export const laneTop = (lane) => GAP + lane * (BAR + GAP);
 
@@ -37,8 +40,15 @@ export const placeRows = (rows, columns) => {
         day.isWorking ? Math.ceil(day.people.length / figuresPerLine(columns[index])) : 0,
       ),
     );
-    const peopleHeight = lines * FIGURE.height + BOARDS;
-    const placed = { ...row, top, barsHeight, peopleHeight, height: barsHeight + peopleHeight + CAPTION + 2 * GAP };
+    const peopleHeight = lines * PERSON_HEIGHT;
+    const hasMoves = row.days.some((day) => day.isWorking && movesOn(day, String).length);
+    const placed = {
+      ...row,
+      top,
+      barsHeight,
+      peopleHeight,
+      height: barsHeight + peopleHeight + (hasMoves ? CAPTION : 0) + GAP,
+    };
     top += placed.height;
     return placed;
   });

@@ -38,10 +38,7 @@ export const useBarDrag = ({ rows, columns, currentDate, actions }) => {
         ...bar,
         row,
         last,
-        save:
-          last !== bar.last &&
-          row.days[last].date !== bar.visit.to &&
-          (() => actions.stretch(bar.visit, currentDate, row.days[last].date)),
+        save: last !== bar.last && (() => actions.stretch(bar.visit, currentDate, row.days[last].date)),
       };
     };
 

@@ -1,36 +1,62 @@
 import { useMemo, useState } from 'react';
+import { create } from 'zustand';
 import { v4 as uuid } from 'uuid';
 import { byId } from '../../../../rules/basics/collections.js';
 import { invalid } from '../../../../rules/basics/refusal.js';
-import { addDays, londonTime, today } from '../../../../rules/basics/time.js';
+import { addDays, dateWithin, londonTime, today } from '../../../../rules/basics/time.js';
 import { placeOf } from '../../../../rules/hours/shifts.js';
 import { isClosed } from '../../../../rules/jobs/jobs.js';
 import {
   booking,
   changingFrom,
   moving,
+  partFrom,
   puttingBefore,
-  repeating,
   replacingFrom,
   stretching,
   undoing,
 } from '../../../../rules/planning/changes.js';
+import { pushingBack } from '../../../../rules/planning/pushBack.js';
+import { repeating } from '../../../../rules/planning/repeat.js';
+import { shareOutDay, fillTheDay } from '../../../../rules/rota/absences.js';
 import { FOR_NOW, spellAt } from '../../../../rules/rota/spells.js';
 import { ask, toast } from '../../components/prompts';
-import { fetchPlannedWeek, useChangePlan, useReopenJob } from '../../queries/rota';
+import { useMe } from '../../queries/core';
+import { fetchPlannedWeek, useBookVisit, useChangePlan, useReopenJob } from '../../queries/rota';
 import { counted, dayName } from '../../utils/format';
 import { describeDates } from '../../utils/planWords';
 import { askIfNeeded } from '../../components/askIfNeeded';
 
+// Outside the screen, so that Undo is still there after a look at Sites.
+const useLast = create(() => null);
+const setLast = (last) => useLast.setState(last, true);
+
+/** For a change that Undo cannot take back, after which it would offer an older one. */
+export const forgetLastChange = () => setLast(null);
+
+const isOpen = (jobs) => (visit) => !visit.job_id || !spellAt(jobs.get(visit.job_id).closures, FOR_NOW);
+
+const NO_FREE_DAY = {
+  title: 'They have no free day in the next fortnight',
+  message: 'Everything in the fortnight moves on by a day, so its last day may then hold two visits.',
+  yes: 'Push it all back',
+};
+
 /** Every change to the plan, with the `last` one kept so that it can be undone: { words, changes, date }. */
 export const usePlanActions = (rota) => {
-  const [last, setLast] = useState(null);
-  const [{ changePlan, reopen }] = useState({ changePlan: useChangePlan(), reopen: useReopenJob() });
+  const { id: userId } = useMe();
+  const last = useLast((kept) => (kept?.userId === userId ? kept : null));
+  const [{ bookVisit, changePlan, reopen }] = useState({
+    bookVisit: useBookVisit(),
+    changePlan: useChangePlan(),
+    reopen: useReopenJob(),
+  });
 
   const actions = useMemo(() => {
     const { isWorkingDay } = rota;
     const send = (changes) => askIfNeeded(changePlan(changes));
-    const save = async (words, changes) => setLast({ words, changes: await send(changes), date: today() });
+    const keep = (words, changes) => setLast({ words, changes, date: today(), userId });
+    const save = async (words, changes) => keep(words, await send(changes));
 
     const checkNotOnSite = async (visit, date) => {
       const start = rota.startTimeOf(visit, date);
@@ -52,19 +78,31 @@ export const usePlanActions = (rota) => {
     };
 
     return {
-      /** Resolves false if the job is closed and is to stay so. */
-      book: async (job, { gang, date, task }) => {
-        if (isClosed(job) && !(await confirmReopening(job))) return false;
-        await save(
-          `Booked ${placeOf(job)} for ${gang.name}, ${dayName(date)}`,
-          booking({ id: uuid(), job_id: job.id, gang_id: gang.id, from: date, to: date, task }),
+      /** `job` may be an { activity }. Resolves false if it is closed and is to stay so. */
+      book: async (job, { gang, date, task = job.task, to = date }) => {
+        if (job.id && isClosed(job) && !(await confirmReopening(job))) return false;
+        const visit = await askIfNeeded(
+          bookVisit({
+            id: uuid(),
+            job_id: job.id,
+            activity: job.activity,
+            note: job.note,
+            gang_id: gang.id,
+            from: date,
+            to,
+            task,
+          }),
         );
+        keep(`Booked ${placeOf(job)} for ${gang.name}, ${dayName(date)}`, booking(visit));
         return true;
       },
       move: async (visit, date, { gang, days }) => {
         await checkNotOnSite(visit, date);
-        const changes = moving(visit, date, { gangId: gang.id, days, isWorkingDay }, uuid());
-        await save(`Moved to ${gang.name}, ${describeDates(changes[changes.length - 1].after)}`, changes);
+        const changes = moving(visit, date, { gangId: gang.id, days, isWorkingDay }, uuid);
+        await save(
+          `Moved to ${gang.name}, ${describeDates({ from: addDays(partFrom(visit, date).from, days), to: changes.at(-1).after.to })}`,
+          changes,
+        );
       },
       stretch: (visit, date, to) =>
         save(`It now runs to ${dayName(to)}`, stretching(visit, date, { to, isWorkingDay }, uuid)),
@@ -73,12 +111,30 @@ export const usePlanActions = (rota) => {
       remove: (visit, date) =>
         checkNotOnSite(visit, date).then(() => save('Visit removed', replacingFrom(visit, date, null))),
 
+      pushBack: async (gang, date) => {
+        const weeks = await Promise.all([0, 7, 14].map((days) => fetchPlannedWeek(addDays(date, days))));
+        const [jobs, visits, absences] = ['jobs', 'assignments', 'absences'].map((kind) =>
+          byId(weeks.flatMap((week) => week[kind])),
+        );
+        const isOff = (day) =>
+          fillTheDay(
+            shareOutDay(
+              [...absences.values()].filter((off) => off.gang_id === gang.id && dateWithin(day, off.from, off.to)),
+            ),
+          );
+        const theirs = [...visits.values()]
+          .filter((visit) => visit.gang_id === gang.id && visit.job_id)
+          .filter(isOpen(jobs));
+        const { changes, freeDay } = pushingBack(theirs, date, (day) => isWorkingDay(day) && !isOff(day), uuid);
+        if (!changes.length) throw invalid('They carry on there with no last day, so there is nothing to push back.');
+        if (freeDay || (await ask(NO_FREE_DAY))) await save(`${gang.name} is pushed back a day`, changes);
+      },
+
       repeatLastWeek: async (records, currentDate) => {
         const monday = records.week_start;
         const before = await fetchPlannedWeek(addDays(monday, -7));
-        const [jobs, liveGangs] = [before.jobs, records.live_gangs].map(byId);
-        const isBookable = (visit) =>
-          liveGangs.has(visit.gang_id) && !spellAt(jobs.get(visit.job_id).closures, FOR_NOW);
+        const [jobs, liveGangs] = [[...before.jobs, ...records.jobs], records.live_gangs].map(byId);
+        const isBookable = (visit) => liveGangs.has(visit.gang_id) && isOpen(jobs)(visit);
         const changes = repeating(
           {
             lastWeek: before.assignments,
@@ -101,7 +157,7 @@ export const usePlanActions = (rota) => {
         toast('Undone');
       },
     };
-  }, [changePlan, reopen, rota]);
+  }, [bookVisit, changePlan, reopen, rota, userId]);
 
   return { actions, last };
 };

@@ -1,12 +1,15 @@
 import { datesBetween } from '../../../../rules/basics/time.js';
 import { placeOf } from '../../../../rules/hours/shifts.js';
 import { isNightStart } from '../../../../rules/rota/visits.js';
-import { dayName } from '../../utils/format';
+import { dayName, dotted } from '../../utils/format';
 import { describeAbsence, describeAbsences, ordinal } from '../../utils/planWords';
 
 const weekdayOf = (date) => dayName(date, 'dddd');
 
-export const siteOfVisit = (rota, visit) => placeOf(rota.jobs.get(visit.job_id));
+export const siteOfVisit = (rota, visit) => placeOf(rota.jobs.get(visit.job_id) ?? visit);
+
+/** Its client, and a mark if it has a note. */
+export const aboutVisit = (rota, visit) => dotted(visit.note && '✎', rota.jobs.get(visit.job_id)?.client_name);
 
 /** Its place in the day, if there are several, and its time, if it has one of its own. */
 export const timingOf = (visit, day) => {

@@ -30,8 +30,8 @@ const DaysOff = () => {
   const { values, change } = useFormState();
   const set = (kind, on) =>
     change(
-      'days_off',
-      Object.keys(PAID_DAYS_OFF).filter((each) => (each === kind ? on : values.days_off.includes(each))),
+      'paid_off',
+      Object.keys(PAID_DAYS_OFF).filter((each) => (each === kind ? on : values.paid_off.includes(each))),
     );
   return (
     <Labelled
@@ -39,7 +39,7 @@ const DaysOff = () => {
       hint="A normal day at basic rate, for employees. Holiday is made up to their average week."
     >
       {Object.entries(PAID_DAYS_OFF).map(([kind, title]) => (
-        <TickRow key={kind} title={title} ticked={values.days_off.includes(kind)} onChange={(on) => set(kind, on)} />
+        <TickRow key={kind} title={title} ticked={values.paid_off.includes(kind)} onChange={(on) => set(kind, on)} />
       ))}
     </Labelled>
   );
@@ -60,7 +60,7 @@ const Detail = () => {
       {values.week && <BandFields name="week" label="Hours in the week" />}
       <Heading>A normal day, in hours</Heading>
       {DAY_KEYS.map((key) => (
-        <Field key={key} name={`normal_day.${key}`} label={`A normal ${BAND_DAYS[key]}`} kind={HOURS} />
+        <Field key={key} name={`normal_minutes.${key}`} label={`A normal ${BAND_DAYS[key]}`} kind={HOURS} />
       ))}
       <Heading>Early starts and half days</Heading>
       <Field
@@ -92,17 +92,17 @@ export const PayRuleFields = () => {
           options={PRESETS}
           value={presetOf(values)}
           onChange={(key) =>
-            setValues({ ...values, ...pick(PAY_PRESETS[key], ['days', 'week', 'days_off', 'normal_day']) })
+            setValues({ ...values, ...pick(PAY_PRESETS[key], ['days', 'week', 'paid_off', 'normal_minutes']) })
           }
         />
       </Labelled>
       <SampleWeek />
       <DaysOff />
-      <Switch name="night" usual={USUAL_NIGHT} title="Pay more for nights" detail="For those who get overtime." />
-      {values.night && (
+      <Switch name="nights" usual={USUAL_NIGHT} title="Pay more for nights" detail="For those who get overtime." />
+      {values.nights && (
         <>
-          <Field name="night.from" label="A night is a first clock-in from" kind="time" hint="Until 04:00." />
-          <MultiplierChoices name="night" />
+          <Field name="nights.from" label="A night is a first clock-in from" kind="time" hint="Until 04:00." />
+          <MultiplierChoices name="nights" />
         </>
       )}
       <Switch

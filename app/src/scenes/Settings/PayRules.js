@@ -30,7 +30,7 @@ export const PayRules = ({ navigation }) => {
                 onPress={admin ? () => open({ from: rules.from }) : undefined}
               />
             ))}
-            {!payRulesOn(dated, today()).days_off.length && (
+            {!payRulesOn(dated, today()).paid_off.length && (
               <Small>No day off is paid, so holiday and bank holidays reach no payroll file.</Small>
             )}
             {admin ? (

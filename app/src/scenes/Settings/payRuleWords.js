@@ -21,8 +21,8 @@ export const presetOf = (rules) =>
 export const describeRules = (rules) =>
   dotted(
     PAY_PRESETS[presetOf(rules)]?.name ?? 'Your own overtime bands',
-    rules.night && `${multiplierName(rules.night.pct)} from ${rules.night.from}`,
-    rules.days_off.length > 0 && `paid: ${rules.days_off.map((kind) => PAID_DAYS_OFF[kind].toLowerCase()).join(', ')}`,
+    rules.nights && `${multiplierName(rules.nights.pct)} from ${rules.nights.from}`,
+    rules.paid_off.length > 0 && `paid: ${rules.paid_off.map((kind) => PAID_DAYS_OFF[kind].toLowerCase()).join(', ')}`,
     rules.standard_break && `${rules.standard_break.minutes} min standard break`,
     rules.early_minutes > 0 && `first ${rules.early_minutes} min early not paid`,
   );

@@ -83,8 +83,8 @@ export const PriceForm = ({ route }) => {
   const draw = (draft) => {
     const before = sum(draft.earlier, (price) => price.amount_pence);
     const toRequest = (values) => ({
-      ...{ job_id: jobId, gang_id: gangId, ...pick(values, ['from', 'to', 'amount_pence']) },
-      shares: sharesOf(values, draft).map((share) => pick(share, ['user_id', 'pence'])),
+      ...{ job_id: jobId, gang_id: gangId, ...pick(values, ['from', 'to', 'amount_pence', 'description']) },
+      shares: sharesOf(values, draft).map((share) => ({ user_id: share.user_id, amount_pence: share.pence })),
     });
     return (
       <FormScreen
@@ -102,6 +102,7 @@ export const PriceForm = ({ route }) => {
         </Card>
         <Field name="amount_pence" label="Price" kind="money" autoFocus />
         <Shares draft={draft} />
+        <Field name="description" label="What it is for (optional)" />
         <DateRangeFields toHint="The shares are paid on this day." onChange={follow} />
       </FormScreen>
     );

@@ -56,13 +56,13 @@ const Removable = ({ name, message, onRemove, ...amount }) => {
 };
 
 /** What comes off the week's gross pay before it is handed over, as far as Putlog knows. */
-const Deductions = ({ sheet: { pay, subs = [], pay_pence: gross }, office }) => {
+const Deductions = ({ sheet: { deduction_pence: deduction = 0, subs = [], pay_pence: gross }, office }) => {
   const { remove } = useSubActions();
-  const off = sum(subs, (sub) => sub.amount_pence) + pay.deduction_pence;
+  const off = sum(subs, (sub) => sub.amount_pence) + deduction;
   return (
     off > 0 && (
       <Card>
-        {pay.deduction_pence > 0 && <Amount label="CIS deduction" value={pounds(-pay.deduction_pence)} />}
+        {deduction > 0 && <Amount label="CIS deduction" value={pounds(-deduction)} />}
         {subs.map((sub) => (
           <Removable
             key={sub.id}

@@ -2,7 +2,8 @@
 import { sum } from '../../../../rules/basics/collections.js';
 import { shareOut } from '../../../../rules/pay/prices.js';
 
-const lastShareOf = (person, draft) => draft.last_shares.find((share) => share.user_id === person.user_id)?.pence ?? 0;
+const lastShareOf = (person, draft) =>
+  draft.last_shares.find((share) => share.user_id === person.user_id)?.amount_pence ?? 0;
 
 const WEIGHTS = { last: lastShareOf, hours: (person) => person.minutes, equal: () => 1 };
 

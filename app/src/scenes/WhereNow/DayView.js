@@ -29,16 +29,17 @@ export const DayView = ({ view, people, stale, empty, onSelect }) => {
       ({ gang }) => !gang,
       ({ gang }) => gang?.name,
     ).flatMap(({ gang, crew }) => {
-      const lanes = crew.map((person) => ({ id: person.user_id, person, gang, crew }));
+      const lanes = crew.map((person) => ({ id: person.user_id, person, gang }));
       return [{ id: `gang of ${crew[0].user_id}`, gang }, ...lanes];
     });
   }, [people, view]);
 
-  const drawRow = ({ item: { person, gang, crew } }) =>
+  const shorten = useMemo(() => shortener(view.people.map((person) => person.name)), [view]);
+  const drawRow = ({ item: { person, gang } }) =>
     person ? (
       <Lane
         person={person}
-        name={wide ? person.name : shortener(crew.map((each) => each.name))(person.name)}
+        name={wide ? person.name : shorten(person.name)}
         scale={scale}
         left={left}
         dueAt={gang?.stop ? toMs(person.due_at ?? nearestInstant(view.date, gang.stop.start_time)) : scale.midnight}

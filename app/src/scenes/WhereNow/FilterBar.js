@@ -15,7 +15,7 @@ const SMALLER = { fontSize: 14 };
 
 /** The headline counts, each of which is a filter, and behind the magnifier the search and the gangs. */
 export const FilterBar = ({ people, gangs, filter, onChange }) => {
-  const [searching, setSearching] = useState(false);
+  const [searching, setSearching] = useState(Boolean(filter.search || filter.gangId));
   const narrow = useSheetWidth() < 360;
   const change = (values) => onChange({ ...filter, ...values });
   const toggleSearch = () => {

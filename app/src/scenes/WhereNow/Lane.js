@@ -62,7 +62,12 @@ export const Lane = ({ person, name, scale, left, dueAt, date, colour, onPress }
 
   return (
     <Tap aria-label={spoken} onPress={onPress} style={[styles.lane, tooShort.length > 0 && styles.tall]}>
-      <Body bold numberOfLines={2} maxFontSizeMultiplier={1.2} style={[styles.name, { width: left }]}>
+      <Body
+        bold
+        numberOfLines={name.includes(' ') ? 2 : 1}
+        maxFontSizeMultiplier={1.2}
+        style={[styles.name, { width: left }]}
+      >
         {name}
       </Body>
       <View style={styles.track}>

@@ -46,5 +46,5 @@ export const PersonOnSite = ({ person, name, date, colour, box, onPress }) => {
 const styles = StyleSheet.create({
   place: { position: 'absolute' },
   figure: { alignItems: 'center', marginBottom: BOARD + 3 },
-  caption: { fontSize: 10.5, lineHeight: 13, letterSpacing: -0.2 },
+  caption: { fontSize: 10, lineHeight: 13, letterSpacing: -0.4 },
 });

@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Phone } from 'lucide-react-native';
-import { Linking } from 'react-native';
-import { pick } from '../../../../rules/basics/collections.js';
+import { pick, unique } from '../../../../rules/basics/collections.js';
 import { inChargeOf, isOffice } from '../../../../rules/basics/roles.js';
 import { today } from '../../../../rules/basics/time.js';
 import { FLAG_WORDS, looksForgotten } from '../../../../rules/hours/flags.js';
@@ -10,6 +8,8 @@ import { placeOf } from '../../../../rules/hours/shifts.js';
 import { Banner } from '../../components/Banner';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
+import { placeIdOf } from '../../../../rules/rota/visits.js';
+import { CallButton } from '../../components/CallButton';
 import { Figure } from '../../components/drawing/Figure';
 import { Across, Grow } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
@@ -17,7 +17,7 @@ import { Body, Small } from '../../components/Type';
 import { useClocking } from '../../queries/clocking';
 import { useMe } from '../../queries/core';
 import { distanceInWords, statusOf, timesAndHours } from '../../utils/entryWords';
-import { dotted, firstName } from '../../utils/format';
+import { dotted } from '../../utils/format';
 import { gangColour } from '../../utils/theme';
 import { tellOutcome } from '../Clock/tellOutcome';
 import { LoanActions } from '../Planning/LoanActions';
@@ -39,11 +39,13 @@ export const PersonSheet = ({ person, view, onClose }) => {
   const inCharge = inChargeOf(me, person.gang_id);
   const mayClock = view.date === today() && (inCharge || userId === me.id);
   const isOut = state !== 'in' && state !== 'elsewhere';
-  const stop = gang?.stop && {
-    ...pick(gang.stop, ['job_id', 'activity']),
-    gang_id: gang.id,
-    ...pick(view.jobs.get(gang.stop.job_id) ?? {}, ['site_address', 'site_name']),
-  };
+  const stops = unique([gang?.stop, ...(gang?.stops ?? [])])
+    .filter((stop) => stop?.due)
+    .map((stop) => ({
+      ...pick(stop, ['job_id', 'activity']),
+      gang_id: gang.id,
+      ...pick(view.jobs.get(stop.job_id) ?? {}, ['site_address', 'site_name']),
+    }));
   const forgotten = state === 'in' && looksForgotten(entry, Date.now());
 
   const closing = (action) => async () => {
@@ -76,13 +78,17 @@ export const PersonSheet = ({ person, view, onClose }) => {
           onPress={each.pending ? going('Outbox') : going('Entry', { id: each.id })}
         />
       ))}
-      {mayClock && isOut && stop && (
-        <Button
-          label={`Clock in at ${placeOf(stop)}`}
-          onPress={closing(() => tellOutcome(clockIn([{ id: userId, name }], stop)))}
-        />
-      )}
-      {mayClock && isOut && !stop && isOffice(me) && (
+      {mayClock &&
+        isOut &&
+        stops.map((stop, turn) => (
+          <Button
+            key={placeIdOf(stop)}
+            look={turn ? 'secondary' : 'primary'}
+            label={`Clock in at ${placeOf(stop)}`}
+            onPress={closing(() => tellOutcome(clockIn([{ id: userId, name }], stop)))}
+          />
+        ))}
+      {mayClock && isOut && !stops.length && isOffice(me) && (
         <Button label="Clock in on any job" onPress={going('OverrideForm', { userId })} />
       )}
       {mayClock && state === 'in' && !forgotten && (
@@ -94,17 +100,7 @@ export const PersonSheet = ({ person, view, onClose }) => {
           onPress={going(may('edit', me, entry) ? 'EntryForm' : 'FinishForm', { id: entry.id })}
         />
       )}
-      <Across $wrap>
-        {Boolean(person.phone) && (
-          <Button
-            grow
-            look="secondary"
-            Icon={Phone}
-            label={`Call ${firstName(name)}`}
-            onPress={() => Linking.openURL(`tel:${person.phone.replace(/\(0\)|[^\d+]/g, '')}`)}
-          />
-        )}
-      </Across>
+      <CallButton person={person} />
       <LoanActions
         userId={userId}
         ownGangId={person.loan?.own_gang_id ?? gang?.id}

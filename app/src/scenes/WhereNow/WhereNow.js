@@ -1,11 +1,11 @@
 import { useMemo, useState } from 'react';
-import { date as dateField } from '../../../../rules/basics/fields.js';
 import { addDays, today } from '../../../../rules/basics/time.js';
 import { Banner } from '../../components/Banner';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
 import { Stepper } from '../../components/Stepper';
 import { useWhereNow } from '../../queries/whereNow';
+import { dateParam } from '../../utils/dateParam';
 import { dayName, optionsFrom, recently } from '../../utils/format';
 import { WeekPlan } from '../Planning/WeekPlan';
 import { DayView } from './DayView';
@@ -95,11 +95,5 @@ export const WhereNow = ({ navigation, route }) => {
     onChange: (name) => navigation.setParams({ view: name }),
   };
   if (tabs.value !== 'week') return <Present tabs={tabs} />;
-  return (
-    <WeekPlan
-      tabs={tabs}
-      date={dateField.safeParse(date).data}
-      onDate={(chosen) => navigation.setParams({ date: chosen })}
-    />
-  );
+  return <WeekPlan tabs={tabs} date={dateParam(date)} onDate={(chosen) => navigation.setParams({ date: chosen })} />;
 };

@@ -22,11 +22,15 @@ export const COUNTS = [
   },
 ];
 
-/** The people in the chosen gang whose name, or any of whose sites that day, matches the search. */
+/** The people in the chosen gang whose name, gang or any of whose sites that day, matches the search. */
 export const findPeople = (view, { search, gangId }) => {
   const matches = matcherFor(search);
   const isAt = ({ job_id: jobId, activity }) =>
     matches(view.jobs.get(jobId)?.site_address, view.jobs.get(jobId)?.ref, activity);
-  const isFound = (person) => matches(person.name) || [person, ...person.entries].some(isAt);
+  const isFound = (person) => {
+    const gang = view.gangs.get(person.gang_id);
+    const wasDueAt = person.state === 'off' && gang?.stop ? [gang.stop] : [];
+    return matches(person.name) || matches(gang?.name) || [person, ...person.entries, ...wasDueAt].some(isAt);
+  };
   return view.people.filter((person) => (!gangId || person.gang_id === gangId) && isFound(person));
 };

@@ -16,7 +16,7 @@ export const captionOf = (person, date) =>
   ({
     in: () => startedAt(person.in_at, date),
     finished: () => `till ${londonTime(person.entry.out_at)}`,
-    not_seen: () => (isDueTonight(person) ? `due ${londonTime(person.due_at)}` : 'not seen'),
+    not_seen: () => (isDueTonight(person) ? `at ${londonTime(person.due_at)}` : 'not seen'),
     off: () => absenceName(person.absences[0]).toLowerCase(),
     elsewhere: () => 'in',
     lent: () => 'lent',
