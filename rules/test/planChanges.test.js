@@ -50,3 +50,57 @@ test('repeating last week fills only the gaps', () => {
     ],
   );
 });
+
+test('a longer visit that is dropped or stretched on to a Saturday is due on that Saturday', () => {
+  assert.deepEqual(daysAfter(moving(visit(3, 4), day(3), { gangId: 'a', days: 2, isWorkingDay }, newId)), [
+    [5, 5],
+    [7, 7],
+  ]);
+  assert.deepEqual(daysAfter(stretching(visit(2, 6), MONDAY, { to: day(5), isWorkingDay }, newId)), [[5, 5]]);
+});
+
+for (const [name, visits, date, expected] of [
+  [
+    'up to the next free day',
+    [visit(1, 1), visit(2, 2), visit(4, 4)],
+    1,
+    [
+      [2, 2],
+      [3, 3],
+    ],
+  ],
+  [
+    'over a weekend, leaving a booked Saturday',
+    [visit(4, 4), visit(5, 5), visit(7, 8)],
+    4,
+    [
+      [7, 7],
+      [8, 9],
+    ],
+  ],
+  [
+    'from the middle of a visit',
+    [visit(0, 2), visit(3, 3)],
+    1,
+    [
+      [0, 3],
+      [4, 4],
+    ],
+  ],
+  ['from a booked Saturday', [visit(5, 5)], 5, [[7, 7]]],
+])
+  test(`pushing back ${name}`, () =>
+    assert.deepEqual(daysAfter(pushingBack(visits, day(date), isWorkingDay, newId).changes), expected));
+
+test('pushing back says when a fortnight has no free day', () =>
+  assert.equal(pushingBack([visit(1, 40)], day(1), isWorkingDay, newId).freeDay, undefined));
+
+test('repeating last week books no bank holiday or Saturday, and fills a day that a closed job has freed', () => {
+  const lastWeek = [visit(-3, -3), visit(-2, -2), visit(-6, -6, { job_id: 'park' })];
+  const week = { lastWeek, thisWeek: [visit(1, 1, { job_id: 'closed' })], monday: MONDAY, day: MONDAY };
+  const facts = {
+    isBookable: (each) => each.job_id !== 'closed',
+    isWorkingDay: (date) => isWorkingDay(date) && date !== day(4),
+  };
+  assert.deepEqual(daysAfter(repeating({ ...week, ...facts }, newId)), [[1, 1]]);
+});
