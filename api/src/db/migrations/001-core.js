@@ -103,7 +103,7 @@ CREATE TABLE gang_members (
 CREATE INDEX ON gang_members (user_id);
 CREATE INDEX ON gang_members (company_id, gang_id);
 
-CREATE TABLE paid_off (
+CREATE TABLE days_off (
   id uuid PRIMARY KEY,
   company_id uuid NOT NULL,
   user_id uuid NOT NULL,

@@ -104,6 +104,6 @@ CREATE INDEX gang_absences_other_than_weather ON absences (company_id, "to") WHE
 
 INSERT INTO absences (id, company_id, user_id, kind, "from", "to", before_runs)
 SELECT id, company_id, user_id, 'other', date, date, EXISTS (SELECT FROM pay_runs r WHERE r.company_id = d.company_id AND r."to" >= d.date)
-FROM paid_off d;
-DROP TABLE paid_off;
+FROM days_off d;
+DROP TABLE days_off;
 `;
