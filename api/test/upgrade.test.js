@@ -55,7 +55,8 @@ const checkFiguresAndFiles = async (release, owner) => {
     assert.deepEqual(asThen(now, then), then, path);
   }
   for (const [path, then] of Object.entries(files)) {
-    const now = String(await owner.get(path));
+    // Sage's file now also clears what the last one held.
+    const now = String(await owner.get(path)).replace(/^\d+,\d+,0\.00,0\.00\r\n/gm, '');
     if (path.startsWith('/pay-runs')) assert.equal(now, then, path);
     const [headings] = parse(then, { bom: true });
     const kept = headings.filter((heading) => !['Holiday days', 'Rained-off days'].includes(heading));

@@ -1,4 +1,4 @@
-import { byId, groupBy, sortByName } from '../../../../rules/basics/collections.js';
+import { byId, groupBy, sortBy, sortByName } from '../../../../rules/basics/collections.js';
 import { dayName } from '../../../../rules/basics/dayNames.js';
 import { pounds } from '../../../../rules/basics/money.js';
 import { notFound, unconfirmed } from '../../../../rules/basics/refusal.js';
@@ -45,6 +45,7 @@ export const draftPrice = async (store, scope) => {
   const rota = readRota(await loadRotaRecords(store, { from, to, gangIds: gangId ? [gangId] : [] }), nowInstant());
   const isIn = (field) => (person) =>
     datesBetween(from, to).some((date) => rota.dayOf(person.id, date)[field] === gangId);
+  const isOwn = (person) => !gang || isIn('own_gang_id')(person);
   const worked = entries.map((entry) => ({ id: entry.user_id, name: entry.user_name }));
   const people = [...byId([...worked, ...[...rota.people.values()].filter(isIn('gang_id'))]).values()];
   const [last] = gang ? await store(Price).all({ gang_id: gangId }, { order: [['created_at', 'DESC']], limit: 1 }) : [];
@@ -53,10 +54,10 @@ export const draftPrice = async (store, scope) => {
     gang_name: gang?.name ?? null,
     earlier: await pricesOfJob(store, job.id),
     last_shares: last?.shares ?? [],
-    people: sortByName(people).map((person) => ({
+    people: sortBy(sortByName(people), (person) => !isOwn(person)).map((person) => ({
       user_id: person.id,
       name: person.name,
-      in_gang: !gang || isIn('own_gang_id')(person),
+      in_gang: isOwn(person),
       minutes: workMinutes(linesOf.get(person.id) ?? []),
       pay_pence: totalPence(linesOf.get(person.id) ?? []),
     })),

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { CalendarRange, CalendarX, Receipt } from 'lucide-react-native';
 import { useDeferredValue, useMemo } from 'react';
+import { sum } from '../../../../rules/basics/collections.js';
 import { weekBoard } from '../../../../rules/planning/weekBoard.js';
 import { ListRow } from '../../components/ListRow';
 import { useRunsToRecord } from '../../queries/payroll';
@@ -24,6 +25,7 @@ export const ToDo = () => {
     [records, rota, currentDate],
   );
   const missed = useTray().data?.missed.length;
+  const runs = useRunsToRecord().data ?? [];
   const openWeek = () => navigation.navigate('WhereNow', { view: 'week' });
   return (
     <>
@@ -35,15 +37,17 @@ export const ToDo = () => {
         />
       )}
       {missed > 0 && <ListRow Icon={CalendarX} title={counted(missed, 'missed visit')} onPress={openWeek} />}
-      {useRunsToRecord().data?.map((run) => (
+      {runs.length > 0 && (
         <ListRow
-          key={run.id}
           Icon={Receipt}
-          title={`${counted(run.people, 'subcontractor')} to record`}
-          detail={`From pay run ${run.number}`}
-          onPress={() => navigation.navigate('PayRun', { id: run.id })}
+          title={`${counted(
+            sum(runs, (run) => run.people),
+            'CIS payment',
+          )} to record`}
+          detail={`From pay run ${runs.map((run) => run.number).join(', ')}`}
+          onPress={() => navigation.navigate('PayRun', { id: runs[0].id })}
         />
-      ))}
+      )}
     </>
   );
 };

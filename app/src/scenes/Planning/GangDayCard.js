@@ -14,7 +14,7 @@ import { GangOff, isRainedOff, NothingPlanned, PushBack } from './DayStates';
 import { GangName } from './GangName';
 import { PlannedFigure } from './PlannedFigure';
 import { VisitCard } from './VisitCard';
-import { aboutVisit, movesOn, progressOf, siteOfVisit, spokenPerson, timingOf } from './words';
+import { clientOf, movesOn, progressOf, siteOfVisit, spokenPerson, timingOf } from './words';
 
 /** One gang's day, on a phone. */
 export const GangDayCard = ({ row, day, rota, actions, unseen, open }) => {
@@ -48,9 +48,10 @@ export const GangDayCard = ({ row, day, rota, actions, unseen, open }) => {
             taskName(visit.task),
             timingOf(visit, day),
             progressOf(rota, visit, date),
-            aboutVisit(rota, visit),
+            clientOf(rota, visit),
           )}
           task={visit.task}
+          hasNote={Boolean(visit.note)}
           gang={gang}
           onPress={() => open({ sheet: 'visit', visitId: visit.id, date })}
         />

@@ -9,7 +9,7 @@ import { colours, fonts } from '../../utils/theme';
 import { GangOff, isRainedOff, mayPushBack, NothingPlanned, PushBack } from './DayStates';
 import { ADD_BUTTON, BAR, BOARDS, CAPTION, FIGURE, GAP } from './gridLayout';
 import { PlannedFigure } from './PlannedFigure';
-import { movesOn, spokenPerson } from './words';
+import { undrawnOn, spokenPerson } from './words';
 
 /** One gang's day in the wide grid: the ground for its bars, and its people on the boards. A keyboard reaches those through the gang's name. */
 export const GridDay = ({ row, day, column, rota, shorten, actions, open }) => {
@@ -35,7 +35,7 @@ export const GridDay = ({ row, day, column, rota, shorten, actions, open }) => {
     );
   }
 
-  const moves = movesOn(day, shorten);
+  const moves = undrawnOn(day, shorten);
   const openPerson = (person) => open({ sheet: 'person', userId: person.id, gangId: gang.id, date: day.date });
   const Moves = day.lentOut.length ? Tap : View;
   const drawPerson = (person) => (

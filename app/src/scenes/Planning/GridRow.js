@@ -10,7 +10,7 @@ import { GangName } from './GangName';
 import { GridDay } from './GridDay';
 import { boxOf, columnAt, GAP, NAME_WIDTH } from './gridLayout';
 import { VisitCard } from './VisitCard';
-import { aboutVisit, siteOfVisit, spanOf, timingOf, untilOf } from './words';
+import { clientOf, siteOfVisit, spanOf, timingOf, untilOf } from './words';
 
 const Bar = ({ row, bar, columns, rota, currentDate, drag, open }) => {
   const { visit } = bar;
@@ -21,7 +21,7 @@ const Bar = ({ row, bar, columns, rota, currentDate, drag, open }) => {
     taskName(visit.task),
     timingOf(visit, first),
     endsHere ? spanOf(first.date, last.date) : untilOf(visit),
-    aboutVisit(rota, visit),
+    clientOf(rota, visit),
   );
   const box = [styles.placed, boxOf(bar, columns)];
   // The day under the pointer. From the keyboard, the first that has not passed.
@@ -33,6 +33,7 @@ const Bar = ({ row, bar, columns, rota, currentDate, drag, open }) => {
     <VisitCard
       {...{ title, detail, task: visit.task, gang: row.gang }}
       low
+      hasNote={Boolean(visit.note)}
       aria-label={dotted(title, row.gang.name, dayName(first.date), detail)}
       onPress={(event) => drag?.hasJustEnded() || open({ sheet: 'visit', visitId: visit.id, date: dateAt(event) })}
     />

@@ -1,3 +1,4 @@
+import { StickyNote } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 import { TaskIcon } from '../../components/drawing/TaskIcon';
 import { Tap } from '../../components/Tap';
@@ -6,7 +7,7 @@ import { colours, fonts, gangInk, sizes } from '../../utils/theme';
 import { BAR } from './gridLayout';
 
 /** A visit with its task drawn, edged in its gang's colour. With `onPress` it is a button. `low` is for the wide grid. */
-export const VisitCard = ({ title, detail, task, gang, low, ...props }) => {
+export const VisitCard = ({ title, detail, task, gang, low, hasNote, ...props }) => {
   const Frame = props.onPress ? Tap : View;
   return (
     <Frame style={[styles.card, low && styles.low, { borderLeftColor: gangInk(gang) }]} {...props}>
@@ -21,6 +22,7 @@ export const VisitCard = ({ title, detail, task, gang, low, ...props }) => {
           </Tiny>
         )}
       </View>
+      {hasNote && <StickyNote role="img" aria-label="It has a note" size={15} color={colours.warn} />}
     </Frame>
   );
 };

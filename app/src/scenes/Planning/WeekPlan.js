@@ -127,7 +127,7 @@ export const WeekPlan = ({ tabs, date: asked, onDate }) => {
       }
       pinned={
         <>
-          <RequestsWaiting />
+          {!wide && <RequestsWaiting />}
           <Across $spread $gap={0}>
             <Stepper
               unit="week"
@@ -139,6 +139,7 @@ export const WeekPlan = ({ tabs, date: asked, onDate }) => {
                 {wide ? `${counted(unplanned.length, 'gang day')} not planned` : `${unplanned.length} to plan`}
               </Small>
             )}
+            {wide && <RequestsWaiting />}
             {wide && <Across>{buttons}</Across>}
           </Across>
           {!wide && <DayStrip date={date} marked={unplanned} onChange={onDate} />}

@@ -1,11 +1,11 @@
 // Where everything in the wide grid goes. It is worked out, not measured, so that a drag knows what it is over.
 import { sum } from '../../../../rules/basics/collections.js';
-import { movesOn } from './words';
+import { undrawnOn } from './words';
 
 export const NAME_WIDTH = 112;
 export const GAP = 4;
 export const BAR = 40;
-export const FIGURE = { width: 34, height: 24 };
+export const FIGURE = { width: 28, height: 24 };
 export const BOARDS = 3;
 export const CAPTION = 14;
 export const ADD_BUTTON = 24;
@@ -41,7 +41,7 @@ export const placeRows = (rows, columns) => {
       ),
     );
     const peopleHeight = lines * PERSON_HEIGHT;
-    const hasMoves = row.days.some((day) => day.isWorking && movesOn(day, String).length);
+    const hasMoves = row.days.some((day) => day.isWorking && undrawnOn(day, String).length);
     const placed = {
       ...row,
       top,

@@ -1,15 +1,14 @@
 import { datesBetween } from '../../../../rules/basics/time.js';
 import { placeOf } from '../../../../rules/hours/shifts.js';
 import { isNightStart } from '../../../../rules/rota/visits.js';
-import { dayName, dotted } from '../../utils/format';
+import { dayName } from '../../utils/format';
 import { describeAbsence, describeAbsences, ordinal } from '../../utils/planWords';
 
 const weekdayOf = (date) => dayName(date, 'dddd');
 
 export const siteOfVisit = (rota, visit) => placeOf(rota.jobs.get(visit.job_id) ?? visit);
 
-/** Its client, and a mark if it has a note. */
-export const aboutVisit = (rota, visit) => dotted(visit.note && '✎', rota.jobs.get(visit.job_id)?.client_name);
+export const clientOf = (rota, visit) => rota.jobs.get(visit.job_id)?.client_name;
 
 /** Its place in the day, if there are several, and its time, if it has one of its own. */
 export const timingOf = (visit, day) => {
@@ -26,13 +25,18 @@ export const progressOf = (rota, visit, date) => {
   return `day ${dates.indexOf(date) + 1} of ${dates.length}`;
 };
 
+/** What a day's figures cannot show: half of it off, and who is lent out. */
+export const undrawnOn = (day, shorten) => [
+  ...(day.isOff ? [] : day.absences.map(describeAbsence)),
+  ...day.lentOut.map((person) => `${shorten(person.name)} → ${person.loan.gang_name.replace(/^gang /i, '')}`),
+];
+
 /** Who is lent or off, in the few words that fit under a day's figures. */
 export const movesOn = (day, shorten) => {
   const ownAbsences = (person) => person.absences.filter((absence) => !absence.gang_id);
   return [
-    ...(day.isOff ? [] : day.absences.map(describeAbsence)),
+    ...undrawnOn(day, shorten),
     ...day.people.filter((person) => person.loan).map((person) => `+ ${shorten(person.name)}`),
-    ...day.lentOut.map((person) => `${shorten(person.name)} → ${person.loan.gang_name.replace(/^gang /i, '')}`),
     ...day.people
       .filter((person) => ownAbsences(person).length)
       .map((person) => `${shorten(person.name)}, ${describeAbsences(ownAbsences(person)).toLowerCase()}`),
