@@ -81,7 +81,7 @@ test('a worker’s own clock-in and an offline supervisor’s day make one shift
   await expectShifts(firm, firm.worker, [[515, 0, true]]);
   await expect(button(will, 'Clock in')).toBeVisible();
   await goTo(will, 'Hours');
-  await expect(text(will, '8:35 hours')).toBeVisible();
+  await expect(text(will, '8:35 paid')).toBeVisible();
 });
 
 test('the gang’s break is taken once, whoever took theirs at a move, and a short stint never blocks it', async ({
@@ -106,6 +106,7 @@ test('the gang’s break is taken once, whoever took theirs at a move, and a sho
   await tap(sue, 'Move 1 person');
   await expect(sue.getByRole('radio', { name: 'None' })).toBeChecked();
   await week.at('15:40');
+  await sue.getByRole('checkbox', { name: /Lee Late/ }).click();
   await tap(sue, 'Move 1 person');
 
   await week.at('16:00');

@@ -3,7 +3,7 @@ import { clockIn } from '../../../api/test/support/firm.js';
 import { at, edit, MONDAY, reread, workDay } from '../../../api/test/support/hours.js';
 import { addDays, londonInstant, londonTime, MINUTE, minuteOf, today, toInstant } from '../../../rules/basics/time.js';
 import { tap } from '../app.js';
-import { picked } from './steps.js';
+import { chosen, picked } from './steps.js';
 
 const YESTERDAY = addDays(today(), -1);
 
@@ -102,6 +102,28 @@ export default [
     stored: entries,
     saved: { rejected_reason: 'Wrong job' },
     change: { enter: { Reason: 'Not on site' }, refused: /changed|rejected/i },
+  },
+  {
+    form: 'Timesheets/DayCountSheet',
+    use: 'count a day',
+    setUp: async (firm) => {
+      await firm.admin.patch(`/users/${firm.worker.id}`, { day_rate_pence: 18_000, rate_from: MONDAY });
+      return withShift(firm);
+    },
+    path: theEntry,
+    taps: ['Count the day'],
+    enter: { 'At the day rate': chosen('1½ days'), Reason: 'Job and finish' },
+    save: 'Count it',
+    stored: entries,
+    saved: { day_count: { half_days: 3 } },
+    change: { enter: { 'At the day rate': chosen('2 days') }, saved: { day_count: { half_days: 4 } } },
+  },
+  {
+    form: 'Timesheets/ClientHours',
+    use: 'choose the dates of a client’s hours',
+    storesNothing: 'It is a filter',
+    path: ({ job }) => `jobs/client-hours?jobId=${job.id}`,
+    dates: { 'First day': null, 'Last day': null },
   },
   {
     form: 'Timesheets/EntryActions',

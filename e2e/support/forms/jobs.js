@@ -47,6 +47,17 @@ export default [
     },
   },
   {
+    form: 'Planning/BookSheet',
+    use: 'add a job while booking it',
+    path: () => 'where?view=week',
+    taps: [/^Book a visit: Gang A/, 'New job'],
+    enter: { 'Site address': 'Elm Road', Client: 'Acme' },
+    save: 'Add and book it',
+    stored: ({ admin }) => admin.get('/jobs?search=Acme'),
+    saved: { site_address: 'Elm Road' },
+    change: { enter: { 'Site address': 'Oak Road' }, saved: { site_address: 'Oak Road', ref: 'J-0002' } },
+  },
+  {
     form: 'Jobs/StageButtons',
     use: 'move a job back',
     setUp: async ({ admin, job }) => {

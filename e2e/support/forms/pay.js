@@ -26,6 +26,11 @@ const setRise = ({ admin, worker }, pence) =>
 
 const setRules = ({ admin }, more) => admin.put('/pay-rules', { from: NEXT_WEEK, ...more });
 
+const subsOfLastFortnight = async ({ admin, worker }) => {
+  const weekOf = (days) => admin.get(`/timesheets?week=${addDays(NEXT_WEEK, days)}&user_id=${worker.id}`);
+  return (await Promise.all([-14, -7].map(weekOf))).flatMap((week) => week.subs);
+};
+
 const sageNumbers = async ({ admin }) => [(await admin.get('/company')).sage_numbers].filter(Boolean);
 const setSageNumbers = async (firm, change) =>
   firm.office.put('/payroll-package', { payroll_package: 'sage', sage_numbers: { ...USUAL_SAGE_NUMBERS, ...change } });
@@ -90,6 +95,39 @@ export default [
     saved: { pay_pence: 4000 },
     change: { enter: { Amount: '45' }, saved: { pay_pence: 4500 } },
     dates: { Date: null },
+  },
+  {
+    form: 'Timesheets/PriceForm',
+    use: 'add a price',
+    setUp: (firm) => approvedDay(firm, MONDAY).then(() => ({})),
+    path: ({ job, gang }) => `hours/price-form?jobId=${job.id}&gangId=${gang.id}&from=${MONDAY}&to=${MONDAY}`,
+    enter: { Price: '500' },
+    save: 'Save price',
+    confirm: 'Yes, go ahead',
+    stored: async ({ admin, job }) =>
+      (await admin.get(`/prices/draft?job_id=${job.id}&from=${MONDAY}&to=${MONDAY}`)).earlier,
+    saved: { amount_pence: 50_000 },
+    change: { enter: { Price: '600' }, saved: { amount_pence: 60_000 } },
+    dates: { 'Last day': null },
+  },
+  {
+    form: 'Timesheets/SubForm',
+    use: 'add a sub',
+    path: ({ worker }) => `menu/sub-form?userId=${worker.id}`,
+    enter: { Amount: '100' },
+    stored: subsOfLastFortnight,
+    saved: { amount_pence: 10_000 },
+    change: { enter: { Amount: '120' }, saved: { amount_pence: 12_000 } },
+    dates: { 'Handed over on': 'date' },
+  },
+  {
+    form: 'Payroll/MinimumWageForm',
+    use: 'add a year’s minimum wage',
+    path: () => `menu/minimum-wage-form?year=${YEAR}`,
+    enter: { '21 and over': '13', '18 to 20': '11', 'Under 18, or an apprentice': '8.50' },
+    stored: async ({ admin }) => Object.values((await admin.get('/company')).minimum_wages),
+    saved: { adult: 1300, young: 1100, apprentice: 850 },
+    change: { enter: { '21 and over': '13.10' }, saved: { adult: 1310 } },
   },
   {
     form: 'Payroll/NewPayRun',
