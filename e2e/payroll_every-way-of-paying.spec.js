@@ -62,8 +62,17 @@ const setUpFirm = async (week) => {
       supervisor_id: members[0].id,
       member_ids: members.map(({ id }) => id),
     });
-    gangs.push({ ...gang, members, job: await addJob(`Site ${index + 1}`, gang) });
+    gangs.push({ ...gang, members, job: await addJob(`Site ${index + 1}`, index !== 1 && gang) });
   }
+  const bookNightGang = (from, to, more) =>
+    admin.post(`/jobs/${gangs[1].job.id}/assignments`, {
+      gang_id: gangs[1].id,
+      from: week.dateOf(from),
+      to: week.dateOf(to),
+      ...more,
+    });
+  await bookNightGang(TUE, WED, { start_time: NIGHT[0] });
+  await bookNightGang(THU, FRI);
   const lodging = { user_id: people[7].id, date: week.monday, description: 'Lodging', nights: 2, amount_pence: 9000 };
   await admin.delete(`/extras/${(await admin.post('/extras', lodging)).id}`);
   const office = await addPerson('Olive Office', 'office');
@@ -160,7 +169,6 @@ test('a firm of 28 is paid a price, days off, nights, lodging and a sub in at mo
   await tap(page, 'Save');
   await expect(text(page, '14 CIS payments recorded')).toBeVisible();
 
-  console.log('TAPS', priceTaps, await taps(), headings);
   // The price's count allows for the tap that opens the board.
   expect(priceTaps + 1).toBeLessThanOrEqual(5);
   expect(await taps()).toBeLessThanOrEqual(25);

@@ -156,7 +156,7 @@ test('an admin chooses how the firm pays, sees what it moves, and is stopped by 
   );
   const page = await week.phoneOf(firm.admin);
   await tap(page, /^How do you pay/);
-  const sample = page.getByRole('group', { name: /^The sample week comes to/ });
+  const sample = page.getByRole('group', { name: 'Sample week' }).getByRole('group', { name: /^Before tax/ });
   await expect(sample).toContainText('£1,070.00');
   await choose(page, '39-hour week');
   await expect(sample).toContainText('£1,235.00');

@@ -13,7 +13,6 @@ test('at 1440 by 900 at least 16 of the demo firm are on the first screen', asyn
   const people = button(page, /^[^,]+, \d+:\d\d paid/);
   await expect(people.nth(15)).toBeInViewport({ ratio: 1 });
   await expect(people.first()).toBeInViewport({ ratio: 1 });
-  console.log('PEOPLE', await people.evaluateAll((all) => all.filter((each) => each.getBoundingClientRect().bottom <= 900).length));
 });
 
 test('a forgotten clock-out makes one card, and once it is mended the next opens', async ({ firm, open }) => {

@@ -33,7 +33,6 @@ test('a wet morning takes at most six taps, shares no reasons, and reaches a wor
   await tap(office, 'Share the plan');
   await tap(office, 'Share as text');
   await expect(text(office, /^Copied/)).toBeVisible();
-  console.log('TAPS', await taps());
   expect(await taps()).toBeLessThanOrEqual(6);
 
   const shared = await office.evaluate(() => navigator.clipboard.readText());
