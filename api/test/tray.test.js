@@ -37,6 +37,15 @@ scenario('a Saturday can be booked inside a visit that runs across the weekend',
   await assertRefused(firm.admin.try.post(`/jobs/${job.id}/assignments?confirmed=false`, again), 409, /already booked/);
 });
 
+scenario(
+  'a tap that was on its phone while the wet day was pushed back is still taken',
+  async (firm, { job, book }) => {
+    await book(TUESDAY);
+    await firm.admin.post('/absences', { gang_id: firm.gang.id, kind: 'weather', from: MONDAY, to: MONDAY });
+    assert.ok((await workDay(firm.worker, job, MONDAY)).flags.includes('unassigned'));
+  },
+);
+
 scenario('a missed visit stays in the tray until it is booked again or dismissed', async (firm, { book, shelves }) => {
   await book(MONDAY, { task: 'adapt' });
   await book('2025-02-12', { task: 'inspect' });

@@ -140,6 +140,31 @@ scenario('a price is checked, asked about, and seen only by those it pays', asyn
   );
 });
 
+scenario(
+  'a long price counts in the weeks that it was worked, for holiday and the minimum wage',
+  async (firm, will) => {
+    const first = addDays(MONDAY, -21);
+    for (const weeks of [0, 1, 2]) await work(firm, will, addDays(first, 7 * weeks), EIGHT_HOURS);
+    await firm.admin.post('/prices', priceFor(firm, [[will, 270_000]], { from: first, to: addDays(MONDAY, -3) }));
+    await markOff(firm, will, 'holiday', MONDAY, FRIDAY);
+    assert.ok(Math.abs((await payOf(firm, will)) - 270_000 - 90_000) <= 3);
+    assert.deepEqual((await dueTo(firm, will, '2025-04-06')).below_minimum, []);
+  },
+);
+
+scenario('rain adds nothing to a whole day on a price, for someone on a day rate', async (firm, will) => {
+  await setTerms(firm, will, { day_rate_pence: 18_000 });
+  await work(firm, will, TUESDAY, ['08:00', '15:00']);
+  await firm.admin.post('/prices', priceFor(firm, [[will, 30_000]]));
+  await firm.admin.post('/absences', { gang_id: firm.gang.id, kind: 'weather', from: TUESDAY, to: TUESDAY });
+  assert.equal(await payOf(firm, will), 30_000);
+});
+
+scenario('the office cannot gain a distant bank holiday by joining a gang for it', async (firm) => {
+  const easter = { user_id: firm.office.id, gang_id: firm.gang.id, from: '2025-04-18', to: '2025-04-21' };
+  await assertRefused(firm.office.try.post('/loans', easter), 403, /your own/);
+});
+
 scenario('rain makes a day up to a normal one, and training is paid as well as any hours', async (firm, will) => {
   await work(firm, will, TUESDAY, ['07:30', '09:30']);
   await firm.admin.post('/absences', { gang_id: firm.gang.id, kind: 'weather', from: TUESDAY, to: TUESDAY });
@@ -188,6 +213,15 @@ scenario(
     assert.equal(await payOf(firm, will), -3000 + 500);
   },
 );
+
+scenario('undoing one day of a paid holiday leaves the make-up of the others', async (firm, will) => {
+  const saturday = await averageOf900(firm, will);
+  const holiday = await markOff(firm, will, 'holiday', MONDAY, FRIDAY);
+  await makeRun(firm);
+  await edit(firm.admin, saturday, { out_at: at('11:00', saturday.work_date) });
+  await firm.admin.delete(`/absences/${holiday.id}?date=${WEDNESDAY}`);
+  assert.equal(await payOf(firm, will), -3000 - 18_462);
+});
 
 scenario(
   'bank holidays that come into view are paid to employees, and not to subcontractors',

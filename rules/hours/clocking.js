@@ -55,7 +55,7 @@ export const planFor = (way, instant, { person, rota, job }) => {
 };
 
 const placeTap = (tap, context) => {
-  const { actor, company, person, job } = context;
+  const { actor, company, person, job, rota } = context;
   const [way] = waysToWork(tap, context).filter((each) => mayTapIn(each.gang_id, tap.in_at, context));
   if (!way && !mayTapIn(null, tap.in_at, context))
     throw notYours(actor, 'You can clock only yourself and the people in a gang that you lead.');
@@ -63,7 +63,9 @@ const placeTap = (tap, context) => {
   const jobExists = job && !job.deleted;
   const placed = { job: jobExists ? job : null, unassigned: false, ...planFor(way, tap.in_at, context) };
   if (way?.visit || (tap.activity && company.activities_enabled)) return placed;
-  if (tap.out_at) return { ...placed, unassigned: true };
+  // A wet day's visits may have been pushed back while this tap was on its phone.
+  const isRainedOff = way && jobExists && rota.gangAbsencesOf(way.gang_id, way.date).some(({ kind }) => kind === 'weather');
+  if (tap.out_at || isRainedOff) return { ...placed, unassigned: true };
 
   if (tap.activity) throw invalid('Your company has not turned on Yard and Travel time.');
   if (!jobExists) throw new Refusal(404, 'not_found', 'That job has been deleted.');

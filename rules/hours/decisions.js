@@ -45,7 +45,7 @@ export const reject = (entry, { version, reason }, { actor, now }) => {
   const news = entry.out_at ? null : newsOf('rejected', entry, { reason, now });
   return checking(
     'rejected',
-    { ...entry, status: 'rejected', rejected_reason: reason, dismissed: !entry.out_at, news },
+    { ...entry, status: 'rejected', rejected_reason: reason, dismissed: !entry.out_at, news, day_count: null },
     { actor, reason },
   );
 };
@@ -59,6 +59,7 @@ export const withdraw = (entry, { version, reason }, { actor, now }) => {
     dismissed: true,
     late_tap: false,
     withdrawn_at: now,
+    day_count: null,
   };
   return changing('withdrawn', entry, withdrawn, { actor, reason, now, isChanged: true });
 };

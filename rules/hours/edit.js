@@ -49,6 +49,7 @@ export const edit = (entry, change, context) => {
 
   const moved = differs('job_id', 'activity') || londonDate(edited.in_at) !== londonDate(entry.in_at);
   if (differs('job_id', 'activity') || (moved && edited.job_id)) edited = placeAgain(edited, context);
+  if (londonDate(edited.in_at) !== londonDate(entry.in_at)) edited.day_count = null;
   if (differs('job_id')) edited = measureFromSite(edited, edited.job_id && job);
   // With no date, settling gives it one, even if it is approved.
   if (differs('in_at')) Object.assign(edited, { start_edited: !isCorrection(actor, entry), work_date: null });

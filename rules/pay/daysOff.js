@@ -15,24 +15,36 @@ export const countedAbsences = (day, hasWorked) =>
 const isBankHolidayOff = (day, hasWorked) =>
   day.is_bank_holiday && day.on_books && day.gang_id && day.usual_days.includes(weekday(day.date)) && !hasWorked;
 
+/** In half days. Time on a price fills the day as any other does. */
+const halvesPaidIn = (lines, rules) => {
+  const minutes = sum(lines, (line) => line.minutes);
+  const byHours = lines.some((line) => line.kind === 'price' && line.minutes)
+    ? 1 + Number(minutes > rules.half_day_minutes)
+    : 0;
+  return Math.max(
+    byHours,
+    sum(lines, (line) => line.half_days),
+  );
+};
+
 /** Rain only makes up what the day's `earlier` lines leave of a normal day. */
 const payFor = (absence, { terms, rules, day }, earlier) => {
   const { rate_pence: rate } = terms;
-  const upTo = (wanted, whole, field) =>
-    absence.kind === 'weather' ? clamp(whole - sum(earlier, (line) => line[field]), 0, wanted) : wanted;
+  const upTo = (wanted, left) => (absence.kind === 'weather' ? clamp(left, 0, wanted) : wanted);
   const halves = halvesOf(absence).length;
   if (terms.basis === 'day') {
-    const paid = upTo(halves, 2, 'half_days');
+    const paid = upTo(halves, 2 - halvesPaidIn(earlier, rules));
     return paid && { kind: 'off_days', half_days: paid, rate_pence: rate, pence: priceOfHalfDays(paid, rate) };
   }
   const normal = normalMinutesOn(rules, weekday(day.date));
-  const minutes = upTo(scale(normal, halves, 2), normal, 'minutes');
+  const minutes = upTo(scale(normal, halves, 2), normal - sum(earlier, (line) => line.minutes));
   return minutes && { kind: 'off_hours', minutes, rate_pence: rate, pence: priceOfMinutes(minutes, rate) };
 };
 
 const topUpFor = (absence, { terms, rules, day, holiday }) => {
-  const fixed = holiday?.fixed.find((each) => each.source_id === absence.id && each.date === day.date);
-  if (fixed || !holiday?.average_pence) return fixed?.pence;
+  const fixed = holiday?.fixed.find((each) => each.date === day.date);
+  if (fixed) return scale(fixed.pence, halvesOf(absence).length, fixed.half_days);
+  if (!holiday?.average_pence) return 0;
   const weekMinutes = sum(day.usual_days, (each) => normalMinutesOn(rules, each));
   const normalPay =
     terms.basis === 'day'

@@ -33,7 +33,9 @@ export const checkMayMove = (actor, { moves, own, takenUntil, isAddition, mayPay
   if (!mayPayActor && addsToPayOrHoliday(own))
     throw forbidden('That adds to your own pay or holiday. Only an admin can do it.');
   if (!isAddition && moves.some(isWork))
-    throw forbidden(`${describeMoves(moves) ?? 'This changes approved hours.'} Only an admin can do that.`);
+    throw forbidden(
+      `${(isOffice(actor) && describeMoves(moves)) || 'This changes approved hours.'} Only an admin can do that.`,
+    );
   if (!isOffice(actor) && moves.some((move) => move.date <= takenUntil))
     throw forbidden('A pay run has already taken some of those days. Ask the office to do it.');
 };

@@ -1,7 +1,7 @@
 // Prices one person's week into lines. A line is { source_id, date, kind, pct, job_id, minutes, half_days, rate_pence, pence,
 // premium_pence, description }. kinds.js lists the kinds.
 import { groupBy, pick, sortBy } from '../basics/collections.js';
-import { addDays } from '../basics/time.js';
+import { addDays, MINUTE, toMs } from '../basics/time.js';
 import { daysOffLines } from './daysOff.js';
 import { newLine } from './lines.js';
 import { paidTimeOf } from './paidTime.js';
@@ -14,10 +14,11 @@ const BY_PRICE = { basis: 'price', rate_pence: null };
 
 const NO_OVERTIME = { dayBands: [], weekBands: [], leastPct: BASIC };
 
-const overtimeOn = ([first], rules, bankHolidays) => ({
+// Someone who clocks in early for a night, and is paid from its start, is still on that night.
+const overtimeOn = ([{ entry: first, early_minutes: early }], rules, bankHolidays) => ({
   dayBands: bandsOn(rules, first.work_date, bankHolidays.includes(first.work_date)),
   weekBands: rules.week ? [rules.week] : [],
-  leastPct: leastPctFrom(first.in_at, rules.nights),
+  leastPct: leastPctFrom(toMs(first.in_at) + early * MINUTE, rules.nights),
 });
 
 const priceWork = ({ entries, terms: datedTerms, rules, prices, days, bank_holidays: bankHolidays }) => {
@@ -41,7 +42,7 @@ const priceWork = ({ entries, terms: datedTerms, rules, prices, days, bank_holid
     lines.push(...byPrice.map((paid) => entryLine(paid, BY_PRICE)));
     if (terms.basis === 'day') lines.push(...priceByDay(rest, terms, rules));
     if (terms.basis === 'hour') {
-      const overtime = terms.overtime ? overtimeOn(onDay, rules, bankHolidays) : NO_OVERTIME;
+      const overtime = terms.overtime ? overtimeOn(dayTimes, rules, bankHolidays) : NO_OVERTIME;
       const priced = priceByHour(rest, terms, { ...overtime, basicSoFar });
       lines.push(...priced.lines);
       basicSoFar = priced.basicSoFar;

@@ -3,6 +3,8 @@ import { sum } from '../basics/collections.js';
 import { scale } from '../basics/money.js';
 import { dateWithin } from '../basics/time.js';
 
+export const LONGEST_PRICE_DAYS = 92;
+
 /** Whether one of a person's `prices` pays for the entry, so that nothing else does. */
 export const isOnPrice = (entry, prices) =>
   prices.some((price) => price.job_id === entry.job_id && dateWithin(entry.work_date, price.from, price.to));

@@ -6,6 +6,7 @@ import { pounds } from '../basics/money.js';
 import { daysBetween, weekday } from '../basics/time.js';
 import { BAND_DAYS, BASIC, DAY_KEYS, NO_PAY_RULES, PAID_DAYS_OFF, TIME_AND_A_THIRD } from './payRules.js';
 import { WAGE_BANDS } from './minimumWage.js';
+import { LONGEST_PRICE_DAYS } from './prices.js';
 import { lacksRate, PAY_BASES } from './terms.js';
 
 const MAX_RATE = 1_000_000;
@@ -122,8 +123,6 @@ export const newExtra = extraFields.extend({ user_id: id });
 export const newExtras = extraFields.extend({
   user_ids: z.array(id).min(1, 'Choose at least one person.').max(LIMITS.gangMembers),
 });
-
-const LONGEST_PRICE_DAYS = 92;
 
 export const priceScope = z
   .object({ job_id: id, gang_id: optional(id), from: recordDate, to: recordDate })

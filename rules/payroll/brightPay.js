@@ -51,20 +51,32 @@ export const brightPaySlots = (payments, element) => [
   ).values(),
 ];
 
+const withAdditionsJoined = (payments) => {
+  const additions = groupBy(
+    payments.filter((payment) => payment.element === 'addition'),
+    (payment) => payment.description,
+  );
+  return [
+    ...payments.filter((payment) => payment.element !== 'addition'),
+    ...[...additions].map(([description, alike]) => lumpSum('addition', description, sum(alike, paymentPence))),
+  ];
+};
+
 /** `parts` all hold money. BrightPay maps `most` items of a kind, and what does not fit goes as the last addition. */
 export const brightPayPayments = (parts, most) => {
   const isCorrection = (part) => part.correction || (part.kind === 'day' && !part.half_days);
-  const payments = [
+  const each = [
     lumpSum('addition', 'Corrections to earlier pay', totalPence(parts.filter(isCorrection))),
     ...parts.filter((part) => !isCorrection(part)).map((part) => forKind(PAYMENT_OF, part)(part)),
-  ].filter((payment) => payment.rate);
+  ];
+  const payments = withAdditionsJoined(each).filter((payment) => payment.rate);
 
   const beyond = (element, room) => brightPaySlots(payments, element).slice(room).flat();
   const measured = [...beyond('hourly', most), ...beyond('daily', most)];
   const overflow =
     measured.length || beyond('addition', most).length ? [...measured, ...beyond('addition', most - 1)] : [];
-  return [
+  return withAdditionsJoined([
     ...payments.filter((payment) => !overflow.includes(payment)),
     lumpSum('addition', 'Other pay', sum(overflow, paymentPence)),
-  ];
+  ]);
 };

@@ -2,7 +2,7 @@
 // present rate; and back pay on the time that stays, which has that time in `over` and the difference in `rise_pence`.
 import { pick } from '../basics/collections.js';
 import { kindOf } from '../pay/kinds.js';
-import { amountsFrom } from '../pay/lines.js';
+import { amountsFrom, totalPence } from '../pay/lines.js';
 import { priceOfHalfDays, priceOfMinutes } from '../pay/payRules.js';
 
 /** What `quantity` of a line's measure comes to at `rate`. */
@@ -30,9 +30,15 @@ export const piecesOf = (line, change) => {
   ];
 };
 
-/** Whether a part's words, as a quantity at a rate, come to its money. Those stored before 0.3.0 may not. */
-export const multipliesOut = (part) => {
-  const quantity = part.over || part[kindOf(part).measure];
-  const worked = priceOf(part, quantity, part.rise_pence ?? part.rate_pence);
-  return Math.abs(worked - part.pence) <= Math.max(5, Math.abs(part.pence) / 1000);
+const productOf = (part) => priceOf(part, part.over || part[kindOf(part).measure], part.rise_pence ?? part.rate_pence);
+
+/** Whether a part's quantity and rate come to its money, but for rounding. Those stored before 0.3.0 may not. */
+export const multipliesOut = (part) =>
+  Math.abs(productOf(part) - part.pence) <= Math.max(10, Math.abs(part.pence) / 1000);
+
+/** The parts, each at exactly its quantity times its rate, and the pennies by which pricing shift by shift differs from that. */
+export const exactly = (parts) => {
+  const isRounded = (part) => kindOf(part).measure && typeof part.pence === 'number' && multipliesOut(part);
+  const exact = parts.map((part) => (isRounded(part) ? { ...part, pence: productOf(part) } : part));
+  return { parts: exact, rounding_pence: totalPence(parts) - totalPence(exact) };
 };

@@ -59,41 +59,23 @@ test('a longer visit that is dropped or stretched on to a Saturday is due on tha
   assert.deepEqual(daysAfter(stretching(visit(2, 6), MONDAY, { to: day(5), isWorkingDay }, newId)), [[5, 5]]);
 });
 
-for (const [name, visits, date, expected] of [
-  [
-    'up to the next free day',
-    [visit(1, 1), visit(2, 2), visit(4, 4)],
-    1,
-    [
-      [2, 2],
-      [3, 3],
-    ],
-  ],
-  [
-    'over a weekend, leaving a booked Saturday',
-    [visit(4, 4), visit(5, 5), visit(7, 8)],
-    4,
-    [
-      [7, 7],
-      [8, 9],
-    ],
-  ],
-  [
-    'from the middle of a visit',
-    [visit(0, 2), visit(3, 3)],
-    1,
-    [
-      [0, 3],
-      [4, 4],
-    ],
-  ],
-  ['from a booked Saturday', [visit(5, 5)], 5, [[7, 7]]],
-])
-  test(`pushing back ${name}`, () =>
-    assert.deepEqual(daysAfter(pushingBack(visits, day(date), isWorkingDay, newId).changes), expected));
+const pushed = (visits, date, wet = []) =>
+  pushingBack(visits, day(date), { isWorkingDay, isOff: (each) => wet.map(day).includes(each) }, newId);
 
-test('pushing back says when a fortnight has no free day', () =>
-  assert.equal(pushingBack([visit(1, 40)], day(1), isWorkingDay, newId).freeDay, undefined));
+for (const [name, visits, date, expected, wet] of [
+  ['up to the next free day', [visit(1, 1), visit(2, 2), visit(4, 4)], 1, '2,2,3,3'],
+  ['over a weekend, leaving a booked Saturday', [visit(4, 4), visit(5, 5), visit(7, 8)], 4, '7,7,8,9'],
+  ['from the middle of a visit, which leaves the wet day empty', [visit(0, 2), visit(3, 3)], 1, '0,0,2,3,4,4'],
+  ['from a booked Saturday', [visit(5, 5)], 5, '7,7'],
+  ['over two wet days, keeping a visit’s length', [visit(1, 2)], 1, '3,4', [2]],
+  ['over two wet days, keeping the order', [visit(1, 1), visit(2, 2)], 1, '3,3,4,4', [2]],
+])
+  test(`pushing back ${name}`, () => assert.equal(String(daysAfter(pushed(visits, date, wet).changes)), expected));
+
+test('pushing back says when a fortnight has no free day', () => {
+  const { changes, hasFreeDay } = pushed([visit(1, 38)], 1);
+  assert.deepEqual([hasFreeDay, daysAfter(changes)], [false, [[2, 39]]]);
+});
 
 test('repeating last week books no bank holiday or Saturday, and fills a day that a closed job has freed', () => {
   const lastWeek = [visit(-3, -3), visit(-2, -2), visit(-6, -6, { job_id: 'park' })];

@@ -99,7 +99,7 @@ export default [
       movesPay: true,
       summary: 'Record money already handed over',
     },
-    ({ store, body }) => addSub(store, body),
+    ({ store, body, query }) => addSub(store, body, query),
   ),
   route(
     'DELETE /subs/:id',

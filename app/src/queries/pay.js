@@ -30,8 +30,8 @@ export const usePriceActions = () => {
 };
 
 export const useSubActions = () => {
-  const write = useWrite(TOPIC.pay);
-  return { add: (values) => write('POST', '/subs', values), remove: (id) => write('DELETE', `/subs/${id}`) };
+  const write = useConfirmedWrite(TOPIC.pay);
+  return { add: (values) => write('POST', '/subs', values), remove: (id) => write('DELETE', `/subs/${id}`)(true) };
 };
 
 export const useSetMinimumWages = () => {

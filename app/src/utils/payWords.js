@@ -1,7 +1,7 @@
 import { pounds } from '../../../rules/basics/money.js';
 import { hoursAndMinutes } from '../../../rules/basics/time.js';
 import { forKind, kindOf } from '../../../rules/pay/kinds.js';
-import { multipliesOut } from '../../../rules/payroll/corrections.js';
+import { exactly, multipliesOut } from '../../../rules/payroll/corrections.js';
 import { isUnpricedLine } from '../../../rules/pay/lines.js';
 import { BASIC, PAID_DAYS_OFF, TIME_AND_A_THIRD } from '../../../rules/pay/payRules.js';
 import { ABSENCE_KINDS } from '../../../rules/rota/absences.js';
@@ -68,6 +68,15 @@ export const describePart = (part) => {
   const plain = part.correction ? 'earlier pay' : `Part of a day${at(part.rate_pence)}`;
   const label = isPlainSum(part) ? plain : forKind(LABELS, part)(part);
   return { label: part.correction ? `Correction: ${label}` : label, value: valueOf(part) };
+};
+
+/** Parts as lines that each multiply out, and that add up to their total. */
+export const describeParts = (given) => {
+  const { parts, rounding_pence: rounding } = exactly(given);
+  return [
+    ...parts.map(describePart),
+    ...(rounding ? [{ label: 'Rounding, shift by shift', value: pounds(rounding) }] : []),
+  ];
 };
 
 export const describeTerms = ({ basis, rate_pence: rate, overtime }) => {

@@ -1,6 +1,8 @@
 // Holiday is made up to the average of a person's earlier weeks, so its price follows those until a run takes it.
 import { addDays, today } from '../../../../rules/basics/time.js';
 import { kindsWhere } from '../../../../rules/pay/kinds.js';
+import { LONGEST_PRICE_DAYS } from '../../../../rules/pay/prices.js';
+import { earningsOf } from './earnings.js';
 
 const WEEKS_AVERAGED = 52;
 const WEEKS_SEARCHED = 104;
@@ -13,8 +15,8 @@ const IS_HOLIDAY = `description = 'holiday' AND kind NOT IN ('extra', 'share')`;
 
 const AVERAGE = `
   SELECT round(avg(pence)) FROM (
-    SELECT sum(pence) FILTER (WHERE kind = ANY ($3)) AS pence FROM pay_lines
-    WHERE company_id = $1 AND user_id = wanted.user_id AND live AND date BETWEEN week_start - ${7 * WEEKS_SEARCHED} AND week_start - 1
+    SELECT sum(pence) FILTER (WHERE kind = ANY ($3)) AS pence
+    FROM ${earningsOf('wanted.user_id', `week_start - ${7 * WEEKS_SEARCHED}`, 'week_start - 1')}
     GROUP BY (week_start - 1 - date) / 7
     HAVING sum(pence) FILTER (WHERE kind = ANY ($3)) > 0 AND NOT bool_or(kind = 'absence' AND description = 'sick')
     ORDER BY (week_start - 1 - date) / 7 LIMIT ${WEEKS_AVERAGED}
@@ -22,9 +24,9 @@ const AVERAGE = `
 
 const FIXED = `
   SELECT coalesce(json_agg(day), '[]') FROM (
-    SELECT source_id, date, coalesce(sum(taken_pence) FILTER (WHERE kind = 'top_up'), 0) AS pence FROM pay_lines
-    WHERE user_id = wanted.user_id AND date BETWEEN week_start AND week_start + 6 AND ${IS_HOLIDAY} AND taken_pence <> 0
-    GROUP BY source_id, date
+    SELECT date, coalesce(sum(taken_pence) FILTER (WHERE kind = 'top_up'), 0) AS pence, sum(taken_half_days) FILTER (WHERE kind = 'absence') AS half_days
+    FROM pay_lines WHERE company_id = $1 AND user_id = wanted.user_id AND date BETWEEN week_start AND week_start + 6 AND ${IS_HOLIDAY}
+    GROUP BY date HAVING sum(taken_pence) <> 0
   ) day`;
 
 const hasPaidHoliday = (week) =>
@@ -43,12 +45,15 @@ export const withHolidayPay = async (store, weeks) => {
   return weeks.map((week) => ({ ...week, holiday: found[wanted.indexOf(week)] }));
 };
 
-/** For each person whose `lines` have changed, the next week whose holiday no run has taken. */
+/** For each person whose `lines` have changed, the next week whose holiday no run has taken. A price reaches back to its start. */
 export const nextHolidayWeeks = (store, lines) =>
   store.sql(
     `SELECT user_id, date_trunc('week', min(l.date))::date AS week_start
-     FROM (SELECT user_id, date_trunc('week', min(date))::date + 7 AS since FROM json_populate_recordset(NULL::pay_lines, $2) GROUP BY 1) changed
+     FROM (
+       SELECT user_id, date_trunc('week', min(date - CASE WHEN kind IN ('price', 'share') THEN ${LONGEST_PRICE_DAYS} ELSE 0 END))::date + 7 AS since
+       FROM json_populate_recordset(NULL::pay_lines, $2) GROUP BY 1
+     ) changed
      JOIN pay_lines l USING (user_id)
      WHERE l.company_id = $1 AND l.date BETWEEN since AND $3 AND l.untaken AND l.live AND ${IS_HOLIDAY} GROUP BY user_id`,
-    [JSON.stringify(lines, ['user_id', 'date']), pricingHorizon()],
+    [JSON.stringify(lines, ['user_id', 'date', 'kind']), pricingHorizon()],
   );

@@ -1,6 +1,6 @@
 // The one door to pay. Every write that can change a pay line is made inside `changePay`.
 import { stale, unconfirmed } from '../../../../rules/basics/refusal.js';
-import { isAdmin } from '../../../../rules/basics/roles.js';
+import { isAdmin, isOffice } from '../../../../rules/basics/roles.js';
 import { today } from '../../../../rules/basics/time.js';
 import { checkMayMove, describeMoves } from '../../../../rules/pay/moves.js';
 import { followUp, transaction } from '../../db/connection.js';
@@ -19,7 +19,8 @@ const judge = async (store, reaches, results, asks) => {
   const [{ until }] = await store.sql('SELECT max("to") AS until FROM pay_runs WHERE company_id = $1');
   const [isAddition, mayPayActor] = ['isAddition', 'mayPayActor'].map((mark) => reaches.every((reach) => reach[mark]));
   checkMayMove(store.actor, { moves, own, takenUntil: until, isAddition, mayPayActor });
-  const question = asks && !isAddition && describeMoves(moves.filter((move) => move.date <= today()));
+  const question =
+    asks && !isAddition && isOffice(store.actor) && describeMoves(moves.filter((move) => move.date <= today()));
   if (question) throw unconfirmed(`${question} Whatever has been paid is corrected in the next pay run.`);
 };
 

@@ -36,17 +36,13 @@ export const peopleAtATime = (from) => {
 const paidBankHolidays = async (store, from, to) => {
   const rules = await loadPayRules(store);
   if (!rules.some((each) => each.paid_off.includes('bank_holiday'))) return [];
-  const holidays = calendarRecords(
-    await loadCalendarColumns(store),
-    from,
-    [to, pricingHorizon()].sort()[0],
-  ).bank_holidays;
+  const holidays = calendarRecords(await loadCalendarColumns(store), from, to).bank_holidays;
   return holidays.map(({ date }) => date).filter((date) => payRulesOn(rules, date).paid_off.includes('bank_holiday'));
 };
 
-/** These people's weeks between two dates, of which either may be open, that could hold any pay. */
-export const findWeeks = async (store, { userIds, from, to }) => {
+/** These people's weeks between two dates, of which either may be open, that could hold any pay. Bank holidays count up to `horizon`. */
+export const findWeeks = async (store, { userIds, from, to }, horizon = pricingHorizon()) => {
   const [first, last] = [from ?? FIRST_DATE, to ?? LAST_DATE];
-  const holidays = await paidBankHolidays(store, first, last);
+  const holidays = await paidBankHolidays(store, first, [last, horizon].sort()[0]);
   return store.sql(WEEKS_WITH_PAY, [userIds, first, last, startOfDay(first), endOfDay(addDays(last, 1)), holidays]);
 };

@@ -121,6 +121,7 @@ export const describePackageFile = async (store, run, layout) => {
   const differing = people.filter((person) => person.file_pence !== person.pay_pence);
   return {
     people: people.filter((person) => person.payments.some((payment) => payment.quantity)).length,
+    is_empty: !people.length,
     file_pence: sum(people, (person) => person.file_pence),
     differences: differing.map(({ user_id: userId, name, ...person }) => ({
       user_id: userId,

@@ -52,7 +52,7 @@ export const draftRun = async (store, people, items, to) => {
 /** What a run up to `to` would take, and whose weeks it would leave behind. */
 export const previewPayRun = async (store, to) => {
   const people = await peopleByName(store);
-  const { rows, heldOver, wageYear } = await draftRun(store, people, await loadUntaken(store, people, to), to);
+  const { rows, heldOver, subs, wageYear } = await draftRun(store, people, await loadUntaken(store, people, to), to);
   const weeksOf = groupBy(await findLeftBehind(store, to), (week) => week.user_id);
   const weeks = people.flatMap(({ id, name }) => (weeksOf.get(id) ?? []).map((week) => ({ ...week, name })));
   const left = Object.fromEntries(
@@ -64,6 +64,13 @@ export const previewPayRun = async (store, to) => {
     ...totalsOf(rows),
     warnings: rows.flatMap((row) => warningKindsOf(row).map((kind) => ({ user_id: row.user_id, kind }))),
     held_over: heldOver,
+    subs_waiting: people.flatMap(({ id, name }) => {
+      const owed = sum(
+        subs.filter((sub) => sub.user_id === id),
+        (sub) => sub.amount_pence - sub.taken_pence,
+      );
+      return owed && !rows.some((row) => row.user_id === id) ? { user_id: id, name, pence: owed } : [];
+    }),
     wage_year_to_add: wageYear,
     left,
     left_behind: sortBy(weeks, (week) => week.week_start).slice(0, MOST_LEFT_BEHIND),

@@ -1,13 +1,17 @@
 // A sub is money already handed over. It changes no line of pay, and comes off what runs leave to pay.
-import { forbidden, invalid } from '../../../../rules/basics/refusal.js';
+import { pounds } from '../../../../rules/basics/money.js';
+import { forbidden, invalid, unconfirmed } from '../../../../rules/basics/refusal.js';
 import { isAdmin } from '../../../../rules/basics/roles.js';
 import { TOPIC } from '../../../../rules/basics/topics.js';
 import { Sub } from '../../models/Sub.js';
 import { User } from '../../models/User.js';
 import { announce } from '../plumbing/live.js';
 
-export const addSub = async (store, values) => {
+/** With `confirmed` false, it asks before a second sub on one day. */
+export const addSub = async (store, values, { confirmed } = {}) => {
   const person = await store(User).get(values.user_id);
+  const [other] = confirmed === false ? await store(Sub).all({ user_id: person.id, date: values.date }) : [];
+  if (other) throw unconfirmed(`${person.name} already has a sub of ${pounds(other.amount_pence)} on that day.`);
   announce(person.company_id, TOPIC.pay, [person.id]);
   return store(Sub).create(values);
 };

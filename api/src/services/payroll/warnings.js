@@ -5,6 +5,7 @@ import { isSubcontractor } from '../../../../rules/cis/cis.js';
 import { cisStatusOn } from '../../../../rules/cis/statuses.js';
 import { kindsWhere, WORK_KINDS } from '../../../../rules/pay/kinds.js';
 import { shortfallIn } from '../../../../rules/pay/minimumWage.js';
+import { earningsOf } from '../pay/earnings.js';
 import { UNTAKEN } from './items.js';
 
 const USUAL_WEEKS = 4;
@@ -28,8 +29,8 @@ const wageWeeks = (store, userIds, to) =>
        SELECT DISTINCT user_id, date_trunc('week', date)::date AS week_start FROM pay_lines l
        WHERE ${UNTAKEN} AND kind = ANY ($3) AND user_id = ANY ($4)
      ) taken, LATERAL (
-       SELECT sum(pence - premium_pence) AS pence, sum(minutes) AS minutes FROM pay_lines
-       WHERE user_id = taken.user_id AND date BETWEEN week_start AND week_start + 6 AND kind = ANY ($3)
+       SELECT round(sum(pence - premium_pence)) AS pence, sum(minutes) AS minutes
+       FROM ${earningsOf('taken.user_id', 'week_start', 'week_start + 6')} WHERE kind = ANY ($3)
      ) week WHERE minutes > 0 ORDER BY week_start`,
     [to, kindsWhere((kind) => kind.wage), userIds],
   );
@@ -46,10 +47,10 @@ const sharesWithoutHours = (store, to) =>
 /** Sickness, and days off with no pay. One that a run had taken, and that has been undone, has fewer than no half days. */
 const unpaidDays = (store, to) =>
   store.sql(
-    `SELECT user_id, date, description AS kind, half_days - taken_half_days AS half_days FROM pay_lines l
+    `SELECT user_id, date, description AS kind, sum(half_days - taken_half_days) AS half_days FROM pay_lines l
      WHERE ${UNTAKEN} AND kind = 'absence' AND NOT EXISTS (
        SELECT FROM pay_lines WHERE (user_id, date, source_id) = (l.user_id, l.date, l.source_id) AND kind <> 'absence'
-     ) ORDER BY date`,
+     ) GROUP BY 1, 2, 3 HAVING sum(half_days - taken_half_days) <> 0 ORDER BY date`,
     [to],
   );
 

@@ -109,7 +109,7 @@ const pushBack = (firm, gang, date) => {
   const { changes } = pushingBack(
     theirs.map((visit) => visit.row),
     date,
-    (day) => isWorkingDay(firm, day),
+    { isWorkingDay: (day) => isWorkingDay(firm, day), isOff: () => false },
     randomUUID,
   );
   const apply = (done) => {

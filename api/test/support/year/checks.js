@@ -100,6 +100,14 @@ const checkMultipliesOut = (row) => {
   }
 };
 
+/** The first day on which the server's lines and the model differ, for a failure's message. */
+const firstDifference = async (firm, person, days) => {
+  const stored = await firm.sql('SELECT * FROM pay_lines WHERE user_id = $1', [person.id]);
+  const linesOn = ({ date }) => stored.filter((line) => line.date === date);
+  const day = days.find((each) => total(linesOn(each), (line) => line.pence) !== grossOf([each]));
+  return JSON.stringify({ day, lines: day && linesOn(day) }, (key, value) => (key === 'absence' ? undefined : value));
+};
+
 /** Makes a run up to `date`. With the earlier ones, and what is held over, it must have paid what the model says. */
 export const runAndCheck = async (firm, date) => {
   const { data: run, error } = await firm.office.client.try.post('/pay-runs', { id: randomUUID(), to: date });
@@ -111,11 +119,9 @@ export const runAndCheck = async (firm, date) => {
   for (const person of firm.people) {
     const days = payOf(firm, person, date);
     const rows = [...firm.runs.flatMap((each) => each.rows), ...held].filter((row) => row.user_id === person.id);
-    assert.equal(
-      total(rows, (row) => row.pay_pence),
-      grossOf(days),
-      `the runs up to ${date}`,
-    );
+    const paid = total(rows, (row) => row.pay_pence);
+    if (paid !== grossOf(days))
+      assert.fail(`Runs to ${date} paid ${paid}, not ${grossOf(days)}. ${await firstDifference(firm, person, days)}`);
     for (const kind of ['holiday', 'sick', 'weather', 'training']) {
       const counts = rows
         .flatMap((row) => row.parts)
@@ -128,11 +134,14 @@ export const runAndCheck = async (firm, date) => {
     }
     const last = run?.rows.findLast((row) => row.user_id === person.id);
     if (last) assert.equal(total(rows, (row) => row.subs_pence ?? 0) + last.subs_waiting_pence, person.subs, 'subs');
+    const holidays = days
+      .map(({ date: day, daysOff }) => [day, daysOff.filter((off) => 'topUp' in off)])
+      .filter(([, paid]) => paid.length);
     person.fixed = new Map(
-      days
-        .flatMap((day) => day.daysOff)
-        .filter((off) => off.key)
-        .map((off) => [off.key, off.topUp]),
+      holidays.map(([day, paid]) => [
+        day,
+        { topUp: total(paid, (off) => off.topUp), halves: total(paid, (off) => off.halves) },
+      ]),
     );
   }
 };

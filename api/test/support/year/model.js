@@ -58,7 +58,8 @@ const workOn = (firm, person, date, { visit }) => {
   const isOnPrice = firm.prices.some(
     (price) => price.shares.has(person) && price.job === shifts[0]?.job && covers(price, date),
   );
-  if (!minutes || isOnPrice) return { minutes, halves: 0, pence: 0 };
+  if (!minutes || isOnPrice)
+    return { minutes, job: shifts[0]?.job, halves: minutes && (minutes > 300 ? 2 : 1), pence: 0 };
 
   const { basis, rate } = latest(person.terms, date);
   if (basis === 'day') {
@@ -93,20 +94,40 @@ const daysOffOn = (firm, person, date, day, work, average) => {
 
     const weekMinutes = total(day.usual, (each) => NORMAL_MINUTES[each - 1]);
     const normalWeek = basis === 'day' ? rate * day.usual.length : (weekMinutes * rate) / 60;
-    const key = `${off.absence.id} ${date}`;
-    const topUp =
-      person.fixed.get(key) ??
-      Math.round((Math.max(0, average - normalWeek) * normal * off.halves) / (2 * weekMinutes));
-    return { ...off, key, topUp, pence: paid * worth + topUp };
+    const fixed = person.fixed.get(date);
+    const topUp = Math.round(
+      fixed
+        ? (fixed.topUp * off.halves) / fixed.halves
+        : (Math.max(0, average - normalWeek) * normal * off.halves) / (2 * weekMinutes),
+    );
+    return { ...off, topUp, pence: paid * worth + topUp };
   });
 };
+
+/** For the average, a share counts on the days that it was worked. */
+const sharesEarnedIn = (firm, person, monday) =>
+  total(
+    firm.prices.filter((price) => price.shares.has(person)),
+    (price) => {
+      const days = datesFrom(price.from, price.to).map((date) => ({
+        date,
+        ...workOn(firm, person, date, dayOf(firm, person, date)),
+      }));
+      const worked = days.filter((day) => day.job === price.job && day.minutes);
+      const parts = worked.length ? worked : [{ date: price.to, minutes: 1 }];
+      return (
+        (price.shares.get(person) * total(parts, (day) => (mondayOf(day.date) === monday ? day.minutes : 0))) /
+        total(parts, (day) => day.minutes)
+      );
+    },
+  );
 
 /** Each of the person's days up to `to`, as { date, work, other, extras, daysOff } with the money in pence. */
 export const payOf = (firm, person, to) => {
   const [days, weeks] = [[], []];
   for (let monday = mondayOf(firm.firstDay); monday <= to; monday = dateAfter(monday, 7)) {
     const recent = weeks.slice(-52);
-    const average = recent.length ? Math.round(total(recent, (pence) => pence) / recent.length) : 0;
+    const average = recent.length ? Math.round(total(recent, (pence) => pence) / recent.length + 1e-6) : 0;
     const week = datesFrom(monday, dateAfter(monday, 6)).map((date) => {
       const day = dayOf(firm, person, date);
       const work = workOn(firm, person, date, day);
@@ -121,7 +142,8 @@ export const payOf = (firm, person, to) => {
       );
       return { date, work: work.pence, other: shares + total(daysOff, (off) => off.pence), extras, daysOff };
     });
-    const earned = total(week, (day) => day.work + day.other);
+    const earned =
+      sharesEarnedIn(firm, person, monday) + total(week, (day) => day.work + total(day.daysOff, (off) => off.pence));
     if (earned > 0 && !week.some((day) => day.daysOff.some((off) => off.kind === 'sick'))) weeks.push(earned);
     days.push(...week.filter((day) => day.date <= to));
   }

@@ -58,7 +58,16 @@ export const foundFirm = async (server, seed) => {
   moveClock(firstDay, 300);
   const firm = {
     ...(await emptyFirm(server)),
-    ...{ firstDay, dice: diceFor(seed), paysMore: seed % 3 > 0, people: [], gangs: [], jobs: [], runs: [] },
+    ...{
+      sql: server.sql,
+      firstDay,
+      dice: diceFor(seed),
+      paysMore: seed % 3 > 0,
+      people: [],
+      gangs: [],
+      jobs: [],
+      runs: [],
+    },
     ...{ visits: [], loans: [], absences: [], shifts: [], prices: [], extras: [] },
   };
   const { admin } = firm;

@@ -83,6 +83,13 @@ export const NewPayRun = ({ navigation, route }) => {
             }
           />
         ))}
+        {run.subs_waiting.length > 0 && (
+          <Banner
+            tone="plain"
+            title="Subs with no pay to come off"
+            message={run.subs_waiting.map(({ name, pence }) => `${name}, ${pounds(pence)}`).join('\n')}
+          />
+        )}
         {Boolean(run.wage_year_to_add) && (
           <Banner
             title={`The minimum wage from April ${run.wage_year_to_add} is not known`}

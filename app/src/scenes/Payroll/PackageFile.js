@@ -72,7 +72,7 @@ const WhatItMakes = ({ run, layout, file }) => {
           }
         />
       ))}
-      {!isBlocked && file.people > 0 && (
+      {!isBlocked && !file.is_empty && (
         <Button
           Icon={Download}
           label={leftOut ? `${name} file, without them` : `${name} file`}

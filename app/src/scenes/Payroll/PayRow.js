@@ -5,7 +5,7 @@ import { withoutPaidCounts } from '../../../../rules/pay/lines.js';
 import { Card } from '../../components/Layout';
 import { Body, Heading, Small, Tiny } from '../../components/Type';
 import { dotted } from '../../utils/format';
-import { describePart } from '../../utils/payWords';
+import { describeParts } from '../../utils/payWords';
 import { colours } from '../../utils/theme';
 import { Amount } from '../Jobs/Amount';
 import { unpaidDaysOf, warningsOf } from './runWords';
@@ -22,9 +22,9 @@ const FIGURES = {
 /** A run of format 1 has no parts. Days off that are not paid are listed by their dates instead. */
 const amountsOf = (row) => {
   if (row.parts)
-    return withoutPaidCounts(row.parts)
-      .filter((part) => part.kind !== 'absence' || !row.unpaid_days?.length)
-      .map(describePart);
+    return describeParts(
+      withoutPaidCounts(row.parts).filter((part) => part.kind !== 'absence' || !row.unpaid_days?.length),
+    );
   const hours = {
     label: `${hoursAndMinutes(row.minutes)} hours`,
     value: row.rates_pence.map(pounds).join(' and ') || 'no rate',

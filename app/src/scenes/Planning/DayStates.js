@@ -35,7 +35,7 @@ export const GangOff = ({ day, rota, style, ...props }) => (
 );
 
 export const mayPushBack = (day, actions) =>
-  Boolean(actions) && day.isOff && day.date >= today() && day.visits.some((visit) => visit.job_id);
+  Boolean(actions) && day.isOff && day.date >= today() && day.visits.some((visit) => visit.job_id && visit.to);
 
 export const PushBack = ({ gang, day, actions, onDone, ...props }) =>
   mayPushBack(day, actions) && (

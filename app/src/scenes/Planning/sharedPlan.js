@@ -1,13 +1,13 @@
 // The plan for people outside the app. It never says why anyone is off.
 import { placeOf } from '../../../../rules/hours/shifts.js';
-import { fillTheDay } from '../../../../rules/rota/absences.js';
+import { dueTimeWith, fillTheDay } from '../../../../rules/rota/absences.js';
 import { dayName } from '../../utils/format';
 import { printable, tableRow, tag } from '../../utils/html';
 import { taskName } from '../../utils/planWords';
 import { shortener } from '../../utils/shortNames';
 
 const describeVisit = (rota, day) => (visit, turn) => {
-  const time = turn ? visit.start_time : rota.startTimeOf(visit, day.date);
+  const time = turn ? visit.start_time : dueTimeWith(day.absences, rota.startTimeOf(visit, day.date));
   const place = rota.jobs.get(visit.job_id)?.site_address ?? placeOf(visit);
   return [turn > 0 && 'then', time, place, taskName(visit.task) && `(${visit.task})`, visit.note && `– ${visit.note}`]
     .filter(Boolean)

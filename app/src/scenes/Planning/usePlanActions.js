@@ -125,9 +125,9 @@ export const usePlanActions = (rota) => {
         const theirs = [...visits.values()]
           .filter((visit) => visit.gang_id === gang.id && visit.job_id)
           .filter(isOpen(jobs));
-        const { changes, freeDay } = pushingBack(theirs, date, (day) => isWorkingDay(day) && !isOff(day), uuid);
+        const { changes, hasFreeDay } = pushingBack(theirs, date, { isWorkingDay, isOff }, uuid);
         if (!changes.length) throw invalid('They carry on there with no last day, so there is nothing to push back.');
-        if (freeDay || (await ask(NO_FREE_DAY))) await save(`${gang.name} is pushed back a day`, changes);
+        if (hasFreeDay || (await ask(NO_FREE_DAY))) await save(`${gang.name} is pushed back a day`, changes);
       },
 
       repeatLastWeek: async (records, currentDate) => {

@@ -14,9 +14,11 @@ import { useAction } from '../../components/useAction';
 import { useMe } from '../../queries/core';
 import { useExtraActions, useSubActions } from '../../queries/pay';
 import { dayName, dotted } from '../../utils/format';
-import { describePart } from '../../utils/payWords';
+import { describePart, describeParts } from '../../utils/payWords';
 import { colours } from '../../utils/theme';
 import { Amount } from '../Jobs/Amount';
+
+const withoutMoney = (part) => ({ ...part, pence: undefined, rate_pence: undefined });
 
 const signed = (pence, more, less) => pence !== 0 && { label: pence > 0 ? more : less, value: pounds(pence) };
 
@@ -95,11 +97,8 @@ export const WeekPay = ({ sheet, unsent }) => {
     <>
       {parts.length + extras.length > 0 && (
         <Card>
-          {parts.map((part) => (
-            <Amount
-              key={JSON.stringify(part)}
-              {...describePart(sheet.pay ? part : { ...part, pence: undefined, rate_pence: undefined })}
-            />
+          {describeParts(sheet.pay ? parts : parts.map(withoutMoney)).map((amount) => (
+            <Amount key={JSON.stringify(amount)} {...amount} />
           ))}
           {extras.map((line) => (
             <Removable
