@@ -214,6 +214,19 @@ scenario(
   },
 );
 
+scenario(
+  'hours that are approved together with an earlier week’s keep their pay, in a week with a holiday',
+  async (firm, will) => {
+    await markOff(firm, will, 'holiday', FRIDAY);
+    const entries = [
+      await tapShift(firm, will, addDays(MONDAY, -7), EIGHT_HOURS),
+      await tapShift(firm, will, MONDAY, EIGHT_HOURS),
+    ];
+    await firm.admin.post('/timesheets/approve', { entries: entries.map(({ id, version }) => ({ id, version })) });
+    assert.equal(await payOf(firm, will), 16_000 + 16_000 + 14_000);
+  },
+);
+
 scenario('undoing one day of a paid holiday leaves the make-up of the others', async (firm, will) => {
   const saturday = await averageOf900(firm, will);
   const holiday = await markOff(firm, will, 'holiday', MONDAY, FRIDAY);

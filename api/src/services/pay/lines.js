@@ -56,10 +56,11 @@ const priceAndSave = async (store, weeks) => {
   return { stored, priced, changed: [...write, ...remove] };
 };
 
-const followIntoHoliday = async (store, changed) => {
+/** `changedEntries` may not be stored yet. */
+const followIntoHoliday = async (store, changed, changedEntries) => {
   for (let after = changed; after.length;) {
     const weeks = await nextHolidayWeeks(store, after);
-    await priceAndSave(store, await loadWeeks(store, weeks));
+    await priceAndSave(store, await loadWeeks(store, weeks, { changedEntries }));
     after = weeks.map((week) => ({ user_id: week.user_id, date: week.week_start }));
   }
 };
@@ -70,6 +71,10 @@ const followIntoHoliday = async (store, changed) => {
  */
 export const storeLines = async (store, weeks) => {
   const { stored, priced, changed } = await priceAndSave(store, weeks);
-  await followIntoHoliday(store, changed);
+  await followIntoHoliday(
+    store,
+    changed,
+    weeks.flatMap((week) => week.entries),
+  );
   return { before: pricesByEntry(stored), after: pricesByEntry(priced) };
 };
