@@ -30,6 +30,7 @@ const aDay = (mistakes) =>
     moments: fc.array(aMoment, { minLength: 4, maxLength: 4 }),
     mistake: mistakes ? fc.constantFrom(null, null, null, 'forgotten', 'dayOff', 'shorterBreak') : fc.constant(null),
     typesFinish: fc.boolean(),
+    clocksOutForLunch: oneIn(4),
   });
 
 export const aWeek = (mistakes) => fc.noBias(fc.array(aDay(mistakes), { minLength: 5, maxLength: 5 }));
@@ -37,7 +38,7 @@ export const aWeek = (mistakes) => fc.noBias(fc.array(aDay(mistakes), { minLengt
 const add = (phone, ...items) => phone.outbox.add(items);
 
 const clockInAt = (person, job, at) =>
-  clockInItem({ id: randomUUID(), job_id: job.id, in_at: at }, { user_id: person.id });
+  clockInItem({ id: randomUUID(), job_id: job.id, in_at: at }, { user_id: person.id, night_visit: job.isAtNight });
 
 const lastFinishOf = (phone, person, date) =>
   sortBy(
@@ -76,13 +77,35 @@ const refresh = async (phone, date) => {
   phone.plan = { entries: await phone.owner.get(`/clock-entries?from=${addDays(date, -1)}&to=${date}`), sentBefore };
 };
 
+const LUNCH = 60;
+const NIGHTS_ARE_LATER_BY = 13 * 60;
+
+/** A lunch off the clock is the second of three stints. Both phones have signal that day, since one could not clock back in unaware. */
+const asPlayed = (day, [{ isAtNight }]) => {
+  const hasLunch = day.clocksOutForLunch && day.stints.length === 3 && !day.mistake;
+  return {
+    ...day,
+    hasLunch,
+    start: day.start + (isAtNight ? NIGHTS_ARE_LATER_BY : 0),
+    stints: hasLunch ? day.stints.with(1, LUNCH) : day.stints,
+  };
+};
+
+const syncBoth = async (phones, date) => {
+  for (const phone of Object.values(phones)) await phone.sync();
+  for (const phone of Object.values(phones)) await refresh(phone, date);
+};
+
 /** The worker has a phone; the mate is clocked by the supervisor. Returns what each of them truly did. */
-const playDay = async ({ phones, worker, mate, jobs, admin }, date, day, unfinished) => {
+const playDay = async ({ phones, worker, mate, jobs, admin }, date, given, unfinished) => {
+  const day = asPlayed(given, jobs);
   const moments = [0, ...day.stints].map(
     (_, index) => day.start + sum(day.stints.slice(0, index), (minutes) => minutes),
   );
   const instantOf = (minutes, seconds = 0) => toInstant(toMs(startOfDay(date)) + minutes * MINUTE + seconds * 1000);
-  const stops = day.stints.map((_, index) => jobs[(day.firstJob + index) % jobs.length]);
+  const stops = day.stints.map((_, index) =>
+    day.hasLunch && index === 1 ? null : jobs[(day.firstJob + index) % jobs.length],
+  );
   const mistake = day.mistake === 'forgotten' && weekday(date) === 5 ? null : day.mistake;
 
   if (unfinished) {
@@ -93,12 +116,12 @@ const playDay = async ({ phones, worker, mate, jobs, admin }, date, day, unfinis
     mistake === 'dayOff' &&
     (await admin.try.post('/absences', { user_id: worker.id, kind: 'sick', from: date, to: date })).ok;
 
-  const said = { picked: false, given: false };
+  const said = { picked: day.hasLunch, given: false };
   for (const [index, minutes] of moments.entries()) {
     const moment = day.moments[index];
     const isLast = index === day.stints.length;
     const tapOf = (turn) => ({
-      arriving: index === 0,
+      arriving: !stops[index - 1],
       job: stops[index],
       at: instantOf(minutes, [...moment.secondsLate].sort((a, b) => a - b)[turn]),
     });
@@ -133,13 +156,14 @@ const playDay = async ({ phones, worker, mate, jobs, admin }, date, day, unfinis
     let done = isLast && mistake === 'forgotten';
     for (const [turn, who] of (done ? [] : isOff ? ['supervisor'] : moment.who).entries()) {
       done = (await tapAs(who, tapOf(turn))) || done;
-      if (!day.offline[who] && moment.signal[who])
+      if (day.hasLunch) await syncBoth(phones, date);
+      else if (!day.offline[who] && moment.signal[who])
         await phones[who].sync(moment.faults).then(() => refresh(phones[who], date));
     }
     for (const who of ['self', 'supervisor']) done ||= await tapAs(who, tapOf(1));
     assert.ok(done, 'One of the phones must be able to take each tap.');
 
-    if (index === day.picksBreakIn && !isLast && day.breakMinutes && !isOff)
+    if (index === day.picksBreakIn && !isLast && !day.hasLunch && day.breakMinutes && !isOff)
       said.picked = await pickBreak(phones.self, worker, day.breakMinutes, instantOf(minutes + 30));
   }
 
@@ -150,8 +174,9 @@ const playDay = async ({ phones, worker, mate, jobs, admin }, date, day, unfinis
 
   const truth = {
     date,
-    minutes: sum(day.stints, (minutes) => minutes) - day.breakMinutes,
-    jobIds: stops.map((job) => job.id),
+    minutes: sum(day.stints, (minutes) => minutes) - (day.hasLunch ? LUNCH : day.breakMinutes),
+    tapsApart: day.hasLunch ? 10 : 5,
+    jobIds: stops.filter(Boolean).map((job) => job.id),
   };
   return {
     days: [
