@@ -22,13 +22,14 @@ const capture = async (email, path, readyWhen, viewport = PHONE) => {
 
 try {
   const screens = [
-    await capture('priya@example.com', 'where?view=week', /^Gang A/, DESK),
+    await capture('priya@example.com', 'hours', /^Approve all/, DESK),
+    await capture('priya@example.com', 'plan', /^Gang A/, DESK),
     await capture('alex@example.com', 'home/where-now', /^Church Row/),
     await capture('tom@example.com', 'home', 'My week'),
     await capture('gaz@example.com', `hours?week=${addDays(today(), -14)}`, /Approved/),
   ];
   const sheet = await browser.newPage({
-    viewport: { width: DESK.width + 2 * GAP, height: DESK.height + PHONE.height + 3 * GAP },
+    viewport: { width: DESK.width + 2 * GAP, height: 2 * DESK.height + PHONE.height + 4 * GAP },
   });
   await sheet.setContent(
     `<body style="margin: ${GAP}px; display: flex; flex-wrap: wrap; gap: ${GAP}px; background: #d9dce3">${screens.join('')}</body>`,

@@ -82,7 +82,7 @@ test('a backup made under clocking load is of one instant', async (t) => {
   const [counts] = await readStored((await restored(t, file)).env, (query) =>
     query(`SELECT
       (SELECT count(*) FROM clock_entries e
-       WHERE status IS DISTINCT FROM (SELECT after ->> 'status' FROM audit_events WHERE entity_id = e.id ORDER BY seq DESC LIMIT 1))::int AS unaudited,
+       WHERE status IS DISTINCT FROM (SELECT after ->> 'status' FROM audit_events WHERE entity_id = e.id AND action <> 'repriced' ORDER BY seq DESC LIMIT 1))::int AS unaudited,
       ((SELECT sum(approved_minutes) FROM job_totals)
         - (SELECT sum(minutes) FROM clock_entries WHERE status = 'approved' AND job_id IS NOT NULL))::int AS minutes_adrift`),
   );
