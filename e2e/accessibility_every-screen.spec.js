@@ -8,7 +8,7 @@ const SIZES = [
   { width: 390, height: 844 },
   { width: 1280, height: 800 },
 ];
-const TABS = ['Home', 'Where', 'Jobs', 'Clock', 'Hours', 'Menu'];
+const TABS = ['Home', 'Where', 'Plan', 'Jobs', 'Clock', 'Hours', 'Runs', 'People', 'Menu'];
 
 const pathOf = (name, params) => {
   const slug = name.replace(/\B[A-Z]/g, '-$&').toLowerCase();

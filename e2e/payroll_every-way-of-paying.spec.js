@@ -103,8 +103,8 @@ const owedTo = (place) => {
   if (place === SICK) return dayGangWeek(20) - (8 * 20 + 2 * 30);
   if (place === APPRENTICE) return dayGangWeek(14);
   if (place < 7) return dayGangWeek(20);
-  // The bank holiday, two nights at time and a third, the rain day, Friday and a night's lodging.
-  if (place < 14) return 8 * 18 + 2 * 8 * 24 + 8 * 18 + 7 * 18 + 45;
+  // The bank holiday, two nights at time and a third, the rain day, Friday and three nights' lodging.
+  if (place < 14) return 8 * 18 + 2 * 8 * 24 + 8 * 18 + 7 * 18 + 3 * 45;
   // A seventh of the price in place of three days, and Friday at the day rate. Subcontractors get no bank holiday.
   if (place < 21) return 4200 / 7 + 180;
   return 4 * 150;
@@ -149,6 +149,8 @@ test('a firm of 28 is paid a price, days off, nights, lodging and a sub in at mo
   await tap(page, 'Price or extra for Gang 2');
   await tap(page, 'Add an extra for the gang');
   await choose(page, 'Lodging');
+  await tap(page, 'Nights: a night more');
+  await tap(page, 'Nights: a night more');
   await tap(page, 'Save');
 
   await tap(page, new RegExp(`^${nameOf(SUBBED)}, .* paid`));

@@ -50,6 +50,7 @@ test('someone switches company, which ends the old session, and starts another',
   await tap(page, 'Start another company');
   await expect(button(page, 'Switch to Northgate Scaffolding')).toBeVisible();
   await fill(page, 'Company name', 'Work & Sons');
+  await fill(page, 'Your name', 'Will Work');
   await tap(page, 'Create company');
   await openSettingsFromHome(page);
   await expect(text(page, 'Admin · Work & Sons')).toBeVisible();

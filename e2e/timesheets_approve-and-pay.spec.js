@@ -100,12 +100,13 @@ test('exceptions come first: an overlap, a forgotten entry and an edit that race
   await expect(text(page, /has changed since you opened it/)).toBeVisible();
   await tap(page, /This entry has just changed.*05:00/);
   await tap(page, 'Save');
-  await expect(page.getByRole('heading', { name: '08:00 – 16:00' })).toBeVisible();
+  await expect(button(page, /Ran past midnight/)).toBeVisible();
   expect(await firm.office.get(`/clock-entries/${forgotten.id}`)).toMatchObject({
     in_at: at('22:30', 1),
     out_at: at('06:00', 2),
   });
 
+  await tap(page, /Overlaps another entry/);
   await tap(page, 'Approve');
   await tap(page, /Overlaps Mill Lane · 12:00 – 14:00/);
   await tap(page, 'Approve');

@@ -116,7 +116,7 @@ export default [
     save: 'Count it',
     stored: entries,
     saved: { day_count: { half_days: 3 } },
-    change: { enter: { 'At the day rate': chosen('2 days') }, saved: { day_count: { half_days: 4 } } },
+    change: { enter: { 'At the day rate': chosen('2 days') }, refused: /has changed/ },
   },
   {
     form: 'Timesheets/ClientHours',

@@ -5,6 +5,7 @@ import { one, picked } from './steps.js';
 
 const YEAR = Number(today().slice(0, 4));
 const NEXT_MONTH = addDays(today(), 30);
+const PRICED_DAY = `${YEAR - 1}-12-21`;
 const NEXT_WEEK = addDays(weekStart(today()), 7);
 
 const withSubcontractor = async ({ addPerson }) => ({
@@ -99,16 +100,15 @@ export default [
   {
     form: 'Timesheets/PriceForm',
     use: 'add a price',
-    setUp: (firm) => approvedDay(firm, MONDAY).then(() => ({})),
-    path: ({ job, gang }) => `hours/price-form?jobId=${job.id}&gangId=${gang.id}&from=${MONDAY}&to=${MONDAY}`,
+    setUp: (firm) => approvedDay(firm, PRICED_DAY).then(() => ({})),
+    path: ({ job, gang }) => `hours/price-form?jobId=${job.id}&gangId=${gang.id}&from=${PRICED_DAY}&to=${PRICED_DAY}`,
     enter: { Price: '500' },
     save: 'Save price',
-    confirm: 'Yes, go ahead',
     stored: async ({ admin, job }) =>
-      (await admin.get(`/prices/draft?job_id=${job.id}&from=${MONDAY}&to=${MONDAY}`)).earlier,
+      (await admin.get(`/prices/draft?job_id=${job.id}&from=${PRICED_DAY}&to=${PRICED_DAY}`)).earlier,
     saved: { amount_pence: 50_000 },
     change: { enter: { Price: '600' }, saved: { amount_pence: 60_000 } },
-    dates: { 'Last day': null },
+    dates: { 'Last day': 'to' },
   },
   {
     form: 'Timesheets/SubForm',

@@ -5,6 +5,7 @@ import { newExtra, newExtras } from '../../../../rules/pay/schemas.js';
 import { Choices } from '../../components/Choices';
 import { Field } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
+import { KINDS } from '../../components/form/kinds';
 import { useExtraActions } from '../../queries/pay';
 import { JobField } from '../Jobs/JobField';
 import { askIfNeeded } from '../../components/askIfNeeded';
@@ -12,6 +13,11 @@ import { PersonField } from '../Workforce/PersonField';
 
 const LODGING = 'Lodging';
 const COMMON = [LODGING, 'Fares', 'Bonus'].map((value) => ({ value, label: value }));
+
+const NIGHTS = {
+  ...KINDS.number,
+  step: { unit: 'night', words: ['less', 'more'], by: (nights, direction) => Math.max(1, (nights ?? 0) + direction) },
+};
 
 /** Lodging is typed as nights at a rate. */
 const toRequest = ({ night_pence: rate, nights, ...values }) => {
@@ -57,7 +63,7 @@ export const ExtraForm = ({ route }) => {
           />
           {values.description === LODGING ? (
             <>
-              <Field name="nights" label="Nights" kind="number" />
+              <Field name="nights" label="Nights" kind={NIGHTS} />
               <Field name="night_pence" label="For each night" kind="money" hint="It is remembered for next time." />
             </>
           ) : (
