@@ -136,11 +136,12 @@ test('a run is made only for the sum that was confirmed, and the worker sees whe
   await tap(will, 'Query this');
   await choose(will, 'I finished later');
   await tap(will, 'Send my question');
-  const sue = await week.phoneOf(firm.supervisor, { path: 'hours' });
-  await tap(sue, /^Will Work · Mill Lane/);
-  await tap(sue, 'Answer');
-  await choose(sue, 'It is right as it stands');
-  await tap(sue, 'Send the answer');
+  // Only an admin can change approved hours, so the question goes to one.
+  const admin = await week.phoneOf(firm.admin, { path: 'hours' });
+  await tap(admin, /^Will Work · .*Mill Lane/);
+  await tap(admin, 'Answer');
+  await choose(admin, 'It is right as it stands');
+  await tap(admin, 'Send the answer');
   await goTo(will, 'Home');
   await expect(button(will, /^Answered.*It is right as it stands/)).toBeVisible();
 });

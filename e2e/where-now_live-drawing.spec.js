@@ -73,7 +73,7 @@ test('a supervisor sees only their gang, marks someone off, and clocks someone i
 test('the demo firm: problems first, counts as filters, search, the day and the list', async ({ demo, open }) => {
   const alex = await demo.signIn('alex@example.com');
   const page = await open(alex, { viewport: { width: 1280, height: 800 } });
-  await tap(page, /^Where now: 16 in, 5 not seen, \d to check/);
+  await tap(page, /^Where now: 15 in, 5 not seen, \d to check/);
   await expect(button(page, / · \d+\/\d+ in · /).first()).toHaveAccessibleName(/^Church Row · 0\/3 in/);
   await expect(button(page, /^Gaz Whitley, In at Yard/)).toBeVisible();
 

@@ -129,6 +129,7 @@ test('on a phone and by keyboard, stops are reordered and moved, and a closed jo
   await press(/^Book a visit: Gang A/);
   await press(/^Old Brewery.*Lost/);
   await press('Reopen and book it');
+  await expect(office.getByRole('dialog')).toHaveCount(0);
   await press(/^Old Brewery 2nd/);
   await press('Earlier in the day');
   await expect(button(office, /^Mill Lane 2nd/)).toBeVisible();

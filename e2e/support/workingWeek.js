@@ -10,6 +10,8 @@ import { expect, test as base } from './fixtures.js';
 
 // With no bank holiday for the next ten weeks.
 const FIRST_MONDAY = '2038-10-04';
+// The database's own clock is not moved, so after 90 days a new sign-in would already have lapsed.
+const WEEKS_A_SERVER = 10;
 
 const isAtRest = () =>
   !navigator.onLine ||
@@ -17,30 +19,38 @@ const isAtRest = () =>
 
 export { expect };
 
+const startMovableServer = async () => {
+  const storage = await emptyStorage({ embedded: true });
+  await skipFirstStart(storage.env);
+  const clockFile = path.join(storage.env.DATA_DIR, 'clock');
+  await writeFile(clockFile, FIRST_MONDAY);
+  const server = await spawnServer({ ...storage.env, CLOCK_FILE: clockFile });
+  const moveTo = async (instant) => {
+    const from = server.output().length;
+    await writeFile(clockFile, instant);
+    process.kill(server.pid, 'SIGUSR2');
+    await server.printed(/Clock moved/, from);
+  };
+  return { ...server, moveTo, weeksUsed: 0, remove: () => server.stop().then(() => storage.remove()) };
+};
+
 export const test = base.extend({
-  movableServer: [
+  /** `takeWeek()` gives a server, and a Monday that no test has used on it. */
+  takeWeek: [
     async ({}, use) => {
-      const storage = await emptyStorage({ embedded: true });
-      await skipFirstStart(storage.env);
-      const clockFile = path.join(storage.env.DATA_DIR, 'clock');
-      await writeFile(clockFile, FIRST_MONDAY);
-      const server = await spawnServer({ ...storage.env, CLOCK_FILE: clockFile });
-      const moveTo = async (instant) => {
-        const from = server.output().length;
-        await writeFile(clockFile, instant);
-        process.kill(server.pid, 'SIGUSR2');
-        await server.printed(/Clock moved/, from);
-      };
-      await use({ ...server, moveTo, weeksUsed: 0 });
-      await server.stop();
-      await storage.remove();
+      let server = await startMovableServer();
+      await use(async () => {
+        if (server.weeksUsed === WEEKS_A_SERVER) server = await server.remove().then(startMovableServer);
+        return { server, monday: addDays(FIRST_MONDAY, 7 * server.weeksUsed++) };
+      });
+      await server.remove();
     },
     { scope: 'worker', timeout: 120_000 },
   ],
 
   /** A week of its own, from early on Monday. `at(time, day)` moves the server and every phone; `phoneOf` opens one. */
-  week: async ({ movableServer: server, open }, use) => {
-    const monday = addDays(FIRST_MONDAY, 7 * server.weeksUsed++);
+  week: async ({ takeWeek, open }, use) => {
+    const { server, monday } = await takeWeek();
     const pages = [];
     const instantOf = (time, day = 0) => londonInstant(addDays(monday, day), time);
     let now;
