@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Tap } from '../../components/Tap';
 import { Body, Small } from '../../components/Type';
 import { dotted, firstName } from '../../utils/format';
-import { gangColour, sizes } from '../../utils/theme';
+import { gangInk, sizes } from '../../utils/theme';
 
 export const GangName = ({ row, style, onPress }) => (
   <Tap
@@ -11,7 +11,7 @@ export const GangName = ({ row, style, onPress }) => (
     style={[styles.target, style]}
   >
     <View style={styles.line}>
-      <View style={[styles.dot, { backgroundColor: gangColour(row.gang) }]} />
+      <View style={[styles.dot, { backgroundColor: gangInk(row.gang) }]} />
       <Body bold numberOfLines={2}>
         {row.gang.name}
       </Body>
