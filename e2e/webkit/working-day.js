@@ -61,7 +61,7 @@ test('in WebKit', { timeout: 300_000 }, async (t) => {
   });
 
   await t.test('the office approves the hours', async () => {
-    await browser.tap(/^Hours$/);
+    await browser.tap(/^Timesheets$/);
     await browser.tap(/^Approve 1 clean entry$/);
     await untilEntriesAre('approved', 'open');
   });
