@@ -143,3 +143,14 @@ test('exceptions are flagged entries, forgotten clock-outs of any week, and work
     [THURSDAY, FRIDAY],
   );
 });
+
+test('the board pages its gangs in the order that people count, with Gang 2 before Gang 10', async () => {
+  const { admin, addPerson } = await smallFirm(server);
+  for (const name of ['Gang 10', 'Gang 2', 'Gang 1']) {
+    const { id } = await addPerson(`Lead of ${name}`, 'supervisor');
+    await admin.post('/gangs', { name, supervisor_id: id, member_ids: [id] });
+  }
+  const names = async (limit) => (await admin.get(`/timesheets/board?tab=all&limit=${limit}`)).map((gang) => gang.name);
+  assert.deepEqual(await names(2), ['Gang 1', 'Gang 2']);
+  assert.deepEqual(await names(10), ['Gang 1', 'Gang 2', 'Gang 10', 'Gang A']);
+});

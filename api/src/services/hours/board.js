@@ -5,7 +5,7 @@ import { addDays, daysFrom, endOfDay, nowInstant, startOfDay, today, weekOf } fr
 import { isWork } from '../../../../rules/pay/kinds.js';
 import { hoursIn, totalPence } from '../../../../rules/pay/lines.js';
 import { readRota } from '../../../../rules/rota/rota.js';
-import { pageOf, readCursor } from '../../models/paging.js';
+import { pageInNameOrder } from '../../models/paging.js';
 import { pricesBetween } from '../pay/weeks.js';
 import { loadMyRota, loadRotaRecords, withJobsOf } from '../rota/records.js';
 import { findEntries, NAMED } from './entries.js';
@@ -92,29 +92,27 @@ const withPeople = async (store, gangs, found, range) => {
   }));
 };
 
-/** A page of gangs, each with all of its entries for the week. Any tab but `all` has only the gangs with entries of that kind. */
+/** A page of gangs, each with all of its entries for the week. Any tab but `all` has only the gangs with entries of that kind. Those in no gang end the last page. */
 export const loadBoard = async (store, { week, tab, limit, cursor }) => {
   const me = store.actor;
-  const keys = ['last', 'name', 'id'];
-  const after = cursor ? readCursor(cursor, keys) : ['a', '', NO_GANG];
   const { from, to } = weekOf(week);
   const isListed = (gang, otherwise) => `(${tab === 'all' ? otherwise : false} OR EXISTS (
-    SELECT FROM clock_entries e WHERE e.company_id = $1 AND ${gang} AND in_at >= $2 AND in_at < $3 AND work_date BETWEEN $10 AND $11 AND ${IN_TAB[tab]}))`;
+    SELECT FROM clock_entries e WHERE e.company_id = $1 AND ${gang} AND in_at >= $2 AND in_at < $3 AND work_date BETWEEN $6 AND $7 AND ${IN_TAB[tab]}))`;
   const gangs = await store.sql(
-    `SELECT * FROM (
-       SELECT 'a' AS last, id, name, colour FROM gangs g
-       WHERE company_id = $1 AND ($4 OR id = ANY ($5)) AND ${isListed('e.gang_id = g.id', 'coalesce(disbanded_on >= $10, true)')}
-       UNION ALL SELECT 'z', '${NO_GANG}', 'No gang', NULL WHERE $4 AND ${isListed('e.gang_id IS NULL', true)}
-     ) listed WHERE (last, name, id) > ($6, $7, $8) ORDER BY last, name, id LIMIT $9`,
-    [startOfDay(from), endOfDay(addDays(to, 1)), isOffice(me), me.led_gang_ids, ...after, limit + 1, from, to],
+    `SELECT id, name, colour FROM gangs g
+     WHERE company_id = $1 AND ($4 OR id = ANY ($5)) AND ${isListed('e.gang_id = g.id', 'coalesce(disbanded_on >= $6, true)')}
+     UNION ALL SELECT '${NO_GANG}', 'No gang', NULL WHERE $4 AND ${isListed('e.gang_id IS NULL', true)}`,
+    [startOfDay(from), endOfDay(addDays(to, 1)), isOffice(me), me.led_gang_ids, from, to],
   );
-  const page = pageOf(gangs, limit, keys);
-  const ids = page.rows.map((gang) => gang.id);
+  const isGang = (gang) => gang.id !== NO_GANG;
+  const page = pageInNameOrder(gangs.filter(isGang), { limit, cursor });
+  const listed = [...page.rows, ...(page.nextCursor ? [] : gangs.filter((gang) => !isGang(gang)))];
+  const ids = listed.map((gang) => gang.id);
   const where = (bind) => `e.gang_id = ANY (${bind(ids)})${ids.includes(NO_GANG) ? ' OR e.gang_id IS NULL' : ''}`;
   const found = await findEntries(
     store,
     { from, to, where: (bind) => `(${where(bind)}) AND e.twin_of IS NULL` },
     { columns: NAMED },
   );
-  return page.withRows((await withPeople(store, page.rows, found, { from, to })).filter((gang) => gang.people.length));
+  return page.withRows((await withPeople(store, listed, found, { from, to })).filter((gang) => gang.people.length));
 };
