@@ -63,7 +63,8 @@ test('a database that Putlog cannot work in is refused', NEEDS_POSTGRES, async (
   const { env } = await freshInstall(t);
   await queryPostgres(env.DATABASE_URL, `CREATE TABLE migrations AS SELECT '999-future' AS name`);
   await refuses(env, /^This database was last used by a newer Putlog/);
-  await queryPostgres(env.DATABASE_URL, 'DROP SCHEMA public CASCADE');
+  const name = new URL(env.DATABASE_URL).pathname.slice(1);
+  await queryPostgres(env.DATABASE_URL, `DROP SCHEMA public CASCADE; ALTER DATABASE ${name} RESET search_path`);
   await refuses(env, /may not create tables/);
 });
 
