@@ -1,6 +1,7 @@
-// Makes the pictures in the README from the demo firm.
+// Makes the pictures in the README from the demo firm, on the tests' clock, so that they show the middle of a working week.
 import { chromium } from '@playwright/test';
 import { spawnServer } from '../api/test/support/process.js';
+import { shiftClock } from '../api/test/support/testClock.cjs';
 import { button, signInAs } from '../e2e/support/app.js';
 import { addDays, today } from '../rules/basics/time.js';
 import { launchOptions } from './browser.js';
@@ -14,6 +15,7 @@ const browser = await chromium.launch(launchOptions);
 
 const capture = async (email, path, readyWhen, viewport = PHONE) => {
   const page = await browser.newPage({ viewport, deviceScaleFactor: 1.5 });
+  await page.addInitScript(shiftClock, globalThis.clockAheadMs);
   await signInAs(page, await server.signIn(email), path);
   await button(page, readyWhen).first().waitFor();
   await page.evaluate(() => document.fonts.ready);
