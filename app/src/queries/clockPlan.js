@@ -1,6 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
-import { byId, groupBy, pick, sortBy, unique } from '../../../rules/basics/collections.js';
+import { groupBy, pick, sortBy, unique } from '../../../rules/basics/collections.js';
 import { isOffice } from '../../../rules/basics/roles.js';
 import { londonDate, MINUTE } from '../../../rules/basics/time.js';
 import { ROTA_TOPICS, TOPIC } from '../../../rules/basics/topics.js';
