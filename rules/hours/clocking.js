@@ -49,7 +49,9 @@ export const planFor = (way, instant, { person, rota, job }) => {
   const followsNight = isAtNight && rota.dayOf(person.id, date).is_night;
   return {
     gang_id: way?.gang_id ?? null,
-    night_visit: way?.visit?.start_time ? isNightStart(way.visit.start_time) : followsNight || isNightStart(rota.startTimeOn(date)),
+    night_visit: way?.visit?.start_time
+      ? isNightStart(way.visit.start_time)
+      : followsNight || isNightStart(rota.startTimeOn(date)),
     job_closed: Boolean(spellAt(job?.closures ?? [], instant)),
   };
 };
@@ -64,7 +66,8 @@ const placeTap = (tap, context) => {
   const placed = { job: jobExists ? job : null, unassigned: false, ...planFor(way, tap.in_at, context) };
   if (way?.visit || (tap.activity && company.activities_enabled)) return placed;
   // A wet day's visits may have been pushed back while this tap was on its phone.
-  const isRainedOff = way && jobExists && rota.gangAbsencesOf(way.gang_id, way.date).some(({ kind }) => kind === 'weather');
+  const isRainedOff =
+    way && jobExists && rota.gangAbsencesOf(way.gang_id, way.date).some(({ kind }) => kind === 'weather');
   if (tap.out_at || isRainedOff) return { ...placed, unassigned: true };
 
   if (tap.activity) throw invalid('Your company has not turned on Yard and Travel time.');

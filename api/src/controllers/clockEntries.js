@@ -1,7 +1,16 @@
 import * as z from 'zod';
 import { date, id, optional, paging, yesOrNo } from '../../../rules/basics/fields.js';
 import { ADMIN, APPROVERS, EVERYONE } from '../../../rules/basics/roles.js';
-import { answer, approve, countDay, dismiss, query, reject, waiveBreak, withdraw } from '../../../rules/hours/decisions.js';
+import {
+  answer,
+  approve,
+  countDay,
+  dismiss,
+  query,
+  reject,
+  waiveBreak,
+  withdraw,
+} from '../../../rules/hours/decisions.js';
 import { edit } from '../../../rules/hours/edit.js';
 import {
   approval,

@@ -58,7 +58,10 @@ export const useClockPlan = ({ wholeCompany } = {}) => {
     const activities = me.company.activities_enabled ? Object.keys(ACTIVITIES) : [];
     const placesOf = (gangIds, day) => {
       const stops = unique([day, date]).flatMap((each) => gangIds.flatMap((gangId) => stopsOfGang(gangId, each)));
-      const all = [...stops, ...activities.map((activity) => ({ id: activity, activity, gang_id: gangIds[0] ?? null }))];
+      const all = [
+        ...stops,
+        ...activities.map((activity) => ({ id: activity, activity, gang_id: gangIds[0] ?? null })),
+      ];
       return all.filter((place) => place === all.find(({ id }) => id === place.id));
     };
 

@@ -33,7 +33,11 @@ export const loadClockPlan = async (store, { wholeCompany }) => {
   const own = (filters) => findEntries(store, { user_id: me.id, ...filters }, { columns: OWN });
   const others = (filters, condition = 'true') =>
     otherIds.length
-      ? findEntries(store, { ...filters, where: (bind) => `e.user_id = ANY (${bind(otherIds)}) AND ${condition}` }, { columns: BRIEF })
+      ? findEntries(
+          store,
+          { ...filters, where: (bind) => `e.user_id = ANY (${bind(otherIds)}) AND ${condition}` },
+          { columns: BRIEF },
+        )
       : [];
   const groups = await Promise.all([
     own({ from: addDays(weekStart(date), -1) }),
@@ -46,5 +50,12 @@ export const loadClockPlan = async (store, { wholeCompany }) => {
   const seenIn = entries.filter((entry) => entry.status === 'open').map((entry) => entry.user_id);
   const unseenIds = isOffice(me) ? [] : otherIds.filter((id) => !seenIn.includes(id));
   const elsewhere = unseenIds.length ? await clockedIn(store, unseenIds) : [];
-  return { as_of: nowInstant(), known_until: addDays(date, DAYS_AHEAD), ...rota, entries, elsewhere, jobs: await withJobsOf(store, rota.jobs, entries) };
+  return {
+    as_of: nowInstant(),
+    known_until: addDays(date, DAYS_AHEAD),
+    ...rota,
+    entries,
+    elsewhere,
+    jobs: await withJobsOf(store, rota.jobs, entries),
+  };
 };

@@ -23,7 +23,13 @@ const entryAfter = (actor, { person, changes }, entryId) => {
 };
 
 export const takeClockIn = async (store, tap) => {
-  const target = { userId: tap.user_id ?? store.actor.id, entryId: tap.id, since: tap.in_at, jobId: tap.job_id, wholeDay: Boolean(tap.out_at) };
+  const target = {
+    userId: tap.user_id ?? store.actor.id,
+    entryId: tap.id,
+    since: tap.in_at,
+    jobId: tap.job_id,
+    wholeDay: Boolean(tap.out_at),
+  };
   const outcome = await takeTap(store, target, (ledger) => clockIn(tap, ledger));
   return entryAfter(store.actor, outcome, tap.id);
 };

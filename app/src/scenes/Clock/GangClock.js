@@ -23,7 +23,8 @@ export const GangClock = () => {
   const gangs = plan.gangs.filter((gang) => inChargeOf(me, gang.id) && (!gang.disbanded_on || hasOpen(gang)));
   const ownGangId = plan.rota.dayOf(me.id, plan.date).gang_id;
   const gang =
-    [chosenId, ownGangId, ...me.led_gang_ids].map((id) => gangs.find((each) => each.id === id)).find(Boolean) ?? gangs[0];
+    [chosenId, ownGangId, ...me.led_gang_ids].map((id) => gangs.find((each) => each.id === id)).find(Boolean) ??
+    gangs[0];
   const options = gangs.map((each) => ({ value: each.id, label: each.name }));
 
   return (

@@ -51,7 +51,9 @@ export const mayTapFor = (person, { mode, place, dayBreak }) => {
   const { open, finished } = person;
   if (mode === 'in') return !open && !person.isElsewhere && !person.isLent;
   if (finished) return mode === 'out' && dayBreak > 0;
-  return Boolean(open) && (!person.forgotten || person.mayBeAtWork) && (mode === 'out' || placeIdOf(open) !== place?.id);
+  return (
+    Boolean(open) && (!person.forgotten || person.mayBeAtWork) && (mode === 'out' || placeIdOf(open) !== place?.id)
+  );
 };
 
 const LONG_ENOUGH_FOR_A_BREAK = 5 * 60;

@@ -46,7 +46,8 @@ export const useMyClock = () => {
     place,
     choose: (id) => change({ place_id: id }),
     note: draft.note ?? noted?.note ?? null,
-    typeNote: (note) => change({ note: note ?? '', noted_at: nowInstant(), entry_id: draft.entry_id ?? noted?.id ?? null }),
+    typeNote: (note) =>
+      change({ note: note ?? '', noted_at: nowInstant(), entry_id: draft.entry_id ?? noted?.id ?? null }),
     noteIsFor: noted ? 'this shift' : 'your next shift, kept on this phone until then',
     breaksSoFar: sum(finished, (entry) => entry.break_minutes),
     saveDraft,
