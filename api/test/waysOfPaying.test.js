@@ -1,7 +1,7 @@
 // Prices, paid days off, nights, day counts, subs and the minimum wage, on the 39-hour week with every kind of day off paid.
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
-import { addDays, daysFrom } from '../../rules/basics/time.js';
+import { mock, test } from 'node:test';
+import { addDays, daysFrom, MINUTE } from '../../rules/basics/time.js';
 import { isException } from '../../rules/hours/flags.js';
 import { PAID_DAYS_OFF, TIME_AND_A_THIRD } from '../../rules/pay/payRules.js';
 import { PAY_PRESETS } from '../../rules/pay/presets.js';
@@ -274,6 +274,21 @@ scenario('a minute on a day rate is an exception, until the day grows or is coun
     firm.office.try.post(`/clock-entries/${minute.id}/day-count`, { ...count, version: approved.version }),
     403,
   );
+});
+
+scenario('a price on part of a counted day sets the count aside, until the rest is counted', async (firm, will) => {
+  await setTerms(firm, will, { day_rate_pence: 18_000 });
+  await work(firm, will, MONDAY, ['07:30', '16:00']);
+  const evening = await work(firm, will, MONDAY, ['16:30', '18:30'], firm.elsewhere);
+  const countAs = ({ version }, halves) =>
+    firm.admin.post(`/clock-entries/${evening.id}/day-count`, { version, half_days: halves, reason: 'Long day' });
+  const counted = await countAs(evening, 3);
+  assert.equal(await payOf(firm, will), 27_000);
+  mock.timers.tick(MINUTE);
+  await firm.admin.post('/prices', priceFor(firm, [[will, 30_000]]));
+  assert.equal(await payOf(firm, will), 39_000);
+  await countAs(counted, 0);
+  assert.equal(await payOf(firm, will), 30_000);
 });
 
 scenario('a sub comes off what is left after CIS, and what does not fit waits', async (firm, will) => {

@@ -7,7 +7,7 @@ import { newLine } from './lines.js';
 import { paidTimeOf } from './paidTime.js';
 import { bandsOn, BASIC, NO_PAY_RULES } from './payRules.js';
 import { isOnPrice, shareOf } from './prices.js';
-import { entryLine, leastPctFrom, priceByDay, priceByHour } from './priceWork.js';
+import { countedHalvesOf, entryLine, leastPctFrom, priceByDay, priceByHour } from './priceWork.js';
 import { termsOn } from './terms.js';
 
 const BY_PRICE = { basis: 'price', rate_pence: null };
@@ -40,7 +40,7 @@ const priceWork = ({ entries, terms: datedTerms, rules, prices, days, bank_holid
     const rest = dayTimes.filter((paid) => !byPrice.includes(paid));
     paidTimes.push(...dayTimes);
     lines.push(...byPrice.map((paid) => entryLine(paid, BY_PRICE)));
-    if (terms.basis === 'day') lines.push(...priceByDay(rest, terms, rules));
+    if (terms.basis === 'day') lines.push(...priceByDay(rest, terms, rules, countedHalvesOf(onDay, prices)));
     if (terms.basis === 'hour') {
       const overtime = terms.overtime ? overtimeOn(dayTimes, rules, bankHolidays) : NO_OVERTIME;
       const priced = priceByHour(rest, terms, { ...overtime, basicSoFar });

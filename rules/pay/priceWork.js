@@ -4,6 +4,7 @@ import { scale } from '../basics/money.js';
 import { londonTime } from '../basics/time.js';
 import { newLine } from './lines.js';
 import { BASIC, priceOfHalfDays, priceOfMinutes } from './payRules.js';
+import { isOnPrice } from './prices.js';
 
 export const NIGHT_ENDS = '04:00';
 
@@ -63,15 +64,23 @@ export const priceByHour = (paidTimes, terms, { dayBands, weekBands, leastPct, b
   return { lines, basicSoFar: inWeek };
 };
 
-/** The half days that an approver last counted the day of these entries as, if one has. */
-export const countedHalvesOf = (entries) =>
-  sortBy(entries.map((entry) => entry.day_count).filter(Boolean), (count) => count.at).pop()?.half_days;
+/**
+ * The half days that an approver last counted the day of these entries as, if one has. A count is of the hours that the day rate
+ * then paid for, so it lapses if one of `prices` has since taken some of them.
+ */
+export const countedHalvesOf = (entries, prices = []) => {
+  const counts = entries.map((entry) => entry.day_count).filter(Boolean);
+  const count = sortBy(counts, (each) => each.at).pop();
+  if (!count) return undefined;
+  const bookedSince = prices.filter((price) => price.created_at > count.at);
+  return entries.some((entry) => isOnPrice(entry, bookedSince)) ? undefined : count.half_days;
+};
 
 // Each share is the rounded running total less the one before, so the shares add up exactly.
-export const priceByDay = (paidTimes, terms, rules) => {
+export const priceByDay = (paidTimes, terms, rules, countedHalves) => {
   const total = sum(paidTimes, (paid) => paid.minutes);
   if (!total) return paidTimes.map((paid) => entryLine(paid, terms));
-  const halfDays = countedHalvesOf(paidTimes.map((paid) => paid.entry)) ?? (total <= rules.half_day_minutes ? 1 : 2);
+  const halfDays = countedHalves ?? (total <= rules.half_day_minutes ? 1 : 2);
   const dayPence = priceOfHalfDays(halfDays, terms.rate_pence);
   let minutesSoFar = 0;
   return paidTimes.map((paid, index) => {
