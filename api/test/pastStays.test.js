@@ -177,3 +177,13 @@ for (const seed of [1, 2, 3])
       'There must be missing days to keep.',
     );
   });
+
+test('a new first stop leaves an earlier day’s stops in their order', async () => {
+  const { admin, gang, job, addJob } = await smallFirm(server);
+  const book = async (site, dates) =>
+    admin.post(`/jobs/${(await addJob(site)).id}/assignments`, { gang_id: gang.id, ...dates });
+  const second = await book('Church Row', { from: FIRST_DAY, to: FIRST_DAY });
+  await book('Elm Road', { from: today(), to: today(), stop_order: 1 });
+  const orderAt = async (jobId) => (await admin.get(`/jobs/${jobId}/assignments`))[0].stop_order;
+  assert.deepEqual([await orderAt(job.id), await orderAt(second.job_id)], [2, 3]);
+});

@@ -36,6 +36,13 @@ const visitsFrom = (store, gangIds, from, ids = []) =>
     [Op.or]: [{ id: ids }, { gang_id: gangIds, [Op.or]: [{ to: null }, { to: { [Op.gte]: from } }] }],
   });
 
+/** A visit that makes way moves down on all of its days, so the visits that share its earlier days are wanted too, and so on back. */
+const visitsInReach = async (store, gangIds, from, ids) => {
+  const visits = await visitsFrom(store, gangIds, from, ids);
+  const [earliest] = visits.map((visit) => visit.from).sort();
+  return earliest < from ? visitsInReach(store, gangIds, earliest, ids) : visits;
+};
+
 const COLUMNS = VISIT_FIELDS.map((field) => `"${field}"`);
 
 const SAVE = `
@@ -96,7 +103,7 @@ const changePlan = async (store, changes) => {
   );
   await affectVisits(store, changes);
   const [first] = named.map((visit) => visit.from).sort();
-  const stored = await visitsFrom(
+  const stored = await visitsInReach(
     store,
     [...gangs.keys()],
     first,
