@@ -33,3 +33,15 @@ test('a forgotten clock-out makes one card, and once it is mended the next opens
   await expect(button(page, /^Sue Lead · /)).toHaveCount(1);
   await expect(button(page, /^Will Work · /)).toHaveCount(0);
 });
+
+test('a day is reached, read out and opened by keyboard', async ({ firm, open }) => {
+  for (const date of [MONDAY, TUESDAY]) await workDay(firm.supervisor, firm.job, date, { user_id: firm.worker.id });
+  const page = await open(firm.office, { ...DESK, path: `hours?week=${MONDAY}` });
+  await button(page, /^Will Work, \d+:\d\d paid/).focus();
+  await page.keyboard.press('Tab');
+  await expect(page.locator(':focus')).toHaveAccessibleName(/^Will Work, Mon.*8:00.*waiting/i);
+  await page.keyboard.press('Tab');
+  await expect(page.locator(':focus')).toHaveAccessibleName(/^Will Work, Tue/);
+  await page.keyboard.press('Enter');
+  await expect(button(page, 'Approve')).toBeVisible();
+});
