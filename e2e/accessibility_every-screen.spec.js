@@ -1,6 +1,7 @@
 // The longest browser tests. Files run in name order, so this name starts them first.
 import AxeBuilder from '@axe-core/playwright';
 import { enterDemo, VISITS } from '../app/test/support/everyScreen.js';
+import { chunks } from '../rules/basics/collections.js';
 import { expect, test } from './support/fixtures.js';
 
 const SIZES = [
@@ -8,6 +9,11 @@ const SIZES = [
   { width: 390, height: 844 },
   { width: 1280, height: 800 },
 ];
+// Tabs that are drawn ahead cannot be seen, but axe would weigh each of their elements.
+const WITHOUT_TABS_BEHIND = '[inert] { display: none !important }';
+// The side bar opens these, and their pill tabs are checked under the screens' own names.
+const SHORT_CUTS = ['Where', 'People'];
+const VISITS_IN_A_TEST = 20;
 const TABS = ['Home', 'Where', 'Plan', 'Jobs', 'Clock', 'Hours', 'Runs', 'People', 'Menu'];
 
 const pathOf = (name, params) => {
@@ -30,7 +36,9 @@ const pastTheEdge = () => {
 const seriousViolations = async (page) => {
   // axe takes longer to load than to run, so it is sent to each page only once.
   const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
+  // What lies under a sheet has a visit of its own.
   const { violations } = await new AxeBuilder({ page, axeSource })
+    .include((await page.getByRole('dialog').count()) ? '[role="dialog"]' : 'html')
     .options({ resultTypes: ['violations'] })
     .setLegacyMode()
     .analyze();
@@ -61,18 +69,28 @@ const checkAtEachSize = async (page, where) => {
 
 test.describe.configure({ timeout: 600_000 });
 
-for (const [who, visits] of Object.entries(VISITS)) {
-  test(`Every screen of ${who}'s is accessible and fits at 320, 390 and 1280 px`, async ({ demo, open }) => {
+const TOURS = Object.entries(VISITS).flatMap(([who, visits]) =>
+  chunks(visits, VISITS_IN_A_TEST).map((some) => [who, some]),
+);
+
+for (const [who, visits] of TOURS) {
+  test(`Each of ${who}'s screens from ${visits[0][0]} to ${visits.at(-1)[0]} is accessible and fits at 320, 390 and 1280 px`, async ({
+    demo,
+    open,
+  }) => {
     const { clients, records } = await enterDemo(demo);
     const page = await open(clients[who], { viewport: SIZES[0], serviceWorkers: 'block' });
     for (const [name, params, taps = []] of visits) {
       const path = pathOf(name, params?.(records));
       await page.setViewportSize(SIZES[0]);
       await page.goto(`${demo.url}/app/${path}`);
+      await page.addStyleTag({ content: WITHOUT_TABS_BEHIND });
       for (const tap of taps) await page.getByRole('button', { name: tap }).first().click();
       await checkAtEachSize(page, [name, ...taps].join(', '));
       expect(page.url()).toContain(path.split('?')[0]);
-      for (const tab of taps.length ? [] : await page.getByRole('tab', { selected: false }).allTextContents()) {
+      for (const tab of taps.length || SHORT_CUTS.includes(name)
+        ? []
+        : await page.getByRole('tab', { selected: false }).allTextContents()) {
         await page.getByRole('tab', { name: tab, exact: true }).click();
         await checkAtEachSize(page, `${name}, ${tab}`);
       }

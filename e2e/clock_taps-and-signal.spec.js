@@ -31,6 +31,8 @@ const goOffline = async (page) => {
 
 const reopen = async (page) => {
   const [context, url] = [page.context(), page.url()];
+  // Playwright gives a page its signal back while closing it, so the app is ended first.
+  await page.goto('about:blank');
   await page.close();
   const again = await context.newPage();
   await again.goto(url);

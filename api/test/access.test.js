@@ -14,12 +14,15 @@ const UUID = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g;
 const tables = await server.sql(
   `SELECT table_name FROM information_schema.columns WHERE column_name = 'company_id' AND table_name <> 'sessions'`,
 );
-const EVERY_ROW = tables
-  .map(({ table_name: table }) => `SELECT t::text FROM ${table} t WHERE company_id = $1`)
-  .join(' UNION ALL ');
-const storedByFirm = async () =>
-  (await server.sql(`SELECT string_agg(t, ' ' ORDER BY t) AS text FROM (${EVERY_ROW}) every`, [firm.company.id]))[0]
-    .text;
+const ofEveryRow = (name, value) => {
+  const rows = tables.map(({ table_name: table }) => `SELECT ${value} AS t FROM ${table} t WHERE company_id = $1`);
+  const text = `SELECT string_agg(t, ' ') AS text FROM (${rows.join(' UNION ALL ')}) every`;
+  return async () => (await server.sql({ name, text }, [firm.company.id]))[0].text;
+};
+const storedByFirm = ofEveryRow('stored', 't::text');
+// A row has a new `xmin` whenever it is written, and that is far quicker to read than its values.
+const writers = ofEveryRow('writers', 'xmin::text');
+const writesOfFirm = async () => (await writers()).split(' ').sort().join();
 
 const textOf = (reply) => String(reply.bytes ?? JSON.stringify(reply));
 
@@ -34,10 +37,10 @@ const assertNoMoneyOrTax = (reply, name) => {
 
 const checkRefused = async (signature, allowed) => {
   const request = await requestFor(signature, firm);
-  const before = await storedByFirm();
+  const before = await writesOfFirm();
   for (const [name, caller] of Object.entries(firm.callers).filter(([each]) => !allowed.includes(each)))
     assert.equal((await send(caller, signature, request)).status, name === 'signed out' ? 401 : 403, name);
-  assert.ok((await storedByFirm()) === before, 'A refused call changed something');
+  assert.ok((await writesOfFirm()) === before, 'A refused call changed something');
 };
 
 const checkAllowed = async (signature, allowed) => {
@@ -56,7 +59,7 @@ const checkAllowed = async (signature, allowed) => {
 const checkAnotherCompany = async (signature) => {
   const [theirs, ours] = [await requestFor(signature, rival), await requestFor(signature, firm)];
   if (ours.body?.id) await send(firm.admin, signature, ours);
-  const before = await storedByFirm();
+  const [before, writes] = [await storedByFirm(), await writesOfFirm()];
   const isStoredId = (value) =>
     typeof value === 'string' && value.length === 36 && value.match(UUID) && before.includes(value);
   const idPaths = pathsIn({ ...ours, sender: null, file: null }).filter(
@@ -80,7 +83,7 @@ const checkAnotherCompany = async (signature) => {
   const reply = await send(theirs.sender ?? rival.admin, signature, theirs);
   assert.equal(reply.status, 200, reply.error);
   assertNothingOfOurs(reply);
-  assert.ok((await storedByFirm()) === before, 'Another company changed something');
+  assert.ok((await writesOfFirm()) === writes, 'Another company changed something');
 };
 
 test('the table has every route', () =>

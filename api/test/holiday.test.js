@@ -102,6 +102,8 @@ describe('what is left', () => {
     await assertRefused(office.try.delete(`/holiday-adjustments/${docked.id}`), 403, /your own holiday/);
     await admin.patch(`/users/${office.id}`, { started_on: '2025-02-03' });
     await assertRefused(office.try.patch(`/users/${office.id}`, { started_on: null }), 403, /your own holiday/);
+    await admin.patch(`/users/${office.id}`, { working_days: [2, 3, 4] });
+    await assertRefused(office.try.patch(`/users/${office.id}`, { working_days: null }), 403, /only an admin/);
   });
 });
 

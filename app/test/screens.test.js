@@ -11,9 +11,7 @@ import { blobUtil, files } from './support/blobUtil';
 import { enterDemo, VISITS } from './support/everyScreen';
 
 // Through Node's own loader, since Jest's cannot read `import.meta`.
-const { spawnServer } = process.getBuiltinModule('module').createRequire(__filename)(
-  '../../api/test/support/process.js',
-);
+const { spawnDemo } = process.getBuiltinModule('module').createRequire(__filename)('../../api/test/support/process.js');
 
 const COMPONENTS = { ...SCREENS, ...Object.fromEntries(TABS.map((tab) => [tab.name, tab])) };
 
@@ -37,7 +35,7 @@ const downloadTo = ({ path }) => ({
 
 beforeAll(async () => {
   jest.spyOn(blobUtil, 'config').mockImplementation(downloadTo);
-  server = await spawnServer({ PORT: '0' }, { args: ['demo'] });
+  server = await spawnDemo();
   ({ clients, records } = await enterDemo(server));
   updateSession({ server: server.url });
 });

@@ -2,7 +2,7 @@ import { expect, test as base } from '@playwright/test';
 import { emptyStorage } from '../../api/test/support/database.js';
 import { smallFirm } from '../../api/test/support/firm.js';
 import { skipFirstStart } from '../../api/test/support/firstStart.js';
-import { freshInstall, spawnServer } from '../../api/test/support/process.js';
+import { freshInstall, spawnDemo, spawnServer } from '../../api/test/support/process.js';
 import { shiftClock } from '../../api/test/support/testClock.cjs';
 import { signInAs } from './app.js';
 
@@ -31,7 +31,7 @@ export const test = base.extend({
 
   /** A server of its own with the demo firm. */
   demo: async ({}, use) => {
-    const server = await spawnServer({ PORT: '0' }, { args: ['demo'] });
+    const server = await spawnDemo();
     await use(server);
     await server.stop();
   },

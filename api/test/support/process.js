@@ -6,7 +6,7 @@ import { fileURLToPath } from 'node:url';
 import { DAY } from '../../../rules/basics/time.js';
 import { clientFor } from './client.js';
 import { emptyStorage } from './database.js';
-import { skipFirstStart } from './firstStart.js';
+import { copyDemo, skipFirstStart } from './firstStart.js';
 
 const COMMAND = fileURLToPath(new URL('../../src/index.js', import.meta.url));
 const KILLER = fileURLToPath(new URL('./killAtRename.cjs', import.meta.url));
@@ -62,6 +62,14 @@ export const spawnServer = async (env, options) => {
   };
   const newCode = (email) => codeFor(email, () => clientFor(url).try.post('/auth/code', { email }));
   return { url, pid: child.pid, printed, output, codeFor, newCode, signIn, stop };
+};
+
+/** A server of its own with the demo firm, already seeded. Stopping it clears that away. */
+export const spawnDemo = async () => {
+  const { env, remove } = await emptyStorage({ embedded: true });
+  await copyDemo(env);
+  const server = await spawnServer(env, { args: ['demo', env.DATA_DIR] });
+  return { ...server, stop: () => server.stop().then(remove) };
 };
 
 /** Settings that start the command with a clock that is `days` out, and ticks. */

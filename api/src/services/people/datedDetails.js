@@ -49,13 +49,13 @@ export const workingWeeksFrom = (weeks, days, from) => [
   { from, days: days && [...new Set(days)].sort() },
 ];
 
-const workingDays = (person, { working_days: days, working_days_from: given }) => {
+const workingDays = (person, { working_days: days, working_days_from: given }, actor) => {
   const from = given ?? (isNew(person) ? null : today());
   const isSame = String(days && [...days].sort()) === String(workingDaysOf(person, from ?? today()));
-  return (
-    days !== undefined &&
-    !isSame && { values: { working_weeks: workingWeeksFrom(person.working_weeks, days, from) }, from }
-  );
+  if (days === undefined || isSame) return false;
+  if (person.id === actor.id && !isAdmin(actor))
+    throw forbidden('Your holiday follows your working days, so only an admin can change them.');
+  return { values: { working_weeks: workingWeeksFrom(person.working_weeks, days, from) }, from };
 };
 
 /** What `change` makes of them: { values, derived, from }. `from` is null for the beginning, and undefined if no pay is reached. */

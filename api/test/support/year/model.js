@@ -3,7 +3,7 @@
 
 export const dateAfter = (date, days) => new Date(Date.parse(date) + days * 86_400_000).toISOString().slice(0, 10);
 
-export const dayOfWeek = (date) => new Date(date).getUTCDay() || 7;
+export const dayOfWeek = (date) => ((Date.parse(date) / 86_400_000 + 3) % 7) + 1;
 
 export const mondayOf = (date) => dateAfter(date, 1 - dayOfWeek(date));
 
@@ -42,11 +42,13 @@ export const dayOf = (firm, person, date) => {
 };
 
 /** In thirds of the rate, so that time and a third is whole. `minute` counts the day's minutes that are paid by the hour. */
-const thirdsFor = (firm, date, minute, isNight) => {
-  const basic = [480, 480, 480, 480, 420, 0][dayOfWeek(date) - 1];
-  if (basic === undefined || firm.bankHolidays.includes(date) || minute >= basic + 240) return 6;
-  if (minute >= basic) return 4.5;
-  return isNight && firm.paysMore ? 4 : 3;
+const thirdsOn = (firm, date, isNight) => {
+  const basic = firm.bankHolidays.includes(date) ? undefined : [480, 480, 480, 480, 420, 0][dayOfWeek(date) - 1];
+  return (minute) => {
+    if (basic === undefined || minute >= basic + 240) return 6;
+    if (minute >= basic) return 4.5;
+    return isNight && firm.paysMore ? 4 : 3;
+  };
 };
 
 const workOn = (firm, person, date, { visit }) => {
@@ -67,7 +69,7 @@ const workOn = (firm, person, date, { visit }) => {
     return { minutes, halves, pence: (halves * rate) / 2 };
   }
   const isEmployee = latest(person.statuses, date).isEmployee;
-  const thirds = (minute) => (isEmployee ? thirdsFor(firm, date, minute, shifts[0].start >= 18 * 60) : 3);
+  const thirds = isEmployee ? thirdsOn(firm, date, shifts[0].start >= 18 * 60) : () => 3;
   return { minutes, halves: 0, pence: (total([...Array(minutes).keys()], thirds) * rate) / 180 };
 };
 
