@@ -287,7 +287,10 @@ scenario('a price on part of a counted day sets the count aside, until the rest 
   mock.timers.tick(MINUTE);
   await firm.admin.post('/prices', priceFor(firm, [[will, 30_000]]));
   assert.equal(await payOf(firm, will), 39_000);
+  const countShown = async () => (await firm.admin.get(`/clock-entries/${evening.id}`)).day_count?.half_days;
+  assert.equal(await countShown(), undefined);
   await countAs(counted, 0);
+  assert.equal(await countShown(), 0);
   assert.equal(await payOf(firm, will), 30_000);
 });
 

@@ -7,7 +7,7 @@ export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
-export const toMs = (instant) => new Date(instant).getTime();
+export const toMs = (instant) => (typeof instant === 'number' ? instant : new Date(instant).getTime());
 export const toInstant = (ms) => new Date(ms).toISOString();
 export const nowInstant = () => new Date().toISOString();
 
@@ -29,9 +29,9 @@ const dateOfDay = remembering((daysSince1970) => toInstant(daysSince1970 * DAY).
 const dateAt = (ms) => dateOfDay(Math.floor(ms / DAY));
 
 export const isSummerTime = (instant) => {
-  const moment = new Date(instant);
-  const { from, until } = summerOf(moment.getUTCFullYear());
-  return moment.getTime() >= from && moment.getTime() < until;
+  const ms = toMs(instant);
+  const { from, until } = summerOf(new Date(ms).getUTCFullYear());
+  return ms >= from && ms < until;
 };
 
 /** What London clocks show at the instant, read as if it were UTC. */
@@ -48,8 +48,8 @@ export const today = () => londonDate(Date.now());
 
 /** Every instant at which London clocks show this time: none in the skipped March hour, two in the repeated October one. */
 export const instantsAt = (date, time) => {
-  const wall = `${date}T${time}:00.000Z`;
-  return [toMs(wall) - HOUR, toMs(wall)].filter((ms) => wallMs(ms) === toMs(wall)).map(toInstant);
+  const wall = toMs(`${date}T${time}:00.000Z`);
+  return [wall - HOUR, wall].filter((ms) => wallMs(ms) === wall).map(toInstant);
 };
 
 /** `zone` is 'BST' or 'GMT', and matters only in the repeated hour. */

@@ -10,7 +10,11 @@ export const weekGrid = (entries, monday, people) => {
       const onDay = (entriesOf.get(person.id) ?? []).filter((entry) => entry.work_date === date && !entry.dismissed);
       const [lines, absences] = [person.lines, person.absences].map((all) => all.filter((each) => each.date === date));
       return {
-        ...{ date, entries: onDay, lines, absences, minutes: sum(lines, (line) => line.minutes) },
+        date,
+        entries: onDay,
+        lines,
+        absences,
+        minutes: sum(lines, (line) => line.minutes),
         needsLook: onDay.some(isException),
         isMissing: person.missing.includes(date),
       };

@@ -17,8 +17,14 @@ export const amountsFrom = (valueOf) => {
 };
 
 export const newLine = (values) => ({
-  ...{ pct: BASIC, job_id: null, rate_pence: null, description: null },
-  ...{ minutes: 0, half_days: 0, pence: 0, premium_pence: 0 },
+  pct: BASIC,
+  job_id: null,
+  rate_pence: null,
+  description: null,
+  minutes: 0,
+  half_days: 0,
+  pence: 0,
+  premium_pence: 0,
   ...values,
 });
 

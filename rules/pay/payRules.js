@@ -33,8 +33,14 @@ export const priceOfHalfDays = (halves, ratePence) => scale(halves, ratePence ??
 
 /** Every approved hour at the person's rate. */
 export const NO_PAY_RULES = {
-  ...{ days: {}, week: null, nights: null, standard_break: null, early_minutes: 0, half_day_minutes: 300 },
-  ...{ paid_off: [], normal_minutes: { mon: 480, tue: 480, wed: 480, thu: 480, fri: 480 } },
+  days: {},
+  week: null,
+  nights: null,
+  standard_break: null,
+  early_minutes: 0,
+  half_day_minutes: 300,
+  paid_off: [],
+  normal_minutes: { mon: 480, tue: 480, wed: 480, thu: 480, fri: 480 },
 };
 
 export const PAID_DAYS_OFF = {

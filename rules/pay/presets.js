@@ -13,8 +13,14 @@ export const PAY_PRESETS = {
   week39: {
     name: '39-hour week',
     days: {
-      ...{ mon: basicFor(8), tue: basicFor(8), wed: basicFor(8), thu: basicFor(8), fri: basicFor(7) },
-      ...{ sat: basicFor(0), sun: [band(0, 200)], bank_holiday: [band(0, 200)] },
+      mon: basicFor(8),
+      tue: basicFor(8),
+      wed: basicFor(8),
+      thu: basicFor(8),
+      fri: basicFor(7),
+      sat: basicFor(0),
+      sun: [band(0, 200)],
+      bank_holiday: [band(0, 200)],
     },
     week: null,
     ...daysOff(7),

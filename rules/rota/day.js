@@ -7,9 +7,22 @@ import { spellAt } from './spells.js';
 import { isNightStart } from './visits.js';
 
 const NOT_EMPLOYED = {
-  ...{ employed: false, on_books: false, gang_id: null, own_gang_id: null, loan: null, leader_id: null },
-  ...{ usual_days: [], is_usual: false, away: [], absences: [], is_off: false, booked: [], stops: [] },
-  ...{ start_at: null, due_at: null, is_night: false },
+  employed: false,
+  on_books: false,
+  gang_id: null,
+  own_gang_id: null,
+  loan: null,
+  leader_id: null,
+  usual_days: [],
+  is_usual: false,
+  away: [],
+  absences: [],
+  is_off: false,
+  booked: [],
+  stops: [],
+  start_at: null,
+  due_at: null,
+  is_night: false,
 };
 
 const isDisbanded = (rota, gangId, date) => rota.gangs.get(gangId)?.disbanded_on <= date;
@@ -74,23 +87,26 @@ export const personsDay = (rota, records, date) => {
   const absences = isUsual || booked.length ? away : [];
   const isOff = fillTheDay(absences);
   const start = booked[0]?.start_time;
+  const startAt = start ? nearestInstant(date, start) : null;
+  const dueAt = start && absences.length ? nearestInstant(date, dueTimeWith(absences, start)) : startAt;
   return {
     date,
     employed: true,
     on_books: person.added_on <= date,
-    ...{ gang_id: gangId, own_gang_id: ownGangId, loan, leader_id: rota.leaderOf(gangId, date) },
-    ...{
-      usual_days: usualDays,
-      is_usual: isUsual,
-      is_bank_holiday: Boolean(rota.bankHolidayOn(date)),
-      away,
-      absences,
-      is_off: isOff,
-      booked,
-      stops: isOff ? [] : booked,
-    },
-    start_at: start ? nearestInstant(date, start) : null,
-    due_at: start && !isOff ? nearestInstant(date, dueTimeWith(absences, start)) : null,
+    gang_id: gangId,
+    own_gang_id: ownGangId,
+    loan,
+    leader_id: rota.leaderOf(gangId, date),
+    usual_days: usualDays,
+    is_usual: isUsual,
+    is_bank_holiday: Boolean(rota.bankHolidayOn(date)),
+    away,
+    absences,
+    is_off: isOff,
+    booked,
+    stops: isOff ? [] : booked,
+    start_at: startAt,
+    due_at: isOff ? null : dueAt,
     is_night: Boolean(start) && isNightStart(start),
   };
 };

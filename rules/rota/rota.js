@@ -19,7 +19,8 @@ const onDate = (rows, date) => rows.filter((row) => dateWithin(date, row.from, r
  */
 export const readRota = (records, now) => {
   const calendar = readCalendar(records);
-  const isPast = (date) => date < londonDate(now);
+  const currentDate = londonDate(now);
+  const isPast = (date) => date < currentDate;
   const [people, gangs, jobs] = [records.people, records.gangs, records.jobs].map(byId);
   const [membershipsOf, loansOf, absencesOf] = [records.memberships, records.loans, records.absences].map((rows) =>
     indexed(rows, 'user_id'),
@@ -69,8 +70,17 @@ export const readRota = (records, now) => {
 
   const ofGangs = {
     ...calendar,
-    ...{ people, gangs, jobs },
-    ...{ startTimeOf, bookingsOf, visitsOf, dueVisitsOf, gangAbsencesOf, gangExists, leaderOf, everyoneOf },
+    people,
+    gangs,
+    jobs,
+    startTimeOf,
+    bookingsOf,
+    visitsOf,
+    dueVisitsOf,
+    gangAbsencesOf,
+    gangExists,
+    leaderOf,
+    everyoneOf,
   };
 
   const recordsOf = (userId, date) => ({

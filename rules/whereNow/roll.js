@@ -27,7 +27,10 @@ export const callRoll = (rota, date, { viewer, entries, hidden, lastNight }) => 
     const belongs = isTheirs && day.on_books && (gangIds.some(Boolean) || !isOffice(person));
     if (!clocked.has(id) && !belongs) return [];
     return {
-      ...{ id, name, phone, ...expectation(day) },
+      id,
+      name,
+      phone,
+      ...expectation(day),
       ...(night && { last_night: { ...expectation(night), stop: pick(night.stops[0], ['job_id', 'activity']) } }),
       ...(day.absences.length > 0 && { absences: day.absences.map(brief) }),
       ...(day.loan && { loan: { ...day.loan, own_gang_id: day.own_gang_id } }),

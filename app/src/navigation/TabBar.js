@@ -48,7 +48,6 @@ const Item = memo(({ routeKey, routeName, isCurrent, wide, navigation }) => {
 
 /** Along the bottom of a phone, and down the side of a wide screen. A screen with `tabBarHidden` is left out. */
 export const TabBar = ({ state, descriptors, navigation, insets, wide }) => {
-  useTabsDrawnAhead(navigation);
   const Bar = wide ? SideBar : BottomBar;
   const hidesClock = !useClocks() && wide;
   const shown = sortBy(
@@ -56,6 +55,10 @@ export const TabBar = ({ state, descriptors, navigation, insets, wide }) => {
       ({ key, name }) => !descriptors[key].options.tabBarHidden && !(hidesClock && name === 'ClockTab'),
     ),
     ({ name }) => (wide ? SIDE_BAR_ORDER.indexOf(name) : 0),
+  );
+  useTabsDrawnAhead(
+    navigation,
+    shown.map(({ name }) => name),
   );
   return (
     <Bar role="navigation" style={clearOf(insets, wide)}>

@@ -15,7 +15,7 @@ import { peopleLedBy } from '../rota/reach.js';
 import { loadRotaRecords } from '../rota/records.js';
 import { getHolidayYear } from './years.js';
 
-const PEOPLE_AT_A_TIME = 5;
+const PEOPLE_AT_A_TIME = 30;
 
 /** Those of `days`, each a { user_id, date }, that have approved hours. */
 const daysWorked = (store, days) =>
@@ -63,7 +63,7 @@ export const loadBalances = async (store, people, year, suppose = (records) => r
 export const loadManyBalances = async (store, people, year) => {
   const balances = [];
   for (const some of chunks(people, PEOPLE_AT_A_TIME)) {
-    await letOthersFinish();
+    if (balances.length) await letOthersFinish();
     balances.push(...(await loadBalances(store, some, year)));
   }
   return balances;

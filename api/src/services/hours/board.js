@@ -77,7 +77,12 @@ const withPeople = async (store, gangs, found, range) => {
     const isMissing = (day) =>
       day.on_books && day.due_at && day.date < today() && !sheet.datesWorked.includes(day.date);
     return {
-      ...{ id, user_id: id, name, hints: sheet.hints, ...hoursIn(lines), pay_pence: totalPence(lines) },
+      id,
+      user_id: id,
+      name,
+      hints: sheet.hints,
+      ...hoursIn(lines),
+      pay_pence: totalPence(lines),
       lines: lines.map((line) => pick(line, DRAWN)),
       absences: absencesIn(rota, id, range.from).filter((absence) => gangOn(absence.date) === gangId),
       missing: days.filter((day) => day.gang_id === gangId && isMissing(day)).map((day) => day.date),
@@ -86,7 +91,7 @@ const withPeople = async (store, gangs, found, range) => {
   const [entriesOf, prices] = [groupBy(entries, gangOfEntry), await pricesOfWeek(store, range)];
   return gangs.map((gang) => ({
     ...gang,
-    entries: entriesOf.get(gang.id) ?? [],
+    entries: (entriesOf.get(gang.id) ?? []).map(({ lines: _, ...entry }) => entry),
     prices: prices.filter((price) => (price.gang_id ?? NO_GANG) === gang.id),
     people: [...byId(inGangs.filter((person) => person.gang_id === gang.id)).values()].map(describe),
   }));

@@ -3,8 +3,7 @@ import { byId, pick } from '../../../../rules/basics/collections.js';
 import { isOffice } from '../../../../rules/basics/roles.js';
 import { addDays, daysBetween, daysFrom, startOfDay, toInstant, weekStart } from '../../../../rules/basics/time.js';
 import { AVERAGED_WEEKS, hintsFor } from '../../../../rules/hours/hints.js';
-import { priceExpected } from '../../../../rules/pay/priceWeek.js';
-import { priceEntries } from '../pay/prices.js';
+import { priceEntries, withPricings } from '../pay/prices.js';
 import { loadWeeks } from '../pay/weeks.js';
 
 const WORKED = `status IN ('submitted', 'approved')`;
@@ -51,7 +50,7 @@ export const absencesIn = (rota, userId, monday) =>
  */
 export const loadWeekSheets = async (store, { monday, userIds, entries }) => {
   const wanted = userIds.map((userId) => ({ user_id: userId, week_start: monday }));
-  const weeks = await loadWeeks(store, wanted);
+  const weeks = (await loadWeeks(store, wanted)).map(withPricings);
   const histories = byId(await loadHistories(store, userIds, monday));
   const weekFor = new Map(weeks.map((week) => [week.user_id, week]));
   const seen = byId(entries);
@@ -59,7 +58,7 @@ export const loadWeekSheets = async (store, { monday, userIds, entries }) => {
     const week = weekFor.get(userId);
     const seesAll = isOffice(store.actor) || userId === store.actor.id;
     return {
-      lines: priceExpected(week).lines.filter((line) => seesAll || seen.has(line.source_id)),
+      lines: week.expected.lines.filter((line) => seesAll || seen.has(line.source_id)),
       datesWorked: week.entries.filter((entry) => !entry.dismissed).map((entry) => entry.work_date),
       hints: hintsOf(week, histories.get(userId)),
     };

@@ -2,12 +2,17 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { inTransaction, isEmbedded, sql } from '../../db/connection.js';
 
-const PAUSE_MS = 10;
+const TRIPS_OF_A_TAP = 3;
+const BETWEEN_TRIPS_MS = 2;
 const LOG_BYTES_PER_CHECKPOINT = 12_000_000;
 
-/** The embedded database has one connection, and a tap makes several trips to it. Without this, each would wait for a step. */
+/** The embedded database has one connection. Queuing behind each trip of a waiting tap lets it finish before the next step. */
 export const letOthersFinish = async () => {
-  if (isEmbedded && !inTransaction()) await sleep(PAUSE_MS);
+  if (!isEmbedded || inTransaction()) return;
+  for (let trip = 0; trip < TRIPS_OF_A_TAP; trip += 1) {
+    await sleep(BETWEEN_TRIPS_MS);
+    await sql('SELECT');
+  }
 };
 
 // The embedded database answers nobody during a checkpoint, so several small ones are better than the next scheduled one.

@@ -50,7 +50,8 @@ const loadRoll = async (store, date, now) => {
     ? await store(User).all({ id: others }, { attributes: ['id', 'name', 'phone', 'role'] })
     : [];
   const rota = readRota({ ...records, people: [...records.people, ...visitors] }, now);
-  const lastNight = evening && {
+  const hadNight = evening && [...rota.people.keys()].some((id) => rota.dayOf(id, evening).is_night);
+  const lastNight = hadNight && {
     now,
     entries: await findEntries(store, { from: evening, to: evening, where: () => 'e.night_visit' }, { columns: BRIEF }),
   };

@@ -27,7 +27,7 @@ const describe = (person, plan, gang) => {
     );
   };
   return {
-    ...{ ...person, day, open },
+    ...person, day, open,
     forgotten: Boolean(open) && looksForgotten(open, plan.now),
     // An evening's start may be a night that was never booked as one.
     mayBeAtWork: Boolean(open) && isNightStart(londonTime(open.in_at)) && plan.now - toMs(open.in_at) < LONG_SHIFT,

@@ -83,7 +83,9 @@ export const PriceForm = ({ route }) => {
   const draw = (draft) => {
     const before = sum(draft.earlier, (price) => price.amount_pence);
     const toRequest = (values) => ({
-      ...{ job_id: jobId, gang_id: gangId, ...pick(values, ['from', 'to', 'amount_pence', 'description']) },
+      job_id: jobId,
+      gang_id: gangId,
+      ...pick(values, ['from', 'to', 'amount_pence', 'description']),
       shares: sharesOf(values, draft).map((share) => ({ user_id: share.user_id, amount_pence: share.pence })),
     });
     return (

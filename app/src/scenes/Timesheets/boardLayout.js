@@ -23,7 +23,10 @@ export const useBoardLayout = (gangs, week) => {
         ),
     );
   return {
-    ...{ wide, roomy, stacked: width / fontScale < NARROW, showPay: isOffice(useMe()) && wide },
+    wide,
+    roomy,
+    stacked: width / fontScale < NARROW,
+    showPay: isOffice(useMe()) && wide,
     nameWidth: wide ? 140 : 66,
     flexes: daysFrom(week, 7).map((date, index) => ({ flex: !wide || index < 5 || isUsed(date) ? 1 : 0.3 })),
   };
