@@ -5,5 +5,8 @@ import { AppRegistry } from 'react-native';
 import { name } from './app.json';
 import { App } from './src/App';
 
+// A face is otherwise fetched when its first letter is drawn, such as the Ł of Łukasz, and every screen is laid out again.
+document.fonts.forEach((face) => face.load().catch(() => {}));
+
 AppRegistry.registerComponent(name, () => App);
 AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });

@@ -74,6 +74,14 @@ export const afterCommit = (task) => (inTransaction() ? context.getStore().get('
 /** Work for after the open transaction commits, which `transaction` waits for before it resolves. */
 export const followUp = (task) => context.getStore().get('followUps').push(task);
 
+/** Runs reads side by side. A transaction has one connection, so there they go in turn. */
+export const readTogether = async (...reads) => {
+  if (!inTransaction()) return Promise.all(reads.map((read) => read()));
+  const results = [];
+  for (const read of reads) results.push(await read());
+  return results;
+};
+
 const statementNames = new Map();
 
 /** Marks SQL to be parsed and planned once for each connection. For hot paths whose best plan does not depend on the values. */

@@ -3,6 +3,7 @@ import { byId, pick } from '../../../../rules/basics/collections.js';
 import { isOffice } from '../../../../rules/basics/roles.js';
 import { addDays, daysBetween, daysFrom, startOfDay, toInstant, weekStart } from '../../../../rules/basics/time.js';
 import { AVERAGED_WEEKS, hintsFor } from '../../../../rules/hours/hints.js';
+import { readTogether } from '../../db/connection.js';
 import { priceEntries, withPricings } from '../pay/prices.js';
 import { loadWeeks } from '../pay/weeks.js';
 
@@ -50,8 +51,10 @@ export const absencesIn = (rota, userId, monday) =>
  */
 export const loadWeekSheets = async (store, { monday, userIds, entries }) => {
   const wanted = userIds.map((userId) => ({ user_id: userId, week_start: monday }));
-  const weeks = (await loadWeeks(store, wanted)).map(withPricings);
-  const histories = byId(await loadHistories(store, userIds, monday));
+  const [weeks, histories] = await readTogether(
+    async () => (await loadWeeks(store, wanted)).map(withPricings),
+    async () => byId(await loadHistories(store, userIds, monday)),
+  );
   const weekFor = new Map(weeks.map((week) => [week.user_id, week]));
   const seen = byId(entries);
   const sheetOf = (userId) => {

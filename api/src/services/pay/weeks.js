@@ -14,6 +14,7 @@ import { payRulesOn } from '../../../../rules/pay/payRules.js';
 import { shareOf } from '../../../../rules/pay/prices.js';
 import { termsWithStatus } from '../../../../rules/pay/terms.js';
 import { readRota } from '../../../../rules/rota/rota.js';
+import { readTogether } from '../../db/connection.js';
 import { withHolidayPay } from './holidayPay.js';
 import { loadRotaRecords } from '../rota/records.js';
 
@@ -94,12 +95,16 @@ export const loadWeeks = async (store, weeks, { changedEntries = [] } = {}) => {
   if (!weeks.length) return [];
   const userIds = unique(weeks.map((week) => week.user_id));
   const mondays = weeks.map((week) => week.week_start).sort();
-  const entries = byId([...(await entriesOfWeeks(store, weeks)), ...changedEntries]);
-  const extras = await inWeeks(store, weeks, `SELECT * FROM extras WHERE ${ON_ITS_DATES}`);
-  const [termsOf, datedRules] = [await loadTerms(store, userIds), await loadPayRules(store)];
   const range = { from: mondays[0], to: addDays(mondays.at(-1), 6) };
-  const prices = await pricesBetween(store, range);
-  const records = await loadRotaRecords(store, { ...range, userIds });
+  const [stored, extras, termsOf, datedRules, prices, records] = await readTogether(
+    () => entriesOfWeeks(store, weeks),
+    () => inWeeks(store, weeks, `SELECT * FROM extras WHERE ${ON_ITS_DATES}`),
+    () => loadTerms(store, userIds),
+    () => loadPayRules(store),
+    () => pricesBetween(store, range),
+    () => loadRotaRecords(store, { ...range, userIds }),
+  );
+  const entries = byId([...stored, ...changedEntries]);
   const rota = readRota(records, LOOKING_BACK);
 
   const entriesIn = groupBy(entries.values(), (entry) => weekKey(weekOfEntry(entry)));

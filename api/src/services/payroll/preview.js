@@ -6,6 +6,7 @@ import { isHeldOver, itemsFor, rowsFor, totalsOf, untakenOf } from '../../../../
 import { yearToAdd } from '../../../../rules/pay/minimumWage.js';
 import { warningKindsOf } from '../../../../rules/payroll/warnings.js';
 import { takeSubs } from '../../../../rules/payroll/toPay.js';
+import { readTogether } from '../../db/connection.js';
 import { getCompany } from '../company/companies.js';
 import { peopleByName, UNTAKEN } from './items.js';
 import { waitingSubs } from './subs.js';
@@ -52,8 +53,11 @@ export const draftRun = async (store, people, items, to) => {
 /** What a run up to `to` would take, and whose weeks it would leave behind. */
 export const previewPayRun = async (store, to) => {
   const people = await peopleByName(store);
-  const { rows, heldOver, subs, wageYear } = await draftRun(store, people, await loadUntaken(store, people, to), to);
-  const weeksOf = groupBy(await findLeftBehind(store, to), (week) => week.user_id);
+  const [{ rows, heldOver, subs, wageYear }, leftBehind] = await readTogether(
+    async () => draftRun(store, people, await loadUntaken(store, people, to), to),
+    () => findLeftBehind(store, to),
+  );
+  const weeksOf = groupBy(leftBehind, (week) => week.user_id);
   const weeks = people.flatMap(({ id, name }) => (weeksOf.get(id) ?? []).map((week) => ({ ...week, name })));
   const left = Object.fromEntries(
     ['open', 'submitted', 'rejected'].map((status) => [status, sum(weeks, (week) => week[status])]),

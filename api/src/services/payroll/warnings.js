@@ -5,6 +5,7 @@ import { isSubcontractor } from '../../../../rules/cis/cis.js';
 import { cisStatusOn } from '../../../../rules/cis/statuses.js';
 import { kindsWhere, WORK_KINDS } from '../../../../rules/pay/kinds.js';
 import { shortfallIn } from '../../../../rules/pay/minimumWage.js';
+import { readTogether } from '../../db/connection.js';
 import { earningsOf } from '../pay/earnings.js';
 import { UNTAKEN } from './items.js';
 
@@ -15,8 +16,8 @@ const usualPay = (store, userIds, to) =>
   store.sql(
     `SELECT person AS id, (
        SELECT round(percentile_cont(0.5) WITHIN GROUP (ORDER BY pence)) FROM (
-         SELECT sum(taken_pence) AS pence FROM pay_lines
-         WHERE user_id = person AND date >= $3::date - ${7 * USUAL_WEEKS} AND date < $3 AND company_id = $1 GROUP BY ($3::date - 1 - date) / 7
+         SELECT sum(pence) AS pence FROM pay_run_weeks
+         WHERE user_id = person AND week_start >= $3::date - ${7 * USUAL_WEEKS} AND week_start < $3 AND company_id = $1 GROUP BY week_start
        ) weeks WHERE pence > 0 HAVING count(*) > 1
      ) AS pence FROM unnest($2::uuid[]) person`,
     [userIds, weekStart(to)],
@@ -68,11 +69,17 @@ const byPerson = (rows) => {
 /** Adds what `warningKindsOf` and the list of days to enter by hand need. A week split between payroll and CIS has no usual pay. */
 export const withWarnings = async (store, rows, { to, people, company }) => {
   const idsOf = (some) => some.map((row) => row.user_id);
-  const usualOf = byId(await usualPay(store, idsOf(rows), to));
-  const weeksOf = byPerson(await wageWeeks(store, idsOf(rows.filter((row) => !isSubcontractor(row))), to));
-  const [sharesOf, daysOf] = [byPerson(await sharesWithoutHours(store, to)), byPerson(await unpaidDays(store, to))];
-  const split = new Set(idsOf(rows.filter((row) => row.formerly)));
-  const [waiting, personFor] = [new Set(idsOf(await peopleWithHoursLeft(store, to))), byId(people)];
+  const employees = rows.filter((row) => !isSubcontractor(row));
+  const [usual, weeks, shares, days, withHoursLeft] = await readTogether(
+    () => usualPay(store, idsOf(rows), to),
+    () => wageWeeks(store, idsOf(employees), to),
+    () => sharesWithoutHours(store, to),
+    () => unpaidDays(store, to),
+    () => peopleWithHoursLeft(store, to),
+  );
+  const [usualOf, personFor] = [byId(usual), byId(people)];
+  const [weeksOf, sharesOf, daysOf] = [weeks, shares, days].map(byPerson);
+  const [split, waiting] = [rows.filter((row) => row.formerly), withHoursLeft].map((some) => new Set(idsOf(some)));
   return rows.map((row) => {
     const person = personFor.get(row.user_id);
     const isEmployedOn = (date) => !isSubcontractor(row) && !isSubcontractor({ cis_status: cisStatusOn(person, date) });
