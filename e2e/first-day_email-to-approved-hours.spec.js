@@ -78,7 +78,7 @@ test('a newcomer gets from a new email to an approved timesheet, and bad input l
 
 test('the demo’s printed link signs in once', async ({ page, browser, install }) => {
   const storage = await install();
-  const demo = await storage.start(undefined, { args: ['demo', storage.env.DATA_DIR] });
+  const demo = await storage.start({}, { args: ['demo', storage.env.DATA_DIR] });
   const [, link] = await demo.printed(/worker\s+(\S+)\n/);
   await page.goto(link);
   await expect(page.getByRole('heading', { name: 'Hello, Tom' })).toBeVisible();

@@ -22,7 +22,7 @@ test('after a restore an open phone sends its taps again, and Home asks the admi
   const before = await entryIds(firm.admin);
 
   await server.stop();
-  await fresh.run('restore', file);
+  await fresh.restore(file);
   server = await fresh.start({ PORT: new URL(server.url).port });
   const [admin, office] = callersAt(server, firm.admin, firm.office);
   await expect.poll(() => entryIds(admin)).toEqual(before);
@@ -50,7 +50,7 @@ test('a lost run is made again only for the sum that it paid, and Home then asks
   const file = lost.pathOf('night.backup');
   await lost.run('backup', file);
   await server.stop();
-  await fresh.run('restore', file);
+  await fresh.restore(file);
   server = await fresh.start();
   const [admin] = callersAt(server, firm.admin);
 

@@ -43,7 +43,7 @@ for (const [name, source] of Object.entries(SOURCES))
     const command = path.join(prefix, 'node_modules/.bin/putlog');
     const [first, second] = [await freshInstall(t), await freshInstall(t)];
     const putlog = ({ env }, ...args) => run(command, args, { cwd: folder, env: { ...process.env, ...env } });
-    const server = await first.start({}, { command, cwd: folder });
+    const server = await first.startAsItIs({}, { command, cwd: folder });
     await checkBrowserApp(server.url);
     const { worker, supervisor, job } = await smallFirm(server);
     const entry = await approve(
@@ -54,10 +54,10 @@ for (const [name, source] of Object.entries(SOURCES))
     assert.equal(await server.stop(), 0);
 
     putlog(second, 'restore', `${name}.backup`);
-    const { url } = await second.start({}, { command, cwd: folder });
+    const { url } = await second.startAsItIs({}, { command, cwd: folder });
     assert.equal((await clientFor(url, worker.token).get(`/clock-entries/${entry.id}`)).status, 'approved');
 
-    const demo = await second.start({}, { command, cwd: folder, args: ['demo'] });
+    const demo = await second.startAsItIs({}, { command, cwd: folder, args: ['demo'] });
     await demo.printed(/(#email=\S+&code=\d{6}.*){4}/s);
     assert.equal(await demo.stop(), 0);
   });

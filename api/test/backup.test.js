@@ -37,7 +37,7 @@ const succeeds = ({ status, output }, pattern) => {
 
 const restored = async (t, file, options) => {
   const target = await freshInstall(t, options);
-  succeeds(await target.run('restore', file), /Restored [\d,]+ rows and \d+ files? from/);
+  succeeds(await target.restore(file), /Restored [\d,]+ rows and \d+ files? from/);
   return target;
 };
 

@@ -27,7 +27,7 @@ test('a first start that is killed part-way leaves nothing in the way of the nex
   await eventually(() => existsSync(install.pathOf('database.new', 'base'))).finally(() => first.stop('SIGKILL'));
   assert.equal(existsSync(install.pathOf('database')), false);
 
-  const { worker } = await smallFirm(await install.start({}));
+  const { worker } = await smallFirm(await install.startAsItIs());
   assert.equal((await worker.get('/me')).name, 'Will Work');
   assert.equal(existsSync(install.pathOf('database.new')), false);
 });

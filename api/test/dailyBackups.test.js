@@ -45,7 +45,7 @@ test('daily backups', async (t) => {
 
   await t.test('it restores, with its files', async (each) => {
     const target = await freshInstall(each);
-    assert.equal((await target.run('restore', install.pathOf('backups', backups()[0]))).status, 0);
+    assert.equal((await target.restore(install.pathOf('backups', backups()[0]))).status, 0);
     const [admin] = callersAt(await target.start(), firm.admin);
     assertHas(await reread(admin, entry), { status: 'approved', cost_pence: 16_000 });
     assert.deepEqual(await admin.get(`/attachments/${photo.id}`), jpeg());

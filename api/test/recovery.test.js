@@ -59,7 +59,7 @@ test('after a restore, phones send back every lost tap and the lost run is not p
 
   const restoreAndReconnect = async () => {
     const install = await freshInstall(t);
-    const output = await succeeds(install.run('restore', file));
+    const output = await succeeds(install.restore(file));
     assert.match(output, new RegExp(`into the (embedded|PostgreSQL) database.*was made on ${today()}`, 's'));
     const [admin, office, ...owners] = callersAt(await install.start(), firm.admin, firm.office, worker, supervisor);
     [workersPhone.owner, supervisorsPhone.owner] = owners;
@@ -149,7 +149,7 @@ test('moving up to PostgreSQL', NEEDS_POSTGRES, async (t) => {
   await t.test('a folder that has only known PostgreSQL does not grow an empty database', async (each) => {
     const install = await freshInstall(each);
     await (await install.start()).stop();
-    await assert.rejects(install.start({ DATABASE_URL: '' }), /DATABASE_URL is not set/);
+    await assert.rejects(install.startAsItIs({ DATABASE_URL: '' }), /DATABASE_URL is not set/);
   });
 });
 

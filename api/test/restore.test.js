@@ -37,7 +37,7 @@ const refuses = async (install, bytes, message) => {
 for (const release of readdirSync(RELEASES))
   test(`the stored ${release} restores, and its firm can sign in and work`, async (t) => {
     const install = await freshInstall(t);
-    const { status, output } = await install.run('restore', path.join(RELEASES, release));
+    const { status, output } = await install.restore(path.join(RELEASES, release));
     assert.equal(status, 0, output);
     const owner = await (await install.start()).signIn('owner@example.com');
     const [entry] = await owner.get('/clock-entries');
@@ -124,7 +124,8 @@ test('passkeys and sessions stored by 0.2.0 open their true owners, and not thos
     end,
   );
   const install = await freshInstall(t);
-  const { status, output } = await restore(install, backup);
+  writeFileSync(install.pathOf('given'), backup);
+  const { status, output } = await install.restore(install.pathOf('given'));
   assert.equal(status, 0, output);
   const { url } = await install.start({ PUBLIC_URL: site });
 
@@ -195,7 +196,7 @@ test('--replace leaves the old database or the new one, wherever it stops', EMBE
 
   // The old one has been moved aside, and the new one is not yet in its place.
   assert.equal((await runCommand({ ...install.env, ...killedAtRename(3) }, replacing(newFirm))).status, null);
-  await (await install.start({})).stop();
+  await (await install.startAsItIs()).stop();
   assert.deepEqual(await readStored(install.env, namesIn), [{ name: 'Restored Firm' }]);
   assert.match(folders().sort().join(), /^database,database\.replaced-[^,]+$/);
 });

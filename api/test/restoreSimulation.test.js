@@ -143,7 +143,7 @@ test(`through ${ROUNDS} random restores, every hour is paid once (SEED=${SEED})`
     const [before, backup] = [await stateOf(), backups[round.backupsAgo % backups.length]];
     await server.stop('SIGKILL');
     const isFinished = await restore(install, backup.file, round.interruption ?? {});
-    server = await install.start({});
+    server = await install.startAsItIs();
     for (const firm of firms) [firm.admin] = callersAt(server, firm.admin);
     const after = await stateOf();
     const isRestored = isFinished || after.restored_at !== before.restored_at;

@@ -166,7 +166,7 @@ const checkFirm = async (release, server) => {
 for (const [release, { killedDuring }] of Object.entries(RELEASES)) {
   test(`a backup by ${release} restores with every figure the same, and nothing is paid again`, async (t) => {
     const install = await freshInstall(t);
-    const { status, output } = await install.run('restore', fixture(release, 'firm.backup'));
+    const { status, output } = await install.restore(fixture(release, 'firm.backup'));
     assert.equal(status, 0, output);
     const server = await install.start();
     await (await server.signIn('owner@example.com')).post('/company/restore-checked');

@@ -12,12 +12,14 @@ const ROOT = new URL('../../../', import.meta.url);
 const inProject = (file) => fileURLToPath(new URL(file, ROOT));
 
 const CACHE = inProject('node_modules/.cache/putlog-databases');
-const OPEN = `const db = await import('${new URL('api/src/db/open.js', ROOT)}'); await db.openDatabase();`;
+const LOAD = `const db = await import('${new URL('api/src/db/open.js', ROOT)}');`;
+const OPEN = 'await db.openDatabase();';
 const SEED = `await (await import('${new URL('api/src/demo/seed.js', ROOT)}')).seedDemo();`;
 
 const SEEDED_AT = '2027-01-07T09:58:00Z';
 
-const EMPTY = { name: 'empty', sources: ['api/src/db/migrations'], script: OPEN };
+const BLANK = { name: 'blank', sources: ['api/src/db/embedded'], script: 'await db.connectDatabase();' };
+const EMPTY = { name: 'empty', sources: ['api/src/db'], script: OPEN, from: BLANK };
 // Its clock is set back, so that nothing in it is later than the start of a suite.
 const DEMO = {
   name: 'demo',
@@ -33,7 +35,9 @@ const make = async (kind, kept) => {
   const draft = await mkdtemp(path.join(CACHE, 'draft-'));
   if (kind.from) await copy(kind.from, draft);
   const env = { ...process.env, DATA_DIR: draft, DATABASE_URL: '', ...kind.settings?.() };
-  await run(process.execPath, ['--input-type=module', '--eval', `${kind.script} await db.closeDatabase();`], { env });
+  await run(process.execPath, ['--input-type=module', '--eval', `${LOAD} ${kind.script} await db.closeDatabase();`], {
+    env,
+  });
   await rename(draft, kept).catch(() => rm(draft, { recursive: true }));
   for (const name of await readdir(CACHE))
     if (name.startsWith(kind.name) && name !== path.basename(kept))
@@ -47,10 +51,15 @@ const copy = async (kind, dataDir) => {
   await run('cp', ['-Rp', `${kept}/.`, dataDir]);
 };
 
-/** Leaves empty embedded storage as its first start would. */
-export const skipFirstStart = async (env) => {
-  if (!env.DATABASE_URL && !existsSync(path.join(env.DATA_DIR, 'database'))) await copy(EMPTY, env.DATA_DIR);
+const copyIfMissing = (kind) => async (env) => {
+  if (!env.DATABASE_URL && !existsSync(path.join(env.DATA_DIR, 'database'))) await copy(kind, env.DATA_DIR);
 };
+
+/** Leaves empty embedded storage as its first start would. */
+export const skipFirstStart = copyIfMissing(EMPTY);
+
+/** Gives empty embedded storage a database with no tables, which a restore would otherwise make. */
+export const skipMakingDatabase = copyIfMissing(BLANK);
 
 /** Fills empty embedded storage with the demo firm. */
 export const copyDemo = (env) => copy(DEMO, env.DATA_DIR);

@@ -6,7 +6,7 @@ import { fileURLToPath } from 'node:url';
 import { DAY } from '../../../rules/basics/time.js';
 import { clientFor } from './client.js';
 import { emptyStorage } from './database.js';
-import { copyDemo, skipFirstStart } from './firstStart.js';
+import { copyDemo, skipFirstStart, skipMakingDatabase } from './firstStart.js';
 
 const COMMAND = fileURLToPath(new URL('../../src/index.js', import.meta.url));
 const KILLER = fileURLToPath(new URL('./killAtRename.cjs', import.meta.url));
@@ -89,15 +89,17 @@ export const freshInstall = async (t, options) => {
     for (const { value: server } of await Promise.allSettled(starts)) await server?.stop('SIGKILL');
     await remove();
   });
-  const start = (settings, more) => {
-    // A start with settings of its own may be about the first start itself.
-    const ready = settings ? Promise.resolve() : skipFirstStart(env);
-    starts.push(ready.then(() => spawnServer({ ...env, ...settings }, more)));
+  const startAfter = (prepare) => (settings, more) => {
+    const given = { ...env, ...settings };
+    starts.push(prepare(given).then(() => spawnServer(given, more)));
     return starts.at(-1);
   };
   return {
     env,
-    start,
+    start: startAfter(skipFirstStart),
+    /** For a test of what a start makes of the folder as it stands. */
+    startAsItIs: startAfter(async () => {}),
+    restore: (file) => skipMakingDatabase(env).then(() => runCommand(env, ['restore', file])),
     run: (...args) => runCommand(env, args),
     pathOf: (...parts) => path.join(env.DATA_DIR, ...parts),
   };
