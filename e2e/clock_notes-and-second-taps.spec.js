@@ -1,4 +1,5 @@
 import { clockIn, workShift } from '../api/test/support/firm.js';
+import { dayName } from '../rules/basics/dayNames.js';
 import { button, fill, goTo, readyForOffline, tap, text } from './support/app.js';
 import { expect, test } from './support/workingWeek.js';
 
@@ -93,4 +94,18 @@ test('Hours opens with no signal in a new week', async ({ firm, week }) => {
   await tap(will, 'Clock in');
   await goTo(will, 'Hours');
   await expect(button(will, /Mill Lane.*07:30/)).toBeVisible();
+});
+
+test('after four days with no signal, My week shows a booked holiday', async ({ firm, week }) => {
+  await firm.admin.post('/absences', { user_id: firm.worker.id, kind: 'holiday', from: week.dateOf(9), to: week.dateOf(10) });
+  const will = await week.phoneOf(firm.worker);
+  await expect(button(will, 'My week')).toBeVisible();
+  await readyForOffline(will);
+  await will.context().setOffline(true);
+  await week.at('07:00', 4);
+  await will.reload();
+  await tap(will, 'My week');
+  const day = (which) => will.getByRole('group', { name: dayName(week.dateOf(which), 'ddd D MMM') });
+  await expect(day(8)).toContainText('Mill Lane');
+  for (const off of [9, 10]) await expect(day(off)).toContainText('Holiday');
 });

@@ -1,5 +1,6 @@
 import { unique } from '../basics/collections.js';
-import { HOUR, londonDate, MINUTE, startOfDay, toMs } from '../basics/time.js';
+import { HOUR, londonDate, londonTime, MINUTE, startOfDay, toMs } from '../basics/time.js';
+import { isNightStart } from '../rota/visits.js';
 
 export const FLAG_WORDS = {
   no_location: 'No location',
@@ -77,6 +78,12 @@ export const looksForgotten = (entry, now) => {
 /** Whether, at `now`, it is a forgotten shift from before `date`. */
 export const isLeftOn = (entry, date, now) => entry.work_date < date && looksForgotten(entry, now);
 
+/** Whether it began in the evening, so that at `now` it could be a night that nobody booked. */
+export const couldBeANight = (entry, now) =>
+  isNightStart(londonTime(entry.in_at)) && toMs(now) - toMs(entry.in_at) <= LONGEST_NIGHT;
+
 /** Whether the entry is work that finished on `date`. Yesterday's forgotten shift, closed this morning, is not. */
 export const finishedOn = (entry, date) =>
-  entry.status !== 'rejected' && entry.out_at >= startOfDay(date) && !isLeftOn(entry, date, entry.out_at);
+  entry.status !== 'rejected' &&
+  entry.out_at >= startOfDay(date) &&
+  (!isLeftOn(entry, date, entry.out_at) || couldBeANight(entry, entry.out_at));

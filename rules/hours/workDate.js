@@ -31,15 +31,21 @@ export const lastNightAt = (rota, userId, instant) => {
   return londonTime(instant) < NIGHTS_END && rota.dayOf(userId, evening).is_night ? evening : null;
 };
 
-/** Last night's day, if they were due on it and have not come, and their gang has not finished. `entries` are anyone's. */
-export const nightStillAwaiting = (rota, userId, entries, now) => {
+/** Last night's day, if they were booked on it and have not come, and their gang has not finished. `entries` are anyone's. */
+const nightWithoutThem = (rota, userId, entries, now) => {
   const date = lastNightAt(rota, userId, now);
-  const day = date && rota.dayOf(userId, date);
-  if (!day?.due_at) return null;
+  if (!date) return null;
+  const day = rota.dayOf(userId, date);
   const worked = entries.filter((entry) => entry.work_date === date && entry.status !== 'rejected');
   const gangs = worked.filter((entry) => entry.gang_id === day.gang_id);
   const hasFinished = gangs.length > 0 && gangs.every((entry) => entry.out_at);
   return hasFinished || worked.some((entry) => entry.user_id === userId) ? null : day;
+};
+
+/** The same, unless they were off. */
+export const nightStillAwaiting = (rota, userId, entries, now) => {
+  const night = nightWithoutThem(rota, userId, entries, now);
+  return night?.due_at ? night : null;
 };
 
 /** The day that someone is living through, which after midnight may still be yesterday's. `entries` are anyone's. */
@@ -47,5 +53,7 @@ export const presentDayOf = (rota, userId, entries, now) => {
   const own = entries.filter((entry) => entry.user_id === userId);
   const running = own.find((entry) => entry.status === 'open' && !looksForgotten(entry, now));
   if (running) return rota.dayOf(userId, running.work_date);
-  return nightStillAwaiting(rota, userId, entries, now) ?? rota.dayOf(userId, workDateAt(own, now));
+  const [night, day] = [nightWithoutThem(rota, userId, entries, now), rota.dayOf(userId, workDateAt(own, now))];
+  // A night off does not keep them from a day shift that follows it.
+  return night && (night.due_at || day.is_night || !day.due_at) ? night : day;
 };

@@ -1,7 +1,7 @@
 // One person's day. Clocking, the plan, Where now, missing days, reminders and pay all ask this, through `rota.dayOf`.
 // Each function takes the rota's gangs and calendar, and that person's records for the date.
 import { sortBy, unique } from '../basics/collections.js';
-import { inForceOn, londonDate, londonTime, nearestInstant, weekday } from '../basics/time.js';
+import { dateWithin, inForceOn, londonDate, londonTime, nearestInstant, weekday } from '../basics/time.js';
 import { dueTimeWith, fillTheDay, NOON, shareOutDay } from './absences.js';
 import { spellAt } from './spells.js';
 import { isNightStart } from './visits.js';
@@ -113,7 +113,7 @@ export const personsDay = (rota, records, date) => {
 
 /**
  * The gangs in which they may have clocked in at `instant`, the day's gang first. It is more lenient than who is due, since a
- * phone may be behind the plan: a move, a loan or a disbanding refuses no earlier tap. A supervisor may join any gang that they lead.
+ * phone may be behind the plan: a move, a loan, its end or a disbanding refuses no earlier tap. A supervisor may join any gang that they lead.
  */
 export const gangsToClockIn = (rota, records, date, instant) => {
   const { person, loan, memberships } = records;
@@ -122,6 +122,13 @@ export const gangsToClockIn = (rota, records, date, instant) => {
   const led = [...rota.gangs.values()].filter(
     (gang) => spellAt(gang.leads, instant)?.user_id === person?.id && !(gang.disbanded_on < date),
   );
-  const others = [loan?.gang_id, ...own.map((each) => each.gang_id).sort(), ...led.map((gang) => gang.id)];
+  const ended = (person?.ended_loans ?? []).filter(
+    (each) => instant < each.ended_at && dateWithin(date, each.from, each.to),
+  );
+  const others = [
+    loan?.gang_id,
+    ...[...own, ...ended].map((each) => each.gang_id).sort(),
+    ...led.map((gang) => gang.id),
+  ];
   return unique([personsDay(rota, records, date).gang_id, ...others]).filter(Boolean);
 };

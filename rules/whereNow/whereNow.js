@@ -1,7 +1,7 @@
 // Turns a day's roll into who is where. The server and the phone both run it, so the phone can add its own unsent taps.
 import { byId, groupBy, sortBy, unique } from '../basics/collections.js';
 import { londonDate, londonTime, nearestInstant } from '../basics/time.js';
-import { flagsAt, isException, isLeftOn, warningsOf } from '../hours/flags.js';
+import { finishedOn, flagsAt, isException, isLeftOn, warningsOf } from '../hours/flags.js';
 import { fillTheDay, isOffAt } from '../rota/absences.js';
 import { isNightStart, placeIdOf } from '../rota/visits.js';
 
@@ -30,8 +30,7 @@ const expectedAgain = (person, gang, last, date) => {
 
 const placePerson = (person, entries, { roll, gangs, now }) => {
   const open = entries.find((entry) => entry.status === 'open');
-  const isWorked = (entry) => entry.out_at && entry.status !== 'rejected' && !isLeftOn(entry, roll.date, entry.out_at);
-  const last = open ?? entries.filter(isWorked).pop();
+  const last = open ?? entries.filter((entry) => finishedOn(entry, roll.date)).pop();
   const night = last ? null : person.last_night;
   const isTodays = open || last?.work_date === roll.date;
   const gang = gangs.get((isTodays && last.gang_id) || night?.gang_id || person.gang_id) ?? gangs.get(last?.gang_id);

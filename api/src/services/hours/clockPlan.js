@@ -21,6 +21,13 @@ const clockedIn = async (store, userIds) => {
   return open.map((entry) => entry.user_id);
 };
 
+/** Someone whose loan was cancelled during a shift is still the borrower's to clock out. */
+const leftOnInGangs = (store, knownIds) => {
+  const { id, led_gang_ids: gangIds } = store.actor;
+  const where = (bind) => `e.gang_id = ANY (${bind(gangIds)}) AND e.user_id <> ALL (${bind([id, ...knownIds])})`;
+  return gangIds.length ? findEntries(store, { status: 'open', where }, { columns: NAMED }) : [];
+};
+
 /** All that a phone needs to clock for a week with no signal: the rota, the caller's recent entries, and their gangs' day. */
 export const loadClockPlan = async (store, { wholeCompany }) => {
   const [me, date] = [store.actor, today()];
@@ -44,6 +51,7 @@ export const loadClockPlan = async (store, { wholeCompany }) => {
     own({ where: () => `e.status <> 'approved' AND e.status <> 'submitted' AND NOT e.dismissed` }),
     own({ from: addDays(date, -NEWS_SHOWN_FROM), where: () => 'e.answer IS NOT NULL OR e.news IS NOT NULL' }),
     others({ status: 'open' }),
+    leftOnInGangs(store, otherIds),
     others({ from: addDays(date, -1) }, `(e.night_visit OR e.out_at >= '${startOfDay(date)}')`),
   ]);
   const entries = [...byId(groups.flat()).values()];

@@ -50,6 +50,8 @@ export const draftPrice = async (store, scope) => {
   const people = [...byId([...worked, ...[...rota.people.values()].filter(isIn('gang_id'))]).values()];
   const [last] = gang ? await store(Price).all({ gang_id: gangId }, { order: [['created_at', 'DESC']], limit: 1 }) : [];
   return {
+    from,
+    to,
     site_address: job.site_address,
     gang_name: gang?.name ?? null,
     earlier: await pricesOfJob(store, job.id),

@@ -1,4 +1,5 @@
 import { Op } from 'sequelize';
+import { pick } from '../../../../rules/basics/collections.js';
 import { forbidden, invalid } from '../../../../rules/basics/refusal.js';
 import { inChargeOf } from '../../../../rules/basics/roles.js';
 import { addDays, datesBetween, nowInstant, today } from '../../../../rules/basics/time.js';
@@ -41,6 +42,13 @@ export const lend = async (store, values) => {
   return store(Loan).create(values);
 };
 
+/** A tap that was made while the loan ran may still be on a phone. */
+const rememberEnded = (store, loan) =>
+  store.sql('UPDATE users SET ended_loans = ended_loans || $3 WHERE company_id = $1 AND id = $2', [
+    loan.user_id,
+    JSON.stringify([{ ...pick(loan, ['gang_id', 'from', 'to']), ended_at: nowInstant() }]),
+  ]);
+
 /** From `date`, or today. The days before that stay. The office, or the supervisor of either gang, may end it. */
 export const endLoan = async (store, id, date) => {
   const loan = await store(Loan).get(id);
@@ -50,6 +58,7 @@ export const endLoan = async (store, id, date) => {
     throw forbidden('Only the office, or the supervisor of one of the two gangs, can end a loan.');
   if (loan.to < from) throw invalid('That loan has already ended.');
   await affectLoan(store, { ...loan, from });
+  if (from <= today()) await rememberEnded(store, { ...loan, from });
   await (from === loan.from
     ? store(Loan).remove(loan)
     : store(Loan).update(loan, { to: addDays(from, -1) }, { action: 'ended' }));

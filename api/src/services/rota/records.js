@@ -124,12 +124,13 @@ export const withJobsOf = async (store, jobs, entries) => {
   ];
 };
 
-/** For the ledger's one statement: the gangs that the person `user` is in, is lent to or leads, from the date `since`. */
-export const gangIdsOfPerson = ({ user, since }) => `
+/** For the ledger's one statement: the gangs that the row `person` of `users` is in, was lent to or leads, from the date `since`. */
+export const gangIdsOfPerson = ({ person, since }) => `
   ARRAY(
-    SELECT gang_id FROM gang_members WHERE user_id = ${user} AND coalesce(left_on >= ${since}, true)
-    UNION ALL SELECT gang_id FROM loans WHERE user_id = ${user} AND "to" >= ${since}
-    UNION ALL SELECT id FROM gangs WHERE supervisor_id = ${user}
+    SELECT gang_id FROM gang_members WHERE user_id = ${person}.id AND coalesce(left_on >= ${since}, true)
+    UNION ALL SELECT gang_id FROM loans WHERE user_id = ${person}.id AND "to" >= ${since}
+    UNION ALL SELECT gang_id FROM jsonb_to_recordset(${person}.ended_loans) AS ended (gang_id uuid, "to" date) WHERE "to" >= ${since}
+    UNION ALL SELECT id FROM gangs WHERE supervisor_id = ${person}.id
   )`;
 
 /** The same: that person's records between two dates, as columns. Each visit has its job's `closures`. */

@@ -19,6 +19,7 @@ export const GangClock = () => {
   const plan = useClockPlan({ wholeCompany: true });
   const [chosenId, chooseGang] = useState(null);
   const [mode, setMode] = useState('in');
+  const [ticksIn, setTicksIn] = useState({});
   const hasOpen = (gang) => plan.entries.some((entry) => entry.gang_id === gang.id && entry.status === 'open');
   const gangs = plan.gangs.filter((gang) => inChargeOf(me, gang.id) && (!gang.disbanded_on || hasOpen(gang)));
   const ownGangId = plan.rota.dayOf(me.id, plan.date).gang_id;
@@ -26,6 +27,8 @@ export const GangClock = () => {
     [chosenId, ownGangId, ...me.led_gang_ids].map((id) => gangs.find((each) => each.id === id)).find(Boolean) ??
     gangs[0];
   const options = gangs.map((each) => ({ value: each.id, label: each.name }));
+  // Who was unticked is remembered for each list until the day ends.
+  const list = `${gang?.id} ${mode} ${plan.date}`;
 
   return (
     <Screen
@@ -39,7 +42,7 @@ export const GangClock = () => {
       <Loaded tellsAge query={plan.query}>
         {() =>
           gang ? (
-            <GangTap key={`${gang.id} ${mode}`} plan={plan} gang={gang} mode={mode} />
+            <GangTap key={list} plan={plan} gang={gang} mode={mode} ticks={ticksIn[list] ?? {}} setTicks={(ticks) => setTicksIn({ ...ticksIn, [list]: ticks })} />
           ) : (
             <EmptyState title="No gang to clock" message="The office forms gangs in Workforce." />
           )

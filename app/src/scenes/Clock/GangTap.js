@@ -21,11 +21,10 @@ import { SyncStatus } from './SyncStatus';
 
 const VERBS = { in: 'Clock in', move: 'Move', out: 'Clock out' };
 
-/** One gang, with the button held below its list. `mode` is in, move or out. */
-export const GangTap = ({ plan, gang, mode }) => {
+/** One gang, with the button held below its list. `mode` is in, move or out, and `ticks` are those changed by hand. */
+export const GangTap = ({ plan, gang, mode, ticks, setTicks }) => {
   const navigation = useNavigation();
   const { clockIn, clockOut, giveDayBreak } = useClocking();
-  const [ticks, setTicks] = useState({});
   const [dayBreak, setDayBreak] = useState(0);
   const [typedAt, setTypedAt] = useState(null);
   const [tapped, setTapped] = useState(false);

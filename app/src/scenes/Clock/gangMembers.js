@@ -1,6 +1,6 @@
-import { sortByName } from '../../../../rules/basics/collections.js';
+import { byId, sortByName } from '../../../../rules/basics/collections.js';
 import { HOUR, londonTime, nearestInstant, toMs } from '../../../../rules/basics/time.js';
-import { finishedOn, LONG_SHIFT, looksForgotten } from '../../../../rules/hours/flags.js';
+import { couldBeANight, finishedOn, looksForgotten } from '../../../../rules/hours/flags.js';
 import { placeOf, totalMinutes } from '../../../../rules/hours/shifts.js';
 import { isOffAt } from '../../../../rules/rota/absences.js';
 import { isNightStart, placeIdOf } from '../../../../rules/rota/visits.js';
@@ -10,6 +10,15 @@ import { tellApart } from '../../utils/shortNames';
 
 const DUE_AGAIN_WITHIN = 3 * HOUR;
 
+/** When they are due again today, after last night's shift or before tonight's. */
+const nextStartAfter = (finished, person, plan) =>
+  plan
+    .dayOf(person.id, plan.date)
+    .stops.map((stop) => plan.rota.startTimeOf(stop, plan.date))
+    .filter((time) => finished.work_date < plan.date || isNightStart(time))
+    .map((time) => nearestInstant(plan.date, time))
+    .find((due) => due >= finished.out_at);
+
 const describe = (person, plan, gang) => {
   const day = plan.presentDayOf(person.id);
   const open = plan.openEntryOf(person.id);
@@ -17,33 +26,29 @@ const describe = (person, plan, gang) => {
     .entriesOf(person.id)
     .filter((entry) => finishedOn(entry, plan.date))
     .pop();
-  const isDueAgain = (stop) => {
-    const time = plan.rota.startTimeOf(stop, plan.date);
-    const due = nearestInstant(plan.date, time);
-    return (
-      (finished.work_date < plan.date || isNightStart(time)) &&
-      due >= finished.out_at &&
-      toMs(due) - plan.now < DUE_AGAIN_WITHIN
-    );
-  };
+  const nextStart = finished && nextStartAfter(finished, person, plan);
   return {
     ...person, day, open,
     forgotten: Boolean(open) && looksForgotten(open, plan.now),
-    // An evening's start may be a night that was never booked as one.
-    mayBeAtWork: Boolean(open) && isNightStart(londonTime(open.in_at)) && plan.now - toMs(open.in_at) < LONG_SHIFT,
-    finished: finished && !open && !plan.dayOf(person.id, plan.date).stops.some(isDueAgain) ? finished : null,
+    mayBeAtWork: Boolean(open) && couldBeANight(open, plan.now),
+    finished: finished && !open && !(toMs(nextStart) <= plan.now) ? finished : null,
+    isDueSoon: toMs(nextStart) - plan.now < DUE_AGAIN_WITHIN,
     isElsewhere: plan.elsewhere?.includes(person.id) && !open,
     isLent: day.gang_id !== gang.id && day.own_gang_id === gang.id,
   };
 };
 
-/** A gang's people today, with how each stands. Those lent out are listed too, and anyone still clocked in with it. */
+/** A gang's people today, with how each stands. Those lent out are listed too, and anyone still clocked in with it, even a leaver. */
 export const membersToday = (plan, gang) => {
   const belongs = ({ id }) => {
     const day = plan.presentDayOf(id);
     return [day.gang_id, day.own_gang_id, plan.openEntryOf(id)?.gang_id].includes(gang.id);
   };
-  return tellApart(sortByName(plan.people.filter(belongs))).map((person) => describe(person, plan, gang));
+  const leftOn = plan.entries
+    .filter((entry) => entry.status === 'open' && entry.gang_id === gang.id)
+    .map(({ user_id: id, user_name: name }) => ({ id, name: plan.rota.people.get(id)?.name ?? name, isGone: true }));
+  const everyone = byId([...leftOn, ...plan.people.filter(belongs)]);
+  return tellApart(sortByName(everyone.values())).map((person) => describe(person, plan, gang));
 };
 
 /** Whether a tap in `mode` (in, move or out) could be made for them. The gang's break also reaches those who have clocked out. */
@@ -51,6 +56,7 @@ export const mayTapFor = (person, { mode, place, dayBreak }) => {
   const { open, finished } = person;
   if (mode === 'in') return !open && !person.isElsewhere && !person.isLent;
   if (finished) return mode === 'out' && dayBreak > 0;
+  if (person.isGone && mode === 'move') return false;
   return (
     Boolean(open) && (!person.forgotten || person.mayBeAtWork) && (mode === 'out' || placeIdOf(open) !== place?.id)
   );
@@ -69,7 +75,7 @@ const isWithGang = (entry, gang, plan) => {
 export const isTickedAtFirst = (person, mode, gang, plan) => {
   const { open, finished, day } = person;
   const isAway = isOffAt(day.away, londonTime(plan.now));
-  if (mode === 'in') return !finished && !isAway && (day.is_usual || !plan.rota.isWorkingDay(day.date));
+  if (mode === 'in') return (!finished || person.isDueSoon) && !isAway && (day.is_usual || !plan.rota.isWorkingDay(day.date));
   if (!isWithGang(open ?? finished, gang, plan)) return false;
   if (open) return !(isAway && day.away[0].half);
   const thatDay = plan.entriesOf(person.id).filter((entry) => finishedOn(entry, plan.date));

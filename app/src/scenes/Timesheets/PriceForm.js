@@ -23,6 +23,11 @@ import { sharesOf, splitOf, splitsFor } from './priceShares';
 
 const SPLITS = { last: 'As last time', hours: 'By hours', equal: 'Equally', typed: 'Type each' };
 
+const NOT_LOADED = 'The hours for those dates have not loaded yet.';
+
+// The last draft stays on show while the one for new dates is fetched.
+const isFor = (draft, { from, to }) => draft.from === from && draft.to === to;
+
 const Shares = ({ draft }) => {
   const { values, change, setValues } = useFormState();
   const [shares, split] = [sharesOf(values, draft), splitOf(values, draft)];
@@ -77,7 +82,6 @@ export const PriceForm = ({ route }) => {
   const [scope, setScope] = useState({ job_id: jobId, gang_id: gangId, ...opening });
   const query = usePriceDraft(scope);
   const { add } = usePriceActions();
-  const save = (price) => askIfNeeded(add(price)).then(() => toast(`${pounds(price.amount_pence)} booked`));
   const follow = (dates) => priceScope.safeParse({ ...scope, ...dates }).success && setScope({ ...scope, ...dates });
 
   const draw = (draft) => {
@@ -88,6 +92,11 @@ export const PriceForm = ({ route }) => {
       ...pick(values, ['from', 'to', 'amount_pence', 'description']),
       shares: sharesOf(values, draft).map((share) => ({ user_id: share.user_id, amount_pence: share.pence })),
     });
+    const save = async (price) => {
+      if (!isFor(draft, price)) throw new Error(`${NOT_LOADED} Check the shares when they have, and save again.`);
+      await askIfNeeded(add(price));
+      toast(`${pounds(price.amount_pence)} booked`);
+    };
     return (
       <FormScreen
         title="Price"
@@ -103,6 +112,7 @@ export const PriceForm = ({ route }) => {
           <Small>{before ? `${pounds(before)} booked on this job before` : 'Nothing booked on this job before'}</Small>
         </Card>
         <Field name="amount_pence" label="Price" kind="money" autoFocus />
+        {!isFor(draft, scope) && <Small tone="warn">{NOT_LOADED}</Small>}
         <Shares draft={draft} />
         <Field name="description" label="What it is for (optional)" />
         <DateRangeFields toHint="The shares are paid on this day." onChange={follow} />

@@ -40,7 +40,7 @@ const HORIZON = `SELECT first.at - margin.width AS since, first.at - 2 * margin.
 
 /** The dates for which the rota is needed, and the person's gangs in them. */
 const REACH = `
-  SELECT dates.*, ${gangIdsOfPerson({ user: 'u.id', since: 'first_date' })} AS gang_ids FROM (
+  SELECT dates.*, ${gangIdsOfPerson({ person: 'u', since: 'first_date' })} AS gang_ids FROM (
     SELECT horizon.earliest::date - 1 AS first_date, greatest(target.now, target.since, entry.in_at)::date + 1 AS last_date
   ) dates OFFSET 0`;
 
@@ -67,7 +67,7 @@ const DELETED_JOB = `
 const asRow = (select) => `(SELECT to_json(found) FROM (${select}) found)`;
 
 const LEDGERS = prepared(`
-  SELECT u.id, u.name, u.active, u.left_at, u.cis_status, u.earlier_cis, u.ledger_version, ${personColumns('u')},
+  SELECT u.id, u.name, u.active, u.left_at, u.cis_status, u.earlier_cis, u.ledger_version, u.ended_loans, ${personColumns('u')},
     horizon.since, first_date, last_date,
     ${asRow(COMPANY)} AS company, coalesce(${asRow(JOB)}, ${asRow(DELETED_JOB)}) AS job,
     ${asList(TERMS)} AS terms, ${asList(PRICES)} AS prices, ${asList(ENTRIES)} AS entries,
