@@ -1,6 +1,6 @@
 import { clockIn, workShift } from '../api/test/support/firm.js';
 import { addSecondGang } from '../api/test/support/hours.js';
-import { button, choose, goTo, openTab, readyForOffline, tap, text } from './support/app.js';
+import { button, choose, openTab, readyForOffline, tap, text } from './support/app.js';
 import { expect, test } from './support/workingWeek.js';
 
 const [TUE, WED, THU, FRI, SAT] = [1, 2, 3, 4, 5];
@@ -37,9 +37,8 @@ test('someone who is unticked stays so all day, and is ticked again the next', a
   await tap(sue, 'Clock out 1 person');
   await openTab(sue, 'In');
   await expect(tickOf(sue, /Will Work/)).not.toBeChecked();
-  await goTo(sue, 'Home');
   await week.at('07:30', TUE);
-  await goTo(sue, 'Clock');
+  await sue.clock.fastForward('01:00');
   await expect(tickOf(sue, /Will Work/)).toBeChecked();
 });
 
