@@ -97,7 +97,12 @@ test('Hours opens with no signal in a new week', async ({ firm, week }) => {
 });
 
 test('after four days with no signal, My week shows a booked holiday', async ({ firm, week }) => {
-  await firm.admin.post('/absences', { user_id: firm.worker.id, kind: 'holiday', from: week.dateOf(9), to: week.dateOf(10) });
+  await firm.admin.post('/absences', {
+    user_id: firm.worker.id,
+    kind: 'holiday',
+    from: week.dateOf(9),
+    to: week.dateOf(10),
+  });
   const will = await week.phoneOf(firm.worker);
   await expect(button(will, 'My week')).toBeVisible();
   await readyForOffline(will);

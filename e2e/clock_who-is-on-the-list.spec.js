@@ -94,7 +94,10 @@ test('a tap made with no signal stands when the loan is cancelled later that day
   await expect.poll(() => firm.admin.get('/clock-entries')).toHaveLength(3);
 });
 
-test('whoever is still clocked in can be clocked out, after a loan is cancelled or they leave', async ({ firm, week }) => {
+test('whoever is still clocked in can be clocked out, after a loan is cancelled or they leave', async ({
+  firm,
+  week,
+}) => {
   const other = await addSecondGang(firm);
   const loan = await lendWill(firm, other, days(week, 0, WED));
   await week.at('07:30');

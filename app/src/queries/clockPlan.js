@@ -50,7 +50,10 @@ export const useClockPlan = ({ wholeCompany } = {}) => {
 
     const asPlaces = (visits, day) =>
       visits.map((visit) => ({
-        ...visit, id: placeIdOf(visit), ...siteOf(visit.job_id), job_ref: rota.jobs.get(visit.job_id)?.ref,
+        ...visit,
+        id: placeIdOf(visit),
+        ...siteOf(visit.job_id),
+        job_ref: rota.jobs.get(visit.job_id)?.ref,
         night_visit: isNightStart(rota.startTimeOf(visit.start_time ? visit : visits[0], day)),
       }));
     const stopsOfGang = (gangId, day) => asPlaces(rota.visitsOf(gangId, day), day);
@@ -69,7 +72,12 @@ export const useClockPlan = ({ wholeCompany } = {}) => {
     const entriesOf = (userId) => byPerson.get(userId) ?? [];
     return {
       ...plan,
-      date, rota, entries, entriesOf, stopsOfGang, placesOf,
+      date,
+      rota,
+      entries,
+      entriesOf,
+      stopsOfGang,
+      placesOf,
       people: plan.people.filter((person) => rota.dayOf(person.id, date).employed),
       openEntryOf: (userId) => runningEntry(entriesOf(userId), now),
       dayOf: (userId, day) => withStops(rota.dayOf(userId, day)),

@@ -33,6 +33,8 @@ export const tapTheDay = async (firm, date, isNight) => {
   for (const person of firm.people) {
     const { visit, isDue, gang } = dayOf(firm, person, date);
     if (!visit || visit.start > 720 !== isNight || (isDue ? firm.dice.oneIn(8) : !firm.dice.oneIn(6))) continue;
+    // Someone who worked the day, and was then lent to a gang on nights, goes home.
+    if (firm.shifts.some((shift) => shift.person === person && shift.date === date)) continue;
     const place = visit.job ? { job_id: visit.job } : { activity: 'yard' };
     const tapper = (firm.dice.oneIn(2) && person.left > date ? person : gang.leader).client;
     for (const [from, to, minutes, said] of firm.dice.oneOf(isNight ? NIGHTS : DAYS)) {

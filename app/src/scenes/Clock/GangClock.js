@@ -42,7 +42,14 @@ export const GangClock = () => {
       <Loaded tellsAge query={plan.query}>
         {() =>
           gang ? (
-            <GangTap key={list} plan={plan} gang={gang} mode={mode} ticks={ticksIn[list] ?? {}} setTicks={(ticks) => setTicksIn({ ...ticksIn, [list]: ticks })} />
+            <GangTap
+              key={list}
+              plan={plan}
+              gang={gang}
+              mode={mode}
+              ticks={ticksIn[list] ?? {}}
+              setTicks={(ticks) => setTicksIn({ ...ticksIn, [list]: ticks })}
+            />
           ) : (
             <EmptyState title="No gang to clock" message="The office forms gangs in Workforce." />
           )

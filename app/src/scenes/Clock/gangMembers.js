@@ -28,7 +28,9 @@ const describe = (person, plan, gang) => {
     .pop();
   const nextStart = finished && nextStartAfter(finished, person, plan);
   return {
-    ...person, day, open,
+    ...person,
+    day,
+    open,
     forgotten: Boolean(open) && looksForgotten(open, plan.now),
     mayBeAtWork: Boolean(open) && couldBeANight(open, plan.now),
     finished: finished && !open && !(toMs(nextStart) <= plan.now) ? finished : null,
@@ -75,7 +77,8 @@ const isWithGang = (entry, gang, plan) => {
 export const isTickedAtFirst = (person, mode, gang, plan) => {
   const { open, finished, day } = person;
   const isAway = isOffAt(day.away, londonTime(plan.now));
-  if (mode === 'in') return (!finished || person.isDueSoon) && !isAway && (day.is_usual || !plan.rota.isWorkingDay(day.date));
+  if (mode === 'in')
+    return (!finished || person.isDueSoon) && !isAway && (day.is_usual || !plan.rota.isWorkingDay(day.date));
   if (!isWithGang(open ?? finished, gang, plan)) return false;
   if (open) return !(isAway && day.away[0].half);
   const thatDay = plan.entriesOf(person.id).filter((entry) => finishedOn(entry, plan.date));
