@@ -31,8 +31,8 @@ const goOffline = async (page) => {
 
 const reopen = async (page) => {
   const [context, url] = [page.context(), page.url()];
-  // Playwright gives a page its signal back while closing it, so the app is ended first.
-  await page.goto('about:blank');
+  // The app tries its outbox as it closes, and Playwright no longer keeps a closing page offline.
+  await page.evaluate(() => (window.fetch = () => Promise.reject(new TypeError('Failed to fetch'))) && null);
   await page.close();
   const again = await context.newPage();
   await again.goto(url);
