@@ -42,6 +42,8 @@ const at = (time, date = MONDAY) => londonInstant(date, time);
 
 const setUp = async () => {
   const firm = await backdate(api, await smallFirm(api));
+  // The clock is about to go back, which would upset an invite that was still on its way.
+  await sendWaitingInvites();
   const run = () => emailDueReminders(storeFor({ company_id: firm.company.id }));
   // Twice at once, as two processes would.
   const mailsBy = async (instant, who = firm.worker) => {
