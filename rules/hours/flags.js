@@ -79,8 +79,8 @@ export const looksForgotten = (entry, now) => {
 export const isLeftOn = (entry, date, now) => entry.work_date < date && looksForgotten(entry, now);
 
 /** Whether it began in the evening, so that at `now` it could be a night that nobody booked. */
-export const couldBeANight = (entry, now) =>
-  isNightStart(londonTime(entry.in_at)) && toMs(now) - toMs(entry.in_at) <= LONGEST_NIGHT;
+export const couldBeANight = (entry, now, longest = LONGEST_NIGHT) =>
+  isNightStart(londonTime(entry.in_at)) && toMs(now) - toMs(entry.in_at) <= longest;
 
 /** Whether the entry is work that finished on `date`. Yesterday's forgotten shift, closed this morning, is not. */
 export const finishedOn = (entry, date) =>

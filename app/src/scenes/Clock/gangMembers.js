@@ -1,6 +1,6 @@
 import { byId, sortByName } from '../../../../rules/basics/collections.js';
 import { HOUR, londonTime, nearestInstant, toMs } from '../../../../rules/basics/time.js';
-import { couldBeANight, finishedOn, looksForgotten } from '../../../../rules/hours/flags.js';
+import { couldBeANight, finishedOn, LONG_SHIFT, looksForgotten } from '../../../../rules/hours/flags.js';
 import { placeOf, totalMinutes } from '../../../../rules/hours/shifts.js';
 import { isOffAt } from '../../../../rules/rota/absences.js';
 import { isNightStart, placeIdOf } from '../../../../rules/rota/visits.js';
@@ -32,7 +32,7 @@ const describe = (person, plan, gang) => {
     day,
     open,
     forgotten: Boolean(open) && looksForgotten(open, plan.now),
-    mayBeAtWork: Boolean(open) && couldBeANight(open, plan.now),
+    mayBeAtWork: Boolean(open) && couldBeANight(open, plan.now, LONG_SHIFT),
     finished: finished && !open && !(toMs(nextStart) <= plan.now) ? finished : null,
     isDueSoon: toMs(nextStart) - plan.now < DUE_AGAIN_WITHIN,
     isElsewhere: plan.elsewhere?.includes(person.id) && !open,
